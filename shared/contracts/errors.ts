@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+export const ErrorCode = z.enum([
+  'badRequest',
+  'tooLarge',
+  'notFound',
+  'signedOut',
+  'tooManyRequests',
+  'unavailable',
+  'internal',
+  'conflict',
+  'badIdentifier',
+  'smsUnavailable',
+  'deliveryFailed',
+  'wrongCode',
+  'wrongPassword',
+  'proofNeeded',
+  'tooManyChildren',
+  'lessonLocked',
+  'subscriptionNeeded',
+  'dailyLimit',
+]);
+export type ErrorCode = z.infer<typeof ErrorCode>;
+
+export const ErrorReply = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
+export type ErrorReply = z.infer<typeof ErrorReply>;

@@ -1,0 +1,39 @@
+export const SUBJECTS = ['maths', 'english'] as const;
+export type Subject = (typeof SUBJECTS)[number];
+
+export const GRADES = [1, 2, 3, 4, 5, 6] as const;
+export type Grade = (typeof GRADES)[number];
+
+export const TERMS = ['autumn', 'spring'] as const;
+export type Term = (typeof TERMS)[number];
+
+export const AVATARS = ['panda', 'fox', 'rabbit', 'tiger', 'frog', 'penguin'] as const;
+export type Avatar = (typeof AVATARS)[number];
+
+export const SUBSCRIPTION_STATUSES = ['none', 'active', 'expired'] as const;
+export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
+
+export const COURSE_KINDS = ['sync', 'topic', 'holiday'] as const;
+export type CourseKind = (typeof COURSE_KINDS)[number];
+
+export const LESSON_STATUSES = ['locked', 'available', 'inProgress', 'completed'] as const;
+export type LessonStatus = (typeof LESSON_STATUSES)[number];
+
+export const LESSON_PARTS = ['warmUp', 'explore', 'explain', 'practise', 'newType', 'summary'] as const;
+export type LessonPart = (typeof LESSON_PARTS)[number];
+
+export const TUTOR_MODES = ['mathsLesson', 'englishDialogue'] as const;
+export type TutorMode = (typeof TUTOR_MODES)[number];
+
+export const MOOD_SIGNALS = ['ok', 'frustrated', 'bored'] as const;
+export type MoodSignal = (typeof MOOD_SIGNALS)[number];
+
+/** "form" is the right value in the wrong form, and "none" is not an answer. Only "wrong" uses an attempt. */
+export const VERDICTS = ['right', 'wrong', 'form', 'none'] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
+export const MASTERY_LEVELS = ['mastered', 'shaky', 'weak'] as const;
+export type MasteryLevel = (typeof MASTERY_LEVELS)[number];
+
+export const ERROR_TYPES = ['calculation', 'concept', 'method', 'misread', 'notation', 'unanswered'] as const;
+export type ErrorType = (typeof ERROR_TYPES)[number];

@@ -1,0 +1,12 @@
+export const LANGUAGES = ['zh', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export type Bilingual = Record<Language, string>;
+
+/** A plain string is for maths that reads the same in both languages, such as "24 × 3 = 72". */
+export type Wording = Bilingual | string;
+
+export const say = (zh: string, en: string): Bilingual => ({ zh, en });
+
+export const inLanguage = (wording: Wording, language: Language): string =>
+  typeof wording === 'string' ? wording : wording[language];

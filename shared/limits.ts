@@ -1,0 +1,17 @@
+/** Fixed limits on input, checked by the phone and the server alike. Rate and daily limits are settings. */
+export const LIMITS = {
+  jsonBytes: 64 * 1024,
+  identifierLength: 254,
+  codeLength: 6,
+  passwordMinLength: 8,
+  passwordMaxLength: 128,
+  nicknameLength: 20,
+  childrenPerAccount: 8,
+  messageLength: 300,
+  answerLength: 120,
+  recordingSeconds: 30,
+  recordingBytes: 5 * 2 ** 20,
+  paperPages: 4,
+  pageBytes: 10 * 2 ** 20,
+  pagePixels: 64_000_000,
+} as const;
