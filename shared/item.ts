@@ -11,6 +11,10 @@ export interface Trap {
   given: string;
   /** What a good teacher asks next. It never states the right answer. */
   ask: Bilingual;
+  /** For a parent: where this way of working parts from the right one. It may state the right answer. */
+  parting?: Bilingual;
+  /** Another misconception gives the same wrong answer, so this one is asked about but never recorded as the cause. */
+  isAmbiguous?: boolean;
 }
 
 /** One question, whole, as it is stored with a quiz, a lesson or the Mistake Book. "3/4" in any text shows stacked. */

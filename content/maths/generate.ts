@@ -12,6 +12,8 @@ export interface ProblemRequest {
 
 export const isNewType = ({ asks }: Pick<Generator, 'asks'>) => asks !== 'skill' && asks !== 'story';
 
+export const suitsFocus = ({ focuses }: Generator, focus?: string) => !focus || !focuses || focuses.includes(focus);
+
 /** The order of a choice's options is left out: shuffling them makes no new question. */
 function questionId({ prompt, figure, answer }: ProblemDraft): string {
   const rightAnswer = answer.kind === 'choice' ? answer.options[answer.correct] : answer;
@@ -24,7 +26,8 @@ function questionId({ prompt, figure, answer }: ProblemDraft): string {
 export function generateProblem(point: MathsPoint, generator: Generator, request: ProblemRequest): Problem {
   const { seed, difficulty } = request;
   const random = seededRandom(seed);
-  const focus = request.focus ?? (point.focuses && random.pick(point.focuses));
+  const focuses = generator.focuses ?? point.focuses;
+  const focus = focuses?.find((known) => known === request.focus) ?? (focuses && random.pick(focuses));
   const draft = generator.make({ random, difficulty, focus });
   return {
     ...draft,

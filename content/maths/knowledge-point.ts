@@ -62,6 +62,8 @@ export interface Recipe {
 export interface Generator {
   id: string;
   asks: 'skill' | 'story' | NewType;
+  /** The point's focuses that it suits, when that is not all of them. */
+  focuses?: string[];
   make(recipe: Recipe): ProblemDraft;
 }
 
