@@ -1,0 +1,39 @@
+import type { Course, Edition } from '@/content/course';
+import { say } from '@/shared/language';
+import { buildUnits } from './build-units';
+import { pepBooks } from './pep';
+import type { Book } from './table';
+
+const PUBLISHERS = {
+  pep: say('人教版', 'PEP'),
+  bnu: say('北师大版', 'Beijing Normal'),
+  jiangsu: say('苏教版', 'Jiangsu'),
+};
+
+const VOLUMES = { autumn: { letter: 'a', zh: '上册' }, spring: { letter: 'b', zh: '下册' } };
+
+function editionOf({ publisher, grade, term, revision }: Book): Edition {
+  const { zh, en } = PUBLISHERS[publisher];
+  const volume = VOLUMES[term];
+  return {
+    id: `maths-${publisher}-${grade}${volume.letter}`,
+    subject: 'maths',
+    grade,
+    term,
+    publisher,
+    name: say(`${zh} ${'一二三四五六'.charAt(grade - 1)}年级${volume.zh}`, `${en} Grade ${grade}, ${term}`),
+    revision,
+  };
+}
+
+function courseOf(book: Book): Course {
+  const { id, name, grade } = editionOf(book);
+  const units = buildUnits(id, book.units);
+  return { id, editionId: id, kind: 'sync', subject: 'maths', grade, title: name, premium: false, units };
+}
+
+/** The commonest publisher comes first. */
+const books = [...pepBooks];
+
+export const mathsEditions = books.map(editionOf);
+export const mathsTextbooks = books.map(courseOf);
