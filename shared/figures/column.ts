@@ -1,0 +1,90 @@
+import { range, sum } from './common';
+
+/** 竖式. Parts: place:N (the Nth column from the right), operand:N, partial:N, result, carries. */
+export interface ColumnFigure {
+  kind: 'column';
+  operator: '+' | '-' | '×';
+  /** Two, or more for a sum. Give decimals as strings: "3.50". */
+  operands: (number | string)[];
+  /** How many digits are written, right to left and row by row, each with its carry. The rest are empty boxes. */
+  filled?: number | 'all';
+  /** Someone's own rows under the line, right or wrong, in place of the working. Each trailing space shifts a row left. */
+  written?: string[];
+}
+
+export interface ColumnDigit {
+  /** Columns from the right. */
+  place: number;
+  digit: number;
+  /** What this column comes to, with the carry that came in: 12 for 4 × 3. */
+  total: number;
+  /** Carried to the next column, or in a subtraction borrowed from it. */
+  carry: number;
+}
+
+export interface ColumnWorking {
+  /** `shift` is how many columns stay empty on an operand's right, so that the points line up. */
+  operands: { text: string; shift: number }[];
+  /** Any partial products and then the result, each in writing order. */
+  rows: ColumnDigit[][];
+  /** Decimal places in the result. */
+  decimals: number;
+}
+
+export const decimalPlaces = (text: string) => text.split('.')[1]?.length ?? 0;
+const withoutPoint = (text: string) => Number(text.replace('.', ''));
+const digitAt = (value: number, place: number) => Math.floor(value / 10 ** place) % 10;
+const lengthOf = (value: number) => String(value).length;
+
+/** Works from right to left; a column that comes to less than zero borrows. */
+function workRow(length: number, columnValue: (place: number) => number, shift = 0): ColumnDigit[] {
+  let carried = 0;
+  return range(length).map((place) => {
+    const value = columnValue(place) + carried;
+    carried = Math.floor(value / 10);
+    const digit = value - carried * 10;
+    return { place: place + shift, digit, total: Math.max(value, digit), carry: Math.abs(carried) };
+  });
+}
+
+function additionRow(terms: number[], decimals: number): ColumnDigit[] {
+  const columnValue = (place: number) => sum(terms.map((term) => Math.sign(term) * digitAt(Math.abs(term), place)));
+  return workRow(Math.max(lengthOf(sum(terms)), decimals + 1), columnValue);
+}
+
+function productRows(top: number, bottom: number, decimals: number): ColumnDigit[][] {
+  const timesRow = (factor: number, length: number, shift: number) =>
+    workRow(length, (place) => digitAt(top, place) * factor, shift);
+  const shifts = range(lengthOf(bottom)).filter((place) => digitAt(bottom, place) > 0);
+  if (shifts.length <= 1) {
+    const [zeros = 0] = shifts;
+    const length = Math.max(lengthOf(top * bottom), decimals + 1) - zeros;
+    return [[...workRow(zeros, () => 0), ...timesRow(digitAt(bottom, zeros), length, zeros)]];
+  }
+  const partials = shifts.map((shift) => ({ shift, factor: digitAt(bottom, shift) }));
+  const products = partials.map(({ shift, factor }) => top * factor * 10 ** shift);
+  return [
+    ...partials.map(({ shift, factor }) => timesRow(factor, lengthOf(top * factor), shift)),
+    additionRow(products, decimals),
+  ];
+}
+
+export function columnWorking({ operator, operands }: Pick<ColumnFigure, 'operator' | 'operands'>): ColumnWorking {
+  const texts = operands.map(String);
+  if (operator === '×') {
+    const [top = 0, bottom = 0] = texts.map(withoutPoint);
+    const decimals = sum(texts.map(decimalPlaces));
+    return { operands: texts.map((text) => ({ text, shift: 0 })), rows: productRows(top, bottom, decimals), decimals };
+  }
+  const decimals = Math.max(...texts.map(decimalPlaces));
+  const aligned = texts.map((text) => ({ text, shift: decimals - decimalPlaces(text) }));
+  const terms = aligned.map(
+    ({ text, shift }, index) => withoutPoint(text) * 10 ** shift * (operator === '-' && index > 0 ? -1 : 1),
+  );
+  return { operands: aligned, rows: [additionRow(terms, decimals)], decimals };
+}
+
+export function columnCount({ operands, rows }: ColumnWorking): number {
+  const operandWidths = operands.map(({ text, shift }) => text.replace('.', '').length + shift);
+  return Math.max(...operandWidths, ...rows.flat().map(({ place }) => place + 1));
+}
