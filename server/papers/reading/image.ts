@@ -1,0 +1,81 @@
+import sharp from 'sharp';
+import type { GreyImage } from '@/server/adapters/page-reader';
+import { LIMITS } from '@/shared/limits';
+import type { Point } from './geometry';
+import { clamp } from './statistics';
+
+export interface Photo {
+  grey: GreyImage;
+  /** The same picture with a teacher's red pen lifted off. */
+  withoutRed: GreyImage;
+}
+
+/** Where each pixel of a new picture comes from: its corner, and one step across and down. */
+export interface Placement {
+  origin: Point;
+  across: Point;
+  down: Point;
+}
+
+/** Larger photos read no better. */
+export const LONGEST_SIDE = 2400;
+
+export async function decodePhoto(bytes: Uint8Array): Promise<Photo> {
+  const { data, info } = await sharp(bytes, { limitInputPixels: LIMITS.pagePixels, autoOrient: true })
+    .flatten({ background: 'white' })
+    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .toColourspace('srgb')
+    .raw({ depth: 'uchar' })
+    .toBuffer({ resolveWithObject: true });
+  const { width, height, channels } = info;
+  const grey = new Uint8Array(width * height);
+  const withoutRed = new Uint8Array(width * height);
+  for (let at = 0; at < grey.length; at++) {
+    const red = data[at * channels] ?? 0;
+    grey[at] = 0.3 * red + 0.59 * (data[at * channels + 1] ?? 0) + 0.11 * (data[at * channels + 2] ?? 0);
+    withoutRed[at] = red;
+  }
+  return { grey: { width, height, pixels: grey }, withoutRed: { width, height, pixels: withoutRed } };
+}
+
+export async function resize(image: GreyImage, width: number, height: number): Promise<GreyImage> {
+  const raw = { width: image.width, height: image.height, channels: 1 } as const;
+  const pixels = await sharp(image.pixels, { raw }).resize(width, height, { fit: 'fill' }).greyscale().raw().toBuffer();
+  return { width, height, pixels };
+}
+
+export const placed = ({ origin, across, down }: Placement, { x, y }: Point): Point => ({
+  x: origin.x + x * across.x + y * down.x,
+  y: origin.y + x * across.y + y * down.y,
+});
+
+function shadeAt({ width, height, pixels }: GreyImage, atX: number, atY: number): number {
+  const x = clamp(atX - 0.5, 0, width - 1);
+  const y = clamp(atY - 0.5, 0, height - 1);
+  const column = Math.floor(x);
+  const row = Math.floor(y);
+  const at = row * width + column;
+  const upper = (pixels[at] ?? 0) * (1 - x + column) + (pixels[at + 1] ?? 0) * (x - column);
+  const lower = (pixels[at + width] ?? 0) * (1 - x + column) + (pixels[at + width + 1] ?? 0) * (x - column);
+  return upper * (1 - y + row) + lower * (y - row);
+}
+
+/** Cuts out a piece at any angle, slant and scale. Beyond the picture, its edge goes on. */
+export function cutOut(image: GreyImage, width: number, height: number, placement: Placement): GreyImage {
+  const pixels = new Uint8Array(width * height);
+  const { across } = placement;
+  for (let row = 0; row < height; row++) {
+    const { x, y } = placed(placement, { x: 0.5, y: row + 0.5 });
+    for (let column = 0; column < width; column++) {
+      pixels[row * width + column] = Math.round(shadeAt(image, x + column * across.x, y + column * across.y));
+    }
+  }
+  return { width, height, pixels };
+}
+
+/** The placement of a piece whose middle lies at `middle`, and whose rows run at `angle` (clockwise, in radians). */
+export function turnedAbout(middle: Point, angle: number, step: number, width: number, height: number): Placement {
+  const across = { x: step * Math.cos(angle), y: step * Math.sin(angle) };
+  const down = { x: -across.y, y: across.x };
+  return { origin: placed({ origin: middle, across, down }, { x: -width / 2, y: -height / 2 }), across, down };
+}
