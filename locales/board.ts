@@ -1,0 +1,3 @@
+import { defineStrings } from './define-strings';
+
+export const board = defineStrings({ en: {}, zh: {} });
