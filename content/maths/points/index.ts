@@ -1,21 +1,39 @@
 import type { MathsPoint } from '@/content/maths/knowledge-point';
 import { addingPoints } from './adding';
+import { algebraPoints } from './algebra';
+import { areaPoints } from './area';
 import { countingPoints } from './counting';
+import { dataPoints } from './data';
 import { decimalPoints } from './decimals';
+import { dividingPoints } from './dividing';
 import { fractionPoints } from './fractions';
 import { measurePoints } from './measures';
 import { multiplyingPoints } from './multiplying';
+import { percentagePoints } from './percentages';
+import { positionPoints } from './position';
+import { proportionPoints } from './proportion';
 import { reasoningPoints } from './reasoning';
 import { shapePoints } from './shapes';
+import { solidPoints } from './solids';
+import { timeAndMoneyPoints } from './time-and-money';
 
 export const mathsPoints: MathsPoint[] = [
   ...countingPoints,
   ...addingPoints,
   ...multiplyingPoints,
+  ...dividingPoints,
   ...fractionPoints,
   ...decimalPoints,
+  ...percentagePoints,
+  ...proportionPoints,
+  ...algebraPoints,
+  ...timeAndMoneyPoints,
   ...measurePoints,
   ...shapePoints,
+  ...positionPoints,
+  ...areaPoints,
+  ...solidPoints,
+  ...dataPoints,
   ...reasoningPoints,
 ];
 

@@ -1,0 +1,3 @@
+import type { MathsPoint } from '@/content/maths/knowledge-point';
+
+export const algebraPoints: MathsPoint[] = [];
