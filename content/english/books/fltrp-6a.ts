@@ -1,0 +1,80 @@
+import type { BookSource } from '@/content/english/source';
+import { say } from '@/shared/language';
+
+export const fltrp6a: BookSource = {
+  publisher: 'fltrp',
+  grade: 6,
+  term: 'autumn',
+  revision: 2024,
+  units: [
+    {
+      number: 1,
+      title: say('你怎样用钱？', 'What do you do with money?'),
+      pages: [2, 13],
+      topic: 'shopping',
+      scenario: 'at-the-shop',
+      words: `save; spend; pocket money; shopkeeper; golden touch; gold; everything; smile; clang; saving; crayon;
+        surprised`,
+      patterns: [],
+      listening: [],
+      speaking: [],
+    },
+    {
+      number: 2,
+      title: say('你有什么看法？', "What's your opinion?"),
+      pages: [14, 25],
+      topic: 'stories',
+      scenario: 'at-the-library',
+      words: 'opinion; fact; peel; health; than; grey; dinosaur; line; debate; fairy tale; explore; truth; reason',
+      patterns: [],
+      listening: [],
+      speaking: [],
+    },
+    {
+      number: 3,
+      title: say('奇妙的大自然', 'Wonderful nature'),
+      pages: [26, 37],
+      topic: 'nature',
+      scenario: 'planning-a-trip',
+      words: `desert; grassland; lake; natural; wonder; square kilometre; deep; plateau; waterfall; wide; famous;
+        traveller; interested; young`,
+      patterns: [],
+      listening: [],
+      speaking: [],
+    },
+    {
+      number: 4,
+      title: say('我们能做到！', 'We can do it!'),
+      pages: [38, 49],
+      topic: 'science',
+      scenario: 'green-team',
+      words: `invention; wheelchair; phone; tooth; easily; inventor; middle; bottom; fine; window; bird feeder;
+        cloth; string; glue; fold; fan; instrument; material; drum`,
+      patterns: [],
+      listening: [],
+      speaking: [],
+    },
+    {
+      number: 5,
+      title: say('健康很重要', 'Health matters'),
+      pages: [50, 61],
+      topic: 'health',
+      scenario: 'at-the-doctors',
+      words: 'matter#verb; fever; runny; sore; throat; headache; toothache; flu; virus; blackboard; dark; gladly',
+      patterns: [],
+      listening: [],
+      speaking: [],
+    },
+    {
+      number: 6,
+      title: say('看世界', 'See the world'),
+      pages: [62, 74],
+      topic: 'travel',
+      scenario: 'last-holiday',
+      words: 'view; bridge; neck; luck; speak; April; splash; pretty; cultural',
+      patterns: [],
+      listening: [],
+      speaking: [],
+    },
+  ],
+};

@@ -1,0 +1,72 @@
+import type { BookSource } from '@/content/english/source';
+import { say } from '@/shared/language';
+
+export const pepsl2a: BookSource = {
+  publisher: 'pepsl',
+  grade: 2,
+  term: 'autumn',
+  revision: null,
+  units: [
+    {
+      number: 1,
+      title: say('我的家人', 'My Family'),
+      topic: 'family',
+      scenario: 'family-photo',
+      words: 'brother; father; grandfather; grandmother; mother; sister; he; she; who',
+      patterns: [],
+      listening: [],
+      speaking: [],
+    },
+    {
+      number: 2,
+      title: say('男孩和女孩', 'Boys and Girls'),
+      topic: 'friends',
+      scenario: 'new-friend',
+      words: 'boy; classmate; friend; girl; man; woman; her; his; look; name; or',
+      patterns: [],
+      listening: [],
+      speaking: [],
+    },
+    {
+      number: 3,
+      title: say('我的朋友', 'My Friends'),
+      topic: 'friends',
+      scenario: 'my-best-friend',
+      words: 'big; handsome; pretty; short; tall; thin; does; new',
+      patterns: [],
+      listening: [],
+      speaking: [],
+    },
+    {
+      number: 4,
+      title: say('在社区里', 'In the Community'),
+      topic: 'places',
+      scenario: 'asking-the-way',
+      words: 'bookshop; hospital; park; school; supermarket; zoo; go; to',
+      patterns: [],
+      listening: [],
+      speaking: [],
+    },
+    {
+      number: 5,
+      title: say('在公园里', 'In the Park'),
+      topic: 'nature',
+      scenario: 'weekend-plans',
+      words: 'boat; flower; grass; hill; lake; tree',
+      patterns: [],
+      listening: [],
+      speaking: [],
+    },
+    {
+      number: 6,
+      title: say('快乐的节日', 'Happy Holidays'),
+      topic: 'festivals',
+      scenario: 'festival-visit',
+      words: `Christmas; Christmas tree; Father Christmas; New Year; card; present; for; happy; here; merry; thank;
+        too`,
+      patterns: [],
+      listening: [],
+      speaking: [],
+    },
+  ],
+};

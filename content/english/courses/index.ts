@@ -1,0 +1,3 @@
+import type { CourseSource } from '@/content/english/source';
+
+export const COURSES: CourseSource[] = [];

@@ -1,0 +1,5 @@
+export { englishCourses, englishEditions } from './catalogue';
+export { englishWords, sensesOf, type Word } from './lexicon';
+export { englishItem, unitMaterial, type UnitMaterial } from './material';
+export { englishPoints } from './points';
+export { englishQuizItems } from './quiz';

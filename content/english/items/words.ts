@@ -1,0 +1,74 @@
+import type { EnglishUnit } from '@/content/english/catalogue';
+import { sensesOf, type Word } from '@/content/english/lexicon';
+import { wordsIn } from '@/content/english/markup';
+import { SKILL_POINTS, topicPointId } from '@/content/english/points';
+import type { Item } from '@/shared/item';
+import { say } from '@/shared/language';
+import { instructed, itemBase, mixedChoice, randomFor, translated } from './item';
+
+const LAST_GRADE_WITH_TILES = 3;
+const WRONG_MEANINGS = 2;
+const SPARE_TILES = 2;
+const COMMON_LETTERS = [...'aeioubdlmnprst'];
+
+/** The meaning without any note that spells English out, such as "（复数 leaves）". */
+const cueOf = (word: Word) =>
+  word.meaning.replace(/（[a-z]+ ?的?([^）a-z]+)）/i, '（$1）').replace(/（[^）]*[a-z][^）]*）/gi, '');
+
+const meaningCharacters = (word: Word) =>
+  sensesOf(word.text).flatMap((sense) => sense.meaning.match(/(?![的地])\p{Script=Han}/gu) ?? []);
+
+/** Meanings that share a character may be near enough for both to be right, so they are never offered together. */
+function unlikeWords(word: Word, candidates: Word[]): Word[] {
+  const characters = new Set(meaningCharacters(word));
+  return candidates.filter((other) => !meaningCharacters(other).some((character) => characters.has(character)));
+}
+
+export function meaningItem(unit: EnglishUnit, word: Word): Item | null {
+  const others = randomFor(word.key).sample(unlikeWords(word, unit.words), WRONG_MEANINGS);
+  if (others.length < WRONG_MEANINGS) return null;
+  const base = itemBase(unit, 'meaning', word.key);
+  const options = [word, ...others].map((option) => ({ label: cueOf(option) }));
+  return {
+    ...base,
+    knowledgePointId: topicPointId(unit.source.topic),
+    type: 'choice',
+    prompt: instructed(say('选出正确的意思。', 'Choose the meaning.'), word.text),
+    answer: mixedChoice(options, base.id),
+    explanation: translated(say(word.meaning, word.text)),
+  };
+}
+
+function letterTiles(spelling: string): string[] {
+  const random = randomFor(spelling);
+  const unused = COMMON_LETTERS.filter((letter) => !spelling.toLowerCase().includes(letter));
+  const tiles = [...spelling, ...random.sample(unused, SPARE_TILES)];
+  return random.until(
+    () => random.shuffle(tiles),
+    (mixed) => !mixed.join('').includes(spelling),
+  );
+}
+
+/** Of a phrase, the child spells the longest word. Its sound, first letter and length tell synonyms apart. */
+export function spellingItem(unit: EnglishUnit, word: Word): Item | null {
+  const [spelling] = wordsIn(word.text)
+    .filter((part) => /^[A-Za-z][a-z]+$/.test(part))
+    .sort((a, b) => b.length - a.length);
+  if (!spelling) return null;
+  const blanked = word.text.replace(new RegExp(`\\b${spelling}\\b`), spelling.replace(/\B./g, ' _'));
+  const hasTiles = unit.grade <= LAST_GRADE_WITH_TILES;
+  return {
+    ...itemBase(unit, 'spell', word.key),
+    knowledgePointId: SKILL_POINTS.spelling,
+    type: 'fill',
+    prompt: instructed(say(`拼出完整的单词：${cueOf(word)}`, `Spell the whole word: ${cueOf(word)}`), blanked),
+    ...(word.picture && { figure: { kind: 'picture', name: word.picture } }),
+    heard: word.text,
+    answer: {
+      kind: 'words',
+      accepted: [...new Set([spelling, word.text])],
+      ...(hasTiles && { tiles: letterTiles(spelling) }),
+    },
+    explanation: translated(say(word.meaning, word.text)),
+  };
+}

@@ -1,0 +1,71 @@
+import type { Grade } from '@/shared/enums';
+import type { Item } from '@/shared/item';
+import { englishUnits, type EnglishUnit } from './catalogue';
+import { lessonIdOfItem } from './items/item';
+import { listeningItem } from './items/listening';
+import { toPattern, type Pattern } from './items/patterns';
+import { speakingItem, type SpeakingItem } from './items/speaking';
+import { meaningItem, spellingItem } from './items/words';
+import type { Word } from './lexicon';
+import type { ScenarioId } from './scenario-ids';
+
+/** Everything that the sections of one English lesson show. */
+export interface UnitMaterial {
+  lessonId: string;
+  grade: Grade;
+  words: Word[];
+  meanings: Item[];
+  spelling: Item[];
+  patterns: Pattern[];
+  listening: Item[];
+  speaking: SpeakingItem[];
+  scenarioId: ScenarioId;
+}
+
+/** A word that a book lists twice has a card in both units, but is asked about only in the first. */
+function newWords(unit: EnglishUnit): Word[] {
+  const earlier = englishUnits
+    .slice(0, englishUnits.indexOf(unit))
+    .filter(({ courseId }) => courseId === unit.courseId);
+  return unit.words.filter((word) => !earlier.some(({ words }) => words.includes(word)));
+}
+
+function buildMaterial(unit: EnglishUnit): UnitMaterial {
+  const { lessonId, grade, words, source } = unit;
+  const asked = newWords(unit);
+  const spoken = [...source.patterns.map((pattern) => pattern.reorder), ...source.speaking];
+  return {
+    lessonId,
+    grade,
+    words,
+    meanings: asked.flatMap((word) => meaningItem(unit, word) ?? []),
+    spelling: asked.flatMap((word) => spellingItem(unit, word) ?? []),
+    patterns: source.patterns.map((pattern) => toPattern(unit, pattern)),
+    listening: source.listening.map((line) => listeningItem(unit, line)),
+    speaking: spoken.map((line) => speakingItem(unit, line)),
+    scenarioId: source.scenario,
+  };
+}
+
+const unitsByLesson = new Map(englishUnits.map((unit) => [unit.lessonId, unit]));
+const built = new Map<string, UnitMaterial>();
+
+/** Undefined when the id is not an English lesson's. */
+export function unitMaterial(lessonId: string): UnitMaterial | undefined {
+  const unit = unitsByLesson.get(lessonId);
+  if (unit && !built.has(lessonId)) built.set(lessonId, buildMaterial(unit));
+  return built.get(lessonId);
+}
+
+export const itemsOf = ({ meanings, spelling, patterns, listening, speaking }: UnitMaterial): Item[] => [
+  ...meanings,
+  ...spelling,
+  ...patterns.flatMap(({ fill, reorder }) => [fill, reorder]),
+  ...listening,
+  ...speaking,
+];
+
+export function englishItem(itemId: string): Item | undefined {
+  const material = unitMaterial(lessonIdOfItem(itemId));
+  return material && itemsOf(material).find((item) => item.id === itemId);
+}
