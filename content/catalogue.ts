@@ -1,8 +1,10 @@
 import type { Grade } from '@/shared/enums';
 import type { Item } from '@/shared/item';
+import { seededRandom } from '@/shared/random';
 import type { Course, Edition, KnowledgePoint, Lesson, Unit } from './course';
 import { mathsEditions, mathsTextbooks } from './editions';
-import { generateProblem } from './maths/generate';
+import { englishCourses, englishEditions, englishPoints, englishQuizItems } from './english';
+import { drawQuiz, itemOf } from './maths/draw';
 import { mathsPoint, mathsPoints } from './maths/points';
 
 export interface PlacedLesson {
@@ -20,14 +22,15 @@ interface Pupil {
 const byId = <T extends { id: string }>(entries: T[]) => new Map(entries.map((entry) => [entry.id, entry]));
 
 /** Within a subject, grade and term, the commonest book comes first. */
-export const editions: Edition[] = [...mathsEditions];
+export const editions: Edition[] = [...mathsEditions, ...englishEditions];
 
-export const courses: Course[] = [...mathsTextbooks];
+export const courses: Course[] = [...mathsTextbooks, ...englishCourses];
 
 const editionsById = byId(editions);
 const coursesById = byId(courses);
 const pointsById = byId<KnowledgePoint>([
   ...mathsPoints.map(({ id, grade, name }): KnowledgePoint => ({ id, subject: 'maths', grade, name })),
+  ...englishPoints,
 ]);
 const lessonsById = new Map<string, PlacedLesson>(
   courses.flatMap((course) =>
@@ -46,15 +49,9 @@ export function coursesFor({ grade, mathsEditionId, englishEditionId }: Pupil): 
   return [...textbooks, ...courses.filter((course) => course.kind !== 'sync' && course.grade === grade)];
 }
 
-/** The same seed gives the same quiz. Questions in `avoidIds` are left out while others can be found. */
-export function quizItems(lesson: Lesson, seed: number, avoidIds: readonly string[] = []): Item[] {
-  return lesson.knowledgePointIds
-    .map(mathsPoint)
-    .flatMap((point) =>
-      [...point.generators, ...point.generators].map((generator, index) =>
-        generateProblem(point, generator, { seed: seed + index, difficulty: 2, focus: lesson.focuses[point.id] }),
-      ),
-    )
-    .filter(({ id }) => !avoidIds.includes(id))
-    .slice(0, lesson.quizSize);
+/** The same seed gives the same quiz. Questions in `seen` are left out while others can be found. */
+export function quizItems(lesson: Lesson, seed: number, seen: readonly string[] = []): Item[] {
+  if (findCourse(lesson.courseId)?.subject === 'english') return englishQuizItems(lesson, seed);
+  const { knowledgePointIds, focuses, quizSize: size } = lesson;
+  return drawQuiz(knowledgePointIds.map(mathsPoint), { size, focuses, seen, random: seededRandom(seed) }).map(itemOf);
 }
