@@ -8,6 +8,10 @@ export interface ColumnFigure {
   operands: (number | string)[];
   /** How many digits are written, right to left and row by row, each with its carry. The rest are empty boxes. */
   filled?: number | 'all';
+  /** For whole factors that end in zeros: lines up their other digits and leaves the zeros out to the right. */
+  zerosAside?: boolean;
+  /** Digits of the operands that are hidden in boxes, for a puzzle. */
+  blanks?: [operand: number, place: number][];
   /** Someone's own rows under the line, right or wrong, in place of the working. Each trailing space shifts a row left. */
   written?: string[];
 }

@@ -2,32 +2,7 @@ export type Tint = 'blue' | 'orange' | 'green' | 'red' | 'purple' | 'yellow' | '
 
 export type Point = [x: number, y: number];
 
-/** The small objects that the board can draw. */
-export const THINGS = [
-  'apple',
-  'star',
-  'ball',
-  'flower',
-  'fish',
-  'pencil',
-  'sweet',
-  'balloon',
-  'bird',
-  'rabbit',
-  'book',
-  'cup',
-  'car',
-  'tree',
-  'child',
-  'house',
-  'flag',
-  'stick',
-  'heart',
-  'circle',
-  'square',
-  'triangle',
-] as const;
-export type Thing = (typeof THINGS)[number];
+export type { Thing } from './things';
 
 export const range = (count: number) => Array.from({ length: count }, (_, index) => index);
 

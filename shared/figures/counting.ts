@@ -35,6 +35,8 @@ export interface QueueFigure {
   /** Words at the left and right ends, such as 前 and 后. */
   ends?: [Wording, Wording];
   perRow?: number;
+  /** "shelf" stands each row on a plank; "shop" also writes the labels on price tags. */
+  look?: 'shelf' | 'shop';
 }
 
 /** Parts: frame:N, empty, moved, crossed. */

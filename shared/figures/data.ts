@@ -31,6 +31,10 @@ export interface ChartFigure {
   series: { name?: Wording; values: (number | null)[] }[];
   /** Between grid lines, of which there should be 10 at most. */
   step: number;
+  /** The first grid line, above a break in the axis. */
+  from?: number;
+  /** Puts a line chart's first category on the upright axis, as for a proportion. */
+  fromOrigin?: boolean;
   unit?: Wording;
   /** Written at the end of the horizontal axis. */
   across?: Wording;

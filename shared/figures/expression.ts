@@ -5,6 +5,8 @@ export interface ExpressionFigure {
   kind: 'expression';
   /** A line that starts with "=" hangs out to the left, as in 脱式计算. */
   lines: Wording[];
+  /** Branches under a named span of the last line, as in 凑十法; "?" is an empty box. Parts: branch:0, branch:1. */
+  split?: { span: string; into: [Wording | number, Wording | number] };
 }
 
 export function expressionSpans(line: string): { text: string; name?: string }[] {

@@ -2,6 +2,7 @@ import type { Bilingual, Wording } from '@/shared/language';
 import type { ColumnFigure } from './column';
 import type { ArrayFigure, BondFigure, GroupsFigure, QueueFigure, TenFramesFigure, ThingsFigure } from './counting';
 import type { BagFigure, ChartFigure, PictogramFigure, PieFigure, TableFigure } from './data';
+import type { CardsFigure, LinksFigure, ShortDivisionFigure, VennFigure } from './diagrams';
 import type { DivisionFigure } from './division';
 import type { ExpressionFigure } from './expression';
 import type {
@@ -65,6 +66,10 @@ export type Figure = (
   | ChartFigure
   | PieFigure
   | BagFigure
+  | VennFigure
+  | LinksFigure
+  | CardsFigure
+  | ShortDivisionFigure
   | RowFigure
 ) & {
   /** Replaces the standard spoken description. */

@@ -7,6 +7,8 @@ export interface ClockFigure {
   hour: number;
   minute: number;
   second?: number;
+  /** A display such as 14:05 in place of the dial; its parts are hours and minutes. */
+  digital?: boolean;
   /** Shades the next so many minutes. */
   sweep?: number;
   /** Hands on: the minute hand moves by so many minutes; 5 by default. */

@@ -12,8 +12,8 @@ export interface NumberLineFigure {
   denominator?: number;
   /** The values that are written under their ticks. By default, as many as fit. */
   labels?: number[];
-  /** A dot, with its label above it. */
-  points?: { at: number; label?: Wording }[];
+  /** A dot, with its label or a thing above it. */
+  points?: { at: number; label?: Wording; thing?: Thing }[];
   jumps?: { from: number; to: number; label?: Wording }[];
   /** Words under the line in place of numbers, as on a timeline. */
   captions?: { at: number; label: Wording }[];

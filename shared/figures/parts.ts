@@ -171,6 +171,21 @@ function partsOf(figure: Figure): string[] {
       return numbered('slice', figure.slices.length);
     case 'bag':
       return figure.balls.flatMap(({ tint, count }) => (count > 0 ? tint : []));
+    case 'venn':
+      return ['left', 'both', 'right', ...numbered('ring', 2)];
+    case 'links':
+      return [
+        ...numbered('top', figure.top.length),
+        ...numbered('bottom', figure.bottom.length),
+        ...numbered('link', figure.links.length),
+      ];
+    case 'cards':
+      return [
+        ...numbered('group', figure.groups.length),
+        ...numbered('card', sum(figure.groups.map(({ cards }) => cards.length))),
+      ];
+    case 'shortDivision':
+      return [...numbered('divisor', figure.divisors.length), ...numbered('row', figure.divisors.length + 1)];
     case 'row':
       return figure.figures.flatMap((member, index) => [
         `figure:${index}`,

@@ -12,6 +12,8 @@ export interface BlocksFigure {
   kind: 'blocks';
   /** Up to 6. */
   rows: BlockRow[];
+  /** 小棒: loose sticks and bundles, up to hundreds, in place of blocks. */
+  sticks?: boolean;
   /** Crossed out in the first row. */
   crossed?: BlockRow;
   /** Hands on: the child bundles and breaks, and this place's count is reported; or builds a number, for "value". */

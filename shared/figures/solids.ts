@@ -35,6 +35,7 @@ export interface CubesFigure {
   heights: Heights;
   /** An eye and an arrow on that side. For "left" the stack is drawn from the left, so that those faces show. */
   eye?: Side;
+  tint?: Tint;
 }
 
 /** A flat view, or a cube's net. Parts: row:N, column:N, cell:ROW,COLUMN (those drawn). */
