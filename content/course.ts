@@ -30,9 +30,10 @@ export interface Lesson {
   /** Null when the lesson's own pages are unknown: the map then shows its unit's. */
   pageStart: number | null;
   pageEnd: number | null;
+  /** The main point comes first. */
   knowledgePointIds: string[];
-  /** The case of a point that this lesson teaches, by the point's id. */
-  focuses: Record<string, string>;
+  /** The cases of a point that this lesson teaches, by the point's id. A point left out is taught whole. */
+  focuses: Record<string, string[]>;
   quizSize: number;
   quizSeconds: number;
 }

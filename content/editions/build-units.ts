@@ -36,7 +36,7 @@ export function buildUnits(courseId: string, tables: UnitTable[]): Unit[] {
       pageStart: row.page ?? null,
       pageEnd: lastPageOf(row, table),
       knowledgePointIds: teachings.map(({ pointId }) => pointId),
-      focuses: Object.fromEntries(teachings.flatMap(({ pointId, focus }) => (focus ? [[pointId, focus]] : []))),
+      focuses: Object.fromEntries(teachings.flatMap(({ pointId, focus }) => (focus ? [[pointId, [focus]]] : []))),
       ...QUIZ,
     };
   };

@@ -23,7 +23,7 @@ export interface Wish {
 export interface QuizWish extends Pick<Wish, 'random' | 'seen'> {
   size: number;
   /** By the point's id, as a lesson holds them. */
-  focuses?: Record<string, string>;
+  focuses?: Record<string, string[]>;
 }
 
 const MAX_SEED = 2 ** 31;
@@ -112,7 +112,8 @@ export function drawQuiz(points: MathsPoint[], { size, focuses, random, seen }: 
     pointOfEachItem.map((point, index) => {
       const asks = index === size - 1 ? 'newType' : 'routine';
       const difficulty = quizDifficulty(index, size);
-      return { point, wish: { random, seen, asks, difficulty, focus: focuses?.[point.id] } };
+      const taught = focuses?.[point.id];
+      return { point, wish: { random, seen, asks, difficulty, focus: taught && random.pick(taught) } };
     }),
   );
 }
