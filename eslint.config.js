@@ -34,6 +34,7 @@ module.exports = defineConfig([
   {
     // The type checker already proves these, at a fraction of the cost.
     rules: {
+      '@typescript-eslint/no-redeclare': 'off',
       'import/namespace': 'off',
       'import/named': 'off',
       'import/default': 'off',

@@ -35,5 +35,8 @@ export type Verdict = (typeof VERDICTS)[number];
 export const MASTERY_LEVELS = ['mastered', 'shaky', 'weak'] as const;
 export type MasteryLevel = (typeof MASTERY_LEVELS)[number];
 
+export const EVIDENCE_SOURCES = ['lesson', 'quiz', 'paper'] as const;
+export type EvidenceSource = (typeof EVIDENCE_SOURCES)[number];
+
 export const ERROR_TYPES = ['calculation', 'concept', 'method', 'misread', 'notation', 'unanswered'] as const;
 export type ErrorType = (typeof ERROR_TYPES)[number];

@@ -7,6 +7,7 @@ export const LIMITS = {
   passwordMaxLength: 128,
   nicknameLength: 20,
   childrenPerAccount: 8,
+  bookPages: 200,
   messageLength: 300,
   answerLength: 120,
   recordingSeconds: 30,

@@ -24,5 +24,9 @@ export type NewChild = z.infer<typeof NewChild>;
 export const ChildChanges = ChildDetails.partial();
 export type ChildChanges = z.infer<typeof ChildChanges>;
 
+/** POST /children/:id/next-term takes the term being left, so that a repeat moves the child only once. */
+export const SchoolTerm = ChildDetails.pick({ grade: true, term: true });
+export type SchoolTerm = z.infer<typeof SchoolTerm>;
+
 export const ChildProfile = ChildDetails.extend({ id: z.uuid(), accountId: z.uuid(), createdAt: z.iso.datetime() });
 export type ChildProfile = z.infer<typeof ChildProfile>;

@@ -1,9 +1,15 @@
 import { z } from 'zod';
-import { COURSE_KINDS, GRADES, LESSON_STATUSES, SUBJECTS, TERMS } from '@/shared/enums';
+import { COURSE_KINDS, EVIDENCE_SOURCES, GRADES, LESSON_STATUSES, SUBJECTS, TERMS } from '@/shared/enums';
+import { LANGUAGES } from '@/shared/language';
+import { LIMITS } from '@/shared/limits';
 
 const pages = { pageStart: z.int().nullable(), pageEnd: z.int().nullable() };
 
-/** GET /editions, which takes `grade`, `term` and `language`, all optional. The commonest book comes first. */
+export const EditionFilter = z
+  .object({ grade: z.coerce.number().pipe(z.literal(GRADES)), term: z.enum(TERMS), language: z.enum(LANGUAGES) })
+  .partial();
+
+/** GET /editions. The commonest book comes first. */
 export const EditionSummary = z.object({
   id: z.string(),
   subject: z.enum(SUBJECTS),
@@ -34,7 +40,7 @@ export const MapUnit = z.object({
 });
 export type MapUnit = z.infer<typeof MapUnit>;
 
-/** GET /children/:id/courses. Titles are in the child's language. */
+/** Titles are in the child's language. */
 export const CourseSummary = z.object({
   id: z.string(),
   kind: z.enum(COURSE_KINDS),
@@ -49,9 +55,34 @@ export const CourseSummary = z.object({
 });
 export type CourseSummary = z.infer<typeof CourseSummary>;
 
+/** A point that is not yet mastered: how many of its latest problems the child solved alone, and where they last were. */
+export const WeakPoint = z.object({
+  id: z.string(),
+  name: z.string(),
+  right: z.int(),
+  total: z.int(),
+  source: z.enum(EVIDENCE_SOURCES),
+});
+export type WeakPoint = z.infer<typeof WeakPoint>;
+
+/** GET /children/:id/courses: the textbooks, then the courses that teach a weak point, weakest first, then the rest. */
+export const CourseCard = CourseSummary.extend({ weakPoint: WeakPoint.nullable() });
+export type CourseCard = z.infer<typeof CourseCard>;
+
 /** GET /children/:id/courses/:courseId */
-export const CourseMap = CourseSummary.extend({ units: z.array(MapUnit) });
+export const CourseMap = CourseSummary.extend({
+  units: z.array(MapUnit),
+  schoolPage: z.int().nullable(),
+  schoolLessonId: z.string().nullable(),
+});
 export type CourseMap = z.infer<typeof CourseMap>;
+
+/** PUT /children/:id/courses/:courseId/school-page. Null restores the locks; a lesson suits a book without pages. */
+export const SchoolPlace = z.union([
+  z.object({ page: z.int().min(1).max(LIMITS.bookPages).nullable() }),
+  z.object({ lessonId: z.string().max(128) }),
+]);
+export type SchoolPlace = z.infer<typeof SchoolPlace>;
 
 const SubjectHome = z.object({
   textbook: CourseSummary,
@@ -59,7 +90,7 @@ const SubjectHome = z.object({
   next: z.object({ courseId: z.string(), lesson: MapLesson, unit: MapUnit.omit({ lessons: true }) }).nullable(),
   /** Mistake Book entries that are not yet mastered, and how many of those are due for review. */
   mistakes: z.object({ open: z.int(), due: z.int() }),
-  weakestPoint: z.object({ id: z.string(), name: z.string(), source: z.enum(['lesson', 'quiz', 'paper']) }).nullable(),
+  weakestPoint: WeakPoint.nullable(),
 });
 export type SubjectHome = z.infer<typeof SubjectHome>;
 

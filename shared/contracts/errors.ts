@@ -19,6 +19,9 @@ export const ErrorCode = z.enum([
   'lessonLocked',
   'subscriptionNeeded',
   'dailyLimit',
+  'bedtime',
+  'unknownActivationCode',
+  'usedActivationCode',
 ]);
 export type ErrorCode = z.infer<typeof ErrorCode>;
 

@@ -1,0 +1,10 @@
+import { ensureAccount, updateAccount } from '@/server/account/queries';
+import { hashPassword } from '@/server/auth/passwords';
+import type { Store } from '@/server/services';
+import { DEMO_SIGN_IN } from './demo-sign-in';
+
+/** The password is set at every start, so that the printed one works even after someone has changed it. */
+export async function ensureDemoAccount({ db, clock }: Store) {
+  const { id } = await ensureAccount(db, DEMO_SIGN_IN.identifier, clock.now());
+  return updateAccount(db, id, { passwordHash: await hashPassword(DEMO_SIGN_IN.password) });
+}

@@ -1,0 +1,23 @@
+import { createDevServer } from './create-dev-server';
+import { databaseName, ensureDatabase, findDatabaseAddress } from './database';
+import { ensureDemoAccount } from './demo-account';
+import { DEMO_SIGN_IN } from './demo-sign-in';
+import { codeIn, type Deliver } from './outbox';
+
+const printMessage: Deliver = (message) => {
+  const code = codeIn(message);
+  console.log(code ? `Code for ${message.to}: ${code}` : `To ${message.to}: ${message.text}`);
+};
+
+/** Starts the dev server on the developer's own database, and says how to get in. */
+export async function launchDevServer() {
+  const DATABASE_URL = await findDatabaseAddress();
+  await ensureDatabase(DATABASE_URL);
+  const server = await createDevServer({ environment: { ...process.env, DATABASE_URL }, onMessage: printMessage });
+  await ensureDemoAccount(server.services);
+
+  console.log(`Thinkling API  http://localhost:${server.port} (database "${databaseName(DATABASE_URL)}")`);
+  for (const notice of server.notices) console.log(`Stand-in       ${notice}`);
+  console.log(`Demo sign-in   ${DEMO_SIGN_IN.identifier}, password ${DEMO_SIGN_IN.password}`);
+  return server;
+}

@@ -1,0 +1,160 @@
+CREATE TYPE "public"."term" AS ENUM('autumn', 'spring');--> statement-breakpoint
+CREATE TYPE "public"."language" AS ENUM('zh', 'en');--> statement-breakpoint
+CREATE TYPE "public"."subject" AS ENUM('maths', 'english');--> statement-breakpoint
+CREATE TYPE "public"."lesson_status" AS ENUM('locked', 'available', 'inProgress', 'completed');--> statement-breakpoint
+CREATE TYPE "public"."evidence_outcome" AS ENUM('alone', 'helped', 'missed');--> statement-breakpoint
+CREATE TYPE "public"."evidence_source" AS ENUM('lesson', 'quiz', 'paper');--> statement-breakpoint
+CREATE TYPE "public"."error_type" AS ENUM('calculation', 'concept', 'method', 'misread', 'notation', 'unanswered');--> statement-breakpoint
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_user_id" text NOT NULL,
+	"password_hash" text,
+	"subscription_expires_at" timestamp with time zone,
+	"time_zone" text DEFAULT 'Asia/Shanghai' NOT NULL,
+	"limits" jsonb,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "accounts_auth_user_id" UNIQUE("auth_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "auth_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL,
+	"may_set_password_until" timestamp with time zone,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"identifier_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries_left" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "activation_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"plan_id" text NOT NULL,
+	"issued_at" timestamp with time zone NOT NULL,
+	"account_id" uuid,
+	"redeemed_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "active_minutes" (
+	"child_id" uuid NOT NULL,
+	"minute" timestamp with time zone NOT NULL,
+	CONSTRAINT "active_minutes_pkey" PRIMARY KEY("child_id","minute")
+);
+--> statement-breakpoint
+CREATE TABLE "child_profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"nickname" text NOT NULL,
+	"avatar" text NOT NULL,
+	"grade" integer NOT NULL,
+	"term" "term" NOT NULL,
+	"maths_edition_id" text NOT NULL,
+	"english_edition_id" text NOT NULL,
+	"language" "language" NOT NULL,
+	"consent_version" integer NOT NULL,
+	"consented_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "lesson_progress" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"child_id" uuid NOT NULL,
+	"lesson_id" text NOT NULL,
+	"course_id" text NOT NULL,
+	"status" "lesson_status" NOT NULL,
+	"last_message_index" integer DEFAULT 0 NOT NULL,
+	"stars" integer DEFAULT 0 NOT NULL,
+	"completed_at" timestamp with time zone,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "school_places" (
+	"child_id" uuid NOT NULL,
+	"course_id" text NOT NULL,
+	"page" integer,
+	"lesson_id" text,
+	CONSTRAINT "school_places_pkey" PRIMARY KEY("child_id","course_id")
+);
+--> statement-breakpoint
+CREATE TABLE "evidence" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "evidence_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"child_id" uuid NOT NULL,
+	"subject" "subject" NOT NULL,
+	"knowledge_point_id" text NOT NULL,
+	"outcome" "evidence_outcome" NOT NULL,
+	"source" "evidence_source" NOT NULL,
+	"source_id" uuid NOT NULL,
+	"problem_id" text NOT NULL,
+	"misconception_id" text,
+	"question" jsonb NOT NULL,
+	"given" text,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "mistake_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"child_id" uuid NOT NULL,
+	"subject" "subject" NOT NULL,
+	"item_id" text NOT NULL,
+	"item" jsonb NOT NULL,
+	"source_text" text NOT NULL,
+	"given" text,
+	"knowledge_point_id" text NOT NULL,
+	"error_type" "error_type" NOT NULL,
+	"misconception_id" text,
+	"source" "evidence_source" NOT NULL,
+	"source_id" uuid NOT NULL,
+	"missed_at" timestamp with time zone NOT NULL,
+	"mastered" boolean DEFAULT false NOT NULL,
+	"due_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "quiz_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"child_id" uuid NOT NULL,
+	"lesson_id" text NOT NULL,
+	"course_id" text NOT NULL,
+	"subject" "subject" NOT NULL,
+	"quiz_seconds" integer NOT NULL,
+	"items" jsonb NOT NULL,
+	"answers" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"score" integer DEFAULT 0 NOT NULL,
+	"total" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"started_at" timestamp with time zone,
+	"submitted_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limit_counters" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activation_codes" ADD CONSTRAINT "activation_codes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "active_minutes" ADD CONSTRAINT "active_minutes_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "child_profiles" ADD CONSTRAINT "child_profiles_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "school_places" ADD CONSTRAINT "school_places_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evidence" ADD CONSTRAINT "evidence_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mistake_entries" ADD CONSTRAINT "mistake_entries_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_attempts" ADD CONSTRAINT "quiz_attempts_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "auth_tokens_account" ON "auth_tokens" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_expiry" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "activation_codes_account" ON "activation_codes" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "child_profiles_account" ON "child_profiles" USING btree ("account_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "lesson_progress_lesson" ON "lesson_progress" USING btree ("child_id","lesson_id");--> statement-breakpoint
+CREATE INDEX "lesson_progress_course" ON "lesson_progress" USING btree ("child_id","course_id");--> statement-breakpoint
+CREATE INDEX "lesson_progress_completed" ON "lesson_progress" USING btree ("child_id","completed_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "evidence_problem" ON "evidence" USING btree ("source_id","problem_id");--> statement-breakpoint
+CREATE INDEX "evidence_point" ON "evidence" USING btree ("child_id","knowledge_point_id","created_at");--> statement-breakpoint
+CREATE INDEX "evidence_recent" ON "evidence" USING btree ("child_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "mistake_entries_item" ON "mistake_entries" USING btree ("child_id","item_id");--> statement-breakpoint
+CREATE INDEX "mistake_entries_open" ON "mistake_entries" USING btree ("child_id","mastered","subject","due_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "quiz_attempts_open" ON "quiz_attempts" USING btree ("child_id","lesson_id") WHERE "quiz_attempts"."submitted_at" is null;--> statement-breakpoint
+CREATE INDEX "quiz_attempts_submitted" ON "quiz_attempts" USING btree ("child_id","submitted_at");

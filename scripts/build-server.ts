@@ -1,0 +1,28 @@
+import { cp, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { build } from 'esbuild';
+import { runProgram } from '@/server/process';
+
+const ENTRIES = { index: 'server/index.ts', operator: 'server/operator/index.ts' };
+const PRODUCT_SOURCE = /^(server|drizzle|content|shared)\//;
+
+runProgram(async () => {
+  const outdir = 'dist/server';
+  await rm(outdir, { recursive: true, force: true });
+  const { metafile } = await build({
+    entryPoints: ENTRIES,
+    outdir,
+    outExtension: { '.js': '.mjs' },
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    packages: 'external',
+    metafile: true,
+  });
+  const strays = Object.keys(metafile.inputs).filter((file) => !PRODUCT_SOURCE.test(file));
+  if (strays.length > 0) throw new Error(`The server bundle must not hold ${strays.join(', ')}`);
+  await cp('drizzle/migrations', path.join(outdir, 'migrations'), { recursive: true });
+  console.log(`Built the server in ${outdir}`);
+});

@@ -1,0 +1,32 @@
+import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { activeMinutes } from '@/drizzle/schema/children';
+import type { Database } from '@/server/database/connection';
+import type { Store } from '@/server/services';
+import { MINUTE, shifted } from '@/server/time';
+
+/** A pause up to this long between two answers was thinking. A longer one was time away. */
+const THINKING_TIME = 3 * MINUTE;
+
+const minuteOf = (time: Date) => shifted(time, -(time.getTime() % MINUTE));
+
+async function fillMinutes(db: Database, childId: string, first: Date | SQL, last: Date): Promise<void> {
+  await db
+    .insert(activeMinutes)
+    .select(sql`select ${childId}::uuid, generate_series(${first}::timestamptz, ${last}::timestamptz, '1 minute')`)
+    .onConflictDoNothing();
+}
+
+/** Call it when the child does something, never when a timer does. */
+export function recordActivity({ db, clock }: Store, childId: string): Promise<void> {
+  const now = minuteOf(clock.now());
+  const isRecent = and(eq(activeMinutes.childId, childId), gte(activeMinutes.minute, shifted(now, -THINKING_TIME)));
+  const lastActive = sql`(select max(${activeMinutes.minute}) from ${activeMinutes} where ${isRecent})`;
+  return fillMinutes(db, childId, sql`least(${lastActive}, ${now})`, now);
+}
+
+/** For work that the server hears of afterwards, such as a quiz. */
+export const recordActiveSpan = (db: Database, childId: string, from: Date, to: Date) =>
+  fillMinutes(db, childId, minuteOf(from), minuteOf(to));
+
+export const minutesSince = (db: Database, childId: string, since: Date): Promise<number> =>
+  db.$count(activeMinutes, and(eq(activeMinutes.childId, childId), gte(activeMinutes.minute, since)));

@@ -1,0 +1,18 @@
+import express, { Router } from 'express';
+
+/** Expo puts a hash of the content in the name of every bundle and asset. */
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]+$/;
+
+export function webApp(folder: string): Router {
+  const files = express.static(folder, {
+    index: false,
+    redirect: false,
+    setHeaders: (response, file) =>
+      response.setHeader('Cache-Control', HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+  });
+  return Router()
+    .get(['/', '/app{/*screen}'], (_request, response) =>
+      response.set('Cache-Control', 'no-cache').sendFile('index.html', { root: folder }),
+    )
+    .use(files);
+}

@@ -1,0 +1,19 @@
+import { accountRoutes } from './account/routes';
+import { activityRoutes } from './activity/routes';
+import { authRoutes } from './auth/routes';
+import { billingRoutes } from './billing/routes';
+import { childRoutes } from './children/routes';
+import { courseRoutes } from './courses/routes';
+import type { Route } from './http/route';
+import { statusRoutes } from './status/routes';
+
+/** The whole API. Its reference and the tests of access and bad input all walk this table. */
+export const routes: Route[] = [
+  ...statusRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...billingRoutes,
+  ...childRoutes,
+  ...activityRoutes,
+  ...courseRoutes,
+];
