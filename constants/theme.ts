@@ -19,3 +19,10 @@ export const TONES = {
 export type Tone = keyof typeof TONES;
 
 export const SUBJECT_TONES = { maths: 'primary', english: 'english' } as const satisfies Record<string, Tone>;
+
+export const SUBJECT_ICONS = { maths: 'calculate', english: 'translate' } as const;
+
+export const LEVEL_TONES = { mastered: 'success', shaky: 'warning', weak: 'error' } as const satisfies Record<
+  string,
+  Tone
+>;

@@ -10,3 +10,6 @@ export const say = (zh: string, en: string): Bilingual => ({ zh, en });
 
 export const inLanguage = (wording: Wording, language: Language): string =>
   typeof wording === 'string' ? wording : wording[language];
+
+/** Each in its own language, so that anyone can find theirs. */
+export const LANGUAGE_NAMES: Bilingual = { zh: '中文', en: 'English' };

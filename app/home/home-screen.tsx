@@ -1,0 +1,26 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { HomeTabRoutes } from '@/app/navigation/routes';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen } from '@/components/ui/screen';
+import { useChild } from '@/hooks/use-child';
+import { useHomeQuery } from '@/lib/api/courses';
+import { ContinueCard } from './continue-card';
+import { Greeting } from './greeting';
+import { TextbookCard } from './textbook-card';
+
+export function HomeScreen({ route: { name: subject } }: BottomTabScreenProps<HomeTabRoutes>) {
+  const home = useHomeQuery(useChild().id);
+  return (
+    <Screen aboveTabs>
+      <Greeting stars={home.currentData?.stars} />
+      <QueryView query={home} skeleton={['hero', 'row', 'line', 'card', 'card']}>
+        {({ [subject]: overview }) => (
+          <>
+            <ContinueCard subject={subject} {...overview} />
+            <TextbookCard textbook={overview.textbook} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import { clsx } from 'clsx';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PauseNotice } from '@/components/chat/pause-notice';
+import { ReportSheet } from '@/components/chat/report-sheet';
+import { VoiceToggle } from '@/components/chat/voice-toggle';
+import { Button } from '@/components/ui/button';
+import { ProgressHeader } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
+import { Frame } from '@/components/ui/screen';
+import { useScreenSize } from '@/hooks/use-screen-size';
+import type { TutorMessage, TutorSession } from '@/shared/contracts/tutor';
+import { BoardPanel } from './board-panel';
+import { BreathingSheet } from './breathing-sheet';
+import { Composer } from './composer';
+import { LessonChat } from './lesson-chat';
+import { Summary } from './summary';
+import type { BoardAnswer } from './use-composer';
+import { useLesson } from './use-lesson';
+
+type Overlay = { kind: 'report'; message: TutorMessage } | { kind: 'break' | 'scratch' | 'summary' };
+
+export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () => void }) {
+  const { t } = useTranslation();
+  const lesson = useLesson(opened, reopen);
+  const { isWide } = useScreenSize();
+  const [overlay, setOverlay] = useState<Overlay>();
+  const [boardAnswer, setBoardAnswer] = useState<BoardAnswer>();
+  const {
+    session,
+    pause,
+    reply: [latest],
+    send,
+  } = lesson;
+  const { stage } = session;
+  const close = () => setOverlay(undefined);
+
+  if (!stage) return null;
+  if (stage.summary && overlay?.kind === 'summary') return <Summary session={session} summary={stage.summary} />;
+
+  const { awaiting, board } = stage;
+  const isScratching = overlay?.kind === 'scratch';
+  const boardPanel = board && (
+    <BoardPanel
+      board={board}
+      part={stage.part}
+      lastTurn={lesson.lastTurn}
+      isScratching={isScratching}
+      onToggleScratch={() => setOverlay(isScratching ? undefined : { kind: 'scratch' })}
+      handsOn={
+        awaiting?.kind === 'answer' && awaiting.handsOn
+          ? { key: awaiting.key, onAnswer: (text) => setBoardAnswer({ key: awaiting.key, text }) }
+          : undefined
+      }
+    />
+  );
+
+  return (
+    <Frame wide={isWide}>
+      <ProgressHeader segments={stage.progress}>
+        <IconButton
+          icon="outlined-flag"
+          color="muted"
+          label={t('lesson.report.open')}
+          disabled={!latest}
+          onPress={() => latest && setOverlay({ kind: 'report', message: latest })}
+        />
+        <VoiceToggle />
+      </ProgressHeader>
+      <View className={clsx('flex-1', isWide && 'flex-row pb-4 pr-4')}>
+        {isWide && boardPanel}
+        <View className="flex-1">
+          <View className="flex-1">
+            {!isWide && boardPanel}
+            <LessonChat lesson={lesson} />
+          </View>
+          <View className={clsx('max-h-[60%] border-border bg-surface', isWide ? 'rounded-card border' : 'border-t')}>
+            {pause && (
+              <View className="p-3">
+                <PauseNotice pause={pause} onRetry={lesson.retry} />
+              </View>
+            )}
+            {!pause && stage.summary && (
+              <Button
+                className="m-3"
+                icon="emoji-events"
+                label={t('lesson.summary.open')}
+                onPress={() => setOverlay({ kind: 'summary' })}
+              />
+            )}
+            {!pause && awaiting && (
+              <Composer
+                key={awaiting.key}
+                awaiting={awaiting}
+                offer={stage.offer}
+                boardAnswer={boardAnswer}
+                isWaiting={lesson.isWaiting}
+                isBusyElsewhere={overlay !== undefined}
+                onBreak={() => setOverlay({ kind: 'break' })}
+                send={(turn) => {
+                  close();
+                  send(turn);
+                }}
+              />
+            )}
+          </View>
+        </View>
+      </View>
+      {overlay?.kind === 'report' && <ReportSheet sessionId={session.id} message={overlay.message} onClose={close} />}
+      {overlay?.kind === 'break' && (
+        <BreathingSheet
+          onReady={() => {
+            close();
+            send({ action: 'rested', text: t('lesson.breathing.ready') });
+          }}
+        />
+      )}
+    </Frame>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Chip } from '@/components/ui/chip';
+import type { IconName } from '@/components/ui/icon';
+import type { SendTurn } from '@/hooks/use-conversation';
+import type { Awaiting, LessonStage } from '@/shared/contracts/tutor';
+
+interface ReplyChipsProps {
+  awaiting: Awaiting;
+  offer: LessonStage['offer'];
+  isWaiting: boolean;
+  isInWords: boolean;
+  onToggleWords: () => void;
+  onBreak: () => void;
+  send: SendTurn;
+}
+
+export function ReplyChips({
+  awaiting: { kind },
+  offer,
+  isWaiting,
+  isInWords,
+  onToggleWords,
+  onBreak,
+  send,
+}: ReplyChipsProps) {
+  const { t } = useTranslation();
+
+  function saying(action: 'hint' | 'repeat' | 'stillThinking' | 'skip', icon: IconName) {
+    const text = t(`lesson.${action}`);
+    return <Chip icon={icon} label={text} disabled={isWaiting} onPress={() => send({ action, text })} />;
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-3 -mb-1 grow-0"
+      contentContainerClassName="gap-1.5 px-3"
+    >
+      {offer === 'stillThinking' && saying('stillThinking', 'hourglass-top')}
+      {offer === 'break' && <Chip icon="self-improvement" label={t('lesson.takeBreak')} onPress={onBreak} />}
+      {kind !== 'continue' && saying('hint', 'lightbulb')}
+      {saying('repeat', 'replay')}
+      {kind === 'explanation' ? (
+        saying('skip', 'skip-next')
+      ) : (
+        <Chip
+          icon={isInWords ? 'dialpad' : 'keyboard'}
+          label={t(isInWords ? 'lesson.backToAnswer' : 'lesson.ask')}
+          onPress={onToggleWords}
+        />
+      )}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Spring } from '@/components/ui/motion';
+import { Pill } from '@/components/ui/tinted';
+
+const SHOWN_MS = 2600;
+
+const LOOKS = {
+  right: { icon: 'check-circle', tone: 'success' },
+  partial: { icon: 'check', tone: 'success' },
+  form: { icon: 'auto-fix-high', tone: 'primary' },
+  wrong: { icon: 'lightbulb', tone: 'warning' },
+} as const;
+
+/** Springs onto the board's edge as soon as an answer is marked, and leaves before the next one. */
+export function VerdictStamp({ verdict }: { verdict: keyof typeof LOOKS }) {
+  const { t } = useTranslation();
+  const [isShown, setIsShown] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsShown(false), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    isShown && (
+      <View
+        role="status"
+        aria-live="polite"
+        className="pointer-events-none absolute -bottom-3.5 left-0 right-0 items-center"
+      >
+        <Spring>
+          <View className="rounded-full border-2 border-background">
+            <Pill {...LOOKS[verdict]} label={t(`lesson.verdict.${verdict}`)} />
+          </View>
+        </Spring>
+      </View>
+    )
+  );
+}

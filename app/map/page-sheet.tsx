@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { Callout, IconTile } from '@/components/ui/tinted';
+import { SUBJECT_TONES } from '@/constants/theme';
+import { digitsIn } from '@/lib/digits';
+import type { CourseMap, MapLesson } from '@/shared/contracts/courses';
+import { LIMITS } from '@/shared/limits';
+import { lessonsAtPage } from '@/shared/unlocking';
+import { STATUS_ICONS } from './lesson-stop';
+import { SchoolPlaceButton } from './school-place-button';
+
+interface PageSheetProps {
+  course: CourseMap;
+  onPick: (lesson: MapLesson) => void;
+  onClose: () => void;
+}
+
+/** Finds a page's lesson. When that is locked, a parent can say that school has reached it. */
+export function PageSheet({ course: { id, subject, units, schoolLessonId }, onPick, onClose }: PageSheetProps) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const page = Number(typed);
+  const lastPage = units[units.length - 1]?.pageEnd ?? LIMITS.bookPages;
+  const found = page >= 1 && page <= lastPage ? lessonsAtPage(units, page) : [];
+  const schoolLesson = units.flatMap(({ lessons }) => lessons).find((lesson) => lesson.id === schoolLessonId);
+
+  return (
+    <Sheet title={t('map.goToPage')} onClose={onClose}>
+      <TextField
+        label={t('map.pageNumber')}
+        variant="heading"
+        value={typed}
+        onChangeText={(text) => setTyped(digitsIn(text))}
+        error={typed && found.length === 0 ? t('map.noSuchPage', { page }) : undefined}
+        inputMode="numeric"
+        maxLength={3}
+        autoFocus
+      />
+      {found.length > 0 && (
+        <Card className="gap-3">
+          {found.map((lesson) => (
+            <ListRow
+              key={lesson.id}
+              leading={
+                <IconTile
+                  icon={STATUS_ICONS[lesson.status]}
+                  tone={lesson.status === 'locked' ? 'neutral' : SUBJECT_TONES[subject]}
+                />
+              }
+              title={lesson.title}
+              detail={t(`map.status.${lesson.status}`)}
+              onPress={lesson.status === 'locked' ? undefined : () => onPick(lesson)}
+            />
+          ))}
+        </Card>
+      )}
+      {found.some(({ status }) => status === 'locked') && (
+        <>
+          <Text color="muted">{t('map.schoolIsAhead')}</Text>
+          <SchoolPlaceButton icon="lock-open" label={t('map.schoolIsOn', { page })} courseId={id} place={{ page }} />
+        </>
+      )}
+      {schoolLesson && (
+        <>
+          <Callout tone="success" icon="lock-open" text={t('map.openedForSchool', { title: schoolLesson.title })} />
+          <SchoolPlaceButton variant="quiet" label={t('map.clearSchoolPage')} courseId={id} place={{ page: null }} />
+        </>
+      )}
+    </Sheet>
+  );
+}

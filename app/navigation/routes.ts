@@ -1,0 +1,30 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type HomeTabRoutes = { maths: undefined; english: undefined };
+
+/** Parameters are strings, since they stand in the web app's address. */
+export type Routes = {
+  SignIn: undefined;
+  Home: NavigatorScreenParams<HomeTabRoutes> | undefined;
+  ChildPicker: undefined;
+  AddChild: undefined;
+  EditChild: { childId: string };
+  Parent: undefined;
+  CourseMap: { courseId: string };
+  Lesson: { lessonId: string };
+  Practice: { sessionId: string };
+  Quiz: { lessonId: string };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+/** A screen with its parameters. */
+export type Destination = { [Name in keyof Routes]: { name: Name; params: Routes[Name] } }[keyof Routes];
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- this is how React Navigation learns the routes
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,32 @@
+import type { ComponentType } from 'react';
+import { AddChildScreen } from '@/app/children/add-child-screen';
+import { ChildPickerScreen } from '@/app/children/child-picker-screen';
+import { EditChildScreen } from '@/app/children/edit-child-screen';
+import { HomeTabs } from '@/app/home/home-tabs';
+import { LessonScreen, PracticeScreen } from '@/app/lesson/lesson-screen';
+import { MapScreen } from '@/app/map/map-screen';
+import { ParentScreen } from '@/app/parent/parent-screen';
+import { QuizScreen } from '@/app/quiz/quiz-screen';
+import { SignInScreen } from '@/app/sign-in/sign-in-screen';
+import type { Routes, ScreenProps } from './routes';
+
+/** "family" needs a sign-in, "child" a chosen child as well, and "parent" the parent gate. */
+export type Access = 'signedOut' | 'anyone' | 'family' | 'child' | 'parent';
+
+type Screens = {
+  [Name in keyof Routes]: { path: string; access: Access; component: ComponentType<ScreenProps<Name>> };
+};
+
+/** The app opens on the first screen that may be shown. */
+export const SCREENS: Screens = {
+  SignIn: { path: 'sign-in', access: 'signedOut', component: SignInScreen },
+  Home: { path: 'home', access: 'child', component: HomeTabs },
+  ChildPicker: { path: 'children', access: 'family', component: ChildPickerScreen },
+  AddChild: { path: 'parent/new-child', access: 'parent', component: AddChildScreen },
+  EditChild: { path: 'parent/children/:childId', access: 'parent', component: EditChildScreen },
+  Parent: { path: 'parent', access: 'parent', component: ParentScreen },
+  CourseMap: { path: 'courses/:courseId', access: 'child', component: MapScreen },
+  Lesson: { path: 'lessons/:lessonId', access: 'child', component: LessonScreen },
+  Practice: { path: 'practice/:sessionId', access: 'child', component: PracticeScreen },
+  Quiz: { path: 'lessons/:lessonId/quiz', access: 'child', component: QuizScreen },
+};

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { lessonDestination } from '@/app/navigation/lesson-destination';
+import { ItemReview } from '@/components/answer/item-review';
+import { Button } from '@/components/ui/button';
+import { HeroCard } from '@/components/ui/card';
+import { Confetti } from '@/components/ui/confetti';
+import { Header } from '@/components/ui/header';
+import { Spring } from '@/components/ui/motion';
+import { ProgressRing } from '@/components/ui/progress';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { Stars } from '@/components/ui/stars';
+import { Text } from '@/components/ui/text';
+import { Callout } from '@/components/ui/tinted';
+import { useCheer } from '@/hooks/use-cheer';
+import { useOnceFor } from '@/hooks/use-once-for';
+import { useOpen } from '@/hooks/use-open';
+import { useAppDispatch, useIsOnline } from '@/hooks/use-store';
+import { useReadToYoungChild } from '@/hooks/use-voice';
+import { deadlineOf, mistakesKept, type HeldQuiz } from '@/lib/store/quizzes';
+import { scoreQuiz } from '@/shared/quiz';
+
+export function QuizResult({ held }: { held: HeldQuiz }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const open = useOpen();
+  const cheer = useCheer();
+  const readOut = useReadToYoungChild();
+  const isOnline = useIsOnline();
+  const {
+    quiz: { id, items, subject, title, lessonId, courseId },
+    answers,
+  } = held;
+  const { score, total, passed, stars, marks } = scoreQuiz(items, answers);
+  const missed = items.filter((_, index) => !marks[index]);
+  const heading = t(score === total ? 'quiz.perfect' : passed ? 'quiz.passed' : 'quiz.notPassed');
+
+  useOnceFor(id, () => {
+    if (passed) void cheer('finished');
+    readOut(heading);
+  });
+
+  const goToMap = () =>
+    navigation.reset({
+      index: 1,
+      routes: [
+        { name: 'Home', params: { screen: subject } },
+        { name: 'CourseMap', params: { courseId } },
+      ],
+    });
+
+  return (
+    <>
+      <Screen
+        header={<Header title={t('quiz.title')} detail={title} />}
+        footer={
+          <>
+            {!passed && (
+              <Button
+                variant={subject}
+                icon="replay"
+                label={t('quiz.redo')}
+                onPress={() => open(lessonDestination(subject, lessonId), 'instead')}
+              />
+            )}
+            <Button variant={passed ? subject : 'secondary'} icon="map" label={t('quiz.toMap')} onPress={goToMap} />
+          </>
+        }
+      >
+        <HeroCard subject={subject} className="items-center gap-1 py-5">
+          <ProgressRing tone="onFill" size="large" share={score / total} text={`${score}/${total}`} />
+          <Spring>
+            <Stars count={stars} size="huge" />
+          </Spring>
+          <Text variant="heading" color="onFill" role="heading" className="text-center">
+            {heading}
+          </Text>
+          <Text color="onFill" className="text-center">
+            {t(passed ? 'quiz.passedDetail' : 'quiz.notPassedDetail')}
+          </Text>
+        </HeroCard>
+        {held.submittedAt === deadlineOf(held) && <Callout tone="primary" icon="timer" text={t('quiz.timeUp')} />}
+        {held.unsent.length > 0 && !isOnline && (
+          <Callout tone="warning" icon="cloud-off" text={t('quiz.waitingToSync')} />
+        )}
+        {missed.length > 0 && (
+          <Section title={t('quiz.review')}>
+            {held.mistakeIds.length > 0 ? (
+              <Callout tone="success" icon="bookmark-added" text={t('quiz.kept')} />
+            ) : (
+              <Button
+                variant="secondary"
+                icon="bookmark-add"
+                label={t('quiz.keep')}
+                onPress={() => dispatch(mistakesKept({ id, itemIds: missed.map((item) => item.id) }))}
+              />
+            )}
+            {items.map(
+              (item, index) =>
+                !marks[index] && (
+                  <ItemReview
+                    key={item.id}
+                    item={item}
+                    given={answers[index] ?? null}
+                    caption={t('quiz.question', { number: index + 1 })}
+                  />
+                ),
+            )}
+          </Section>
+        )}
+      </Screen>
+      {passed && <Confetti />}
+    </>
+  );
+}

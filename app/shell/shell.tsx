@@ -1,0 +1,57 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { KeyboardAvoidingView, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { Navigator } from '@/app/navigation/navigator';
+import { ThemeScope } from '@/components/ui/theme-scope';
+import { Toasts } from '@/components/ui/toasts';
+import { PALETTES } from '@/constants/theme';
+import { SchemeContext } from '@/hooks/use-colors';
+import { useAppSelector } from '@/hooks/use-store';
+import { useAppServices } from '@/lib/app-services';
+import { OfflineStrip } from './offline-strip';
+import { useConnectionWatch } from './use-connection-watch';
+import { useQuizKeeper } from './use-quiz-keeper';
+
+function useChosenScheme() {
+  const theme = useAppSelector((state) => state.preferences.theme);
+  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return theme === 'system' ? deviceScheme : theme;
+}
+
+/** A component of its own, so that this work never redraws the screens. */
+function BackgroundWork() {
+  useConnectionWatch();
+  useQuizKeeper();
+  return null;
+}
+
+export function Shell() {
+  const { Overlay } = useAppServices();
+  const scheme = useChosenScheme();
+  const backgroundColor = PALETTES[scheme].background;
+  useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SchemeContext value={scheme}>
+          <ThemeScope>
+            <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+            <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
+              <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1 }}>
+                <OfflineStrip />
+                <Navigator />
+              </SafeAreaView>
+            </KeyboardAvoidingView>
+            {Overlay && <Overlay />}
+            <Toasts />
+            <BackgroundWork />
+          </ThemeScope>
+        </SchemeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,48 @@
+import '@/global.css';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { registerRootComponent } from 'expo';
+import { loadAsync as loadFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { Provider } from 'react-redux';
+import { connection } from '@/lib/api/connection';
+import { AppServicesContext, type AppServices } from '@/lib/app-services';
+import { setAudioMode } from '@/lib/audio/mode';
+import { startTranslations } from '@/lib/i18n';
+import { openStore, type AppStore } from '@/lib/store';
+import { Shell } from './shell';
+
+async function prepare(): Promise<AppStore> {
+  // The app can do without either of these.
+  const niceties = Promise.allSettled([
+    loadFonts({ Inter_400Regular, Inter_700Bold, ...MaterialIcons.font }),
+    setAudioMode('playing'),
+  ]);
+  const store = await openStore();
+  await startTranslations(store.getState().preferences.language);
+  await niceties;
+  return store;
+}
+
+export function startApp(services: AppServices) {
+  connection.address = services.apiAddress;
+  void SplashScreen.preventAutoHideAsync();
+  const preparing = prepare();
+
+  function App() {
+    const [store, setStore] = useState<AppStore>();
+    useEffect(() => void preparing.then(setStore).finally(SplashScreen.hide), []);
+    if (!store) return null;
+    return (
+      <AppServicesContext value={services}>
+        <Provider store={store}>
+          <Shell />
+        </Provider>
+      </AppServicesContext>
+    );
+  }
+  registerRootComponent(App);
+  return App;
+}

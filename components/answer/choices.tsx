@@ -1,0 +1,93 @@
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FigureView } from '@/components/board/figure-view';
+import { MathsText } from '@/components/ui/maths-text';
+import { OptionTile } from '@/components/ui/option-tile';
+import { Text } from '@/components/ui/text';
+import { useLanguage } from '@/hooks/use-store';
+import type { ChoiceOption } from '@/shared/answer';
+import { inLanguage } from '@/shared/language';
+import { choiceLetter, choiceText } from '@/shared/marking';
+
+/** In Latin letters; a Chinese character is as wide as two. */
+const widthOf = (label: string) => label.replace(/[\u3000-\uffef]/g, '..').length;
+
+const LONGEST_IN_A_TILE = { 2: 14, 3: 8 };
+
+/** By its letter, so that a pick outlasts a change of language. */
+export const isPicked = (value: string, index: number) => value.split('.')[0] === choiceLetter(index);
+
+function Letter({ index, selected }: { index: number; selected: boolean }) {
+  return (
+    <View
+      className={clsx(
+        'h-6 w-6 items-center justify-center rounded-full',
+        selected ? 'bg-primaryFill' : 'bg-neutralSoft',
+      )}
+    >
+      <Text variant="tag" color={selected ? 'onFill' : 'muted'} maxFontSizeMultiplier={1}>
+        {choiceLetter(index)}
+      </Text>
+    </View>
+  );
+}
+
+interface ChoicesProps {
+  options: ChoiceOption[];
+  value: string;
+  /** `label` is the option's own words, for reading aloud. */
+  onChange: (value: string, label: string) => void;
+  /** The height of a tile's picture. */
+  pictureHeight: number;
+}
+
+/** Short choices stand side by side as tiles, and longer ones in rows. */
+export function Choices({ options, value, onChange, pictureHeight }: ChoicesProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const columns = options.length % 3 === 0 ? 3 : 2;
+  const asTiles = options.every(
+    ({ figure, label }) => figure ?? widthOf(inLanguage(label, language)) <= LONGEST_IN_A_TILE[columns],
+  );
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('answer.choices')}
+      className={clsx('gap-1.5', asTiles && 'flex-row flex-wrap')}
+    >
+      {options.map((option, index) => {
+        const label = inLanguage(option.label, language);
+        const selected = isPicked(value, index);
+        return (
+          <OptionTile
+            key={index}
+            aria-label={`${choiceLetter(index)}. ${label}`}
+            selected={selected}
+            onPress={() => onChange(choiceText(options, index, language), label)}
+            className={asTiles ? clsx('grow', columns === 3 ? 'basis-1/4' : 'basis-2/5') : 'flex-row gap-2.5'}
+            style={asTiles && { minHeight: Math.max(56, pictureHeight) }}
+          >
+            <View className={clsx(asTiles && 'absolute left-1 top-1')}>
+              <Letter index={index} selected={selected} />
+            </View>
+            {option.figure ? (
+              <View aria-hidden className="shrink grow justify-center self-stretch px-2">
+                <FigureView figure={option.figure} language={language} maxHeight={pictureHeight} />
+              </View>
+            ) : (
+              <MathsText
+                variant={asTiles && widthOf(label) <= 5 ? 'heading' : 'label'}
+                color={selected ? 'primaryInk' : 'foreground'}
+                centred={asTiles}
+                className={clsx(!asTiles && 'flex-1')}
+              >
+                {label}
+              </MathsText>
+            )}
+          </OptionTile>
+        );
+      })}
+    </View>
+  );
+}

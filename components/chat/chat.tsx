@@ -1,0 +1,45 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Chip } from '@/components/ui/chip';
+import type { TutorMessage } from '@/shared/contracts/tutor';
+
+/** Only the end of a long conversation is drawn, until the rest is asked for. */
+const RECENT_MESSAGES = 24;
+
+interface ChatProps {
+  messages: TutorMessage[];
+  renderMessage: (message: TutorMessage) => ReactNode;
+  /** Follows the last message. */
+  children?: ReactNode;
+}
+
+export function Chat({ messages, renderMessage, children }: ChatProps) {
+  const { t } = useTranslation();
+  const list = useRef<ScrollView>(null);
+  const [unfoldedAtLength, setUnfoldedAtLength] = useState<number>();
+  const isLookingBack = unfoldedAtLength === messages.length;
+  const shown = isLookingBack ? messages : messages.slice(-RECENT_MESSAGES);
+  const follow = () => isLookingBack || list.current?.scrollToEnd({ animated: false });
+  return (
+    <ScrollView
+      ref={list}
+      role="log"
+      aria-label={t('lesson.chat')}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={follow}
+      onLayout={follow}
+      className="flex-1"
+      contentContainerClassName="gap-2 px-4 py-2.5"
+    >
+      {shown.length < messages.length && (
+        <View className="items-center">
+          <Chip icon="history" label={t('lesson.earlier')} onPress={() => setUnfoldedAtLength(messages.length)} />
+        </View>
+      )}
+      {shown.map(renderMessage)}
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, type IconProps } from './icon';
+
+export function Stars({ count, size = 'small' }: { count: number; size?: IconProps['size'] }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="img" aria-label={t('common.stars', { count })} className="flex-row">
+      {[1, 2, 3].map((star) => (
+        <Icon
+          key={star}
+          size={size}
+          name={star <= count ? 'star' : 'star-border'}
+          color={star <= count ? 'warning' : 'outline'}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
+import * as Haptics from 'expo-haptics';
+import { useCallback } from 'react';
+import { useAppSelector } from './use-store';
+
+const CHIMES = { right: require('@/assets/sounds/right.wav'), finished: require('@/assets/sounds/finished.wav') };
+
+type Chime = keyof typeof CHIMES;
+
+const players: Partial<Record<Chime, AudioPlayer>> = {};
+
+/** A chime and a haptic, unless sound is off. A miss has none. */
+export function useCheer() {
+  const isSoundOn = useAppSelector((state) => state.preferences.sound);
+  return useCallback(
+    async (chime: Chime) => {
+      if (!isSoundOn) return;
+      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+      const player = (players[chime] ??= createAudioPlayer(CHIMES[chime]));
+      await player.seekTo(0);
+      player.play();
+    },
+    [isSoundOn],
+  );
+}

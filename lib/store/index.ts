@@ -1,0 +1,98 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+  type Reducer,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import i18next from 'i18next';
+import { createTransform, persistReducer, persistStore, type PersistConfig } from 'redux-persist';
+import { api } from '@/lib/api/base';
+import { connection } from '@/lib/api/connection';
+import { showToast } from '@/lib/toast';
+import { tokenStore } from '@/lib/token-store';
+import { repliesWorthSaving, withoutMentionOf } from './cache';
+import { network } from './network';
+import { preferences, preferencesChanged } from './preferences';
+import { quizzes } from './quizzes';
+import { childRemoved, session, signedOut } from './session';
+
+/** Raise it, and give the changed part a `migrate`, when a saved shape changes. */
+const FORMAT_VERSION = 1;
+
+/** Each part has its own key, so that a full cache can never cost a child their quiz answers. */
+function saved<State>(key: string, reducer: Reducer<State>, options: Partial<PersistConfig<State>> = {}) {
+  const writeFailHandler = () => showToast(i18next.t('common.storageFull'));
+  // With no time-out, a slow read is never taken for an empty one and written over.
+  const config = {
+    key,
+    keyPrefix: 'thinkling.',
+    version: FORMAT_VERSION,
+    storage: AsyncStorage,
+    timeout: 0,
+    writeFailHandler,
+  };
+  return persistReducer({ ...config, ...options }, reducer);
+}
+
+const cacheReducer: typeof api.reducer = (state, action) => {
+  const cache = api.reducer(state, action);
+  return childRemoved.match(action) ? { ...cache, queries: withoutMentionOf(cache.queries, action.payload) } : cache;
+};
+
+type Queries = ReturnType<typeof api.reducer>['queries'];
+
+const reducer = combineReducers({
+  session: saved('session', session.reducer, { blacklist: ['parentGateOpen'] }),
+  preferences: saved('preferences', preferences.reducer),
+  quizzes: saved('quizzes', quizzes.reducer),
+  api: saved('cache', cacheReducer, {
+    whitelist: ['queries'],
+    throttle: 100,
+    transforms: [createTransform((queries: Queries) => repliesWorthSaving(queries), null, { whitelist: ['queries'] })],
+  }),
+  network: network.reducer,
+});
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, unknown, UnknownAction>;
+
+const listeners = createListenerMiddleware<RootState>();
+
+listeners.startListening({
+  actionCreator: signedOut,
+  async effect(_action, { dispatch }) {
+    connection.token = null;
+    dispatch(api.util.resetApiState());
+    await tokenStore.clear();
+  },
+});
+
+listeners.startListening({
+  actionCreator: preferencesChanged,
+  async effect({ payload: { language } }) {
+    if (language) await i18next.changeLanguage(language);
+  },
+});
+
+/** The store, once everything saved on the phone is back in it. */
+export async function openStore() {
+  const store = configureStore({
+    reducer,
+    middleware: (defaults) =>
+      defaults({ serializableCheck: false, immutableCheck: false })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+  });
+  const restored = new Promise<void>((resolve) => persistStore(store, null, resolve));
+  // Android's keystore can lose its key, as after a restore to a new phone; the parent then signs in again.
+  connection.token = await tokenStore.read().catch(() => null);
+  await restored;
+  // The iOS keychain outlives the app, so either half of a sign-in can be left without the other.
+  if (Boolean(connection.token) !== Boolean(store.getState().session.accountId)) store.dispatch(signedOut());
+  return store;
+}
+
+export type AppStore = Awaited<ReturnType<typeof openStore>>;

@@ -1,0 +1,46 @@
+import { defineStrings } from './define-strings';
+
+export const answer = defineStrings({
+  en: {
+    yours: 'Your answer',
+    check: 'Check',
+    erase: 'Delete',
+    draw: 'Draw digits',
+    keypad: 'Keypad',
+    choices: 'Choices',
+    signs: { less: 'less than', equal: 'equal to', greater: 'greater than' },
+    fractionBar: 'Fraction bar',
+    remainder: 'Remainder',
+    space: 'Space',
+    holdToSpeak: 'Hold to speak',
+    listening: 'I’m listening… let go when you’re done.',
+    heard: 'This is what I heard. Change it if I got it wrong.',
+    problems: {
+      denied: 'The microphone is switched off, so type your answer instead.',
+      failed: 'I can’t listen just now. Please type it.',
+      tooShort: 'Keep holding the button while you speak.',
+      silence: 'I didn’t hear you. Try again, a little louder.',
+    },
+  },
+  zh: {
+    yours: '你的答案',
+    check: '检查',
+    erase: '删除',
+    draw: '手写数字',
+    keypad: '数字键盘',
+    choices: '选项',
+    signs: { less: '小于', equal: '等于', greater: '大于' },
+    fractionBar: '分数线',
+    remainder: '余数',
+    space: '空格',
+    holdToSpeak: '按住说话',
+    listening: '我在听……说完再松手。',
+    heard: '我听到的是这样。听错了的话，可以改一改。',
+    problems: {
+      denied: '麦克风没有打开，我们打字回答吧。',
+      failed: '现在听不了语音，请打字告诉我。',
+      tooShort: '说话的时候要一直按住哦。',
+      silence: '我没听到声音，大声一点再试试。',
+    },
+  },
+});

@@ -1,0 +1,36 @@
+import { defineStrings } from './define-strings';
+
+export const home = defineStrings({
+  en: {
+    hello: 'Hi, {{nickname}}',
+    switchChild: 'Switch child or open the parent area',
+    firstLesson: 'Start your first lesson',
+    continue: 'Continue',
+    upNext: 'Up next',
+    start: 'Start',
+    keepGoing: 'Keep going',
+    bookDone: 'You finished the whole book!',
+    bookDoneDetail: 'Go back for any stars you missed.',
+    lookBack: 'Look back',
+    textbook: 'My textbook',
+    lessonsDone: '{{done}} of {{total}} lessons',
+    today: 'For you today',
+    paperCheck: 'Paper Check',
+  },
+  zh: {
+    hello: '你好，{{nickname}}',
+    switchChild: '切换孩子或进入家长中心',
+    firstLesson: '开始你的第一课',
+    continue: '接着学',
+    upNext: '下一课',
+    start: '开始',
+    keepGoing: '继续学习',
+    bookDone: '整本书都学完啦！',
+    bookDoneDetail: '回头看看，把没拿到的星星补上吧。',
+    lookBack: '去复习',
+    textbook: '我的课本',
+    lessonsDone: '已学 {{done}} 课，共 {{total}} 课',
+    today: '今天练一练',
+    paperCheck: '拍试卷',
+  },
+});

@@ -1,0 +1,10 @@
+export { answer } from './answer';
+export { board } from './board';
+export { children } from './children';
+export { common } from './common';
+export { errors } from './errors';
+export { home } from './home';
+export { lesson } from './lesson';
+export { map } from './map';
+export { quiz } from './quiz';
+export { signIn } from './sign-in';

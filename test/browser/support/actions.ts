@@ -1,0 +1,31 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import type { Answer } from '@/shared/answer';
+import { showAnswer } from '@/shared/marking';
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
+
+export async function passParentGate(page: Page, t: TFunction) {
+  const [first = 0, second = 0] = (await shown(page, /^\d+ \+ \d+ = \?$/).innerText()).split(/\D+/).map(Number);
+  await page.getByRole('textbox', { name: t('children.gateAnswer'), exact: true }).fill(String(first + second));
+  await page.keyboard.press('Enter');
+}
+
+/** Enters the right answer, or a wrong one, without going on. */
+export async function enterAnswer(page: Page, t: TFunction, answer: Answer, how: 'right' | 'wrong' = 'right') {
+  const miss = how === 'wrong' ? 1 : 0;
+  const pick = (index: number, of: number) =>
+    page
+      .getByRole('radiogroup', { name: t('answer.choices') })
+      .getByRole('radio')
+      .nth((index + miss) % of)
+      .click();
+  if (answer.kind === 'choice') return pick(answer.correct, answer.options.length);
+  if (answer.kind === 'comparison') return pick('<=>'.indexOf(answer.sign), 3);
+  const right = answer.kind === 'number' ? answer.value : showAnswer(answer, 'en');
+  await page
+    .getByRole('textbox', { name: t('answer.yours') })
+    .fill(miss ? right.replace(/\d+|^\w/, (start) => `${(Number(start) || 0) + 17}`) : right);
+}
