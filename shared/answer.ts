@@ -45,6 +45,8 @@ export type Answer =
   /** English words, typed or built from tiles. */
   | { kind: 'words'; accepted: string[]; tiles?: string[] };
 
+export type AnswerOf<Kind extends Answer['kind']> = Extract<Answer, { kind: Kind }>;
+
 /** What the phone needs in order to take an answer, with the answer itself left out. */
 export type AnswerInput =
   /** `keys` are the ones needed besides the digits; each is typed as it stands: "/", ".", "……", ",". */

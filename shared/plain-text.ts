@@ -16,6 +16,8 @@ export function plainText(text: string): string {
       .replace(/[−–‐‑➖]/g, '-')
       .replace(/[⁄∕]/g, '/')
       .replace(/[✕✖∗⋅]/g, '×')
+      .replace(/➕/g, '+')
+      .replace(/➗/g, '÷')
       .replace(/∶/g, ':')
       .replace(/[‘’ʼ]/g, "'")
       .replace(/[“”]/g, '"')
@@ -36,3 +38,16 @@ export const anyPhrase = (phrases: readonly string[]) =>
 /** One pattern from several, so that a long list can be written a line at a time. */
 export const anyPattern = (patterns: readonly RegExp[], flags = '') =>
   new RegExp(patterns.map(({ source }) => `(?:${source})`).join('|'), flags);
+
+/** A pattern written as a template, in which other patterns and sources stand as groups. */
+export const pattern =
+  (flags = '') =>
+  ({ raw }: TemplateStringsArray, ...parts: (RegExp | string)[]) =>
+    new RegExp(
+      String.raw({ raw }, ...parts.map((part) => `(?:${typeof part === 'string' ? part : part.source})`)),
+      flags,
+    );
+
+/** "1,050,000" without its commas. */
+export const withoutDigitGroups = (text: string) =>
+  text.replace(/(?<![\d.]|\d,)[1-9]\d{0,2}(?:,\d{3})+(?!,?\d)/g, (grouped) => grouped.replace(/,/g, ''));

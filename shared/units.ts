@@ -46,6 +46,8 @@ export const UNITS = {
   jin: mass('500', '斤, jin, jin'),
   kg: mass('1000', '千克, kilogram, kilograms, kg', '公斤, kilo, kilos'),
   t: mass('1000000', '吨, tonne, tonnes, t', 'ton, tons, 公吨'),
+  pound: mass('453.59237', '磅, pound, pounds', 'lb, lbs'),
+  ounce: mass('28.349523125', '盎司, ounce, ounces', 'oz'),
   second: time('1', '秒, second, seconds', '秒钟, s, sec, secs'),
   minute: time('60', '分钟, minute, minutes', '分, min, mins'),
   hour: time('3600', '小时, hour, hours', '时, 个小时, 钟头, 个钟头, h, hr, hrs'),
@@ -93,6 +95,10 @@ for (const id of Object.keys(UNITS).filter(isUnitId)) {
 /** Every way to write any unit, in lower case. */
 export const UNIT_NAMES = [...IDS_BY_NAME.keys()];
 
+/** Chinese measure words, which count things and convert to nothing. */
+export const COUNTER =
+  /[个只本支枝张条棵颗朵辆人名位份组盒箱袋包瓶杯碗盘筐篮桶排行列层页道题次遍倍岁根段片块件台架艘头匹双对套种把束串堆捆粒枚间座场圈格步票面封篇首节站趟笔顶盏幅株户班队船车轮局级]/;
+
 /** A name can mean several units: 分 is a minute and a fen. */
 export const unitsNamed = (name: string): UnitId[] => IDS_BY_NAME.get(name.toLowerCase()) ?? [];
 
@@ -120,3 +126,9 @@ export function convertUnit(amount: Fraction, from: UnitId, to: UnitId): Fractio
   if (UNITS[from].dimension !== UNITS[to].dimension) return null;
   return amount.mul(UNITS[from].rate).div(UNITS[to].rate);
 }
+
+/** The same between two units as they were written, taking whichever of a name's meanings converts. */
+export const convertNamed = (amount: Fraction, from: string, to: string): Fraction | null =>
+  unitsNamed(from)
+    .flatMap((source) => unitsNamed(to).map((target) => convertUnit(amount, source, target)))
+    .find((converted) => converted !== null) ?? null;

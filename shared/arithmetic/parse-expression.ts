@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 import jsep from 'jsep';
-import { plainText } from '@/shared/plain-text';
+import { plainText, withoutDigitGroups } from '@/shared/plain-text';
 import type { Expression, NumberForm, NumberLiteral, Operator } from './expression';
 
 const MAX_LENGTH = 1000;
@@ -15,12 +15,11 @@ const FRACTION = /(?:\d+ |(?<!\/ ?))\d+ ?\/ ?0*[1-9]\d*(?![\d.%^])/;
 const LEAF = new RegExp(`${FRACTION.source}|(?:\\d*\\.)?\\d+%?|[π□a-z]`, 'g');
 
 function withPlainSigns(text: string): string {
-  return plainText(text)
+  return withoutDigitGroups(plainText(text))
     .toLowerCase()
     .replace(/[[{【〔]/g, '(')
     .replace(/[\]}】〕]/g, ')')
     .replace(/\( ?\)|_+|[?☐▢○◯△☆]/g, '□')
-    .replace(/(?<![\d.,])\d{1,3}(?:,\d{3})+(?![\d,])/g, (grouped) => grouped.replace(/,/g, ''))
     .replace(/(?<=[\d)%□] ?)x(?= ?[\d(□.])|·/g, '×')
     .replace(/—/g, '-')
     .replace(/ ?又 ?/g, ' ')

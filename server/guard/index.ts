@@ -1,0 +1,6 @@
+export { agreesWithVerdict } from './agrees-with-verdict';
+export { claimsProgress } from './claims-progress';
+export { revealsAnswer } from './reveals-answer';
+export { statesFalseSum } from './states-false-sum';
+export { unfitReason, type UnfitReason } from './unfit-reason';
+export { isUnsafe } from './unsafe';

@@ -1,0 +1,66 @@
+import type Fraction from 'fraction.js';
+import { evaluate, exactValue, formatFraction } from '@/shared/arithmetic';
+import { convertNamed, unitsNamed } from '@/shared/units';
+import type { Mention } from './mentions';
+import { inNotation } from './notation';
+import { findStatements, QUANTITY, readSide, type Side, type Statement } from './statements';
+
+export interface Working {
+  sum: string;
+  isTrue: boolean;
+}
+
+const allEqual = (values: (Fraction | null)[]) => values.every((value) => value && values[0]?.equals(value));
+
+/** The side's value with every quantity in one unit, so that 1米 = 100厘米 holds. */
+const valueIn = (unit: string, { written }: Side) =>
+  readSide(
+    written.replace(QUANTITY, (_, amount: string, bracketed?: string, bare = '') => {
+      const value = exactValue(amount);
+      const converted = value && convertNamed(value, bracketed ?? bare, unit);
+      return converted ? `(${formatFraction(converted)})` : amount;
+    }),
+  ).value;
+
+function isTrueDivision({ expression }: Side, quotient: Fraction, remainder: Fraction): boolean | null {
+  if (expression?.kind !== 'operation' || expression.operator !== '÷') return null;
+  const [dividend, divisor] = [evaluate(expression.left), evaluate(expression.right)];
+  return dividend && divisor && remainder.lt(divisor) && quotient.mul(divisor).add(remainder).equals(dividend);
+}
+
+/** Null when the statement claims nothing that can be checked. */
+function isTrue({ sides, result, remainder }: Statement): boolean | null {
+  const known = sides.filter(({ value }) => value);
+  const [first] = known;
+  // A colon may be a clock's, and tens and ones are no units to convert.
+  if (
+    !first ||
+    known.length < 2 ||
+    known.some(({ written }) => /:\d\d|个[一十百千万]|(?:one|ten|hundred|thousand)s/.test(written))
+  )
+    return null;
+  if (remainder) return result.value && isTrueDivision(first, result.value, remainder);
+  const units = known.flatMap(({ label }) => (label && unitsNamed(label).length > 0 ? [label] : []));
+  const isConversion = units.length === known.length && known.every(({ expression }) => expression?.kind === 'number');
+  if (!isConversion && allEqual(known.map(({ value }) => value))) return true;
+  return units.some((unit) => allEqual(known.map((side) => valueIn(unit, side))));
+}
+
+/** Words carry the sum on beyond what was read: "half of 8 = 4", 12的3倍等于36. */
+const isFragment = ({ before, after }: Mention<Statement>) =>
+  /(?:[-+×÷*/加减乘]|除以|\d ?(?:的|个|和|and|of)|\b(?:plus|minus|times|by|twice|double)) ?$/.test(before) ||
+  /^ ?(?:[-+×÷*/加减乘]|除以|的?\d|(?:plus|minus|times|of) \d)/.test(after);
+
+/** Every finished sum in a text, with whether it is true. An estimate is not a sum. */
+export const findWorking = (text: string): Mention<Working>[] =>
+  findStatements(inNotation(text.replace(/≈|约等于/g, '~'))).flatMap((mention) => {
+    const truth = isFragment(mention) ? null : isTrue(mention.value);
+    const sum = mention.written.replace(/(?<=[^-+×÷=(])[-+×÷=]/g, ' $& ').replace('…', '……');
+    return truth === null ? [] : [{ ...mention, value: { sum, isTrue: truth } }];
+  });
+
+/** The first false sum that a child wrote, or else the last true one. Null when there is no finished sum. */
+export function checkWorking(text: string): Working | null {
+  const sums = findWorking(text).map(({ value }) => value);
+  return sums.find((sum) => !sum.isTrue) ?? sums.pop() ?? null;
+}

@@ -1,0 +1,18 @@
+import { anyPhrase, pattern } from '@/shared/plain-text';
+import { COUNTER, UNIT_NAMES } from '@/shared/units';
+
+/** Stands where number words made no number: 十一十二. */
+export const GARBLED = '\ufffd';
+
+export const DECIMAL = /\d+(?:\.\d+)?|\.\d+/;
+
+/** A number without its sign: "1 3/4", "0.5", "25%". */
+export const AMOUNT = pattern()`(?<![\d.])(?:(?:\d+ )?\d+/\d+(?!\.?\d)|${DECIMAL}%?)`;
+
+/** Some units also begin everyday words: 12分成3份 has no minutes in it. */
+export const UNIT = pattern()`(?!分[成给到别为之子母数解配了]|角形|年级|周长|时[候间针])${anyPhrase(UNIT_NAMES)}(?!(?<=[a-z])[a-z'])`;
+
+export const PLACE_VALUE = /个[一十百千万]|(?:one|ten|hundred|thousand)s\b/;
+
+/** What a number may be followed by, to say what it measures or counts. */
+export const LABEL = pattern()`${PLACE_VALUE}|${UNIT}|${COUNTER}`;
