@@ -6,6 +6,7 @@ import { OptionGroup } from '@/components/ui/option-tile';
 import { Section } from '@/components/ui/section';
 import { Tappable } from '@/components/ui/tappable';
 import { FieldError, TextField } from '@/components/ui/text-field';
+import { gradeText } from '@/lib/school-year';
 import type { EditionSummary } from '@/shared/contracts/courses';
 import { AVATARS, GRADES, SUBJECTS, TERMS, type Subject } from '@/shared/enums';
 import { LIMITS } from '@/shared/limits';
@@ -84,7 +85,7 @@ export function ChildFields({ showsErrors, ...fields }: FieldsProps & { showsErr
         label={t('children.grade')}
         options={GRADES.map((grade) => ({
           value: grade,
-          label: t(`common.grade.${grade}`),
+          label: gradeText(grade),
           detail: t('children.age', { from: AGE_BEFORE_SCHOOL + grade, to: AGE_BEFORE_SCHOOL + grade + 1 }),
         }))}
         value={draft.grade}

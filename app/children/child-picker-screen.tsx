@@ -11,9 +11,9 @@ import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tinted';
 import { useEnterAsChild } from '@/hooks/use-enter-as-child';
-import { useSchoolYear } from '@/hooks/use-school-year';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import { useChildrenQuery } from '@/lib/api/children';
+import { schoolYearText } from '@/lib/school-year';
 import { useShutParentGate } from './use-shut-parent-gate';
 
 const TILE = 'grow basis-[40%] items-center justify-center gap-1 py-5';
@@ -22,7 +22,6 @@ export function ChildPickerScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const enterAsChild = useEnterAsChild();
-  const schoolYear = useSchoolYear();
   const { isShort } = useScreenSize();
   useShutParentGate();
   return (
@@ -55,7 +54,7 @@ export function ChildPickerScreen() {
                   {child.nickname}
                 </Text>
                 <Text variant="caption" color="muted" className="text-center">
-                  {schoolYear(child)}
+                  {schoolYearText(child)}
                 </Text>
               </TappableCard>
             ))}

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { ConfirmSheet } from '@/components/ui/sheet';
 import { ErrorCallout, IconTile } from '@/components/ui/tinted';
 import { UnsavedGuard } from '@/components/ui/unsaved-guard';
+import { gradeText } from '@/lib/school-year';
 import { ChildFields } from './child-fields';
 import { useChildEditor } from './use-child-editor';
 
@@ -38,7 +39,7 @@ export function EditChildScreen({ route }: ScreenProps<'EditChild'>) {
                   <ListRow
                     leading={<IconTile icon="trending-up" tone="success" />}
                     title={t('children.nextTerm', {
-                      grade: t(`common.grade.${editor.nextTerm.grade}`),
+                      grade: gradeText(editor.nextTerm.grade),
                       term: t(`common.term.${editor.nextTerm.term}`),
                     })}
                     detail={t('children.nextTermDetail')}

@@ -7,14 +7,13 @@ import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { Pill } from '@/components/ui/tinted';
 import { useChild } from '@/hooks/use-child';
-import { useSchoolYear } from '@/hooks/use-school-year';
 import { useScreenSize } from '@/hooks/use-screen-size';
+import { schoolYearText } from '@/lib/school-year';
 
 export function Greeting({ stars }: { stars: number | undefined }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const child = useChild();
-  const schoolYear = useSchoolYear();
   const { isNarrow } = useScreenSize();
   return (
     <View className="flex-row items-center gap-3 pt-3">
@@ -29,7 +28,7 @@ export function Greeting({ stars }: { stars: number | undefined }) {
           {t('home.hello', { nickname: child.nickname })}
         </Text>
         <Text variant="caption" color="muted">
-          {schoolYear(child)}
+          {schoolYearText(child)}
         </Text>
       </View>
       {stars !== undefined && (

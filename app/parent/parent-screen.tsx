@@ -8,12 +8,11 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tinted';
-import { useSchoolYear } from '@/hooks/use-school-year';
 import { useChildrenQuery } from '@/lib/api/children';
+import { schoolYearText } from '@/lib/school-year';
 
 export function ParentScreen({ navigation }: ScreenProps<'Parent'>) {
   const { t } = useTranslation();
-  const schoolYear = useSchoolYear();
   return (
     <Screen header={<Header title={t('children.parentArea')} />}>
       <QueryView query={useChildrenQuery()}>
@@ -25,7 +24,7 @@ export function ParentScreen({ navigation }: ScreenProps<'Parent'>) {
                   key={child.id}
                   leading={<AnimalAvatar avatar={child.avatar} />}
                   title={child.nickname}
-                  detail={schoolYear(child)}
+                  detail={schoolYearText(child)}
                   onPress={() => navigation.navigate('EditChild', { childId: child.id })}
                 />
               ))}

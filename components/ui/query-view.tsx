@@ -20,15 +20,22 @@ export function FailureNotice({ error, onRetry }: { error: unknown; onRetry: () 
   return <Notice icon="priority-high" title={t('common.didNotLoad')} text={errorText(error)} action={action} />;
 }
 
-interface QueryViewProps<Data> {
-  query: { currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
+interface Query {
+  currentData?: unknown;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
+interface QueryViewProps<Shown extends Query> {
+  query: Shown;
   skeleton?: SkeletonShape[];
-  children: (data: Data) => ReactNode;
+  children: (data: NonNullable<Shown['currentData']>) => ReactNode;
 }
 
 /** Shows a query's data, even when a later fetch fails; until there is any, a skeleton or the failure. */
-export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
-  if (query.currentData !== undefined) return children(query.currentData);
+export function QueryView<Shown extends Query>({ query, skeleton, children }: QueryViewProps<Shown>) {
+  if (query.currentData) return children(query.currentData);
   if (query.error && !query.isFetching) return <FailureNotice error={query.error} onRetry={query.refetch} />;
   return <Skeleton shapes={skeleton} />;
 }

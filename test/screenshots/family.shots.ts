@@ -1,5 +1,5 @@
 import { button, passParentGate, shown } from '@/test/browser/support/actions';
-import { lastCode } from '@/test/browser/support/family';
+import { lastCode } from '@/test/support/remote-family';
 import { expect, test } from './fixtures';
 
 test('signing in and setting up a child', async ({ page, t, shot, language, serverUrl }) => {

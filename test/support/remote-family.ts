@@ -1,33 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import type { ChildDetails, ChildProfile } from '@/shared/contracts/children';
 import type { CourseMap, EditionSummary } from '@/shared/contracts/courses';
 import type { Quiz } from '@/shared/contracts/quiz';
 import { showAnswer } from '@/shared/marking';
-import { apiClient } from '@/test/support/client';
+import { apiClient } from './client';
 
 export type FamilyOptions = Partial<ChildDetails>;
-export type Family = Awaited<ReturnType<typeof signedInFamily>>;
+export type Family = Awaited<ReturnType<typeof remoteFamily>>;
 
 export async function lastCode(serverUrl: string): Promise<string> {
   const { body: outbox } = await apiClient(serverUrl).get('/dev/outbox');
   return outbox.at(-1).text.match(/\d{6}/)[0];
 }
 
-/** Leaves in the browser what the app saves on signing in and choosing a child, once, so that a sign-out holds. */
-function rememberSignIn(page: Page, saved: { token: string; accountId: string; childId: string }) {
-  return page.addInitScript(({ token, accountId, childId }) => {
-    if (location.protocol !== 'http:' || sessionStorage.getItem(token)) return;
-    sessionStorage.setItem(token, 'remembered');
-    localStorage.setItem('thinkling.token', token);
-    localStorage.setItem(
-      'thinkling.session',
-      JSON.stringify({ accountId: JSON.stringify(accountId), childId: JSON.stringify(childId) }),
-    );
-  }, saved);
-}
-
-export async function signedInFamily(page: Page, serverUrl: string, options: FamilyOptions) {
+/** A new family on a server in another process, made through its API alone. */
+export async function remoteFamily(serverUrl: string, options: FamilyOptions) {
   const guest = apiClient(serverUrl);
   const identifier = `parent.${randomUUID().slice(0, 6)}@example.com`;
   await guest.post('/auth/code', { identifier }).expect(204);
@@ -55,7 +42,6 @@ export async function signedInFamily(page: Page, serverUrl: string, options: Fam
   }
 
   const child = await addChild(options);
-  await rememberSignIn(page, { token, accountId, childId: child.id });
 
   async function lessonsOf(courseId = child.mathsEditionId) {
     const map: CourseMap = (await api.get(`/children/${child.id}/courses/${courseId}`).expect(200)).body;
@@ -66,6 +52,7 @@ export async function signedInFamily(page: Page, serverUrl: string, options: Fam
 
   return {
     api,
+    signIn: { token, accountId, childId: child.id },
     identifier,
     child,
     addChild,

@@ -1,0 +1,100 @@
+import { button, enterAnswer, shown } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+async function startFirstQuiz(page, family) {
+  const [lesson] = await family.lessonsOf();
+  await page.goto(`/app/lessons/${lesson.id}/quiz`);
+  await button(page, 'Start quiz').click();
+  return (await family.quizOf(lesson.id)).items;
+}
+
+async function answer(page, t, items, how: 'right' | 'wrong' = 'right') {
+  for (const item of items) {
+    await enterAnswer(page, t, item.answer, how);
+    await button(page, /^(Next|Submit)$/).click();
+  }
+}
+
+const firstStatus = async (family) => (await family.lessonsOf())[0].status;
+
+test('acceptance 2: completing lesson 1 makes lesson 2 available and leaves lesson 3 locked', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  const family = await signIn();
+  await answer(page, t, await startFirstQuiz(page, family));
+  await expect(shown(page, '5/5')).toBeVisible();
+  await button(page, 'Back to the map').click();
+
+  const [first, second, third] = await family.lessonsOf();
+  await expect(page.getByRole('button', { name: `${first.title} · Completed` })).toBeVisible();
+  await expect(page.getByRole('button', { name: `${second.title} · Available` })).toBeVisible();
+  await expect(page.getByRole('button', { name: `${third.title} · Locked` })).toBeVisible();
+});
+
+test('acceptance 3: when the ten minutes run out with 2 of 5 right, the score and the redo offer show', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  await page.clock.install();
+  const items = await startFirstQuiz(page, await signIn());
+  await expect(page.getByRole('timer')).toHaveAccessibleName(/10:00|9:\d\d/);
+  await answer(page, t, items.slice(0, 2));
+
+  await page.clock.fastForward('10:00');
+
+  await expect(shown(page, '2/5')).toBeVisible();
+  await expect(page.getByText('Right answer', { exact: true })).toHaveCount(3);
+  await button(page, 'Redo the lesson').click();
+  await expect(page.getByRole('region', { name: 'Board' })).toBeVisible();
+});
+
+test('acceptance 10: a quiz submitted offline shows its result, and syncs once when the connection returns', async ({
+  page,
+  context,
+  t,
+  signIn,
+}) => {
+  const family = await signIn();
+  const items = await startFirstQuiz(page, family);
+  const accepted = [];
+  page.on('response', (response) => response.url().endsWith('/submission') && accepted.push(response.status()));
+
+  await context.setOffline(true);
+  await answer(page, t, items.slice(0, 4));
+  await answer(page, t, items.slice(4), 'wrong');
+  await expect(shown(page, '4/5')).toBeVisible();
+  await button(page, 'Add to Mistake Book').click();
+  await expect(shown(page, t('quiz.waitingToSync'))).toBeVisible();
+  expect(await firstStatus(family)).not.toBe('completed');
+
+  await context.setOffline(false);
+  await expect
+    .poll(async () => (await family.api.get(`/children/${family.child.id}/home`)).body.maths.mistakes.open)
+    .toBe(1);
+  expect(await firstStatus(family)).toBe('completed');
+  expect(accepted).toEqual([200]);
+});
+
+test('a quiz keeps its place over a restart, and is handed in as it stood if the deadline passes meanwhile', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  const family = await signIn();
+  await page.clock.install();
+  await answer(page, t, (await startFirstQuiz(page, family)).slice(0, 3));
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('thinkling.quizzes'))).toContain('itemIndex\\":3');
+  await page.reload();
+  await expect(shown(page, 'Question 4 of 5')).toBeVisible();
+
+  const address = page.url();
+  await page.goto('about:blank');
+  await page.clock.fastForward('30:00');
+  await page.goto(address);
+
+  await expect(shown(page, '3/5')).toBeVisible();
+  await expect.poll(() => firstStatus(family)).toBe('completed');
+});

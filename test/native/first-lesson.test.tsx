@@ -1,0 +1,51 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { speak } from 'expo-speech';
+import { Platform } from 'react-native';
+import { tokenStore } from '@/lib/token-store';
+import { lastCode } from '@/test/support/remote-family';
+import { find, press, see, setUpPhone, type } from './support/app';
+
+const phone = setUpPhone();
+
+test('a new parent signs in, sets up a child and reaches Home, the map and the picker', async () => {
+  phone.open();
+  await type('Phone number or e-mail', '138 0013 8000');
+  await press('Send code');
+  await see('Enter your code');
+  await type('Code', await lastCode(phone.serverUrl()));
+
+  await type('Nickname', 'Mia');
+  await press(/Grade 3/, 'radio');
+  await press(/guardian/, 'checkbox');
+  await press('Save and start');
+
+  await see('Start your first lesson');
+  expect(await tokenStore.read()).toEqual(expect.any(String));
+  await press(/My textbook/);
+  expect(await find('button', /Available/)).toBeVisible();
+  await press('Back');
+  await press(/Switch child/);
+  expect(await find('button', 'Parent area')).toBeVisible();
+});
+
+test('the tutor speaks in the device’s voice, answers a turn, and takes typing when the microphone is denied', async () => {
+  jest.mocked(requestRecordingPermissionsAsync).mockResolvedValueOnce({ granted: false });
+  await phone.openSignedIn();
+  await press('Start');
+
+  fireEvent(await find('button', 'Hold to speak'), 'pressIn');
+  await see(/microphone is switched off/);
+  expect(screen.queryByRole('button', { name: 'Hold to speak' })).toBeNull();
+  expect(speak).toHaveBeenLastCalledWith(
+    expect.any(String),
+    expect.objectContaining({ language: Platform.OS === 'android' ? 'en' : 'en-US' }),
+  );
+
+  jest.mocked(speak).mockClear();
+  await press('Ask');
+  await type('Your message', 'why?');
+  await press('Send');
+  await press('Hint');
+  expect(speak).toHaveBeenCalledTimes(1);
+});
