@@ -24,7 +24,7 @@ test('signing in and setting up a child', async ({ page, t, shot, language, serv
   await button(page, t('signIn.notNow')).click();
 
   await page.getByLabel(t('children.nickname')).fill(language === 'zh' ? '朵朵' : 'Mia');
-  await page.getByRole('radio', { name: t('common.grade.3') }).click();
+  await page.getByRole('radio', { name: t('common.grade', { grade: 3, numeral: '三' }) }).click();
   await shot('child-setup');
   await button(page, t('children.saveAndStart')).click();
   await page.getByRole('alert').scrollIntoViewIfNeeded();
