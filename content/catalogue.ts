@@ -2,6 +2,8 @@ import type { Grade } from '@/shared/enums';
 import type { Item } from '@/shared/item';
 import { seededRandom } from '@/shared/random';
 import type { Course, Edition, KnowledgePoint, Lesson, Unit } from './course';
+import { topicCourses } from './courses/topics';
+import { winterCourses } from './courses/winter';
 import { mathsEditions, mathsTextbooks } from './editions';
 import { englishCourses, englishEditions, englishPoints, englishQuizItems } from './english';
 import { drawQuiz, itemOf } from './maths/draw';
@@ -24,7 +26,7 @@ const byId = <T extends { id: string }>(entries: T[]) => new Map(entries.map((en
 /** Within a subject, grade and term, the commonest book comes first. */
 export const editions: Edition[] = [...mathsEditions, ...englishEditions];
 
-export const courses: Course[] = [...mathsTextbooks, ...englishCourses];
+export const courses: Course[] = [...mathsTextbooks, ...topicCourses, ...winterCourses, ...englishCourses];
 
 const editionsById = byId(editions);
 const coursesById = byId(courses);
@@ -46,7 +48,10 @@ export const findKnowledgePoint = (id: string) => pointsById.get(id);
 /** The child's two textbooks, then the topic and holiday courses of their grade. */
 export function coursesFor({ grade, mathsEditionId, englishEditionId }: Pupil): Course[] {
   const textbooks = [mathsEditionId, englishEditionId].flatMap((id) => findCourse(id) ?? []);
-  return [...textbooks, ...courses.filter((course) => course.kind !== 'sync' && course.grade === grade)];
+  const publisher = findEdition(mathsEditionId)?.publisher;
+  const extras = courses.filter((course) => course.kind !== 'sync' && course.grade === grade);
+  const followsOwnBook = ({ editionId }: Course) => !editionId || findEdition(editionId)?.publisher === publisher;
+  return [...textbooks, ...extras.filter(followsOwnBook)];
 }
 
 /** The same seed gives the same quiz. Questions in `seen` are left out while others can be found. */

@@ -50,6 +50,7 @@ export interface Unit {
 export interface Course {
   /** A textbook's course has its edition's id. */
   id: string;
+  /** The book that it follows, or that a winter course reviews. */
   editionId: string | null;
   kind: CourseKind;
   subject: Subject;

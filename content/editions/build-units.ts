@@ -1,25 +1,28 @@
 import type { Lesson, Unit } from '@/content/course';
-import type { LessonRow, Row, Teaching, UnitTable } from './table';
+import { taughtIn, type LessonRow, type Row, type Teaching, type UnitTable } from './table';
 
 const QUIZ = { quizSize: 5, quizSeconds: 600 };
 
-const isLesson = (row: Row) => row.kind === 'lesson';
+const isLesson = (row: Row) => row.kind !== 'anchor';
 
-/** A review takes each point at the last focus taught, which keeps it within what the book has reached. */
-function teachingsOf(row: LessonRow, { rows }: UnitTable): Teaching[] {
-  if (row.teaches !== 'wholeUnit') return row.teaches;
-  const taught = rows
-    .slice(0, rows.indexOf(row))
-    .filter(isLesson)
-    .flatMap(({ teaches }) => (teaches === 'wholeUnit' ? [] : teaches));
-  return [...new Map(taught.map((teaching) => [teaching.pointId, teaching])).values()];
+const taughtBefore = (row: Row, rows: Row[]) => taughtIn(rows.slice(0, rows.indexOf(row)));
+
+function teachingsOf(row: LessonRow, unitRows: Row[], bookRows: Row[]): Teaching[] {
+  if (row.kind === 'lesson') return row.teaches;
+  if (row.kind === 'unitReview') return taughtBefore(row, unitRows);
+  const taught = taughtBefore(row, bookRows);
+  return row.pointIds.map((id) => {
+    const teaching = taught.find(({ pointId }) => pointId === id);
+    if (!teaching) throw new Error(`The review "${row.key}" names ${id}, which its book has not taught`);
+    return teaching;
+  });
 }
 
 /** Known only when whatever follows the lesson has a known page too. Two lessons can start on one page. */
-function lastPageOf(row: LessonRow, { rows, pages: [, unitEnd] }: UnitTable): number | null {
+function lastPageOf(row: LessonRow, { rows, pageEnd }: UnitTable): number | null {
   if (row.page === undefined) return null;
   const next = rows[rows.indexOf(row) + 1];
-  if (!next) return unitEnd ?? null;
+  if (!next) return pageEnd;
   return next.page === undefined ? null : Math.max(row.page, next.page - 1);
 }
 
@@ -27,7 +30,7 @@ export function buildUnits(courseId: string, tables: UnitTable[]): Unit[] {
   const lessonRows = tables.flatMap(({ rows }) => rows.filter(isLesson));
 
   const buildLesson = (row: LessonRow, table: UnitTable): Lesson => {
-    const teachings = teachingsOf(row, table);
+    const teachings = teachingsOf(row, table.rows, lessonRows);
     return {
       id: `${courseId}-${row.key}`,
       courseId,
@@ -36,16 +39,13 @@ export function buildUnits(courseId: string, tables: UnitTable[]): Unit[] {
       pageStart: row.page ?? null,
       pageEnd: lastPageOf(row, table),
       knowledgePointIds: teachings.map(({ pointId }) => pointId),
-      focuses: Object.fromEntries(teachings.flatMap(({ pointId, focus }) => (focus ? [[pointId, [focus]]] : []))),
+      focuses: Object.fromEntries(teachings.flatMap(({ pointId, focuses }) => (focuses ? [[pointId, focuses]] : []))),
       ...QUIZ,
     };
   };
 
-  return tables.map((table) => ({
-    number: table.number,
-    title: table.title,
-    pageStart: table.pages[0] ?? null,
-    pageEnd: table.pages[1] ?? null,
-    lessons: table.rows.filter(isLesson).map((row) => buildLesson(row, table)),
-  }));
+  return tables.map((table) => {
+    const { rows, ...heading } = table;
+    return { ...heading, lessons: rows.filter(isLesson).map((row) => buildLesson(row, table)) };
+  });
 }

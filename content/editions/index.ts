@@ -1,7 +1,7 @@
 import type { Course, Edition } from '@/content/course';
 import { say } from '@/shared/language';
+import { books } from './books';
 import { buildUnits } from './build-units';
-import { pepBooks } from './pep';
 import type { Book } from './table';
 
 const PUBLISHERS = {
@@ -12,7 +12,7 @@ const PUBLISHERS = {
 
 const VOLUMES = { autumn: { letter: 'a', zh: '上册' }, spring: { letter: 'b', zh: '下册' } };
 
-function editionOf({ publisher, grade, term, revision }: Book): Edition {
+export function editionOf({ publisher, grade, term, revision }: Book): Edition {
   const { zh, en } = PUBLISHERS[publisher];
   const volume = VOLUMES[term];
   return {
@@ -31,9 +31,6 @@ function courseOf(book: Book): Course {
   const units = buildUnits(id, book.units);
   return { id, editionId: id, kind: 'sync', subject: 'maths', grade, title: name, premium: false, units };
 }
-
-/** The commonest publisher comes first. */
-const books = [...pepBooks];
 
 export const mathsEditions = books.map(editionOf);
 export const mathsTextbooks = books.map(courseOf);

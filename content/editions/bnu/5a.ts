@@ -1,0 +1,141 @@
+import { lesson, pages, review, unit, unitReview, type Book } from '@/content/editions/table';
+
+export const bnu5a: Book = {
+  publisher: 'bnu',
+  grade: 5,
+  term: 'autumn',
+  revision: 2026,
+  units: [
+    unit(1, '小数的再认识和加减法', 'Decimals revisited: adding and subtracting', pages(2, 20), [
+      lesson(
+        'tenths-hundredths',
+        '小数的再认识（一）',
+        'Tenths and hundredths',
+        'meaning-of-decimals:fractions decimals-in-measures:to-larger',
+      ),
+      lesson('decimal-places', '小数的再认识（二）', 'Decimal places', 'meaning-of-decimals:place-value,read-write'),
+      lesson('zeros-end', '一起去买书', 'Buying books: zeros at the end', 'comparing-decimals:trailing-zeros'),
+      lesson('comparing-decimals', '比大小', 'Comparing decimals', 'comparing-decimals:comparing'),
+      lesson('decimal-sums', '买菜', 'At the market: decimal sums', 'adding-decimals:same-places'),
+      lesson('lining-up-point', '称体重', 'On the scales: lining up the point', 'adding-decimals:different-places'),
+      lesson('longer-sums', '歌手大赛', 'The singing contest: longer sums', 'adding-decimals:mixed,laws'),
+      unitReview('review-adding-subtracting', '整理与复习'),
+    ]),
+    unit(2, '三角形的再认识', 'Triangles revisited', pages(21, 30), [
+      lesson('angles-triangle', '探索三角形内角和', 'Angles in a triangle', 'angle-sums:triangle'),
+      lesson('ruler-compasses', '了解尺规作图', 'Ruler and compasses', 'triangle-sides:constructing'),
+      lesson('three-sides', '探索三角形三边关系', 'The three sides', 'triangle-sides:inequality'),
+      lesson('angles-polygon', '探索内角和的奥秘', 'Angles in a polygon', 'angle-sums:polygons'),
+    ]),
+    unit(null, '综合实践 小小设计师', 'Project: young designer', pages(31, 34), [
+      lesson('no-gaps-no-overlaps', '欣赏密铺作品', 'No gaps, no overlaps', 'tessellation:recognising'),
+      lesson('which-shapes-tile', '寻找密铺图形', 'Which shapes tile?', 'tessellation:why'),
+      lesson('designing-tiling', '设计密铺作品', 'Designing a tiling', 'tessellation:designing'),
+    ]),
+    unit(3, '小数乘法', 'Multiplying decimals', pages(35, 49), [
+      lesson(
+        'decimal-times-whole-number',
+        '买文具',
+        'Buying stationery: decimal times whole number',
+        'decimal-times-whole',
+      ),
+      lesson(
+        'placing-point',
+        '街心广场',
+        'The town square: placing the point',
+        'decimal-times-decimal:placing-point moving-decimal-point',
+      ),
+      lesson('decimals-columns', '包装', 'Wrapping gifts: decimals in columns', 'decimal-times-decimal:column'),
+      lesson('small-products', '蚕丝', 'Silk thread: small products', 'decimal-times-decimal:padding,times-as-many'),
+      lesson('mixed-operations', '手拉手', 'Hand in hand: mixed operations', 'decimal-mixed-operations:order,laws'),
+      lesson('there-enough-money', '购物', 'Shopping: is there enough money?', 'estimating-with-decimals'),
+      unitReview('review-multiplying-decimals', '整理与复习'),
+    ]),
+    unit(4, '用字母表示（一）', 'Using letters (1)', pages(50, 59), [
+      lesson(
+        'letters-numbers',
+        '青蛙歌',
+        'The frog song: letters for numbers',
+        'letters-for-quantities:add-subtract,multiply-divide',
+      ),
+      lesson(
+        'working-out-expression',
+        '回声测距离',
+        'Echoes: working out an expression',
+        'letters-for-quantities:multiply-divide',
+      ),
+      lesson(
+        'letters-relationships',
+        '用字母表示数量关系',
+        'Letters for relationships',
+        'letters-for-quantities:two-step letters-in-formulae:formulae',
+      ),
+      lesson('letters-patterns', '用字母表示规律', 'Letters for patterns', 'letters-for-patterns:shapes'),
+      lesson('keeping-both-sides-equal', '等式中的规律', 'Keeping both sides equal', 'equality-properties'),
+    ]),
+    unit(5, '多边形的面积', 'Area of polygons', pages(60, 79), [
+      lesson('comparing-areas', '比较图形的面积', 'Comparing areas', 'areas-on-grids:comparing'),
+      lesson('base-height', '认识底和高', 'Base and height', 'base-and-height'),
+      lesson('area-parallelograms', '探索平行四边形面积', 'Area of parallelograms', 'parallelogram-area'),
+      lesson('area-triangles', '探索三角形面积', 'Area of triangles', 'triangle-area'),
+      lesson('area-trapeziums', '探索梯形面积', 'Area of trapeziums', 'trapezium-area'),
+      lesson('composite-shapes', '组合图形的面积', 'Composite shapes', 'composite-areas'),
+      lesson('hectares-square-kilometres', '公顷、平方千米', 'Hectares and square kilometres', 'hectares'),
+      lesson('irregular-shapes', '成长的脚印', 'Footprints: irregular shapes', 'areas-on-grids:irregular'),
+      unitReview('review-area-polygons', '整理与复习'),
+    ]),
+    unit(null, '数学好玩 鸡兔同笼', 'Maths is fun: chickens and rabbits', pages(80, 81), [
+      lesson('chickens-rabbits', '鸡兔同笼', 'Chickens and rabbits', 'chickens-and-rabbits'),
+    ]),
+    unit(6, '图形的位置与运动（一）', 'Position and movement of shapes (1)', pages(82, 88), [
+      lesson('ordered-pairs', '确定位置', 'Ordered pairs', 'ordered-pairs:seats'),
+      lesson('patterns-grid', '摆图案', 'Patterns on a grid', 'ordered-pairs:grid'),
+      lesson('translation', '国庆阅兵', 'The parade: translation', 'translation:describing,two-moves'),
+      lesson(
+        'moving-points',
+        '可爱的小猫',
+        'The kitten picture: moving points',
+        'ordered-pairs:moving line-symmetry:completing',
+      ),
+    ]),
+    unit(7, '倍数与因数', 'Multiples and factors', pages(89, 101), [
+      lesson('multiples-factors', '倍数与因数', 'Multiples and factors', 'factors-and-multiples'),
+      lesson('multiples-2-5', '探索2，5的倍数特征', 'Multiples of 2 and 5', 'divisibility-tests:two-five'),
+      lesson('multiples-3', '探索3的倍数特征', 'Multiples of 3', 'divisibility-tests:three'),
+      lesson(
+        'common-factors-multiples',
+        '最大公因数和最小公倍数',
+        'Common factors and multiples',
+        'common-factors-and-multiples',
+      ),
+      lesson('primes-composites', '质数与合数', 'Primes and composites', 'primes:meaning'),
+      lesson('hunting-primes', '寻找质数', 'Hunting for primes', 'primes:sieve'),
+      unitReview('review-multiples-factors', '整理与复习'),
+    ]),
+    unit(8, '可能性', 'Chance', pages(102, 108), [
+      lesson('certain-possible-impossible', '不确定性', 'Certain, possible or impossible', 'likelihood:certain'),
+      lesson('who-goes-first', '谁先走', 'Who goes first?', 'likelihood:fair'),
+      lesson('what-bag', '摸球游戏', 'What is in the bag?', 'likelihood:comparing,inferring'),
+    ]),
+    unit(null, '综合实践 多少落叶能铺满', 'Project: how many fallen leaves will cover it?', pages(109, 112), [
+      lesson('area-leaf', '校园的落叶', 'The area of a leaf', 'areas-on-grids:irregular'),
+      lesson('covering-ground-leaves', '估测落叶面积', 'Covering the ground with leaves', 'areas-on-grids:covering'),
+    ]),
+    unit(null, '总复习', 'Final review', pages(113), [
+      review(
+        'review-number-algebra',
+        '数与代数',
+        'Review: number and algebra',
+        'adding-decimals decimal-times-decimal letters-for-quantities common-factors-and-multiples primes',
+      ),
+      review(
+        'review-shape-space',
+        '图形与几何',
+        'Review: shape and space',
+        'triangle-area composite-areas angle-sums ordered-pairs',
+      ),
+      review('review-data-chance', '统计与概率', 'Review: data and chance', 'likelihood'),
+      review('review-projects', '综合与实践', 'Review: projects', 'tessellation areas-on-grids'),
+    ]),
+  ],
+};

@@ -1,0 +1,131 @@
+import { anchor, lesson, pages, review, unit, unitReview, type Book } from '@/content/editions/table';
+
+export const pep1b: Book = {
+  publisher: 'pep',
+  grade: 1,
+  term: 'spring',
+  revision: 2025,
+  units: [
+    unit(1, '认识平面图形', 'Flat shapes', pages(1, 7), [
+      lesson('meeting-flat-shapes', '认识平面图形', 'Meeting flat shapes', 'flat-shapes', 1),
+      lesson('putting-shapes-together', '拼一拼', 'Putting shapes together', 'composing-shapes:joining,pictures', 3),
+      lesson('tangram-puzzles', '解决问题', 'Tangram puzzles', 'composing-shapes:tangram,tangram-making'),
+      unitReview('review-flat-shapes', '整理和复习', 5),
+      anchor(6),
+    ]),
+    unit(2, '20以内的退位减法', 'Subtracting across ten within 20', pages(8, 22), [
+      lesson('taking-9-teen', '十几减9', 'Taking 9 from a teen', 'teens-minus-9', 9),
+      anchor(10),
+      lesson(
+        'taking-away-8-7',
+        '十几减8、7、6',
+        'Taking away 8, 7 and 6',
+        'subtracting-across-ten:eight,seven,six',
+        12,
+      ),
+      lesson('taking-away-5-4', '十几减5、4、3、2', 'Taking away 5, 4, 3 and 2', 'subtracting-across-ten:small', 16),
+      lesson('finding-other-part', '解决问题', 'Finding the other part', 'part-whole-problems:part'),
+      unitReview('review-subtracting-across-ten-within', '整理和复习', 20),
+    ]),
+    unit(3, '100以内数的认识', 'Numbers to 100', pages(23, 42), [
+      lesson(
+        'counting-tens-ones',
+        '数数、数的组成',
+        'Counting in tens and ones',
+        'numbers-to-100:counting,tens-and-ones',
+        24,
+      ),
+      lesson(
+        'reading-writing-numbers',
+        '读法和写法',
+        'Reading and writing numbers',
+        'reading-numbers-to-100:read-write',
+      ),
+      lesson('one-hundred', '100的认识和写法', 'One hundred', 'numbers-to-100:hundred'),
+      lesson(
+        'ordering-comparing',
+        '数的顺序、比较大小',
+        'Ordering and comparing',
+        'comparing-to-100:chart,compare,more-or-less',
+        32,
+      ),
+      lesson('sums-tens', '简单的加、减法', 'Sums with tens', 'adding-tens', 37),
+      lesson('numbers-counters', '摆一摆 想一想', 'Numbers from counters', 'reading-numbers-to-100:beads'),
+      unitReview('review-numbers-100', '整理和复习', 39),
+    ]),
+    unit(4, '100以内的口算加、减法', 'Mental addition and subtraction within 100', pages(43, 55), [
+      lesson('adding-head', '口算加法', 'Adding in your head', 'mental-addition:ones,tens', 43),
+      lesson('adding-across-ten', '两位数加一位数（进位）', 'Adding across a ten', 'mental-addition:carry'),
+      lesson('subtracting-head', '口算减法', 'Subtracting in your head', 'mental-subtraction:ones,tens', 47),
+      lesson(
+        'subtracting-across-ten',
+        '两位数减一位数（退位）',
+        'Subtracting across a ten',
+        'mental-subtraction:exchange',
+      ),
+      lesson(
+        'taking-away-again-again',
+        '用连减解决问题',
+        'Taking away again and again',
+        'chain-sums-to-100:equal-groups',
+      ),
+      unitReview('review-mental-addition-subtraction-within', '整理和复习', 53),
+    ]),
+    unit(5, '100以内的笔算加、减法', 'Column addition and subtraction within 100', pages(56, 68), [
+      lesson('column-addition', '笔算加法', 'Column addition', 'column-addition:no-carry', 57),
+      lesson('adding-carrying', '笔算加法（进位）', 'Adding with carrying', 'column-addition:carry'),
+      lesson('column-subtraction', '笔算减法', 'Column subtraction', 'column-subtraction:no-exchange', 62),
+      lesson(
+        'subtracting-exchanging',
+        '笔算减法（退位）',
+        'Subtracting with exchanging',
+        'column-subtraction:exchange',
+      ),
+      unitReview('review-column-addition-subtraction-within', '整理和复习', 66),
+    ]),
+    unit(6, '数量间的加减关系', 'How amounts compare', pages(69, 76), [
+      lesson(
+        'finding-difference',
+        '数量间的加减关系',
+        'Finding the difference',
+        'finding-difference:within-20,within-100',
+        69,
+      ),
+      lesson(
+        'so-many-more-so',
+        '求比一个数多（或少）几的数是多少',
+        'So many more, so many fewer',
+        'more-or-fewer:more,fewer',
+      ),
+      lesson(
+        'two-linked-questions',
+        '含相差数量关系的连续两问的问题',
+        'Two linked questions',
+        'more-or-fewer:two-questions',
+      ),
+      unitReview('review-how-amounts-compare', '整理和复习', 75),
+    ]),
+    unit(null, '欢乐购物街', 'Happy shopping street', pages(77, 82), [
+      lesson('yuan-jiao-fen', '认识人民币', 'Yuan, jiao and fen', 'renminbi', 78),
+      lesson('buying-selling', '买卖我做主', 'Buying and selling', 'paying-and-change', 80),
+      anchor(81),
+    ]),
+    unit(null, '复习与关联', 'Review and connections', pages(83, 93), [
+      review(
+        'looking-back',
+        '整理复习',
+        'Looking back',
+        'numbers-to-100 subtracting-across-ten column-addition column-subtraction flat-shapes',
+        83,
+      ),
+      review(
+        'using-what-you-know',
+        '应用提升',
+        'Using what you know',
+        'more-or-fewer finding-difference paying-and-change comparing-to-100',
+        85,
+      ),
+      anchor(87),
+    ]),
+  ],
+};

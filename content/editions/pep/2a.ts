@@ -1,0 +1,96 @@
+import { anchor, lesson, pages, review, unit, unitReview, type Book } from '@/content/editions/table';
+
+export const pep2a: Book = {
+  publisher: 'pep',
+  grade: 2,
+  term: 'autumn',
+  revision: 2025,
+  units: [
+    unit(1, '分类与整理', 'Sorting and organising', pages(1, 9), [
+      lesson('sorting-rule', '按给定标准分类', 'Sorting by a rule', 'sorting-by-rule'),
+      lesson('sorting-own-way', '自选标准分类', 'Sorting your own way', 'sorting-own-rules:two-ways'),
+      lesson('sorting-sorting-again', '逐层分类', 'Sorting and sorting again', 'sorting-own-rules:layers'),
+    ]),
+    unit(2, '1～6的表内乘法', 'Times tables 1 to 6', pages(10, 29), [
+      lesson('meeting-multiplication', '乘法的初步认识', 'Meeting multiplication', 'meaning-of-multiplication', 11),
+      anchor(14),
+      lesson('5-times-table', '5的乘法口诀', 'The 5 times table', 'table-of-5', 16),
+      lesson('2-3-4-times', '2、3、4的乘法口诀', 'The 2, 3 and 4 times tables', 'tables-2-to-4', 17),
+      lesson('multiply-then-add-subtract', '乘加、乘减', 'Multiply, then add or subtract', 'multiply-then-add', 21),
+      lesson('6-times-table', '6的乘法口诀', 'The 6 times table', 'table-of-6', 22),
+      lesson('add-multiply', '选择一种运算解决问题', 'Add or multiply?', 'multiplication-problems:choose-operation'),
+      lesson('multiplying-shop', '用乘法解决购物问题', 'Multiplying at the shop', 'multiplication-problems:shopping'),
+      unitReview('review-times-tables-1-6', '整理和复习', 28),
+    ]),
+    unit(3, '1～6的表内除法', 'Division facts 1 to 6', pages(30, 48), [
+      lesson('sharing-equally', '平均分', 'Sharing equally', 'equal-sharing:fair,sharing,grouping', 31),
+      anchor(35),
+      lesson('meeting-division', '除法', 'Meeting division', 'meaning-of-division', 37),
+      lesson(
+        'dividing-tables-2-6',
+        '用2～6的乘法口诀求商',
+        'Dividing with tables 2 to 6',
+        'dividing-with-tables-to-6',
+        41,
+      ),
+      lesson('division-stories', '除法的基本应用', 'Division stories', 'division-problems:to-6'),
+      unitReview('review-division-facts-1-6', '整理和复习', 46),
+    ]),
+    unit(null, '校园小导游', 'Little school guide', pages(49, 54), [
+      lesson(
+        'east-south-west-north',
+        '认识东、南、西、北',
+        'East, south, west and north',
+        'four-directions:facing',
+        50,
+      ),
+      lesson('map-school', '校园小导游', 'A map of the school', 'four-directions:map', 52),
+      anchor(53),
+      lesson('safe-way-out', '安全疏散示意图', 'The safe way out', 'four-directions:routes', 54),
+    ]),
+    unit(4, '厘米和米', 'Centimetres and metres', pages(55, 67), [
+      lesson('measuring-centimetres', '认识厘米及用厘米量', 'Measuring in centimetres', 'centimetres'),
+      lesson('measuring-metres', '认识米及用米量', 'Measuring in metres', 'metres:unit,measuring'),
+      lesson('line-segments', '认识线段', 'Line segments', 'line-segments'),
+      lesson('about-how-long', '用估量解决问题', 'About how long?', 'metres:estimating'),
+      unitReview('review-centimetres-metres', '整理和复习', 65),
+      anchor(66),
+    ]),
+    unit(null, '身体上的尺子', 'Rulers on our bodies', pages(68, 72), [
+      lesson('spans-paces', '身体上的长度', 'Spans and paces', 'body-rulers:knowing', 68),
+      lesson('measuring-body', '身体上的尺子', 'Measuring with your body', 'body-rulers:measuring', 69),
+      anchor(71),
+    ]),
+    unit(5, '7～9的表内乘、除法', 'Multiplication and division facts 7 to 9', pages(73, 90), [
+      lesson('7-times-table', '7的乘法口诀', 'The 7 times table', 'table-of-7', 73),
+      lesson('8-times-table', '8的乘法口诀', 'The 8 times table', 'table-of-8'),
+      lesson('9-times-table', '9的乘法口诀', 'The 9 times table', 'table-of-9'),
+      lesson(
+        'dividing-tables-7-9',
+        '用7～9的乘法口诀求商',
+        'Dividing with tables 7 to 9',
+        'dividing-with-tables-to-9',
+        81,
+      ),
+      lesson('two-linked-questions', '解决连续两问的问题', 'Two linked questions', 'linked-questions:tables'),
+      unitReview('review-multiplication-division-facts-7', '整理和复习', 87),
+    ]),
+    unit(null, '复习与关联', 'Review and connections', pages(91, 102), [
+      lesson(
+        'looking-back',
+        '整理复习',
+        'Looking back',
+        'times-table-chart dividing-with-tables-to-9 centimetres sorting-own-rules',
+        91,
+      ),
+      review(
+        'using-what-you-know',
+        '应用提升',
+        'Using what you know',
+        'linked-questions multiplication-problems division-problems metres four-directions',
+        94,
+      ),
+      anchor(96),
+    ]),
+  ],
+};

@@ -1,0 +1,111 @@
+import { anchor, lesson, pages, review, unit, unitReview, type Book } from '@/content/editions/table';
+
+export const pep4a: Book = {
+  publisher: 'pep',
+  grade: 4,
+  term: 'autumn',
+  revision: 2026,
+  units: [
+    unit(1, '万以上数的认识', 'Numbers beyond 10,000', pages(1, 23), [
+      lesson('numbers-100-million', '亿以内数的认识', 'Numbers to 100 million', 'large-numbers:units,place-value', 2),
+      lesson(
+        'reading-writing-large-numbers',
+        '亿以内数的读法和写法',
+        'Reading and writing large numbers',
+        'large-numbers:reading,writing',
+      ),
+      lesson('beyond-100-million', '亿以上数的认识', 'Beyond 100 million', 'numbers-beyond-100-million', 10),
+      anchor(13),
+      lesson('comparing-large-numbers', '数的大小比较', 'Comparing large numbers', 'comparing-large-numbers', 15),
+      lesson('rewriting-rounding', '数的改写和求近似数', 'Rewriting and rounding', 'rounding-large-numbers', 16),
+      anchor(18),
+      unitReview('review-numbers-beyond-10000', '整理和复习', 21),
+      anchor(22),
+    ]),
+    unit(null, '1亿有多大', 'How big is 100 million?', pages(24, 27), [
+      lesson('100-million-sheets-paper', '1亿张纸有多高', '100 million sheets of paper', 'hundred-million:paper', 24),
+      lesson('how-big-100-million', '1亿有多大', 'How big is 100 million?', 'hundred-million:everyday', 25),
+      anchor(27),
+    ]),
+    unit(2, '角的度量', 'Measuring angles', pages(28, 38), [
+      lesson('straight-full-angles', '角的再认识', 'Straight and full angles', 'straight-and-full-angles', 28),
+      lesson('measuring-angles', '角的度量', 'Measuring angles', 'measuring-angles:degrees,protractor', 29),
+      lesson('drawing-angles', '画角', 'Drawing angles', 'measuring-angles:drawing'),
+      unitReview('review-measuring-angles', '整理和复习', 36),
+      anchor(37),
+    ]),
+    unit(3, '多位数乘两位数', 'Multiplying by a two-digit number', pages(39, 57), [
+      lesson('multiplying-tens', '口算乘法', 'Multiplying by tens', 'multiplying-by-tens', 39),
+      anchor(41),
+      lesson('long-multiplication', '笔算乘法', 'Long multiplication', 'long-multiplication:splitting,no-carry', 43),
+      lesson(
+        'long-multiplication-carrying',
+        '笔算乘法（进位）',
+        'Long multiplication with carrying',
+        'long-multiplication:carry',
+      ),
+      lesson(
+        'three-digits-times-two',
+        '笔算乘法（三位数乘两位数）',
+        'Three digits times two',
+        'long-multiplication:three-digit,zeros',
+      ),
+      lesson('how-products-change', '积的变化规律', 'How products change', 'product-patterns:products'),
+      lesson('solving-estimating', '用估算解决问题', 'Solving by estimating', 'estimating-large-products'),
+      unitReview('review-multiplying-two-digit-number', '整理和复习', 55),
+      anchor(56),
+    ]),
+    unit(4, '加法模型和乘法模型', 'Addition and multiplication models', pages(58, 69), [
+      lesson('whole-its-parts', '总量与分量的关系', 'The whole and its parts', 'whole-and-parts'),
+      lesson('price-quantity-cost', '单价、数量和总价的关系', 'Price, quantity and cost', 'price-quantity-cost'),
+      lesson(
+        'speed-time-distance',
+        '时间、速度、路程的关系',
+        'Speed, time and distance',
+        'speed-time-distance:relations',
+      ),
+    ]),
+    unit(5, '平行四边形和梯形', 'Parallelograms and trapeziums', pages(70, 87), [
+      lesson('parallel-perpendicular', '平行和垂直', 'Parallel and perpendicular', 'parallel-and-perpendicular', 70),
+      lesson('distance-line', '点到直线的距离', 'Distance to a line', 'distance-to-a-line'),
+      lesson(
+        'parallelograms-trapeziums',
+        '平行四边形和梯形',
+        'Parallelograms and trapeziums',
+        'parallelograms-and-trapeziums base-and-height:quadrilateral',
+        78,
+      ),
+      anchor(82),
+      lesson('mobius-strip', '神奇的默比乌斯带', 'The Möbius strip', 'mobius-strip', 84),
+      unitReview('review-parallelograms-trapeziums', '整理和复习', 85),
+      anchor(86),
+    ]),
+    unit(6, '条形统计图', 'Bar charts', pages(88, 101), [
+      lesson('bar-charts', '单式条形统计图', 'Bar charts', 'bar-charts:unit-scale,larger-scale', 88),
+      lesson('double-bar-charts', '复式条形统计图', 'Double bar charts', 'double-bar-charts'),
+    ]),
+    unit(null, '寻找宝藏', 'Treasure hunt', pages(102, 107), [
+      lesson('eight-directions', '校园寻宝', 'Eight directions', 'eight-directions:naming', 103),
+      lesson('drawing-treasure-map', '绘制藏宝图', 'Drawing a treasure map', 'eight-directions:routes', 104),
+      lesson('treasure-challenge', '“藏宝—寻宝”大挑战', 'The treasure challenge', 'eight-directions:clock,routes', 106),
+    ]),
+    unit(null, '复习与关联', 'Review and connections', pages(108, 119), [
+      review(
+        'looking-back',
+        '整理复习',
+        'Looking back',
+        'large-numbers long-multiplication measuring-angles parallelograms-and-trapeziums bar-charts',
+        108,
+      ),
+      review(
+        'using-what-you-know',
+        '应用提升',
+        'Using what you know',
+        'speed-time-distance price-quantity-cost estimating-large-products distance-to-a-line',
+        112,
+      ),
+      anchor(114),
+      lesson('chickens-rabbits', '数学广角：鸡兔同笼', 'Chickens and rabbits', 'chickens-and-rabbits', 118),
+    ]),
+  ],
+};
