@@ -28,7 +28,7 @@ export function generateProblem(point: MathsPoint, generator: Generator, request
   const random = seededRandom(seed);
   const focuses = generator.focuses ?? point.focuses;
   const focus = focuses?.find((known) => known === request.focus) ?? (focuses && random.pick(focuses));
-  const draft = generator.make({ random, difficulty, focus });
+  const draft = generator.make({ random, difficulty, focus, level: (...levels) => levels[difficulty - 1] });
   return {
     ...draft,
     id: questionId(draft),

@@ -2,6 +2,7 @@ import type { Grade } from '@/shared/enums';
 import type { Difficulty, ExplainBack, Problem } from '@/shared/item';
 import type { Bilingual } from '@/shared/language';
 import type { Random } from '@/shared/random';
+import type { Misconception } from './misconceptions/misconception';
 
 /** The themes of the 2022 national curriculum. */
 export type Theme =
@@ -57,6 +58,8 @@ export interface Recipe {
   difficulty: Difficulty;
   /** One of the point's `focuses`, when it has any. */
   focus?: string;
+  /** Picks the one for this difficulty. */
+  level: <const T extends readonly [unknown, unknown, unknown]>(...easiestFirst: T) => T[number];
 }
 
 export interface Generator {
@@ -91,5 +94,7 @@ export interface MathsPoint {
   keyTerms?: string[];
   /** Cases that books teach in separate lessons, easiest first: no carrying, carrying, carrying twice. */
   focuses?: string[];
+  /** Those that its traps use besides the shared ones. */
+  misconceptions?: Misconception[];
   generators: Generator[];
 }

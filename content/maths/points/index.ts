@@ -17,25 +17,27 @@ import { shapePoints } from './shapes';
 import { solidPoints } from './solids';
 import { timeAndMoneyPoints } from './time-and-money';
 
-export const mathsPoints: MathsPoint[] = [
-  ...countingPoints,
-  ...addingPoints,
-  ...multiplyingPoints,
-  ...dividingPoints,
-  ...fractionPoints,
-  ...decimalPoints,
-  ...percentagePoints,
-  ...proportionPoints,
-  ...algebraPoints,
-  ...timeAndMoneyPoints,
-  ...measurePoints,
-  ...shapePoints,
-  ...positionPoints,
-  ...areaPoints,
-  ...solidPoints,
-  ...dataPoints,
-  ...reasoningPoints,
-];
+export const strands: Record<string, MathsPoint[]> = {
+  counting: countingPoints,
+  adding: addingPoints,
+  multiplying: multiplyingPoints,
+  dividing: dividingPoints,
+  fractions: fractionPoints,
+  decimals: decimalPoints,
+  percentages: percentagePoints,
+  proportion: proportionPoints,
+  algebra: algebraPoints,
+  'time-and-money': timeAndMoneyPoints,
+  measures: measurePoints,
+  shapes: shapePoints,
+  position: positionPoints,
+  area: areaPoints,
+  solids: solidPoints,
+  data: dataPoints,
+  reasoning: reasoningPoints,
+};
+
+export const mathsPoints = Object.values(strands).flat();
 
 const pointsById = new Map(mathsPoints.map((point) => [point.id, point]));
 

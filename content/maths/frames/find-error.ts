@@ -1,0 +1,65 @@
+import { CHILDREN, choice, newType, sentences, t } from '@/content/maths/kit';
+import type { Figure, Recipe, Sketch, Writer } from '@/content/maths/kit';
+import { trapsOf } from '@/content/maths/kit/finish';
+import { settle } from '@/content/maths/kit/settle';
+import { inBoth, isPresent } from '@/content/maths/kit/text';
+import type { Answer } from '@/shared/answer';
+import { inLanguage } from '@/shared/language';
+import { choiceLetter, showAnswer } from '@/shared/marking';
+
+const SPARE_OPTIONS = [t`没有错，做对了 | There is no mistake`, t`抄错了题里的数 | Copies a number wrongly`];
+
+function slipsOf(write: Writer, recipe: Recipe) {
+  const sketch = write(recipe);
+  const sketches = trapsOf(sketch);
+  const { answer, traps } = settle(sketch.answer, sketches, recipe.random);
+  const slips = traps.flatMap((sprung) => {
+    const cause = sketches.find(({ misconception }) => misconception.id === sprung.misconceptionId)?.misconception;
+    return cause && !sprung.isAmbiguous ? { ...sprung, cause } : [];
+  });
+  return { sketch, answer, slips };
+}
+
+const asWritten = (given: string, answer: Answer) =>
+  inBoth((language) => {
+    if (answer.kind === 'number' && !given.includes('…')) return showAnswer({ ...answer, value: given }, language);
+    const option = answer.kind === 'choice' && answer.options.find((_, index) => choiceLetter(index) === given);
+    return option ? `“${inLanguage(option.label, language)}”` : given;
+  });
+
+function withWrongResult({ figure, solvedFigure }: Sketch, given: string): Figure | undefined {
+  const shown = solvedFigure?.kind === 'row' ? solvedFigure.figures.at(-1) : solvedFigure;
+  return shown?.kind === 'column' ? { ...shown, filled: undefined, written: [given] } : figure;
+}
+
+/** Another child answers one of the writer's problems and falls into one of its traps. Which? */
+export const findError = (id: string, write: Writer) =>
+  newType('findError', id, (recipe) => {
+    const { random } = recipe;
+    const { sketch, answer, slips } = random.until(
+      () => slipsOf(write, recipe),
+      (drawn) => drawn.slips.length > 0,
+    );
+    const { cause, given, parting = cause.habit } = random.pick(slips);
+    const child = random.pick(CHILDREN);
+    const wrong = asWritten(given, answer);
+    const ask = t`帮${child.him}检查一下，你发现了什么？ | Check ${child.his} work. What do you find?`;
+    return {
+      prompt: sentences(sketch.prompt, t`${child}的答案是${wrong}。 | ${child} answers ${wrong}.`, ask),
+      figure: withWrongResult(sketch, given),
+      answer: choice(cause.name, ...random.shuffle(slips).map((slip) => slip.cause.name), ...SPARE_OPTIONS),
+      steps: [
+        ...sketch.steps.filter(isPresent).map((step) => ({ ...step, answer: step.answer ?? sketch.answer })),
+        {
+          ask: sentences(t`${child}得到的是${wrong}。 | ${child} got ${wrong}.`, ask),
+          nudge: t`把你的答案和${child.his}比一比，从哪里开始不一样？ | Compare your working with ${child.his} answer. Where do they part?`,
+          pointer: t`照每个选项说的做法试一试，哪种会得到${wrong}？ | Try doing what each option says. Which gives ${wrong}?`,
+        },
+      ],
+      solvedFigure: sketch.solvedFigure,
+      explanation: sentences(
+        inBoth((language) => parting[language].replace(/孩子|[Tt]he child/g, child[language])),
+        sketch.explanation,
+      ),
+    };
+  });

@@ -1,0 +1,14 @@
+export type { MathsPoint, Recipe } from '@/content/maths/knowledge-point';
+export type { Misconception } from '@/content/maths/misconceptions/misconception';
+export { countingUnit, digitAt, digitsOf, inPlace, placeName } from '@/content/maths/written/digits';
+export type { Figure } from '@/shared/figures';
+export { range, sum as total } from '@/shared/figures/common';
+export type { Bilingual } from '@/shared/language';
+export type { Random } from '@/shared/random';
+export * from './answers';
+export * from './nouns';
+export * from './numbers';
+export * from './point';
+export * from './sketch';
+export * from './story-things';
+export { capital, clauses, listOf, sentences, show, t, type Value } from './text';

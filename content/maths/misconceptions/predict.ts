@@ -1,0 +1,24 @@
+import type { TrapSketch } from '@/content/maths/kit/sketch';
+import { show } from '@/content/maths/kit/text';
+import type { WrittenQuestion } from '@/content/maths/written/question';
+import * as shared from './index';
+import type { Misconception } from './misconception';
+import { listed } from './rules';
+
+export const sharedMisconceptions: Misconception[] = Object.values(shared);
+
+export type Prediction = TrapSketch & { given: string };
+
+/** What each misconception would make of the question. With some numbers, that is the right answer after all. */
+export const slipsOn = (question: WrittenQuestion, suspects = sharedMisconceptions): Prediction[] =>
+  suspects.flatMap((misconception) =>
+    listed(misconception.rule?.(question))
+      .map(({ given, ask, parting, isRare }) => ({
+        misconception,
+        given: show(given),
+        ask,
+        parting,
+        rank: isRare ? 2 : 1,
+      }))
+      .filter(({ given }) => !/-|NaN|Infinity|e\+/.test(given)),
+  );

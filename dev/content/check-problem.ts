@@ -1,0 +1,105 @@
+import { findMisconception } from '@/content/maths/misconceptions/catalogue';
+import type { Answer } from '@/shared/answer';
+import { evaluate, exactValue, parseExpression } from '@/shared/arithmetic';
+import { figureParts, isHandsOn } from '@/shared/figures';
+import type { ExplainBack, Problem, Step } from '@/shared/item';
+import { inLanguage, LANGUAGES, type Bilingual, type Wording } from '@/shared/language';
+import { checkWorking, markAnswer } from '@/shared/marking';
+import { bareAnswer, checkAnswer } from './check-answer';
+import { checkLength, checkSameNumbers, checkWords } from './check-words';
+import { faultIf, hasRepeats, type Fault } from './fault';
+import { figureAtStep } from './samples';
+
+const LENGTHS = { prompt: 125, ask: 70, hint: 55, boardLine: 36, explanation: 220 };
+
+const checkSums = (wording: Wording): Fault[] =>
+  [...new Set(LANGUAGES.map((language) => inLanguage(wording, language)))]
+    .filter((text) => text.includes('='))
+    .flatMap((text) => {
+      const working = checkWorking(text.replace(/，/g, '；'));
+      return faultIf(working?.isTrue === false, 'A sum is false', `${working?.sum} in: ${text}`);
+    });
+
+function routeGives(route: string, answer: Answer): boolean {
+  const expression = parseExpression(route);
+  const value = expression && evaluate(expression);
+  if (!value) return false;
+  if (answer.kind === 'number') return Boolean(exactValue(answer.value)?.equals(value));
+  if (answer.kind === 'estimate') return value.gte(answer.low) && value.lte(answer.high);
+  if (answer.kind !== 'remainder') return true;
+  const divisor = expression.kind === 'operation' && evaluate(expression.right);
+  return Boolean(
+    divisor && value.floor().equals(answer.quotient) && value.mod(1).mul(divisor).equals(answer.remainder),
+  );
+}
+
+export const checkCues = (text: Bilingual, cues: string[]): Fault[] =>
+  LANGUAGES.flatMap((language) =>
+    faultIf(
+      !cues.some((cue) => text[language].toLowerCase().includes(cue)),
+      'None of its cues is in it',
+      text[language],
+    ),
+  );
+
+export const checkExplainBack = ({ keyIdeas }: ExplainBack): Fault[] => [
+  ...faultIf(keyIdeas.length < 1 || keyIdeas.length > 3, 'Explaining back needs one to three key ideas'),
+  ...keyIdeas.flatMap(({ idea, cues }) => checkCues(idea, cues)),
+];
+
+function checkStep(step: Step, index: number, problem: Problem): Fault[] {
+  const { ask, answer, traps, writes, hints, simpler, handsOn } = step;
+  const figure = figureAtStep(problem, index);
+  const lights = [step, ...hints].flatMap((lit) => lit.lights ?? []);
+  const parts = figure && lights.length > 0 ? figureParts(figure) : [];
+  const unknown = lights.filter((light) => !parts.includes(light));
+  return [
+    ...checkAnswer(answer, traps),
+    ...(simpler ? checkAnswer(simpler.answer) : []),
+    ...checkSameNumbers(ask),
+    ...checkLength('A question', ask, LENGTHS.ask),
+    ...hints.flatMap((hint) => checkLength('A hint', hint, LENGTHS.hint)),
+    ...checkLength('A board line', writes, LENGTHS.boardLine),
+    ...[writes, ...hints].flatMap(checkSums),
+    ...faultIf(
+      /^[\d./ %<=>]*$/.test(inLanguage(writes, 'en')) && !/\d ?[<=>]/.test(inLanguage(writes, 'en')),
+      'A board line says nothing: give `sum` or `writes`',
+      ask.zh,
+    ),
+    ...faultIf(hasRepeats([ask.zh, ...hints.map(({ zh }) => zh)]), 'A hint repeats the other, or the question', ask.zh),
+    ...faultIf(unknown.length > 0, 'A light names no part of the figure', `${unknown} in ${figure?.kind}`),
+    ...faultIf(handsOn && !(figure && isHandsOn(figure)), 'The figure cannot be handled', ask.zh),
+  ];
+}
+
+/** Everything that can be told from one problem alone. */
+export function checkProblem(problem: Problem): Fault[] {
+  const { prompt, answer, traps, steps, routes = [], explanation } = problem;
+  const last = steps.at(-1);
+  if (!last) return faultIf(true, 'There are no steps', prompt.zh);
+  const isCalculated =
+    answer.kind === 'number' && /\d [+−×÷] \(?\d.*= ?[\d./]+[^\d≈]*$/.test(inLanguage(last.writes, 'zh'));
+  const allTraps = [traps, ...steps.map((step) => step.traps ?? [])].flat();
+  return [
+    ...checkWords({ ...problem, id: '' }),
+    ...checkAnswer(answer, traps),
+    ...checkSameNumbers(prompt),
+    ...checkLength('The prompt', prompt, LENGTHS.prompt),
+    ...checkLength('The explanation', explanation, LENGTHS.explanation),
+    ...checkSums(explanation),
+    ...checkExplainBack(problem.explainBack),
+    ...routes.flatMap((route) =>
+      faultIf(!routeGives(route, answer), 'A route does not give the answer', `${route} for ${bareAnswer(answer)}`),
+    ),
+    ...faultIf(isCalculated && routes.length === 0, 'A calculated answer needs `routes`', prompt.zh),
+    ...faultIf(
+      markAnswer(answer, bareAnswer(last.answer)).verdict !== 'right',
+      "The last step's answer is not the problem's",
+      `${bareAnswer(last.answer)} for ${prompt.zh}`,
+    ),
+    ...allTraps.flatMap(({ misconceptionId }) =>
+      faultIf(!findMisconception(misconceptionId), "A misconception is not in the point's list", misconceptionId),
+    ),
+    ...steps.flatMap((step, index) => checkStep(step, index, problem)),
+  ];
+}
