@@ -7,12 +7,15 @@ import { tidyCode } from '@/server/auth/identifier';
 import { plainHash } from '@/server/hashing';
 import { ApiError } from '@/server/http/api-error';
 import type { Store } from '@/server/services';
+import { HOUR, shifted } from '@/server/time';
 import type { PlanId } from '@/shared/contracts/billing';
 import { PLAN_MONTHS } from './plans';
 import { extendedExpiry } from './subscription';
 
 /** Crockford's base 32, which has no letter that looks like a digit. */
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+/** A repeat this soon is a retry after a lost reply. A later one must not look like a renewal. */
+const RETRY_TIME = HOUR;
 
 const fourOf = (make: () => string) => Array.from({ length: 4 }, make);
 const randomGroup = () => fourOf(() => ALPHABET.charAt(randomInt(ALPHABET.length))).join('');
@@ -28,17 +31,17 @@ export async function issueActivationCodes({ db, clock }: Store, planId: PlanId,
   return codes;
 }
 
-/** The account that redeemed a code may send it again, and gains nothing. */
 export function redeemActivationCode({ db, clock }: Store, accountId: string, typed: string): Promise<AccountRow> {
   const isThisCode = eq(activationCodes.codeHash, hashOf(typed));
   return db.transaction(async (transaction) => {
     const account = await lockAccount(transaction, accountId);
     const [code] = await transaction.select().from(activationCodes).where(isThisCode).for('update');
     if (!code) throw new ApiError('unknownActivationCode', 'No such activation code. Check it and try again.');
-    if (code.accountId === accountId) return account;
-    if (code.redeemedAt) throw new ApiError('usedActivationCode', 'That activation code has been used.');
-
     const now = clock.now();
+    if (code.redeemedAt) {
+      if (code.accountId === accountId && now < shifted(code.redeemedAt, RETRY_TIME)) return account;
+      throw new ApiError('usedActivationCode', 'That activation code has been used.');
+    }
     await transaction.update(activationCodes).set({ accountId, redeemedAt: now }).where(isThisCode);
     const subscriptionExpiresAt = extendedExpiry(account, PLAN_MONTHS[code.planId], now);
     return updateAccount(transaction, accountId, { subscriptionExpiresAt });

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { evidence } from '@/drizzle/schema/evidence';
 import type { Database } from '@/server/database/connection';
 
@@ -25,6 +25,8 @@ export async function recordEvidence(db: Database, { at, ...sitting }: Sitting, 
 
 export function replaceEvidence(db: Database, sitting: Sitting, findings: Finding[]): Promise<void> {
   return db.transaction(async (transaction) => {
+    // Two corrections at once would each miss the rows that the other adds.
+    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${sitting.sourceId}))`);
     await transaction.delete(evidence).where(eq(evidence.sourceId, sitting.sourceId));
     await recordEvidence(transaction, sitting, findings);
   });

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@/shared/contracts/errors';
 
-const STATUSES: Record<ErrorCode, number> = {
+export const STATUSES: Record<ErrorCode, number> = {
   badRequest: 400,
   badIdentifier: 400,
   smsUnavailable: 400,

@@ -29,6 +29,6 @@ export const errorReply =
     }
     response
       .status(status)
-      .set(headers)
+      .set({ ...headers, 'Content-Type': 'application/json', 'Cache-Control': 'no-store' })
       .json({ error: { code, message } } satisfies ErrorReply);
   };

@@ -34,11 +34,11 @@ async function ensureTemplate(client: Client, address: string): Promise<string> 
 }
 
 /** A database of its own beside the developer's, which is never touched. */
-export async function createTestDatabase({ migrated = true } = {}) {
+export async function createTestDatabase() {
   const address = await findDatabaseAddress();
   const name = `${databaseName(address)}_test_${randomBytes(5).toString('hex')}`;
   await administer(address, async (client) => {
-    const template = migrated ? await ensureTemplate(client, address) : 'template0';
+    const template = await ensureTemplate(client, address);
     await client.query(`create database ${escapeIdentifier(name)} template ${escapeIdentifier(template)}`);
   });
   return {
