@@ -73,8 +73,19 @@ function productRows(top: number, bottom: number, decimals: number): ColumnDigit
   ];
 }
 
-export function columnWorking({ operator, operands }: Pick<ColumnFigure, 'operator' | 'operands'>): ColumnWorking {
+/** Multiplies without the factors' last zeros, and then writes them all after the product. */
+function workWithZerosAside(texts: string[]): ColumnWorking {
+  const zerosOf = (text: string) => text.length - text.replace(/\B0+$/, '').length;
+  const zeros = sum(texts.map(zerosOf));
+  const [top = 0, bottom = 0] = texts.map((text) => Number(text) / 10 ** zerosOf(text));
+  const rows = productRows(top, bottom, 0).map((row) => row.map((digit) => ({ ...digit, place: digit.place + zeros })));
+  rows[rows.length - 1]?.push(...workRow(zeros, () => 0).reverse());
+  return { operands: texts.map((text) => ({ text, shift: zeros - zerosOf(text) })), rows, decimals: 0 };
+}
+
+export function columnWorking({ operator, operands, zerosAside }: Omit<ColumnFigure, 'kind'>): ColumnWorking {
   const texts = operands.map(String);
+  if (zerosAside) return workWithZerosAside(texts);
   if (operator === '×') {
     const [top = 0, bottom = 0] = texts.map(withoutPoint);
     const decimals = sum(texts.map(decimalPlaces));

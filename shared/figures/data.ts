@@ -1,5 +1,5 @@
 import type { Wording } from '@/shared/language';
-import type { Thing, Tint } from './common';
+import { range, tidy, type Thing, type Tint } from './common';
 
 /** "?" is an empty box. A tally is drawn as 正 in Chinese and as gates of five in English. */
 export type TableCell = Wording | number | { tally: number } | { thing: Thing; tint?: Tint };
@@ -53,4 +53,14 @@ export interface PieFigure {
 export interface BagFigure {
   kind: 'bag';
   balls: { tint: Tint; count: number }[];
+}
+
+/** The values of a chart's grid lines, lowest first. */
+export function chartLevels({ series, step, from = 0, level }: ChartFigure): number[] {
+  const highest = Math.max(
+    from + step,
+    level?.value ?? 0,
+    ...series.flatMap(({ values }) => values.map((value) => value ?? 0)),
+  );
+  return range(Math.ceil(tidy((highest - from) / step)) + 1).map((index) => tidy(from + index * step));
 }

@@ -78,5 +78,6 @@ export type Figure = (
 
 export type { Point, Thing, Tint } from './common';
 export type { PlaneItem } from './plane';
+export { describeFigure } from './describe';
 export { figureParts } from './parts';
 export { isHandsOn } from './hands-on';

@@ -1,4 +1,4 @@
-import type { Wording } from '@/shared/language';
+import { say, type Wording } from '@/shared/language';
 import type { Thing } from './common';
 
 /** Parts: hourHand, minuteHand, secondHand, sweep, number:1 to number:12. */
@@ -81,3 +81,23 @@ export interface BalanceFigure {
 
 export const lastDayShown = ({ year, month, until }: CalendarFigure) =>
   until ?? new Date(Date.UTC(year, month, 0)).getUTCDate();
+
+const MONTHS = 'January February March April May June July August September October November December'.split(' ');
+
+export const monthName = (month: number) => say(`${month}月`, MONTHS[month - 1] ?? '');
+
+export const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+/** How far round from 12 each hand stands, as a share of a turn. */
+export const handTurns = ({ hour, minute, second = 0 }: ClockFigure) => ({
+  hour: ((hour % 12) + minute / 60) / 12,
+  minute: (minute + second / 60) / 60,
+});
+
+/** What is printed on a note or coin. */
+export function faceValue(yuan: number) {
+  if (yuan >= 1) return { count: yuan, unit: say('元', 'yuan') };
+  return yuan >= 0.1
+    ? { count: Math.round(yuan * 10), unit: say('角', 'jiao') }
+    : { count: Math.round(yuan * 100), unit: say('分', 'fen') };
+}

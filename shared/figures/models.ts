@@ -1,5 +1,5 @@
 import type { Wording } from '@/shared/language';
-import type { Thing, Tint } from './common';
+import { range, tidy, type Thing, type Tint } from './common';
 
 /** Parts: point:N, jump:N, tick:N (counted from the left). */
 export interface NumberLineFigure {
@@ -17,6 +17,8 @@ export interface NumberLineFigure {
   jumps?: { from: number; to: number; label?: Wording }[];
   /** Words under the line in place of numbers, as on a timeline. */
   captions?: { at: number; label: Wording }[];
+  /** Hands on: where the child's pin stands; at the start of the line by default. */
+  pin?: number;
 }
 
 export interface BarSegment {
@@ -89,7 +91,19 @@ export interface HundredGridFigure {
 
 export const tickStep = ({ denominator, step = 1 }: NumberLineFigure) => (denominator ? 1 / denominator : step);
 
-export const tickCount = (line: NumberLineFigure) => Math.round((line.to - line.from) / tickStep(line)) + 1;
+export const tickValues = (line: NumberLineFigure) =>
+  range(Math.floor(tidy((line.to - line.from) / tickStep(line))) + 1).map((tick) => line.from + tick * tickStep(line));
+
+export const tickText = ({ denominator }: NumberLineFigure, value: number) =>
+  denominator && !Number.isInteger(tidy(value))
+    ? `${Math.round(value * denominator)}/${denominator}`
+    : String(tidy(value));
+
+/** A grid with no `rows` is as near to a square as its parts allow. */
+export function gridOf({ parts, rows: given }: Pick<FractionShape, 'parts' | 'rows'>) {
+  const rows = given ?? Math.max(...range(Math.floor(Math.sqrt(parts)) + 1).filter((count) => parts % count === 0));
+  return { rows, columns: parts / rows };
+}
 
 export type Shading = 'shaded' | 'added' | 'unshaded';
 

@@ -1,4 +1,5 @@
 import { say, type Bilingual } from '@/shared/language';
+import { sum } from './common';
 
 export const BLOCK_PLACES = ['thousands', 'hundreds', 'tens', 'ones'] as const;
 export type BlockPlace = (typeof BLOCK_PLACES)[number];
@@ -35,8 +36,31 @@ export function blockCounts(row: BlockRow): BlockCounts {
   return { thousands: Math.floor(row / 1000), hundreds: digit(100), tens: digit(10), ones: digit(1) };
 }
 
-export const placesUsed = (rows: BlockRow[]) =>
-  BLOCK_PLACES.filter((place) => rows.some((row) => blockCounts(row)[place] > 0));
+export const BLOCK_NAMES: Record<BlockPlace, Bilingual> = {
+  thousands: say('千', '1000s'),
+  hundreds: say('百', 'hundreds'),
+  tens: say('十', 'tens'),
+  ones: say('一', 'ones'),
+};
+
+const blockWorth = (place: BlockPlace) => 10 ** (3 - BLOCK_PLACES.indexOf(place));
+
+export const blocksValue = (row: BlockRow) =>
+  sum(BLOCK_PLACES.map((place) => blockCounts(row)[place] * blockWorth(place)));
+
+export function pooled(rows: BlockRow[]): BlockCounts {
+  const total = (place: BlockPlace) => sum(rows.map((row) => blockCounts(row)[place]));
+  return { thousands: total('thousands'), hundreds: total('hundreds'), tens: total('tens'), ones: total('ones') };
+}
+
+/** The places that hold blocks; or, for a child to work in, every place down from the highest that could. */
+export function placesShown({ rows, reports }: BlocksFigure): BlockPlace[] {
+  if (!reports) return BLOCK_PLACES.filter((place) => rows.some((row) => blockCounts(row)[place] > 0));
+  const total = Math.max(10, sum(rows.map(blocksValue)));
+  const isNamed = (place: BlockPlace) =>
+    place === reports || rows.some((row) => typeof row === 'object' && place in row);
+  return BLOCK_PLACES.slice(BLOCK_PLACES.findIndex((place) => total >= blockWorth(place) || isNamed(place)));
+}
 
 export function placedDigits(value: string): { digit: string; power: number }[] {
   const [whole = '', decimals = ''] = value.split('.');

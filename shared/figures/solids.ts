@@ -1,5 +1,5 @@
 import type { Wording } from '@/shared/language';
-import { range, type Tint } from './common';
+import { range, type Point, type Tint } from './common';
 
 export type Side = 'front' | 'back' | 'left' | 'right' | 'top';
 export const BOX_FACES = ['front', 'back', 'left', 'right', 'top', 'bottom'] as const;
@@ -86,4 +86,20 @@ export function viewOf(heights: Heights, side: Side): SquaresFigure {
   const tallest = skyline(heights, side);
   const levels = range(Math.max(...tallest)).reverse();
   return { kind: 'squares', rows: levels.map((level) => squaresAbove(tallest, level)) };
+}
+
+/** How far across and up the page one unit of depth goes. */
+export const DEPTH: Point = [0.42, 0.36];
+
+/** Whether some of the top of every stack can be seen, so that the picture fixes how many cubes there are. */
+export function showsEveryStack(heights: Heights, eye?: Side): boolean {
+  const seen = eye === 'left' ? heights.map((stacks) => [...stacks].reverse()) : heights;
+  // Follows the line of sight from near the far corner of a top, towards the viewer.
+  const isInView = (row: number, column: number, height: number) =>
+    range(seen.length * 10).every((step) => {
+      const forward = step / 10;
+      const blocker = seen[Math.floor(row + 0.25 + forward)]?.[Math.floor(column + 0.75 + forward * DEPTH[0])] ?? 0;
+      return blocker <= height + forward * DEPTH[1];
+    });
+  return seen.every((stacks, row) => stacks.every((height, column) => height === 0 || isInView(row, column, height)));
 }

@@ -1,3 +1,6 @@
+import { say, type Bilingual } from '@/shared/language';
+import type { Tint } from './common';
+
 const named = (zh: string, measure: string, one: string, many = `${one}s`) => ({ zh, measure, one, many });
 
 /** The small objects that the board can draw, each with its Chinese name and measure word, and its English forms. */
@@ -63,3 +66,15 @@ export const THING_NAMES = {
 };
 
 export type Thing = keyof typeof THING_NAMES;
+
+export const TINT_NAMES: Record<Tint, Bilingual> = {
+  blue: say('蓝色', 'blue'),
+  orange: say('橙色', 'orange'),
+  green: say('绿色', 'green'),
+  red: say('红色', 'red'),
+  purple: say('紫色', 'purple'),
+  yellow: say('黄色', 'yellow'),
+  grey: say('灰色', 'grey'),
+  white: say('白色', 'white'),
+  black: say('黑色', 'black'),
+};

@@ -1,0 +1,49 @@
+import { memo, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { describeFigure, isHandsOn, type Figure } from '@/shared/figures';
+import { figureScene, type View as Room } from '@/shared/figures/layout';
+import type { Language } from '@/shared/language';
+import { HandsOnFigure } from './hands-on-figure';
+import { SceneView } from './scene-view';
+
+function StillFigure({ figure, room }: { figure: Figure; room: Room }) {
+  const scene = useMemo(() => figureScene(figure, room), [figure, room]);
+  return (
+    <View accessible role="img" aria-label={describeFigure(figure, room.language)} style={{ height: scene.height }}>
+      {/* Out of the flow, so that the picture's width never holds its container open. */}
+      <View className="absolute inset-0 items-center">
+        <SceneView scene={scene} />
+      </View>
+    </View>
+  );
+}
+
+interface FigureViewProps {
+  figure: Figure;
+  /** The names of the parts to light. */
+  lights?: readonly string[];
+  language: Language;
+  maxHeight: number;
+  /** Lets the child answer on a hands-on figure. It is given the whole answer after every move. */
+  onAnswer?: (text: string) => void;
+}
+
+/** A figure, as large as its container's width and `maxHeight` allow. */
+export const FigureView = memo(function FigureView({ figure, lights, language, maxHeight, onAnswer }: FigureViewProps) {
+  const [width, setWidth] = useState(0);
+  const room = useMemo(() => ({ width, height: maxHeight, language, lights }), [width, maxHeight, language, lights]);
+  return (
+    <View
+      className="w-full web:select-none"
+      // A screen that is covered by another measures zero on the web; what the child has made must outlast that.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(Math.floor(layout.width))}
+    >
+      {width > 0 &&
+        (onAnswer && isHandsOn(figure) ? (
+          <HandsOnFigure key={JSON.stringify(figure)} figure={figure} room={room} onAnswer={onAnswer} />
+        ) : (
+          <StillFigure figure={figure} room={room} />
+        ))}
+    </View>
+  );
+});

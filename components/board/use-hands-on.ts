@@ -1,0 +1,21 @@
+import { useState } from 'react';
+import type { Figure } from '@/shared/figures';
+import { activityOn } from '@/shared/figures/hands-on';
+
+/** The figure as the child has changed it. Every move, and every undoing of one, is reported as an answer. */
+export function useHandsOn(start: Figure, onAnswer: (text: string) => void) {
+  const [moves, setMoves] = useState<Figure[]>([]);
+
+  function keep(kept: Figure[]) {
+    setMoves(kept);
+    onAnswer((kept[0] && activityOn(kept[0])?.answer) ?? '');
+  }
+
+  const figure = moves[0] ?? start;
+  return {
+    figure,
+    move: (next: Figure) => next !== figure && keep([next, ...moves]),
+    undo: () => keep(moves.slice(1)),
+    canUndo: moves.length > 0,
+  };
+}

@@ -1,0 +1,1 @@
+export const sample = (figure, ...lights) => ({ figure, lights, caption: [figure.kind, ...lights].join(' ') });
