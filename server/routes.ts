@@ -5,6 +5,7 @@ import { billingRoutes } from './billing/routes';
 import { childRoutes } from './children/routes';
 import { courseRoutes } from './courses/routes';
 import type { Route } from './http/route';
+import { quizRoutes } from './quiz/routes';
 import { statusRoutes } from './status/routes';
 
 /** The whole API. Its reference and the tests of access and bad input all walk this table. */
@@ -16,4 +17,5 @@ export const routes: Route[] = [
   ...childRoutes,
   ...activityRoutes,
   ...courseRoutes,
+  ...quizRoutes,
 ];

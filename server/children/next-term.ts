@@ -1,4 +1,4 @@
-import { editions, findEdition } from '@/content/catalogue';
+import type { Edition } from '@/content/course';
 import type { ChildRow } from '@/drizzle/schema/children';
 import { ApiError } from '@/server/http/api-error';
 import type { ChildChanges, SchoolTerm } from '@/shared/contracts/children';
@@ -6,8 +6,8 @@ import type { Subject } from '@/shared/enums';
 import { termAfter } from '@/shared/terms';
 
 /** The same series if it goes on, or else the commonest book. */
-function nextBookId(child: ChildRow, subject: Subject, { grade, term }: SchoolTerm): string {
-  const publisher = findEdition(child[`${subject}EditionId`])?.publisher;
+function nextBookId(child: ChildRow, subject: Subject, { grade, term }: SchoolTerm, editions: Edition[]): string {
+  const publisher = editions.find(({ id }) => id === child[`${subject}EditionId`])?.publisher;
   const books = editions.filter((book) => book.subject === subject && book.grade === grade && book.term === term);
   const book =
     books.find((each) => each.publisher === publisher) ??
@@ -18,13 +18,13 @@ function nextBookId(child: ChildRow, subject: Subject, { grade, term }: SchoolTe
   return book.id;
 }
 
-export function nextTermChanges(child: ChildRow, leaving: SchoolTerm): ChildChanges {
+export function nextTermChanges(child: ChildRow, leaving: SchoolTerm, editions: Edition[]): ChildChanges {
   if (child.grade !== leaving.grade || child.term !== leaving.term) return {};
   const next = termAfter(leaving);
   if (!next) throw new ApiError('conflict', 'This is the last term of primary school.');
   return {
     ...next,
-    mathsEditionId: nextBookId(child, 'maths', next),
-    englishEditionId: nextBookId(child, 'english', next),
+    mathsEditionId: nextBookId(child, 'maths', next, editions),
+    englishEditionId: nextBookId(child, 'english', next, editions),
   };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { editions } from '@/content/catalogue';
 import type { ChildRow } from '@/drizzle/schema/children';
 import { IdParams, route } from '@/server/http/route';
 import { ChildChanges, ChildProfile, NewChild, SchoolTerm } from '@/shared/contracts/children';
@@ -42,7 +43,7 @@ export const childRoutes = [
     body: SchoolTerm,
     reply: ChildProfile,
     handler: async ({ caller, params, body }, services) =>
-      toProfile(await changeChild(services, caller, params.id, (child) => nextTermChanges(child, body))),
+      toProfile(await changeChild(services, caller, params.id, (child) => nextTermChanges(child, body, editions))),
   }),
   route({
     method: 'delete',

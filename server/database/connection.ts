@@ -1,12 +1,14 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { DatabaseError, Pool } from 'pg';
+import { DatabaseError, Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '@/server/settings';
 import { SECOND } from '@/server/time';
 
 /** The pool, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+const queriesOn = (client: Pool | PoolClient): Database => drizzle({ client, casing: 'snake_case' });
 
 export function connectDatabase(settings: Settings, log: Logger): { db: Database; pool: Pool } {
   const pool = new Pool({
@@ -18,7 +20,15 @@ export function connectDatabase(settings: Settings, log: Logger): { db: Database
   // A dropped connection is an "error" event, which ends the process unless both the client and the pool listen.
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'Database connection lost')));
   pool.on('error', () => log.debug('Idle database connection discarded'));
-  return { pool, db: drizzle({ client: pool, casing: 'snake_case' }) };
+  const db = queriesOn(pool);
+  // Drizzle's own version never gives the connection back when BEGIN fails, so each outage would shrink the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    return queriesOn(client)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+  return { pool, db };
 }
 
 const NETWORK_CODES: unknown[] = [

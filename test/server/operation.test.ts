@@ -62,3 +62,12 @@ test('the server answers 503 while the database is away, even in mid-transaction
   await run(`alter database "${name}" allow_connections true`);
   expect(outcome(await server.guest.get('/health'))).toBe('200');
 });
+
+test('a transaction that fails to begin gives its connection back', async () => {
+  const server = await startTestServer({ environment: { DATABASE_POOL_SIZE: '1' } });
+  onTestFinished(server.close);
+  await expect(server.services.db.transaction(async () => {}, { isolationLevel: 'unheard of' })).rejects.toThrow(
+    'begin',
+  );
+  expect(outcome(await server.guest.get('/health'))).toBe('200');
+});

@@ -55,6 +55,7 @@ export async function newFamily(server: TestServer, details?: Partial<ChildDetai
     parent,
     child,
     textbookPath,
+    clock: server.clock,
     lessons: lessonsOf(found(findCourse(child.mathsEditionId), 'course')),
     unlockThrough: (lessonId: string) => parent.put(`${textbookPath}/school-page`, { lessonId }).expect(204),
     /** The child as the server's functions take them. */

@@ -1,0 +1,32 @@
+import { findMisconception } from '@/content/maths/misconceptions/catalogue';
+import type { Answer } from '@/shared/answer';
+import type { ErrorType } from '@/shared/enums';
+import type { Item } from '@/shared/item';
+import { markAnswer, matchTrap } from '@/shared/marking';
+import type { Mistake } from './queries';
+
+const USUAL_ERRORS: Partial<Record<Answer['kind'], ErrorType>> = {
+  number: 'calculation',
+  remainder: 'calculation',
+  ratio: 'calculation',
+  estimate: 'calculation',
+  expression: 'method',
+};
+
+function likelyErrorType(answer: Answer, given: string): ErrorType {
+  const isBadlyWritten = markAnswer(answer, given).verdict !== 'wrong';
+  return isBadlyWritten ? 'notation' : (USUAL_ERRORS[answer.kind] ?? 'concept');
+}
+
+/** Names the cause of an answer that was not right. A misconception is named only when no other gives that answer. */
+export function mistakeOn(item: Item, given: string | null): Mistake {
+  if (!given) return { item, given, errorType: 'unanswered' };
+  const trap = matchTrap(item.answer, item.traps, given);
+  const misconception = trap && !trap.isAmbiguous ? findMisconception(trap.misconceptionId) : undefined;
+  return {
+    item,
+    given,
+    misconceptionId: misconception?.id,
+    errorType: misconception?.errorType ?? likelyErrorType(item.answer, given),
+  };
+}
