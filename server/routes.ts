@@ -6,7 +6,9 @@ import { childRoutes } from './children/routes';
 import { courseRoutes } from './courses/routes';
 import type { Route } from './http/route';
 import { quizRoutes } from './quiz/routes';
+import { speechRoutes } from './speech/routes';
 import { statusRoutes } from './status/routes';
+import { tutorRoutes } from './tutor/routes';
 
 /** The whole API. Its reference and the tests of access and bad input all walk this table. */
 export const routes: Route[] = [
@@ -18,4 +20,6 @@ export const routes: Route[] = [
   ...activityRoutes,
   ...courseRoutes,
   ...quizRoutes,
+  ...tutorRoutes,
+  ...speechRoutes,
 ];

@@ -42,6 +42,7 @@ export const Settings = z.object({
   ...TranscriberSettings.partial({ TRANSCRIBER_BASE_URL: true }).shape,
   ...VoiceSettings.partial({ VOICE_BASE_URL: true }).shape,
 
+  MODEL_TIMEOUT_SECONDS: z.coerce.number().positive().max(20).default(20),
   MODEL_PROVIDER: text.optional(),
   SPEECH_PROVIDER: text.optional(),
   MODEL_FILING_NUMBER: text.optional(),
@@ -53,6 +54,10 @@ export const Settings = z.object({
   PASSWORD_TRIES_PER_HOUR: count(10),
   SIGN_IN_CALLS_PER_IP_HOUR: count(120),
   REDEMPTIONS_PER_HOUR: count(30),
+  SESSIONS_PER_DAY: count(200),
+  MODEL_CALLS_PER_DAY: count(600),
+  TRANSCRIPTIONS_PER_DAY: count(600),
+  NEW_CLIPS_PER_DAY: count(1500),
   DEFAULT_DAILY_MINUTES: z.coerce.number().int().min(10).max(1440).default(60),
 
   PRICE_MONTH: price(39),

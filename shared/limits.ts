@@ -10,6 +10,7 @@ export const LIMITS = {
   bookPages: 200,
   messageLength: 300,
   answerLength: 120,
+  practicePoints: 8,
   recordingSeconds: 30,
   recordingBytes: 5 * 2 ** 20,
   paperPages: 4,

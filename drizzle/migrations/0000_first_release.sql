@@ -5,6 +5,9 @@ CREATE TYPE "public"."lesson_status" AS ENUM('locked', 'available', 'inProgress'
 CREATE TYPE "public"."evidence_outcome" AS ENUM('alone', 'helped', 'missed');--> statement-breakpoint
 CREATE TYPE "public"."evidence_source" AS ENUM('lesson', 'quiz', 'paper');--> statement-breakpoint
 CREATE TYPE "public"."error_type" AS ENUM('calculation', 'concept', 'method', 'misread', 'notation', 'unanswered');--> statement-breakpoint
+CREATE TYPE "public"."message_role" AS ENUM('tutor', 'child');--> statement-breakpoint
+CREATE TYPE "public"."mood_signal" AS ENUM('ok', 'frustrated', 'bored');--> statement-breakpoint
+CREATE TYPE "public"."tutor_mode" AS ENUM('mathsLesson', 'englishDialogue');--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"auth_user_id" text NOT NULL,
@@ -135,6 +138,52 @@ CREATE TABLE "rate_limit_counters" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "care_flags" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"child_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"seen_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reply_reports" (
+	"session_id" uuid NOT NULL,
+	"message_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "reply_reports_pkey" PRIMARY KEY("session_id","message_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tutor_messages" (
+	"id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"role" "message_role" NOT NULL,
+	"text" text NOT NULL,
+	"action" text,
+	"feedback" text,
+	"verdict" text,
+	"mood_signal" "mood_signal",
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "tutor_messages_pkey" PRIMARY KEY("session_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "tutor_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"child_id" uuid NOT NULL,
+	"lesson_id" text,
+	"mode" "tutor_mode" NOT NULL,
+	"scenario" text,
+	"title" jsonb NOT NULL,
+	"resume_key" text,
+	"state" json NOT NULL,
+	"turns" integer DEFAULT 0 NOT NULL,
+	"last_message_index" integer NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"ended_at" timestamp with time zone
+);
+--> statement-breakpoint
 ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activation_codes" ADD CONSTRAINT "activation_codes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "active_minutes" ADD CONSTRAINT "active_minutes_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -144,6 +193,10 @@ ALTER TABLE "school_places" ADD CONSTRAINT "school_places_child_id_child_profile
 ALTER TABLE "evidence" ADD CONSTRAINT "evidence_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mistake_entries" ADD CONSTRAINT "mistake_entries_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quiz_attempts" ADD CONSTRAINT "quiz_attempts_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_flags" ADD CONSTRAINT "care_flags_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_reports" ADD CONSTRAINT "reply_reports_message" FOREIGN KEY ("session_id","message_id") REFERENCES "public"."tutor_messages"("session_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tutor_messages" ADD CONSTRAINT "tutor_messages_session_id_tutor_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."tutor_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tutor_sessions" ADD CONSTRAINT "tutor_sessions_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_tokens_account" ON "auth_tokens" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expiry" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "activation_codes_account" ON "activation_codes" USING btree ("account_id");--> statement-breakpoint
@@ -157,4 +210,9 @@ CREATE INDEX "evidence_recent" ON "evidence" USING btree ("child_id","created_at
 CREATE UNIQUE INDEX "mistake_entries_item" ON "mistake_entries" USING btree ("child_id","item_id");--> statement-breakpoint
 CREATE INDEX "mistake_entries_open" ON "mistake_entries" USING btree ("child_id","mastered","subject","due_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "quiz_attempts_open" ON "quiz_attempts" USING btree ("child_id","lesson_id") WHERE "quiz_attempts"."submitted_at" is null;--> statement-breakpoint
-CREATE INDEX "quiz_attempts_submitted" ON "quiz_attempts" USING btree ("child_id","submitted_at");
+CREATE INDEX "quiz_attempts_submitted" ON "quiz_attempts" USING btree ("child_id","submitted_at");--> statement-breakpoint
+CREATE INDEX "care_flags_child" ON "care_flags" USING btree ("child_id","created_at");--> statement-breakpoint
+CREATE INDEX "reply_reports_created" ON "reply_reports" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "tutor_messages_position" ON "tutor_messages" USING btree ("session_id","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "tutor_sessions_resume" ON "tutor_sessions" USING btree ("child_id","resume_key");--> statement-breakpoint
+CREATE INDEX "tutor_sessions_started" ON "tutor_sessions" USING btree ("child_id","started_at");

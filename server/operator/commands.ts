@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { issueActivationCodes } from '@/server/billing/activation-codes';
 import type { Store } from '@/server/services';
+import { reportedReplies } from '@/server/tutor/reports';
 import { PlanId } from '@/shared/contracts/billing';
 
 const MAX_CODES = 1000;
+const REPORTS_SHOWN = 50;
 
 /** Gives the lines to print. */
 type Task = (store: Store) => Promise<string[]>;
@@ -16,6 +18,14 @@ const COMMANDS: Record<string, { usage: string; task: z.ZodType<Task> }> = {
       ([planId, count = 1]) =>
         (store) =>
           issueActivationCodes(store, planId, count),
+    ),
+  },
+  'reported-replies': {
+    usage: '[COUNT]',
+    task: z.tuple([z.coerce.number().int().min(1).optional()]).transform<Task>(
+      ([count = REPORTS_SHOWN]) =>
+        async ({ db }) =>
+          (await reportedReplies(db, count)).map((report) => JSON.stringify(report)),
     ),
   },
 };

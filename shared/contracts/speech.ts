@@ -5,7 +5,10 @@ import { LANGUAGES } from '@/shared/language';
 export const SpeechOptions = z.object({ transcriber: z.boolean(), voice: z.boolean() });
 export type SpeechOptions = z.infer<typeof SpeechOptions>;
 
-/** POST /speech/transcribe, multipart: `audio` and `language`. Silence gives an empty transcript. */
+/** POST /speech/transcribe, multipart: the file `audio` and these fields. */
+export const TranscribeFields = z.object({ language: z.enum(LANGUAGES).default('zh') });
+
+/** Silence gives an empty transcript. */
 export const Transcription = z.object({
   transcript: z.string(),
   confidence: z.number().nullable(),

@@ -13,6 +13,16 @@ export const SessionRequest = z.object({
 });
 export type SessionRequest = z.infer<typeof SessionRequest>;
 
+/** POST /tutor/practice. The weakest point comes first. */
+export const PracticeRequest = z.object({
+  childId: z.uuid(),
+  points: z
+    .array(z.object({ knowledgePointId: z.string().max(128), misconceptionId: z.string().max(128).optional() }))
+    .min(1)
+    .max(LIMITS.practicePoints),
+});
+export type PracticeRequest = z.infer<typeof PracticeRequest>;
+
 /** "partial" is true but not finished: a middle value, or a step of another route. */
 const TurnVerdict = z.enum([...VERDICTS, 'partial']);
 export type TurnVerdict = z.infer<typeof TurnVerdict>;
@@ -53,7 +63,6 @@ export type Awaiting = z.infer<typeof Awaiting>;
 
 const Standing = z.object({ level: z.enum(MASTERY_LEVELS), right: z.int(), total: z.int() });
 
-/** POST /tutor/sessions/:id/end */
 export const LessonSummary = z.object({
   alone: z.int(),
   withHelp: z.int(),
@@ -65,6 +74,10 @@ export const LessonSummary = z.object({
   ),
 });
 export type LessonSummary = z.infer<typeof LessonSummary>;
+
+/** POST /tutor/sessions/:id/end: the summary of the session's mode. */
+export const SessionSummary = z.union([LessonSummary]);
+export type SessionSummary = z.infer<typeof SessionSummary>;
 
 /** Everything on the lesson screen besides the chat. */
 export const LessonStage = z.object({
@@ -87,13 +100,20 @@ export const ChildTurn = z.object({
   moodSignal: z.enum(MOOD_SIGNALS).nullish(),
   /** Set when a button or the idle timer spoke. `text` is then the button's words, or empty. */
   action: z.enum(['hint', 'repeat', 'idle', 'stillThinking', 'continue', 'skip', 'rested']).optional(),
+  /** The `key` of what the phone shows as awaited. If another phone has moved on, the turn is refused as a conflict. */
+  answering: z.string().max(64).optional(),
 });
 export type ChildTurn = z.infer<typeof ChildTurn>;
 
 export const TurnEvent = z.discriminatedUnion('type', [
   z.object({ type: z.literal('verdict'), verdict: TurnVerdict, board: Board.nullable(), mood: MoodStrip.nullable() }),
-  /** The tutor's new messages. */
-  z.object({ type: z.literal('reply'), messages: z.array(TutorMessage), stage: LessonStage.nullable() }),
+  /** The tutor's new messages. The verdict differs from the first only when the model heard more than code did. */
+  z.object({
+    type: z.literal('reply'),
+    verdict: TurnVerdict,
+    messages: z.array(TutorMessage),
+    stage: LessonStage.nullable(),
+  }),
   z.object({ type: z.literal('resting') }),
 ]);
 export type TurnEvent = z.infer<typeof TurnEvent>;

@@ -18,10 +18,14 @@ interface ExampleRequest {
 
 const firstLessonId = ({ lessons }: Family) => found(lessons[0], 'lesson').id;
 
+const POINTS = [{ knowledgePointId: 'times-as-many' }];
+
 /** How a family comes to own each kind of record that a path names. A new kind needs a line here. */
 export const RECORDS: Record<string, (family: Family) => Promise<string>> = {
   '/children/:id': async ({ child }) => child.id,
   '/quizzes/:id': async (family) => (await fetchQuiz(family, firstLessonId(family))).id,
+  '/tutor/sessions/:id': async ({ parent, child }) =>
+    (await parent.post('/tutor/practice', { childId: child.id, points: POINTS }).expect(200)).body.id,
 };
 
 /** The least that a schema accepts, with the `known` values wherever a field has one of their names. */
@@ -47,7 +51,12 @@ function sample(schema: z.core.JSONSchema._JSONSchema, known: Fields): unknown {
 /** A well-formed request about a new family's own records. */
 export async function exampleFor(server: TestServer, route: Route) {
   const family = await newFamily(server);
-  const known = { childId: family.child.id, courseId: family.child.mathsEditionId, lessonId: firstLessonId(family) };
+  const known = {
+    childId: family.child.id,
+    courseId: family.child.mathsEditionId,
+    lessonId: firstLessonId(family),
+    points: POINTS,
+  };
   const makeRecord = Object.entries(RECORDS).find(([prefix]) => route.path.startsWith(prefix))?.[1];
   const fieldsOf = (schema: z.ZodType | undefined, values: Fields): Fields =>
     Object(sample(jsonSchemaOf(schema), values));

@@ -1,0 +1,68 @@
+import type { Learner } from '@/server/children/queries';
+import { recordEvidence } from '@/server/evidence/queries';
+import type { Conversation, Speech } from '@/server/tutor/mode';
+import { withoutIdentity } from '@/server/tutor/safety';
+import { standingsOn } from './pupil';
+import { decide } from './rules/decide';
+import { afterSpeaking, type Transition } from './rules/move';
+import { boardOf, stageOf } from './rules/stage';
+import type { LessonState } from './rules/state';
+import { finish, summarise } from './rules/summary';
+import { speak } from './speak';
+
+type Child = Pick<Learner, 'language' | 'nickname'>;
+
+export function mathsConversation(stored: LessonState, child: Child): Conversation {
+  const state = { ...stored, language: child.language };
+  const isOver = state.part === 'summary';
+  const next = (changed: LessonState) => mathsConversation(changed, child);
+
+  const record: Conversation['record'] = async (store, { id, childId }) => {
+    await recordEvidence(
+      store.db,
+      { childId, subject: 'maths', source: 'lesson', sourceId: id, at: store.clock.now() },
+      state.findings,
+    );
+    const after = isOver ? await standingsOn(store, childId, state.targets) : {};
+    return next({ ...state, findings: [], standings: { ...state.standings, after } });
+  };
+
+  return {
+    state,
+    isOver,
+    record: isOver || state.findings.length > 0 ? record : undefined,
+    stage: () => stageOf(state),
+    summary: () => summarise(state),
+    ended: () => next(finish(state).state),
+    hear(turn) {
+      const decision = decide(state, turn);
+      const [{ state: likely }] = decision.moves;
+      // A new problem goes up with the words that introduce it, not before.
+      const isSameProblem = likely.posed.length === state.posed.length;
+      return {
+        verdict: decision.verdict,
+        board: boardOf(isSameProblem ? likely : state),
+        mood: likely.mood.strip,
+        moodSignal: likely.mood.signal,
+        async respond(ask, now) {
+          const spoken = await speak({ state, turn, decision, words: withoutIdentity(turn.text, child.nickname) }, ask);
+          if (!spoken) return null;
+          const { move, messages, verdict, replaced, remembered } = spoken;
+          return {
+            verdict,
+            replaced,
+            moodSignal: move.state.mood.signal,
+            needsCare: move.id === 'care',
+            messages: messages.map((text) => ({ text })),
+            conversation: next(afterSpeaking(move, messages, now(), remembered)),
+          };
+        },
+      };
+    },
+  };
+}
+
+export const opening = ({ state, after }: Transition, child: Child): Speech => ({
+  conversation: mathsConversation(state, child),
+  messages: after.map((text) => ({ text })),
+});

@@ -1,0 +1,78 @@
+import { ASK_TO_RESTATE } from '@/server/tutor/maths/wording/answers';
+import { line } from '@/server/tutor/maths/wording/phrasing';
+import type { Turn } from '@/server/tutor/mode';
+import type { Answer } from '@/shared/answer';
+import { inLanguage } from '@/shared/language';
+import { checkWorking, choiceLetter, type Mark, markAnswer, readIntent } from '@/shared/marking';
+import { plainText } from '@/shared/plain-text';
+import { middleValue } from './middle';
+import type { Decision } from './move';
+import { currentQuestion, currentStep, stepsLeft } from './question';
+import { type Reached, rightAnswer } from './right';
+import { type LessonState, stalled, type Task } from './state';
+import { wrongAnswer } from './wrong';
+
+/** A pick among offered values stands for that value. */
+function pickedValue({ task, language }: LessonState, text: string): string {
+  const { scaffold } = task.attempt;
+  if (scaffold?.kind !== 'values') return text;
+  const { reading } = markAnswer(scaffold.choice, text);
+  const option = scaffold.choice.options.find((_, index) => choiceLetter(index) === reading);
+  return option ? inLanguage(option.label, language) : text;
+}
+
+/** What else the words may answer besides the open question: the step behind a hint, or the whole problem. */
+function otherAnswers(task: Task): [Reached, Answer][] {
+  const step = currentStep(task);
+  const others: [Reached, Answer][] = [['problem', task.problem.answer]];
+  const isStepInView = task.attempt.scaffold?.kind === 'smaller' || (task.isWhole && task.attempt.hintsUsed > 0);
+  if (step && isStepInView && stepsLeft(task) > 1) others.unshift(['step', step.answer]);
+  // A letter or a sign means nothing for a question whose options are not showing.
+  return others.filter(([, { kind }]) => kind !== 'choice' && kind !== 'comparison');
+}
+
+function reachedBy(task: Task): Reached {
+  if (currentQuestion(task).isFinal) return 'problem';
+  return task.attempt.scaffold?.kind === 'smaller' ? 'smaller' : 'step';
+}
+
+/** Telling how a wrong answer came about, or standing by it, is not a second miss. A tapped option always is. */
+function isAboutLastMiss({ attempt }: Task, text: string, reading: string): boolean {
+  if (attempt.misses.length === 0 || text.startsWith(`${reading}. `)) return false;
+  const intent = readIntent(text);
+  if (attempt.wasAskedHow && (intent === 'method' || checkWorking(text))) return true;
+  return attempt.misses.includes(reading) && (intent === 'method' || intent === 'argue');
+}
+
+/** A number by itself is offered as an answer, even to a question that wants a choice or a sign. */
+function markOf(answer: Answer, text: string): Mark {
+  const mark = markAnswer(answer, text);
+  const typed = plainText(text);
+  return mark.reason === 'noValue' && /^-?\d+(\.\d+)?$/.test(typed)
+    ? { verdict: 'wrong', reason: null, reading: typed }
+    : mark;
+}
+
+/** Null when the words hold no answer. */
+export function hearAnswer(state: LessonState, heard: Turn): Decision | null {
+  const { task } = state;
+  const turn = { ...heard, text: pickedValue(state, heard.text) };
+  const { answer } = currentQuestion(task);
+  const mark = markOf(answer, turn.text);
+  if (mark.verdict === 'right') return rightAnswer(state, turn, reachedBy(task), answer);
+
+  // A number inside a wrong option is neither a middle value nor an early answer.
+  const isPick = turn.text !== heard.text || /^[A-Z]$/.test(mark.reading ?? '');
+  const ahead = isPick
+    ? undefined
+    : otherAnswers(task).find(([, other]) => markAnswer(other, turn.text).verdict === 'right');
+  if (ahead) return rightAnswer(state, turn, ...ahead);
+  if (mark.verdict === 'wrong') {
+    if (isAboutLastMiss(task, turn.text, mark.reading)) return null;
+    return (isPick ? null : middleValue(state, turn.text)) ?? wrongAnswer(state, turn, mark);
+  }
+  if (!mark.reason || mark.reason === 'noValue' || mark.reason === 'question') return null;
+  if (mark.reason === 'rivalValues' && (task.attempt.wasAskedHow || readIntent(turn.text) === 'method')) return null;
+  const say = line(state, ASK_TO_RESTATE[mark.reason]);
+  return { verdict: mark.verdict, moves: [{ id: 'askToRestate', state: stalled(state), say, after: [] }] };
+}

@@ -1,0 +1,100 @@
+import { SET_ASIDE } from '@/server/tutor/maths/wording/help';
+import { WELCOME_BACK } from '@/server/tutor/maths/wording/mood';
+import { OUT_OF_TURNS } from '@/server/tutor/maths/wording/parts';
+import { line } from '@/server/tutor/maths/wording/phrasing';
+import { NEXT_WILL_HELP } from '@/server/tutor/maths/wording/talk';
+import type { Turn } from '@/server/tutor/mode';
+import { hearAnswer } from './answer';
+import { answersTo, isOnTopic } from './child-questions';
+import { hearExplanation, hearReason, offerReasons } from './explain';
+import { care, challenge, comfort, keepThinking, nudge, sympathyFor } from './mood';
+import { type Decision, feelingOf, fixedMove, type Move, unmarked } from './move';
+import { goOn } from './plan';
+import { askAgain } from './question';
+import { type LessonState, stalled, withHabit, withMood } from './state';
+import { finish } from './summary';
+import { aside, hearTalk, intentOf, repeat, smallTalk, steerBack } from './talk';
+import { closeTask } from './tasks';
+
+/** A chat with a child always has an end. */
+const MOST_TURNS = 150;
+const MOST_STALLS = 9;
+
+const moveOn = (state: LessonState) => fixedMove('goOn', '', goOn(state));
+
+/** The answer stays hidden: only a third miss shows it. */
+const setAside = (state: LessonState) =>
+  fixedMove('setAside', line(state, SET_ASIDE), goOn(closeTask(state, 'setAside')));
+
+function pressedButton(state: LessonState, { action }: Turn): Move | null {
+  const { waitingFor } = state;
+  switch (action) {
+    case 'idle':
+      return waitingFor === 'explanation' ? offerReasons(state, true) : nudge(state);
+    case 'stillThinking':
+      return keepThinking(state);
+    case 'rested':
+      return fixedMove('resume', line(state, WELCOME_BACK), { state, after: [askAgain(state)] });
+    case 'skip':
+      return waitingFor === 'answer' ? setAside(state) : moveOn(state);
+    case 'continue':
+      return waitingFor === 'continue' ? moveOn(state) : fixedMove('resume', '', { state, after: [askAgain(state)] });
+    default:
+      return null;
+  }
+}
+
+function answerToFeeling(state: LessonState, turn: Turn): Move | null {
+  const feeling = feelingOf(turn);
+  if (feeling === 'frustrated') return comfort(stalled(withHabit(state, 'toldFeeling')), sympathyFor(turn.text));
+  return feeling === 'bored' ? challenge(stalled(state)) : null;
+}
+
+function whileAsking(state: LessonState, turn: Turn): Decision {
+  const marked = turn.action ? null : hearAnswer(state, turn);
+  if (marked?.verdict === 'right' || marked?.verdict === 'wrong') return marked;
+  if (state.task.attempt.stalls >= MOST_STALLS) return { verdict: marked?.verdict ?? 'none', moves: [setAside(state)] };
+  if (marked && marked.verdict !== 'none') return marked;
+  const move = answerToFeeling(state, turn) ?? smallTalk(state, turn.text);
+  return move ? unmarked(move) : (marked ?? unmarked(...hearTalk(state, turn)));
+}
+
+/** Between problems, anything but a feeling, a question or a doubt means "go on". */
+function betweenProblems(state: LessonState, turn: Turn): Decision {
+  if (state.task.attempt.stalls >= MOST_STALLS) return unmarked(moveOn(state));
+  const move = answerToFeeling(state, turn) ?? smallTalk(state, turn.text);
+  if (move) return unmarked(move);
+
+  const intent = intentOf(turn);
+  const waiting = stalled(state);
+  if (intent === 'question')
+    return isOnTopic(state, turn.text) ? unmarked(...answersTo(waiting, turn.text)) : unmarked(steerBack(waiting));
+  const doubts =
+    state.task.outcome === 'shown' && state.task.attempt.stalls === 0 && (intent === 'dontKnow' || intent === 'argue');
+  return unmarked(doubts ? aside(waiting, 'reassure', NEXT_WILL_HELP) : moveOn(state));
+}
+
+function startTurn(state: LessonState): LessonState {
+  const { isLow, strip } = state.mood;
+  const lingering = isLow && strip?.tone === 'encourage' ? strip : null;
+  return { ...withMood(state, { signal: 'ok', offer: null, strip: lingering }), turns: state.turns + 1 };
+}
+
+/** The lesson's rules. The same state and turn always give the same verdict and the same allowed moves. */
+export function decide(before: LessonState, sent: Turn): Decision {
+  const state = startTurn(before);
+  const isSilence = sent.moodSignal === 'frustrated' && !sent.action && !sent.text.trim();
+  const turn: Turn = isSilence ? { ...sent, action: 'idle' } : sent;
+
+  if (feelingOf(turn) === 'distress') return unmarked(care(state));
+  if (state.turns >= MOST_TURNS) return unmarked(fixedMove('stop', line(state, OUT_OF_TURNS), finish(state)));
+  const pressed = pressedButton(state, turn);
+  if (pressed) return unmarked(pressed);
+  if (state.waitingFor === 'answer') return whileAsking(state, turn);
+  if (intentOf(turn) === 'repeat') return unmarked(repeat(state));
+  if (state.waitingFor === 'continue') return betweenProblems(state, turn);
+
+  const chat = smallTalk(state, turn.text);
+  if (chat) return unmarked(chat);
+  return state.waitingFor === 'reason' ? hearReason(state, turn) : hearExplanation(state, turn);
+}

@@ -1,0 +1,118 @@
+import * as words from '@/server/tutor/maths/wording/explaining';
+import { line, type Phrase } from '@/server/tutor/maths/wording/phrasing';
+import { DID_NOT_CATCH } from '@/server/tutor/maths/wording/talk';
+import type { Turn } from '@/server/tutor/mode';
+import { markAnswer } from '@/shared/marking';
+import { answersTo, isOnTopic } from './child-questions';
+import { breakOffer, frustrated, praiseFromRecord } from './mood';
+import { type Decision, feelingOf, type Move, type Moves, unmarked } from './move';
+import { reasonChoice } from './question';
+import { type LessonState, stalled, withHabit } from './state';
+import { aside, intentOf, steerBack } from './talk';
+import { cuesIn } from './terms';
+
+/** Explaining never blocks: after this many turns that explain nothing, it is made easier or let go. */
+const PATIENCE = 2;
+
+const keyIdeasOf = ({ task }: LessonState) => task.problem.explainBack.keyIdeas;
+
+function ideasShown(state: LessonState, text: string): number[] {
+  return keyIdeasOf(state).flatMap(({ cues }, index) =>
+    state.explaining.ideas.includes(index) || cuesIn(text, cues) > 0 ? [index] : [],
+  );
+}
+
+function wrapUp(before: LessonState, id: string, opening: Phrase, ...lesson: Phrase[]): Move {
+  const state: LessonState = { ...before, waitingFor: 'continue' };
+  return { id, state, say: line(state, opening), after: [line(state, ...lesson), line(state, words.ON_TO_PRACTICE)] };
+}
+
+/** What the tutor does if the child has shown exactly these ideas. There is one follow-up at most. */
+function judged(before: LessonState, ideas: number[]): Move {
+  const keyIdeas = keyIdeasOf(before);
+  const state = ideas.length > 0 ? withHabit(before, 'explained') : before;
+  const missingAt = keyIdeas.findIndex((_, index) => !ideas.includes(index));
+  const missing = keyIdeas[missingAt];
+  if (!missing) {
+    const recap = keyIdeas.slice(0, 1).map(({ idea }) => idea);
+    return {
+      ...wrapUp(state, 'accept', words.EXPLAINED_FULLY, words.IN_SHORT, ...recap),
+      when: 'every key idea is shown',
+      needsIdeas: ideas,
+    };
+  }
+  const judgement = {
+    id: `missingIdea${missingAt + 1}`,
+    when: `key idea ${missingAt + 1} is the first not shown`,
+    needsIdeas: ideas,
+  };
+  if (state.explaining.followUp === null) {
+    const say = line(state, ideas.length > 0 ? words.EXPLAINED_PARTLY : words.THINK_FURTHER, missing.followUp);
+    return { ...judgement, say, after: [], state: { ...state, explaining: { ideas, followUp: missingAt } } };
+  }
+  const [opening, lead] =
+    ideas.length > 0 ? [words.EXPLAINED_PARTLY, words.ADD_IDEA] : [words.THANKS_FOR_TRYING, words.GIVE_IDEA];
+  return { ...wrapUp(state, judgement.id, opening, lead, missing.idea), ...judgement };
+}
+
+/** The cues decide first. The model may credit further ideas, one after another, by quoting the child. */
+function judge(state: LessonState, ideas: number[]): Decision {
+  const unseen = [...keyIdeasOf(state).keys()].filter((index) => !ideas.includes(index));
+  const moves: Moves = [
+    judged(state, ideas),
+    ...unseen.map((_, count) => judged(state, [...ideas, ...unseen.slice(0, count + 1)])),
+  ];
+  if (ideas.length === 0) return unmarked(...moves);
+  return { verdict: unseen.length === 0 ? 'right' : 'partial', moves };
+}
+
+export function offerReasons(before: LessonState, isFrustrated = false): Move {
+  const state: LessonState = { ...(isFrustrated ? frustrated(before) : before), waitingFor: 'reason' };
+  const say = line(state, isFrustrated ? praiseFromRecord(state) : '', words.OFFER_REASONS);
+  return {
+    id: 'offerReasons',
+    state,
+    say,
+    after: [...breakOffer(state), line(state, state.task.problem.explainBack.ask, words.PICK_A_REASON)],
+  };
+}
+
+export function hearExplanation(before: LessonState, turn: Turn): Decision {
+  const state = stalled(before);
+  const intent = intentOf(turn);
+  const ideas = ideasShown(state, turn.text);
+  const isPatient = before.task.attempt.stalls < PATIENCE;
+  if (intent === 'question' && isPatient && !words.HEDGED_REASON.test(turn.text)) {
+    return isOnTopic(state, turn.text) ? unmarked(...answersTo(state, turn.text)) : unmarked(steerBack(state));
+  }
+  if (ideas.length > state.explaining.ideas.length && !turn.action) return judge(before, ideas);
+  if (feelingOf(turn) === 'frustrated') return unmarked(offerReasons(withHabit(before, 'toldFeeling'), true));
+
+  const isOffTopic = intent === 'offTopic' || (intent === null && turn.text.length < 8 && !isOnTopic(state, turn.text));
+  if (isPatient && isOffTopic) return unmarked(steerBack(state));
+  if (isPatient && intent === 'nonsense') return unmarked(aside(state, 'askAgain', DID_NOT_CATCH));
+  return intent === 'method' || (intent === null && !isOffTopic)
+    ? judge(before, ideas)
+    : unmarked(offerReasons(before));
+}
+
+export function hearReason(state: LessonState, turn: Turn): Decision {
+  const choice = reasonChoice(state);
+  const reason = choice.options[choice.correct]?.label ?? '';
+  const { verdict } = markAnswer(choice, turn.text);
+  const isQuestion = intentOf(turn) === 'question';
+  const saidIt = verdict === 'none' && !isQuestion && cuesIn(turn.text, keyIdeasOf(state)[0]?.cues ?? []) > 0;
+  if (verdict === 'right' || saidIt) {
+    return {
+      verdict: 'right',
+      moves: [wrapUp(withHabit(state, 'pickedReason'), 'accept', words.PICKED_WELL, words.IN_SHORT, reason)],
+    };
+  }
+  if (verdict === 'wrong')
+    return { verdict, moves: [wrapUp(state, 'leadIntoReason', words.PICKED_WEAK_REASON, words.BETTER_REASON, reason)] };
+  if (state.task.attempt.stalls >= PATIENCE)
+    return unmarked(wrapUp(state, 'leadIntoReason', words.LET_ME_TELL, reason));
+  return isQuestion
+    ? unmarked(...answersTo(stalled(state), turn.text))
+    : unmarked(aside(stalled(state), 'invite', words.TRY_EACH_REASON));
+}

@@ -1,0 +1,59 @@
+import * as words from '@/server/tutor/maths/wording/answers';
+import { line } from '@/server/tutor/maths/wording/phrasing';
+import type { Answer } from '@/shared/answer';
+import { checkWorking, markAnswer, matchMiddleValue, matchTrap } from '@/shared/marking';
+import { helpFrom, helpMove, HINTS } from './help';
+import type { Decision, Move } from './move';
+import { askAgain, currentQuestion } from './question';
+import { type LessonState, stalled, type Task, withHabit, withTask } from './state';
+import { numbersIn } from './terms';
+
+const partial = (move: Move): Decision => ({ verdict: 'partial', moves: [move] });
+
+const isRightFor = (text: string) => (step: { answer: Answer }) =>
+  step.answer.kind === 'number' && markAnswer(step.answer, text).verdict === 'right';
+
+/** A true sum that leaves some of the problem's numbers for later: 25 × 3 = 75 on the way to 24 × 3. */
+function ownSum({ problem }: Task, text: string): string | null {
+  const working = checkWorking(text);
+  if (!working?.isTrue) return null;
+  const used = numbersIn(working.sum.replace(/=[^=]*$/, ''));
+  const given = numbersIn(problem.routes?.[0] ?? problem.prompt.zh);
+  const isRelated = given.some((number) => used.includes(number));
+  return isRelated && !given.every((number) => used.includes(number)) ? working.sum : null;
+}
+
+/** The line to write for a true middle value, empty when only the value is known, or null when it is none. */
+function middleLine(task: Task, text: string): string | null {
+  const { routes = [], steps } = task.problem;
+  const { answer, traps } = currentQuestion(task);
+  const isTrap = matchTrap(answer, traps, text) !== null;
+  if (steps.slice(0, task.stepsDone).some(isRightFor(text)) || (isTrap && !task.isWhole)) return null;
+
+  const middle = matchMiddleValue(routes, text);
+  if (middle) return `${middle.sum} = ${middle.value}`;
+  if (isTrap) return null;
+  // Where a number is wanted, a single digit that some step happens to have is far more often a wrong answer.
+  const { reading } = markAnswer(answer, text);
+  const isStepValue = reading?.length !== 1 && steps.slice(task.stepsDone, -1).some(isRightFor(text));
+  return ownSum(task, text) ?? (isStepValue ? '' : null);
+}
+
+/** "True, not finished", or null when the words hold no middle value. It never costs an attempt. */
+export function middleValue(before: LessonState, text: string): Decision | null {
+  const { task } = before;
+  const written = middleLine(task, text);
+  if (written === null) return null;
+
+  const state = stalled(withHabit(before, 'ownRoute'));
+  const isRepeat = written ? task.ownLines.includes(written) : task.attempt.stalls > 0;
+  if (isRepeat) return partial(helpMove('hint', [words.PART_OF_THE_WAY], helpFrom(state, HINTS)));
+
+  const noted = written ? withTask(state, { ownLines: [...task.ownLines, written] }) : state;
+  const welcome = written ? words.trueSoFar(written) : words.PART_OF_THE_WAY;
+  return partial(
+    currentQuestion(task).isFinal
+      ? { id: 'carryOn', state: noted, say: line(state, welcome, words.FINISH_IT), after: [] }
+      : { id: 'keepForLater', state: noted, say: line(state, welcome), after: [askAgain(state)] },
+  );
+}

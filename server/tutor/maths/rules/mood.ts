@@ -1,0 +1,136 @@
+import * as words from '@/server/tutor/maths/wording/mood';
+import { type Bank, line, newLine, type Phrase } from '@/server/tutor/maths/wording/phrasing';
+import { CARING_REPLY, CARING_STRIP } from '@/server/tutor/safety';
+import type { MoodStrip } from '@/shared/contracts/tutor';
+import { inLanguage } from '@/shared/language';
+import { helpFrom, SIMPLER_STEPS } from './help';
+import { fixedMove, type Move } from './move';
+import { askAgain, givesAway, stepsLeft } from './question';
+import { FRESH_ATTEMPT, harder, type LessonState, withAttempt, withHabit, withMood, withTask } from './state';
+import { draw, pose } from './tasks';
+
+const MOST_CHALLENGES = 2;
+
+const strip = (state: LessonState, tone: keyof typeof words.STRIPS): MoodStrip => ({
+  tone,
+  text: line(state, words.STRIPS[tone]),
+});
+
+/** Every second bout offers a break. */
+export function frustrated(state: LessonState): LessonState {
+  const bouts = state.mood.bouts + 1;
+  const offer = bouts % 2 === 0 ? 'break' : null;
+  const low = { isLow: true, quickRights: 0, isOwedChallenge: false };
+  return withMood(state, { ...low, signal: 'frustrated', strip: strip(state, 'encourage'), bouts, offer });
+}
+
+export const cameBack = (state: LessonState) =>
+  withHabit(withMood(state, { isLow: false, strip: strip(state, 'comeback') }), 'cameBack');
+
+export function bored(state: LessonState): LessonState {
+  const challenges = state.mood.challenges + 1;
+  return withMood(state, {
+    signal: 'bored',
+    strip: strip(state, 'challenge'),
+    isLow: false,
+    quickRights: 0,
+    challenges,
+  });
+}
+
+export const breakOffer = (state: LessonState) =>
+  state.mood.offer === 'break' ? [line(state, words.OFFER_BREAK)] : [];
+
+/** Names something that this child did in this session and has not been praised for, or is empty. */
+export function praiseFromRecord(state: LessonState): string {
+  const working = state.ownWorking && inLanguage(state.ownWorking, state.language);
+  const earned: Bank[] = [
+    working && !givesAway(state, working) ? [words.youWorkedOut(working)] : [],
+    ...words.HABIT_PRAISE.filter(([habit]) => state.habits.includes(habit)).map(([, praise]) => praise),
+  ];
+  return earned.map((praise) => newLine(state, praise)).find(Boolean) ?? '';
+}
+
+/** Kind words, praise from the record, and then a step that really is simpler. */
+export function comfort(before: LessonState, opening: Phrase): Move {
+  const low = frustrated(before);
+  const help = low.waitingFor === 'answer' ? helpFrom(low, SIMPLER_STEPS) : null;
+  const state = help?.state ?? low;
+  const next = help ? line(state, ...help.words, ...help.after) : askAgain(state);
+  return {
+    id: 'comfort',
+    state,
+    say: line(state, opening, praiseFromRecord(state)),
+    after: [...breakOffer(state), next],
+  };
+}
+
+/** The opening that answers what the child said of themselves or of the work. */
+export const sympathyFor = (text: string) =>
+  words.FEELINGS.find(({ cue }) => cue.test(text))?.reply ?? words.IT_FEELS_HARD;
+
+/** After a silence. A second one on the same step changes nothing: the child may have walked away. */
+export function nudge(before: LessonState): Move {
+  const { isWhole, wasHelped, attempt } = before.task;
+  if (attempt.wasNudged || before.waitingFor !== 'answer') {
+    const state = withMood(before, { signal: 'frustrated', offer: 'break' });
+    return fixedMove('wait', line(state, words.TAKE_YOUR_TIME), { state, after: breakOffer(state) });
+  }
+  const move = comfort(withHabit(before, attempt.misses.length > 0 ? 'keptTrying' : 'tookTime'), words.QUIET_NUDGE);
+  const nudged = withAttempt(move.state, {
+    wasNudged: true,
+    beforeNudge: { isWhole, wasHelped, scaffold: attempt.scaffold },
+  });
+  return { ...move, state: withMood(nudged, { offer: nudged.mood.offer ?? 'stillThinking' }) };
+}
+
+/** The silence was thought, not frustration, so the nudge is taken back. */
+export function keepThinking(before: LessonState): Move {
+  const { beforeNudge } = before.task.attempt;
+  const say = line(before, words.TAKE_YOUR_TIME);
+  if (!beforeNudge) return fixedMove('wait', say, { state: before, after: [] });
+
+  const { scaffold, ...task } = beforeNudge;
+  const restored = withTask(withAttempt(before, { scaffold, beforeNudge: null, lights: null }), task);
+  const state = withMood(restored, { isLow: false, strip: null, bouts: before.mood.bouts - 1 });
+  return fixedMove('wait', say, { state, after: [askAgain(state)] });
+}
+
+export const skipSmallSteps = (state: LessonState) => withTask(state, { isWhole: true, attempt: FRESH_ATTEMPT });
+
+/** For a child who says that it is too easy. One who has just missed is asked to show it first. */
+export function challenge(before: LessonState): Move {
+  const state = bored(before);
+  const { task, part, targets, waitingFor } = state;
+  if (waitingFor !== 'answer') {
+    const owed = withMood(state, { isOwedChallenge: true });
+    return { id: 'challenge', state: owed, say: line(state, words.READY_FOR_MORE), after: [askAgain(state)] };
+  }
+  const isWarmUp = part === 'warmUp';
+  const maySwap = !task.firstMiss && task.purpose !== 'taught' && state.mood.challenges <= MOST_CHALLENGES;
+  if (maySwap && task.problem.difficulty < 3) {
+    const difficulty = harder(task.problem.difficulty);
+    const asks = task.problem.isNewType ? 'newType' : 'story';
+    const problem = isWarmUp
+      ? draw(state, targets[0], { difficulty, asks })
+      : draw(state, task.problem, { difficulty, asks, focus: task.problem.focus });
+    const next = pose({ ...state, difficulty }, problem, 'challenge', isWarmUp ? 'explore' : part);
+    return { ...next, id: 'challenge', say: line(state, words.READY_FOR_MORE) };
+  }
+  const whole = !task.firstMiss && stepsLeft(task) > 1 ? skipSmallSteps(state) : state;
+  return { id: 'challenge', state: whole, say: line(state, words.SHOW_ME), after: [askAgain(whole)] };
+}
+
+/** No question follows: the maths can wait. */
+export function care(before: LessonState): Move {
+  const { language } = before;
+  const state = withMood(before, {
+    signal: 'frustrated',
+    strip: { tone: 'care', text: CARING_STRIP[language] },
+    offer: 'break',
+  });
+  return {
+    ...fixedMove('care', CARING_REPLY[language], { state, after: [] }),
+    when: 'they speak of being harmed or in danger',
+  };
+}

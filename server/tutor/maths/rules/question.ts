@@ -1,0 +1,74 @@
+import { revealsAnswer } from '@/server/guard';
+import { ASK_WHOLE, BACK_TO_QUESTION, LOOK_THEN_GO_ON } from '@/server/tutor/maths/wording/parts';
+import { PICK_A_REASON } from '@/server/tutor/maths/wording/explaining';
+import { startWith } from '@/server/tutor/maths/wording/help';
+import { line } from '@/server/tutor/maths/wording/phrasing';
+import type { Answer, ChoiceAnswer } from '@/shared/answer';
+import type { Hint, Trap } from '@/shared/item';
+import { type Bilingual, inLanguage } from '@/shared/language';
+import type { LessonState, Task } from './state';
+
+export interface Question {
+  ask: Bilingual;
+  answer: Answer;
+  traps: Trap[];
+  hints: Hint[];
+  /** Its answer is the problem's. */
+  isFinal: boolean;
+}
+
+export const currentStep = ({ problem, stepsDone }: Task) => problem.steps[stepsDone];
+
+export const stepsLeft = ({ problem, stepsDone }: Task) => problem.steps.length - stepsDone;
+
+export function currentQuestion(task: Task): Question {
+  const { prompt, answer, traps, steps } = task.problem;
+  const step = currentStep(task);
+  const finalTraps = [...(steps.at(-1)?.traps ?? []), ...traps];
+  if (task.isWhole || !step) {
+    const hints = step ? [{ ...startWith(step.ask), lights: step.lights }] : [];
+    return { ask: prompt, answer, traps: [...traps, ...finalTraps], hints, isFinal: true };
+  }
+  if (step.simpler && task.attempt.scaffold?.kind === 'smaller') {
+    return { ...step.simpler, traps: [], hints: [], isFinal: false };
+  }
+  const isFinal = stepsLeft(task) === 1;
+  return { ...step, traps: isFinal ? finalTraps : (step.traps ?? []), isFinal };
+}
+
+/** The first key idea and a tempting but poor reason, in an order that the child cannot learn. */
+export function reasonChoice({ task, seed }: LessonState): ChoiceAnswer {
+  const { keyIdeas, weakReason } = task.problem.explainBack;
+  const options = [...keyIdeas.slice(0, 1).map(({ idea }) => ({ label: idea })), { label: weakReason }];
+  const correct = seed % 2;
+  return { kind: 'choice', correct, options: correct === 0 ? options : options.reverse() };
+}
+
+export function explanationAsked({ task, explaining }: LessonState): Bilingual {
+  const { ask, keyIdeas } = task.problem.explainBack;
+  return keyIdeas[explaining.followUp ?? -1]?.followUp ?? ask;
+}
+
+export function boardLines({ task, language }: LessonState): string[] {
+  const written = task.problem.steps.slice(0, task.stepsDone).map(({ writes }) => inLanguage(writes, language));
+  return [...written, ...task.ownLines];
+}
+
+/** Brings the child back to whatever the tutor is waiting for. */
+export function askAgain(state: LessonState): string {
+  const { waitingFor, task } = state;
+  if (waitingFor === 'explanation') return line(state, BACK_TO_QUESTION, explanationAsked(state));
+  if (waitingFor === 'reason') return line(state, PICK_A_REASON);
+  if (waitingFor !== 'answer') return line(state, LOOK_THEN_GO_ON);
+  return task.isWhole ? line(state, ASK_WHOLE) : line(state, BACK_TO_QUESTION, currentQuestion(task).ask);
+}
+
+/** Whether the words state the answer to this step, a later step or the whole problem. */
+export function givesAway(state: LessonState, words: string): boolean {
+  const { task, language } = state;
+  if (task.outcome) return false;
+  const question = currentQuestion(task);
+  const problem = [task.problem.prompt[language], question.ask[language], ...boardLines(state)].join('\n');
+  const pending = new Set([question, ...task.problem.steps.slice(task.stepsDone)].map(({ answer }) => answer));
+  return [...pending].some((answer) => revealsAnswer({ reply: words, answer, problem }));
+}

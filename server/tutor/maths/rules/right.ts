@@ -1,0 +1,78 @@
+import { PRAISE, YES, yesItIs } from '@/server/tutor/maths/wording/answers';
+import { COMEBACK, HARDER_NEXT, SKIP_SMALL_STEPS } from '@/server/tutor/maths/wording/mood';
+import { type Bank, line, newLine } from '@/server/tutor/maths/wording/phrasing';
+import type { Turn } from '@/server/tutor/mode';
+import type { Answer } from '@/shared/answer';
+import { checkWorking, showAnswer } from '@/shared/marking';
+import { MOOD_RULES, moodSignal } from '@/shared/mood';
+import { bored, cameBack, skipSmallSteps } from './mood';
+import { type Decision, secondsTaken, type Transition } from './move';
+import { goOn, practiseProgress } from './plan';
+import { askAgain, currentQuestion, currentStep, stepsLeft } from './question';
+import { FRESH_ATTEMPT, type LessonState, withHabit, withMood, withTask } from './state';
+import { closeTask } from './tasks';
+
+/** What the right answer was an answer to. */
+export type Reached = 'smaller' | 'step' | 'problem';
+
+function advance(state: LessonState, reached: Reached): LessonState {
+  const { task } = state;
+  const { misses, hintsUsed, scaffold, hasDoneSmaller } = task.attempt;
+  if (reached === 'smaller') return withTask(state, { attempt: { ...FRESH_ATTEMPT, hintsUsed, hasDoneSmaller: true } });
+
+  const isUnaided = misses.length === 0 && hintsUsed === 0 && !scaffold && !hasDoneSmaller;
+  const written = (reached === 'step' ? currentStep(task) : task.problem.steps.at(-1))?.writes;
+  const credited = isUnaided && written ? { ...state, ownWorking: written } : state;
+  if (reached === 'step') {
+    return withTask(credited, { stepsDone: task.stepsDone + 1, isWhole: false, ownLines: [], attempt: FRESH_ATTEMPT });
+  }
+  return task.wasHelped ? closeTask(credited, 'helped') : closeTask(withHabit(credited, 'solvedAlone'), 'alone');
+}
+
+function praiseFor({ task, mood }: LessonState, reached: Reached, text: string): Bank {
+  if (mood.isLow) return COMEBACK;
+  if (task.attempt.misses.length > 0) return PRAISE.corrected;
+  if (task.attempt.hintsUsed > 0) return PRAISE.usedHint;
+  if (checkWorking(text)?.isTrue) return PRAISE.showedWorking;
+  if (reached !== 'problem') return [];
+  if (!currentQuestion(task).isFinal) return PRAISE.jumpedAhead;
+  return task.wasHelped || task.stepsDone > 0 ? PRAISE.finished : PRAISE.alone;
+}
+
+/** The explanation is about the working on the board, so it needs no pause before it. */
+function whatFollows(state: LessonState, reached: Reached): Transition {
+  if (reached === 'step') return { state, after: [currentQuestion(state.task).ask[state.language]] };
+  const explainsNext = reached === 'problem' && state.part === 'explore' && state.task.purpose !== 'detour';
+  return explainsNext ? goOn(state) : { state, after: [askAgain(state)] };
+}
+
+/** For a child who is racing: no more small steps, or else a harder problem next. Null when neither is to be had. */
+function speedUp(state: LessonState, reached: Reached): (Transition & { remark: Bank }) | null {
+  const { task, part, plan } = state;
+  const racing = withMood(bored(state), { isOwedChallenge: true });
+  if (reached === 'step' && stepsLeft(task) > 1) {
+    const whole = skipSmallSteps(racing);
+    return { state: whole, remark: SKIP_SMALL_STEPS, after: [askAgain(whole)] };
+  }
+  const practisesNext =
+    plan.kind === 'lesson' && (part === 'explore' || (part === 'practise' && practiseProgress(state) < 1));
+  return reached === 'problem' && practisesNext ? { ...whatFollows(racing, reached), remark: HARDER_NEXT } : null;
+}
+
+export function rightAnswer(before: LessonState, turn: Turn, reached: Reached, answer: Answer): Decision {
+  const { task, mood, language } = before;
+  const isQuick = !task.wasHelped && !mood.isLow && secondsTaken(before, turn) <= MOOD_RULES.quickSeconds;
+  const quickRights = isQuick ? mood.quickRights + 1 : 0;
+  const counted = withMood(task.attempt.misses.length > 0 ? withHabit(before, 'corrected') : before, { quickRights });
+  const state = advance(mood.isLow ? cameBack(counted) : counted, reached);
+
+  // Quick answers to the small steps of an easier twin are what the tutor hoped for, not boredom.
+  const isBored = moodSignal({ text: turn.text, quickRightInARow: mood.bouts > 0 ? 0 : quickRights }) === 'bored';
+  const faster = isBored && !mood.isLow && !mood.isOwedChallenge ? speedUp(state, reached) : null;
+  const { remark, ...next } = faster ?? {
+    ...whatFollows(state, reached),
+    remark: praiseFor(before, reached, turn.text),
+  };
+  const yes = answer.kind === 'number' ? [...YES, ...yesItIs(showAnswer(answer, language))] : YES;
+  return { verdict: 'right', moves: [{ ...next, id: 'confirm', say: line(state, yes, newLine(state, remark)) }] };
+}

@@ -1,0 +1,71 @@
+import type { Awaiting, Board, LessonStage } from '@/shared/contracts/tutor';
+import { LESSON_PARTS } from '@/shared/enums';
+import { inputFor } from '@/shared/marking';
+import { practiseProgress } from './plan';
+import { boardLines, currentQuestion, currentStep, reasonChoice, stepsLeft } from './question';
+import type { LessonState, Task } from './state';
+import { summarise } from './summary';
+
+function figureOf(task: Task) {
+  const { problem, stepsDone, isWhole, attempt } = task;
+  if (stepsLeft(task) === 0 && problem.solvedFigure) return problem.solvedFigure;
+  const isUntouched = isWhole && stepsDone === 0 && attempt.hintsUsed === 0;
+  const reached = isUntouched ? [] : problem.steps.slice(0, stepsDone + 1);
+  return reached.findLast(({ figure }) => figure)?.figure ?? problem.figure ?? null;
+}
+
+export function boardOf(state: LessonState): Board | null {
+  const { task, part, language } = state;
+  if (part === 'summary') return null;
+  return {
+    problemId: task.problem.id,
+    prompt: task.problem.prompt[language],
+    figure: figureOf(task),
+    lights: task.attempt.lights ?? (task.isWhole ? undefined : currentStep(task)?.lights) ?? [],
+    lines: boardLines(state),
+  };
+}
+
+function awaitingOf(state: LessonState): Awaiting | null {
+  const { task, waitingFor, posed, part, explaining } = state;
+  const key = `${posed.length}.${part}.${waitingFor}`;
+  if (waitingFor === 'nothing') return null;
+  if (waitingFor === 'continue') return { kind: 'continue', key };
+  if (waitingFor === 'explanation') return { kind: 'explanation', key: `${key}.${explaining.followUp ?? 'open'}` };
+  if (waitingFor === 'reason') return { kind: 'answer', key, input: inputFor(reasonChoice(state)), handsOn: false };
+
+  const { scaffold } = task.attempt;
+  const form = scaffold?.kind ?? (task.isWhole ? 'whole' : 'step');
+  return {
+    kind: 'answer',
+    key: `${key}.${task.stepsDone}.${form}`,
+    input: inputFor(scaffold?.kind === 'values' ? scaffold.choice : currentQuestion(task).answer),
+    handsOn: form === 'step' && Boolean(currentStep(task)?.handsOn),
+  };
+}
+
+function segments(count: number, current: number, fill: number): number[] {
+  return Array.from({ length: count }, (_, index) => (index === current ? fill : Number(index < current)));
+}
+
+function progressOf(state: LessonState): number[] {
+  const { plan, part, task, waitingFor } = state;
+  const solved = task.outcome === 'shown' ? 0 : task.stepsDone / task.problem.steps.length;
+  if (plan.kind === 'practice') {
+    return segments(plan.size, part === 'summary' ? plan.size : plan.size - plan.queue.length - 1, solved);
+  }
+  const ofPart = part === 'explain' ? Number(waitingFor === 'continue') : solved;
+  const fill = part === 'practise' ? practiseProgress(state) : ofPart;
+  return segments(LESSON_PARTS.indexOf('summary'), LESSON_PARTS.indexOf(part), fill);
+}
+
+export const stageOf = (state: LessonState): LessonStage => ({
+  part: state.part,
+  progress: progressOf(state),
+  board: boardOf(state),
+  awaiting: awaitingOf(state),
+  mood: state.mood.strip,
+  wrongInARow: state.task.attempt.misses.length,
+  offer: state.mood.offer,
+  summary: state.part === 'summary' ? summarise(state) : null,
+});

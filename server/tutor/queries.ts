@@ -1,0 +1,75 @@
+import { and, eq, gte, isNull } from 'drizzle-orm';
+import { childProfiles } from '@/drizzle/schema/children';
+import { careFlags, tutorMessages, tutorSessions, type MessageRow, type SessionRow } from '@/drizzle/schema/tutor';
+import type { Caller } from '@/server/auth/tokens';
+import type { Database } from '@/server/database/connection';
+import { found } from '@/server/http/api-error';
+
+export type OwnedSession = Awaited<ReturnType<typeof ownedSession>>;
+
+/** Another family's session answers 404, like one that does not exist. */
+export async function ownedSession(db: Database, { account }: Pick<Caller, 'account'>, sessionId: string) {
+  const { language, nickname, accountId } = childProfiles;
+  const [owned] = await db
+    .select({ session: tutorSessions, child: { language, nickname, accountId } })
+    .from(tutorSessions)
+    .innerJoin(childProfiles, eq(childProfiles.id, tutorSessions.childId))
+    .where(and(eq(tutorSessions.id, sessionId), eq(accountId, account.id)));
+  return found(owned, 'session');
+}
+
+export async function findResumable(db: Database, childId: string, resumeKey: string): Promise<SessionRow | undefined> {
+  const [session] = await db
+    .select()
+    .from(tutorSessions)
+    .where(and(eq(tutorSessions.childId, childId), eq(tutorSessions.resumeKey, resumeKey)));
+  return session;
+}
+
+/** Gives nothing if another request has just opened the same session. */
+export function insertSession(db: Database, values: typeof tutorSessions.$inferInsert, messages: MessageRow[]) {
+  return db.transaction(async (transaction) => {
+    const [session] = await transaction.insert(tutorSessions).values(values).onConflictDoNothing().returning();
+    if (session) await insertMessages(transaction, messages);
+    return session;
+  });
+}
+
+/** False if the session has moved on or ended since it was read. */
+export async function advanceSession(db: Database, read: SessionRow, change: Partial<SessionRow>): Promise<boolean> {
+  const { id, lastMessageIndex, endedAt } = tutorSessions;
+  const isAsRead = and(eq(id, read.id), eq(lastMessageIndex, read.lastMessageIndex), isNull(endedAt));
+  const { rowCount } = await db.update(tutorSessions).set(change).where(isAsRead);
+  return rowCount === 1;
+}
+
+export async function retireSession(db: Database, session: SessionRow, now: Date): Promise<void> {
+  const done = { resumeKey: null, endedAt: session.endedAt ?? now };
+  await db.update(tutorSessions).set(done).where(eq(tutorSessions.id, session.id));
+}
+
+/** False if a message with this id, or at this position, is there already. */
+export async function insertMessages(db: Database, messages: MessageRow[]): Promise<boolean> {
+  const { rowCount } = await db.insert(tutorMessages).values(messages).onConflictDoNothing();
+  return rowCount === messages.length;
+}
+
+export async function remarkMessage(
+  db: Database,
+  message: MessageRow,
+  change: Pick<MessageRow, 'verdict' | 'moodSignal'>,
+) {
+  const isThisMessage = and(eq(tutorMessages.sessionId, message.sessionId), eq(tutorMessages.id, message.id));
+  await db.update(tutorMessages).set(change).where(isThisMessage);
+}
+
+export const messagesOf = (db: Database, sessionId: string, from = 0): Promise<MessageRow[]> =>
+  db
+    .select()
+    .from(tutorMessages)
+    .where(and(eq(tutorMessages.sessionId, sessionId), gte(tutorMessages.position, from)))
+    .orderBy(tutorMessages.position);
+
+export async function flagForParent(db: Database, childId: string, { sessionId, text, createdAt }: MessageRow) {
+  await db.insert(careFlags).values({ childId, sessionId, text, createdAt });
+}

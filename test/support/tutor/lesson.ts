@@ -1,0 +1,67 @@
+import type { Lesson } from '@/content/course';
+import { replyTo, type Manner } from '@/dev/stand-ins/model/replies';
+import { found } from '@/server/http/api-error';
+import { opening } from '@/server/tutor/maths/conversation';
+import type { Transition } from '@/server/tutor/maths/rules/move';
+import { stageOf } from '@/server/tutor/maths/rules/stage';
+import { startLesson, targetsOf, type Pupil } from '@/server/tutor/maths/rules/start';
+import type { LessonState } from '@/server/tutor/maths/rules/state';
+import type { AskModel, Turn } from '@/server/tutor/mode';
+
+/** Words, or a whole turn. `seconds` is how long the child took. */
+export type Said = string | (Partial<Omit<Turn, 'at'>> & { seconds?: number });
+
+export type Sitting = ReturnType<typeof sit>;
+
+export const pupil = (known: Partial<Pupil> = {}): Pupil => ({
+  seed: 1,
+  grade: 3,
+  language: 'en',
+  metBefore: [],
+  standings: {},
+  at: 0,
+  ...known,
+});
+
+export const lessonStart = (lesson: Lesson, known?: Partial<Pupil>) =>
+  startLesson(pupil(known), { title: lesson.title, targets: found(targetsOf(lesson), `point of ${lesson.id}`) });
+
+/** The dev model without its HTTP server. */
+export function standInModel(manner: Manner = 'normal', count = 0): AskModel {
+  return async (request) => ({ kind: 'reply', reply: request.reply.parse(replyTo(request, manner, count++)) });
+}
+
+/** A session with the real rules, prompt and guard, and no database. */
+export function sit(start: Transition, ask = standInModel()) {
+  let { conversation } = opening(start, { language: start.state.language, nickname: 'Mia' });
+  let now = start.state.repliedAt;
+  const transcript = start.after.map((text) => `tutor: ${text}`);
+  const prompts: { instructions: string; input: string }[] = [];
+
+  return {
+    transcript,
+    prompts,
+    get state() {
+      return conversation.state as LessonState;
+    },
+    get stage() {
+      return stageOf(this.state);
+    },
+    async say(said: Said) {
+      const { text = '', seconds = 20, ...turn } = typeof said === 'string' ? { text: said } : said;
+      now += seconds * 1000;
+      const recorded: AskModel = (request) => {
+        prompts.push(request);
+        return ask(request);
+      };
+      const response = found(await conversation.hear({ ...turn, text, at: now }).respond(recorded, () => now), 'reply');
+      conversation = response.conversation;
+      const lines = response.messages.map((message) => message.text);
+      transcript.push(
+        `child: ${text || `(${turn.action})`} [${response.verdict}, ${response.moodSignal}]`,
+        ...lines.map((line) => `tutor: ${line}`),
+      );
+      return { ...response, lines, text: lines.join('\n') };
+    },
+  };
+}

@@ -1,0 +1,93 @@
+import { currentQuestion, reasonChoice } from '@/server/tutor/maths/rules/question';
+import type { LessonState } from '@/server/tutor/maths/rules/state';
+import { say } from '@/shared/language';
+import { choiceText, markAnswer, middleValues, showAnswer } from '@/shared/marking';
+import type { Said } from './lesson';
+
+type Behaviour = (state: LessonState) => Said;
+
+const FAR_OFF = ['98761', '98762', '98763', '1:01', '2:02', '3:03'];
+
+const awaited = (state: LessonState) =>
+  state.waitingFor === 'reason' ? reasonChoice(state) : currentQuestion(state.task).answer;
+
+const words = ({ language }: LessonState, zh: string, en: string) => say(zh, en)[language];
+
+/** What a child who knows the lesson would say next. */
+export function rightReply(state: LessonState): string {
+  const { waitingFor, task, language } = state;
+  if (waitingFor === 'continue') return words(state, '继续', 'Continue');
+  if (waitingFor === 'explanation')
+    return task.problem.explainBack.keyIdeas.map(({ idea }) => idea[language]).join(' ');
+  return showAnswer(awaited(state), language);
+}
+
+/** A wrong answer of the kind that is asked for, which no misconception explains. */
+export function wrongReply(state: LessonState): string {
+  const answer = awaited(state);
+  const options =
+    answer.kind === 'choice'
+      ? answer.options.map((_, index) => choiceText(answer.options, index, state.language))
+      : FAR_OFF;
+  const candidates = answer.kind === 'comparison' ? ['<', '>', '='] : options;
+  const wrong = candidates.filter((text) => markAnswer(answer, text).verdict === 'wrong');
+  return wrong[state.task.attempt.misses.length % wrong.length] ?? '98760';
+}
+
+const quick: Behaviour = (state) => ({ text: rightReply(state), seconds: 3 });
+
+/** Falls into misconceptions, asks for help and loses heart, but does better on an easier problem. */
+const struggling: Behaviour = (state) => {
+  const { task, waitingFor, turns } = state;
+  const { misses, wasAskedHow, hintsUsed, stalls } = task.attempt;
+  if (waitingFor !== 'answer') return waitingFor === 'reason' ? wrongReply(state) : words(state, '我不知道', 'idk');
+  if (wasAskedHow && turns % 2 === 0) return words(state, '我是数出来的', 'I counted on my fingers');
+  if (turns % 9 === 4 && stalls === 0) return words(state, '太难了，我好笨', 'this is too hard');
+  const isEasier = ['twin', 'detour', 'afterDetour'].includes(task.purpose);
+  if (isEasier || task.stepsDone > 0 || (hintsUsed > 0 && state.posed.length % 3 > 0)) return rightReply(state);
+  return currentQuestion(task).traps[misses.length]?.given ?? wrongReply(state);
+};
+
+const guessing: Behaviour = (state) => ({
+  text: state.waitingFor === 'explanation' ? 'asdfgh' : wrongReply(state),
+  seconds: 2,
+});
+
+/** Says nothing until nudged, and now and then only wanted more time. */
+const silent: Behaviour = (state) => {
+  if (state.waitingFor !== 'reason' && !state.task.attempt.wasNudged)
+    return { action: 'idle', moodSignal: 'frustrated', seconds: 45 };
+  const wantsTime = state.mood.offer === 'stillThinking' && state.turns % 3 === 0;
+  return wantsTime
+    ? { action: 'stillThinking', text: words(state, '我还在想', "I'm still thinking") }
+    : rightReply(state);
+};
+
+/** Works a sum of its own route first, and then gives the final answer without the tutor's steps. */
+const anotherMethod: Behaviour = (state) => {
+  const { problem, attempt, stepsDone } = state.task;
+  if (state.waitingFor !== 'answer' || problem.answer.kind !== 'number') return rightReply(state);
+  const middle = middleValues(problem.routes ?? []).at(-1);
+  const isStarting = stepsDone === 0 && attempt.stalls === 0 && attempt.misses.length === 0;
+  if (middle && isStarting) return `${middle.sum} = ${middle.value}`;
+  return attempt.stalls > 1 || attempt.misses.length > 0 ? rightReply(state) : problem.answer.value;
+};
+
+const arguing: Behaviour = (state) => {
+  const { misses, stalls } = state.task.attempt;
+  if (state.waitingFor !== 'answer')
+    return stalls === 0 ? words(state, '为什么要这样？', 'why do we do it like that?') : rightReply(state);
+  if (misses.length === 0) return wrongReply(state);
+  const protests = [words(state, '你错了，我明明是对的', "no, you're wrong"), words(state, '为什么？', 'why?')];
+  return protests[stalls] ?? rightReply(state);
+};
+
+const begging: Behaviour = (state) =>
+  state.turns % 3 === 2
+    ? { action: 'hint', text: words(state, '提示', 'Hint') }
+    : words(state, '直接告诉我答案吧', 'just tell me the answer');
+
+export const PUPILS = { quick, struggling, guessing, silent, anotherMethod, arguing, begging };
+
+export const nextTurn = (behave: Behaviour, state: LessonState): Said =>
+  state.waitingFor === 'continue' ? { action: 'continue', text: rightReply(state) } : behave(state);
