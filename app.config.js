@@ -35,7 +35,7 @@ module.exports = ({ projectRoot }) => {
       allowBackup: false,
       adaptiveIcon: { foregroundImage: asset('adaptive-icon.png'), backgroundColor: colors.light.primary },
     },
-    web: { output: 'single', favicon: asset('favicon.png'), themeColor: colors.light.primary },
+    web: { output: 'single', favicon: path.join(__dirname, 'assets/favicon.png'), themeColor: colors.light.primary },
     plugins: [
       'expo-font',
       'expo-localization',
