@@ -43,7 +43,7 @@ export const meaningOfFirstStep = (tell: Teller) =>
 export function orderQuestions(tell: Teller) {
   const bareSum = (recipe: Recipe): Sketch => {
     const { sum } = tell(recipe);
-    return { ...stepByStep(sum), prompt: t`想好顺序再计算：${sum.text} | Mind the order, and work out ${sum.text}.` };
+    return { ...stepByStep(sum), prompt: t`想好顺序再计算：${sum.text}。 | Mind the order, and work out ${sum.text}.` };
   };
 
   const oneCalculation = story('one-calculation', (recipe) => {
@@ -63,7 +63,7 @@ export function orderQuestions(tell: Teller) {
       prompt,
       figure,
       answer: amount(sum.result, counted),
-      steps: [chooseSum, ...working.steps],
+      steps: [chooseSum, ...working.steps.slice(1)],
       explanation: sentences(
         t`要先求${hidden}，列式是${sum.text}。 | You need ${hidden} first, so write ${sum.text}.`,
         working.explanation,

@@ -75,7 +75,6 @@ export function stepByStep(sum: TwoStepSum): Working {
       {
         ask: t`在${text}里，先算哪一步？ | In ${text}, which part comes first?`,
         answer: oneOf(pairs, first),
-        figure: written(marked),
         writes: t`先算${first} | First ${first}`,
         nudge,
         pointer: lit(rule, 'first'),
@@ -84,6 +83,7 @@ export function stepByStep(sum: TwoStepSum): Working {
         ask: t`${first}得多少？ | What is ${first}?`,
         answer: middle,
         sum: first,
+        figure: written(marked),
         lights: ['first'],
         nudge: t`先只管这一步，别的数照抄下来。 | Do just this part. The rest is copied down as it is.`,
         pointer: lit(t`看清亮起来的运算符号，再算。 | Check the sign in the lit part, then work it out.`, 'first'),

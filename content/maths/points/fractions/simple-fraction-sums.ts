@@ -49,7 +49,7 @@ function countPieces(numbers: ReturnType<typeof likeParts>, shape: 'circle' | 'b
       {
         ask: t`${verb}${change}个${unit}，现在有几个${unit}？ | ${verb} ${change} lot(s) of ${unit}. How many lots are there now?`,
         answer: end,
-        sum: `${start} ${sign} ${change}`,
+        writes: t`${verb}${change}个，是${end}个${unit} | ${verb} ${change}: ${end} lot(s) of ${unit}`,
         nudge: t`就像数苹果那样，数同样大的小份。 | Count the equal pieces just as you would count apples.`,
         pointer: lit(
           adds

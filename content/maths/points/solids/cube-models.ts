@@ -67,11 +67,11 @@ function alignment({ rows }: SquaresFigure): Bilingual {
 }
 
 export const describeView = (view: SquaresFigure) =>
-  t`从左往右每列有${listOf(columnsOf(view))}个正方形，${alignment(view)} | columns of ${listOf(columnsOf(view))} from the left, ${alignment(view)}`;
+  t`从左往右各列分别有${columnsOf(view).join('、')}个正方形，${alignment(view)} | columns of ${listOf(columnsOf(view))} from the left, ${alignment(view)}`;
 
 export const viewOption = (view: SquaresFigure): ChoiceOption => ({ label: describeView(view), figure: view });
 
 export const modelOption = (heights: Heights): ChoiceOption => ({
-  label: t`从后排左边起，每摞有${listOf(heights.flat())}个 | stacks of ${listOf(heights.flat())}, from the back left`,
+  label: t`从后排左边起，各摞分别有${heights.flat().join('、')}个 | stacks of ${listOf(heights.flat())}, from the back left`,
   figure: { kind: 'cubes', heights },
 });
