@@ -2,6 +2,7 @@ import { userInfo } from 'node:os';
 import path from 'node:path';
 import { Client, DatabaseError, escapeIdentifier } from 'pg';
 import { failureMessage } from '@/server/process';
+import { Settings } from '@/server/settings';
 
 export const MIGRATIONS_FOLDER = path.join(path.dirname(__dirname), 'drizzle/migrations');
 
@@ -67,6 +68,8 @@ export async function findDatabaseAddress(): Promise<string> {
 }
 
 export async function ensureDatabase(address: string): Promise<void> {
+  const [malformed] = Settings.shape.DATABASE_URL.safeParse(address).error?.issues ?? [];
+  if (malformed) throw unusable(`DATABASE_URL ${malformed.message}`);
   const failure = await connectionFailure(address);
   if (!failure) return;
   if (!(failure instanceof DatabaseError && failure.code === NO_SUCH_DATABASE)) throw unusable(failure);

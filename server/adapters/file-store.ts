@@ -2,6 +2,7 @@ import path from 'node:path';
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 import type { Settings } from '@/server/settings';
+import { SECOND } from '@/server/time';
 
 export type FileStore = Pick<Disk, 'put' | 'getBytes' | 'exists' | 'delete' | 'deleteAll'>;
 
@@ -24,6 +25,8 @@ export async function createFileStore(settings: Settings): Promise<FileStore> {
       forcePathStyle: settings.S3_PATH_STYLE,
       visibility: 'private',
       supportsACL: false,
+      // By default the client waits for ever on a store that has stalled.
+      requestHandler: { connectionTimeout: 5 * SECOND, socketTimeout: 5 * SECOND },
     }),
   );
 }

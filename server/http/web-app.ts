@@ -11,8 +11,9 @@ export function webApp(folder: string): Router {
       response.setHeader('Cache-Control', HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache'),
   });
   return Router()
-    .get(['/', '/app{/*screen}'], (_request, response) =>
-      response.set('Cache-Control', 'no-cache').sendFile('index.html', { root: folder }),
-    )
+    .get(['/', '/app{/*screen}'], (request, _response, next) => {
+      request.url = '/index.html';
+      next();
+    })
     .use(files);
 }
