@@ -1,4 +1,4 @@
-import type { ChildTurn, TurnEvent, TutorMessage, TutorSession } from '@/shared/contracts/tutor';
+import type { ChildTurn, TurnEvent, TurnVerdict, TutorMessage, TutorSession } from '@/shared/contracts/tutor';
 
 /** Why the tutor has not answered: it is resting, or the request failed with this code. */
 export type Pause = { code: string };
@@ -26,27 +26,19 @@ function withTurn(session: TutorSession, turn: ChildTurn, createdAt: string): Tu
   return { ...session, unfinishedTurn: turn, messages: isRepeat ? session.messages : [...session.messages, message] };
 }
 
-function withVerdict(
-  session: TutorSession,
-  { verdict, board, mood }: Extract<TurnEvent, { type: 'verdict' }>,
-): TutorSession {
-  return {
-    ...session,
-    messages: session.messages.map((message) =>
-      message.id === session.unfinishedTurn?.id ? { ...message, verdict } : message,
-    ),
-    stage: session.stage && { ...session.stage, board, mood },
-  };
-}
+const marked = ({ messages, unfinishedTurn }: TutorSession, verdict: TurnVerdict) =>
+  messages.map((message) => (message.id === unfinishedTurn?.id ? { ...message, verdict } : message));
 
 export function advanceConversation({ session }: Conversation, event: ConversationEvent): Conversation {
   switch (event.type) {
     case 'sent':
       return { session: withTurn(session, event.turn, event.at), pause: null };
-    case 'verdict':
-      return { session: withVerdict(session, event), pause: null };
+    case 'verdict': {
+      const stage = session.stage && { ...session.stage, board: event.board, mood: event.mood };
+      return { session: { ...session, messages: marked(session, event.verdict), stage }, pause: null };
+    }
     case 'reply': {
-      const messages = [...session.messages, ...event.messages];
+      const messages = [...marked(session, event.verdict), ...event.messages];
       return { session: { ...session, messages, stage: event.stage, unfinishedTurn: null }, pause: null };
     }
     case 'resting':

@@ -1,0 +1,104 @@
+import { button, shown } from './support/actions';
+import { expect, test } from './support/fixtures';
+import { CARRYING_LESSON, openLesson } from './support/lesson';
+
+const childMessages = ({ messages }) => messages.filter(({ role }) => role === 'child');
+const takesKeypad = ({ awaiting }) => awaiting?.input?.kind === 'keypad';
+
+test('acceptance 4: the third miss on a step shows the worked answer and encouragement, and records frustration', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  const family = await signIn();
+  const lesson = await openLesson(page, t, family, CARRYING_LESSON);
+  await lesson.answerUntil((stage) => stage.part === 'explore' && takesKeypad(stage));
+  const before = await lesson.read();
+
+  await lesson.answer('wrong');
+  await lesson.answer('wrong');
+  expect((await lesson.read()).stage.board.lines).toEqual(before.stage.board.lines);
+  await lesson.answer('wrong');
+
+  const after = await lesson.read();
+  expect(after.stage.board.lines.length).toBeGreaterThan(before.stage.board.lines.length);
+  await expect(page.getByRole('region', { name: 'Board' })).toContainText(after.stage.board.lines.at(-1));
+  expect(after.stage.mood.tone).toBe('encourage');
+  await expect(shown(page, after.stage.mood.text)).toBeInViewport();
+  expect(childMessages(after).at(-1).moodSignal).toBe('frustrated');
+});
+
+test('a child goes through the first lesson to its summary and quiz, keeping their place over a reload', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  const lesson = await openLesson(page, t, await signIn());
+  await lesson.answerUntil(({ part }) => part === 'explain');
+  await page.reload();
+  await expect(page.getByRole('log')).toContainText((await lesson.read()).messages.at(-1).text);
+
+  await lesson.answerUntil();
+  await button(page, 'See how I did').click();
+  await expect(shown(page, 'The big idea')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Go to the quiz').click();
+  await expect(button(page, 'Start quiz')).toBeVisible();
+});
+
+test('when the model refuses, the tutor rests, and trying again finishes the same turn', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  const family = await signIn();
+  const lesson = await openLesson(page, t, family);
+  await family.api.post('/dev/model', { behaviour: 'refusal' });
+  await lesson.answer('wrong');
+  await expect(shown(page, 'Tutor is resting, try again')).toBeVisible();
+
+  await page.reload();
+  await lesson.send('Try again');
+
+  await expect(button(page, 'Hint')).toBeVisible();
+  expect(childMessages(await lesson.read())).toHaveLength(1);
+});
+
+test('45 seconds of silence bring one nudge, which offers more time', async ({ page, t, signIn }) => {
+  await page.clock.install();
+  const lesson = await openLesson(page, t, await signIn());
+  await button(page, 'Turn the voice off').click();
+
+  await page.clock.fastForward(45_000);
+  await lesson.send('I’m still thinking');
+  await page.clock.fastForward(120_000);
+  await lesson.send('Say it again');
+
+  expect(childMessages(await lesson.read()).map(({ text, moodSignal }) => text || moodSignal)).toEqual([
+    'frustrated',
+    'I’m still thinking',
+    'Say it again',
+  ]);
+});
+
+test('what the microphone heard is shown, and counts only once the child has corrected and sent it', async ({
+  page,
+  context,
+  t,
+  signIn,
+}) => {
+  await context.grantPermissions(['microphone']);
+  const family = await signIn();
+  const lesson = await openLesson(page, t, family);
+  await family.api.post('/dev/transcriber', { text: 'I do not no' });
+
+  await button(page, 'Hold to speak').hover();
+  await page.mouse.down();
+  await expect(shown(page, t('answer.listening'))).toBeVisible();
+  await page.waitForTimeout(800);
+  await page.mouse.up();
+
+  await expect(page.getByRole('textbox', { name: 'Your message' })).toHaveValue('I do not no');
+  await lesson.say('I do not know');
+  expect(childMessages(await lesson.read()).map(({ text }) => text)).toEqual(['I do not know']);
+});
