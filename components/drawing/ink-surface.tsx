@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg, { G, Path } from 'react-native-svg';
+import { useColors } from '@/hooks/use-colors';
+import type { Point } from '@/shared/figures';
+import { curve } from '@/shared/figures/scene';
+import { LINE_ENDS } from '@/shared/figures/scene/attributes';
+import type { useStroke } from './use-stroke';
+
+const Stroke = memo(function Stroke({ points }: { points: Point[] }) {
+  return <Path d={curve(points, {}).path()} />;
+});
+
+interface InkSurfaceProps {
+  label: string;
+  /** Those already finished. */
+  strokes: Point[][];
+  finger: ReturnType<typeof useStroke>;
+  penWidth: number;
+}
+
+/** Fills its parent, and shows the ink that a finger leaves there. */
+export function InkSurface({ label, strokes, finger, penWidth }: InkSurfaceProps) {
+  const colors = useColors();
+  return (
+    <GestureDetector gesture={finger.gesture}>
+      <View accessible role="img" aria-label={label} collapsable={false} className="absolute inset-0">
+        <Svg width="100%" height="100%" pointerEvents="none">
+          <G fill="none" stroke={colors.primaryInk} strokeWidth={penWidth} {...LINE_ENDS}>
+            {strokes.map((points, index) => (
+              <Stroke key={index} points={points} />
+            ))}
+            {finger.stroke.length > 0 && <Stroke points={finger.stroke} />}
+          </G>
+        </Svg>
+      </View>
+    </GestureDetector>
+  );
+}
