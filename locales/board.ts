@@ -14,7 +14,7 @@ export const board = defineStrings({
     less: 'A little less',
     undo: 'Undo',
     pad: 'Write digits with your finger',
-    whichDigit: 'Which did you write?',
+    whichDigit: 'Which one?',
     scratch: 'Space for your working',
     clear: 'Rub it all out',
   },

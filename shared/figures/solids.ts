@@ -94,12 +94,15 @@ export const DEPTH: Point = [0.42, 0.36];
 /** Whether some of the top of every stack can be seen, so that the picture fixes how many cubes there are. */
 export function showsEveryStack(heights: Heights, eye?: Side): boolean {
   const seen = eye === 'left' ? heights.map((stacks) => [...stacks].reverse()) : heights;
-  // Follows the line of sight from near the far corner of a top, towards the viewer.
+  // Follows the line of sight from a spot on a top, towards the viewer.
   const isInView = (row: number, column: number, height: number) =>
     range(seen.length * 10).every((step) => {
       const forward = step / 10;
-      const blocker = seen[Math.floor(row + 0.25 + forward)]?.[Math.floor(column + 0.75 + forward * DEPTH[0])] ?? 0;
+      const blocker = seen[Math.floor(row + forward)]?.[Math.floor(column + forward * DEPTH[0])] ?? 0;
       return blocker <= height + forward * DEPTH[1];
     });
-  return seen.every((stacks, row) => stacks.every((height, column) => height === 0 || isInView(row, column, height)));
+  const spots = [0.25, 0.75];
+  const showsTop = (row: number, column: number, height: number) =>
+    spots.some((down) => spots.some((across) => isInView(row + down, column + across, height)));
+  return seen.every((stacks, row) => stacks.every((height, column) => height === 0 || showsTop(row, column, height)));
 }

@@ -1,0 +1,3 @@
+export type { Ink } from './features';
+export { readDigit } from './read-digit';
+export { readNumber, type WrittenCharacter } from './read-number';
