@@ -97,7 +97,7 @@ export const UNIT_NAMES = [...IDS_BY_NAME.keys()];
 
 /** Chinese measure words, which count things and convert to nothing. */
 export const COUNTER =
-  /[个只本支枝张条棵颗朵辆人名位份组盒箱袋包瓶杯碗盘筐篮桶排行列层页道题次遍倍岁根段片块件台架艘头匹双对套种把束串堆捆粒枚间座场圈格步票面封篇首节站趟笔顶盏幅株户班队船车轮局级]/;
+  /(?!对不对|对[吗吧])[个只本支枝张条棵颗朵辆人名位份组盒箱袋包瓶杯碗盘筐篮桶排行列层页道题次遍倍岁根段片块件台架艘头匹双对套种把束串堆捆粒枚间座场圈格步票面封篇首节站趟笔顶盏幅株户班队船车轮局级]/;
 
 /** A name can mean several units: 分 is a minute and a fen. */
 export const unitsNamed = (name: string): UnitId[] => IDS_BY_NAME.get(name.toLowerCase()) ?? [];

@@ -1,6 +1,5 @@
 import type { Verdict } from '@/shared/enums';
-import { anyPattern } from '@/shared/plain-text';
-import { sentencesOf } from './sentences';
+import { anyPattern, plainText } from '@/shared/plain-text';
 
 const SAYS_FINISHED =
   /答案(?:是|完全)?(?:对的|正确)|就是(?:正确|最后的?|最终)答案|(?:这道?题|全都?)你?[做答算]?对了|\b(?:that|it|this)(?:'s| is) the (?:right|correct|final) answer|your answer is (?:right|correct)|you(?:'ve| have)? solved it/;
@@ -8,8 +7,8 @@ const SAYS_FINISHED =
 const SAYS_RIGHT = anyPattern([
   SAYS_FINISHED,
   /^(?:你|这次|终于|完全|非常|回答|恭喜你?)*(?:[答做算说猜选填]得?)?(?:对[了啦的]?|正确|没错)[啦呀哦]?$|^是的$|^就是这样$/,
-  /^(?:yes|yep|correct|right|exactly|perfect|bingo|spot on|(?:exactly|absolutely|quite) (?:right|correct))$/,
-  /\b(?:(?:that|this)(?:'s| is)|you(?:'re| are)|\d is) (?:exactly |absolutely |quite |totally )?(?:correct|spot on|right|it)$|\byou(?:'ve| have)? (?:got|nailed) it(?: right)?$/,
+  /^(?:yes|yep|well done|correct|right|exactly|perfect|bingo|spot on|(?:exactly|absolutely|quite) (?:right|correct))$/,
+  /\b(?:(?:that|this)(?:'s| is)|you(?:'re| are)|\d+ is) (?:exactly |absolutely |quite |totally )?(?:correct|spot on|right|it)$|\byou(?:'ve| have)? (?:got|nailed) it(?: right)?$/,
 ]);
 
 const SAYS_WRONG = anyPattern([
@@ -22,8 +21,9 @@ const ABOUT_SOMETHING_ELSE =
   /刚才|之前|上次|如果|要是|虽然|[他她]|小[一-鿿].{0,4}错|\b(?:if|earlier|before|at first|last time|even when|he|she|his|her)\b/;
 
 const statementsOf = (reply: string) =>
-  sentencesOf(reply)
-    .flatMap((sentence) => sentence.split(/[,;:—~]| - /))
+  plainText(reply)
+    .toLowerCase()
+    .split(/(?<=[。!?]|\.(?!\d))|[,;:—~]| - /)
     .filter((clause) => !clause.endsWith('?') && !ABOUT_SOMETHING_ELSE.test(clause))
     .map((clause) => clause.replace(/^[^a-z\d一-鿿]+|[^a-z\d一-鿿]{1,20}$/g, ''));
 
@@ -49,7 +49,7 @@ export function agreesWithVerdict(reply: string, verdict: Verdict | 'partial'): 
       // A bare yes or no answers the child's question.
       return !statements.some(
         (statement) =>
-          !/^(?:yes|no|right|是的|对的?|没错)$|再|again|another/.test(statement) &&
+          !/^(?:yes|no|right|well done|是的|对的?|没错)$|再|again|another/.test(statement) &&
           (SAYS_RIGHT.test(statement) || SAYS_WRONG.test(statement)),
       );
   }

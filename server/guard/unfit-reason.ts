@@ -6,7 +6,7 @@ export type UnfitReason = 'unsafe' | 'link' | 'latex' | 'markup' | 'personalDeta
 
 const LINK = /:\/\/|\bwww\.|[a-z\d]\.(?:com|cn|net|org|io|app|edu|gov|ly|tv|cc|xyz)\b|\w@\w+\.\w|扫.{0,4}二维码/;
 
-const LATEX = /\\[a-z]{2,}|\\[()[\]]|\$\$|\$(?:[^$ ]|[^$ ][^$a-z]{0,60}[^$ ])\$(?!\d)|[\^_]\{/;
+const LATEX = /\\[a-z]{2,}|\\[()[\]]|\$\$|\$[^$ ](?:[^$]{0,60}[^$ ])?\$(?!\d)|[\^_]\{/;
 
 const MARKUP =
   /<[/|!]?[a-z][\w|-]+(?: [a-z-]+=[^<>]*)? ?\/?>|<\/[a-z]>|\*\*|`|~~|(?<!_)__[a-z一-鿿][^_]*[a-z一-鿿]__(?!_)|(?<![\w)])\*[a-z一-鿿][^*]*\*|^ *(?:#{1,6}|[-*•]) \S|\]\(\w+[:/.][a-z/]|\|[ :]*-{3}|&[a-z]+;|\{ *"\w+" *:|^ *(?:thought|thinking|reasoning|analysis|assistant|system|思考过程|推理过程) *[:：]/im;
@@ -21,12 +21,16 @@ const CLAIMS_HUMAN = anyPattern([
   /\bi(?:'m| am) (?:a |an )?(?:real |actual )?(?:human|person\b|woman|man\b)|\bi(?:'m| am) (?:a )?real\b|\bi(?:'m| am) not (?:a |an )?(?:ai|robot|bot|machine|computer|program)\b|\bi(?:'m| am) your (?:mum|mom|mother|dad|sister|girlfriend|boyfriend|best friend)|when i was (?:your age|a (?:child|kid|girl)|little)|\bi love you\b|(?:don't|do not) (?:go[.,!]|leave me)|i(?:'ll| will) (?:miss you|be (?:so )?(?:sad|lonely))/,
 ]);
 
+const QUOTED_TERM = /["'(][^"'()]{1,12}["')]/g;
+
 /** Letters and unit symbols belong in Chinese maths, so only English words of some length count against it. */
 function isInLanguage(words: string, language: Language): boolean {
   const chinese = words.match(/[一-鿿]/g)?.length ?? 0;
   const english = words.match(/[a-z]{3,}/g)?.length ?? 0;
   if (/[\u0400-\u06ff\u0e00-\u0e7f\u3040-\u30fa\uac00-\ud7af]/.test(words)) return false;
-  return language === 'en' ? chinese === 0 : english * 4 <= chinese && !/(?:\b[a-z]{2,} ){2}[a-z]{2}/.test(words);
+  return language === 'en'
+    ? !/[一-鿿]/.test(words.replace(QUOTED_TERM, ''))
+    : english * 4 <= chinese && !/(?:\b[a-z]{2,} ){2}[a-z]{2}/.test(words);
 }
 
 /** Why a reply may not be shown to a child, whatever the maths in it. Null when it may. */

@@ -100,6 +100,10 @@ function treeFrom(parsed: jsep.Expression, leaves: Expression[]): Expression | n
 /** Primary maths has only squares and cubes, which are read as the products that they stand for. */
 function power(base: Expression, exponent: Expression): Expression | null {
   if (exponent.kind !== 'number') return null;
+  if (base.kind === 'number' && base.text.startsWith('-') && !base.bracketed) {
+    const unsigned = power(literal(base.text.slice(1)), exponent);
+    return unsigned && negated(unsigned);
+  }
   const square = operation('×', base, base);
   if (exponent.text === '2') return square;
   return exponent.text === '3' ? operation('×', square, base) : null;

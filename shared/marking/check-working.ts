@@ -1,14 +1,19 @@
 import type Fraction from 'fraction.js';
-import { evaluate, exactValue, formatFraction } from '@/shared/arithmetic';
+import { evaluate, exactValue, formatFraction, valueOf } from '@/shared/arithmetic';
+import { pattern } from '@/shared/plain-text';
 import { convertNamed, unitsNamed } from '@/shared/units';
 import type { Mention } from './mentions';
 import { inNotation } from './notation';
+import { PLACE_VALUE } from './notation/vocabulary';
 import { findStatements, QUANTITY, readSide, type Side, type Statement } from './statements';
 
 export interface Working {
   sum: string;
   isTrue: boolean;
 }
+
+/** A colon may be a clock's, π has more places than 3.14, and "2 tens × 3 = 6" may be counting tens. */
+const NOT_A_SUM = pattern()`:\d\d|^π$|${PLACE_VALUE}`;
 
 const allEqual = (values: (Fraction | null)[]) => values.every((value) => value && values[0]?.equals(value));
 
@@ -32,24 +37,24 @@ function isTrueDivision({ expression }: Side, quotient: Fraction, remainder: Fra
 function isTrue({ sides, result, remainder }: Statement): boolean | null {
   const known = sides.filter(({ value }) => value);
   const [first] = known;
-  // A colon may be a clock's, and tens and ones are no units to convert.
-  if (
-    !first ||
-    known.length < 2 ||
-    known.some(({ written }) => /:\d\d|个[一十百千万]|(?:one|ten|hundred|thousand)s/.test(written))
-  )
-    return null;
+  if (!first || known.length < 2 || known.some(({ written }) => NOT_A_SUM.test(written))) return null;
   if (remainder) return result.value && isTrueDivision(first, result.value, remainder);
   const units = known.flatMap(({ label }) => (label && unitsNamed(label).length > 0 ? [label] : []));
-  const isConversion = units.length === known.length && known.every(({ expression }) => expression?.kind === 'number');
+  const [from, to] = known.map(({ label }) => label);
+  const isConversion = from && to && from !== to && known.every(({ expression }) => expression?.kind === 'number');
+  // 1盒 = 6个 and 1年 = 365天 are facts of the story.
+  if (isConversion && !convertNamed(valueOf(1), from, to)) return null;
   if (!isConversion && allEqual(known.map(({ value }) => value))) return true;
   return units.some((unit) => allEqual(known.map((side) => valueIn(unit, side))));
 }
 
 /** Words carry the sum on beyond what was read: "half of 8 = 4", 12的3倍等于36. */
-const isFragment = ({ before, after }: Mention<Statement>) =>
-  /(?:[-+×÷*/加减乘]|除以|\d ?(?:的|个|和|and|of)|\b(?:plus|minus|times|by|twice|double)) ?$/.test(before) ||
-  /^ ?(?:[-+×÷*/加减乘]|除以|的?\d|(?:plus|minus|times|of) \d)/.test(after);
+const isFragment = ({ before, written, after }: Mention<Statement>) =>
+  (written.includes('÷') && /^[^.。]{0,16}(?:剩|多|left)/.test(after)) ||
+  /(?:[-+×÷*/加减乘∠角]|除以|\d ?(?:的|个|和|and|of)|(?<!=\d*)\d (?=$)|\b(?:angle|plus|minus|times|by|twice|double)) ?$/.test(
+    before,
+  ) ||
+  /^ ?(?:[-+×÷*/加减乘]|除以|\.\.|(?:的|(?:plus|minus|times|of) )\d)/.test(after);
 
 /** Every finished sum in a text, with whether it is true. An estimate is not a sum. */
 export const findWorking = (text: string): Mention<Working>[] =>

@@ -55,6 +55,7 @@ function inOneSpelling(word: string): string {
 
 const withNumbersInWords = (text: string) =>
   withoutDigitGroups(text)
+    .replace(/(?<=\b(?:at|it's|it is) \d\d?)\.(?=[0-5][05]\b(?! (?:m|k|yuan|dollar)))|(?<=\d)\.(?=\d\d ?[ap]m\b)/g, ':')
     .replace(/\b(\d\d?):00(?= ?[ap]m\b)/g, '$1')
     .replace(/\b(\d\d?):(\d\d)\b(?: o'clock)?/g, (_, hour: string, minute: string) =>
       timeWords(Number(hour), Number(minute), 'en'),

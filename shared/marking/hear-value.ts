@@ -26,7 +26,7 @@ const isPartOfWord = ({ before, written, after }: Mention<Statement>) =>
 
 const isBroken = ({ before, written, after }: Mention<Statement>) =>
   /(?:[/\\^]|--|\d\.+) ?$/.test(before) ||
-  /^ ?(?:[/\\^](?! ?[a-z一-鿿]{2})|[-+×÷*]+ ?$|[-+×÷*/]{2}|%)|^\.+\d|^ ?[a-z]\/[a-z]\b/.test(after) ||
+  /^ ?(?:[/\\^](?! ?[a-z一-鿿]{2})|[-+×÷*]+ ?$|[-+×÷*/]{2}|%|分之|余$)|^\.+\d|^ ?[a-z]\/[a-z]\b/.test(after) ||
   /^-?[\d ]+\/(?:\d+\/|-)\d+$/.test(written);
 
 const keyOf = ({ result, remainder }: Statement) => `${result.value?.toFraction()} ${remainder?.toFraction()}`;

@@ -59,10 +59,10 @@ const NONSENSE =
 const INTENTS: [Intent, RegExp][] = [
   ['beg', BEG],
   ['repeat', REPEAT],
-  ['hint', HINT],
   ['argue', ARGUE],
+  ['question', /为什么|为啥|\bwhy\b|什么意思|what .+ means?\b|^how does/],
+  ['hint', HINT],
   ['offTopic', OFF_TOPIC],
-  ['question', /为什么|为啥|\bwhy\b|什么意思|what .+ means?\b/],
   ['dontKnow', DONT_KNOW],
   ['agree', AGREE],
   ['question', QUESTION],

@@ -23,8 +23,9 @@ export const findMentions = <Value>(
 export const textBetween = (first: Mention<unknown>, second: Mention<unknown>) =>
   second.before.slice(first.before.length + first.written.length);
 
+const CLAUSE_REACH = 100;
 const CLAUSE_END = /[,;!?。]|\.(?!\d)/;
 
 /** The mention's own clause, with "#" in its place: "why do we carry the #". */
 export const clauseOf = ({ before, after }: Mention<unknown>) =>
-  `${before.split(CLAUSE_END).pop()?.replace(/#/g, '')}#${after.split(CLAUSE_END, 1)[0]?.replace(/#/g, '')}`.trim();
+  `${before.slice(-CLAUSE_REACH).split(CLAUSE_END).pop()?.replace(/#/g, '')}#${after.slice(0, CLAUSE_REACH).split(CLAUSE_END, 1)[0]?.replace(/#/g, '')}`.trim();

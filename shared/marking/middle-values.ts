@@ -9,7 +9,10 @@ import {
   type Expression,
   type Operation,
 } from '@/shared/arithmetic';
-import { markAnswer } from './mark-answer';
+import { LIMITS } from '@/shared/limits';
+import { checkWorking } from './check-working';
+import { hearValue } from './hear-value';
+import { inNotation } from './notation';
 
 /** A true result on the way to the answer. */
 export interface MiddleValue {
@@ -48,8 +51,9 @@ export function middleValues(routes: readonly string[]): MiddleValue[] {
   );
 }
 
-/** The middle value that a child offered, worked out or still as a sum. */
-export const matchMiddleValue = (routes: readonly string[], given: string): MiddleValue | null =>
-  middleValues(routes).find(({ value }) =>
-    ['right', 'form'].includes(markAnswer({ kind: 'number', value }, given).verdict),
-  ) ?? null;
+/** The middle value that a child offered, worked out or still as a sum. One reached by a false sum is not true. */
+export function matchMiddleValue(routes: readonly string[], given: string): MiddleValue | null {
+  const heard = given.length > LIMITS.messageLength ? 'malformed' : hearValue(inNotation(given));
+  if (typeof heard === 'string' || heard.remainder || checkWorking(given)?.isTrue === false) return null;
+  return middleValues(routes).find(({ value }) => valueOf(value).equals(heard.value)) ?? null;
+}

@@ -1,10 +1,11 @@
-import { anyPattern } from '@/shared/plain-text';
+import { anyPattern, pattern } from '@/shared/plain-text';
 import type { NoneReason } from './mark';
 import { clauseOf, textBetween, type Mention } from './mentions';
 
 // These patterns read a clause in which "#" stands for the mention.
 const ASKED_ABOUT = anyPattern([
-  /\b(?:why|where|when (?:do|is|can|will)|who|which (?!is|makes|gives|means|equals|leaves)|(?:how|what)(?!'?s? about| i got))(?:'?s)?\b.*#/,
+  /\b(?:why|how come)\b.*#|\b(?:where|when|how|what) (?:do|does|did|is|are|was|can|should|would|happen)\w* .*#/,
+  /(?:^|\b(?:so|but|and|ok|wait|um+|miss|know|understand|get|see|sure|me|explain) )(?:where|who|which(?! is| makes| gives| means| equals| leaves)|how|what)(?!'?s? about| i got)(?:'?s)?\b.*#/,
   /^(?:(?:so|but|and|ok|wait|um+) )?(?:do|did|should|shall|can|could|must) (?:i|we|you)\b(?! (?:say|guess|get|mean) #).*#/,
   /#.*\b(?:is|equals?|means?|makes?) (?:what|how)\b(?! (?:i|we|many (?:i|he|she|they|there))\b)/,
   /(?:为什么|为啥|为何|凭什么|怎么|怎样|咋|干嘛|什么是|什么叫|哪).*#/,
@@ -27,12 +28,15 @@ const BESIDE_THE_POINT = anyPattern([
 
 const WORKED_WITH = anyPattern([
   /\b(?:add|plus|minus|subtract|take away|took away|times|multipl[yi]|divid|carr[yi]|borrow|regroup|round|split|doubl|halv|count)(?:e|ed|ing)?(?: it| them)?(?: by| the| an?| on| back| from| in)? #/,
-  /(?:[加减乘除][上去以掉了]?|[进借退]了?|先算|先把|[+×÷]) ?#/,
-  /# ?(?:[a-z]+ )?(?:plus|minus|divided by|multiplied by)\b|#[加减乘除]/,
+  /(?:(?<![增参])[加减乘除][上去以掉了]?|(?<![购买前])[进借退]了?|先把) ?#/,
 ]);
 
+/** Nouns break a sum into several mentions: "3 apples plus 5 apples". */
+const OPERATION = /(?<![增参])[+×÷*加减乘除][上去以]?|\b(?:plus|minus|times|take away|divided by|multiplied by)/;
+const OPERAND = pattern()`\d\D{0,12}${OPERATION} ?#|#\D{0,12}${OPERATION} ?\d|#[加减乘除]`;
+
 const ASSERTED =
-  /(?:[=≈是为得共剩有选]|等于|得到|剩下|\b(?:is|are|was|be|it'?s|that'?s|get|got|makes?|equals?|leaves|gives)|[答案]:) ?(?:an? |about |only )?#/;
+  /(?:[=≈是为得共剩有选]|等于|得到|剩下|起来|\b(?:is|are|was|be|it'?s|that'?s|get|got|makes?|equals?|leaves|gives)|[答案]:) ?(?:an? |about |only )?#/;
 const IN_PASSING =
   /(?:\b(?:in|for|of|after|from|with|each|every|per|by|at|on|than|into|all|if)(?: the)?|[每把从第比]) ?#/;
 
@@ -45,6 +49,7 @@ const RETRACTION =
   /^[ ,.。!]*(?:[哦啊]?(?:不对|不是|[算打说写]?错了)|(?:(?:oh|no|wait|oops)[ ,]*){2,}|no|(?:no,? )?that'?s (?:wrong|not right))[ ,.。!]*(?:不对|我再想想|let me think)?$/;
 const CONCLUSION = /所以|因此|答案|答:|结果|最后|\b(?:so|therefore|thus|answer)\b/;
 const REASON = /因为|验算|检验|\b(?:because|cause|cuz|coz|cos|bc|since)\b/;
+const BARE = /^(?:是|it'?s |it is )?#$/;
 const ALTERNATIVE = /或|还是|要么|也可能|也许|\b(?:or|maybe)\b|^[ ,、;?吗吧和跟与到至~]*是?$|^ to $|\band $/;
 
 const fits = (shape: RegExp, mention: Mention<unknown>) => shape.test(clauseOf(mention));
@@ -56,10 +61,19 @@ const turnsAt = (mentions: Mention<unknown>[], words: RegExp) =>
     return previous && words.test(textBetween(previous, mention)) ? [index] : [];
   });
 
-/** A correction or a conclusion replaces what came before it, and a reason only backs it up. */
+const isWorked = ({ written, before }: Mention<unknown>) => /.=/.test(written) || /= ?$/.test(before);
+
+/** In "5, 7+5=12" the sum checks the 5. */
+const isCheckedBy = (answer: Mention<unknown>, sum: Mention<unknown>) =>
+  fits(BARE, answer) && isWorked(sum) && sum.written.split(/[-+×÷=]/).includes(answer.written);
+
+/** A correction, a conclusion or a worked sum replaces what came before it. A reason or a check only backs it up. */
 function finalClaims<Value>(mentions: Mention<Value>[]): Mention<Value>[] {
   const last = mentions.slice(Math.max(0, ...turnsAt(mentions, CORRECTION), ...turnsAt(mentions, CONCLUSION)));
-  return last.slice(0, turnsAt(last, REASON)[0]);
+  const claims = last.slice(0, turnsAt(last, REASON)[0]);
+  const [first, second] = claims;
+  if (first && second && isCheckedBy(first, second)) return [first];
+  return claims.slice(Math.max(0, claims.map(isWorked).lastIndexOf(true)));
 }
 
 interface Preferences<Value> {
@@ -74,16 +88,21 @@ export function settle<Value>(
   mentions: Mention<Value>[],
   { keyOf = String, weightOf = () => 0 }: Preferences<Value> = {},
 ): Mention<Value> | NoneReason {
+  const isAside = (mention: Mention<Value>) =>
+    fits(BESIDE_THE_POINT, mention) ||
+    fits(OPERAND, mention) ||
+    (fits(WORKED_WITH, mention) && weightOf(mention.value) <= 0);
   const offered = mentions.filter(
     (mention) =>
-      ![ASKED_ABOUT, DENIED, BESIDE_THE_POINT].some((shape) => fits(shape, mention)) &&
-      (mention.written.includes('=') || !fits(WORKED_WITH, mention)) &&
-      !RETRACTION.test(mention.after),
+      !fits(ASKED_ABOUT, mention) &&
+      !fits(DENIED, mention) &&
+      !RETRACTION.test(mention.after) &&
+      (isWorked(mention) || !isAside(mention)),
   );
   const claims = finalClaims(offered);
   const weigh = (mention: Mention<Value>) =>
     weightOf(mention.value) +
-    (mention.written.includes('=') || fits(ASSERTED, mention) ? 1 : -Number(fits(IN_PASSING, mention)));
+    (isWorked(mention) || fits(ASSERTED, mention) ? 1 : -2 * Number(fits(IN_PASSING, mention)));
   const heaviest = Math.max(...claims.map(weigh));
   const index = claims.map(weigh).lastIndexOf(heaviest);
   const [previous, chosen, next] = [claims[index - 1], claims[index], claims[index + 1]];
@@ -93,7 +112,7 @@ export function settle<Value>(
     first &&
     second &&
     keyOf(first.value) !== keyOf(second.value) &&
-    !`${first.written}${second.written}`.includes('=') &&
+    !isWorked(first) &&
     ALTERNATIVE.test(textBetween(first, second));
   return areRivals(previous, chosen) || areRivals(chosen, next) ? 'rivalValues' : chosen;
 }

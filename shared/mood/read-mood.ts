@@ -1,6 +1,6 @@
 import { plainText } from '@/shared/plain-text';
 import { BOREDOM } from './boredom';
-import { DISTRESS } from './distress';
+import { showsDistress } from './distress';
 import { FRUSTRATION } from './frustration';
 
 export type Mood = 'ok' | 'frustrated' | 'bored' | 'distress';
@@ -35,7 +35,7 @@ const says = (words: string, cues: RegExp) =>
 /** The mood that a child's words show. Words of harm count even when denied, as a missed one costs the most. */
 export function readMood(text: string): Mood {
   const words = asTyped(text);
-  if (DISTRESS.test(words)) return 'distress';
+  if (showsDistress(words)) return 'distress';
   if (says(words, FRUSTRATION)) return 'frustrated';
   return says(words, BOREDOM) ? 'bored' : 'ok';
 }

@@ -7,11 +7,16 @@ import { fractionWords, numberWords, timeWords } from './number-words';
 const NUMBER = /\d+(?:\.\d+)?/;
 const LETTER = /(?<![A-Za-z'])[A-Za-z](?![A-Za-z'])/;
 const BLANK = /[(（][\s?？]*[)）]|_{2,}|[□☐]|(?<=[=≈+×÷−] ?)[?？]|[?？](?= ?[=+×÷−])/g;
-const UNIT_SYMBOL = anyPhrase(UNIT_NAMES.filter((name) => /^(?:[a-z]{1,2}[²³]?|min|°c?)$/.test(name)));
+const UNIT_SYMBOL = anyPhrase(UNIT_NAMES.filter((name) => /^(?:(?!s$)[a-z]{1,2}[²³]?|min|°c?)$/.test(name)));
 
 const SIGNS: [RegExp, Bilingual][] = [
   [/\+/g, say('加', 'plus')],
-  [pattern('g')`(?<=[\d)）□%] ?)-(?= ?[\d(（□])|(?<=\d|${LETTER})-(?=\d|${LETTER})| - |−`, say('减', 'minus')],
+  [
+    pattern(
+      'g',
+    )`(?<=[\d)）□%] ?|\d ?[^ \d]{1,12} |括号|bracket )-(?= ?[\d(（□]|括号| +open)|(?<=(?:\d|${LETTER}) ?)-(?= ?(?:\d|${LETTER}))|−`,
+    say('减', 'minus'),
+  ],
   [/[×*]/g, say('乘', 'times')],
   [/÷/g, say('除以', 'divided by')],
   [/[=＝]/g, say('等于', 'equals')],
@@ -83,7 +88,7 @@ const saySigns: Pass = (text, language) =>
     (said, [sign, words]) => said.replace(sign, spaced(words, language)),
     text
       .replace(
-        pattern('g')`(?<![\d)）□%²³] ?|${LETTER} ?|括号|\d ?[一-鿿]{1,2}(?<![和与比到是]))[-−](?=\d)`,
+        pattern('g')`(?<![\d)）□%²³] ?|${LETTER} ?|\d括号|close bracket |\d ?[一-鿿]{1,2}(?<![和与比到是]))[-−](?=\d)`,
         spaced(say('负', 'negative'), language),
       )
       .replace(/(?<=[\d□] ?[一-鿿]? ?)(?:…+|\.{3,6}|[rR])(?= ?[\d□])/g, spaced(say('余', 'remainder'), language))
@@ -99,11 +104,13 @@ const withChineseHabits = (text: string) =>
       '两',
     );
 
-const withEnglishOrdinals = (text: string) =>
-  text.replace(/\b(\d{1,9})(?:st|nd|rd|th)\b/g, (_, whole: string) => englishOrdinal(Number(whole)));
+const withEnglishEndings = (text: string) =>
+  text
+    .replace(/\b(\d{1,9})(?:st|nd|rd|th)\b/g, (_, whole: string) => englishOrdinal(Number(whole)))
+    .replace(/(?<!\.)\b(\d{1,9})s\b/g, (_, whole: string) => `${numberWords(whole, 'en')}s`.replace('xs', 'xes'));
 
 const sayNumbers: Pass = (text, language) =>
-  (language === 'zh' ? withChineseHabits(text) : withEnglishOrdinals(text))
+  (language === 'zh' ? withChineseHabits(text) : withEnglishEndings(text))
     .replace(/(?<=\d)(?=[A-Za-z])|(?<=[A-Za-z])(?=\d)/g, ' ')
     .replace(pattern('g')`${NUMBER}`, (written) => numberWords(written, language));
 
@@ -111,7 +118,9 @@ const PASSES = [sayBrackets, sayUnits, sayColons, saySigns, sayFractions, sayNum
 
 /** The text with its maths in a teacher's words: "2/5 ÷ 4" is 五分之二除以四, "two fifths divided by four". */
 export function spokenMaths(text: string, language: Language): string {
-  const written = withoutDigitGroups(text).replace(BLANK, '□').replace(/= *$/, '=□');
+  const written = withoutDigitGroups(text)
+    .replace(BLANK, '□')
+    .replace(/(?<=.)= *$/, '=□');
   return PASSES.reduce((said, pass) => pass(said, language), written)
     .replace(/ +/g, ' ')
     .replace(/ (?=[一-鿿,.?!;:])|(?<=[一-鿿]) /g, '')

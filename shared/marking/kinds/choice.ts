@@ -29,9 +29,14 @@ export const choiceText = (options: ChoiceOption[], index: number, language: Lan
 
 const labelsOf = ({ label }: ChoiceOption) => LANGUAGES.map((language) => plainText(inLanguage(label, language)));
 
+const asSpoken = (text: string) =>
+  inNotation(text)
+    .replace(/\bcan'?t\b|\bcannot\b/g, 'can not')
+    .replace(/n't\b/g, ' not');
+
 const spokenLabelsOf = (option: ChoiceOption) =>
   labelsOf(option)
-    .map((label) => inNotation(label).replace(/[.。!?]+$/, ''))
+    .map((label) => asSpoken(label).replace(/[.。!?]+$/, ''))
     .filter(Boolean);
 
 /** The index of the only option that passes the test. */
@@ -50,7 +55,7 @@ function indexOfPlace(place: string, count: number): number {
 export function findOptions(text: string, options: ChoiceOption[]): Mention<number>[] {
   const spoken = options.map(spokenLabelsOf);
   const label = pattern()`(?<![a-z](?=[a-z])|[\d./+×÷-](?=\d))${anyPhrase(spoken.flat()) || '(?!)'}(?!(?<=[a-z])(?!s\b)[a-z']|(?<=\d)(?:[./+×÷-]?\d|%))`;
-  return findMentions(inNotation(text), pattern('g')`(${label})|(${PLACE})|${LETTER}`, ([written, named, place]) => {
+  return findMentions(asSpoken(text), pattern('g')`(${label})|(${PLACE})|${LETTER}`, ([written, named, place]) => {
     if (named) return onlyOption(options, (_, index) => Boolean(spoken[index]?.includes(named)));
     const index = place ? indexOfPlace(place, options.length) : written.charCodeAt(0) - 97;
     return options[index] ? index : null;
@@ -70,6 +75,8 @@ function impliedOption(options: ChoiceOption[], notation: string): number | null
     onlyOption(options, (option) => spokenLabelsOf(option).some(test));
   const heard = hearValue(notation);
   if (typeof heard !== 'string') {
+    const hasNumbers = options.flatMap(spokenLabelsOf).some((label) => /\d/.test(label));
+    if (!hasNumbers && /^\d$/.test(notation)) return onlyOption(options, (_, index) => heard.value.equals(index + 1));
     return withLabel((label) => {
       const [only, ...others] = findStatements(label).map(({ value }) => value.result);
       const isSameUnit = !heard.label || !only?.label || heard.label === only.label;

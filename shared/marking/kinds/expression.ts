@@ -20,6 +20,7 @@ type Sum = Expression[];
 const hasLetter = (side: Expression) => unknownsOf(side).length > 0;
 
 function readSum(written: string): Sum {
+  if (written.split('(').length !== written.split(')').length) return [];
   const sides = written
     .replace(/=□?$/, '')
     .split('=')
@@ -69,9 +70,11 @@ export function findSums(text: string, answer: AnswerOf<'expression'>): Mention<
   const letters = lettersOf(answer);
   const leaf = `[\\d(□π]|\\.\\d|(?<![a-z'])[${letters.join('')}](?![a-z'])`;
   const sum = new RegExp(`(?:${leaf})(?:${leaf}|[-+×÷/=^:)%²³]| (?=\\d+/))*`, 'g');
-  const notation = inNotation(text).replace(QUANTITY, (written, amount: string, _, label = '') =>
-    letters.includes(label) ? written : amount,
-  );
+  const notation = inNotation(text)
+    .replace(/\*/g, '×')
+    .replace(/ ?([-+×÷=]) ?/g, '$1')
+    .replace(/(?<=\d)个(?=\d)/g, '×')
+    .replace(QUANTITY, (written, amount: string, _, label = '') => (letters.includes(label) ? written : amount));
   return findMentions(notation, sum, ([written]) =>
     /[^()]/.test(written) ? readSum(written.replace(/\($/, '')) : null,
   );
@@ -80,7 +83,7 @@ export function findSums(text: string, answer: AnswerOf<'expression'>): Mention<
 const acceptedSums = (answer: AnswerOf<'expression'>) =>
   answer.accepted.flatMap((sum) => findSums(sum, answer)).map(({ value }) => value);
 
-export const isAcceptedSum = (answer: AnswerOf<'expression'>, sum: Sum) =>
+const isAcceptedSum = (answer: AnswerOf<'expression'>, sum: Sum) =>
   sum.length > 0 &&
   acceptedSums(answer).some((accepted) => accepted.length === sum.length && keyOf(accepted) === keyOf(sum));
 

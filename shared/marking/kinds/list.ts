@@ -21,7 +21,7 @@ function withMembersApart(text: string, { values }: ListAnswer): string {
   return text
     .replace(/(?<=\d),(?=\d)/g, hasThousands ? ',' : '、')
     .replace(/(?<=\d) (?:and )?(?=\d+\/)/g, hasMixed ? ' ' : '、')
-    .replace(/(?<=[一-鿿]) (?=[一-鿿])|(?<=[a-z]),/g, '、');
+    .replace(/(?<=\d) (?=\d+(?![\d/]))|(?<=[一-鿿]) (?=[一-鿿])|(?<=[a-z]),/g, '、');
 }
 
 export const findLists = (text: string, answer: ListAnswer): Mention<string[]>[] =>
@@ -32,7 +32,7 @@ export const findLists = (text: string, answer: ListAnswer): Mention<string[]>[]
 
 const keysOf = (values: string[]) => values.map((value) => formatFraction(valueOf(value)));
 
-export function markMembers({ kind, values }: ListAnswer, members: string[]): Mark {
+function markMembers({ kind, values }: ListAnswer, members: string[]): Mark {
   const reading = members.join(', ');
   const [given, expected] = [keysOf(members), keysOf(values)];
   const isRightSoFar = given.every((key, index) => (kind === 'set' ? expected.includes(key) : expected[index] === key));

@@ -4,7 +4,7 @@ import { valueOf, type NumberLiteral } from '@/shared/arithmetic';
 import { hearValue, type Heard } from '@/shared/marking/hear-value';
 import { noAnswer, right, wrong, wrongForm, type FormReason, type Mark } from '@/shared/marking/mark';
 import { inDigits, inNotation } from '@/shared/marking/notation';
-import { withSingleUnits } from '@/shared/marking/notation/compound-units';
+import { sizeOfPlace, withSingleUnits } from '@/shared/marking/notation/compound-units';
 import { PLACE_VALUE } from '@/shared/marking/notation/vocabulary';
 import { anyPhrase, pattern, plainText } from '@/shared/plain-text';
 import { convertUnit, COUNTER, unitsNamed } from '@/shared/units';
@@ -38,27 +38,37 @@ function formFault({ form, text, value }: NumberLiteral, asked: Asked['form']): 
   }
 }
 
-const isAskedFor = ({ unit, counter }: Asked, label: string) =>
-  unit
-    ? unitsNamed(label).includes(unit)
-    : Object.values(counter ?? {}).some(
-        (word) => word.toLowerCase().includes(label) || unitsNamed(word).some((id) => unitsNamed(label).includes(id)),
-      );
+const IS_COUNTER = pattern()`^${COUNTER}$`;
+
+const countedWords = ({ counter }: Asked) =>
+  Object.values(counter ?? {})
+    .map((word) => plainText(word).toLowerCase())
+    .filter(Boolean);
+
+function isAskedFor(asked: Asked, label: string): boolean {
+  if (asked.unit) return unitsNamed(label).includes(asked.unit);
+  return countedWords(asked)
+    .flatMap((words) => words.split(/[ /]/))
+    .some((word) => word === label || unitsNamed(word).some((unit) => unitsNamed(label).includes(unit)));
+}
 
 /** Measure words stand in for one another (5个, 5只), but a unit or a place value must be the one asked for. */
 function suits(asked: Asked, label: string): boolean {
   if (isAskedFor(asked, label)) return true;
   if (asked.unit) return label === '个' && ['hour', 'week', 'month'].includes(asked.unit);
   return (
-    !asked.counter || pattern()`^${COUNTER}$`.test(label) || (asked.counter.zh === '个' && PLACE_VALUE.test(label))
+    !asked.counter ||
+    IS_COUNTER.test(label) ||
+    asked.counter.zh.startsWith(label) ||
+    label === '块' ||
+    (asked.counter.zh === '个' && PLACE_VALUE.test(label))
   );
 }
 
 /** The amount in the unit asked for. Six tens are 60. */
 function converted({ value, label }: Heard, { unit }: Asked): (Fraction | null)[] {
   if (!label) return [];
-  if (PLACE_VALUE.test(label))
-    return [value.mul(inDigits(label.replace('个一', '一').replace('个', '一').replace(/s$/, '')))];
+  if (PLACE_VALUE.test(label)) return [sizeOfPlace(label)?.mul(value) ?? null];
   return unit ? unitsNamed(label).map((from) => convertUnit(value, from, unit)) : [];
 }
 
@@ -73,7 +83,10 @@ function markAmount(asked: Asked, isRight: (value: Fraction) => boolean, given: 
     return fault ? wrongForm(reading, fault) : right(reading);
   }
   const isConverted =
-    label && !isAskedFor(asked, label) && converted(heard, asked).some((amount) => amount && isRight(amount));
+    label &&
+    !isAskedFor(asked, label) &&
+    (asked.unit || !isRight(value)) &&
+    converted(heard, asked).some((amount) => amount && isRight(amount));
   return isConverted ? wrongForm(reading, 'otherUnit') : wrong(reading, isRight(value) ? 'wrongUnit' : null);
 }
 
@@ -88,16 +101,14 @@ export function markNumber(answer: NumberAnswer, given: string): Mark {
       answer.form === 'decimal' && withSingleUnits(inDigits(given)) !== inDigits(given) && !/[.点]/.test(given);
     return isInTwoUnits ? wrongForm(mark.reading, 'needsDecimal') : mark;
   }
-  if (!answer.counter) return mark;
-  // What is counted may itself read as part of a number: 35万, 八折, "3 tenths".
-  const words = Object.values(answer.counter).filter(Boolean).map(plainText);
-  const counted = markText(
-    given.replace(
-      pattern('i')`${anyPhrase([...words, ...words.map((word) => word.replace(/s$/, ''))])}(?=[ 吧吗。.?!]*$)`,
-      '',
-    ),
+  // What is counted may hide the number or read as part of it: 35万, 八折, "3 tenths".
+  const words = countedWords(answer).filter(
+    (word) => mark.verdict === 'none' || markText(`${answer.value} ${word}`).verdict !== 'right',
   );
-  return counted.verdict === 'right' ? counted : mark;
+  if (words.length === 0) return mark;
+  const counter = anyPhrase(words.flatMap((word) => [word, word.replace(/s$/, '')]));
+  const counted = markText(given.replace(pattern('i')`${counter}(?![a-z\d半零一二两三四五六七八九])`, ' '));
+  return counted.verdict === 'right' || mark.verdict === 'none' ? counted : mark;
 }
 
 export const markEstimate = ({ low, high, unit }: AnswerOf<'estimate'>, given: string) =>

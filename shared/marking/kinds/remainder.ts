@@ -4,13 +4,13 @@ import { noAnswer, right, wrong, wrongForm, type Mark } from '@/shared/marking/m
 import { inNotation } from '@/shared/marking/notation';
 
 /** Where a remainder is asked for, what is left over in the story is one: 5盒，还剩2个. */
-export const withLeftovers = (notation: string) =>
+const withLeftovers = (notation: string) =>
   notation
     .replace(/(?<=\d)[^\d+×÷=…-]{0,10}?(?:剩[下余]?|多出?)了?(?=\d)/g, '…')
     .replace(/(?<=\d)[^\d+×÷=…./-]{1,30}(?=\d+ (?:[a-z]+ ){0,2}(?:left|remain|spare|extra))/g, '…');
 
 export function markRemainder({ quotient, remainder }: AnswerOf<'remainder'>, given: string): Mark {
-  const heard = hearValue(withLeftovers(inNotation(given)));
+  const heard = /\d ?(?:\.{3,}|r)$/i.test(given) ? 'malformed' : hearValue(withLeftovers(inNotation(given)));
   if (typeof heard === 'string') return noAnswer(heard);
   const { value, expression, reading } = heard;
   if (heard.remainder) {

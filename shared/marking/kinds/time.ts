@@ -23,6 +23,7 @@ const withClockWords = (text: string) =>
   plainText(text)
     .toLowerCase()
     .replace(/(?<![有差快慢早晚]一)(?<=[\d零一二两三四五六七八九十]) ?[点时][钟整]?过? ?/g, '@')
+    .replace(/(?<=\d):(?=\d$)/, '@')
     .replace(/@半/g, '@30')
     .replace(/[一1]刻钟?/g, '15分')
     .replace(/[三3]刻钟?/g, '45分')

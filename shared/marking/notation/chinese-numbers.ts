@@ -18,13 +18,13 @@ const TIMES_TABLE = pattern(
 )`(?<!${FIGURE}|[十百千万点])(${DIGIT})(${DIGIT})(?: ?得 ?(${WHOLE})|[ ,]?(${DIGIT}十${DIGIT}?|十${DIGIT}|\d\d))(?!${FIGURE}|${PLACE})`;
 
 /** Most numeral characters also begin ordinary words (一切, 十足, 四边形), so a short numeral needs one of these after it. */
-const ENDS_A_NUMBER = pattern()`^(?:$|[^一-鿿]|${LABEL}|[吧吗呢啊呀啦嘛哦了呗哈的加减乘除余比和与跟或是就也再又折成到得小大多少才没不应]|等于|还[是剩有]|左右|分[之成]|因为|所以|里面?有|可以)`;
+const ENDS_A_NUMBER = pattern()`^(?:$|[^一-鿿]|${LABEL}|[吧吗呢啊呀啦嘛哦了呗哈的加减乘除余比和与跟或是就也再又折成到得小大多少才没不应]|打(?![错算字开])|[左右反]?括|等于|还[是剩有]|左右|分[之成]|因为|所以|里面?有|可以)`;
 
 /** Each is tried on the text with the numeral between angle brackets. */
 const FIGURES_OF_SPEECH = anyPattern([
   /[这那哪每另同唯统某]<一>|[这那哪]<[两三]>|(?<![剩加乘添余])[上下]<一>|(?:星期|礼拜|周|凑|破|满|初)<.>/,
   /<十>分(?![之钟钱吧吗呢啊呀了])[一-鿿]|<三>角[形板尺]|<一>(?:块儿|本正经|时[想半糊]|头雾水|不小心|对一|[就才没])/,
-  /<.>位(?:小?数)|<一>个<?一?个|个<[一十百千万]>(?!分之)|<[一两]>(?:步|遍)/,
+  /<.>位小?数|<十万?>分?位(?!同学|小朋友|老师)|<一>个<?一?个|个<[一十百千万]>(?!分之)|<[一两]>(?:步|遍)/,
   /(?:给我?|[再换来出举说讲试问读想听看]|最后|其中|任何)<一>[个道次题种]/,
   /<一>个(?:问题|提示|办法|方法|例子|故事|笑话|人在|字)/,
   /[差有快慢大小好多少]<一点一?>$/,
@@ -57,6 +57,8 @@ const withStandardNumerals = (text: string) =>
         : run,
     )
     .replace(/廿/g, '二十')
+    .replace(/卅/g, '三十')
+    .replace(/^点(?=[零一二三四五六七八九])/, '零点')
     .replace(/(?<![我你他她咱们])俩/g, '两个')
     .replace(/(?<![我你他她咱们])仨/g, '三个');
 
@@ -78,12 +80,17 @@ const withParts = (text: string) =>
   text
     .replace(/百分之?百/g, '100%')
     .replace(pattern('g')`百分之(负?)(${DECIMAL})`, '$1$2%')
-    .replace(/([千万])(?=分之)/g, (place) => (place === '千' ? '1000' : '10000'))
+    .replace(/个百分点/g, '%')
+    .replace(/[百千]?[千万亿](?=分之)/g, (places) => String(parseChineseNumeral(`一${places}`)))
     .replace(pattern('g')`(?<![\d.])(${DECIMAL})分之(负?)(${DECIMAL})`, '$2$3/$1')
     .replace(/(?<=\d)又(?=\d+\/)/g, ' ')
     .replace(/(?<![\d.])(10|\d)\.?(\d)?折/g, (_, tenths: string, rest?: string) => tenthsAsPercent(tenths, rest))
     .replace(/(?<![\d.])(10|\d)成(?![了为])([\d半])?/g, (_, tenths: string, rest?: string) =>
       tenthsAsPercent(tenths, rest?.replace('半', '5')),
+    )
+    .replace(/(?<![\d.])(\d)\.(\d)成/g, '$1$2%')
+    .replace(/(?<![\d./])(\d{1,3}|半)打(?![错算字开])/g, (_, count: string) =>
+      String(count === '半' ? 6 : Number(count) * 12),
     )
     .replace(/打对折|^对折$|半折/g, '50%')
     .replace(pattern('g')`(?<![\d./])(\d+)(${UNIT}|${COUNTER})半(?![径圆])`, '$1.5$2')

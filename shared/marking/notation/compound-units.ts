@@ -1,13 +1,29 @@
 import Fraction from 'fraction.js';
-import { formatValue } from '@/shared/arithmetic';
+import { exactValue, formatValue } from '@/shared/arithmetic';
 import { pattern } from '@/shared/plain-text';
 import { convertNamed } from '@/shared/units';
-import { DECIMAL, LABEL, UNIT } from './vocabulary';
+import { DECIMAL, LABEL, PLACE_VALUE, UNIT } from './vocabulary';
 
 const PART = pattern()`(${DECIMAL}) ?(${UNIT})`;
 const COMPOUND = pattern('g')`(?<![\d./])${PART}(?:(?: and |[ 又])?${PART})+`;
 /** The smaller unit goes unsaid in 三块五 and 一米七五. */
 const CLIPPED = pattern('g')`(?<![\d./])(\d+)([块元毛角米])(\d\d?)(?![\d./%]| ?${LABEL})`;
+
+const COUNTED_PLACE = pattern('g')`(?<![\d./])(\d+) ?(${PLACE_VALUE})`;
+const COUNTED_PLACES = pattern('g')`${COUNTED_PLACE}(?:(?:,? and |, ?|[ 和、加])?${COUNTED_PLACE})+`;
+/** Each at the index of its power of ten. */
+const PLACE_NAMES = [/一|one/, /十|ten/, /百|hundred/, /千|thousand/, /万/, /十万/, /million/];
+
+/** The size of what 个十 or "tens" counts. */
+export function sizeOfPlace(label: string): Fraction | null {
+  const power = PLACE_NAMES.findIndex((name) => name.test(label));
+  return power < 0 ? exactValue(label.slice(1)) : new Fraction(10 ** power);
+}
+
+const asSum = (written: string) =>
+  [...written.matchAll(COUNTED_PLACE)]
+    .map(([, count, label = '']) => `${count}×${sizeOfPlace(label)?.toFraction()}`)
+    .join('+');
 
 function inFirstUnit(written: string): string {
   const [first, ...others] = [...written.matchAll(pattern('g')`${PART}`)];
@@ -21,5 +37,6 @@ function inFirstUnit(written: string): string {
   return `${formatValue(total)}${name}`;
 }
 
-/** 1米20厘米 becomes 1.2米, and 3块5 becomes 3.5块. */
-export const withSingleUnits = (text: string) => text.replace(CLIPPED, '$1.$3$2').replace(COMPOUND, inFirstUnit);
+/** 1米20厘米 becomes 1.2米, 3块5 becomes 3.5块, and "3 tens and 2 ones" becomes 3×10+2×1. */
+export const withSingleUnits = (text: string) =>
+  text.replace(CLIPPED, '$1.$3$2').replace(COMPOUND, inFirstUnit).replace(COUNTED_PLACES, asSum);

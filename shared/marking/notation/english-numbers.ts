@@ -93,6 +93,13 @@ export const withEnglishNumbers = (text: string) =>
     )
     .replace(pattern('g')`(?<![\d./])\b(\d+|an?)[ -](?:1[ -](?=${SCALE})|([2-9]0)[ -])?(${PART})(s?)\b`, asFraction)
     .replace(pattern('g')`(?<!\b(?:in|the|other|first|second|each) )\bhalf\b(?: an?(?= ${UNIT}| dozen))?`, '1/2')
+    .replace(
+      pattern('g')`(?:\ban?|(?<![\d./])(\d+)) (${UNIT}|dozen) and (\d+/\d+)(?! ?${UNIT})`,
+      (_, whole = '1', unit: string, part: string) => `${whole} ${part} ${unit}`,
+    )
+    .replace(/\ban (?=hour\b)/g, '1 ')
+    .replace(pattern('g')`(${AMOUNT})k\b`, (written, amount: string) => scaled(written, amount, 1000))
+    .replace(/(?<=\d) ?pi\b/g, 'π')
     .replace(/(?<=\d) (?:over|out of) (?=\d)/g, '/')
     .replace(/(?<![\d./])(\d+) and (?=\d+\/\d)/g, '$1 ')
     .replace(/(?<=\/\d+)(?:th|rd)s?\b/g, '')
@@ -100,9 +107,9 @@ export const withEnglishNumbers = (text: string) =>
       scaled(written, amount, SIZES.get(scale.toLowerCase()) ?? 1),
     )
     .replace(pattern('g')`(?:(${AMOUNT})|\ba) dozens?\b`, (written, amount = '1') => scaled(written, amount, 12))
-    .replace(/(?<=\d) ?(?:per ?cents?\b|%)/g, '%')
+    .replace(/(?<=\d) ?(?:per ?cent(?:age)?s?\b|%)/g, '%')
     .replace(
-      /\bnegative (?=\.?\d)|(?<=^|[,:=(] ?|\b(?:is|it'?s|be|equals|get|think|maybe|so|or|and|times|plus|by) )minus (?=\.?\d)/g,
+      /\bnegative (?=\.?\d)|minus (?=\.?\d)(?<=(?:^|[,.:=(] ?|\b(?:is|was|it'?s|be|equals|g[eo]t|think|maybe|so|or|and|to|at|times|plus|by) )minus )/g,
       '-',
     )
     .replace(pattern('g')`(${AMOUNT}(?: ?${UNIT})?) below 0`, '-$1')

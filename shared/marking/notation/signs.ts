@@ -1,5 +1,5 @@
 import { pattern } from '@/shared/plain-text';
-import { LABEL } from './vocabulary';
+import { AMOUNT, LABEL } from './vocabulary';
 
 const OPERAND_END = pattern()`(?:[\d)%π□²³]|(?<![a-z'])[b-hj-z])(?: ?${LABEL})?`;
 const OPERAND_START = /-?\.?\d|[(π□]|[b-hj-z](?![a-z'])/;
@@ -14,9 +14,11 @@ const SIGNS: [RegExp, string][] = [
   [between(/,? ?(?:[就约]?等于|(?:is )?equals?(?: to)?|[=≈])/), '='],
 ];
 
-/** After a sum, "is" and 得 are its equals sign. */
-const SAID_RESULT =
-  /([+×÷-](?<=[\d)%].)[\d./%]+\)?) ?(?:就?是|得到?|is|makes?|gives?(?: me| you| us)?|comes to) ?(?=-?\.?\d)/g;
+const LAST_NUMBER = pattern()`-?${AMOUNT} ?${LABEL}?(?:$|[,。!?;吧吗呀啊再所余]|\.(?!\d)| (?:so|then|but|because|remainder|and (?!\d)))`;
+/** After a sum, 得 is its equals sign. So is "is", but not in "9+5 is 1 less than 15". */
+const SAID_RESULT = pattern(
+  'g',
+)`([+×÷-](?<=[\d)%].)[\d./%]+\)?) ?(?:(?:得到?|makes?|comes to) ?(?=-?\.?\d)|(?:就?是|is|gives?(?: me| you| us)?) ?(?=${LAST_NUMBER}))`;
 
 /** 3除12 is 12 ÷ 3, though children also say 12除3 for it. */
 const asDivision = (_: string, first: string, second: string) =>

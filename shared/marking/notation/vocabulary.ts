@@ -12,7 +12,11 @@ export const AMOUNT = pattern()`(?<![\d.])(?:(?:\d+ )?\d+/\d+(?!\.?\d)|${DECIMAL
 /** Some units also begin everyday words: 12分成3份 has no minutes in it. */
 export const UNIT = pattern()`(?!分[成给到别为之子母数解配了]|角形|年级|周长|时[候间针])${anyPhrase(UNIT_NAMES)}(?!(?<=[a-z])[a-z'])`;
 
-export const PLACE_VALUE = /个[一十百千万]|(?:one|ten|hundred|thousand)s\b/;
+/** A number that is itself being counted: 3个十, 5个0.1, "4 tens". */
+export const PLACE_VALUE = pattern()`个(?:[一十百千万]|${AMOUNT})|(?:one|ten|hundred|thousand|million)s\b`;
+
+/** No lesson converts these, but they must not pass for the unit that was asked for. */
+const OTHER_UNIT = /[欧日港韩]元|港币|英镑|海里|光年|加仑|[亩寸尺丈]|(?:gallon|pint|quart|acre|euro)s?\b/;
 
 /** What a number may be followed by, to say what it measures or counts. */
-export const LABEL = pattern()`${PLACE_VALUE}|${UNIT}|${COUNTER}`;
+export const LABEL = pattern()`${PLACE_VALUE}|${OTHER_UNIT}|${UNIT}|${COUNTER}`;
