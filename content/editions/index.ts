@@ -13,23 +13,15 @@ const PUBLISHERS = {
 const VOLUMES = { autumn: { letter: 'a', zh: '上册' }, spring: { letter: 'b', zh: '下册' } };
 
 export function editionOf({ publisher, grade, term, revision }: Book): Edition {
-  const { zh, en } = PUBLISHERS[publisher];
-  const volume = VOLUMES[term];
-  return {
-    id: `maths-${publisher}-${grade}${volume.letter}`,
-    subject: 'maths',
-    grade,
-    term,
-    publisher,
-    name: say(`${zh} ${'一二三四五六'.charAt(grade - 1)}年级${volume.zh}`, `${en} Grade ${grade}, ${term}`),
-    revision,
-  };
+  const id = `maths-${publisher}-${grade}${VOLUMES[term].letter}`;
+  return { id, subject: 'maths', grade, term, publisher, name: PUBLISHERS[publisher], revision };
 }
 
 function courseOf(book: Book): Course {
-  const { id, name, grade } = editionOf(book);
+  const { id, grade, term } = editionOf(book);
+  const title = say(`${'一二三四五六'.charAt(grade - 1)}年级${VOLUMES[term].zh}`, `Grade ${grade}, ${term}`);
   const units = buildUnits(id, book.units);
-  return { id, editionId: id, kind: 'sync', subject: 'maths', grade, title: name, premium: false, units };
+  return { id, editionId: id, kind: 'sync', subject: 'maths', grade, title, premium: false, units };
 }
 
 export const mathsEditions = books.map(editionOf);

@@ -10,6 +10,7 @@ import {
   nth,
   oneOf,
   onlyFor,
+  range,
   sentences,
   skill,
   story,
