@@ -1,6 +1,6 @@
-import { clsx } from 'clsx';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { FigureView } from '@/components/board/figure-view';
 import { ScratchLayer } from '@/components/drawing/scratch-layer';
 import { IconButton } from '@/components/ui/icon-button';
@@ -8,47 +8,75 @@ import { MathsText } from '@/components/ui/maths-text';
 import { Appear } from '@/components/ui/motion';
 import { Paper } from '@/components/ui/paper';
 import { Text } from '@/components/ui/text';
+import { useHeight } from '@/hooks/use-height';
+import { useOnceFor } from '@/hooks/use-once-for';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import { useLanguage } from '@/hooks/use-store';
 import type { Board, TutorMessage } from '@/shared/contracts/tutor';
 import type { LessonPart } from '@/shared/enums';
 import { VerdictStamp } from './verdict-stamp';
 
-/** The figure's share of the window's height. */
-const FIGURE_SHARE = { beside: 0.42, roomy: 0.26, above: 0.18 };
+/** The figure takes the room that the writing leaves, within these heights. Past the least, the board scrolls. */
+const FIGURE_HEIGHTS = { least: 104, leastHandsOn: 190, most: 180, mostEnlarged: 360 };
+const MARGINS = { narrow: 36, wide: 84 };
 
 interface BoardPanelProps {
   board: Board;
   part: LessonPart;
   lastTurn: TutorMessage | undefined;
+  maxHeight: number;
   /** Set while the child may answer on the figure. `key` changes with the question. */
   handsOn?: { key: string; onAnswer: (text: string) => void };
   isScratching: boolean;
   onToggleScratch: () => void;
 }
 
-export function BoardPanel({ board, part, lastTurn, handsOn, isScratching, onToggleScratch }: BoardPanelProps) {
+export function BoardPanel({
+  board,
+  part,
+  lastTurn,
+  maxHeight,
+  handsOn,
+  isScratching,
+  onToggleScratch,
+}: BoardPanelProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { height } = useWindowDimensions();
   const { isWide, isShort } = useScreenSize();
-  const figureShare = FIGURE_SHARE[isWide ? 'beside' : isScratching || handsOn ? 'roomy' : 'above'];
+  const [promptHeight, measurePrompt] = useHeight();
+  const [linesHeight, measureLines] = useHeight();
+  const paper = useRef<ScrollView>(null);
+  useOnceFor(linesHeight, () => linesHeight > 0 && paper.current?.scrollToEnd());
+
+  const isEnlarged = isWide || isScratching;
+  const room = maxHeight - promptHeight - linesHeight - MARGINS[isWide ? 'wide' : 'narrow'];
+  const figureHeight = Math.max(
+    FIGURE_HEIGHTS[handsOn ? 'leastHandsOn' : 'least'],
+    Math.min(room, FIGURE_HEIGHTS[isEnlarged || handsOn ? 'mostEnlarged' : 'most']),
+  );
+  const variant = isWide ? 'heading' : 'label';
+
   return (
-    <View className={clsx('z-10 mx-4', isWide ? 'mr-0 flex-1' : isScratching ? 'h-[80%]' : 'max-h-[64%]')}>
+    <View
+      className={isWide ? 'ml-4 flex-1 pr-4' : 'z-10 mx-4'}
+      style={isEnlarged ? { height: maxHeight } : { maxHeight }}
+    >
       <Paper role="region" aria-label={t('lesson.board')} className="shrink grow">
         <ScrollView
           key={board.problemId}
+          ref={paper}
           tabIndex={0}
           scrollEnabled={!isScratching}
-          contentContainerClassName={isWide ? 'grow gap-4 p-6' : 'grow gap-2 px-3.5 py-2.5'}
+          persistentScrollbar
+          contentContainerClassName={isWide ? 'grow gap-4 p-6' : 'grow gap-1.5 px-3.5 py-2.5'}
         >
-          <View className="pr-8">
+          <View onLayout={measurePrompt} className={isShort ? 'pr-7' : undefined}>
             {!isShort && (
               <Text variant="tag" color="warningInk">
                 {t(`lesson.parts.${part}`)}
               </Text>
             )}
-            <MathsText variant={isWide ? 'heading' : 'label'}>{board.prompt}</MathsText>
+            <MathsText variant={variant}>{board.prompt}</MathsText>
           </View>
           {board.figure && (
             <FigureView
@@ -56,23 +84,21 @@ export function BoardPanel({ board, part, lastTurn, handsOn, isScratching, onTog
               figure={board.figure}
               lights={board.lights}
               language={language}
-              maxHeight={height * figureShare}
+              maxHeight={figureHeight}
               onAnswer={handsOn?.onAnswer}
             />
           )}
-          {board.lines.length > 0 && (
-            <View className={isWide ? 'gap-2' : 'flex-row flex-wrap items-center gap-x-5'}>
-              {board.lines.map((line, index) => (
-                <View key={index} className="max-w-full">
-                  <Appear>
-                    <MathsText variant={isWide ? 'heading' : 'label'} color="primaryInk">
-                      {line}
-                    </MathsText>
-                  </Appear>
-                </View>
-              ))}
-            </View>
-          )}
+          <View onLayout={measureLines} className={isWide ? 'gap-2' : 'flex-row flex-wrap items-center gap-x-6'}>
+            {board.lines.map((line, index) => (
+              <View key={index} className="max-w-full">
+                <Appear>
+                  <MathsText variant={variant} color="primaryInk">
+                    {line}
+                  </MathsText>
+                </Appear>
+              </View>
+            ))}
+          </View>
           {isScratching && <ScratchLayer />}
         </ScrollView>
         <IconButton
@@ -80,7 +106,7 @@ export function BoardPanel({ board, part, lastTurn, handsOn, isScratching, onTog
           color="warningInk"
           label={t(isScratching ? 'lesson.closeScratch' : 'lesson.scratch')}
           onPress={onToggleScratch}
-          className="absolute right-0 top-0"
+          className="absolute right-0 top-0 pb-2.5"
         />
       </Paper>
       {lastTurn?.verdict && lastTurn.verdict !== 'none' && (

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextBox } from '@/components/ui/text-field';
 import { Callout } from '@/components/ui/tinted';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import type { LessonStage } from '@/shared/contracts/tutor';
 import { LIMITS } from '@/shared/limits';
 import { ReplyChips } from './reply-chips';
@@ -20,6 +21,7 @@ interface ComposerProps extends ComposerOptions {
 
 export function Composer(props: ComposerProps) {
   const { t } = useTranslation();
+  const { isShort } = useScreenSize();
   const { awaiting, isWaiting, send } = props;
   const {
     answer,
@@ -39,6 +41,9 @@ export function Composer(props: ComposerProps) {
   const mic = dictation && <MicButton dictation={dictation} showsLabel={isExplaining} />;
   const check = { label: t('answer.check'), disabled: !canSubmit, onPress: submit };
 
+  const chipsJoinCheck = isShort && input !== null && input.kind !== 'keypad';
+  const chips = <ReplyChips {...props} isInWords={isInWords} asIcons={chipsJoinCheck} onToggleWords={toggleWords} />;
+
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -54,7 +59,7 @@ export function Composer(props: ComposerProps) {
         ) : (
           <Callout tone="warning" icon="mic-off" text={t(`answer.problems.${speechNote}`)} />
         ))}
-      <ReplyChips {...props} isInWords={isInWords} onToggleWords={toggleWords} />
+      {!chipsJoinCheck && chips}
       {isInWords && (
         <View className="flex-row gap-1.5">
           <TextBox
@@ -87,9 +92,10 @@ export function Composer(props: ComposerProps) {
       {input && input.kind !== 'keypad' && (
         <>
           <AnswerEntry input={input} value={answer} onChange={setAnswer} onSubmit={submit} isCompact />
-          <View className="flex-row gap-1.5">
+          <View className="flex-row gap-1">
+            {chipsJoinCheck && chips}
             {mic}
-            <Button {...check} className="flex-1" />
+            <Button {...check} className="grow" />
           </View>
         </>
       )}

@@ -40,13 +40,15 @@ export function LessonChat({
       {(isWaiting || said.length > 0) && (
         <TutorRow expression={expression}>
           {isWaiting && <ThinkingBubble />}
-          {said.map(({ id, text }) => (
-            <Appear key={id}>
+          {said[0] && (
+            <Appear key={said[0].id}>
               <TutorBubble>
-                <MathsText>{text}</MathsText>
+                {said.map(({ id, text }) => (
+                  <MathsText key={id}>{text}</MathsText>
+                ))}
               </TutorBubble>
             </Appear>
-          ))}
+          )}
         </TutorRow>
       )}
     </Chat>

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { ProgressHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Frame } from '@/components/ui/screen';
+import { useHeight } from '@/hooks/use-height';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import type { TutorMessage, TutorSession } from '@/shared/contracts/tutor';
 import { BoardPanel } from './board-panel';
@@ -19,6 +20,9 @@ import { Summary } from './summary';
 import type { BoardAnswer } from './use-composer';
 import { useLesson } from './use-lesson';
 
+/** The most that the board takes of the room it shares with the chat. */
+const BOARD_SHARE = { usual: 0.66, scratching: 0.82 };
+
 type Overlay = { kind: 'report'; message: TutorMessage } | { kind: 'break' | 'scratch' | 'summary' };
 
 export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () => void }) {
@@ -27,6 +31,8 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
   const { isWide } = useScreenSize();
   const [overlay, setOverlay] = useState<Overlay>();
   const [boardAnswer, setBoardAnswer] = useState<BoardAnswer>();
+  const [pageHeight, measurePage] = useHeight();
+  const [sharedHeight, measureShared] = useHeight();
   const {
     session,
     pause,
@@ -46,6 +52,7 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
       board={board}
       part={stage.part}
       lastTurn={lesson.lastTurn}
+      maxHeight={isWide ? pageHeight : sharedHeight * BOARD_SHARE[isScratching ? 'scratching' : 'usual']}
       isScratching={isScratching}
       onToggleScratch={() => setOverlay(isScratching ? undefined : { kind: 'scratch' })}
       handsOn={
@@ -68,10 +75,10 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
         />
         <VoiceToggle />
       </ProgressHeader>
-      <View className={clsx('flex-1', isWide && 'flex-row pb-4 pr-4')}>
+      <View onLayout={measurePage} className={clsx('flex-1', isWide && 'mb-4 flex-row pr-4')}>
         {isWide && boardPanel}
         <View className="flex-1">
-          <View className="flex-1">
+          <View onLayout={measureShared} className="flex-1">
             {!isWide && boardPanel}
             <LessonChat lesson={lesson} />
           </View>

@@ -2,14 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import type { IconName } from '@/components/ui/icon';
+import { IconButton, type IconButtonProps } from '@/components/ui/icon-button';
 import type { SendTurn } from '@/hooks/use-conversation';
 import type { Awaiting, LessonStage } from '@/shared/contracts/tutor';
+
+const IconReply = (props: IconButtonProps) => <IconButton tone="primary" {...props} />;
 
 interface ReplyChipsProps {
   awaiting: Awaiting;
   offer: LessonStage['offer'];
   isWaiting: boolean;
   isInWords: boolean;
+  /** Bare icons, to share a row with the Check button. */
+  asIcons?: boolean;
   onToggleWords: () => void;
   onBreak: () => void;
   send: SendTurn;
@@ -20,15 +25,18 @@ export function ReplyChips({
   offer,
   isWaiting,
   isInWords,
+  asIcons,
   onToggleWords,
   onBreak,
   send,
 }: ReplyChipsProps) {
   const { t } = useTranslation();
 
+  const Reply = asIcons ? IconReply : Chip;
+
   function saying(action: 'hint' | 'repeat' | 'stillThinking' | 'skip', icon: IconName) {
     const text = t(`lesson.${action}`);
-    return <Chip icon={icon} label={text} disabled={isWaiting} onPress={() => send({ action, text })} />;
+    return <Reply icon={icon} label={text} disabled={isWaiting} onPress={() => send({ action, text })} />;
   }
 
   return (
@@ -36,17 +44,17 @@ export function ReplyChips({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className="-mx-3 -mb-1 grow-0"
-      contentContainerClassName="gap-1.5 px-3"
+      className={asIcons ? 'grow-0' : '-mx-3 -mb-1 grow-0'}
+      contentContainerClassName={asIcons ? 'gap-1' : 'gap-1.5 px-3'}
     >
       {offer === 'stillThinking' && saying('stillThinking', 'hourglass-top')}
-      {offer === 'break' && <Chip icon="self-improvement" label={t('lesson.takeBreak')} onPress={onBreak} />}
+      {offer === 'break' && <Reply icon="self-improvement" label={t('lesson.takeBreak')} onPress={onBreak} />}
       {kind !== 'continue' && saying('hint', 'lightbulb')}
       {saying('repeat', 'replay')}
       {kind === 'explanation' ? (
         saying('skip', 'skip-next')
       ) : (
-        <Chip
+        <Reply
           icon={isInWords ? 'dialpad' : 'keyboard'}
           label={t(isInWords ? 'lesson.backToAnswer' : 'lesson.ask')}
           onPress={onToggleWords}

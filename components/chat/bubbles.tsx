@@ -20,7 +20,7 @@ export const ChildBubble = memo(function ChildBubble({ message: { text, verdict 
 
 export function TutorBubble({ children }: { children: ReactNode }) {
   return (
-    <View className="max-w-full self-start rounded-card rounded-bl-tag border border-border bg-surface px-3.5 py-2">
+    <View className="max-w-full gap-1 self-start rounded-card rounded-bl-tag border border-border bg-surface px-3.5 py-2">
       {children}
     </View>
   );

@@ -10,11 +10,9 @@ function LiveTeacher({ expression }: { expression: Expression }) {
   return (
     <View className="items-center">
       <TeacherBadge size="small" expression={expression} speaking={useNowSaying() !== null} />
-      <View className="-mt-1.5 rounded-full bg-primaryFill px-2">
-        <Text variant="tag" color="onFill" maxFontSizeMultiplier={1}>
-          {t('common.ai')}
-        </Text>
-      </View>
+      <Text variant="tag" color="primaryInk" maxFontSizeMultiplier={1} className="-mb-1">
+        {t('common.ai')}
+      </Text>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useColors } from '@/hooks/use-colors';
 import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
 
-interface IconButtonProps {
+export interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;

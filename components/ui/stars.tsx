@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, type IconProps } from './icon';
+import { Icon } from './icon';
 
-export function Stars({ count, size = 'small' }: { count: number; size?: IconProps['size'] }) {
+/** Huge ones are for a HeroCard. */
+export function Stars({ count, size = 'small' }: { count: number; size?: 'small' | 'huge' }) {
+  const unearned = size === 'huge' ? 'onFillSoft' : 'outline';
   const { t } = useTranslation();
   return (
     <View accessible role="img" aria-label={t('common.stars', { count })} className="flex-row">
@@ -11,7 +13,7 @@ export function Stars({ count, size = 'small' }: { count: number; size?: IconPro
           key={star}
           size={size}
           name={star <= count ? 'star' : 'star-border'}
-          color={star <= count ? 'warning' : 'outline'}
+          color={star <= count ? 'warning' : unearned}
         />
       ))}
     </View>

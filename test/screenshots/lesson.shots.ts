@@ -12,10 +12,11 @@ test('the first lesson', async ({ page, t, shot, shotsOfWaiting, signIn }) => {
   await lesson.answerUntil(({ awaiting }) => awaiting.input?.kind === 'choice');
   await page.getByRole('radio').first().click();
   await shot('lesson-choice');
-  await lesson.answerUntil(({ awaiting }) => awaiting.kind === 'continue');
-  await shot('lesson-solved');
+
   await lesson.answerUntil(({ awaiting }) => awaiting.kind === 'explanation');
   await shot('lesson-explain');
+  await lesson.answerUntil(({ awaiting }) => awaiting.kind === 'continue');
+  await shot('lesson-solved');
   await lesson.answerUntil(({ part }) => part === 'newType');
   await shot('lesson-new-type');
   await lesson.answerUntil();
