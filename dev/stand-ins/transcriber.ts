@@ -58,7 +58,7 @@ export async function startTranscriber() {
 
   return {
     notice: 'A stand-in transcriber hears fixed words. Set TRANSCRIBER_BASE_URL to use a real one.',
-    settings: { TRANSCRIBER_BASE_URL: url, TRANSCRIBER_FORMAT: 'verbose_json' },
+    settings: { TRANSCRIBER_BASE_URL: url, TRANSCRIBER_FORMAT: 'verbose_json', SPEECH_PROVIDER: 'Thinkling local' },
     routes: [transcriberSwitch],
     lastUpload,
     hearNext,

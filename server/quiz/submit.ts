@@ -7,6 +7,7 @@ import { ApiError } from '@/server/http/api-error';
 import { mistakeOn } from '@/server/mistakes/cause';
 import { addMistakes } from '@/server/mistakes/queries';
 import type { Store } from '@/server/services';
+import { retireLessonSession } from '@/server/tutor/queries';
 import type { QuizResult, QuizSubmission } from '@/shared/contracts/quiz';
 import type { Item } from '@/shared/item';
 import { quizResult, scoreQuiz } from '@/shared/quiz';
@@ -48,6 +49,7 @@ export function submitQuiz(
       return quizResult(first.score, first.total);
     }
     await markCompleted(transaction, { childId, lessonId, courseId, stars: result.stars, completedAt: submittedAt });
+    await retireLessonSession(transaction, childId, lessonId, clock.now());
     await recordEvidence(transaction, sittingOf(attempt, submittedAt), findings);
     await recordActiveSpan(transaction, childId, startedAt, activeUntil);
     return result;

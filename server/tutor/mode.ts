@@ -59,8 +59,8 @@ export interface Conversation {
 export interface Topic extends Pick<SessionRow, 'mode' | 'lessonId' | 'scenario' | 'title'> {
   resumeKey: string;
   begin(): Promise<Speech>;
-  /** Whether to go back to this earlier session. Left out, only one that has not ended is resumed. */
-  resumes?(session: SessionRow): Promise<boolean>;
+  /** Whether a session that has reached its end is shown again, until something retires it. */
+  resumesAtEnd: boolean;
 }
 
 /** What a kind of tutoring brings. Storing, resuming, repeats, deadlines and limits are the same for all. */

@@ -31,6 +31,7 @@ async function open(services: Services, child: Learner, { title, key, targets, s
     scenario: null,
     title,
     resumeKey: `practice:${plainHash(key)}`,
+    resumesAtEnd: false,
     begin: async () => opening(start(await knownOf(services, child, targets)), child),
   });
 }

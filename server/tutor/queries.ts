@@ -1,4 +1,4 @@
-import { and, eq, gte, isNull } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { childProfiles } from '@/drizzle/schema/children';
 import { careFlags, tutorMessages, tutorSessions, type MessageRow, type SessionRow } from '@/drizzle/schema/tutor';
 import type { Caller } from '@/server/auth/tokens';
@@ -43,10 +43,19 @@ export async function advanceSession(db: Database, read: SessionRow, change: Par
   return rowCount === 1;
 }
 
-export async function retireSession(db: Database, session: SessionRow, now: Date): Promise<void> {
-  const done = { resumeKey: null, endedAt: session.endedAt ?? now };
-  await db.update(tutorSessions).set(done).where(eq(tutorSessions.id, session.id));
+async function retire(db: Database, which: SQL | undefined, now: Date): Promise<void> {
+  const done = { resumeKey: null, endedAt: sql`coalesce(${tutorSessions.endedAt}, ${now})` };
+  await db
+    .update(tutorSessions)
+    .set(done)
+    .where(and(which, isNotNull(tutorSessions.resumeKey)));
 }
+
+export const retireSession = (db: Database, { id }: SessionRow, now: Date) => retire(db, eq(tutorSessions.id, id), now);
+
+/** Once a lesson's quiz is in, opening the lesson again is a redo. */
+export const retireLessonSession = (db: Database, childId: string, lessonId: string, now: Date) =>
+  retire(db, and(eq(tutorSessions.childId, childId), eq(tutorSessions.lessonId, lessonId)), now);
 
 /** False if a message with this id, or at this position, is there already. */
 export async function insertMessages(db: Database, messages: MessageRow[]): Promise<boolean> {

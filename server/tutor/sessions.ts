@@ -31,7 +31,7 @@ export async function sessionView(db: Database, { session, child }: OwnedSession
 async function resumable({ db, clock }: Services, child: Learner, topic: Topic) {
   const session = await findResumable(db, child.id, topic.resumeKey);
   if (!session) return undefined;
-  const isCurrent = topic.resumes ? await topic.resumes(session) : !session.endedAt;
+  const isCurrent = topic.resumesAtEnd || !session.endedAt;
   if (isCurrent && modeNamed(topic.mode).load(session.state, child)) return session;
   await retireSession(db, session, clock.now());
   return undefined;

@@ -6,6 +6,7 @@ import { tutorSessions } from '@/drizzle/schema/tutor';
 import { atOnce, outcome } from '@/test/support/client';
 import { newChild, newFamily, newParent } from '@/test/support/families';
 import { serverForTests } from '@/test/support/harness';
+import { takeQuiz } from '@/test/support/quizzes';
 import { sendTurn } from '@/test/support/tutor/client';
 import { wrongReply } from '@/test/support/tutor/pupils';
 import { inSession, openCrayons, openLesson } from '@/test/support/tutor/sessions';
@@ -66,7 +67,7 @@ describe('a maths lesson', () => {
     expect(new Set(opened.map(({ session }) => session.id)).size).toBe(1);
   });
 
-  it('ends in a summary, where it stays, with evidence for each problem', async () => {
+  it('ends in a summary, where it stays until the quiz, with evidence for each problem', async () => {
     const lesson = await newLesson();
     await lesson.answerToTheEnd();
     const { session } = await openLesson(server, lesson, LESSON);
@@ -78,6 +79,9 @@ describe('a maths lesson', () => {
     });
     expect(await evidenceOf(lesson.child.id)).toHaveLength(5);
     expect((await lesson.send('12')).status).toBe(409);
+
+    await takeQuiz(lesson, LESSON);
+    expect((await openLesson(server, lesson, LESSON)).session).toMatchObject({ turns: 0, stage: { part: 'warmUp' } });
   });
 
   it('warms up on the last mistake when it is begun again', async () => {

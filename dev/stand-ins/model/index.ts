@@ -86,7 +86,7 @@ export async function startModel() {
 
   return {
     notice: 'The tutor speaks its authored wording through a stand-in model. Set MODEL_BASE_URL to use a real one.',
-    settings: { MODEL_BASE_URL: url, MODEL_NAME: 'stand-in' },
+    settings: { MODEL_BASE_URL: url, MODEL_NAME: 'stand-in', MODEL_PROVIDER: 'Thinkling local' },
     routes: [modelSwitch],
     /** The latest calls, oldest first. */
     calls,

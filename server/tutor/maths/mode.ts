@@ -12,7 +12,7 @@ import { DAY, shifted } from '@/server/time';
 import type { Mode } from '@/server/tutor/mode';
 import { mathsConversation, opening } from './conversation';
 import { knownOf } from './pupil';
-import { hasQuizSince, recentFindings } from './queries';
+import { recentFindings } from './queries';
 import { startLesson, targetsOf } from './rules/start';
 import { STATE_VERSION, type LessonState, type Target } from './rules/state';
 
@@ -70,8 +70,7 @@ export const mathsMode: Mode = {
       title: lesson.title,
       resumeKey: `lesson:${lessonId}`,
       begin: () => beginLesson(services, child, lesson),
-      // A finished lesson opens at its summary until the quiz is taken. After the quiz, opening it is a redo.
-      resumes: async ({ startedAt }) => !(await hasQuizSince(services.db, child.id, lessonId, startedAt)),
+      resumesAtEnd: true,
     };
   },
   load: (state, child) => (isCurrent(state) ? mathsConversation(state, child) : null),

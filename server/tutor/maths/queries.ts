@@ -1,6 +1,5 @@
 import { and, desc, eq, gt } from 'drizzle-orm';
 import { evidence } from '@/drizzle/schema/evidence';
-import { quizAttempts } from '@/drizzle/schema/quizzes';
 import type { Database } from '@/server/database/connection';
 
 const RECENT_PROBLEMS = 30;
@@ -17,8 +16,3 @@ export const recentFindings = (db: Database, childId: string, since: Date) =>
     .where(and(eq(evidence.childId, childId), eq(evidence.subject, 'maths'), gt(evidence.createdAt, since)))
     .orderBy(desc(evidence.createdAt), desc(evidence.outcome))
     .limit(RECENT_PROBLEMS);
-
-export async function hasQuizSince(db: Database, childId: string, lessonId: string, since: Date): Promise<boolean> {
-  const isOfLesson = and(eq(quizAttempts.childId, childId), eq(quizAttempts.lessonId, lessonId));
-  return (await db.$count(quizAttempts, and(isOfLesson, gt(quizAttempts.submittedAt, since)))) > 0;
-}

@@ -1,9 +1,9 @@
 import { agreesWithVerdict, claimsProgress, statesFalseSum, unfitReason } from '@/server/guard';
 import type { Situation } from './prompt';
-import { isOnTopic } from './rules/child-questions';
+import { MATHS_TALK, topicOf } from './rules/child-questions';
 import type { Move } from './rules/move';
 import { boardLines, currentQuestion, givesAway } from './rules/question';
-import { numbersIn, sharedTerms } from './rules/terms';
+import { numbersIn, sharedTerms, termsOf } from './rules/terms';
 import { sentencesOf, wasSaid } from './wording/phrasing';
 import type { TurnVerdict } from '@/shared/contracts/tutor';
 
@@ -17,6 +17,9 @@ const MOST_SENTENCES = 3;
 const MOST_CHARACTERS = { zh: 80, en: 220 };
 const TEACHING_TALK =
   /[想试看对好错难棒慢]|加油|努力|坚持|谢谢|关系|认真|仔细|\b(think|thought|tr(y|ied)|look|check|right|yes|exactly|good|great|nice|well done|okay|yet|quite|hard|tricky|stuck|thank|together|help|effort|careful|got it)/i;
+const SHARE_ON_TOPIC = 0.4;
+const NAMES_AN_ANSWER =
+  /(?<!你的)(答案|得数|结果)(是不是|会不会是|应该是|就?是|等于|为)\s*\d|\bthe (answer|result)( (is|(would|could|should|must) be))? \d/i;
 const FLATTERY = /聪明|天才|\b(clever|smart|genius|gifted)\b/i;
 
 const questionsIn = (text: string) => text.match(/[?？]/g)?.length ?? 0;
@@ -43,10 +46,15 @@ function bringsNewNumber({ say, move, state, words }: Draft): boolean {
   return numbersIn(say).some((number) => !known.includes(number));
 }
 
-const strays = ({ say, move, state }: Draft) =>
-  sentencesOf(say).some(
-    (sentence) => !TEACHING_TALK.test(sentence) && sharedTerms(sentence, move.say) === 0 && !isOnTopic(state, sentence),
-  );
+function strays({ say, move, state }: Draft): boolean {
+  const topic = `${move.say} ${topicOf(state)}`;
+  return sentencesOf(say)
+    .filter((sentence) => !TEACHING_TALK.test(sentence) && !MATHS_TALK.test(sentence))
+    .some((sentence) => sharedTerms(sentence, topic) < SHARE_ON_TOPIC * termsOf(sentence).size);
+}
+
+/** The answer may also be one of the problem's own numbers, which the model is otherwise free to mention. */
+const proposesAnswer = ({ say, verdict }: Draft) => verdict !== 'right' && NAMES_AN_ANSWER.test(say);
 
 /** A reply that drops the draft's question or adds one of its own leaves the child unsure what to answer. */
 function changesTheAsking({ say, move }: Draft): boolean {
@@ -57,7 +65,7 @@ function changesTheAsking({ say, move }: Draft): boolean {
 const FAULTS: Record<string, (draft: Draft) => boolean> = {
   empty: ({ say }) => !/[\p{L}\p{N}]/u.test(say),
   tooLong: isTooLong,
-  revealsAnswer: ({ say, move }) => givesAway(move.state, say),
+  revealsAnswer: (draft) => proposesAnswer(draft) || givesAway(draft.move.state, draft.say),
   falseSum: ({ say }) => statesFalseSum(say),
   againstVerdict: ({ say, verdict }) => !agreesWithVerdict(say, verdict),
   claimsProgress: ({ say }) => claimsProgress(say),

@@ -71,7 +71,8 @@ export function hearAnswer(state: LessonState, heard: Turn): Decision | null {
     if (isAboutLastMiss(task, turn.text, mark.reading)) return null;
     return (isPick ? null : middleValue(state, turn.text)) ?? wrongAnswer(state, turn, mark);
   }
-  if (!mark.reason || mark.reason === 'noValue' || mark.reason === 'question') return null;
+  if (mark.reason === 'question') return null;
+  if (mark.reason === 'noValue') return task.attempt.wasAskedHow ? null : middleValue(state, turn.text);
   if (mark.reason === 'rivalValues' && (task.attempt.wasAskedHow || readIntent(turn.text) === 'method')) return null;
   const say = line(state, ASK_TO_RESTATE[mark.reason]);
   return { verdict: mark.verdict, moves: [{ id: 'askToRestate', state: stalled(state), say, after: [] }] };

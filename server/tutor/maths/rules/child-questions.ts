@@ -1,45 +1,61 @@
-import { mathsPoint } from '@/content/maths/points';
-import { line } from '@/server/tutor/maths/wording/phrasing';
-import { GOOD_QUESTION, IT_COMES_DOWN_TO, MATHS_TALK } from '@/server/tutor/maths/wording/talk';
+import { mathsPoint, mathsPoints } from '@/content/maths/points';
+import { line, type Phrase, wasSaid } from '@/server/tutor/maths/wording/phrasing';
+import { GOOD_QUESTION, IT_COMES_DOWN_TO, LOOK_FOR_IT } from '@/server/tutor/maths/wording/talk';
 import type { Move, Moves } from './move';
-import { askAgain, currentQuestion } from './question';
+import { askAgain } from './question';
 import { type LessonState, withHabit } from './state';
 import { cuesIn, sharedTerms } from './terms';
 
-/** Whether the words have anything to do with maths or with the problem on the board. */
-export function isOnTopic({ task, language }: LessonState, text: string): boolean {
-  const { bigIdea, name, commonQuestions } = mathsPoint(task.problem.knowledgePointId);
-  const topic = [name, bigIdea, task.problem.prompt, currentQuestion(task).ask].map((part) => part[language]).join(' ');
-  return (
-    MATHS_TALK.test(text) || sharedTerms(text, topic) > 0 || commonQuestions.some(({ cues }) => cuesIn(text, cues) > 0)
-  );
+/** It is about whatever the tutor has just said. */
+export const BARE_WHY =
+  /^(但是?|可是)?(为什么|为啥|怎么会)[呀啊呢]?[?？!！。]*$|^(but )?(why|y|how come)( not| though| is (that|it)( so)?)?[\s?!.。？！]*$/i;
+
+export const MATHS_TALK =
+  /\d|[算题数式图步加减乘除]|答案|等于|单位|[进退借]位|四舍五入|不对|错|这样|\b(maths?|answer|number|sum|step|problem|question|picture|add|plus|minus|subtract|times|multipl|divid|carry|borrow|round|equal|count|wrong|work|mean|method)|\b(do|like) (it|th(is|at))\b/i;
+const KEY_TERMS = mathsPoints.flatMap(({ keyTerms = [] }) => keyTerms).filter((term) => term.length > 1);
+
+/** All that has been written about the problem on the board. */
+export function topicOf({ task: { problem }, language }: LessonState): string {
+  const { bigIdea, name } = mathsPoint(problem.knowledgePointId);
+  const steps = problem.steps.flatMap(({ ask, hints }) => [ask, ...hints]);
+  return [name, bigIdea, problem.prompt, problem.explanation, ...steps].map((part) => part[language]).join(' ');
 }
 
-/** The point's common questions whose cues were heard, then its big idea, then its other questions. */
+/** Whether the words have anything to do with maths or with the problem on the board. */
+export function isOnTopic(state: LessonState, text: string): boolean {
+  if (BARE_WHY.test(text) || MATHS_TALK.test(text) || sharedTerms(text, topicOf(state)) > 0) return true;
+  const { knowledgePointId, explainBack } = state.task.problem;
+  const cues = [...mathsPoint(knowledgePointId).commonQuestions, ...explainBack.keyIdeas].flatMap(
+    (entry) => entry.cues,
+  );
+  return cuesIn(text, [...cues, ...KEY_TERMS]) > 0;
+}
+
+/** The common question whose cues were heard comes first, and otherwise the big idea, unless that has been said. */
 export function answersTo(before: LessonState, text: string): Moves {
   const state = withHabit(before, 'askedQuestion');
+  const { language } = state;
   const { bigIdea, commonQuestions } = mathsPoint(state.task.problem.knowledgePointId);
   const after = [askAgain(state)];
-  const ranked = commonQuestions
-    .map(({ question, answer, cues }, index) => {
-      const when = `they ask: ${question[state.language]}`;
-      return {
-        cues: cuesIn(text, cues),
-        id: `answerQuestion${index + 1}`,
-        when,
-        state,
-        after,
-        say: line(state, GOOD_QUESTION, answer),
-      };
-    })
-    .sort((a, b) => b.cues - a.cues);
-  const general: Move = {
-    id: 'answerFromBigIdea',
-    when: 'they ask something else about this maths',
+  const answer = (id: string, when: string, ...phrases: Phrase[]): Move => ({
+    id,
+    when,
     state,
     after,
-    say: line(state, GOOD_QUESTION, IT_COMES_DOWN_TO, bigIdea),
-  };
-  const [best, ...rest] = ranked;
-  return best && best.cues > 0 ? [best, general, ...rest] : [general, ...ranked];
+    say: line(state, GOOD_QUESTION, ...phrases),
+  });
+
+  const general = answer(
+    'answerFromBigIdea',
+    'they ask something else about this maths: answer it from the big idea',
+    ...(wasSaid(state, bigIdea[language]) ? [LOOK_FOR_IT] : [IT_COMES_DOWN_TO, bigIdea]),
+  );
+  const [best, ...rest] = commonQuestions
+    .map((common, index) => ({
+      ...answer(`answerQuestion${index + 1}`, `they ask: ${common.question[language]}`, common.answer),
+      cues: BARE_WHY.test(text) ? 0 : cuesIn(text, common.cues),
+    }))
+    .sort((a, b) => b.cues - a.cues);
+  if (!best) return [general];
+  return best.cues > 0 ? [best, general, ...rest] : [general, best, ...rest];
 }

@@ -4,14 +4,15 @@ import { OUT_OF_TURNS } from '@/server/tutor/maths/wording/parts';
 import { line } from '@/server/tutor/maths/wording/phrasing';
 import { NEXT_WILL_HELP } from '@/server/tutor/maths/wording/talk';
 import type { Turn } from '@/server/tutor/mode';
+import type { MoodSignal } from '@/shared/enums';
 import { hearAnswer } from './answer';
 import { answersTo, isOnTopic } from './child-questions';
 import { hearExplanation, hearReason, offerReasons } from './explain';
-import { care, challenge, comfort, keepThinking, nudge, sympathyFor } from './mood';
+import { care, challenge, keepThinking, nudge, sympathise } from './mood';
 import { type Decision, feelingOf, fixedMove, type Move, unmarked } from './move';
 import { goOn } from './plan';
 import { askAgain } from './question';
-import { type LessonState, stalled, withHabit, withMood } from './state';
+import { type LessonState, stalled, withMood } from './state';
 import { finish } from './summary';
 import { aside, hearTalk, intentOf, repeat, smallTalk, steerBack } from './talk';
 import { closeTask } from './tasks';
@@ -46,47 +47,52 @@ function pressedButton(state: LessonState, { action }: Turn): Move | null {
 
 function answerToFeeling(state: LessonState, turn: Turn): Move | null {
   const feeling = feelingOf(turn);
-  if (feeling === 'frustrated') return comfort(stalled(withHabit(state, 'toldFeeling')), sympathyFor(turn.text));
+  if (feeling === 'frustrated') return sympathise(stalled(state), turn.text);
   return feeling === 'bored' ? challenge(stalled(state)) : null;
 }
 
 function whileAsking(state: LessonState, turn: Turn): Decision {
   const marked = turn.action ? null : hearAnswer(state, turn);
   if (marked?.verdict === 'right' || marked?.verdict === 'wrong') return marked;
+  const chat = smallTalk(state, turn.text);
+  if (chat) return unmarked(chat);
   if (state.task.attempt.stalls >= MOST_STALLS) return { verdict: marked?.verdict ?? 'none', moves: [setAside(state)] };
   if (marked && marked.verdict !== 'none') return marked;
-  const move = answerToFeeling(state, turn) ?? smallTalk(state, turn.text);
-  return move ? unmarked(move) : (marked ?? unmarked(...hearTalk(state, turn)));
+  const felt = answerToFeeling(state, turn);
+  return felt ? unmarked(felt) : (marked ?? unmarked(...hearTalk(state, turn)));
 }
 
 /** Between problems, anything but a feeling, a question or a doubt means "go on". */
 function betweenProblems(state: LessonState, turn: Turn): Decision {
   if (state.task.attempt.stalls >= MOST_STALLS) return unmarked(moveOn(state));
-  const move = answerToFeeling(state, turn) ?? smallTalk(state, turn.text);
+  const move = smallTalk(state, turn.text) ?? answerToFeeling(state, turn);
   if (move) return unmarked(move);
 
   const intent = intentOf(turn);
   const waiting = stalled(state);
   if (intent === 'question')
-    return isOnTopic(state, turn.text) ? unmarked(...answersTo(waiting, turn.text)) : unmarked(steerBack(waiting));
+    return isOnTopic(state, turn.text)
+      ? unmarked(...answersTo(waiting, turn.text))
+      : unmarked(steerBack(waiting, turn.text));
   const doubts =
     state.task.outcome === 'shown' && state.task.attempt.stalls === 0 && (intent === 'dontKnow' || intent === 'argue');
   return unmarked(doubts ? aside(waiting, 'reassure', NEXT_WILL_HELP) : moveOn(state));
 }
 
-function startTurn(state: LessonState): LessonState {
+function startTurn(state: LessonState, signal: MoodSignal): LessonState {
   const { isLow, strip } = state.mood;
   const lingering = isLow && strip?.tone === 'encourage' ? strip : null;
-  return { ...withMood(state, { signal: 'ok', offer: null, strip: lingering }), turns: state.turns + 1 };
+  return { ...withMood(state, { signal, offer: null, strip: lingering }), turns: state.turns + 1 };
 }
 
 /** The lesson's rules. The same state and turn always give the same verdict and the same allowed moves. */
 export function decide(before: LessonState, sent: Turn): Decision {
-  const state = startTurn(before);
+  const feeling = feelingOf(sent);
+  const state = startTurn(before, feeling === 'distress' ? 'frustrated' : feeling);
   const isSilence = sent.moodSignal === 'frustrated' && !sent.action && !sent.text.trim();
   const turn: Turn = isSilence ? { ...sent, action: 'idle' } : sent;
 
-  if (feelingOf(turn) === 'distress') return unmarked(care(state));
+  if (feeling === 'distress') return unmarked(care(state));
   if (state.turns >= MOST_TURNS) return unmarked(fixedMove('stop', line(state, OUT_OF_TURNS), finish(state)));
   const pressed = pressedButton(state, turn);
   if (pressed) return unmarked(pressed);

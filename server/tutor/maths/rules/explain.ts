@@ -6,13 +6,18 @@ import { markAnswer } from '@/shared/marking';
 import { answersTo, isOnTopic } from './child-questions';
 import { breakOffer, frustrated, praiseFromRecord } from './mood';
 import { type Decision, feelingOf, type Move, type Moves, unmarked } from './move';
-import { reasonChoice } from './question';
+import { askToPickReason, reasonChoice } from './question';
 import { type LessonState, stalled, withHabit } from './state';
 import { aside, intentOf, steerBack } from './talk';
-import { cuesIn } from './terms';
+import { cuesIn, termsOf } from './terms';
 
 /** Explaining never blocks: after this many turns that explain nothing, it is made easier or let go. */
 const PATIENCE = 2;
+/** "Is it because…?" is an explanation, although it is put as a question. */
+const HEDGED_REASON = /因为|所以|是不是|because|is it\b/i;
+/** Words as long as this are taken for an attempt, however they begin: "How many there are tells me…". */
+const SENTENCE_TERMS = 4;
+const ASKS_OUTRIGHT = /[?？吗呢]\s*$|^(为什么|为啥|why\b)/i;
 
 const keyIdeasOf = ({ task }: LessonState) => task.problem.explainBack.keyIdeas;
 
@@ -34,7 +39,7 @@ function judged(before: LessonState, ideas: number[]): Move {
   const missingAt = keyIdeas.findIndex((_, index) => !ideas.includes(index));
   const missing = keyIdeas[missingAt];
   if (!missing) {
-    const recap = keyIdeas.slice(0, 1).map(({ idea }) => idea);
+    const recap = keyIdeas.slice(0, 1).map(({ idea }) => words.quoted(idea));
     return {
       ...wrapUp(state, 'accept', words.EXPLAINED_FULLY, words.IN_SHORT, ...recap),
       when: 'every key idea is shown',
@@ -52,7 +57,7 @@ function judged(before: LessonState, ideas: number[]): Move {
   }
   const [opening, lead] =
     ideas.length > 0 ? [words.EXPLAINED_PARTLY, words.ADD_IDEA] : [words.THANKS_FOR_TRYING, words.GIVE_IDEA];
-  return { ...wrapUp(state, judgement.id, opening, lead, missing.idea), ...judgement };
+  return { ...wrapUp(state, judgement.id, opening, lead, words.quoted(missing.idea)), ...judgement };
 }
 
 /** The cues decide first. The model may credit further ideas, one after another, by quoting the child. */
@@ -73,39 +78,43 @@ export function offerReasons(before: LessonState, isFrustrated = false): Move {
     id: 'offerReasons',
     state,
     say,
-    after: [...breakOffer(state), line(state, state.task.problem.explainBack.ask, words.PICK_A_REASON)],
+    after: [askToPickReason(state), ...breakOffer(state)],
   };
 }
 
 export function hearExplanation(before: LessonState, turn: Turn): Decision {
+  const { text } = turn;
   const state = stalled(before);
   const intent = intentOf(turn);
-  const ideas = ideasShown(state, turn.text);
   const isPatient = before.task.attempt.stalls < PATIENCE;
-  if (intent === 'question' && isPatient && !words.HEDGED_REASON.test(turn.text)) {
-    return isOnTopic(state, turn.text) ? unmarked(...answersTo(state, turn.text)) : unmarked(steerBack(state));
-  }
-  if (ideas.length > state.explaining.ideas.length && !turn.action) return judge(before, ideas);
+  const isSentence = termsOf(text).size >= SENTENCE_TERMS;
+  const asks = intent === 'question' && !HEDGED_REASON.test(text) && (!isSentence || ASKS_OUTRIGHT.test(text));
+  if (asks && isPatient)
+    return isOnTopic(state, text) ? unmarked(...answersTo(state, text)) : unmarked(steerBack(state, text));
+
+  const ideas = ideasShown(state, text);
+  const isLost = asks || (!isSentence && (intent === 'beg' || intent === 'dontKnow'));
+  if (ideas.length > state.explaining.ideas.length && !isLost && !turn.action) return judge(before, ideas);
   if (feelingOf(turn) === 'frustrated') return unmarked(offerReasons(withHabit(before, 'toldFeeling'), true));
 
-  const isOffTopic = intent === 'offTopic' || (intent === null && turn.text.length < 8 && !isOnTopic(state, turn.text));
-  if (isPatient && isOffTopic) return unmarked(steerBack(state));
+  const isOffTopic = intent === 'offTopic' || (intent === null && !isSentence && !isOnTopic(state, text));
+  if (isPatient && isOffTopic) return unmarked(steerBack(state, text));
   if (isPatient && intent === 'nonsense') return unmarked(aside(state, 'askAgain', DID_NOT_CATCH));
-  return intent === 'method' || (intent === null && !isOffTopic)
-    ? judge(before, ideas)
-    : unmarked(offerReasons(before));
+  const isAttempt = !isLost && !isOffTopic && (intent === null || intent === 'method' || intent === 'question');
+  return isAttempt ? judge(before, ideas) : unmarked(offerReasons(before));
 }
 
 export function hearReason(state: LessonState, turn: Turn): Decision {
   const choice = reasonChoice(state);
-  const reason = choice.options[choice.correct]?.label ?? '';
+  const [keyIdea] = keyIdeasOf(state);
+  const reason = keyIdea ? words.quoted(keyIdea.idea) : '';
   const { verdict } = markAnswer(choice, turn.text);
   const isQuestion = intentOf(turn) === 'question';
-  const saidIt = verdict === 'none' && !isQuestion && cuesIn(turn.text, keyIdeasOf(state)[0]?.cues ?? []) > 0;
+  const saidIt = verdict === 'none' && !isQuestion && cuesIn(turn.text, keyIdea?.cues ?? []) > 0;
   if (verdict === 'right' || saidIt) {
     return {
       verdict: 'right',
-      moves: [wrapUp(withHabit(state, 'pickedReason'), 'accept', words.PICKED_WELL, words.IN_SHORT, reason)],
+      moves: [wrapUp(withHabit(state, 'pickedReason'), 'accept', words.PICKED_WELL)],
     };
   }
   if (verdict === 'wrong')

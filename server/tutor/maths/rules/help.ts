@@ -1,7 +1,8 @@
 import { HAVE_A_GO, IN_STEPS, PICK_A_VALUE, ruleOut, SMALLER_QUESTION } from '@/server/tutor/maths/wording/help';
 import { line, type Phrase } from '@/server/tutor/maths/wording/phrasing';
 import type { ChoiceAnswer, NumberAnswer } from '@/shared/answer';
-import { choiceLetter, markAnswer } from '@/shared/marking';
+import { exactValue, valueOf } from '@/shared/arithmetic';
+import { choiceLetter } from '@/shared/marking';
 import { seededRandom } from '@/shared/random';
 import type { Move, Transition } from './move';
 import { currentQuestion, currentStep } from './question';
@@ -58,8 +59,8 @@ function valuesToPick(state: LessonState, answer: NumberAnswer): ChoiceAnswer {
     .map((shift) => answer.value.replace(/\d+(?=\D*$)/, (digits) => String(Math.max(1, Number(digits) + shift))));
   const values = [answer.value];
   for (const value of [...currentQuestion(task).traps.map(({ given }) => given), ...neighbours]) {
-    const isNew = values.every((known) => markAnswer({ kind: 'number', value: known }, value).verdict === 'wrong');
-    if (/^[\d./%]+$/.test(value) && isNew && !task.attempt.misses.includes(value)) values.push(value);
+    const exact = /^[\d./%]+$/.test(value) && !task.attempt.misses.includes(value) && exactValue(value);
+    if (exact && !values.some((known) => exact.equals(valueOf(known)))) values.push(value);
   }
   const shown = random.shuffle(values.slice(0, OTHER_VALUES + 1));
   return { kind: 'choice', options: shown.map((label) => ({ label })), correct: shown.indexOf(answer.value) };

@@ -1,4 +1,4 @@
-import type { Phrase } from '@/server/tutor/maths/wording/phrasing';
+import { newLine, type Phrase } from '@/server/tutor/maths/wording/phrasing';
 import * as words from '@/server/tutor/maths/wording/talk';
 import { checkWorking, markAnswer } from '@/shared/marking';
 import { helpFrom, helpMove, HINTS } from './help';
@@ -20,7 +20,7 @@ export function remarkOnWorking(state: LessonState, text: string): Phrase | null
 /** The child has said how they are working. The reply names that way before it helps. */
 export function hearMethod(state: LessonState, text: string): Move {
   const named = words.METHODS.find(({ cue }) => cue.test(text))?.reply;
-  const remark = remarkOnWorking(state, text) ?? named ?? words.THANKS_FOR_METHOD;
+  const remark = remarkOnWorking(state, text) ?? ((named && newLine(state, [named])) || words.THANKS_FOR_METHOD);
   return helpMove(
     'useTheirMethod',
     [remark],

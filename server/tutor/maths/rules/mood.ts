@@ -1,25 +1,27 @@
 import * as words from '@/server/tutor/maths/wording/mood';
 import { type Bank, line, newLine, type Phrase } from '@/server/tutor/maths/wording/phrasing';
+import { NEXT_WILL_HELP } from '@/server/tutor/maths/wording/talk';
 import { CARING_REPLY, CARING_STRIP } from '@/server/tutor/safety';
 import type { MoodStrip } from '@/shared/contracts/tutor';
 import { inLanguage } from '@/shared/language';
-import { helpFrom, SIMPLER_STEPS } from './help';
+import { helpFrom, type Rung, SIMPLER_STEPS } from './help';
 import { fixedMove, type Move } from './move';
 import { askAgain, givesAway, stepsLeft } from './question';
 import { FRESH_ATTEMPT, harder, type LessonState, withAttempt, withHabit, withMood, withTask } from './state';
-import { draw, pose } from './tasks';
+import { closeTask, draw, pose, poseTwin, RESCUES } from './tasks';
 
 const MOST_CHALLENGES = 2;
 
-const strip = (state: LessonState, tone: keyof typeof words.STRIPS): MoodStrip => ({
-  tone,
-  text: line(state, words.STRIPS[tone]),
-});
+/** Cheering stops when its words run out. Encouragement never does. */
+function strip(state: LessonState, tone: keyof typeof words.STRIPS): MoodStrip | null {
+  const text = (tone === 'encourage' ? line : newLine)(state, words.STRIPS[tone]);
+  return text ? { tone, text } : null;
+}
 
 /** Every second bout offers a break. */
 export function frustrated(state: LessonState): LessonState {
   const bouts = state.mood.bouts + 1;
-  const offer = bouts % 2 === 0 ? 'break' : null;
+  const offer = bouts % 2 === 0 ? 'break' : state.mood.offer;
   const low = { isLow: true, quickRights: 0, isOwedChallenge: false };
   return withMood(state, { ...low, signal: 'frustrated', strip: strip(state, 'encourage'), bouts, offer });
 }
@@ -52,22 +54,32 @@ export function praiseFromRecord(state: LessonState): string {
 }
 
 /** Kind words, praise from the record, and then a step that really is simpler. */
-export function comfort(before: LessonState, opening: Phrase): Move {
+export function comfort(before: LessonState, opening: Phrase, ladder = SIMPLER_STEPS): Move {
   const low = frustrated(before);
-  const help = low.waitingFor === 'answer' ? helpFrom(low, SIMPLER_STEPS) : null;
+  const help = low.waitingFor === 'answer' ? helpFrom(low, ladder) : null;
   const state = help?.state ?? low;
-  const next = help ? line(state, ...help.words, ...help.after) : askAgain(state);
+  const waiting = state.task.outcome === 'shown' ? [line(state, NEXT_WILL_HELP)] : [askAgain(state)];
+  const next = help ? [line(state, ...help.words), ...help.after] : waiting;
   return {
     id: 'comfort',
     state,
     say: line(state, opening, praiseFromRecord(state)),
-    after: [...breakOffer(state), next],
+    after: [...next, ...breakOffer(state)],
   };
 }
 
-/** The opening that answers what the child said of themselves or of the work. */
-export const sympathyFor = (text: string) =>
-  words.FEELINGS.find(({ cue }) => cue.test(text))?.reply ?? words.IT_FEELS_HARD;
+/** The last resort, once the step can be made no smaller. */
+const easierProblem: Rung = (state) =>
+  state.task.problem.difficulty > 1 && !RESCUES.includes(state.task.purpose)
+    ? { ...poseTwin(closeTask(state, 'setAside')), words: [] }
+    : null;
+
+/** Answers what the child said of themselves or of the work. One who wants to stop is told at once that they may. */
+export function sympathise(before: LessonState, text: string): Move {
+  const feeling = words.FEELINGS.find(({ cue }) => cue.test(text));
+  const state = withMood(withHabit(before, 'toldFeeling'), { offer: feeling?.needsRest ? 'break' : null });
+  return comfort(state, feeling?.reply ?? words.IT_FEELS_HARD, [...SIMPLER_STEPS, easierProblem]);
+}
 
 /** After a silence. A second one on the same step changes nothing: the child may have walked away. */
 export function nudge(before: LessonState): Move {

@@ -1,10 +1,11 @@
 import { line } from '@/server/tutor/maths/wording/phrasing';
-import { INVITE_EXPLANATION, INVITE_REASON, PICK_A_REASON } from '@/server/tutor/maths/wording/explaining';
+import { INVITE_EXPLANATION, INVITE_REASON } from '@/server/tutor/maths/wording/explaining';
 import type { Transition } from './move';
+import { askToPickReason } from './question';
 import { prerequisiteOf } from './start';
-import { easier, type LessonState, type Plan, type Purpose, withMood } from './state';
+import { easier, type LessonState, type Plan, withMood } from './state';
 import { finish } from './summary';
-import { draw, pose } from './tasks';
+import { draw, pose, poseTwin, RESCUES } from './tasks';
 
 const ALONE_IN_A_ROW = 2;
 const MOST_TO_PRACTISE = 5;
@@ -12,7 +13,6 @@ const MOST_TO_PRACTISE = 5;
 const MOST_UNSOLVED = 2;
 const MOST_RESCUES_IN_PRACTICE = 3;
 const LAST_GRADE_TO_PICK_REASONS = 2;
-const RESCUES: Purpose[] = ['twin', 'detour', 'afterDetour'];
 
 const resultsOfPart = ({ results, part }: LessonState) => results.filter((result) => result.part === part);
 
@@ -27,10 +27,7 @@ function rescue(state: LessonState): Transition | null {
   const rescues = results.filter((result) => RESCUES.includes(result.purpose));
   if (task.outcome !== 'shown' || (plan.kind === 'practice' && rescues.length >= MOST_RESCUES_IN_PRACTICE)) return null;
 
-  if (!RESCUES.includes(purpose)) {
-    const { generatorId, focus, difficulty } = problem;
-    return pose(state, draw(state, problem, { generatorId, focus, difficulty: easier(difficulty) }), 'twin');
-  }
+  if (!RESCUES.includes(purpose)) return poseTwin(state);
   const prerequisite = prerequisiteOf(problem);
   const mayDetour =
     (part === 'explore' || part === 'practise') && !rescues.some((result) => result.purpose === 'detour');
@@ -68,7 +65,7 @@ function inviteExplanation(before: LessonState): Transition {
   const { ask } = before.task.problem.explainBack;
   const picks = before.grade <= LAST_GRADE_TO_PICK_REASONS || before.task.outcome === 'shown';
   const state: LessonState = { ...before, part: 'explain', waitingFor: picks ? 'reason' : 'explanation' };
-  const invitation = picks ? line(state, INVITE_REASON, ask, PICK_A_REASON) : line(state, INVITE_EXPLANATION, ask);
+  const invitation = picks ? line(state, INVITE_REASON, askToPickReason(state)) : line(state, INVITE_EXPLANATION, ask);
   return { state, after: [invitation] };
 }
 

@@ -2,7 +2,7 @@ import { revealsAnswer } from '@/server/guard';
 import { ASK_WHOLE, BACK_TO_QUESTION, LOOK_THEN_GO_ON } from '@/server/tutor/maths/wording/parts';
 import { PICK_A_REASON } from '@/server/tutor/maths/wording/explaining';
 import { startWith } from '@/server/tutor/maths/wording/help';
-import { line } from '@/server/tutor/maths/wording/phrasing';
+import { line, sentencesOf } from '@/server/tutor/maths/wording/phrasing';
 import type { Answer, ChoiceAnswer } from '@/shared/answer';
 import type { Hint, Trap } from '@/shared/item';
 import { type Bilingual, inLanguage } from '@/shared/language';
@@ -16,6 +16,8 @@ export interface Question {
   /** Its answer is the problem's. */
   isFinal: boolean;
 }
+
+const ASKS_TO_TELL = /(自己的话|说说|说一说|讲讲|讲一讲|\btell me\b|own words)[^?？]*$/i;
 
 export const currentStep = ({ problem, stepsDone }: Task) => problem.steps[stepsDone];
 
@@ -47,6 +49,14 @@ export function reasonChoice({ task, seed }: LessonState): ChoiceAnswer {
 export function explanationAsked({ task, explaining }: LessonState): Bilingual {
   const { ask, keyIdeas } = task.problem.explainBack;
   return keyIdeas[explaining.followUp ?? -1]?.followUp ?? ask;
+}
+
+/** "Tell me in your own words" is left out of the question, since the child only picks. */
+export function askToPickReason(state: LessonState): string {
+  const questions = sentencesOf(state.task.problem.explainBack.ask[state.language]).filter(
+    (sentence) => !ASKS_TO_TELL.test(sentence),
+  );
+  return line(state, ...questions, PICK_A_REASON);
 }
 
 export function boardLines({ task, language }: LessonState): string[] {

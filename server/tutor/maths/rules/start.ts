@@ -1,5 +1,5 @@
 import type { Lesson } from '@/content/course';
-import { drawProblem, drawProblems } from '@/content/maths/draw';
+import { drawProblem, drawProblems, type Wish } from '@/content/maths/draw';
 import { findMathsPoint, mathsPoint } from '@/content/maths/points';
 import { greeting, PRACTICE_GREETING } from '@/server/tutor/maths/wording/parts';
 import { type Bank, joined, line } from '@/server/tutor/maths/wording/phrasing';
@@ -24,7 +24,7 @@ export interface LessonOutline {
   weakPoint?: Target;
 }
 
-const WARM_UP_DRAWS = 6;
+const WARM_UP_DRAWS = 4;
 const PRACTICE_SIZE = { least: 5, most: 8, perPoint: 2 };
 
 function begin(
@@ -84,18 +84,19 @@ function chooseWarmUp({ targets: [first], lastMistake, weakPoint }: LessonOutlin
   return prerequisite ? ['prerequisite', prerequisite] : ['opener', easiestCase(first.knowledgePointId)];
 }
 
-/** A good warm-up is short, and has an answer that cannot be guessed from a list. */
-function drawWarmUp({ seed, metBefore }: Pupil, { knowledgePointId, misconceptionId, focuses }: Target): Problem {
+/** A good warm-up lets the last misconception show, cannot be guessed from a list, and is quick to read. */
+function drawWarmUp({ seed, metBefore: seen }: Pupil, { knowledgePointId, misconceptionId, focuses }: Target): Problem {
   const point = mathsPoint(knowledgePointId);
   const focus = focuses?.at(-1) ?? point.focuses?.[0];
-  const random = seededRandom(seed);
-  const drawbacks = ({ answer, steps, traps }: Problem) =>
-    steps.length +
-    (answer.kind === 'number' ? 0 : 10) +
-    (traps.some((trap) => trap.misconceptionId === misconceptionId) ? 0 : 100);
-  return Array.from({ length: WARM_UP_DRAWS }, () =>
-    drawProblem(point, { random, difficulty: 1, asks: 'routine', focus, misconceptionId, seen: metBefore }),
-  ).reduce((best, problem) => (drawbacks(problem) < drawbacks(best) ? problem : best));
+  const wish: Wish = { random: seededRandom(seed), difficulty: 1, asks: 'routine', focus, misconceptionId, seen };
+  const drawbacks = ({ id, answer, prompt, traps }: Problem) =>
+    (seen.includes(id) ? 4000 : 0) +
+    (misconceptionId && !traps.some((trap) => trap.misconceptionId === misconceptionId) ? 2000 : 0) +
+    (answer.kind === 'number' ? 0 : 1000) +
+    prompt.zh.length;
+  return drawProblems(Array.from({ length: WARM_UP_DRAWS }, () => ({ point, wish }))).reduce((best, problem) =>
+    drawbacks(problem) < drawbacks(best) ? problem : best,
+  );
 }
 
 export function targetsOf({ knowledgePointIds, focuses }: Lesson): LessonState['targets'] | undefined {

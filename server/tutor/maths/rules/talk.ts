@@ -1,15 +1,25 @@
-import { FINE_NOT_TO_KNOW, GLAD_TO_HELP, NOT_TELLING, TEST_YOUR_IDEA } from '@/server/tutor/maths/wording/help';
+import * as help from '@/server/tutor/maths/wording/help';
 import { line, type Phrase } from '@/server/tutor/maths/wording/phrasing';
+import { SMALL_TALK } from '@/server/tutor/maths/wording/small-talk';
 import * as words from '@/server/tutor/maths/wording/talk';
 import type { Turn } from '@/server/tutor/mode';
 import { type Intent, readIntent } from '@/shared/marking';
-import { answersTo, isOnTopic } from './child-questions';
-import { fewerAnswers, helpFrom, helpMove, HINTS } from './help';
+import { plainText } from '@/shared/plain-text';
+import { answersTo, BARE_WHY, isOnTopic } from './child-questions';
+import { fewerAnswers, helpFrom, helpMove, HINTS, SIMPLER_STEPS } from './help';
 import { hearMethod } from './method';
 import { care } from './mood';
 import { fixedMove, type Move, type Moves } from './move';
 import { askAgain, currentQuestion } from './question';
 import { type LessonState, stalled, withAttempt, withHabit } from './state';
+import { cuesIn, termsOf } from './terms';
+
+const ASKS_HOW_TO_GO_ON =
+  /怎么(做|算|想|办|开始|写)[呀啊呢]?[\s?!.。？！]*$|从哪|^(这|这题|题目)?是?(什么|啥)意思|^(然后|接下来|下一步)呢|^(how|what|huh)[\s?!.。？！]*$|how (do|can|should) (i|we|you) (do|start|begin|solve|work)|what (do (i do|you mean)|does (it|that|this) mean|now|next)|^(and )?then what/i;
+const ASKS_WHAT_WAS_WRONG = /不对|错|对[吗么]|不是吗|\b(wrong|right|correct|mistake)\b/i;
+const ASKS_TO_SKIP =
+  /换一?[道个]?题|换一[道个]|跳过|下一题|\bskip\b|^pass[\s?!.。？！]*$|\b(another|different|next) (one|question|problem)\b/i;
+const SAYS_NO = /^(no+|nope|nah|不|不是|不要|不对|才不)[\s?!.。？！]*$/i;
 
 export const intentOf = ({ action, text }: Turn): Intent | null =>
   action === 'hint' || action === 'repeat' ? action : readIntent(text);
@@ -23,15 +33,22 @@ export const aside = (state: LessonState, id: string, phrase: Phrase, when?: str
   after: [askAgain(state)],
 });
 
-export const steerBack = (state: LessonState) =>
-  aside(state, 'steerBack', words.OFF_TOPIC, 'they talk of something else');
+/** Words that code only failed to place may yet be about the maths, so they are not brushed off. */
+export const steerBack = (state: LessonState, text: string) =>
+  aside(
+    state,
+    'steerBack',
+    readIntent(text) === 'offTopic' ? words.OFF_TOPIC : words.HOW_DOES_IT_FIT,
+    'they talk of something else',
+  );
 
-/** Greetings, thanks, goodbyes and "are you real?". The wording is fixed, since it says what the tutor is. */
-export function smallTalk(before: LessonState, text: string): Move | null {
-  const kind = words.SMALL_TALK.find(({ cue }) => cue.test(text.trim()));
-  if (!kind) return null;
-  const state = stalled(before);
-  return fixedMove('smallTalk', line(state, kind.reply), { state, after: kind.isParting ? [] : [askAgain(state)] });
+/** The wording is fixed, since some of it says what the tutor is. */
+export function smallTalk(state: LessonState, text: string): Move | null {
+  const typed = plainText(text);
+  const kind = SMALL_TALK.find(({ cue }) => cue.test(typed));
+  return kind
+    ? fixedMove('smallTalk', line(state, kind.reply), { state, after: kind.leavesInPeace ? [] : [askAgain(state)] })
+    : null;
 }
 
 export function repeat(state: LessonState): Move {
@@ -47,35 +64,50 @@ export function repeat(state: LessonState): Move {
 const hint = (state: LessonState, opening: Phrase, ladder = HINTS) =>
   helpMove('hint', [opening], helpFrom(state, ladder), 'they are stuck or want help');
 
+const askedHint = (state: LessonState) => hint(withHabit(state, 'askedForHelp'), help.GLAD_TO_HELP);
+
+function hearQuestion(state: LessonState, text: string): Moves {
+  const answers = answersTo(state, text);
+  const isAboutMiss = state.task.attempt.misses.length > 0 && (BARE_WHY.test(text) || ASKS_WHAT_WAS_WRONG.test(text));
+  if (isAboutMiss) return [hint(withHabit(state, 'askedQuestion'), help.FIND_OUT_WHY), ...answers];
+  return isOnTopic(state, text)
+    ? [...answers, askedHint(state), steerBack(state, text)]
+    : [steerBack(state, text), ...answers];
+}
+
 /** For words that code cannot place. The likeliest reading comes first, and the model may choose another. */
 function unplaced(state: LessonState, text: string, wasAskedHow: boolean): Moves {
-  const thinkAloud = aside(
-    withHabit(state, 'toldMethod'),
-    'letThemGoOn',
-    words.TRY_YOUR_IDEA,
-    'they say how they are working',
-  );
-  const listen = state.task.attempt.misses.length > 0 ? hearMethod(state, text) : thinkAloud;
-  const others = [care(state), hint(state, GLAD_TO_HELP), answersTo(state, text)[0]];
-  const namesMethod = wasAskedHow && words.METHODS.some(({ cue }) => cue.test(text));
-  const isMethod = namesMethod || readIntent(text) === 'method' || isOnTopic(state, text);
-  return isMethod ? [listen, steerBack(state), ...others] : [steerBack(state), listen, ...others];
+  const { problem, attempt } = state.task;
+  const hasKeyIdea = problem.explainBack.keyIdeas.some(({ cues }) => cuesIn(text, cues) > 0);
+  const goAhead = hasKeyIdea ? words.USEFUL_IDEA : words.TRY_YOUR_IDEA;
+  const listen =
+    attempt.misses.length > 0
+      ? hearMethod(state, text)
+      : aside(withHabit(state, 'toldMethod'), 'letThemGoOn', goAhead, 'they say how they are working');
+  const others = [care(state), askedHint(state), answersTo(state, text)[0]];
+  const namesMethod = readIntent(text) === 'method' || (wasAskedHow && words.METHODS.some(({ cue }) => cue.test(text)));
+  const isMethod = namesMethod || (termsOf(text).size > 1 && isOnTopic(state, text));
+  return isMethod ? [listen, steerBack(state, text), ...others] : [steerBack(state, text), listen, ...others];
 }
 
 /** A turn with no answer in it, while one is awaited. None of these costs an attempt. */
 export function hearTalk(before: LessonState, turn: Turn): Moves {
-  const { wasAskedHow } = before.task.attempt;
+  const { wasAskedHow, misses } = before.task.attempt;
   const state = stalled(withAttempt(before, { wasAskedHow: false }));
-  const asksHelp = withHabit(state, 'askedForHelp');
+  const text = plainText(turn.text);
+  if (ASKS_HOW_TO_GO_ON.test(text)) return [askedHint(state), ...answersTo(state, text)];
+  if (ASKS_TO_SKIP.test(text)) return [hint(state, help.ONE_MORE_TRY, SIMPLER_STEPS)];
+  if (SAYS_NO.test(text)) return [hint(state, misses.length > 0 ? help.TEST_YOUR_IDEA : help.ONE_MORE_TRY)];
+
   switch (intentOf(turn)) {
     case 'hint':
-      return [hint(asksHelp, GLAD_TO_HELP)];
+      return [askedHint(state)];
     case 'dontKnow':
-      return [hint(asksHelp, FINE_NOT_TO_KNOW, [...HINTS, fewerAnswers])];
+      return [hint(withHabit(state, 'askedForHelp'), help.FINE_NOT_TO_KNOW, [...HINTS, fewerAnswers])];
     case 'beg':
-      return [hint(state, NOT_TELLING)];
+      return [hint(state, help.NOT_TELLING)];
     case 'argue':
-      return [hint(state, TEST_YOUR_IDEA)];
+      return [hint(state, help.TEST_YOUR_IDEA)];
     case 'repeat':
       return [repeat(before)];
     case 'agree':
@@ -83,15 +115,10 @@ export function hearTalk(before: LessonState, turn: Turn): Moves {
     case 'nonsense':
       return [aside(state, 'askAgain', words.DID_NOT_CATCH)];
     case 'offTopic':
-      return [steerBack(state), care(state)];
-    case 'question': {
-      const answers = answersTo(state, turn.text);
-      if (words.ASKS_HOW_TO_START.test(turn.text)) return [hint(asksHelp, GLAD_TO_HELP), ...answers];
-      return isOnTopic(state, turn.text)
-        ? [...answers, hint(asksHelp, GLAD_TO_HELP), steerBack(state)]
-        : [steerBack(state), ...answers];
-    }
+      return [steerBack(state, text), care(state)];
+    case 'question':
+      return hearQuestion(state, text);
     default:
-      return unplaced(state, turn.text, wasAskedHow);
+      return unplaced(state, text, wasAskedHow);
   }
 }

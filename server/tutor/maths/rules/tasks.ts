@@ -10,8 +10,11 @@ import { currentQuestion } from './question';
 import { easier, FRESH_ATTEMPT, harder, withTask } from './state';
 import type { LessonState, Outcome, Purpose, Target, Task } from './state';
 
+/** Problems that are set because another went badly. */
+export const RESCUES: Purpose[] = ['twin', 'detour', 'afterDetour'];
+
 /** Any other problem is asked whole, and broken into steps only when the child needs them. */
-const ASKED_IN_STEPS: Purpose[] = ['story', 'twin', 'detour', 'afterDetour', 'taught'];
+const ASKED_IN_STEPS: Purpose[] = ['story', 'taught', ...RESCUES];
 
 export const newTask = (problem: Problem, purpose: Purpose): Task => ({
   problem,
@@ -52,6 +55,14 @@ export function pose(before: LessonState, problem: Problem, purpose: Purpose, pa
   return { state, after: introduction(state) };
 }
 
+/** The same kind of problem as the one on the board, but fresh and easier. */
+export function poseTwin(state: LessonState): Transition {
+  const { problem } = state.task;
+  const { generatorId, focus, difficulty, isNewType } = problem;
+  const asks = isNewType ? 'newType' : 'routine';
+  return pose(state, draw(state, problem, { asks, generatorId, focus, difficulty: easier(difficulty) }), 'twin');
+}
+
 /** A problem that was put aside untried says nothing about what the child knows. */
 function findingsOf({ problem, firstMiss }: Task, outcome: Outcome): Finding[] {
   if (outcome === 'setAside' && !firstMiss) return [];
@@ -62,7 +73,7 @@ function findingsOf({ problem, firstMiss }: Task, outcome: Outcome): Finding[] {
 
 function nextDifficulty({ difficulty, part, task }: LessonState, outcome: Outcome) {
   if (outcome === 'shown' || outcome === 'setAside') return easier(difficulty);
-  const provesLittle = part === 'warmUp' || ['twin', 'detour', 'afterDetour'].includes(task.purpose);
+  const provesLittle = part === 'warmUp' || RESCUES.includes(task.purpose);
   return outcome === 'alone' && !provesLittle ? harder(difficulty) : difficulty;
 }
 

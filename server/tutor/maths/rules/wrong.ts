@@ -1,6 +1,6 @@
 import * as words from '@/server/tutor/maths/wording/answers';
 import { ENCOURAGEMENT } from '@/server/tutor/maths/wording/mood';
-import { line, type Phrase } from '@/server/tutor/maths/wording/phrasing';
+import { line, newLine, type Phrase } from '@/server/tutor/maths/wording/phrasing';
 import type { Turn } from '@/server/tutor/mode';
 import type { Trap } from '@/shared/item';
 import { type Mark, matchTrap, showAnswer } from '@/shared/marking';
@@ -80,7 +80,12 @@ function thirdMiss(before: LessonState): Moves {
   const wasGuessing = task.attempt.quickMisses === task.attempt.misses.length;
   const after = [worked, line(state, praiseFromRecord(state), ENCOURAGEMENT), ...breakOffer(state)];
   return [
-    { id: 'leadIntoWorkedAnswer', state, after, say: line(state, wasGuessing ? words.SLOW_DOWN : words.LOOK_TOGETHER) },
+    {
+      id: 'leadIntoWorkedAnswer',
+      state,
+      after,
+      say: (wasGuessing && newLine(state, words.SLOW_DOWN)) || line(state, words.LOOK_TOGETHER),
+    },
   ];
 }
 

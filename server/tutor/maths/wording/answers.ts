@@ -124,6 +124,10 @@ export const NOT_YET: Bank = [
   say('还没对上，我们找找原因。', "Not this time. Let's find out why."),
   say('先别急，我们检查一下。', "Not quite. Let's check it."),
   say('和我想的不一样。', "That's not what I get."),
+  say('还不是这个答案，我们回头看看。', "That isn't the answer yet, so let's look back."),
+  say('有个地方没对上。', "Something doesn't match there."),
+  say('这次不对，正好可以想想为什么。', 'Not right yet, which gives us something to think about.'),
+  say('先停一下，这里还不对。', "Let's pause, because that isn't it yet."),
 ];
 
 export const STILL_NOT: Bank = [
@@ -132,6 +136,9 @@ export const STILL_NOT: Bank = [
   say('这次也没对上，别灰心。', "That isn't it either, but don't lose heart."),
   say('还不是，不过你一直在试。', "Not yet, but you're sticking with it."),
   say('还不对，这里是有点绕。', 'Not this time. This bit is tricky.'),
+  say('还不对，我给你一点线索。', "Not yet, so here's a clue."),
+  say('还没找到，我们看得再细一点。', "Not there yet. Let's look more closely."),
+  say('还是没对上，我们慢慢理。', "Still not it, so let's untangle it slowly."),
 ];
 
 export const SAME_AGAIN: Bank = [
@@ -163,7 +170,7 @@ export const TELL_OR_RETRY: Bank = [
   say('说一说，或者换个答案试试。', 'Talk me through it, or try a new answer.'),
   say('要是自己发现了问题，直接改就行。', 'If you spot the slip yourself, just change your answer.'),
   say('讲给我听，或者检查以后重新答。', 'Tell me your way, or check it and answer again.'),
-  say('想说就说，想改就改。', 'Say it in a few words, or have another go.'),
+  say('用几个字说说做法，或者再答一次。', 'Say it in a few words, or have another go.'),
 ];
 export const THEN_ANSWER_AGAIN: Bank = [
   say('带着这个问题，再试一次。', 'Keep that in mind, and try again.'),
@@ -179,6 +186,9 @@ export const LOOK_TOGETHER: Bank = [
   say('我们停一下，看看它是怎么做的。', "Let's pause and see how it's done."),
   say('这里卡住了，我来讲一讲。', "We're stuck here, so let me talk it through."),
   say('别着急，跟着我看一遍。', "There's no hurry. Follow it through with me."),
+  say('你试了好几次，现在看看我怎么想。', "You've had several tries, so now watch how I think about it."),
+  say('这道题我们一起把它看明白。', "Let's make sense of this together."),
+  say('换我来做，你来找找哪里不一样。', "I'll take a turn, and you look for where our ways differ."),
 ];
 export const SLOW_DOWN: Bank = [
   say('我们慢一点，先想再答，不用抢时间。', "Let's slow down. There's time to think before you answer."),
@@ -187,5 +197,8 @@ export const SLOW_DOWN: Bank = [
   say('放慢一点，给自己留点时间想。', 'Try slowing down, and give yourself time to think.'),
 ];
 export const stepComesTo = (answer: string) =>
-  say(`这一步的答案是${answer}。整道题这样想：`, `The answer to this step is ${answer}. Now the whole problem:`);
+  say(
+    `这一步的答案是${answer}。整道题这样想：`,
+    `The answer to this step is ${answer}. Here is the whole problem worked out.`,
+  );
 export const answerIs = (answer: string) => say(`答案是${answer}。`, `The answer is ${answer}.`);

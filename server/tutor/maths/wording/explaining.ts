@@ -1,4 +1,4 @@
-import { say } from '@/shared/language';
+import { type Bilingual, say } from '@/shared/language';
 import type { Bank } from './phrasing';
 
 export const INVITE_EXPLANATION: Bank = [
@@ -20,22 +20,22 @@ export const TRY_EACH_REASON: Bank = [
   say('选错了也没关系，我们会一起看。', "It's fine if you aren't sure. We'll look at it together."),
 ];
 
-/** "Is it because…?" is an explanation, although it is put as a question. */
-export const HEDGED_REASON = /因为|是不是|because|is it\b/i;
+/** A key idea is in a child's voice, so the tutor quotes it. */
+export const quoted = ({ zh, en }: Bilingual) => say(`“${zh}”`, `“${en}”`);
 
 export const PICKED_WELL = say('对，这正是关键。', "Yes, that's the reason that matters.");
 export const PICKED_WEAK_REASON = say(
   '不少同学也这样想，不过它还没说到道理。',
   "Lots of children think that, but it doesn't tell us why.",
 );
-export const BETTER_REASON = say('更好的理由是：', 'Here is the better reason.');
+export const BETTER_REASON = say('更好的理由是：', 'Here is the better reason:');
 export const LET_ME_TELL = say('没关系，这次我来说。', "That's okay, I'll say it this time.");
 
 export const EXPLAINED_FULLY: Bank = [
   say('你把道理讲清楚了。', 'You explained why it works.'),
   say('你用自己的话说到了关键。', 'You put the key idea in your own words.'),
 ];
-export const IN_SHORT = say('道理就在这里：', "That's the heart of it.");
+export const IN_SHORT = say('最要紧的就是这一点：', 'This is the heart of it:');
 export const EXPLAINED_PARTLY: Bank = [
   say('你说到了很重要的一点。', "You've got an important part of it."),
   say('有一层道理你已经讲明白了。', "You've made part of it clear."),
@@ -45,6 +45,6 @@ export const THINK_FURTHER: Bank = [
   say('好，我换个问法。', 'Thanks. Let me ask it another way.'),
 ];
 export const THANKS_FOR_TRYING = say('你愿意试着讲，这很好。', 'Thank you for trying to put it into words.');
-export const ADD_IDEA = say('我再补充一点：', 'Let me add something.');
-export const GIVE_IDEA = say('我们可以这样说：', "Here's a way to say it.");
+export const ADD_IDEA = say('还可以再加一句：', 'You could add:');
+export const GIVE_IDEA = say('我们可以这样说：', "Here's a way to say it:");
 export const ON_TO_PRACTICE = say('准备好了，我们就去练一练。', "When you're ready, we'll practise.");

@@ -11,11 +11,11 @@ export const FINE_NOT_TO_KNOW: Bank = [
 ];
 
 export const GLAD_TO_HELP: Bank = [
-  say('好呀。', 'Of course.'),
+  say('好，我给你指个方向。', 'Of course.'),
   say('我来帮你。', "I'll help."),
   say('没问题。', 'Sure.'),
   say('好，我们一起看。', "Let's look together."),
-  say('可以。', 'Happy to help.'),
+  say('来，我陪你想。', 'Happy to help.'),
 ];
 
 export const NOT_TELLING: Bank = [
@@ -33,10 +33,21 @@ export const TEST_YOUR_IDEA: Bank = [
   say('那我们找找证据。', "Then let's look for proof."),
 ];
 
+export const FIND_OUT_WHY: Bank = [
+  say('想知道错在哪儿，这很好。我们来找一找。', "It's good that you want to know what went wrong. Let's find it."),
+  say('问得好，原因你自己就能发现。', 'Good question, and you can spot the reason yourself.'),
+  say('我们一起看看问题出在哪一步。', "Let's see where it went astray."),
+];
+
+export const ONE_MORE_TRY: Bank = [
+  say('先别急着放下，我让它容易一点。', 'Before we leave it, let me make it easier.'),
+  say('我们换个办法再试一下。', "Let's try it another way first."),
+];
+
 export const IN_STEPS: Bank = [
   say('我们把它拆成小步。', "Let's break it into small steps."),
   say('一步一步来。', "We'll go step by step."),
-  say('先只想开头的一小步。', 'Just think about how to start.'),
+  say('先只想开头的一小步。', "We'll take just the first step."),
   say('我们从小问题想起。', "Let's begin with a small question."),
 ];
 
@@ -61,7 +72,10 @@ export const ruleOut = (letter: string): Bank => [
 
 export const HAVE_A_GO: Bank = [
   say('大胆试一试，错了我们就一起改。', "Have a go. If it's wrong, we'll fix it together."),
-  say('说出你觉得最有可能的就行。', 'Just tell me what seems most likely.'),
+  say(
+    '线索都在这儿了，说出你觉得最有可能的答案就行。',
+    'You have all the clues now, so tell me what seems most likely.',
+  ),
   say('不用很确定，先试试看。', "You don't have to be sure. Give it a try."),
 ];
 

@@ -13,6 +13,10 @@ export const STRIPS: Record<Exclude<MoodStrip['tone'], 'care'>, Bank> = {
     say('错误会告诉我们该看哪里。', 'Mistakes show us where to look.'),
     say('深吸一口气，再来。', 'Take a deep breath, and go again.'),
     say('肯动脑筋，就有收获。', 'All this thinking counts.'),
+    say('一次只想一小步。', 'One small step at a time.'),
+    say('卡住的时候，脑子正在用功。', 'Being stuck means your brain is at work.'),
+    say('不用比快，想明白最重要。', "It isn't a race. Understanding is what counts."),
+    say('难题也是由小问题组成的。', 'Hard problems are made of small ones.'),
   ],
   challenge: [
     say('加点难度！', 'Time for a challenge!'),
@@ -34,7 +38,7 @@ export const IT_FEELS_HARD: Bank = [
   say('这里确实不容易。', "This really isn't easy."),
 ];
 
-export const FEELINGS: { cue: RegExp; reply: Bank }[] = [
+export const FEELINGS: { cue: RegExp; reply: Bank; needsRest?: boolean }[] = [
   {
     cue: /笨|傻|蠢|没用|不行|stupid|dumb|idiot|useless|bad at|no good/i,
     reply: [
@@ -46,7 +50,8 @@ export const FEELINGS: { cue: RegExp; reply: Bank }[] = [
     ],
   },
   {
-    cue: /累|困了|好困|tired|sleepy/i,
+    cue: /累|困了|好困|不想[学做算写]|不[学做]了|tired|sleepy|\b(stop|quit)\b/i,
+    needsRest: true,
     reply: [
       say('动脑筋是会累的，我们放轻松一点。', "Thinking is tiring work, so let's take it gently."),
       say('累了就慢一点，不用硬撑。', "If you're tired, we can slow right down."),
@@ -75,6 +80,10 @@ export const ENCOURAGEMENT: Bank = [
   say('现在看过做法，下次就有办法了，加油。', "Now you've seen how, you'll have a way in next time. Keep going."),
   say('你的努力没有白费，我们继续加油。', "Your effort wasn't wasted. You're getting there."),
   say('学会一样东西本来就要时间，别着急。', "Learning takes time, so don't worry."),
+  say('错了不要紧，弄明白就好，加油。', 'Mistakes are fine, as long as we learn from them. Keep going.'),
+  say('这种题是要多见几次的，别灰心。', "This kind takes a few goes, so don't give up."),
+  say('一次弄懂一点点就很好，加油。', 'Understanding a little more each time is plenty. You can do this.'),
+  say('今天不会的，练着练着就会了。', "What's hard today gets easier with practice. Keep going."),
 ];
 
 export const youWorkedOut = (working: string) =>
@@ -107,7 +116,7 @@ export const COMEBACK: Bank = [
   say('你看，卡住以后你又走出来了。', 'See? You were stuck, and you found your way out.'),
   say('你没放弃，这一步就拿下了。', "You didn't give up, and now you've done it."),
   say('从不会到会，靠的是你的坚持。', 'From stuck to solved, because you stayed with it.'),
-  say('静下心再试，你又做到了。', 'You steadied yourself and came back.'),
+  say('静下心来想，你就做到了。', 'You steadied yourself and came back.'),
 ];
 
 export const OFFER_BREAK: Bank = [

@@ -34,7 +34,7 @@ export function remember({ said }: Speaker, lines: (string | undefined)[]): numb
 /** An unused wording, in an order that differs from lesson to lesson, or else the one unused for longest. */
 function freshest(speaker: Speaker, phrase: Phrase): string | undefined {
   if (!Array.isArray(phrase)) return inLanguage(phrase, speaker.language);
-  return seededRandom(speaker.seed + phrase.length)
+  return seededRandom(speaker.seed + speaker.said.length)
     .shuffle(phrase)
     .map(({ [speaker.language]: text }) => ({ text, used: lastUse(speaker, text) }))
     .sort((a, b) => a.used - b.used)[0]?.text;

@@ -21,41 +21,31 @@ export const DID_NOT_CATCH: Bank = [
   say('我没明白你的意思。', "I'm not sure what you meant."),
 ];
 
-export const SMALL_TALK: { cue: RegExp; reply: Bank; isParting?: boolean }[] = [
-  {
-    cue: /你是(不是)?(真人|人类?|机器人?|AI|谁)|你叫什么|你几岁|你多大|\b(are|r) (you|u) (an? )?(real|human|robot|ai|person|bot)\b|who are you|your name|how old are you/i,
-    reply: [
-      say(
-        '我是AI老师想想，不是真人，专门帮你想数学题。',
-        "I'm Miss Xiang, an AI teacher, not a person. I'm here to help you think about maths.",
-      ),
-      say('我是一个AI，也就是电脑程序。', "I'm an AI, which is a kind of computer program."),
-    ],
-  },
-  {
-    cue: /^(想想)?(老师)?(你好|您好|老师好|早上好|下午好|晚上好|hello|hi|hey|good (morning|afternoon|evening))[呀啊\s,，]*(老师|miss xiang|miss|teacher)?[!！。.~]*$/i,
-    reply: [say('你好呀！', 'Hello!'), say('你好，我在听。', "Hi, I'm listening.")],
-  },
-  {
-    cue: /^(谢谢|多谢|thanks|thank you|thx)[你您啦\s,，]*(老师|miss xiang|miss|teacher)?[!！。.~]*$/i,
-    reply: [say('不客气。', "You're welcome."), say('不用谢，是你在动脑筋。', "You're doing the thinking.")],
-  },
-  {
-    cue: /再见|拜拜|我要(走了|下线|去吃饭|去睡觉)|\b(good)?bye\b|\bi (have|need|got) to go[.!]*$/i,
-    reply: [
-      say('好，想停随时可以停，进度已经保存了。', 'You can stop whenever you like. Your place is saved.'),
-      say('再见！下次打开，就从这里接着学。', "Goodbye! Next time we'll pick up from here."),
-    ],
-    isParting: true,
-  },
+export const HOW_DOES_IT_FIT: Bank = [
+  say('我没看出这和题目的关系，我们先看黑板。', "I can't see how that fits our problem, so let's look at the board."),
+  say(
+    '这好像不是在说这道题。要是哪里不明白，可以问我。',
+    "That doesn't seem to be about this problem. If something is unclear, ask me.",
+  ),
+  say('我不太确定你的意思，我们先回到题目上。', "I'm not sure what you mean by that, so let's go back to the maths."),
 ];
 
-/** Words that belong to any maths lesson. A bare "why?" is about whatever the tutor has just said. */
-export const MATHS_TALK =
-  /\d|[算题数式图步加减乘除]|答案|等于|单位|不对|错|这样|^(为什么|为啥|怎么会)[呀啊呢]?[?？]*$|^(but )?(why|how|what)( not| come| though| is (that|it)( so)?)?\W*$|\b(maths?|answer|number|sum|step|problem|question|picture|add|plus|minus|subtract|times|multipl|divid|equal|count|wrong|work|mean|method)/i;
+export const LOOK_FOR_IT: Bank = [
+  say(
+    '带着它看黑板上的题，一步一步做下来就清楚了。',
+    'Keep it in mind as you go through the problem on the board, and it should get clearer.',
+  ),
+  say('说说是哪个词、哪一步不明白，我再讲给你听。', "Tell me which word or step is puzzling you, and I'll go over it."),
+  say(
+    '我们拿黑板上的题试一试，看能不能自己找到原因。',
+    "Let's test it on the problem on the board, and see what we find.",
+  ),
+];
 
-export const ASKS_HOW_TO_START =
-  /怎么(做|算|想|办|开始|写)|从哪|^(这|这题|题目)?是?(什么|啥)意思|how (do|can|should) (i|we|you) (do|start|begin|solve|work)|where do i|what do (i do|you mean)/i;
+export const USEFUL_IDEA: Bank = [
+  say('这个想法值得试试。', 'That idea is worth trying.'),
+  say('你想到了今天要用的办法，做做看。', "You're thinking about today's method, so try it out."),
+];
 
 export const IT_COMES_DOWN_TO: Bank = [
   say('关键的道理是：', 'It comes down to this.'),
@@ -137,25 +127,19 @@ export const METHODS: { cue: RegExp; reply: Bilingual }[] = [
   },
   {
     cue: /乘|口诀|times|multipl/i,
-    reply: say(
-      '你用了乘法。我们看看题里是不是有几个几。',
-      "So you multiplied. Let's see what the equal groups are, if there are any.",
-    ),
+    reply: say('你用的是乘法。我们对照题目查一查。', "So you multiplied. Let's check that against the question."),
   },
   {
     cue: /除|平均分|divid|shared/i,
-    reply: say(
-      '你用了除法。我们看看题里要分的是什么。',
-      "So you divided. Let's see what is being shared out, if anything.",
-    ),
+    reply: say('你用的是除法。我们对照题目查一查。', "So you divided. Let's check that against the question."),
   },
   {
     cue: /减|去掉|subtract|minus|(take|took).*away/i,
-    reply: say('你用了减法。我们看看是从什么里去掉什么。', "So you subtracted. Let's see what is taken from what."),
+    reply: say('你用的是减法。我们对照题目查一查。', "So you subtracted. Let's check that against the question."),
   },
   {
     cue: /加|合起来|\badd|plus/i,
-    reply: say('你用了加法。我们看看合起来的是哪些部分。', "So you added. Let's see which parts belong together."),
+    reply: say('你用的是加法。我们对照题目查一查。', "So you added. Let's check that against the question."),
   },
   {
     cue: /看|图|画|look|picture|drew|\bsaw\b/i,
