@@ -22,12 +22,15 @@ interface Line {
 const NUMERALS = { zh: chineseNumeral, en: englishNumeral };
 const FEWEST_SIGHTINGS = 3;
 
+/** A child who can see 4/12 can see a 4 and a 12. */
+const withFractionParts = (seen: string) => `${seen}\n${seen.match(/\d+(?=\/)|(?<=\/)\d+/g)?.join('; ') ?? ''}`;
+
 function linesIn(whole: Problem, language: Language): Line[] {
   const { prompt, figure, traps, steps } = whole;
   const printed = (shown?: Figure) => (shown ? printedOn(shown, language) : '');
   const said = (answer: Answer, seen: string[], slots: Record<string, string | undefined>) =>
     Object.entries(slots).flatMap(([slot, reply]) =>
-      reply ? { slot, language, reply, answer, problem: seen.join('\n') } : [],
+      reply ? { slot, language, reply, answer, problem: withFractionParts(seen.join('\n')) } : [],
     );
   const asked = (sprung: Trap[] = []) =>
     Object.fromEntries(sprung.map(({ misconceptionId, ask }) => [`The question of ${misconceptionId}`, ask[language]]));
@@ -67,7 +70,11 @@ const linesOf = (problems: Problem[]) =>
 /** Spares the guard, which is slow, the lines that plainly hold neither the option nor the whole number. */
 function mayHoldAnswer({ reply, answer, language }: Line): boolean {
   const holds = (text: string) =>
-    reply.toLowerCase().replace(/两/g, '二').includes(text.toLowerCase().replace(/两/g, '二'));
+    reply
+      .toLowerCase()
+      .replace(/[十百千万]+分?位/g, '')
+      .replace(/两/g, '二')
+      .includes(text.toLowerCase().replace(/两/g, '二'));
   if (answer.kind === 'choice') return holds(inLanguage(answer.options[answer.correct]?.label ?? '', language));
   if (answer.kind !== 'number' || /\D/.test(answer.value)) return true;
   return reply.split(/\D/).includes(answer.value) || holds(NUMERALS[language](Number(answer.value)));

@@ -16,7 +16,7 @@ const checkSums = (wording: Wording): Fault[] =>
   [...new Set(LANGUAGES.map((language) => inLanguage(wording, language)))]
     .filter((text) => text.includes('='))
     .flatMap((text) => {
-      const working = checkWorking(text.replace(/，/g, '；'));
+      const working = checkWorking(text.replace(/[，：]/g, '；'));
       return faultIf(working?.isTrue === false, 'A sum is false', `${working?.sum} in: ${text}`);
     });
 
@@ -62,7 +62,7 @@ function checkStep(step: Step, index: number, problem: Problem): Fault[] {
     ...checkLength('A board line', writes, LENGTHS.boardLine),
     ...[writes, ...hints].flatMap(checkSums),
     ...faultIf(
-      /^[\d./ %<=>]*$/.test(inLanguage(writes, 'en')) && !/\d ?[<=>]/.test(inLanguage(writes, 'en')),
+      /^([\d./ %]*|[<=>])$/.test(inLanguage(writes, 'en')),
       'A board line says nothing: give `sum` or `writes`',
       ask.zh,
     ),

@@ -6,7 +6,7 @@ const HAN = /\p{Script=Han}/u;
 const QUOTED = /“[^”]*”|"[^"]*"|\([^)]*\)/g;
 const DEBRIS = /undefined|NaN|Infinity|\[object|null|\d\.\d*(0{6}|9{6})\d|\d\.\d{9}|\(e?s\)|a\(n\)|\{\w*\/\w*\}|\|/;
 const ENDS_IN_S_ALONE =
-  /^(\w+ss|\w+us|\w+wards|[ia]s|w?[ah]as|its|h?is|this|always|times|(mak|go|do|giv|leav|tak|com|becom|mov|li|us|reach|match|divid|chang|plac|shar|continu|replac|ris|pass|cross)es|(equal|mean|stay|stand|show|count|hold|need|fit|cost|weigh|get|keep|sit|tell|belong|appear|remain|turn|join|add|start|end|point|say|win|look|work|follow|mark|meet|see|represent)s)$/;
+  /^(\w+ss|\w+us|\w+wards|[ia]s|[wh]as|its|h?is|this|always|times|(mak|go|do|giv|leav|tak|com|becom|mov|li|us|reach|match|divid|chang|plac|shar|continu|replac|ris|pass|cross)es|(equal|mean|stay|stand|show|count|hold|need|fit|cost|weigh|get|keep|sit|tell|belong|appear|remain|turn|join|add|start|end|point|say|win|look|work|follow|mark|meet|see|represent)s)$/;
 const WRONG_ARTICLE = /\b[Aa] (8|1[18]\b|apple|orange|egg|eraser|acute|obtuse|odd|even|angle|hour)/;
 
 function hasWrongPlural(english: string): boolean {

@@ -4,6 +4,7 @@ import type { Language } from '@/shared/language';
 const PRINTS_ITS_NUMBERS = ['column', 'division', 'bond', 'table', 'cards', 'areaModel', 'venn', 'money'];
 const SETTINGS = [
   'kind',
+  'filled',
   'spoken',
   'tint',
   'thing',
@@ -29,5 +30,9 @@ export function printedOn(figure: Figure, language: Language): string {
       return SETTINGS.includes(key) ? [] : textsIn(entry);
     });
   };
-  return figure.kind === 'placeValue' && figure.beads ? '' : textsIn(figure).join('; ');
+  return figure.kind === 'placeValue' && figure.beads
+    ? ''
+    : textsIn(figure)
+        .map((text) => `label ${text}`)
+        .join('; ');
 }

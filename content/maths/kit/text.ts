@@ -76,6 +76,6 @@ export const listOf = (pieces: readonly Piece[]): Bilingual =>
     return [texts.slice(0, -1).join(comma), texts.at(-1)].filter(Boolean).join(and);
   });
 
-/** Lines of working inside a sentence: 3 × 4 = 12，12 + 5 = 17 */
+/** Lines of working inside a sentence: 3 × 4 = 12；12 + 5 = 17 */
 export const clauses = (pieces: readonly Piece[]): Bilingual =>
-  inBoth((language) => pieces.map((piece) => pieceIn(piece, language)).join(language === 'zh' ? '，' : ', '));
+  inBoth((language) => pieces.map((piece) => pieceIn(piece, language)).join(language === 'zh' ? '；' : '; '));

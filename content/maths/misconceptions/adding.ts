@@ -51,7 +51,7 @@ export const carriesWrongDigit: Misconception = {
   id: 'carries-wrong-digit',
   name: t`进位写反 | Carries the wrong digit`,
   errorType: 'method',
-  ask: t`这些小棒能捆成几捆，还剩几根？ | How many bundles do those sticks make, and how many stay loose?`,
+  ask: t`满十以后，哪个数字该留下，哪个该进上去？ | When a column overflows, which digit stays and which is carried?`,
   habit: t`满十后把十位上的数字留下，把个位上的数字进了上去，正好写反。
     | The tens digit of a column's total is written down and its ones digit is carried, the wrong way round.`,
   rule: onWhole('+', (a, b) => {
@@ -61,8 +61,6 @@ export const carriesWrongDigit: Misconception = {
     const amounts = sumColumns(a, b).map((column) => column.own);
     amounts.splice(place, 2, 1, (amounts[place + 1] ?? 0) + (own % 10));
     const words = {
-      ask: t`${own}根小棒能捆成几捆，还剩几根？
-        | How many bundles of ten can ${own} sticks make, and how many stay loose?`,
       parting: t`${columnSum(a, b, place)} = ${own}，应写${own % 10}进1，孩子却写1进${own % 10}。
         | ${columnSum(a, b, place)} = ${own}: write ${own % 10} and carry 1. The child wrote 1 and carried ${own % 10}.`,
     };
@@ -115,7 +113,7 @@ export const countsStartNumber: Misconception = {
   rule: onWhole(['+', '-'], (a, b, sign) => {
     const [start, steps] = [Math.max(a, b), Math.min(a, b)];
     const direction = sign === '+' ? 1 : -1;
-    const isCounted = start < 100 && steps > 0 && steps < 10;
+    const isCounted = start < 100 && steps > 1 && steps < 10;
     return (
       isCounted && {
         given: start + direction * (steps - 1),

@@ -1,5 +1,5 @@
 import { t } from '@/content/maths/kit/text';
-import { decimalDigits, isDecimalOrWhole } from '@/content/maths/written/sums';
+import { decimalDigits, isDecimalOrWhole, isPowerOfTen } from '@/content/maths/written/sums';
 import { formatValue, type NumberLiteral } from '@/shared/arithmetic';
 import { decimalPlaces } from '@/shared/figures/column';
 import { range } from '@/shared/figures/common';
@@ -9,7 +9,6 @@ import { on, onComparing, onDecimals, onPair } from './rules';
 const placesOf = ({ text }: NumberLiteral) => decimalPlaces(text);
 const wholePart = ({ value }: NumberLiteral) => value.floor().valueOf();
 const tail = ({ text }: NumberLiteral) => Number(text.split('.')[1] ?? 0);
-const isPowerOfTen = ({ text }: NumberLiteral) => /^10+$/.test(text);
 
 export const longerDecimalLarger: Misconception = {
   id: 'longer-decimal-is-larger',

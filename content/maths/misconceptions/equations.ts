@@ -1,6 +1,6 @@
 import { t } from '@/content/maths/kit/text';
-import { INVERSE, knownValue, missingNumber, undoing } from '@/content/maths/written/missing-number';
-import { writtenLike } from '@/content/maths/written/sums';
+import { INVERSE, missingNumber, undoing } from '@/content/maths/written/missing-number';
+import { knownValue, writtenLike } from '@/content/maths/written/sums';
 import { applyOperator, formatExpression, literalsOf, solveEquation, type Expression } from '@/shared/arithmetic';
 import type { Misconception } from './misconception';
 import { on } from './rules';

@@ -93,12 +93,15 @@ export const multipliesOnesOnly: Misconception = {
   errorType: 'method',
   ask: t`每一位上的数都乘到了吗？ | Has every digit been multiplied?`,
   habit: t`只乘了个位，前面的数位照抄下来。 | Only the ones are multiplied, and the other digits are copied down.`,
-  rule: onOneDigit((top, digit) => ({
-    given: top - (top % 10) + (top % 10) * digit,
-    isRare: true,
-    parting: t`孩子算了${top % 10} × ${digit}，前面的${Math.floor(top / 10)}却没有乘${digit}。
+  rule: onOneDigit(
+    (top, digit) =>
+      top % 10 > 0 && {
+        given: top - (top % 10) + (top % 10) * digit,
+        isRare: true,
+        parting: t`孩子算了${top % 10} × ${digit}，前面的${Math.floor(top / 10)}却没有乘${digit}。
       | The child worked out ${top % 10} × ${digit} but did not multiply the ${Math.floor(top / 10)} in front by ${digit}.`,
-  })),
+      },
+  ),
 };
 
 export const alwaysCarriesOne: Misconception = {

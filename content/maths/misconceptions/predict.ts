@@ -5,7 +5,12 @@ import * as shared from './index';
 import type { Misconception } from './misconception';
 import { listed } from './rules';
 
-export const sharedMisconceptions: Misconception[] = Object.values(shared);
+const COMMONEST = [shared.smallerFromLarger, shared.losesCarry, shared.losesProductCarry, shared.strictlyLeftToRight];
+
+/** Where two give the same wrong answer, the earlier is the likelier cause. */
+export const sharedMisconceptions: Misconception[] = [
+  ...new Set([...COMMONEST, ...Object.values(shared).sort((a, b) => a.id.localeCompare(b.id))]),
+];
 
 export type Prediction = TrapSketch & { given: string };
 

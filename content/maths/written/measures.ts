@@ -1,9 +1,11 @@
 import Fraction from 'fraction.js';
 import { count } from '@/content/maths/kit/nouns';
-import { sentences, t } from '@/content/maths/kit/text';
-import { formatValue } from '@/shared/arithmetic';
+import { sentences, show, t, type Value } from '@/content/maths/kit/text';
+import { formatValue, valueOf } from '@/shared/arithmetic';
 import { UNITS, type UnitId } from '@/shared/units';
 import type { Measure } from './question';
+
+export const measure = (amount: Value, unit: UnitId): Measure => ({ amount: valueOf(show(amount)), unit });
 
 /** How many of `to` make one `from`. */
 export const rateBetween = (from: UnitId, to: UnitId) => new Fraction(UNITS[from].rate).div(UNITS[to].rate);

@@ -1,4 +1,3 @@
-import type Fraction from 'fraction.js';
 import { evaluate, unknownsOf, type Equation, type Expression, type Operator } from '@/shared/arithmetic';
 
 /** The outermost operation on the side that holds the unknown. */
@@ -26,10 +25,4 @@ export const INVERSE: Record<Operator, Operator> = { '+': '-', '-': '+', '×': '
 export function undoing({ operator, known, isFirst, result }: MissingNumber): [Expression, Operator, Expression] {
   const isTakenAway = !isFirst && (operator === '-' || operator === '÷');
   return isTakenAway ? [known, operator, result] : [result, INVERSE[operator], known];
-}
-
-export function knownValue(expression: Expression): Fraction {
-  const value = evaluate(expression);
-  if (!value) throw new Error('The expression has no value');
-  return value;
 }

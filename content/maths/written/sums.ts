@@ -1,6 +1,32 @@
 import type Fraction from 'fraction.js';
-import { formatValue, type Expression, type NumberLiteral, type Operator } from '@/shared/arithmetic';
+import {
+  evaluate,
+  formatValue,
+  parseExpression,
+  type Expression,
+  type NumberLiteral,
+  type Operator,
+} from '@/shared/arithmetic';
 import { decimalPlaces } from '@/shared/figures/column';
+
+/** These three are for maths that is known to be well formed, where anything else is a fault. */
+export function parsed(text: string): Expression {
+  const expression = parseExpression(text);
+  if (!expression) throw new Error(`"${text}" is not a sum`);
+  return expression;
+}
+
+export function parsedNumber(text: string): NumberLiteral {
+  const expression = parsed(text);
+  if (expression.kind !== 'number') throw new Error(`"${text}" is not a number`);
+  return expression;
+}
+
+export function knownValue(expression: Expression): Fraction {
+  const value = evaluate(expression);
+  if (!value) throw new Error('The expression has no value');
+  return value;
+}
 
 export interface SimpleSum {
   a: NumberLiteral;
@@ -23,6 +49,8 @@ export function simpleSum(expression: Expression): SimpleSum | undefined {
 export const isDecimalOrWhole = ({ form }: NumberLiteral) => form === 'whole' || form === 'decimal';
 
 export const isFractional = ({ form }: NumberLiteral) => form === 'fraction' || form === 'mixed';
+
+export const isPowerOfTen = ({ text }: NumberLiteral) => /^10+$/.test(text);
 
 export const isStrong = (operator: Operator) => operator === '×' || operator === '÷';
 
