@@ -33,7 +33,7 @@ export interface CubesFigure {
   kind: 'cubes';
   /** Up to 5 each way. */
   heights: Heights;
-  /** An eye and an arrow on that side. For "left" the stack is drawn from the left, so that those faces show. */
+  /** A watching face and an arrow on that side. For "left" the stack is drawn from the left, so that those faces show. */
   eye?: Side;
   tint?: Tint;
 }

@@ -21,7 +21,7 @@ const named = (labels: Record<string, string | undefined> = {}, { say, list, wor
   list(Object.entries(labels).map(([name, text]) => words(say(CHINESE_NAMES[name] ?? '', name), text)));
 
 const watcher = (eye: Side | undefined, { say }: Phrases) =>
-  eye && say('眼睛和箭头表示看的方向', 'an eye and an arrow show where to look from');
+  eye && say('眼睛和箭头表示看的方向', 'eyes and an arrow show where to look from');
 
 function describeItem(item: Local<PlaneItem>, { say, words, list, one, colour }: Phrases): string {
   const angle = (text?: string) => (text === 'right' ? say('直角记号', 'a square mark') : text);

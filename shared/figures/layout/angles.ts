@@ -63,7 +63,7 @@ export function angleMark(
   // A narrow angle has room for its label only some way from the vertex.
   const [dx, dy] = heading(middle);
   const breadth = (Math.abs(dy) * widthOf(boxOf(words)) + Math.abs(dx) * heightOf(boxOf(words))) / 2;
-  const inside = [2, 10, 20, 32].map((gap) => beside(vertex, heading(middle), words, radius + gap));
+  const inside = [2, 10, 20, 32, 44].map((gap) => beside(vertex, heading(middle), words, radius + gap));
   const outside = [
     at(polar(breadth + 6, start - 90, polar(radius + 8, start, vertex)), words),
     beside(vertex, heading(middle + 180), words),

@@ -11,6 +11,7 @@ import {
 } from '@/shared/figures/place-value';
 import {
   across,
+  along,
   at,
   beside,
   boxAt,
@@ -53,7 +54,7 @@ function ruled(columns: number, rows: number, tint: Tint): Drawing {
   return [
     rect(box, { fill: [tint, 'main'] }, 2),
     gridLines(box, columns, rows, { stroke: [tint, 'light'], width: 0.8 }),
-    rect(box, { stroke: [tint, 'dark'], width: 1.2 }, 2),
+    rect(box, { stroke: [tint, columns === rows ? 'deep' : 'dark'], width: columns === rows ? 2.5 : 1.2 }, 2),
   ];
 }
 
@@ -74,7 +75,8 @@ const sheaf = (width: number, depth: number) =>
 
 function piece(place: BlockPlace, sticks: boolean, isFlat: boolean): Drawing {
   if (place === 'thousands') return ruledBox([10, 10, 10], UNIT * 0.85, 'purple');
-  if (place === 'hundreds') return sticks ? tied(sheaf(13, 4), 'blue') : ruled(10, 10, 'green');
+  if (place === 'hundreds' && sticks) return tied(sheaf(13, 4), 'blue');
+  if (place === 'hundreds') return isFlat ? ruledBox([10, 10, 1], UNIT * 0.85, 'green') : ruled(10, 10, 'green');
   if (place === 'ones') return sticks ? stick(0) : rect(boxAt(0, 0, UNIT + 2, UNIT + 2), solid('orange'), 2);
   if (sticks) return tied(sheaf(5, 2), 'red');
   return isFlat ? ruled(10, 1, 'blue') : ruled(1, 10, 'blue');
@@ -84,12 +86,17 @@ function piece(place: BlockPlace, sticks: boolean, isFlat: boolean): Drawing {
 type Packing = 'upright' | 'flat' | 'deep';
 
 function packed(items: Drawing[], place: BlockPlace, sticks: boolean, packing: Packing): Drawing {
-  if (place === 'thousands' || place === 'hundreds') return inRows(items, packing === 'deep' ? 3 : 5, 6);
+  if (place === 'hundreds' && !sticks && items.length > (packing === 'upright' ? 2 : 1)) {
+    // Fanned out like cards, hundreds leave room for the smaller blocks to be seen.
+    return items.map((item, index) => at(along(ORIGIN, packing === 'flat' ? [0, -14] : [12, 12], index), item));
+  }
+  if (place === 'thousands' || place === 'hundreds')
+    return inRows(items, packing === 'deep' ? Math.floor(Math.sqrt(items.length)) || 1 : 5, 6);
   if (place === 'ones' && !sticks)
     return inRows(items, items.length > 30 || (packing === 'flat' && items.length > 10) ? 10 : 5, 5);
   if (packing === 'flat' && !sticks) return inRows(items, Math.ceil(items.length / 5), 3);
   const fives = chunks(items, 5).map((five) => inRow(five, 4));
-  return inRows(fives, sticks && packing === 'deep' ? 1 : 2, 9);
+  return inRows(fives, packing === 'deep' && fives.length < 5 ? 1 : 2, 9);
 }
 
 export const blocks: Layout<BlocksFigure> = (figure, sheet) => {

@@ -88,7 +88,7 @@ export const chart: Layout<ChartFigure> = (figure, sheet) => {
   const x = (category: number) => (category + (fromOrigin ? 0 : 0.5)) * slot;
   const y = (value: number) => -gap - ((height - gap) * (value - from)) / (top - from);
   const stride = (height - gap) / (levels.length - 1) < 13 ? 2 : 1;
-  const barWidth = Math.min(30, (slot * 0.72) / series.length);
+  const barWidth = Math.min(30, (slot * (series.length > 1 ? 0.84 : 0.66)) / series.length);
 
   const plots = series.map(({ values }, index) => {
     const shift = kind === 'barChart' ? (index - (series.length - 1) / 2) * barWidth : 0;
@@ -115,7 +115,7 @@ export const chart: Layout<ChartFigure> = (figure, sheet) => {
       segments: kind === 'lineChart' ? neighbours(points) : [],
       values: data.map(({ value, point }) => {
         const numeral = fitted(small(value, [nthTint(index), 'ink']), {
-          width: shift ? barWidth + 2 : slot,
+          width: shift ? barWidth : slot,
           height: Infinity,
         });
         return kind === 'barChart'

@@ -44,7 +44,8 @@ import { nthTint, type Layout } from './sheet';
 export const venn: Layout<VennFigure> = ({ names, left, both, right }) => {
   const [first, shared, second] = [left, both, right].map((values) => {
     const entries = values.map((value) => entry(value, 18));
-    return centred(ORIGIN, inRows(entries, values.length > 3 ? 2 : 1, 9, 0.5));
+    const rows = chunks(entries, values.length > 3 ? 2 : 1).map((row) => inRow(row, 16));
+    return centred(ORIGIN, inStack(rows, 8));
   });
   const lens = Math.max(56, widthOf(boxOf(shared)) + 30);
   const crescent = Math.max(76, widthOf(boxOf([first, second])) + 30);

@@ -31,6 +31,7 @@ import {
   ORIGIN,
   padded,
   paragraph,
+  part,
   polar,
   polygon,
   rect,
@@ -56,7 +57,16 @@ interface Piece {
 }
 
 const FILLS: Record<Shading, Paint> = { shaded: ['blue', 'main'], added: ['green', 'main'], unshaded: 'raised' };
-const CUT: Style = { stroke: ['blue', 'ink'], width: 2 };
+const LIT_FILLS: Record<Shading, Paint> = {
+  shaded: ['yellow', 'main'],
+  added: ['yellow', 'main'],
+  unshaded: ['yellow', 'soft'],
+};
+
+const DEEP_CUT: Paint = ['blue', 'deep'];
+
+const coloured = (state: Shading, outline: Piece['outline'], edge?: Style) =>
+  part(state, outline({ ...edge, fill: FILLS[state] }), outline({ ...edge, fill: LIT_FILLS[state] }));
 
 const boxPiece = (box: Box, radius = 0): Piece => ({
   outline: (style) => rect(box, style, radius),
@@ -129,16 +139,24 @@ function drawWhole(whole: Local<FractionShape>, pieces: Piece[], isTouchable: bo
   const striped = pieces
     .filter((_, index) => index < stripedRows * columns && index % columns < stripedColumns)
     .map(({ outline }) => stripes(boxOf(outline({}))));
-  const cut = { ...CUT, width: whole.parts > 24 ? 1.2 : 2 };
+  const width = whole.parts > 24 ? 1.2 : 2;
+  // Coloured parts go on top, with an edge that shows on their colour in either theme.
+  const layers: [Shading, Paint][] = [
+    ['unshaded', ['blue', 'ink']],
+    ['added', DEEP_CUT],
+    ['shaded', DEEP_CUT],
+  ];
   return [
+    layers.map(([state, stroke]) =>
+      pieces.map(({ outline }, index) => states[index] === state && coloured(state, outline, { stroke, width })),
+    ),
     pieces.map(({ outline, centre, content }, index) => [
-      outline({ ...cut, fill: FILLS[states[index] ?? 'unshaded'] }),
+      content && outline({ fill: 'raised', opacity: 0.35 }),
       content && at(centre, content),
       isTouchable && target(index, centre),
     ]),
     striped,
     shaded.slice(shaded.length - (whole.crossed ?? 0)).map(({ centre }) => slash(centre, 12)),
-    pieces.map(({ outline }, index) => traced(states[index] ?? [], outline)),
     striped.length > 0 && traced('striped', (style) => rect(boxOf(striped), style)),
   ];
 }
@@ -186,10 +204,9 @@ export const hundredGrid: Layout<HundredGridFigure> = ({ shaded, added = 0 }, sh
   ];
   const runs = endToEnd(counts, ([, count]) => count).filter(({ start, end }) => end > start);
   return [
-    runs.map(({ item: [state], start, end }) => run(start, end)({ fill: FILLS[state] })),
-    gridLines(whole, 10, 10, { ...CUT, width: 0.8 }),
-    rect(whole, CUT, 2),
-    runs.map(({ item: [state], start, end }) => traced(state, run(start, end))),
+    runs.map(({ item: [state], start, end }) => coloured(state, run(start, end))),
+    gridLines(whole, 10, 10, { stroke: ['blue', 'dark'], width: 1.2 }),
+    rect(whole, { stroke: ['blue', 'ink'], width: 2 }, 2),
     range(10).map((index) => [
       region(`row:${index}`, boxAt(0, index * side, side * 10, side)),
       region(`column:${index}`, boxAt(index * side, 0, side, side * 10)),

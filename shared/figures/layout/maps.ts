@@ -1,4 +1,5 @@
 import { range, type Point } from '@/shared/figures/common';
+import type { Local } from '@/shared/figures/local';
 import type { BearingsFigure, MapFigure } from '@/shared/figures/plane';
 import {
   across,
@@ -12,6 +13,7 @@ import {
   circle,
   clamp,
   dot,
+  grown,
   heading,
   heightOf,
   INK,
@@ -97,16 +99,18 @@ export const map: Layout<MapFigure> = ({ places }, sheet) => {
   return inRow([town, northArrow(sheet.language)], 10, 0);
 };
 
-export const bearings: Layout<BearingsFigure> = ({ centre, places, scale }, sheet) => {
-  const farthest = Math.max(2, ...places.map((place) => place.distance));
-  const reach = clamp(sheet.height / 2 - 18, 60, 110);
-  const unit = reach / farthest;
+function directions({ centre, places, scale }: Local<BearingsFigure>, unit: number, language: Language): Drawing {
   const axes = Object.values(COMPASS).map(({ bearing, name }) => {
-    const tip = polar(bearing % 180 ? reach + 24 : reach, 90 - bearing);
+    // Each compass line runs only as far as the places on its side, which leaves more room for them.
+    const reach = Math.max(
+      24,
+      ...places.map((place) => place.distance * unit * Math.cos(radians(place.bearing - bearing))),
+    );
+    const tip = polar(bearing % 180 ? reach + 30 : reach, 90 - bearing);
     const segment: Segment = [ORIGIN, tip];
     return {
       segment,
-      name: spot('compass', beside(tip, heading(90 - bearing), label(name[sheet.language], TEXT.small, 'muted'), 3), 2),
+      name: spot('compass', beside(tip, heading(90 - bearing), label(name[language], TEXT.small, 'muted'), 3), 2),
     };
   });
 
@@ -135,7 +139,7 @@ export const bearings: Layout<BearingsFigure> = ({ centre, places, scale }, shee
   const chart = [
     routes.map((route) => route.angle?.mark),
     axes.map(({ segment, name }) => [line(segment, { stroke: 'outline', width: 1.5 }), name]),
-    arrowHead([0, -reach], 90, 'outline'),
+    axes[0] && arrowHead(axes[0].segment[1], 90, 'outline'),
     routes.map(({ drawn }) => drawn),
     dot(ORIGIN, 'foreground', 4.5),
     keptClear(
@@ -152,6 +156,11 @@ export const bearings: Layout<BearingsFigure> = ({ centre, places, scale }, shee
     scale &&
     spot('scale', inStack([label(scale, TEXT.small), line([[0, -5], ...across(0, 0, unit), [unit, -5]], INK)], 2));
   return inRow([chart, key], 4, 1);
+}
+
+export const bearings: Layout<BearingsFigure> = (figure, sheet) => {
+  const farthest = Math.max(3, ...figure.places.map((place) => place.distance));
+  return grown(sheet, 130 / farthest, (unit) => directions(figure, unit, sheet.language));
 };
 
 /** In each of the four quarters between the compass lines. */

@@ -80,7 +80,7 @@ export const numberLine: Layout<NumberLineFigure> = (figure, sheet) => {
     const reach = Math.abs(x(jump.to) - x(jump.from)) / 2;
     const rise = clamp(reach * 0.6, 12, 40);
     const middle = x((jump.from + jump.to) / 2);
-    const [start, end] = jump.to > jump.from ? [165, 20] : [15, 160];
+    const [start, end] = jump.to > jump.from ? [180, 8] : [0, 172];
     const path = arcPoints([middle, -4], reach, start, end, rise / reach);
     const paint: Paint = [jump.to > jump.from ? 'blue' : 'red', 'ink'];
     const name = `jump:${index}`;

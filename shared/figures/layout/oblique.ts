@@ -7,14 +7,16 @@ import {
   arrow,
   at,
   between,
+  circle,
   dot,
   heading,
-  INK,
+  line,
   lines,
   ORIGIN,
   polar,
   polygon,
   RIGHT,
+  solid,
   upright,
   WHITE,
   type Drawing,
@@ -63,22 +65,25 @@ export function ruledBox(counts: Extent, unit: number, tint: Tint): Drawing {
   ];
 }
 
-function eyeLooking(towards: Point): Drawing {
-  const lid = (lift: number) => arcPoints([0, lift * 9.5], 19.5, lift * 29, lift * 151);
-  const pupil = along(ORIGIN, [towards[0] * 4, towards[1] * 2]);
+/** A round little face that is mostly eyes. */
+function faceLooking([dx, dy]: Point): Drawing {
+  const eye = (side: number) => {
+    const centre: Point = [side * 7.2 + dx * 2, dy * 1.5 - 2.5];
+    const pupil = along(centre, [dx, dy], 2.4);
+    return [
+      circle(centre, 7, { fill: WHITE, stroke: ['orange', 'deep'], width: 1.2 }),
+      dot(pupil, ['black', 'deep'], 3.9),
+      dot(along(pupil, [1.3, -1.4]), WHITE, 1.3),
+    ];
+  };
   return [
-    lines(
-      [55, 78, 102, 125].map((degrees) => [19.5, 24.5].map((reach) => polar(reach, degrees, [0, 9.5]))),
-      INK,
-    ),
-    polygon([...lid(1), ...lid(-1).reverse()], { ...INK, fill: WHITE }),
-    dot(pupil, ['purple', 'dark'], 7.2),
-    dot(pupil, ['black', 'deep'], 3.8),
-    dot(along(pupil, [2.4, -2.6]), WHITE, 1.9),
+    circle(ORIGIN, 17, { ...solid('orange', 1.5), stroke: ['orange', 'deep'] }),
+    [-1, 1].map(eye),
+    line(arcPoints([dx * 2, 6.5], 4.5, 210, 330), { stroke: ['orange', 'deep'], width: 1.8 }),
   ];
 }
 
-/** An eye and its line of sight, on one side of a box. */
+/** A watcher and its line of sight, on one side of a box. */
 export function viewer(side: Side, [length, depth, height]: Extent, lean = 1): Drawing {
   const { back } = boxFaces([length, depth, height], lean);
   const halfBack = (point: Point) => between(point, back(point));
@@ -91,9 +96,9 @@ export function viewer(side: Side, [length, depth, height]: Extent, lean = 1): D
     top: [[halfBack([length / 2, 0])[0], back([0, -height])[1]], 90],
   };
   const [seen, degrees] = sights[side];
-  const tail = side === 'top' ? 22 : 30;
+  const [head, tail] = side === 'top' ? [6, 19] : [9, 27];
   return [
-    arrow([polar(tail, degrees, seen), polar(9, degrees, seen)], ['red', 'main'], 3),
-    at(polar(tail + (side === 'top' ? 14 : 21), degrees, seen), eyeLooking(heading(degrees + 180))),
+    arrow([polar(tail, degrees, seen), polar(head, degrees, seen)], ['red', 'main'], 3),
+    at(polar(tail + 20, degrees, seen), faceLooking(heading(degrees + 180))),
   ];
 }

@@ -24,10 +24,12 @@ import {
   line,
   neighbours,
   ORIGIN,
+  part,
   polar,
   polygon,
   rect,
   sector,
+  solid,
   spot,
   TEXT,
   traced,
@@ -238,7 +240,8 @@ export function plot(item: Item, plotter: Plotter): Plotted {
   if ('cells' in item) {
     const outline = (style: Style) => item.cells.map(([x, y]) => rect(boxAt(...place([x, y + 1]), unit, unit), style));
     const body = filled({ tint: 'blue', ...item }, outline, plotter);
-    return { body, lights: traced(namesOf(item), outline), labels: [within(centreOf(boxOf(body)), wordsOf(item))] };
+    const lights = part(namesOf(item), null, outline(solid('yellow', 2)));
+    return { body, lights, labels: [within(centreOf(boxOf(body)), wordsOf(item))] };
   }
   const point = place(item.point);
   const size = item.thing ? clamp(unit, 22, 34) : 8;

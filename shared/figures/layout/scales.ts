@@ -71,6 +71,8 @@ export const dial: Layout<DialFigure> = (figure, sheet) => {
   // The scale stops short of a full turn, so that its two ends are told apart.
   const angle = (share: number) => clockwise(share * (5 / 6));
   const marks = graduations(figure);
+  const numbered = marks.filter((mark) => mark.isNumbered);
+  const isCrowded = numbered.length > 7 && String(max).length > 2;
   const pointer = (style: Style) => line([polar(-8, angle(value / max)), polar(DIAL - 8, angle(value / max))], style);
   const scale = [
     rect(boxRound([0, -DIAL - 9], 22, 12), METAL),
@@ -85,11 +87,11 @@ export const dial: Layout<DialFigure> = (figure, sheet) => {
       { ...INK, width: 1.3 },
     ),
     part('pointer', pointer({ stroke: ['red', 'main'], width: 2.5 }), glowing(pointer)),
-    marks.map(
-      (mark) =>
-        mark.isNumbered &&
+    numbered
+      .filter((_, index) => !isCrowded || index % 2 === 0)
+      .map((mark) =>
         beside(polar(DIAL - 10, angle(mark.share)), heading(angle(mark.share) + 180), label(mark.value, TEXT.small), 0),
-    ),
+      ),
     dot(ORIGIN, ['red', 'main'], 5),
     unit && beside([DIAL + 10, DIAL - 12], RIGHT, label(unit, 18, 'muted'), 6),
   ];

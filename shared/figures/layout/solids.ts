@@ -52,7 +52,11 @@ const shade = (tint: Tint, opacity: number): Style => ({ fill: [tint, 'main'], o
 
 /** A surface that turns amber while lit. */
 const surface = (name: string, outline: (style: Style) => Drawing) =>
-  part(name, null, [outline({ fill: 'warning', opacity: 0.55 }), glowing(outline, 3)]);
+  part(name, null, [
+    outline({ fill: ['yellow', 'soft'], opacity: 0.85 }),
+    outline(shade('yellow', 0.3)),
+    glowing(outline, 3),
+  ]);
 
 /** An edge or a guide line that can be lit, and its label if it has one. */
 const dimension = (name: string, ends: Segment, side: Point, text = '', gap = 5) => [

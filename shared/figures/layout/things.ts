@@ -40,7 +40,7 @@ import {
 import { copies, heap, heapWidth, picture } from './picture';
 import type { Layout } from './sheet';
 
-const LARGEST = 48;
+const LARGEST = 56;
 
 function coveredBox(unit: number): Drawing {
   const side = Math.max(unit * 1.4, 40);
@@ -71,9 +71,14 @@ function groupOfThings(group: Local<ThingGroup>, unit: number, perRow: number): 
 }
 
 export const things: Layout<ThingsFigure> = ({ groups, stacked, brace: total }, sheet) => {
+  // Long rows need the whole width, so their labels go above them.
+  const isLong = groups.length < 4 && groups.some(({ count }) => count > 8);
   const matched = (unit: number) => {
     const rows = groups.map((group, index) => [
-      group.label && beside(ORIGIN, LEFT, label(group.label), 8),
+      group.label &&
+        (isLong
+          ? beside([0, -unit / 2 - 12], RIGHT, label(group.label), 0)
+          : beside(ORIGIN, LEFT, label(group.label), 8)),
       beside(ORIGIN, RIGHT, spot(`group:${index}`, groupOfThings(group, unit, Math.max(1, group.count))), 0),
     ]);
     const all = inStack(rows, 10, 'origin');
@@ -137,8 +142,9 @@ export const queue: Layout<QueueFigure> = ({ items, ends, look, perRow: asked },
       6,
       0,
     );
-    const [first, last] = (ends ?? []).map((end) => label(end, TEXT.small, 'muted'));
-    return inRow([first, rows, last], 5);
+    const [first, last] = (ends ?? []).map((end) => label(end, TEXT.normal, 'muted'));
+    const { left, right, top } = boxOf(rows);
+    return [rows, beside([left, top - 12], RIGHT, first, 0), beside([right, top - 12], LEFT, last, 0)];
   });
 };
 

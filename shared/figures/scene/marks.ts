@@ -13,7 +13,7 @@ export const glowing = (outline: (style: Style) => Drawing, width = 3.5): Drawin
 ];
 
 const highlight = (box: Box, radius: number): Drawing => [
-  rect(box, { fill: 'warning', opacity: 0.2 }, radius),
+  rect(box, { fill: ['yellow', 'main'], opacity: 0.24 }, radius),
   rect(box, { stroke: 'lit', width: 2.5 }, radius),
 ];
 
