@@ -27,11 +27,12 @@ const arcFrom = (centre: Point, radius: number, name: string): PlaneItem => {
 
 const segment = (letters: string, from: Point, length: number): PlaneItem[] => {
   const to: Point = [from[0] + length, from[1]];
-  return [
-    { line: [from, to], name: letters },
-    { point: from, label: letters.charAt(0) },
-    { point: to, label: letters.charAt(1) },
-  ];
+  const ends = [from, to].flatMap(([x, y], index): PlaneItem[] => [
+    { point: [x, y] },
+    // Beside the point, to keep clear of an arc through it.
+    { text: [x + length / 16, y - length / 12], label: letters.charAt(index) },
+  ]);
+  return [{ line: [from, to], name: letters }, ...ends];
 };
 
 /** A ray from O, with the lengths marked off one after another as far as P. */

@@ -132,11 +132,10 @@ const shortestRoad = story('shortest-road', ({ random }) => {
 
 const raysFromPoints = newType('guessAndTest', 'rays-from-points', ({ random, level }) => {
   const points = random.int(level(2, 3, 4), level(3, 5, 6));
-  const dots = range(points).map((index): PlaneItem => ({
-    point: [index * 2 + 2, 0],
-    label: 'ABCDEF'.charAt(index),
-    name: `dot${index}`,
-  }));
+  const dots = range(points).flatMap((index): PlaneItem[] => [
+    { point: [index * 2 + 2, 0], name: `dot${index}` },
+    { text: [index * 2 + 2, -(points + 1) / 7], label: 'ABCDEF'.charAt(index) },
+  ]);
   return {
     prompt: t`直线上有${points}个点。以这些点为端点，沿着这条直线一共能找到几条射线？
       | A line has ${points} points on it. How many rays along the line start at these points?`,

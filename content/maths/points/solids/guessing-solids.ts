@@ -17,6 +17,7 @@ import {
 import type { Bilingual, Figure, MathsPoint, Random } from '@/content/maths/kit';
 import { trustsOneView } from './view-misconceptions';
 import type { ChoiceOption } from '@/shared/answer';
+import type { PlaneItem } from '@/shared/figures';
 import { viewOf, type Heights, type SolidFigure } from '@/shared/figures/solids';
 import { cubeModel, modelOption, SIDE_NAMES } from './cube-models';
 
@@ -24,34 +25,29 @@ const STACK = noun('摞', '', 'stack');
 
 interface Outline {
   name: Bilingual;
-  figure: Figure;
+  /** Drawn so wide, with its middle at x. */
+  draw: (x: number, width: number) => PlaneItem;
 }
 
-const oblong = (name: Bilingual, width: number, height: number): Outline => ({
+const oblong = (name: Bilingual, heightToWidth: number): Outline => ({
   name,
-  figure: {
-    kind: 'plane',
-    items: [
-      {
-        polygon: [
-          [0, 0],
-          [width, 0],
-          [width, height],
-          [0, height],
-        ],
-        tint: 'blue',
-      },
-    ],
+  draw(x, width) {
+    const [across, up] = [width / 2, (width * heightToWidth) / 2];
+    return {
+      polygon: [
+        [x - across, -up],
+        [x + across, -up],
+        [x + across, up],
+        [x - across, up],
+      ],
+    };
   },
 });
 
-const SQUARE = oblong(t`正方形 | a square`, 2, 2);
-const TALL = oblong(t`长方形 | a rectangle`, 2, 4);
-const WIDE = oblong(t`长方形 | a rectangle`, 4, 2);
-const ROUND: Outline = {
-  name: t`圆 | a circle`,
-  figure: { kind: 'plane', items: [{ circle: [1, 1], radius: 1, tint: 'blue' }] },
-};
+const SQUARE = oblong(t`正方形 | a square`, 1);
+const TALL = oblong(t`长方形 | a rectangle`, 2);
+const WIDE = oblong(t`长方形 | a rectangle`, 0.5);
+const ROUND: Outline = { name: t`圆 | a circle`, draw: (x, width) => ({ circle: [x, 0], radius: width / 2 }) };
 
 const NAMES = {
   cube: t`正方体 | a cube`,
@@ -75,11 +71,16 @@ const BLOCKS = [
   toyBlock('sphere', undefined, ROUND, ROUND),
 ];
 
-const twoViews = (front: Figure, top: Figure): Figure => ({
-  kind: 'row',
-  figures: [front, top],
-  labels: [t`从前面看 | Front`, t`从上面看 | Top`],
-});
+const CAPTIONS = { front: t`从前面看 | Front`, top: t`从上面看 | Top` };
+
+function outlines(front: Outline, top: Outline): Figure {
+  const width = front === TALL ? 2 : 4;
+  const photo = (outline: Outline, name: 'front' | 'top', x: number): PlaneItem[] => [
+    { ...outline.draw(x, width), name, tint: 'blue' },
+    { text: [x, -2.8], label: CAPTIONS[name] },
+  ];
+  return { kind: 'plane', items: [...photo(front, 'front', 0), ...photo(top, 'top', 5.5)] };
+}
 
 const mysteryBlock = story('mystery-block', ({ random }) => {
   const { solid, front, top, option } = random.pick(BLOCKS);
@@ -91,7 +92,7 @@ const mysteryBlock = story('mystery-block', ({ random }) => {
   const rivals = [...new Map(closestLast.map((other) => [other.solid, other])).values()];
   return {
     prompt: t`${child}藏了一块积木，只给你看两张照片。藏的是哪一块？ | ${child} hides a block and shows you just two photos of it. Which block is it?`,
-    figure: twoViews(front.figure, top.figure),
+    figure: outlines(front, top),
     answer: choice(
       option,
       ...rivals.map((other) => (sharesAView(other) ? trap(trustsOneView, other.option) : other.option)),
@@ -104,7 +105,7 @@ const mysteryBlock = story('mystery-block', ({ random }) => {
         nudge: t`它的边是直的还是弯的？ | Is its edge straight or curved?`,
         pointer: lit(
           t`看这张照片。如果有直边，比比它们是不是一样长。 | Look at this photo. If it has straight sides, are they all as long as each other?`,
-          'figure:1',
+          'top',
         ),
       },
       {
@@ -112,7 +113,7 @@ const mysteryBlock = story('mystery-block', ({ random }) => {
         nudge: t`先去掉从上面看对不上的。 | First rule out the blocks that look wrong from above.`,
         pointer: lit(
           t`剩下的积木里，哪块从前面看是这样的？ | Of the blocks that are left, which looks like this from the front?`,
-          'figure:0',
+          'front',
         ),
       },
     ],
@@ -143,7 +144,11 @@ const whichModel = skill('which-model', ({ random, difficulty }) => {
   const peak = tallestIn(heights);
   return {
     prompt: t`这是同一个物体的两张照片。它是下面的哪一个？ | These are two photos of the same model. Which model is it?`,
-    figure: twoViews(viewOf(heights, 'front'), viewOf(heights, 'top')),
+    figure: {
+      kind: 'row',
+      figures: [viewOf(heights, 'front'), viewOf(heights, 'top')],
+      labels: [CAPTIONS.front, CAPTIONS.top],
+    },
     answer: choice(
       modelOption(heights),
       trap(trustsOneView, modelOption(withOtherPeak(heights))),

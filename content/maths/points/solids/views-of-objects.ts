@@ -24,11 +24,8 @@ import { columnsOf, cubeModel, describeView, mirrored, SIDE_NAMES, viewOption, t
 const SIDES = ['front', 'right', 'top'] as const;
 type ShownSide = (typeof SIDES)[number];
 
-function block({ random, difficulty }: Recipe): Model {
-  const edges = random.sample(
-    range(difficulty + 2).map((index) => index + 1),
-    3,
-  );
+function block({ random, level }: Recipe): Model {
+  const edges = random.shuffle([2, 3, level(4, 4, 5)]);
   return {
     name: t`一个长方体 | a cuboid`,
     heights: range(nth(edges, 0)).map(() => range(nth(edges, 1)).map(() => nth(edges, 2))),
@@ -37,12 +34,12 @@ function block({ random, difficulty }: Recipe): Model {
 
 function scene(recipe: Recipe) {
   const { random, difficulty, focus } = recipe;
-  const { name, heights } = focus === 'one-solid' ? block(recipe) : cubeModel(random, difficulty);
+  const { name, heights, tint } = focus === 'one-solid' ? block(recipe) : cubeModel(random, difficulty);
   const side: ShownSide = difficulty === 1 ? 'front' : random.pick(SIDES);
   const view = viewOf(heights, side);
-  const figure: Figure = { kind: 'cubes', heights, eye: side };
+  const figure: Figure = { kind: 'cubes', heights, tint, eye: side };
   const columns = columnsOf(view);
-  return { name, heights, side, from: SIDE_NAMES[side], view, figure, columns, cubes: total(heights.flat()) };
+  return { name, heights, tint, side, from: SIDE_NAMES[side], view, figure, columns, cubes: total(heights.flat()) };
 }
 
 type Scene = ReturnType<typeof scene>;
@@ -118,21 +115,21 @@ const squaresSeen = skill('squares-seen', (recipe) => {
     figure,
     answer: amount(total(columns), drawn('square')),
     traps: [trap(countsHiddenCubes, cubes)],
-    steps: [countColumns(seen), columns.length > 1 && countFirstColumn(seen), countSquares(seen)],
+    steps: [countColumns(seen), countFirstColumn(seen), countSquares(seen)],
     solvedFigure: { kind: 'row', figures: [figure, view], between: '→' },
     explanation: t`从${from}看，${describeView(view)}，一共${total(columns)}个。 | From ${from} you see ${describeView(view)}. That makes ${total(columns)} square(s).`,
   };
 });
 
 const whichSide = skill('which-side', (recipe) => {
-  const { heights } = scene(recipe);
+  const { heights, tint } = scene(recipe);
   const side = recipe.random.pick(SIDES);
   const view = viewOf(heights, side);
   const fromFront = total(columnsOf(viewOf(heights, 'front')));
   const fromSide = (named: ShownSide) => t`从${SIDE_NAMES[named]}看 | From ${SIDE_NAMES[named]}`;
   return {
     prompt: t`箭头指的图形，是从哪个方向看这个物体得到的？ | Where must you look from to see the flat shape after the arrow?`,
-    figure: { kind: 'row', figures: [{ kind: 'cubes', heights }, view], between: '→' },
+    figure: { kind: 'row', figures: [{ kind: 'cubes', heights, tint }, view], between: '→' },
     answer: oneOf(SIDES.map(fromSide), fromSide(side)),
     traps: SIDES.map((other) => trap(viewsWrongSide, fromSide(other))),
     steps: [
