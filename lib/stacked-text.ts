@@ -1,8 +1,6 @@
-export type Piece = string | { top: string; bottom: string };
+import { FRACTION } from '@/shared/written-fraction';
 
-/** A number, a blank to fill, or a letter that stands alone, so that "km/h" is left as it is. */
-const TERM = String.raw`\d+(?:\.\d+)?|[□?？]|[(（]\s*[)）]|\b[abcnxy]\b`;
-const FRACTION = new RegExp(`((?:${TERM})/(?:${TERM}))`);
+export type Piece = string | { top: string; bottom: string };
 
 /** A line break, or what must stay on one line: a fraction, a Latin word or one other character, with its punctuation. */
 const WORD = new RegExp(
@@ -13,7 +11,6 @@ const WORD = new RegExp(
 function toPieces(word: string): Piece[] {
   if (word === '\n') return [];
   return word.split(FRACTION).flatMap((part, index, parts): Piece[] => {
-    // Splitting on a group leaves the fractions at the odd places.
     if (index % 2 === 0) return part ? [index < parts.length - 1 ? part.trimEnd() : part] : [];
     const [top = '', bottom = ''] = part.split('/');
     return [{ top, bottom }];

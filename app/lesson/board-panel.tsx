@@ -17,7 +17,7 @@ import type { LessonPart } from '@/shared/enums';
 import { VerdictStamp } from './verdict-stamp';
 
 /** The figure takes the room that the writing leaves, within these heights. Past the least, the board scrolls. */
-const FIGURE_HEIGHTS = { least: 104, leastHandsOn: 190, most: 180, mostEnlarged: 360 };
+const FIGURE_HEIGHTS = { least: 128, leastHandsOn: 190, most: 180, mostEnlarged: 360 };
 const MARGINS = { narrow: 36, wide: 84 };
 
 interface BoardPanelProps {

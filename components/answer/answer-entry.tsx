@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextBox } from '@/components/ui/text-field';
@@ -24,6 +25,10 @@ export function AnswerEntry({ input, value, onChange, onSubmit, isCompact }: Ans
   const { t } = useTranslation();
   const { isShort } = useScreenSize();
   const readOut = useReadToYoungChild();
+
+  // The drawing pad can make two edits before the next render.
+  const latest = useRef(value);
+  useEffect(() => void (latest.current = value), [value]);
 
   function pick(picked: string, label: string) {
     onChange(picked);
@@ -63,7 +68,7 @@ export function AnswerEntry({ input, value, onChange, onSubmit, isCompact }: Ans
           <View className="flex-row">
             <AnswerBox value={value} onChange={onChange} onSubmit={onSubmit} suffix={input.suffix} />
           </View>
-          <Keypad keys={input.keys} onEdit={(edit) => onChange(edit(value))} />
+          <Keypad keys={input.keys} onEdit={(edit) => onChange((latest.current = edit(latest.current)))} />
         </View>
       );
   }

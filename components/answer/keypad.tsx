@@ -75,7 +75,13 @@ export const Keypad = memo(function Keypad({ keys, onEdit }: KeypadProps) {
         <View className="flex-1">
           <DigitPad onDigits={type} onUndo={erase} />
         </View>
-        <View className="w-12">{modeKey}</View>
+        <View className="w-12 gap-1.5">
+          {modeKey}
+          {keys
+            .filter((key) => key !== '.')
+            .slice(0, 1)
+            .map(characterKey)}
+        </View>
       </View>
     );
   }

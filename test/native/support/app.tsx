@@ -22,6 +22,8 @@ export function setUpPhone() {
   beforeEach(() => Promise.all([AsyncStorage.clear(), tokenStore.clear()]));
 
   function open() {
+    // A real server answers when it likes, outside any `act`.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     const App = startApp({ apiAddress: server.url });
     render(<App />);
   }
