@@ -9,6 +9,8 @@ export function plainText(text: string): string {
   return (
     text
       .replace(/[¼-¾⅐-⅞]/g, ' $&')
+      // A Chinese comma ends a clause (接近400，400 × 7), unless the digits around it can only be one number.
+      .replace(/(?<=\d)，(?=[1-9]|0(?!\d\d))(?!(?<=^\d\d?，)\d{3}$)/g, ', ')
       // NFKC would turn 3² into 32.
       .replace(/[^²³]+/g, (part) => part.normalize('NFKC'))
       .replace(/[\u200b-\u200f\u2060\ufe0f\ufeff]/g, '')
@@ -47,6 +49,16 @@ export const pattern =
       String.raw({ raw }, ...parts.map((part) => `(?:${typeof part === 'string' ? part : part.source})`)),
       flags,
     );
+
+export type Rewrite = [shape: RegExp, replacement: string | ((written: string, ...groups: string[]) => string)];
+
+/** Applies each rewrite to what the one before it left. */
+export const rewrite = (text: string, rewrites: readonly Rewrite[]) =>
+  rewrites.reduce(
+    (done, [shape, replacement]) =>
+      typeof replacement === 'string' ? done.replace(shape, replacement) : done.replace(shape, replacement),
+    text,
+  );
 
 /** "1,050,000" without its commas. */
 export const withoutDigitGroups = (text: string) =>

@@ -48,13 +48,15 @@ function isTrue({ sides, result, remainder }: Statement): boolean | null {
   return units.some((unit) => allEqual(known.map((side) => valueIn(unit, side))));
 }
 
-/** Words carry the sum on beyond what was read: "half of 8 = 4", 12的3倍等于36. */
+const OPERATION = /[-+×÷*/加减乘]|除以|\b(?:plus|minus|times)/;
+const STARTS_EARLIER = pattern()`(?:${OPERATION}|[∠角]|\b(?:angle|by|twice|double)|\d ?(?:[的个和]|and|of)|(?<!=\d*)\d(?= $)) ?$`;
+const GOES_ON = pattern()`^ ?(?:${OPERATION}|\.\.|(?:的|of )\d)`;
+
+/** Words carry the sum on beyond what was read: "half of 8 = 4", 17÷5=3，还剩2. */
 const isFragment = ({ before, written, after }: Mention<Statement>) =>
-  (written.includes('÷') && /^[^.。]{0,16}(?:剩|多|left)/.test(after)) ||
-  /(?:[-+×÷*/加减乘∠角]|除以|\d ?(?:的|个|和|and|of)|(?<!=\d*)\d (?=$)|\b(?:angle|plus|minus|times|by|twice|double)) ?$/.test(
-    before,
-  ) ||
-  /^ ?(?:[-+×÷*/加减乘]|除以|\.\.|(?:的|(?:plus|minus|times|of) )\d)/.test(after);
+  STARTS_EARLIER.test(before.slice(-20)) ||
+  GOES_ON.test(after) ||
+  (written.includes('÷') && /^[^.。]{0,16}(?:剩|多|left)/.test(after));
 
 /** Every finished sum in a text, with whether it is true. An estimate is not a sum. */
 export const findWorking = (text: string): Mention<Working>[] =>

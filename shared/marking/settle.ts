@@ -21,7 +21,7 @@ const DENIED = anyPattern([
 
 const BESIDE_THE_POINT = anyPattern([
   /\b(?:question|problem|step|page|lesson|level|grade|unit) #|#(?:st|nd|rd|th) (?:question|problem|step|time|try|grade)/,
-  /第#(?:[问课关]|单元)|#(?:年级|点[了钟]了)|等我?#|给我#|休息#|(?:错|试|说|算|做|想)了#了/,
+  /第#(?:[问课关]|单元)|#(?:年级|点[了钟]了)|等我?#|给我#|休息#|#都|(?:错|试|说|算|做|想)了#了/,
   /\b(?:give me|gimme|hold on|back in|brb|i tried|told you) #(?! and got)|# more (?:min|sec|tr[yi]|time|hint|question)/,
   /(?:\b(?:more|less|fewer|bigger|greater|smaller) than|\b(?:above|below|under|between)|大于|小于|不到|不止|^超过) ?#|比#[大小多少]$|#(?:几|多(?![少了])|来个)/,
 ]);
@@ -36,9 +36,11 @@ const OPERATION = /(?<![增参])[+×÷*加减乘除][上去以]?|\b(?:plus|minus
 const OPERAND = pattern()`\d\D{0,12}${OPERATION} ?#|#\D{0,12}${OPERATION} ?\d|#[加减乘除]`;
 
 const ASSERTED =
-  /(?:[=≈是为得共剩有选]|等于|得到|剩下|起来|\b(?:is|are|was|be|it'?s|that'?s|get|got|makes?|equals?|leaves|gives)|[答案]:) ?(?:an? |about |only )?#/;
+  /(?:[=≈是为得共剩有选]|等于|得到|剩下|起来|\b(?:is|are|was|be|it'?s|that'?s|get|got|makes?|equals?|leaves|gives)|答案:) ?(?:an? |about |only )?#/;
 const IN_PASSING =
-  /(?:\b(?:in|for|of|after|from|with|each|every|per|by|at|on|than|into|all|if)(?: the)?|[每把从第比]) ?#/;
+  /(?:\b(?:in|for|of|after|from|with|each|every|per|by|at|on|than|into|all|if)(?: the)?|[每把从第比角∠]) ?#/;
+/** A Chinese clause ends on its point: 有48个苹果可以装6盒. */
+const LEADS_UP = /#\D*[一-鿿](?<!不是)\d/;
 
 // These read the words between two mentions, or after the last.
 const CORRECTION = anyPattern([
@@ -50,7 +52,7 @@ const RETRACTION =
 const CONCLUSION = /所以|因此|答案|答:|结果|最后|\b(?:so|therefore|thus|answer)\b/;
 const REASON = /因为|验算|检验|\b(?:because|cause|cuz|coz|cos|bc|since)\b/;
 const BARE = /^(?:是|it'?s |it is )?#$/;
-const ALTERNATIVE = /或|还是|要么|也可能|也许|\b(?:or|maybe)\b|^[ ,、;?吗吧和跟与到至~]*是?$|^ to $|\band $/;
+const ALTERNATIVE = /或|还是|要么|也可能|也许|\b(?:or|maybe)\b|^(?:[ ,、;?吗吧和跟与到至~]+是?)?$|^ to $|\band $/;
 
 const fits = (shape: RegExp, mention: Mention<unknown>) => shape.test(clauseOf(mention));
 
@@ -102,7 +104,9 @@ export function settle<Value>(
   const claims = finalClaims(offered);
   const weigh = (mention: Mention<Value>) =>
     weightOf(mention.value) +
-    (isWorked(mention) || fits(ASSERTED, mention) ? 1 : -2 * Number(fits(IN_PASSING, mention)));
+    (isWorked(mention) || (fits(ASSERTED, mention) && !fits(LEADS_UP, mention))
+      ? 1
+      : -2 * Number(fits(IN_PASSING, mention)));
   const heaviest = Math.max(...claims.map(weigh));
   const index = claims.map(weigh).lastIndexOf(heaviest);
   const [previous, chosen, next] = [claims[index - 1], claims[index], claims[index + 1]];

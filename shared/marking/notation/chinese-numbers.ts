@@ -1,5 +1,5 @@
-import { formatValue, valueOf } from '@/shared/arithmetic';
-import { anyPattern, pattern } from '@/shared/plain-text';
+import { formatValue } from '@/shared/arithmetic';
+import { anyPattern, pattern, rewrite, type Rewrite } from '@/shared/plain-text';
 import { COUNTER } from '@/shared/units';
 import { parseChineseNumeral, withArabicDigits } from './parse-chinese-numeral';
 import { DECIMAL, GARBLED, LABEL, UNIT } from './vocabulary';
@@ -48,57 +48,52 @@ function inDigits(numeral: string, start: number, text: string): string {
     : digits;
 }
 
-/** Bankers' numerals are also parts of words (收拾, 队伍), so they count only beside another numeral or alone. */
-const withStandardNumerals = (text: string) =>
-  text
-    .replace(pattern('g')`${`[${VARIANTS}${STANDARD}万亿点]+`}`, (run, start: number) =>
-      run.length > 1 || !/[一-鿿]/.test(text.charAt(start - 1))
-        ? [...run].map((character) => STANDARD[VARIANTS.indexOf(character)] ?? character).join('')
-        : run,
-    )
-    .replace(/廿/g, '二十')
-    .replace(/卅/g, '三十')
-    .replace(/^点(?=[零一二三四五六七八九])/, '零点')
-    .replace(/(?<![我你他她咱们])俩/g, '两个')
-    .replace(/(?<![我你他她咱们])仨/g, '三个');
+const inStandardNumerals = (run: string) =>
+  [...run].map((character) => STANDARD[VARIANTS.indexOf(character)] ?? character).join('');
 
 /** Transcribers put spaces inside numbers: 四百 点 五. */
-const withoutStraySpaces = (text: string) =>
-  text
-    .replace(/ ?分 ?之 ?/g, '分之')
-    .replace(/ ?([点又]) ?/g, '$1')
-    .replace(/(?<=\d) (?=[百千万亿折成])/g, '')
-    .replace(pattern('g')`(?<!${FIGURE}|${PLACE})${WHOLE}(?: ${WHOLE})+`, (spaced) => {
-      const joined = spaced.replace(/ /g, '');
-      return /[十百千万亿]/.test(joined) && parseChineseNumeral(joined) ? joined : spaced;
-    });
+function closedUp(spaced: string): string {
+  const joined = spaced.replace(/ /g, '');
+  return /[十百千万亿]/.test(joined) && parseChineseNumeral(joined) ? joined : spaced;
+}
 
-const tenthsAsPercent = (tenths: string, hundredths = '0') =>
-  `${formatValue(valueOf(`${tenths}.${hundredths}`).mul(10))}%`;
+const SPELLINGS: Rewrite[] = [
+  // Bankers' numerals also end ordinary words (收拾, 队伍), so a lone one counts only where a word starts.
+  [new RegExp(`[${VARIANTS}${STANDARD}万亿点]{2,}|(?<![一-鿿])[${VARIANTS}]`, 'g'), inStandardNumerals],
+  [/廿/g, '二十'],
+  [/卅/g, '三十'],
+  [/^点(?=[零一二三四五六七八九])/, '零点'],
+  [/(?<![我你他她咱们])俩/g, '两个'],
+  [/(?<![我你他她咱们])仨/g, '三个'],
+  [TIMES_TABLE, '$1×$2=$3$4'],
+  [/ ?分 ?之 ?/g, '分之'],
+  [/ ?([点又]) ?/g, '$1'],
+  [/(\d) (?=[百千万亿折成])/g, '$1'],
+  [pattern('g')`(?<!${FIGURE}|${PLACE})${WHOLE}(?: ${WHOLE})+`, closedUp],
+  // Digits end where a word begins: 和25十分接近.
+  [/(\d)(?=[一二两三四五六七八九]|十(?![万亿\d])|[百千万]分?位)/g, '$1 '],
+];
 
-const withParts = (text: string) =>
-  text
-    .replace(/百分之?百/g, '100%')
-    .replace(pattern('g')`百分之(负?)(${DECIMAL})`, '$1$2%')
-    .replace(/个百分点/g, '%')
-    .replace(/[百千]?[千万亿](?=分之)/g, (places) => String(parseChineseNumeral(`一${places}`)))
-    .replace(pattern('g')`(?<![\d.])(${DECIMAL})分之(负?)(${DECIMAL})`, '$2$3/$1')
-    .replace(/(?<=\d)又(?=\d+\/)/g, ' ')
-    .replace(/(?<![\d.])(10|\d)\.?(\d)?折/g, (_, tenths: string, rest?: string) => tenthsAsPercent(tenths, rest))
-    .replace(/(?<![\d.])(10|\d)成(?![了为])([\d半])?/g, (_, tenths: string, rest?: string) =>
-      tenthsAsPercent(tenths, rest?.replace('半', '5')),
-    )
-    .replace(/(?<![\d.])(\d)\.(\d)成/g, '$1$2%')
-    .replace(/(?<![\d./])(\d{1,3}|半)打(?![错算字开])/g, (_, count: string) =>
-      String(count === '半' ? 6 : Number(count) * 12),
-    )
-    .replace(/打对折|^对折$|半折/g, '50%')
-    .replace(pattern('g')`(?<![\d./])(\d+)(${UNIT}|${COUNTER})半(?![径圆])`, '$1.5$2')
-    .replace(pattern('g')`(?<![另这那])一半|(?<![了大上下])半(?!圆)(?=${LABEL}|$)`, '1/2')
-    .replace(/(?:负的?|零下) ?(?=\d)/g, ' -');
+const tenthsAsPercent = (_: string, tenths: string, hundredths = '0') =>
+  `${Number(tenths) * 10 + Number(hundredths.replace('半', '5'))}%`;
+
+const PARTS_AND_SIGNS: Rewrite[] = [
+  [/百分之?百/g, '100%'],
+  [pattern('g')`百分之(负?)(${DECIMAL})`, '$1$2%'],
+  [/个百分点/g, '%'],
+  [/[百千]?[万亿](?=分之)|千(?=分之)/g, (places) => String(parseChineseNumeral(`一${places}`))],
+  [pattern('g')`(?<![\d.])(${DECIMAL})分之(负?)(${DECIMAL})`, '$2$3/$1'],
+  [/(\d)又(?=\d+\/)/g, '$1 '],
+  [/(?<![\d.])(10|\d)\.?(\d)?折(?![成线叠])/g, tenthsAsPercent],
+  [/(?<![\d.])(\d)\.(\d)成/g, tenthsAsPercent],
+  [/(?<![\d.])(10|\d)成(?![了为正反比])([\d半])?/g, tenthsAsPercent],
+  [/打对折|^对折$|半折/g, '50%'],
+  [/(?<![\d./])(\d{1,3}|半)打(?![错算字开\d])/g, (_, count) => String(count === '半' ? 6 : Number(count) * 12)],
+  [pattern('g')`(?<![\d./])(\d+)(${UNIT}|${COUNTER})半(?![径圆])`, '$1.5$2'],
+  [pattern('g')`(?<![另这那])一半|(?<![了大上下])半(?!圆)(?=${LABEL}|$)`, '1/2'],
+  [/(?:负的?|零下) ?(?=\d)/g, ' -'],
+];
 
 /** Rewrites Chinese number words in digits, and leaves the 一 of 想一想 alone. 三四十二 becomes "3×4=12". */
 export const withChineseNumbers = (text: string) =>
-  withParts(
-    withoutStraySpaces(withStandardNumerals(text).replace(TIMES_TABLE, '$1×$2=$3$4')).replace(NUMERAL, inDigits),
-  );
+  /[〇一-鿿]/.test(text) ? rewrite(rewrite(text, SPELLINGS).replace(NUMERAL, inDigits), PARTS_AND_SIGNS) : text;

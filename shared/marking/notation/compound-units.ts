@@ -1,23 +1,24 @@
 import Fraction from 'fraction.js';
 import { exactValue, formatValue } from '@/shared/arithmetic';
 import { pattern } from '@/shared/plain-text';
+import { CHINESE_PLACES } from '@/shared/speech/chinese-numerals';
+import { SCALES } from '@/shared/speech/english-numerals';
 import { convertNamed } from '@/shared/units';
 import { DECIMAL, LABEL, PLACE_VALUE, UNIT } from './vocabulary';
 
-const PART = pattern()`(${DECIMAL}) ?(${UNIT})`;
+const PART = pattern('g')`(${DECIMAL}) ?(${UNIT})`;
 const COMPOUND = pattern('g')`(?<![\d./])${PART}(?:(?: and |[ 又])?${PART})+`;
 /** The smaller unit goes unsaid in 三块五 and 一米七五. */
 const CLIPPED = pattern('g')`(?<![\d./])(\d+)([块元毛角米])(\d\d?)(?![\d./%]| ?${LABEL})`;
 
 const COUNTED_PLACE = pattern('g')`(?<![\d./])(\d+) ?(${PLACE_VALUE})`;
 const COUNTED_PLACES = pattern('g')`${COUNTED_PLACE}(?:(?:,? and |, ?|[ 和、加])?${COUNTED_PLACE})+`;
-/** Each at the index of its power of ten. */
-const PLACE_NAMES = [/一|one/, /十|ten/, /百|hundred/, /千|thousand/, /万/, /十万/, /million/];
+const PLACE_SIZES = new Map([...SCALES, ...CHINESE_PLACES, ['ten', 10], ['one', 1], ['一', 1]]);
 
 /** The size of what 个十 or "tens" counts. */
 export function sizeOfPlace(label: string): Fraction | null {
-  const power = PLACE_NAMES.findIndex((name) => name.test(label));
-  return power < 0 ? exactValue(label.slice(1)) : new Fraction(10 ** power);
+  const counted = label.replace(/^个|s$/, '');
+  return exactValue(String(PLACE_SIZES.get(counted) ?? counted));
 }
 
 const asSum = (written: string) =>
@@ -26,7 +27,7 @@ const asSum = (written: string) =>
     .join('+');
 
 function inFirstUnit(written: string): string {
-  const [first, ...others] = [...written.matchAll(pattern('g')`${PART}`)];
+  const [first, ...others] = [...written.matchAll(PART)];
   const [, amount = '', name = ''] = first ?? [];
   let total = new Fraction(amount);
   for (const [, smallAmount = '', smallName = ''] of others) {

@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 import { exactValue, formatValue } from '@/shared/arithmetic';
-import { anyPattern, anyPhrase, pattern } from '@/shared/plain-text';
+import { anyPattern, anyPhrase, pattern, rewrite, type Rewrite } from '@/shared/plain-text';
 import { englishOrdinal, SCALES, TENS, UNDER_TWENTY } from '@/shared/speech/english-numerals';
 import { AMOUNT, DECIMAL, UNIT } from './vocabulary';
 
@@ -76,41 +76,38 @@ const scaled = (written: string, amount: string, size: number) => {
   return value ? formatValue(value.mul(size)) : written;
 };
 
-/** "Two and a half million" is worked from the left, so its scale waits in capitals until the rest is in digits. */
-const withWaitingScales = (text: string) =>
-  text.replace(
-    pattern('g')`(?<=(?:half|quarters?|\bpoint(?: ${WORD}){1,6}) )(?:of )?(?:a )?(${SCALE})\b`,
-    (_, scale: string) => scale.toUpperCase(),
-  );
+/** A scale after a fraction or a decimal waits in capitals until that is in digits: "two and a half MILLION". */
+const LATE_SCALE = pattern('g')`(?<=(?:half|quarters?|\bpoint(?: ${WORD}){1,6}) )(?:of )?(?:a )?(${SCALE})\b`;
+const POINT = /(?:(?<!\d)(\d+) |\b(?<!(?:the|a|decimal|at|to) ))(?:point|dot)((?: (?:\d+|oh?)\b)+)/g;
+const FRACTION = pattern('g')`(?<![\d./])\b(\d+|an?)[ -](?:1[ -](?=${SCALE})|([2-9]0)[ -])?(${PART})(s?)\b`;
+const HALF = pattern('g')`\bhalf\b(?<!\b(?:in|the|other|first|second|each) half)(?: an?(?= ${UNIT}| dozen))?`;
+const AND_A_HALF = pattern('g')`(?:\ban?|(?<![\d./])(\d+)) (${UNIT}|dozen) and (\d+/\d+)(?! ?${UNIT})`;
+const BEFORE_A_SIGN = /^|[,.:=(] ?|\b(?:is|was|it'?s|be|equals|g[eo]t|think|maybe|so|or|and|to|at|times|plus|by) /;
+
+const PARTS_AND_SIGNS: Rewrite[] = [
+  [POINT, (_, whole = '0', places) => `${whole}.${places.replace(/oh?/g, '0').replace(/ /g, '')}`],
+  [FRACTION, asFraction],
+  [HALF, '1/2'],
+  [AND_A_HALF, (_, whole = '1', unit, part) => `${whole} ${part} ${unit}`],
+  [/\ban (?=hour\b)/g, '1 '],
+  [/(?<=\d) ?pi\b/g, 'π'],
+  [/(?<=\d) (?:over|out of) (?=\d)/g, '/'],
+  [/(?<![\d./])(\d+) and (?=\d+\/\d)/g, '$1 '],
+  [/(\/\d+)(?:th|rd)s?\b/g, '$1'],
+  [
+    pattern('g')`(${AMOUNT}) ([A-Z]+)`,
+    (written, amount, scale) => scaled(written, amount, SIZES.get(scale.toLowerCase()) ?? 1),
+  ],
+  [pattern('g')`(${AMOUNT})k\b`, (written, amount) => scaled(written, amount, 1000)],
+  [pattern('g')`(?:(${AMOUNT})|\ba) dozens?\b`, (written, amount = '1') => scaled(written, amount, 12)],
+  [/(?<=\d) ?per ?cent(?:age)?s?\b/g, '%'],
+  [pattern('g')`(?:\bnegative |minus (?<=${BEFORE_A_SIGN}minus ))(?=\.?\d)`, '-'],
+  [pattern('g')`(${AMOUNT}(?: ?${UNIT})?) below 0`, '-$1'],
+];
 
 /** Rewrites English number words in digits, and leaves the "one" of "this one" alone. The text is in lower case. */
-export const withEnglishNumbers = (text: string) =>
-  withWaitingScales(text)
-    .replace(NUMERAL, inDigits)
-    .replace(
-      /(?:(?<!\d)(\d+) |\b(?<!(?:the|a|decimal|at|to) ))(?:point|dot)((?: (?:\d+|oh?)\b)+)/g,
-      (_, whole = '0', places: string) => `${whole}.${places.replace(/oh?/g, '0').replace(/ /g, '')}`,
-    )
-    .replace(pattern('g')`(?<![\d./])\b(\d+|an?)[ -](?:1[ -](?=${SCALE})|([2-9]0)[ -])?(${PART})(s?)\b`, asFraction)
-    .replace(pattern('g')`(?<!\b(?:in|the|other|first|second|each) )\bhalf\b(?: an?(?= ${UNIT}| dozen))?`, '1/2')
-    .replace(
-      pattern('g')`(?:\ban?|(?<![\d./])(\d+)) (${UNIT}|dozen) and (\d+/\d+)(?! ?${UNIT})`,
-      (_, whole = '1', unit: string, part: string) => `${whole} ${part} ${unit}`,
-    )
-    .replace(/\ban (?=hour\b)/g, '1 ')
-    .replace(pattern('g')`(${AMOUNT})k\b`, (written, amount: string) => scaled(written, amount, 1000))
-    .replace(/(?<=\d) ?pi\b/g, 'π')
-    .replace(/(?<=\d) (?:over|out of) (?=\d)/g, '/')
-    .replace(/(?<![\d./])(\d+) and (?=\d+\/\d)/g, '$1 ')
-    .replace(/(?<=\/\d+)(?:th|rd)s?\b/g, '')
-    .replace(pattern('g')`(${AMOUNT}) ([A-Z]+)`, (written, amount: string, scale: string) =>
-      scaled(written, amount, SIZES.get(scale.toLowerCase()) ?? 1),
-    )
-    .replace(pattern('g')`(?:(${AMOUNT})|\ba) dozens?\b`, (written, amount = '1') => scaled(written, amount, 12))
-    .replace(/(?<=\d) ?(?:per ?cent(?:age)?s?\b|%)/g, '%')
-    .replace(
-      /\bnegative (?=\.?\d)|minus (?=\.?\d)(?<=(?:^|[,.:=(] ?|\b(?:is|was|it'?s|be|equals|g[eo]t|think|maybe|so|or|and|to|at|times|plus|by) )minus )/g,
-      '-',
-    )
-    .replace(pattern('g')`(${AMOUNT}(?: ?${UNIT})?) below 0`, '-$1')
-    .toLowerCase();
+export function withEnglishNumbers(text: string): string {
+  if (!/[a-z]/.test(text)) return text;
+  const numerals = text.replace(LATE_SCALE, (_, scale: string) => scale.toUpperCase()).replace(NUMERAL, inDigits);
+  return rewrite(numerals, PARTS_AND_SIGNS).toLowerCase();
+}
