@@ -1,114 +1,81 @@
 import { revealsAnswer } from '@/server/guard';
 import type { Answer } from '@/shared/answer';
-import type { Figure } from '@/shared/figures';
-import type { Problem, Trap } from '@/shared/item';
-import { inLanguage, LANGUAGES, type Language } from '@/shared/language';
+import type { Problem } from '@/shared/item';
+import { inLanguage, LANGUAGES } from '@/shared/language';
 import { chineseNumeral, englishNumeral } from '@/shared/speech';
 import { bareAnswer } from './check-answer';
 import { faultIf, type Fault } from './fault';
-import { printedOn } from './printed-on';
-import { figureAtStep } from './samples';
-
-/** Something said or shown while an answer is pending. */
-interface Line {
-  slot: string;
-  language: Language;
-  reply: string;
-  answer: Answer;
-  /** What the child can already see. */
-  problem: string;
-}
+import { pendingLines, type Line } from './pending-lines';
 
 const NUMERALS = { zh: chineseNumeral, en: englishNumeral };
-const FEWEST_SIGHTINGS = 3;
+const SIGHTINGS_OF_A_HABIT = 5;
+const SIGHTINGS_OF_A_FIXED_LINE = 3;
 
-/** A child who can see 4/12 can see a 4 and a 12. */
-const withFractionParts = (seen: string) => `${seen}\n${seen.match(/\d+(?=\/)|(?<=\/)\d+/g)?.join('; ') ?? ''}`;
+const flattened = (text: string) =>
+  text
+    .toLowerCase()
+    .replace(/[十百千万]+分?位/g, '')
+    .replace(/两/g, '二');
 
-function linesIn(whole: Problem, language: Language): Line[] {
-  const { prompt, figure, traps, steps } = whole;
-  const printed = (shown?: Figure) => (shown ? printedOn(shown, language) : '');
-  const said = (answer: Answer, seen: string[], slots: Record<string, string | undefined>) =>
-    Object.entries(slots).flatMap(([slot, reply]) =>
-      reply ? { slot, language, reply, answer, problem: withFractionParts(seen.join('\n')) } : [],
-    );
-  const asked = (sprung: Trap[] = []) =>
-    Object.fromEntries(sprung.map(({ misconceptionId, ask }) => [`The question of ${misconceptionId}`, ask[language]]));
-  const question = [prompt[language], printed(figure)];
-
-  const inSteps = steps.flatMap((step, index) => {
-    const before = steps.slice(0, index).flatMap(({ ask, writes }) => [ask[language], inLanguage(writes, language)]);
-    const name = index === steps.length - 1 ? 'the last step' : `step ${index + 1}`;
-    const opening = {
-      [`The question of ${name}`]: step.ask[language],
-      [`The figure of ${name}`]: printed(step.figure),
-    };
-    const help = {
-      [`The nudge of ${name}`]: step.hints[0][language],
-      [`The pointer of ${name}`]: step.hints[1][language],
-      [`The simpler question of ${name}`]: step.simpler?.ask[language],
-      [`The spoken figure of ${name}`]: step.figure?.spoken?.[language],
-      ...asked(step.traps),
-    };
-    const seen = [...question, ...before];
-    const pending = index === steps.length - 1 ? [step.answer] : [step.answer, whole.answer];
-    return pending.flatMap((answer) => [
-      // A question may well name its own options: "Too high, or too low?"
-      ...(answer.kind === 'choice' || answer.kind === 'comparison' ? [] : said(answer, seen, opening)),
-      ...said(answer, [...seen, step.ask[language], printed(figureAtStep(whole, index))], help),
-    ]);
-  });
-  return [
-    ...said(whole.answer, question, { 'The spoken figure': figure?.spoken?.[language], ...asked(traps) }),
-    ...inSteps,
-  ];
-}
-
-const linesOf = (problems: Problem[]) =>
-  problems.flatMap((problem) => LANGUAGES.flatMap((language) => linesIn(problem, language)));
-
-/** Spares the guard, which is slow, the lines that plainly hold neither the option nor the whole number. */
-function mayHoldAnswer({ reply, answer, language }: Line): boolean {
-  const holds = (text: string) =>
-    reply
-      .toLowerCase()
-      .replace(/[十百千万]+分?位/g, '')
-      .replace(/两/g, '二')
-      .includes(text.toLowerCase().replace(/两/g, '二'));
+/** Spares the guard, which is slow, the lines that plainly hold neither the option nor the number. */
+function mayHold({ reply, language }: Line, answer: Answer): boolean {
+  const holds = (text: string) => flattened(reply).includes(flattened(text));
   if (answer.kind === 'choice') return holds(inLanguage(answer.options[answer.correct]?.label ?? '', language));
-  if (answer.kind !== 'number' || /\D/.test(answer.value)) return true;
+  if (answer.kind !== 'number') return /\d/.test(reply);
+  if (/\D/.test(answer.value)) return /\d[./%]|[半点]|分之|half|point/.test(reply);
   return reply.split(/\D/).includes(answer.value) || holds(NUMERALS[language](Number(answer.value)));
 }
 
-const leaks = (line: Line) => mayHoldAnswer(line) && revealsAnswer(line);
+/** A child who can see 4/12 or 4.5 can see a 4. */
+const withTheirParts = (seen: string) => `${seen}\n${seen.match(/\d+(?=[./]\d)|(?<=\d[./])\d+/g)?.join('; ') ?? ''}`;
 
-const shapeOf = ({ reply }: Line) => reply.replace(/\d+/g, '0');
+const leaked = (line: Line) =>
+  line.pending.find(
+    (answer) =>
+      mayHold(line, answer) &&
+      revealsAnswer({ reply: line.reply, answer, problem: withTheirParts(line.seen.join('\n')) }),
+  );
 
-/** How often the lines give an answer away, counting each once though two answers may be pending. */
-function leakRate(lines: Line[]): { seen: number; rate: number } {
-  const occasion = ({ reply, problem }: Line) => reply + problem;
-  const leaking = new Set(lines.filter(leaks).map(occasion));
-  return { seen: lines.length, rate: leaking.size / new Set(lines.map(occasion)).size };
-}
+const linesOf = (problem: Problem) => LANGUAGES.flatMap((language) => pendingLines(problem, language));
+const placeOf = ({ slot, language }: Line) => slot + language;
+const wordingOf = (line: Line) => placeOf(line) + line.reply.replace(/\d+/g, '0');
 
 /**
- * A hint about tens holds the answer by chance when the answer is 10. So a suspect line is tried against more of the
- * generator's problems, and is a fault when its place leaks with most numbers, or its very wording with all.
+ * A hint about tens holds the answer by chance when the answer is 10. So a line that leaks is cleared by the same
+ * wording with other numbers and no leak. One that stays uncleared through `more` problems is a fault if it keeps
+ * coming back, or if the lines in its place, whose names and things vary, mostly leak too.
  */
-export function checkLeaks(problems: Problem[], drawMore: () => Problem[]): Fault[] {
-  const leaking = linesOf(problems).filter(leaks);
-  const suspects = [...new Map(leaking.map((line) => [line.slot + shapeOf(line), line])).values()];
-  const evidence = suspects.length > 0 ? linesOf(drawMore()) : [];
-  const rateBySlot = new Map<string, ReturnType<typeof leakRate>>();
-  return suspects.flatMap((suspect) => {
-    const { slot, language, reply, answer } = suspect;
-    const inSlot = evidence.filter((line) => line.slot === slot && line.language === language);
-    const place = rateBySlot.get(slot + language) ?? leakRate(inSlot);
-    rateBySlot.set(slot + language, place);
-    const wording = leakRate(inSlot.filter((line) => shapeOf(line) === shapeOf(suspect)));
-    const isHabitual =
-      (place.seen >= FEWEST_SIGHTINGS && place.rate > 0.6) ||
-      (wording.seen >= 2 * FEWEST_SIGHTINGS && wording.rate === 1);
-    return faultIf(isHabitual, `${slot} gives a pending answer`, `${bareAnswer(answer)} in: ${reply}`);
+export function checkLeaks(problems: Problem[], more: Iterable<Problem>): Fault[] {
+  const cleared = new Set<string>();
+  const leaks: Line[] = [];
+  const cleanLines = new Map<string, number>();
+  const look = (line: Line) => {
+    if (leaked(line)) return leaks.push(line);
+    cleared.add(wordingOf(line));
+    return cleanLines.set(placeOf(line), (cleanLines.get(placeOf(line)) ?? 0) + 1);
+  };
+  const leaksLike = (line: Line, kind: (line: Line) => string) => leaks.filter((other) => kind(other) === kind(line));
+  const cleanBeside = (line: Line) => cleanLines.get(placeOf(line)) ?? 0;
+
+  problems.flatMap(linesOf).forEach(look);
+  const firstLeaks = [...leaks];
+  const suspects = () => firstLeaks.filter((line) => !cleared.has(wordingOf(line)));
+  for (const problem of suspects().length > 0 ? more : []) {
+    const places = new Set(suspects().map(placeOf));
+    if (places.size === 0) break;
+    linesOf(problem)
+      .filter((line) => places.has(placeOf(line)))
+      .forEach(look);
+  }
+
+  return suspects().flatMap((line) => {
+    const [inPlace, inWording] = [leaksLike(line, placeOf), leaksLike(line, wordingOf)];
+    const variants = new Set(inWording.map(({ reply }) => reply)).size;
+    const isFault =
+      (inPlace.length >= SIGHTINGS_OF_A_HABIT && inPlace.length > 1.5 * cleanBeside(line)) ||
+      variants >= SIGHTINGS_OF_A_HABIT ||
+      (variants === 1 && inWording.length >= SIGHTINGS_OF_A_FIXED_LINE);
+    const answer = isFault && leaked(line);
+    return faultIf(answer, `${line.slot} gives a pending answer`, answer && `${bareAnswer(answer)} in: ${line.reply}`);
   });
 }

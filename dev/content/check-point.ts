@@ -73,7 +73,7 @@ function checkGenerator(point: MathsPoint, generator: Generator, problems: Probl
   return [
     ...problems.flatMap(checkProblem),
     ...faultIf(isUnbroken, 'A skill or story needs at least two steps'),
-    ...checkLeaks(problems, () => samplesOf(point, generator, EVIDENCE_SAMPLES, EVIDENCE_SEED)),
+    ...checkLeaks(problems, samplesOf(point, generator, EVIDENCE_SAMPLES, EVIDENCE_SEED)),
   ];
 }
 
@@ -92,7 +92,7 @@ export function checkPoint(point: MathsPoint, samples: number): string[] {
   const all: Problem[] = [];
   const inGenerators = point.generators.flatMap((generator) =>
     report(`${point.id}/${generator.id}`, () => {
-      const problems = samplesOf(point, generator, samples);
+      const problems = [...samplesOf(point, generator, samples)];
       all.push(...problems);
       return checkGenerator(point, generator, [...new Map(problems.map((problem) => [problem.id, problem])).values()]);
     }),

@@ -1,14 +1,13 @@
 import { findMisconception } from '@/content/maths/misconceptions/catalogue';
 import type { Answer } from '@/shared/answer';
 import { evaluate, exactValue, parseExpression } from '@/shared/arithmetic';
-import { figureParts, isHandsOn } from '@/shared/figures';
 import type { ExplainBack, Problem, Step } from '@/shared/item';
 import { inLanguage, LANGUAGES, type Bilingual, type Wording } from '@/shared/language';
 import { checkWorking, markAnswer } from '@/shared/marking';
 import { bareAnswer, checkAnswer } from './check-answer';
+import { checkFigures } from './check-figures';
 import { checkLength, checkSameNumbers, checkWords } from './check-words';
 import { faultIf, hasRepeats, type Fault } from './fault';
-import { figureAtStep } from './samples';
 
 const LENGTHS = { prompt: 125, ask: 70, hint: 55, boardLine: 36, explanation: 220 };
 
@@ -47,12 +46,7 @@ export const checkExplainBack = ({ keyIdeas }: ExplainBack): Fault[] => [
   ...keyIdeas.flatMap(({ idea, cues }) => checkCues(idea, cues)),
 ];
 
-function checkStep(step: Step, index: number, problem: Problem): Fault[] {
-  const { ask, answer, traps, writes, hints, simpler, handsOn } = step;
-  const figure = figureAtStep(problem, index);
-  const lights = [step, ...hints].flatMap((lit) => lit.lights ?? []);
-  const parts = figure && lights.length > 0 ? figureParts(figure) : [];
-  const unknown = lights.filter((light) => !parts.includes(light));
+function checkStep({ ask, answer, traps, writes, hints, simpler }: Step): Fault[] {
   return [
     ...checkAnswer(answer, traps),
     ...(simpler ? checkAnswer(simpler.answer) : []),
@@ -67,8 +61,6 @@ function checkStep(step: Step, index: number, problem: Problem): Fault[] {
       ask.zh,
     ),
     ...faultIf(hasRepeats([ask.zh, ...hints.map(({ zh }) => zh)]), 'A hint repeats the other, or the question', ask.zh),
-    ...faultIf(unknown.length > 0, 'A light names no part of the figure', `${unknown} in ${figure?.kind}`),
-    ...faultIf(handsOn && !(figure && isHandsOn(figure)), 'The figure cannot be handled', ask.zh),
   ];
 }
 
@@ -100,6 +92,7 @@ export function checkProblem(problem: Problem): Fault[] {
     ...allTraps.flatMap(({ misconceptionId }) =>
       faultIf(!findMisconception(misconceptionId), "A misconception is not in the point's list", misconceptionId),
     ),
-    ...steps.flatMap((step, index) => checkStep(step, index, problem)),
+    ...steps.flatMap(checkStep),
+    ...checkFigures(problem),
   ];
 }

@@ -5,8 +5,12 @@ import { faultIf, type Fault } from './fault';
 const HAN = /\p{Script=Han}/u;
 const QUOTED = /“[^”]*”|"[^"]*"|\([^)]*\)/g;
 const DEBRIS = /undefined|NaN|Infinity|\[object|null|\d\.\d*(0{6}|9{6})\d|\d\.\d{9}|\(e?s\)|a\(n\)|\{\w*\/\w*\}|\|/;
-const ENDS_IN_S_ALONE =
-  /^(\w+ss|\w+us|\w+wards|[ia]s|[wh]as|its|h?is|this|always|times|(mak|go|do|giv|leav|tak|com|becom|mov|li|us|reach|match|divid|chang|plac|shar|continu|replac|ris|pass|cross)es|(equal|mean|stay|stand|show|count|hold|need|fit|cost|weigh|get|keep|sit|tell|belong|appear|remain|turn|join|add|start|end|point|say|win|look|work|follow|mark|meet|see|represent)s)$/;
+const VERBS = `add appear become begin belong bring change come continue cost count cross divide do end equal fit follow get
+  give go grow hold join keep leave lie look make mark match mean meet move need pass place point reach remain replace
+  represent rise say see share show sit split stand start stay take tell turn use weigh win work`;
+const ENDS_IN_S_ALONE = new RegExp(
+  `^(\\w+(ss|us|wards)|[ia]s|[wh]as|its|t?his|always|times|(${VERBS.split(/\s+/).join('|')})e?s)$`,
+);
 const WRONG_ARTICLE = /\b[Aa] (8|1[18]\b|apple|orange|egg|eraser|acute|obtuse|odd|even|angle|hour)/;
 
 function hasWrongPlural(english: string): boolean {

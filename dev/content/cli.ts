@@ -21,7 +21,7 @@ const language = LANGUAGES.find((known) => known === values.print);
 
 if (language) {
   for (const point of points) {
-    const problems = point.generators.flatMap((generator) => samplesOf(point, generator, 1, Number(values.seed)));
+    const problems = point.generators.flatMap((generator) => [...samplesOf(point, generator, 1, Number(values.seed))]);
     for (const problem of problems) console.log(printProblem(problem, language));
   }
 } else {
