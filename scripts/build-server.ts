@@ -19,6 +19,7 @@ runProgram(async () => {
     target: 'node20',
     format: 'esm',
     packages: 'external',
+    sourcemap: true,
     metafile: true,
   });
   const strays = Object.keys(metafile.inputs).filter((file) => !PRODUCT_SOURCE.test(file));

@@ -3,7 +3,7 @@ import type { MasteryLevel } from './enums';
 const MASTERED_PERCENT = 80;
 const SHAKY_PERCENT = 50;
 /** One quiz or one practice is enough to change a standing; one stray problem is not. */
-const ENOUGH_PROBLEMS = 5;
+export const ENOUGH_PROBLEMS = 5;
 
 export interface Tally {
   right: number;

@@ -36,8 +36,10 @@ function familyConditions(links: Link[], accountId: string): Map<string, SQL> {
   return conditions;
 }
 
+const isHash = (column: string) => column.endsWith('_hash');
+
 const withoutHashes = (row: object) =>
-  Object.fromEntries(Object.entries(row).filter(([column]) => !column.endsWith('_hash')));
+  Object.keys(row).some(isHash) ? Object.fromEntries(Object.entries(row).filter(([column]) => !isHash(column))) : row;
 
 async function familyTables(db: Database, accountId: string): Promise<FamilyExport['tables']> {
   const tables: FamilyExport['tables'] = {};

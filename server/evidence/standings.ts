@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gte, inArray, lte, max, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import { findKnowledgePoint } from '@/content/catalogue';
 import type { KnowledgePoint } from '@/content/course';
 import { evidence } from '@/drizzle/schema/evidence';
@@ -6,7 +6,7 @@ import type { Database } from '@/server/database/connection';
 import type { Store } from '@/server/services';
 import { DAY, shifted } from '@/server/time';
 import type { EvidenceSource } from '@/shared/enums';
-import { standingFrom, weakestFirst, type Standing, type Tally } from '@/shared/mastery';
+import { ENOUGH_PROBLEMS, standingFrom, weakestFirst, type Standing, type Tally } from '@/shared/mastery';
 
 /** `source` is where the latest evidence came from. */
 export type SourcedStanding = Standing & { source: EvidenceSource };
@@ -15,30 +15,34 @@ export type PointStanding = SourcedStanding & { point: KnowledgePoint };
 /** Long enough to span the summer holiday. A point untouched for longer says little about the child today. */
 const WEAKNESS_MEMORY = 90 * DAY;
 
-const sittingsNewestFirst = (db: Database, childId: string, pointIds: string[] | SQLWrapper, asOf?: Date) =>
-  db
-    .select({
-      pointId: evidence.knowledgePointId,
-      source: evidence.source,
-      right: sql`count(*) filter (where ${evidence.outcome} = 'alone')`.mapWith(Number),
-      total: count(),
-    })
-    .from(evidence)
-    .where(
-      and(
-        eq(evidence.childId, childId),
-        inArray(evidence.knowledgePointId, pointIds),
-        asOf && lte(evidence.createdAt, asOf),
-      ),
-    )
-    .groupBy(evidence.knowledgePointId, evidence.sourceId, evidence.source)
-    .orderBy(desc(max(evidence.createdAt)), desc(max(evidence.id)));
+type SittingTally = Pick<SourcedStanding, 'source' | 'right' | 'total'> & { pointId: string };
+
+/** Reads only the sittings that hold each point's last few problems, so the length of the history costs nothing. */
+async function sittingsNewestFirst(db: Database, childId: string, pointIds: string[], asOf?: Date) {
+  const { rows } = await db.execute<SittingTally>(sql`
+    select point as "pointId", sitting.source, sitting."right", sitting.total
+    from unnest(${sql.param([...new Set(pointIds)])}::text[]) point,
+    lateral (
+      select distinct source_id from (
+        select source_id from ${evidence}
+        where child_id = ${childId} and knowledge_point_id = point and created_at <= ${asOf ?? 'infinity'}
+        order by created_at desc, id desc limit ${ENOUGH_PROBLEMS}
+      ) problems
+    ) latest,
+    lateral (
+      select source, count(*) filter (where outcome = 'alone')::int as "right", count(*)::int as total,
+             max(created_at) as ended_at, max(id) as last_id
+      from ${evidence} where source_id = latest.source_id and knowledge_point_id = point group by source
+    ) sitting
+    order by ended_at desc, last_id desc`);
+  return rows;
+}
 
 /** Only a problem solved alone counts as right. A point without evidence has no entry. */
 export async function standingsOf(
   db: Database,
   childId: string,
-  pointIds: string[] | SQLWrapper,
+  pointIds: string[],
   asOf?: Date,
 ): Promise<Map<string, SourcedStanding>> {
   const histories = new Map<string, { source: EvidenceSource; sittings: Tally[] }>();
@@ -54,11 +58,12 @@ export async function standingsOf(
 
 /** The recent points that are weak or shaky, weakest first. */
 export async function weakPoints({ db, clock }: Store, childId: string): Promise<PointStanding[]> {
-  const recentPointIds = db
-    .select({ id: evidence.knowledgePointId })
+  const recent = await db
+    .selectDistinct({ id: evidence.knowledgePointId })
     .from(evidence)
     .where(and(eq(evidence.childId, childId), gte(evidence.createdAt, shifted(clock.now(), -WEAKNESS_MEMORY))));
-  return [...(await standingsOf(db, childId, recentPointIds))]
+  const pointIds = recent.map(({ id }) => id);
+  return [...(await standingsOf(db, childId, pointIds))]
     .flatMap(([id, standing]) => {
       const point = findKnowledgePoint(id);
       return point && standing.level !== 'mastered' ? [{ ...standing, point }] : [];

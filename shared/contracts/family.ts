@@ -36,7 +36,7 @@ export type ChildDay = z.infer<typeof ChildDay>;
 export const FamilyExport = z.object({
   exportedAt: z.iso.datetime(),
   notice: z.string(),
-  tables: z.record(z.string(), z.array(z.record(z.string(), z.unknown()))),
+  tables: z.record(z.string(), z.array(z.unknown())),
 });
 export type FamilyExport = z.infer<typeof FamilyExport>;
 
