@@ -5,7 +5,7 @@ import { withoutIdentity } from '@/server/tutor/safety';
 import { standingsOn } from './pupil';
 import { decide } from './rules/decide';
 import { afterSpeaking, type Transition } from './rules/move';
-import { boardOf, stageOf } from './rules/stage';
+import { boardAfter, stageOf } from './rules/stage';
 import type { LessonState } from './rules/state';
 import { finish, summarise } from './rules/summary';
 import { speak } from './speak';
@@ -37,11 +37,9 @@ export function mathsConversation(stored: LessonState, child: Child): Conversati
     hear(turn) {
       const decision = decide(state, turn);
       const [{ state: likely }] = decision.moves;
-      // A new problem goes up with the words that introduce it, not before.
-      const isSameProblem = likely.posed.length === state.posed.length;
       return {
         verdict: decision.verdict,
-        board: boardOf(isSameProblem ? likely : state),
+        board: boardAfter(state, likely),
         mood: likely.mood.strip,
         moodSignal: likely.mood.signal,
         async respond(ask, now) {

@@ -4,8 +4,10 @@ import { mathsPoint } from '@/content/maths/points';
 import type { Turn } from '@/server/tutor/mode';
 import type { TurnVerdict } from '@/shared/contracts/tutor';
 import type { MoodSignal } from '@/shared/enums';
+import { describeFigure } from '@/shared/figures';
 import type { Decision } from './rules/move';
-import { boardLines, currentQuestion, explanationAsked } from './rules/question';
+import { currentQuestion, explanationAsked } from './rules/question';
+import { boardAfter } from './rules/stage';
 import type { LessonState } from './rules/state';
 
 export const MAX_PROMPT_LENGTH = 4200;
@@ -29,6 +31,7 @@ export interface Prompt {
   grade: number;
   bigIdea: string;
   problem: string;
+  figure?: string;
   board: string[];
   recent: string[];
   asked?: string;
@@ -70,6 +73,7 @@ function fullPrompt({ state, words, decision }: Situation): Prompt {
   const { language, task, waitingFor } = state;
   const { verdict, moves, misconceptionId } = decision;
   const [{ state: likely }] = moves;
+  const board = boardAfter(state, likely);
   const isExplaining = waitingFor === 'explanation';
   const asked = waitingFor === 'answer' ? currentQuestion(task).ask : explanationAsked(state);
   return {
@@ -77,7 +81,8 @@ function fullPrompt({ state, words, decision }: Situation): Prompt {
     grade: state.grade,
     bigIdea: mathsPoint(task.problem.knowledgePointId).bigIdea[language],
     problem: task.problem.prompt[language],
-    board: boardLines(likely.posed.length === state.posed.length ? likely : state),
+    figure: board?.figure ? describeFigure(board.figure, language) : undefined,
+    board: board?.lines ?? [],
     recent: state.recent.map(({ role, text }) => `${role}: ${ending(text, RECENT_LENGTH)}`),
     asked: task.isWhole || waitingFor === 'continue' ? undefined : asked[language],
     keyIdeas: isExplaining ? task.problem.explainBack.keyIdeas.map(({ idea }) => idea[language]) : undefined,
@@ -96,7 +101,7 @@ function fullPrompt({ state, words, decision }: Situation): Prompt {
 /** What is given up, in order, while the prompt is too long. */
 const CUTS: ((prompt: Prompt) => Partial<Prompt>)[] = [
   ({ recent }) => ({ recent: recent.slice(-1) }),
-  ({ board }) => ({ board: board.slice(-2) }),
+  ({ board }) => ({ board: board.slice(-2), figure: undefined }),
   ({ moves }) => ({ moves: moves.slice(0, 3) }),
   ({ moves }) => ({ moves: moves.slice(0, 1), recent: [], board: [] }),
   ({ problem, child }) => ({

@@ -16,7 +16,7 @@ interface Draft extends Pick<Situation, 'state' | 'words'> {
 const MOST_SENTENCES = 3;
 const MOST_CHARACTERS = { zh: 80, en: 220 };
 const TEACHING_TALK =
-  /[想试看对好错难棒慢]|加油|努力|坚持|谢谢|关系|认真|仔细|\b(think|thought|tr(y|ied)|look|check|right|yes|exactly|good|great|nice|well done|okay|yet|quite|hard|tricky|stuck|thank|together|help|effort|careful|got it)/i;
+  /[想试看对好错难棒慢差急]|接近|一起|我们|加油|努力|坚持|谢谢|关系|认真|仔细|\b(think|thought|tr(y|ied)|look|check|right|yes|exactly|good|great|nice|well done|okay|yet|quite|hard|tricky|stuck|thank|together|help|effort|careful|got it|close|almost|nearly|let's|worry)/i;
 const SHARE_ON_TOPIC = 0.4;
 const NAMES_AN_ANSWER =
   /(?<!你的)(答案|得数|结果)(是不是|会不会是|应该是|就?是|等于|为)\s*\d|\bthe (answer|result)( (is|(would|could|should|must) be))? \d/i;
@@ -46,8 +46,8 @@ function bringsNewNumber({ say, move, state, words }: Draft): boolean {
   return numbersIn(say).some((number) => !known.includes(number));
 }
 
-function strays({ say, move, state }: Draft): boolean {
-  const topic = `${move.say} ${topicOf(state)}`;
+function strays({ say, move, state, words }: Draft): boolean {
+  const topic = `${move.say} ${words} ${topicOf(state)}`;
   return sentencesOf(say)
     .filter((sentence) => !TEACHING_TALK.test(sentence) && !MATHS_TALK.test(sentence))
     .some((sentence) => sharedTerms(sentence, topic) < SHARE_ON_TOPIC * termsOf(sentence).size);

@@ -4,14 +4,20 @@ import { found } from '@/server/http/api-error';
 import { opening } from '@/server/tutor/maths/conversation';
 import type { Transition } from '@/server/tutor/maths/rules/move';
 import { stageOf } from '@/server/tutor/maths/rules/stage';
-import { startLesson, targetsOf, type Pupil } from '@/server/tutor/maths/rules/start';
-import type { LessonState } from '@/server/tutor/maths/rules/state';
+import { startLesson, targetsOf, type LessonOutline, type Pupil } from '@/server/tutor/maths/rules/start';
+import type { LessonState, Purpose } from '@/server/tutor/maths/rules/state';
+import { pose } from '@/server/tutor/maths/rules/tasks';
 import type { AskModel, Turn } from '@/server/tutor/mode';
+import type { LessonPart } from '@/shared/enums';
+import type { Problem } from '@/shared/item';
+import { CRAYONS } from './problems';
 
 /** Words, or a whole turn. `seconds` is how long the child took. */
 export type Said = string | (Partial<Omit<Turn, 'at'>> & { seconds?: number });
 
 export type Sitting = ReturnType<typeof sit>;
+
+type Scene = Partial<Pupil & { problem: Problem; purpose: Purpose; part: LessonPart; ask: AskModel }>;
 
 export const pupil = (known: Partial<Pupil> = {}): Pupil => ({
   seed: 1,
@@ -64,4 +70,19 @@ export function sit(start: Transition, ask = standInModel()) {
       return { ...response, lines, text: lines.join('\n') };
     },
   };
+}
+
+/** A lesson that has reached this problem: by default 24 × 3, to be explored in steps that come to 12, 60 and 72. */
+export function lessonAt({ problem = CRAYONS, purpose = 'story', part = 'explore', ask, ...known }: Scene = {}) {
+  const outline = {
+    title: problem.prompt,
+    targets: [{ knowledgePointId: problem.knowledgePointId }],
+  } satisfies LessonOutline;
+  return sit(pose(startLesson(pupil(known), outline).state, problem, purpose, part), ask);
+}
+
+export async function sayAll(sitting: Sitting, ...turns: Said[]) {
+  const replies = [];
+  for (const turn of turns) replies.push(await sitting.say(turn));
+  return replies;
 }

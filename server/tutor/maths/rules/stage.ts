@@ -14,7 +14,7 @@ function figureOf(task: Task) {
   return reached.findLast(({ figure }) => figure)?.figure ?? problem.figure ?? null;
 }
 
-export function boardOf(state: LessonState): Board | null {
+function boardOf(state: LessonState): Board | null {
   const { task, part, language } = state;
   if (part === 'summary') return null;
   return {
@@ -25,6 +25,10 @@ export function boardOf(state: LessonState): Board | null {
     lines: boardLines(state),
   };
 }
+
+/** The board that goes with a verdict. A new problem goes up with the words that introduce it, not before. */
+export const boardAfter = (before: LessonState, after: LessonState) =>
+  boardOf(after.posed.length === before.posed.length ? after : before);
 
 function awaitingOf(state: LessonState): Awaiting | null {
   const { task, waitingFor, posed, part, explaining } = state;

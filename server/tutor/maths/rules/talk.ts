@@ -3,7 +3,7 @@ import { line, type Phrase } from '@/server/tutor/maths/wording/phrasing';
 import { SMALL_TALK } from '@/server/tutor/maths/wording/small-talk';
 import * as words from '@/server/tutor/maths/wording/talk';
 import type { Turn } from '@/server/tutor/mode';
-import { type Intent, readIntent } from '@/shared/marking';
+import { checkWorking, type Intent, readIntent } from '@/shared/marking';
 import { plainText } from '@/shared/plain-text';
 import { answersTo, BARE_WHY, isOnTopic } from './child-questions';
 import { fewerAnswers, helpFrom, helpMove, HINTS, SIMPLER_STEPS } from './help';
@@ -86,7 +86,7 @@ function unplaced(state: LessonState, text: string, wasAskedHow: boolean): Moves
       : aside(withHabit(state, 'toldMethod'), 'letThemGoOn', goAhead, 'they say how they are working');
   const others = [care(state), askedHint(state), answersTo(state, text)[0]];
   const namesMethod = readIntent(text) === 'method' || (wasAskedHow && words.METHODS.some(({ cue }) => cue.test(text)));
-  const isMethod = namesMethod || (termsOf(text).size > 1 && isOnTopic(state, text));
+  const isMethod = namesMethod || checkWorking(text) !== null || (termsOf(text).size > 1 && isOnTopic(state, text));
   return isMethod ? [listen, steerBack(state, text), ...others] : [steerBack(state, text), listen, ...others];
 }
 

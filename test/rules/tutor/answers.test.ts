@@ -1,0 +1,122 @@
+import { describe, expect, it } from 'vitest';
+import { say } from '@/shared/language';
+import { lessonAt, sayAll } from '@/test/support/tutor/lesson';
+import { CRAYONS } from '@/test/support/tutor/problems';
+
+const whole = (scene?) => lessonAt({ purpose: 'practice', part: 'practise', ...scene });
+const withAnswer = (answer) => ({
+  ...CRAYONS,
+  answer,
+  traps: [],
+  routes: [],
+  steps: [CRAYONS.steps[0], { ...CRAYONS.steps[2], answer }],
+});
+const verdicts = (replies) => replies.map(({ verdict }) => verdict);
+
+describe('a miss', () => {
+  it('gets a question, then a hint on the figure, then the worked answer and an easier twin', async () => {
+    const lesson = lessonAt();
+    expect((await lesson.say('13')).text).toMatch(/how did you .* 13\?/i);
+    expect((await lesson.say('14')).text).toContain('Look at the lit bar.');
+    expect(lesson.stage.board).toMatchObject({ lights: ['bar:0'], lines: [] });
+    expect(await lesson.say('15')).toMatchObject({ moodSignal: 'frustrated', text: expect.stringContaining('is 12.') });
+    expect(lesson.stage.board.lines).toHaveLength(3);
+
+    await lesson.say({ action: 'continue' });
+    expect(lesson.state.task).toMatchObject({
+      purpose: 'twin',
+      problem: { generatorId: CRAYONS.generatorId, difficulty: 1 },
+    });
+  });
+
+  it('that a misconception explains gets its question, and is recorded with its cause', async () => {
+    const lesson = whole();
+    expect((await lesson.say('62')).text).toContain('Where did it go?');
+    expect(lesson.prompts[0].input).toContain('Loses the carry');
+    await lesson.say('72');
+    expect(lesson.state.findings).toMatchObject([{ outcome: 'helped', given: '62', misconceptionId: 'loses-carry' }]);
+  });
+
+  it('twice over breaks a whole problem into steps', async () => {
+    const lesson = whole();
+    const [, second, third] = await sayAll(lesson, '70', '71', '12');
+    expect(second.lines.at(-1)).toBe('What is 4 × 3?');
+    expect(third.verdict).toBe('right');
+  });
+
+  it('three times in quick succession is asked to slow down', async () => {
+    const guesses = await sayAll(lessonAt(), ...['1', '2', '3'].map((text) => ({ text, seconds: 1 })));
+    const tries = await sayAll(lessonAt(), '1', '2', '3');
+    expect([guesses, tries].map((replies) => /slow/i.test(replies[2].lines[0]))).toEqual([true, false]);
+  });
+
+  it.each([
+    [{ kind: 'number', value: '72' }, '24×3=70'],
+    [
+      { kind: 'choice', correct: 0, options: [{ label: say('够', 'Enough') }, { label: 'First I add: 12 + 3 = 15' }] },
+      'B. First I add: 12 + 3 = 15',
+    ],
+    [
+      { kind: 'choice', correct: 0, options: [{ label: say('够', 'Enough') }, { label: say('不够', 'Too few') }] },
+      '9999',
+    ],
+    [{ kind: 'comparison', sign: '<' }, '>'],
+    [{ kind: 'remainder', quotient: 5, remainder: 2 }, '9999'],
+    [{ kind: 'time', hour: 3, minute: 30, dial: 12 }, '6:15'],
+    [{ kind: 'ratio', terms: ['2', '3'] }, '3:2'],
+    [{ kind: 'order', values: ['1', '2', '3'] }, '3,2,1'],
+    [{ kind: 'set', values: ['2', '4'] }, '9999'],
+    [{ kind: 'expression', accepted: ['24×3'] }, '24+3'],
+    [{ kind: 'estimate', value: '60', low: '60', high: '75' }, '600'],
+    [{ kind: 'code', digits: '0312' }, '9999'],
+  ])('three times on a warm-up of kind %j brings the worked answer', async (answer, wrong) => {
+    const lesson = lessonAt({ problem: withAnswer(answer), purpose: 'opener', part: 'warmUp' });
+    const { key } = lesson.stage.awaiting;
+    const misses = await sayAll(lesson, wrong, wrong);
+    expect(lesson.stage.awaiting.key).toBe(key);
+    expect(misses.map(({ text }) => text).join()).not.toContain(CRAYONS.explanation.en);
+    expect(await lesson.say(wrong)).toMatchObject({
+      moodSignal: 'frustrated',
+      text: expect.stringContaining(CRAYONS.explanation.en),
+    });
+  });
+});
+
+describe('the reply to "how did you get that?"', () => {
+  it.each([
+    ['74', '4×3=14, then I added 60', '4 × 3 needs another look'],
+    ['27', '24+3=27', 'whether the question asks for that'],
+    ['27', 'I added 24 and 3', 'So you added'],
+    ['70', 'just guessed', 'it was a guess'],
+    ['70', 'on my fingers', 'So you counted'],
+  ])('after %s, "%s" is used and costs nothing', async (miss, method, remark) => {
+    const lesson = whole();
+    const [, reply] = await sayAll(lesson, miss, method);
+    expect(reply).toMatchObject({ verdict: 'none', text: expect.stringContaining(remark) });
+    expect(lesson.stage.wrongInARow).toBe(1);
+  });
+});
+
+describe('what is true is never wrong', () => {
+  it.each(['60', '24+24=48', '25×3=75'])('%s is on the way, and the child still solves it alone', async (middle) => {
+    const lesson = whole();
+    expect(verdicts(await sayAll(lesson, middle, '72'))).toEqual(['partial', 'right']);
+    expect(lesson.state.findings).toMatchObject([{ outcome: 'alone' }]);
+  });
+
+  it('the final answer is accepted at the first step', async () => {
+    const lesson = lessonAt();
+    expect((await lesson.say('72')).verdict).toBe('right');
+    expect(lesson.stage.part).toBe('explain');
+  });
+
+  it('the wrong form, two values and half a number cost no attempt', async () => {
+    const lesson = whole({ problem: withAnswer({ kind: 'number', value: '2/3', form: 'simplest' }) });
+    expect(verdicts(await sayAll(lesson, '6/9', '1/3 or 2/3', '3/'))).toEqual(['form', 'none', 'none']);
+    expect(lesson.stage.wrongInARow).toBe(0);
+  });
+
+  it("but the last step's answer given again is", async () => {
+    expect(verdicts(await sayAll(lessonAt(), '12', '12'))).toEqual(['right', 'wrong']);
+  });
+});
