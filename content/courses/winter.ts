@@ -8,13 +8,19 @@ import { say } from '@/shared/language';
 
 const DAYS = 10;
 const DAYS_A_WEEK = 5;
+const PROJECT_WEIGHT = 0.5;
 
-/** Days go to units as seats go to parties (Sainte-Laguë): a long unit gets several, and a short project may get none. */
+/** Days go to units as seats go to parties (Sainte-Laguë): a long unit gets several, a short project none. */
 function shareDays({ units }: Book) {
   const shares = units
     .filter(({ rows }) => rows.every(({ kind }) => kind !== 'review'))
-    .map(({ title, rows }) => ({ title, lessons: rows.filter(({ kind }) => kind === 'lesson'), days: 0 }));
-  const claim = ({ lessons, days }: (typeof shares)[number]) => lessons.length / (2 * days + 1);
+    .map(({ number, title, rows }) => ({
+      title,
+      weight: number ? 1 : PROJECT_WEIGHT,
+      lessons: rows.filter(({ kind }) => kind === 'lesson'),
+      days: 0,
+    }));
+  const claim = ({ lessons, weight, days }: (typeof shares)[number]) => (lessons.length * weight) / (2 * days + 1);
   for (let day = 0; day < DAYS; day++) {
     shares.reduce((strongest, share) => (claim(share) > claim(strongest) ? share : strongest)).days++;
   }

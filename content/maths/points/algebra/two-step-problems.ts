@@ -16,7 +16,7 @@ import {
 import type { MathsPoint, Recipe, Sketch, StepSketch } from '@/content/maths/kit';
 import { stopsAfterOneStep } from '@/content/maths/misconceptions';
 import { findHidden, meaningOfFirstStep } from './two-step-questions';
-import { orderTraps } from './two-step-sums';
+import { wrongOrder } from './two-step-sums';
 import {
   busStop,
   change,
@@ -55,7 +55,7 @@ function solve(tale: Tale): Sketch {
     figure,
     answer: amount(sum.result, counted),
     routes: [sum.text],
-    traps: orderTraps(sum),
+    traps: [wrongOrder(sum), trap(stopsAfterOneStep, sum.middle)],
     steps: [
       plan(tale),
       findHidden(tale),

@@ -1,7 +1,8 @@
 import { findError, meaningOfStep } from '@/content/maths/frames';
 import { amount, capital, choice, lit, sentences, skill, story, t, trap } from '@/content/maths/kit';
 import type { Recipe, Sketch, StepSketch } from '@/content/maths/kit';
-import { stepByStep } from './two-step-sums';
+import { workOut } from '@/content/maths/methods';
+import { wrongOrder } from './two-step-sums';
 import type { Tale, Teller } from './two-step-tales';
 
 export const findHidden = ({ sum, hidden }: Tale): StepSketch => ({
@@ -43,12 +44,16 @@ export const meaningOfFirstStep = (tell: Teller) =>
 export function orderQuestions(tell: Teller) {
   const bareSum = (recipe: Recipe): Sketch => {
     const { sum } = tell(recipe);
-    return { ...stepByStep(sum), prompt: t`想好顺序再计算：${sum.text}。 | Mind the order, and work out ${sum.text}.` };
+    return {
+      ...workOut(sum.text),
+      traps: [wrongOrder(sum)],
+      prompt: t`想好顺序再计算：${sum.text}。 | Mind the order, and work out ${sum.text}.`,
+    };
   };
 
   const oneCalculation = story('one-calculation', (recipe) => {
     const { prompt, figure, sum, counted, hidden } = tell(recipe);
-    const working = stepByStep(sum);
+    const working = workOut(sum.text);
     const chooseSum: StepSketch = {
       ask: t`哪个算式讲的是这件事？ | Which calculation tells this story?`,
       answer: choice(sum.text, trap(sum.slip, sum.otherOrder)),
@@ -63,6 +68,7 @@ export function orderQuestions(tell: Teller) {
       prompt,
       figure,
       answer: amount(sum.result, counted),
+      traps: [wrongOrder(sum)],
       steps: [chooseSum, ...working.steps.slice(1)],
       explanation: sentences(
         t`要先求${hidden}，列式是${sum.text}。 | You need ${hidden} first, so write ${sum.text}.`,

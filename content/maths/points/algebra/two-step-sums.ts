@@ -1,12 +1,5 @@
-import { calc, lit, oneOf, sentences, t, trap } from '@/content/maths/kit';
-import type { Figure, Working } from '@/content/maths/kit';
-import { withMinusSigns } from '@/content/maths/kit/text';
-import {
-  grabsRoundPair,
-  ignoresBrackets,
-  stopsAfterOneStep,
-  strictlyLeftToRight,
-} from '@/content/maths/misconceptions';
+import { calc, t, trap } from '@/content/maths/kit';
+import { grabsRoundPair, ignoresBrackets, strictlyLeftToRight } from '@/content/maths/misconceptions';
 
 type Sign = '+' | '-' | '×' | '÷';
 
@@ -43,8 +36,6 @@ export function twoStepSum(
   return {
     ...ORDERS[order],
     text: around(shown),
-    marked: around(`{first:${shown}}`),
-    pairs: [left.pair, right.pair],
     first,
     middle: calc(first),
     second,
@@ -56,50 +47,7 @@ export function twoStepSum(
 
 export type TwoStepSum = ReturnType<typeof twoStepSum>;
 
-const written = (...lines: string[]): Figure => ({ kind: 'expression', lines: lines.map(withMinusSigns) });
-
-export function orderTraps({ slip, otherOrder, middle }: TwoStepSum) {
+export function wrongOrder({ slip, otherOrder }: TwoStepSum) {
   const misordered = calc(otherOrder);
-  return [/^\d+$/.test(misordered) && trap(slip, misordered), trap(stopsAfterOneStep, middle)];
-}
-
-/** 脱式计算 */
-export function stepByStep(sum: TwoStepSum): Working {
-  const { text, marked, pairs, first, middle, second, result, rule, nudge } = sum;
-  return {
-    figure: written(marked),
-    answer: result,
-    routes: [text],
-    traps: orderTraps(sum),
-    steps: [
-      {
-        ask: t`在${text}里，先算哪一步？ | In ${text}, which part comes first?`,
-        answer: oneOf(pairs, first),
-        writes: t`先算${first} | First ${first}`,
-        nudge,
-        pointer: lit(rule, 'first'),
-      },
-      {
-        ask: t`${first}得多少？ | What is ${first}?`,
-        answer: middle,
-        sum: first,
-        figure: written(marked),
-        lights: ['first'],
-        nudge: t`先只管这一步，别的数照抄下来。 | Do just this part. The rest is copied down as it is.`,
-        pointer: lit(t`看清亮起来的运算符号，再算。 | Check the sign in the lit part, then work it out.`, 'first'),
-      },
-      {
-        ask: t`用${middle}换掉算过的部分。最后得多少？ | Put ${middle} in place of that part. What is the result?`,
-        sum: second,
-        figure: written(marked, `= ${second}`),
-        nudge: t`还有哪个数、哪个符号没用到？ | Which number and which sign have you not used yet?`,
-        pointer: lit(t`现在只剩下${second}了。 | All that is left is ${second}.`, 'line:1'),
-      },
-    ],
-    solvedFigure: written(text, `= ${second}`, `= ${result}`),
-    explanation: sentences(
-      rule,
-      t`先算${first} = ${middle}，再算${second} = ${result}。 | First ${first} = ${middle}, then ${second} = ${result}.`,
-    ),
-  };
+  return /^\d+$/.test(misordered) && trap(slip, misordered);
 }

@@ -28,7 +28,8 @@ function twoFactors(recipe: Recipe): [number, number] {
   return [Math.max(first, second), Math.min(first, second)];
 }
 
-const known = (size: number): BarSegment => ({ size, label: `${size}` });
+const known = (size: number): BarSegment => ({ size, label: `${size}`, tint: 'blue' });
+const plain = (size: number): BarSegment => ({ size, tint: 'blue' });
 const unknown = (size: number): BarSegment => ({ size, label: '?', tint: 'green' });
 const equalParts = (parts: number, size: number) => range(parts).map(() => known(size));
 const oneBar = (total: number | '?', ...segments: BarSegment[]): Figure => ({
@@ -49,8 +50,8 @@ export const busStop: Teller = ({ random, level }) => {
     figure: {
       kind: 'barModel',
       bars: [
-        { segments: [{ size: aboard - off }, { ...known(off), dashed: true }], total: `${aboard}` },
-        { segments: [{ size: aboard - off }, { ...known(on), tint: 'green' }], total: '?' },
+        { segments: [plain(aboard - off), { ...known(off), dashed: true }], total: `${aboard}` },
+        { segments: [plain(aboard - off), { ...known(on), tint: 'green' }], total: '?' },
       ],
     },
     sum: twoStepSum('leftToRight', 'left', [aboard, '-', off, '+', on]),
@@ -73,7 +74,7 @@ export const newRows: Teller = (recipe) => {
       | A class stands in ${rows} rows of ${each}. They change into ${regrouped} equal rows. How many are in each row?`,
     figure: twoBars(equalParts(rows, each), [
       unknown(all / regrouped),
-      { size: all - all / regrouped, pieces: regrouped - 1 },
+      { size: all - all / regrouped, pieces: regrouped - 1, tint: 'green' },
     ]),
     sum: twoStepSum('leftToRight', 'left', [each, '×', rows, '÷', regrouped]),
     counted: PERSON,
@@ -139,7 +140,7 @@ export const dearerPen: Teller = (recipe) => {
       kind: 'barModel',
       bars: [
         { label: t`尺子 | Rulers`, segments: [{ ...known(rulers * price), pieces: rulers }] },
-        { label: t`钢笔 | Pen`, segments: [{ size: price }, unknown(pen - price)], total: `${pen}` },
+        { label: t`钢笔 | Pen`, segments: [plain(price), unknown(pen - price)], total: `${pen}` },
       ],
     },
     sum: twoStepSum('timesFirst', 'right', [pen, '-', rulers * price, '÷', rulers]),
@@ -161,7 +162,7 @@ export const sharedStickers: Teller = (recipe) => {
       kind: 'barModel',
       bars: [
         { label: t`小组 | Group`, segments: [{ ...known(share * friends), pieces: friends }] },
-        { label: child, segments: [{ size: share }, { ...known(owned), tint: 'purple' }], total: '?' },
+        { label: child, segments: [plain(share), { ...known(owned), tint: 'purple' }], total: '?' },
       ],
     },
     sum: twoStepSum('timesFirst', 'right', [owned, '+', share * friends, '÷', friends]),
@@ -201,6 +202,7 @@ export const paperFlowers: Teller = (recipe) => {
     figure: oneBar(all, { ...known(done), tint: 'purple' }, unknown(daily), {
       size: daily * (days - 1),
       pieces: days - 1,
+      tint: 'green',
     }),
     sum: twoStepSum('bracketsFirst', 'left', [all, '-', done, '÷', days]),
     counted: noun('朵', '纸花', 'flower'),

@@ -71,7 +71,7 @@ const sameFraction = explainMethod('same-fraction', (recipe) => {
   return {
     scene: t`两幅图里，涂色的${food}分别有${shaded}${food.measure}和${taken}${food.measure}，却都能用${text}表示。
       | One picture has ${count(shaded, food)} shaded and the other has ${taken}, yet both show ${text}.`,
-    figure: shapesOf({ ...shape, each: 1 }, shape),
+    figure: shapesOf({ ...shape, each: 1, label: t`甲 | P` }, { ...shape, label: t`乙 | Q` }),
     right: t`都平均分成${parts}份，取了${shaded}份 | Both take ${shaded} of ${parts} equal groups`,
     wrong: [
       trap(partsAsThings, t`涂色的都是${count(shaded, food)} | Both have ${count(shaded, food)} shaded`),

@@ -87,7 +87,8 @@ const outfits = story('outfits', ({ random, level }) => {
 const twoDigitNumbers = skill('two-digit-numbers', ({ random, level }) => {
   const size = level(3, random.int(3, 4), 4);
   const hasZero = level(false, random.chance(), true);
-  const leaders = random.sample([1, 2, 3, 4, 5, 6, 7, 8, 9], hasZero ? size - 1 : size).sort();
+  // A 6 or a 9 could be turned upside down.
+  const leaders = random.sample([1, 2, 3, 4, 5, 7, 8], hasZero ? size - 1 : size).sort();
   const cards = hasZero ? [0, ...leaders] : leaders;
   const first = nth(leaders, 0);
   const startingWith = cards.filter((card) => card !== first).map((card) => first * 10 + card);
@@ -135,7 +136,10 @@ const handshakes = newType('guessAndTest', 'handshakes', ({ random, level }) => 
   const turns = range(friends.length - 1).map((turn) => friends.length - 1 - turn);
   return {
     prompt: t`${friends.length}个好朋友见面，每两人握一次手。先猜一猜，再有序地数：一共握几次？ | ${friends.length} friends meet, and each pair shakes hands once. Guess, then count in order: how many handshakes?`,
-    figure: { kind: 'queue', items: friends.map(({ zh, en }) => ({ thing: 'child', label: { zh, en } })) },
+    figure: {
+      kind: 'queue',
+      items: friends.map(({ zh, en, he }) => ({ thing: he.en === 'he' ? 'boy' : 'girl', label: { zh, en } })),
+    },
     answer: amount(total(turns), noun('次', '', 'handshake')),
     traps: [trap(keepsInvalidCases, total(turns) * 2)],
     steps: [

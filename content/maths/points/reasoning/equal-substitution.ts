@@ -85,7 +85,7 @@ const BASKET = noun('筐', '石头', 'basket');
 const STONE = noun('块', '大石块', 'stone');
 
 const elephant = story('elephant', ({ random, level }) => {
-  const [baskets, each] = [random.int(level(5, 6, 7), 9), random.int(level(2, 4, 6), level(4, 6, 9))];
+  const [baskets, each] = [random.int(level(5, 6, 7), 9), random.int(level(4, 5, 7), level(5, 7, 9))];
   return {
     prompt: t`曹冲把大象赶上船，在水面处刻下记号。再换上${baskets}筐石头，水面正好到记号。每筐有${each}块同样重的大石块，大象和多少块一样重？
       | Cao Chong marks the waterline with the elephant on a boat. ${baskets} baskets, each of ${each} equal stones, sink it to the same mark. How many stones weigh as much as the elephant?`,
