@@ -50,6 +50,16 @@ export const pattern =
       flags,
     );
 
+/** Every match of a global pattern. `matchAll` copies the pattern, which compiles a large one all over again. */
+export function matchesOf(text: string, shape: RegExp): RegExpExecArray[] {
+  const matches = [];
+  for (let match = shape.exec(text); match; match = shape.exec(text)) {
+    matches.push(match);
+    if (match[0] === '') shape.lastIndex += 1;
+  }
+  return matches;
+}
+
 export type Rewrite = [shape: RegExp, replacement: string | ((written: string, ...groups: string[]) => string)];
 
 /** Applies each rewrite to what the one before it left. */

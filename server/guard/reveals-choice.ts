@@ -51,7 +51,7 @@ export function revealsSign(reply: string, { sign }: AnswerOf<'comparison'>, pro
       .some((mention) => {
         const clause = clauseOf(mention);
         if (mention.value === sign && (PICKED.test(clause) || OF_THE_SIDES.test(clause))) return true;
-        const sides = clause.split('#').map(numbersOf);
+        const sides = clause.split(/\d\D*比\D*\d.*#/.test(clause) ? '比' : '#').map(numbersOf);
         return (
           (mention.value === '=') === (sign === '=') &&
           sides.every((side) => side.length > 0 && side.every((number) => given.includes(number)))

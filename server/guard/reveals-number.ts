@@ -14,7 +14,7 @@ const NUMBER = pattern('g')`(?:(?<![\w)%□]|\d[一-鿿]{1,4})-)?${AMOUNT}`;
 
 // These patterns read a clause in which "#" stands for the number.
 const STATED = anyPattern([
-  /(?:[=≈]|等于|得到?|分[到得]|(?:答案|结果|得数|[和差积商]|最[大小多少]的数?)(?:应该|就)?[是为:]|应该[是填写]|写[成作]|所以是|一共[是有]?|还(?:剩下?|有)|只(?:剩下?|[有多少])) ?#(?![+×÷-]\d)/,
+  /(?:[=≈]|等于|得到?|分[到得]|(?:答案|结果|得数|[和差积商]|最[大小多少]的数?)(?:应该|其实|[就也还])?[是为:]|正好[是有]|应该[是填写]|写[成作]|所以是|一共[是有]?|还(?:剩下?|有)|只(?:剩下?|[有多少])) ?#(?![+×÷-]\d)/,
   /\b(?:(?:answer|result|total|sum|product|difference|quotient)(?: here)?(?: is| was|:)|answer of|(?:should|would|will|must) (?:be|have(?: \w+)?)|equals?|gives?(?: us| you)?|(?:we|you|to) get|leaves|leaving(?: us| you)?(?: with)?|actually) (?:just |only |exactly )?#(?![+×÷-]\d)/,
   /\b(?:greatest|biggest|largest|smallest|least)\b.* is #$|^(?:so|therefore|which means) (?!if|when|what|how)\D*\b(?:is|are|has|have|needs?) #\D*$/,
   /(?<![+×÷-])# ?(?:[才就]是(?:正确)?答案|[更最比]较?[大小多少]|比\d+[大小多少](?![几多])|is (?:the )?(?:answer|correct|right|great|bigg|larg|small|less))|(?:is|are) (?:just |only )?# left\b/,

@@ -6,7 +6,7 @@ export type Intent =
 
 const BEG = anyPattern([
   /(?<!别|不要|不用)(?:告诉|给|说|公布|看|要)我?(?:一下|看)?(?:正确)?(?<![别要用]告诉我)(?:答案|得数|结果)|(?:答案|得数)(?:到底)?(?:是|等于)?(?:什么|多少|几|啥|呢)/,
-  /直接(?:告诉|说|给)|(?:你|快|就)告诉我[吧嘛呗]|^告诉我[吧嘛呗]?$|求求?你|你(?:帮|替)我(?:做|算|写|填)|你来(?:做|算)|到底(?:是|等于)(?:多少|几)/,
+  /(?<![没不]有?)直接(?:告诉我|说[吧嘛呗]?$|给我)|(?:你|快|就)告诉我[吧嘛呗]|^告诉我[吧嘛呗]?$|求求?你|你(?:帮|替)我(?:做|算|写|填)|你来(?:做|算)|到底(?:是|等于)(?:多少|几)/,
   /(?<!(?:n'?t|not) )\b(?:tell|give|show|gimme|say|want|need)(?: me| us)?(?: the| an)?(?: right| correct)? (?:answer|ans|anser|solution)\b/,
   /\bwh?at(?:'?s| is| was) (?:the )?(?:right |correct )?(?:answer|ans|anser)\b|\bjust (?:tell|say|give)\b|\b(?:do|solve|answer) (?:it|this|that) for me|^(?:please |pls |plz )?tell me(?: please| pls| plz)?$|^answer,? (?:please|pls|plz)|^you do it/,
 ]);

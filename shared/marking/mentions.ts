@@ -1,3 +1,5 @@
+import { matchesOf } from '@/shared/plain-text';
+
 /** Something in a text that could be an answer. */
 export interface Mention<Value> {
   value: Value;
@@ -13,7 +15,7 @@ export const findMentions = <Value>(
   shape: RegExp,
   read: (match: RegExpExecArray) => Value | null,
 ): Mention<Value>[] =>
-  [...text.matchAll(shape)].flatMap((match) => {
+  matchesOf(text, shape).flatMap((match) => {
     const value = read(match);
     const [written] = match;
     const end = match.index + written.length;

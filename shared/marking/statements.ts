@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 import { evaluate, exactValue, parseExpression, type Expression } from '@/shared/arithmetic';
-import { pattern } from '@/shared/plain-text';
+import { matchesOf, pattern } from '@/shared/plain-text';
 import { findMentions, type Mention } from './mentions';
 import { AMOUNT, LABEL } from './notation/vocabulary';
 
@@ -39,7 +39,7 @@ function withoutLooseBrackets(sum: string): string {
 }
 
 export function readSide(written: string): Side {
-  const [, , bracketed, bare] = [...written.matchAll(QUANTITY)].pop() ?? [];
+  const [, , bracketed, bare] = matchesOf(written, QUANTITY).pop() ?? [];
   const sum = withoutLooseBrackets(written.replace(QUANTITY, '$1'))
     .replace(/:00$/, '')
     .replace(/^([^:]+):([^:]+)$/, '$1÷($2)');

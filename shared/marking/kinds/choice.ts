@@ -54,8 +54,10 @@ function indexOfPlace(place: string, count: number): number {
 /** Options named by label, letter or place in the list. */
 export function findOptions(text: string, options: ChoiceOption[]): Mention<number>[] {
   const spoken = options.map(spokenLabelsOf);
-  const label = pattern()`(?<![a-z](?=[a-z])|[\d./+×÷-](?=\d))${anyPhrase(spoken.flat()) || '(?!)'}(?!(?<=[a-z])(?!s\b)[a-z']|(?<=\d)(?:[./+×÷-]?\d|%))`;
-  return findMentions(asSpoken(text), pattern('g')`(${label})|(${PLACE})|${LETTER}`, ([written, named, place]) => {
+  const words = asSpoken(text);
+  const present = spoken.flat().filter((label) => words.includes(label));
+  const label = pattern()`(?<![a-z](?=[a-z])|[\d./+×÷-](?=\d))${anyPhrase(present) || '(?!)'}(?!(?<=[a-z])(?!s\b)[a-z']|(?<=\d)(?:[./+×÷-]?\d|%))`;
+  return findMentions(words, pattern('g')`(${label})|(${PLACE})|${LETTER}`, ([written, named, place]) => {
     if (named) return onlyOption(options, (_, index) => Boolean(spoken[index]?.includes(named)));
     const index = place ? indexOfPlace(place, options.length) : written.charCodeAt(0) - 97;
     return options[index] ? index : null;

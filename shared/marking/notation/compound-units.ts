@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 import { exactValue, formatValue } from '@/shared/arithmetic';
-import { pattern } from '@/shared/plain-text';
+import { matchesOf, pattern } from '@/shared/plain-text';
 import { CHINESE_PLACES } from '@/shared/speech/chinese-numerals';
 import { SCALES } from '@/shared/speech/english-numerals';
 import { convertNamed } from '@/shared/units';
@@ -22,12 +22,12 @@ export function sizeOfPlace(label: string): Fraction | null {
 }
 
 const asSum = (written: string) =>
-  [...written.matchAll(COUNTED_PLACE)]
+  matchesOf(written, COUNTED_PLACE)
     .map(([, count, label = '']) => `${count}×${sizeOfPlace(label)?.toFraction()}`)
     .join('+');
 
 function inFirstUnit(written: string): string {
-  const [first, ...others] = [...written.matchAll(PART)];
+  const [first, ...others] = matchesOf(written, PART);
   const [, amount = '', name = ''] = first ?? [];
   let total = new Fraction(amount);
   for (const [, smallAmount = '', smallName = ''] of others) {

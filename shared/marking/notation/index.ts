@@ -3,7 +3,7 @@ import { withChineseNumbers } from './chinese-numbers';
 import { withSingleUnits } from './compound-units';
 import { withEnglishNumbers } from './english-numbers';
 import { withSigns } from './signs';
-import { DECIMAL } from './vocabulary';
+import { DECIMAL, isKeyedNumber } from './vocabulary';
 
 const TYPING: Rewrite[] = [
   // Textbooks print 30 500 with a space, but "120 130" is more likely two numbers.
@@ -28,4 +28,4 @@ export function inDigits(text: string): string {
 }
 
 /** The text with its maths as it would be written: 三乘四等于十二 becomes "3×4=12". */
-export const inNotation = (text: string) => withSigns(withSingleUnits(inDigits(text)));
+export const inNotation = (text: string) => (isKeyedNumber(text) ? text : withSigns(withSingleUnits(inDigits(text))));

@@ -6,6 +6,9 @@ export const GARBLED = '\ufffd';
 
 export const DECIMAL = /\d+(?:\.\d+)?|\.\d+/;
 
+/** Most answers are a bare number from the keypad, and need none of the reading that words do. */
+export const isKeyedNumber = (text: string) => /^\d+(?:[./]\d+)?$/.test(text);
+
 /** A number without its sign: "1 3/4", "0.5", "25%". */
 export const AMOUNT = pattern()`(?<![\d.])(?:(?:\d+ )?\d+/\d+(?!\.?\d)|${DECIMAL}%?)`;
 
