@@ -8,7 +8,7 @@ const unpacked = (layer: number[][]) =>
   layer.map((unit) => Float32Array.from(unit, (weight) => weight / weights.scale));
 const NETWORK = { hidden: unpacked(weights.hidden), output: unpacked(weights.output) };
 
-const SURE = 0.85;
+const SURE = 0.95;
 
 export interface DigitReading {
   digit: number;

@@ -27,7 +27,7 @@ function readDigits(ink: Ink, height: number): WrittenCharacter[] {
     gapBetween(boxOfInk(ordered.slice(0, index)), boxOfInk(ordered.slice(index))) / height;
   const gaps = ordered.map((_, index) => (index ? gapBefore(index) : Infinity));
   // Cutting between strokes that touch or overlap needs strong evidence.
-  const costOfCutting = (index: number) => clamp(2.5 - 20 * (gaps[index] ?? 0), 0, 5);
+  const costOfCutting = (index: number) => clamp(1.5 - 15 * (gaps[index] ?? 0), 0, 5);
 
   const best = [{ cost: 0, characters: new Array<WrittenCharacter>() }];
   for (let end = 1; end <= ordered.length; end++) {
