@@ -57,11 +57,12 @@ function meets(problem: Problem, { seen = [], misconceptionId }: Wish): boolean 
 
 /** The wish, then ever less of it. Freshness is the last thing given up. */
 function loosened(wish: Wish): Wish[] {
-  const anyGenerator = { ...wish, generatorId: undefined };
-  const anyNumbers = { ...wish, misconceptionId: undefined };
   const difficulties: Difficulty[] = [wish.difficulty, 2, 1, 3];
-  const anyProblem = difficulties.map((difficulty) => ({ ...anyNumbers, generatorId: undefined, difficulty }));
-  return [wish, ...(wish.misconceptionId ? [anyGenerator, anyNumbers] : []), ...anyProblem];
+  const anyProblem = [...new Set(difficulties)].map((difficulty) => ({ ...wish, generatorId: undefined, difficulty }));
+  const wishes = [wish, ...anyProblem];
+  return wish.misconceptionId
+    ? [...wishes, ...wishes.map((each) => ({ ...each, misconceptionId: undefined }))]
+    : wishes;
 }
 
 export function drawProblem(point: MathsPoint, wish: Wish): Problem {

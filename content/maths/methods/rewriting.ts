@@ -1,20 +1,18 @@
 import { calc, choice, gcd, inForm, t, trap, type Bilingual, type StepSketch } from '@/content/maths/kit';
 import { stopsReducingEarly } from '@/content/maths/misconceptions';
 import { slipsOn } from '@/content/maths/misconceptions/predict';
+import type { AskedForm } from '@/content/maths/written/question';
 import { isFractional, parsedNumber, partsOf } from '@/content/maths/written/sums';
-import type { NumberAnswer } from '@/shared/answer';
 import type { NumberLiteral } from '@/shared/arithmetic';
 import { decimalPlaces } from '@/shared/figures/column';
 import type { Exercise } from './present';
-
-export type Form = NonNullable<NumberAnswer['form']>;
 
 /** The question that opens the way, and the hints for finishing from there. */
 interface Way extends Pick<StepSketch, 'nudge' | 'pointer'> {
   first: StepSketch & { writes: Bilingual | string };
 }
 
-const FORM_NAMES: Record<Form, Bilingual> = {
+const FORM_NAMES: Record<AskedForm, Bilingual> = {
   simplest: t`最简分数 | a fraction in lowest terms`,
   fraction: t`分数 | a fraction`,
   improper: t`假分数 | an improper fraction`,
@@ -62,7 +60,7 @@ function byCountingWholes(number: NumberLiteral): Way {
   };
 }
 
-function byDividing(number: NumberLiteral, form: Form): Way {
+function byDividing(number: NumberLiteral, form: AskedForm): Way {
   const { top, bottom } = partsOf(number);
   return {
     first: {
@@ -81,10 +79,10 @@ function byDividing(number: NumberLiteral, form: Form): Way {
 }
 
 /** A decimal or a percentage is so many tenths, hundredths or thousandths. */
-function byCountingParts(number: NumberLiteral, form: Form): Way {
+function byCountingParts(number: NumberLiteral, form: AskedForm): Way {
   const bottom = form === 'percent' || number.form === 'percent' ? 100 : 10 ** decimalPlaces(number.text);
   const top = calc(`${number.text} × ${bottom}`);
-  const pointers: Partial<Record<Form, Bilingual>> = {
+  const pointers: Partial<Record<AskedForm, Bilingual>> = {
     percent: t`百分号就表示分母是100。 | The percent sign stands for a denominator of 100.`,
     decimal: t`算${top} ÷ 100，小数点向左移两位。 | Work out ${top} ÷ 100 by moving the point two places left.`,
   };
@@ -105,14 +103,14 @@ function byCountingParts(number: NumberLiteral, form: Form): Way {
   };
 }
 
-function wayTo(number: NumberLiteral, form: Form): Way {
+function wayTo(number: NumberLiteral, form: AskedForm): Way {
   if (!isFractional(number)) return byCountingParts(number, form);
   if (form === 'decimal' || form === 'percent') return byDividing(number, form);
   return form === 'mixed' || number.form === 'mixed' ? byCountingWholes(number) : byCommonFactor(number);
 }
 
 /** 约分, and changing between fractions, mixed numbers, decimals and percentages. A decimal must end. */
-export function rewriteAs(text: string, form: Form): Exercise {
+export function rewriteAs(text: string, form: AskedForm): Exercise {
   const number = parsedNumber(text);
   const result = form === 'simplest' || form === 'improper' ? number.value.toFraction() : calc(text, form);
   const { first, nudge, pointer } = wayTo(number, form);

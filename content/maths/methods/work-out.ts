@@ -1,5 +1,6 @@
 import { calc, inForm, nth, t, type Working } from '@/content/maths/kit';
 import { isPresent } from '@/content/maths/kit/text';
+import type { AskedForm } from '@/content/maths/written/question';
 import { isFractional, isPowerOfTen, parsed, partsOf, simpleSum, type SimpleSum } from '@/content/maths/written/sums';
 import type { NumberLiteral } from '@/shared/arithmetic';
 import { columnSum } from './column-sums';
@@ -7,7 +8,7 @@ import { decimalProduct, decimalQuotient, movePoint } from './decimal-sums';
 import { fractionProduct, fractionQuotient, fractionSum } from './fraction-sums';
 import { stepByStep } from './order';
 import { ledUpTo } from './present';
-import { rewriteAs, type Form } from './rewriting';
+import { rewriteAs } from './rewriting';
 import { wholeProduct, wholeQuotient, wholeSum } from './whole-numbers';
 
 function withFractions({ a, operator, b }: SimpleSum): Working {
@@ -27,13 +28,13 @@ function withWholes({ a, operator, b }: SimpleSum): Working {
 }
 
 /** Beside a fraction everything becomes a fraction; otherwise a percentage becomes a decimal. */
-function formNeeded({ form }: NumberLiteral, hasFraction: boolean): Form | undefined {
+function formNeeded({ form }: NumberLiteral, hasFraction: boolean): AskedForm | undefined {
   if (form === 'mixed') return 'improper';
   if (hasFraction) return form === 'decimal' || form === 'percent' ? 'simplest' : undefined;
   return form === 'percent' ? 'decimal' : undefined;
 }
 
-function rewritingStep(text: string, form: Form) {
+function rewritingStep(text: string, form: AskedForm) {
   const { prompt, traps, steps } = rewriteAs(text, form);
   const result = calc(text, form === 'decimal' ? form : 'fraction');
   return {

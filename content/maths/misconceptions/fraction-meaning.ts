@@ -1,11 +1,7 @@
-import { gcd } from '@/content/maths/kit/numbers';
 import { t } from '@/content/maths/kit/text';
 import { partsOf } from '@/content/maths/written/sums';
-import { range } from '@/shared/figures/common';
 import type { Misconception } from './misconception';
 import { either, on, onComparing, onWords } from './rules';
-
-const LARGEST_FACTOR_TRIED = 100;
 
 export const biggerDenominatorBigger: Misconception = {
   id: 'bigger-denominator-bigger-fraction',
@@ -64,24 +60,13 @@ export const equalFractionsByAdding: Misconception = {
   }),
 };
 
-/** Its answer has the right value, so a lesson asks for lowest terms and no attempt is used. */
+/** Its answer has the right value, so it is told from the way that is written, and uses no attempt in a lesson. */
 export const stopsReducingEarly: Misconception = {
   id: 'stops-reducing-early',
   name: t`约分不彻底 | Stops reducing too early`,
   errorType: 'notation',
   ask: t`分子和分母还有公因数吗？ | Do the top and bottom still share a factor?`,
   habit: t`分数的大小是对的，但没有约成最简分数。 | The fraction has the right value, but is not in its lowest terms.`,
-  rule: on('rewrite', ({ number }) => {
-    const { top, bottom } = partsOf(number);
-    const common = gcd(top, bottom);
-    return range(Math.min(common, LARGEST_FACTOR_TRIED))
-      .filter((factor) => factor > 1 && common % factor === 0)
-      .map((factor) => ({
-        given: `${top / factor}/${bottom / factor}`,
-        parting: t`${top / factor}和${bottom / factor}还有公因数${common / factor}，可以再约成${number.value}。
-          | ${top / factor} and ${bottom / factor} still share the factor ${common / factor}, which leaves ${number.value}.`,
-      }));
-  }),
 };
 
 function wholeOnTop(mixed: string, write: (top: number, bottom: number) => string | number) {

@@ -1,7 +1,7 @@
 import type Fraction from 'fraction.js';
 import { signBetween } from '@/content/maths/kit/answers';
 import { t } from '@/content/maths/kit/text';
-import { rateBetween, totalIn, unitPair } from '@/content/maths/written/measures';
+import { inTwoUnits, rateBetween, totalIn, unitPair } from '@/content/maths/written/measures';
 import { formatValue } from '@/shared/arithmetic';
 import { UNITS } from '@/shared/units';
 import type { Misconception, Slips } from './misconception';
@@ -11,13 +11,15 @@ type Exchange = ReturnType<typeof unitPair> & { dimension: string; at: (rate: nu
 
 /** `at` gives the answer of a child who believes in that rate. */
 const onExchange = (predict: (exchange: Exchange) => Slips) =>
-  on('conversion', ({ from, to }) => {
+  on('conversion', ({ from, to, rest }) => {
     const [changed, ...others] = from.filter(({ unit }) => unit !== to);
     if (!changed || others.length > 0) return undefined;
     const pair = unitPair(changed.unit, to);
     const kept = totalIn(from, to).sub(totalIn([changed], to));
     const at = (rate: number | Fraction) =>
-      formatValue(kept.add(to === pair.small ? changed.amount.mul(rate) : changed.amount.div(rate)));
+      rest
+        ? inTwoUnits(changed.amount, rate)
+        : formatValue(kept.add(to === pair.small ? changed.amount.mul(rate) : changed.amount.div(rate)));
     return predict({ ...pair, dimension: UNITS[to].dimension, at });
   });
 

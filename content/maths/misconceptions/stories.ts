@@ -1,5 +1,5 @@
+import type Fraction from 'fraction.js';
 import { show, t } from '@/content/maths/kit/text';
-import { formatValue } from '@/shared/arithmetic';
 import type { Misconception } from './misconception';
 import { either, instead, onWords } from './rules';
 
@@ -23,6 +23,13 @@ export const ignoresLeftovers: Misconception = {
   }),
 };
 
+const ASKS_FOR_RATE = /百分之几|几分之几|percent/;
+
+function changeOver(after: Fraction, before: Fraction) {
+  const change = +after.sub(before).abs();
+  return instead(`${change} ÷ ${+after}`, `${change} ÷ ${+before}`);
+}
+
 export const wrongBaseForChange: Misconception = {
   id: 'wrong-base-for-change',
   name: t`单位“1”找错 | Compares with the wrong amount`,
@@ -30,14 +37,10 @@ export const wrongBaseForChange: Misconception = {
   ask: t`是和哪个量相比？谁是标准？ | Which amount are we comparing with?`,
   habit: t`求多或少几分之几、百分之几时，除错了量；应除以作为标准的那个量。
     | A change is divided by the wrong amount. It is measured against the amount it is compared with.`,
-  rule: onWords([/百分之几|几分之几|percent/, /增|减|涨|降|提高|节约|多|少|rise|fall|crease|more|less/], (a, b) => {
-    const change = a.sub(b).abs();
-    return [b, a].map((base) => ({
-      given: formatValue(change.div(base), 'percent'),
-      parting: t`孩子用相差的${+change}除以了${+base}，作为标准的却是另一个量。
-        | The difference of ${+change} was divided by ${+base}, but the comparison is with the other amount.`,
-    }));
-  }),
+  rule: either(
+    onWords([ASKS_FOR_RATE, /\d.*(到|现|实际|今年| to ).*\d/], (before, after) => changeOver(after, before)),
+    onWords([ASKS_FOR_RATE, /(现|实际|今年).*\d.*(原|计划|去年).*\d/], (after, before) => changeOver(after, before)),
+  ),
 };
 
 export const multipliesToFindWhole: Misconception = {

@@ -73,8 +73,8 @@ export const zeroMinusDigit: Misconception = {
     if (!first || lendingZeros(a, b - copied).length > 0) return undefined;
     return {
       given: a - (b - copied) + copied,
-      ask: t`${a}的这一位是0，要去掉${first.bottom}，可以从哪里借？
-        | That place of ${a} is empty, and you must take ${first.bottom}. Where could you get some?`,
+      ask: t`这一位是0，要去掉${first.bottom}，可以从哪里借？
+        | That place is empty, and you must take ${first.bottom}. Where could you get some?`,
       parting: t`0减${first.bottom}不够减，应先退位，孩子直接写了${first.bottom}。
         | Taking ${first.bottom} from 0 needs a borrow. The child simply wrote ${first.bottom}.`,
     };

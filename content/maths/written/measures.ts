@@ -13,6 +13,12 @@ export const rateBetween = (from: UnitId, to: UnitId) => new Fraction(UNITS[from
 export const totalIn = (measures: Measure[], to: UnitId) =>
   measures.reduce((total, { amount, unit }) => total.add(amount.mul(rateBetween(unit, to))), new Fraction(0));
 
+/** 90 at a rate of 60 is 1 and 30, written like a quotient with its remainder. */
+export function inTwoUnits(amount: Fraction, rate: Fraction | number): string {
+  const [large, left] = [amount.div(rate).floor(), amount.mod(rate)];
+  return left.equals(0) ? `${large}` : `${large}……${left}`;
+}
+
 export const writtenMeasures = (measures: Measure[]) =>
   sentences(...measures.map(({ amount, unit }) => count(formatValue(amount), unit)));
 

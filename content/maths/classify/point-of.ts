@@ -1,0 +1,128 @@
+import { mathsPoints } from '@/content/maths/points';
+import type { Measure, Side, WrittenQuestion } from '@/content/maths/written/question';
+import { isFractional, isStrong, partsOf } from '@/content/maths/written/sums';
+import { literalsOf, operationsOf, type Equation, type NumberLiteral } from '@/shared/arithmetic';
+import { sum as total } from '@/shared/figures/common';
+import { plainText } from '@/shared/plain-text';
+import { UNITS, type UnitId } from '@/shared/units';
+import { firstThatHolds, type Placing } from './placing';
+import { sumPoint } from './sum-points';
+
+const largestOf = (numbers: NumberLiteral[]) => Math.max(...numbers.map(({ value }) => value.valueOf()));
+
+function unitsPoint(measures: Measure[], ...others: UnitId[]): Placing {
+  const units = [...measures.map(({ unit }) => unit), ...others];
+  const has = (...wanted: UnitId[]) => wanted.some((unit) => units.includes(unit));
+  const measuresOnly = (dimension: string) => units.every((unit) => UNITS[unit].dimension === dimension);
+  return firstThatHolds('metres', {
+    hectares: has('hectare', 'km2'),
+    'converting-area-units': measuresOnly('area'),
+    'capacity:litres': has('L', 'mL'),
+    'volume-and-units:converting': measuresOnly('volume'),
+    calendar: has('day', 'week', 'month', 'year'),
+    'hours-minutes-seconds': measuresOnly('time'),
+    'decimals-in-measures': measures.some(({ amount }) => amount.d > 1),
+    'renminbi:converting': measuresOnly('money'),
+    'mass-units': measuresOnly('mass'),
+    kilometres: has('km'),
+    'millimetres-decimetres:converting': has('mm', 'dm'),
+  });
+}
+
+function comparisonPoint(sides: Side[], grade?: number): Placing {
+  const expressions = sides.flatMap((side) => ('expression' in side ? side.expression : []));
+  const sum = expressions.find(({ kind }) => kind === 'operation');
+  if (sum) return sumPoint(sum, undefined, grade);
+  if (expressions.length === 0) return unitsPoint(sides.flatMap((side) => ('measures' in side ? side.measures : [])));
+  const numbers = expressions.flatMap(literalsOf);
+  const has = (wanted: NumberLiteral['form']) => numbers.some(({ form }) => form === wanted);
+  const share = (part: 'top' | 'bottom') => new Set(numbers.map((number) => partsOf(number)[part])).size === 1;
+  return firstThatHolds('comparing-large-numbers', {
+    'negative-numbers:number-line': numbers.some(({ value }) => value.lt(0)),
+    'meaning-of-percent:converting': has('percent'),
+    'fractions-and-decimals': has('decimal') && numbers.some(isFractional),
+    'comparing-simple-fractions': numbers.some(isFractional) && (share('top') || share('bottom')),
+    'common-denominators': numbers.some(isFractional),
+    'comparing-simple-decimals': has('decimal') && (grade ?? 4) < 4,
+    'comparing-decimals:comparing': has('decimal'),
+    'comparing-numbers': largestOf(numbers) <= 10,
+    'numbers-to-20:order': largestOf(numbers) <= 20,
+    'comparing-to-100:compare': largestOf(numbers) <= 100,
+    'comparing-to-10000': largestOf(numbers) <= 10000,
+  });
+}
+
+function equationPoint(text: string, { left, right }: Equation): Placing {
+  const operations = [left, right].flatMap(operationsOf);
+  const numbers = [left, right].flatMap(literalsOf);
+  const multiplies = operations.some(({ operator }) => isStrong(operator));
+  const isOnlyFractions = /□ ?\/|\/ ?□/.test(text) && !/[-+×÷]/.test(text);
+  return firstThatHolds('parts-of-sums:missing', {
+    'solving-proportions': text.includes(':'),
+    'solving-equations': /[a-z]/.test(text),
+    'improper-fractions:converting': isOnlyFractions && numbers.some(({ form }) => form === 'mixed'),
+    'equivalent-fractions': isOnlyFractions,
+    'dividing-by-fraction': multiplies && numbers.some(isFractional),
+    'adding-fractions': numbers.some(isFractional),
+    'times-table-chart': multiplies && largestOf(numbers) <= 81,
+    'multiply-divide-inverses': multiplies,
+    'fact-tables:families': largestOf(numbers) <= 20,
+  });
+}
+
+/** The point whose key terms cover most of the question. Another publisher may teach a point a year early. */
+function pointByTerms(text: string, grade?: number): Placing | undefined {
+  const matches = mathsPoints
+    .filter((point) => !grade || point.grade <= grade + 1)
+    .map(({ id, keyTerms = [], grade: taughtIn }) => {
+      const found = keyTerms.filter((term) => text.includes(plainText(term).toLowerCase()));
+      return { id, covered: total(found.map(({ length }) => length)), distance: Math.abs(taughtIn - (grade ?? 0)) };
+    })
+    .filter(({ covered }) => covered > 0);
+  return matches.sort((a, b) => b.covered - a.covered || a.distance - b.distance)[0]?.id;
+}
+
+export function pointOf(question: WrittenQuestion, grade?: number): Placing | undefined {
+  switch (question.kind) {
+    case 'sum':
+      return sumPoint(question.expression, question.form, grade);
+    case 'comparison':
+      return comparisonPoint([question.left, question.right], grade);
+    case 'equation':
+      return equationPoint(question.text, question);
+    case 'conversion':
+      return unitsPoint(question.from, question.to);
+    case 'estimate': {
+      const numbers = literalsOf(question.expression);
+      const operators = operationsOf(question.expression).map(({ operator }) => operator);
+      return firstThatHolds('adding-hundreds:estimating', {
+        'rounding-results': numbers.some(({ form }) => form === 'decimal'),
+        'mental-division:estimating': operators.includes('÷'),
+        'estimating-products': operators.includes('×') && numbers.some(({ value }) => value.lt(10)),
+        'estimating-large-products': operators.includes('×'),
+      });
+    }
+    case 'rewrite': {
+      const forms = [question.number.form, question.form];
+      return firstThatHolds('simplifying-fractions', {
+        'meaning-of-percent:converting': forms.includes('percent'),
+        'fractions-and-decimals': forms.includes('decimal'),
+        'improper-fractions:converting': forms.includes('mixed'),
+      });
+    }
+    case 'rounding':
+      return firstThatHolds('rounding-large-numbers:rounding', {
+        'rounding-decimals:rounding': question.number.form === 'decimal',
+        'comparing-to-10000': question.number.value.lt(10000),
+      });
+    case 'numeral':
+      return firstThatHolds('numbers-beyond-100-million:read-write', {
+        'reading-numbers-to-100:read-write': question.value <= 100,
+        'numbers-to-1000:read-write': question.value <= 1000,
+        'numbers-to-10000:read-write': question.value <= 10000,
+        'large-numbers:writing': question.value < 1e8,
+      });
+    case 'words':
+      return pointByTerms(question.text, grade);
+  }
+}
