@@ -25,5 +25,6 @@ runProgram(async () => {
   const strays = Object.keys(metafile.inputs).filter((file) => !PRODUCT_SOURCE.test(file));
   if (strays.length > 0) throw new Error(`The server bundle must not hold ${strays.join(', ')}`);
   await cp('drizzle/migrations', path.join(outdir, 'migrations'), { recursive: true });
+  await cp('server/adapters/glyph-spotter.onnx', path.join(outdir, 'glyph-spotter.onnx'));
   console.log(`Built the server in ${outdir}`);
 });

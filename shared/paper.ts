@@ -64,6 +64,8 @@ export interface MarkedQuestion extends Marking {
   working: string[];
   /** An index into `working`. */
   firstWrongLine: number | null;
+  /** The answer for each blank, where code can't work it out from the text and had it from elsewhere. */
+  key?: Answer[];
 }
 
 export interface PageLine {

@@ -1,5 +1,7 @@
+import { fileURLToPath } from 'node:url';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import type { ReaderFiles } from './page-reader-files';
+import { spotterInput } from './page-reader-glyphs';
 
 export interface GreyImage {
   width: number;
@@ -15,6 +17,8 @@ export interface PageReader {
   findText(image: GreyImage): Promise<Float32Array>;
   /** Reads one line, `STRIP_HEIGHT` pixels high, as evenly spaced frames. */
   readStrip(strip: GreyImage): Promise<Frame[]>;
+  /** A plane for each of `GLYPH_CLASSES` and `GLYPH_MEASURES`, from a picture of how dark the ink is. */
+  spotGlyphs(darkness: GreyImage): Promise<Float32Array>;
 }
 
 export const DETECTOR_STRIDE = 32;
@@ -23,14 +27,17 @@ export const STRIP_HEIGHT = 48;
 /** Rarer characters are left out of a frame, which would otherwise hold thousands. */
 export const FAINTEST_CHANCE = 1e-6;
 
-type Normalisation = { mean: number; deviation: number }[];
+/** Our own model, which scripts/spotter trains. The server's build copies it beside the bundle. */
+const SPOTTER_PATH = fileURLToPath(new URL('glyph-spotter.onnx', import.meta.url).href);
 
-const DETECTOR_INPUT: Normalisation = [
-  { mean: 0.485, deviation: 0.229 },
-  { mean: 0.456, deviation: 0.224 },
-  { mean: 0.406, deviation: 0.225 },
-];
-const RECOGNISER_INPUT: Normalisation = DETECTOR_INPUT.map(() => ({ mean: 0.5, deviation: 0.5 }));
+/** What one of a model's input channels holds for each shade. */
+const channel = (valueOf: (shade: number) => number) =>
+  Float32Array.from({ length: 256 }, (_, shade) => valueOf(shade));
+const normalised = (mean: number, deviation: number) => channel((shade) => (shade / 255 - mean) / deviation);
+
+const DETECTOR_INPUT = [normalised(0.485, 0.229), normalised(0.456, 0.224), normalised(0.406, 0.225)];
+const RECOGNISER_INPUT = DETECTOR_INPUT.map(() => normalised(0.5, 0.5));
+const SPOTTER_INPUT = [channel(spotterInput)];
 
 const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   intraOpNumThreads: 2,
@@ -39,11 +46,11 @@ const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   extra: { session: { intra_op: { allow_spinning: '0' } } },
 };
 
-async function run(session: InferenceSession, { width, height, pixels }: GreyImage, channels: Normalisation) {
+async function run(session: InferenceSession, { width, height, pixels }: GreyImage, channels: Float32Array[]) {
   const values = new Float32Array(channels.length * pixels.length);
-  channels.forEach(({ mean, deviation }, channel) => {
-    const plane = values.subarray(channel * pixels.length);
-    for (let at = 0; at < pixels.length; at++) plane[at] = ((pixels[at] ?? 0) / 255 - mean) / deviation;
+  channels.forEach((table, index) => {
+    const plane = values.subarray(index * pixels.length);
+    for (let at = 0; at < pixels.length; at++) plane[at] = table[pixels[at] ?? 0] ?? 0;
   });
   const input = new Tensor('float32', values, [1, channels.length, height, width]);
   const [output] = Object.values(await session.run({ [session.inputNames[0] ?? '']: input }));
@@ -65,15 +72,17 @@ function toFrames(chances: Float32Array, alphabet: string[]): Frame[] {
 
 /** PaddleOCR's detector and recogniser. They hold the thread while they run, so they belong in the worker. */
 export async function openPageReader(files: ReaderFiles): Promise<PageReader> {
-  const [detector, recogniser] = await Promise.all([
+  const [detector, spotter, recogniser] = await Promise.all([
     // Each page has its own size, so an arena would only grow.
     InferenceSession.create(files.detectorPath, { ...SESSION_OPTIONS, enableCpuMemArena: false }),
+    InferenceSession.create(SPOTTER_PATH, { ...SESSION_OPTIONS, enableCpuMemArena: false }),
     InferenceSession.create(files.recogniserPath, SESSION_OPTIONS),
   ]);
   const alphabet = ['', ...files.dictionary, ' '];
 
   return {
     findText: async (image) => (await run(detector, image, DETECTOR_INPUT)).chances,
+    spotGlyphs: async (darkness) => (await run(spotter, darkness, SPOTTER_INPUT)).chances,
     async readStrip(strip) {
       const { chances, shape } = await run(recogniser, strip, RECOGNISER_INPUT);
       if (shape.at(-1) !== alphabet.length) throw new Error('The OCR dictionary does not belong to this recogniser');

@@ -11,6 +11,8 @@ export interface TextArea {
   thickness: number;
   /** Of its long side, in radians clockwise, within a quarter turn of level. */
   angle: number;
+  /** A squat area, such as a lone digit's, has no direction of its own and is taken as level. */
+  isDirected: boolean;
 }
 
 // PaddleOCR's own values for turning the detector's map into boxes.
@@ -19,17 +21,16 @@ const AREA_THRESHOLD = 0.5;
 const UNCLIP_RATIO = 1.6;
 
 const SMALLEST_CORE_PIXELS = 12;
-/** A core that is less elongated than this, such as a lone digit's, has no direction of its own. */
 const DIRECTED_ELONGATION = 2.5;
 
-function directionOf(points: Point[]): number {
+function directionOf(points: Point[]): number | null {
   const middle = { x: mean(points.map(({ x }) => x)), y: mean(points.map(({ y }) => y)) };
   const spreadX = sum(points.map(({ x }) => (x - middle.x) ** 2));
   const spreadY = sum(points.map(({ y }) => (y - middle.y) ** 2));
   const shared = 2 * sum(points.map(({ x, y }) => (x - middle.x) * (y - middle.y)));
   const difference = Math.hypot(spreadX - spreadY, shared);
   const elongation = Math.sqrt((spreadX + spreadY + difference) / (spreadX + spreadY - difference));
-  return elongation < DIRECTED_ELONGATION ? 0 : Math.atan2(shared, spreadX - spreadY) / 2;
+  return elongation < DIRECTED_ELONGATION ? null : Math.atan2(shared, spreadX - spreadY) / 2;
 }
 
 function extentAlong(points: Point[], angle: number) {
@@ -41,12 +42,19 @@ function extentAlong(points: Point[], angle: number) {
 }
 
 function areaAround(core: Point[]): TextArea {
-  const angle = directionOf(core);
+  const direction = directionOf(core);
+  const angle = direction ?? 0;
   const along = extentAlong(core, angle);
   const athwart = extentAlong(core, angle + Math.PI / 2);
   const border = (UNCLIP_RATIO * along.size * athwart.size) / (along.size + athwart.size);
   const middle = { x: along.x + athwart.x, y: along.y + athwart.y };
-  return { middle, angle, length: along.size + border, thickness: athwart.size + border };
+  return {
+    middle,
+    angle,
+    isDirected: direction !== null,
+    length: along.size + border,
+    thickness: athwart.size + border,
+  };
 }
 
 /** Finds text with the picture resized by `scale`. The areas are in the picture's own pixels. */

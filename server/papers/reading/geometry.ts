@@ -22,7 +22,7 @@ export const middleY = (box: Box) => (box.top + box.bottom) / 2;
 export const overlapX = (a: Box, b: Box) => Math.min(a.right, b.right) - Math.max(a.left, b.left);
 export const overlapY = (a: Box, b: Box) => Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
 
-export const byLeft = (a: Box, b: Box) => a.left - b.left;
+export const byMiddle = (a: Box, b: Box) => middleX(a) - middleX(b);
 export const byTop = (a: Box, b: Box) => a.top - b.top;
 
 export function holdsMiddleOf(outer: Box, inner: Box): boolean {
@@ -51,3 +51,11 @@ export function stretchOf(line: Box, left: number, right: number): Box {
   const drop = (line.slope ?? 0) * ((left + right) / 2 - middleX(line));
   return { left, right, top: line.top + drop, bottom: line.bottom + drop, slope: line.slope };
 }
+
+export const boxAt = ({ x, y }: Point): Box => ({ left: x, right: x, top: y, bottom: y });
+
+/** Turns a point about the origin, clockwise, by radians. */
+export const turned = ({ x, y }: Point, angle: number): Point => ({
+  x: x * Math.cos(angle) - y * Math.sin(angle),
+  y: x * Math.sin(angle) + y * Math.cos(angle),
+});

@@ -6,8 +6,8 @@ import { clamp } from './statistics';
 
 export interface Photo {
   grey: GreyImage;
-  /** The same picture with a teacher's red pen lifted off. */
-  withoutRed: GreyImage;
+  /** Red pen is pale in it, and blue pen dark. */
+  redChannel: GreyImage;
 }
 
 /** Where each pixel of a new picture comes from: its corner, and one step across and down. */
@@ -29,18 +29,27 @@ export async function decodePhoto(bytes: Uint8Array): Promise<Photo> {
     .toBuffer({ resolveWithObject: true });
   const { width, height, channels } = info;
   const grey = new Uint8Array(width * height);
-  const withoutRed = new Uint8Array(width * height);
+  const redChannel = new Uint8Array(width * height);
   for (let at = 0; at < grey.length; at++) {
     const red = data[at * channels] ?? 0;
     grey[at] = 0.3 * red + 0.59 * (data[at * channels + 1] ?? 0) + 0.11 * (data[at * channels + 2] ?? 0);
-    withoutRed[at] = red;
+    redChannel[at] = red;
   }
-  return { grey: { width, height, pixels: grey }, withoutRed: { width, height, pixels: withoutRed } };
+  return { grey: { width, height, pixels: grey }, redChannel: { width, height, pixels: redChannel } };
 }
 
-export async function resize(image: GreyImage, width: number, height: number): Promise<GreyImage> {
+export async function resize(
+  image: GreyImage,
+  width: number,
+  height: number,
+  kernel: 'linear' | 'lanczos3' = 'lanczos3',
+): Promise<GreyImage> {
   const raw = { width: image.width, height: image.height, channels: 1 } as const;
-  const pixels = await sharp(image.pixels, { raw }).resize(width, height, { fit: 'fill' }).greyscale().raw().toBuffer();
+  const pixels = await sharp(image.pixels, { raw })
+    .resize(width, height, { fit: 'fill', kernel })
+    .greyscale()
+    .raw()
+    .toBuffer();
   return { width, height, pixels };
 }
 

@@ -1,0 +1,33 @@
+import { isWrittenByHand, type Line } from '@/server/papers/reading/lines';
+import { blankAfter, matching, RESULT, type Draft } from './draft';
+
+/** Two numbers or more with signs between them, or a fraction, percentage or ratio to be rewritten. */
+export const SUM = /^[[(]*\d[^=≈<>○□]*?(?:[-+×÷/:][^=≈<>○□]*[\d)\]%]|%|\.\d+)/;
+
+/** "36+27=63", "2/10=1/5", and working that runs on along the line: "1/2+1/3=3/6+2/6=5/6". */
+export function oneLineSum(line: Line): Draft | null {
+  const { text, glyphs } = line;
+  const [first, last] = [text.search(/[=≈]/), Math.max(text.lastIndexOf('='), text.lastIndexOf('≈'))];
+  const question = text.slice(0, first);
+  if (
+    first < 0 ||
+    !SUM.test(question) ||
+    /\p{sc=Han}|[a-z]|\([\d./]*\)|[-+×÷]$/u.test(question) ||
+    /^[(□]/.test(text.slice(last + 1))
+  )
+    return null;
+
+  const steps = [...text.matchAll(/=[^=]+/g)].map(({ index, 0: step }) => glyphs.slice(index, index + step.length));
+  const tail = glyphs.slice(last + 1);
+  if (steps.length > 1 && !isWrittenByHand(glyphs.slice(first + 1))) return null;
+  const isWhole = /\d\D*[-+×÷]\D*\d/.test(text.slice(last)) || !/\d/.test(text.slice(last));
+  return {
+    form: question.includes('/') ? 'fraction' : 'line',
+    parts: [glyphs.slice(0, first), text.charAt(last)],
+    blanks: [
+      blankAfter(glyphs.slice(0, last + 1), isWhole ? tail : matching(tail, new RegExp(`(?:\\d.*)?${RESULT.source}`))),
+    ],
+    working: steps.length > 1 ? steps : [],
+    lines: [line],
+  };
+}

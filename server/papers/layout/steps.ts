@@ -1,0 +1,60 @@
+import { isWrittenByHand, type Line } from '@/server/papers/reading/lines';
+import { blankAfter, matching, RESULT, type Blank, type Draft } from './draft';
+import { linesBelow } from './neighbours';
+import { SUM } from './one-line';
+
+const ROW_REACH = 4;
+
+/** What follows a line's last equals sign, without its unit. */
+export function resultOf({ text, glyphs }: Line): Blank {
+  const start = text.lastIndexOf('=') + 1;
+  const tail = glyphs.slice(start);
+  return blankAfter(
+    glyphs.slice(0, Math.max(1, start)),
+    /\d\)?[-+×÷]\(?\d/.test(text.slice(start)) ? tail : matching(tail, RESULT),
+  );
+}
+
+/** A sum, and below it lines that each begin with an equals sign. */
+export function steps(head: Line, lines: Line[]): Draft | null {
+  if (!SUM.test(head.text)) return null;
+  const below = linesBelow(head, lines, ROW_REACH, ({ text }) => /^=.*\d/.test(text));
+  const last = below.at(-1);
+  if (!last) return null;
+  const working = [matching(head.glyphs, /=.+/), ...below.map(({ glyphs }) => glyphs)].filter(
+    ({ length }) => length > 0,
+  );
+  return {
+    form: 'steps',
+    parts: [matching(head.glyphs, /^[^=]+/), '='],
+    blanks: [resultOf(last)],
+    working,
+    lines: [head, ...below],
+  };
+}
+
+/** In handwriting the unknown and the times sign look alike, but a times sign has a number on each side. */
+const withUnknown = ({ text, glyphs }: Line) =>
+  glyphs.map((glyph, at) =>
+    glyph.character === '×' && !/[\d)x]×[\d(x]/.test(text.slice(Math.max(0, at - 1), at + 2))
+      ? { ...glyph, character: 'x' }
+      : glyph,
+  );
+
+/** An equation, and below it the lines that solve it. */
+export function equation(head: Line, lines: Line[]): Draft | null {
+  const hasUnknown = (line: Line) =>
+    line.text.includes('=') && withUnknown(line).some(({ character }) => character === 'x');
+  if (!hasUnknown(head) || !/^[\d(x×][^=]+=[^=]+$/.test(head.text)) return null;
+  const below = linesBelow(head, lines, ROW_REACH, (line) => hasUnknown(line) && isWrittenByHand(line.glyphs));
+  const solving = below.slice(0, below.findIndex(({ text }) => /^[^\d+÷-]*[x×]=[\d./ ]+$/.test(text)) + 1 || undefined);
+  const last = solving.at(-1);
+  if (!last && (isWrittenByHand(head.glyphs) || !head.text.includes('x'))) return null;
+  return {
+    form: 'steps',
+    parts: [withUnknown(head)],
+    blanks: [last ? resultOf(last) : blankAfter(head.glyphs, [])],
+    working: solving.map((line) => matching(withUnknown(line), /[\d(x].*/)),
+    lines: [head, ...solving],
+  };
+}

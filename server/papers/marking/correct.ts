@@ -1,0 +1,40 @@
+import type { MarkedQuestion } from '@/shared/paper';
+import { markQuestion } from './mark-question';
+
+export interface Correction {
+  text?: string;
+  answer?: string;
+  /** The family's tick, from the teacher's marks. It can't overrule arithmetic. */
+  mark?: 'right' | 'wrong';
+}
+
+/** The answer was read from the last line of working, so a misreading is mended there too. */
+function withAnswer({ working, answer: misread }: MarkedQuestion, answer: string): string[] {
+  const mend = (line: string) =>
+    line.replace(/(?<==)[\d./ …]+(?=[^=+×÷\d-]*$)/, (result) => (result === misread ? answer : result));
+  return working.map((line, index) => (index === working.length - 1 ? mend(line) : line));
+}
+
+/** Marks a question again, with what the family says is on the paper. */
+export function correctQuestion(question: MarkedQuestion, correction: Correction, grade?: number): MarkedQuestion {
+  const { text = question.text, answer = question.answer, mark } = correction;
+  const key = text === question.text ? question.key : undefined;
+  const read = {
+    ...question,
+    text: text.trim(),
+    answer: answer.trim(),
+    working: withAnswer(question, answer.trim()),
+    key,
+  };
+  const marked = { ...read, ...markQuestion(read, grade) };
+
+  const byArithmetic = markQuestion({ ...read, key: undefined, working: [] }, grade).mark;
+  if (!mark || mark === marked.mark || byArithmetic !== 'unsure') return marked;
+  return {
+    ...marked,
+    mark,
+    doubt: null,
+    expected: marked.mark === 'unsure' && mark === 'wrong' ? marked.expected : null,
+    firstWrongLine: null,
+  };
+}

@@ -1,0 +1,88 @@
+import { sizeOf, type Blank } from '@/server/papers/layout/draft';
+import { ALPHABETS } from '@/server/papers/reading/alphabets';
+import { spell } from '@/server/papers/reading/decode';
+import { around, grow } from '@/server/papers/reading/geometry';
+import { confidenceOf, type Glyph } from '@/server/papers/reading/glyphs';
+import { lookAgain, weigh } from '@/server/papers/reading/second-look';
+import type { Sheet } from '@/server/papers/reading/sheet';
+import type { QuestionForm } from '@/shared/paper';
+
+// All are objections: logs of how many times less likely a reader finds one text than its own favourite.
+/** The right answer is taken as written if it is no further than this behind the best reading. */
+const BENEFIT_OF_DOUBT = 2;
+/** A reader goes along with a text up to this. */
+const AGREEMENT = 1.5;
+/** The right answer has to be this far behind before a child is told "wrong". */
+const RULED_OUT = 6;
+const SURE_GLYPH = 0.8;
+
+/** One at a time, since the models share two threads. */
+export async function inTurn<Item, Result>(items: Item[], work: (item: Item) => Promise<Result>): Promise<Result[]> {
+  const results = [];
+  for (const item of items) results.push(await work(item));
+  return results;
+}
+
+export const tidyAnswer = (text: string) =>
+  text
+    .replace(/[….]{2,}|…/g, '……')
+    .replace(/(?<=\d),(?=\d)/, '.')
+    .replace(/^[.,]|[.,]$/g, '');
+
+/** A second look at a stretch of a question, or at a line of working. */
+export async function checkText(sheet: Sheet, part: Glyph[] | string): Promise<{ best: string; isSure: boolean }> {
+  if (typeof part === 'string') return { best: part, isSure: true };
+  const text = spell(part);
+  if (/[\p{L}□…]/u.test(text) || !/\d/.test(text) || part.some(({ isRecognised }) => isRecognised)) {
+    return {
+      best: text,
+      isSure: part.every((glyph) => /[,。、;?()]/.test(glyph.character) || confidenceOf(glyph) > SURE_GLYPH),
+    };
+  }
+  const { best, objections } = await lookAgain(sheet, part, grow(around(part), 0.1 * sizeOf(part)), ALPHABETS.sum);
+  const { spotter, recogniser } = objections(best);
+  return { best, isSure: best === text && Math.max(spotter, recogniser / 2) < AGREEMENT };
+}
+
+function alphabetFor(form: QuestionForm, seen: string) {
+  if (form === 'choice') return ALPHABETS.letter;
+  if (form === 'judge') return ALPHABETS.judgement;
+  if (form === 'compare' || (form === 'missing' && /^[-+×÷]$/.test(seen))) return ALPHABETS.sign;
+  return /\d\)?[-+×÷:]\(?\d|^-/.test(seen) ? ALPHABETS.sum : ALPHABETS.number;
+}
+
+/** A second look at what is written in a blank. */
+export async function checkAnswer(sheet: Sheet, { glyphs, room }: Blank, form: QuestionForm) {
+  const seen = spell(glyphs);
+  const alphabet = alphabetFor(form, seen);
+  if (alphabet === ALPHABETS.number && /\p{sc=Han}/u.test(seen)) {
+    return {
+      best: seen,
+      nearestTo: () => seen,
+      rulesOutAllBut: () => glyphs.every((glyph) => confidenceOf(glyph) > 0.95),
+    };
+  }
+  const reading = await lookAgain(sheet, glyphs, room, alphabet);
+  // The recogniser reads neither a sign in a ring nor the dots before a remainder.
+  const isSpotterAlone = alphabet === ALPHABETS.sign || alphabet === ALPHABETS.judgement || seen.includes('…');
+  const objections = (text: string) => {
+    const { spotter, recogniser } = reading.objections(
+      text.replace('……', /[….]*…[….]*/.exec(reading.best)?.[0] ?? '…'),
+    );
+    return { spotter, recogniser: isSpotterAlone ? spotter : recogniser };
+  };
+  const best = tidyAnswer(reading.best);
+  const behind = (text: string) => weigh(objections(text)) - weigh(objections(best));
+  const nearestTo = (expected?: string) => (best && expected && behind(expected) < BENEFIT_OF_DOUBT ? expected : best);
+  return {
+    best,
+    nearestTo,
+    /** Whether the reading stands: it is the expected answer, or it is clear and the expected answer is far behind. */
+    rulesOutAllBut(expected?: string) {
+      if (expected && nearestTo(expected) === expected) return true;
+      const { spotter, recogniser } = objections(best);
+      const isAgreed = best === tidyAnswer(seen) && spotter < AGREEMENT && (recogniser < AGREEMENT || !best);
+      return isAgreed && (!expected || behind(expected) > RULED_OUT);
+    },
+  };
+}

@@ -1,0 +1,86 @@
+import { textOf, type Blank, type Draft } from '@/server/papers/layout/draft';
+import { spell } from '@/server/papers/reading/decode';
+import { around, grow } from '@/server/papers/reading/geometry';
+import { confidenceOf } from '@/server/papers/reading/glyphs';
+import { UNREAD } from '@/server/papers/reading/lines';
+import type { Sheet } from '@/server/papers/reading/sheet';
+import type { Answer } from '@/shared/answer';
+import { ANSWER_SEPARATOR, type MarkedQuestion, type PageBox } from '@/shared/paper';
+import { asWritten } from './answers';
+import { checkAnswer, checkText, inTurn, tidyAnswer } from './evidence';
+import { markQuestion, workOutKey, type Outcome, type ReadQuestion } from './mark-question';
+
+interface Setting {
+  grade?: number;
+  key?: Answer[];
+}
+
+/** A misreading seldom lands on the right answer, so a fairly clear one needs no second look. */
+const CLEAR_AT_A_GLANCE = 0.8;
+const EDGE_OF_PHOTO = 0.004;
+const IN_DOUBT = { mark: 'unsure', doubt: 'reading', firstWrongLine: null } as const;
+
+const isCutOff = ({ x, y, width, height }: PageBox) => Math.min(x, y, 1 - x - width, 1 - y - height) < EDGE_OF_PHOTO;
+
+const placeOf = ({ glyphs, room }: Blank) => (glyphs.length > 0 ? around(glyphs) : room);
+
+export const atFirstGlance = (draft: Draft): ReadQuestion => ({
+  form: draft.form,
+  text: textOf(draft),
+  answer: draft.blanks.map(({ glyphs }) => tidyAnswer(spell(glyphs))).join(ANSWER_SEPARATOR),
+  working: draft.working.map(spell),
+});
+
+/** "Wrong" and "blank" need both readers to be sure of everything that the mark rests on. */
+async function markCarefully(sheet: Sheet, draft: Draft, { grade, key }: Setting): Promise<ReadQuestion & Outcome> {
+  const glance = atFirstGlance(draft);
+  const parts = await inTurn(draft.parts, (part) => checkText(sheet, part));
+  const steps = await inTurn(draft.working, (line) => checkText(sheet, line));
+  const answers = await inTurn(draft.blanks, (blank) => checkAnswer(sheet, blank, draft.form));
+
+  const markWith = (text: string) => {
+    const read = {
+      ...glance,
+      key,
+      text,
+      working: steps.map(({ best }) => best),
+      answer: answers.map(({ best }) => best).join(ANSWER_SEPARATOR),
+    };
+    const expected = (key ?? workOutKey(read, grade) ?? []).map(asWritten);
+    const answer = answers.map((each, index) => each.nearestTo(expected[index])).join(ANSWER_SEPARATOR);
+    return { expected, question: { ...read, answer, ...markQuestion({ ...read, answer }, grade) } };
+  };
+  const { expected, question } = markWith(parts.map(({ best }) => best).join(''));
+  const rightOne = [question, markWith(glance.text).question].find(({ mark }) => mark === 'right');
+  if (rightOne || question.mark === 'unsure') return rightOne ?? question;
+
+  const { form, mark, firstWrongLine: wrongLine } = question;
+  const isWrongLineSure =
+    wrongLine !== null && steps.slice(Math.max(0, wrongLine - 1), wrongLine + 1).every(({ isSure }) => isSure);
+  if (form === 'word' && wrongLine !== null)
+    return isWrongLineSure ? question : { ...question, ...IN_DOUBT, doubt: question.expected ? 'reading' : 'key' };
+  const isSure =
+    answers.every((each, index) => each.rulesOutAllBut(expected[index])) &&
+    (mark === 'blank' || parts.every((part) => part.isSure));
+  return { ...question, ...(isSure ? { firstWrongLine: isWrongLineSure ? wrongLine : null } : IN_DOUBT) };
+}
+
+export async function markDraft(sheet: Sheet, draft: Draft, setting: Setting): Promise<MarkedQuestion> {
+  const glance = { ...atFirstGlance(draft), key: setting.key };
+  const outcome = markQuestion(glance, setting.grade);
+  const isClear = draft.blanks.every(({ glyphs }) => glyphs.every((glyph) => confidenceOf(glyph) > CLEAR_AT_A_GLANCE));
+  const question =
+    outcome.mark === 'right' && isClear ? { ...glance, ...outcome } : await markCarefully(sheet, draft, setting);
+
+  const answerPlace = around(draft.blanks.map(placeOf));
+  const place = around([...draft.lines, answerPlace]);
+  const margin = sheet.digitHeight / 4;
+  return {
+    ...question,
+    ...(question.mark === 'wrong' && isCutOff(sheet.toPage(place)) && IN_DOUBT),
+    text: question.text.replaceAll(UNREAD, '?'),
+    answer: /^;*$/.test(question.answer) ? '' : question.answer.replaceAll(UNREAD, '?'),
+    box: sheet.toPage(grow(place, margin)),
+    answerBox: sheet.toPage(grow(answerPlace, margin)),
+  };
+}

@@ -1,0 +1,79 @@
+import { exactValue } from '@/shared/arithmetic';
+import { inDigits } from '@/shared/marking/notation';
+import { sumKey, type KeyFinder } from './sum-keys';
+
+type Rewrite = [pattern: string, replacement: string | ((...groups: string[]) => string)];
+
+/** "#" in a pattern is a number, a blank, or a sum that an earlier rewrite has bracketed. */
+const TERM = String.raw`(\[(?:[^[\]]|\[[^[\]]*\])*\]|\d+/\d+|[\d.]+%?|_)`;
+const SUM = String.raw`([\d.+×÷()-]+)`;
+const PLACE = '([十百千]?[万亿]|[一个十百千])';
+const LENGTH = '(千米|分米|厘米|毫米|米|[kdcm]?m)';
+
+const placeValue = (place: string) => (/[一个]/.test(place) ? '1' : inDigits(`一${place}`));
+const digitCount = (word: string) => Number(inDigits(word));
+const wholeValue = (sum: string) => /^\d+$/.exec(exactValue(sum)?.toFraction() ?? '')?.[0];
+
+/** Each turns a textbook phrase into notation. A sentence has a key only if no words at all are left. */
+const REWRITES: Rewrite[] = [
+  ['最大的?([一两二三四五六七八九])位数', (count) => '9'.repeat(digitCount(count))],
+  ['最小的?([两二三四五六七八九])位数', (count) => `${10 ** (digitCount(count) - 1)}`],
+  [`^${SUM}的[和差积商]是_位数$`, (sum) => `${wholeValue(sum)?.length}=_`],
+  [`^${SUM}的?[和差积商]的?末尾一?共?有_个[0零]$`, (sum) => `${wholeValue(sum)?.match(/0*$/)?.[0].length}=_`],
+  [`^(?:一个)?正方形的?边长是?#${LENGTH},(?:它的)?周长是_\\2$`, '$1×4=_'],
+  [`^(?:一个)?正方形的?周长是?#${LENGTH},(?:它的)?边长是_\\2$`, '$1÷4=_'],
+  [`^(?:一个)?正方形的?边长是?#${LENGTH},(?:它的)?面积是_平方\\2$`, '$1×$1=_'],
+  [`^(?:一个)?长方形[的,]?长是?#${LENGTH}[,、]宽是?#\\2,(?:它的)?周长是_\\2$`, '[$1+$3]×2=_'],
+  [`^(?:一个)?长方形[的,]?长是?#${LENGTH}[,、]宽是?#\\2,(?:它的)?面积是_平方\\2$`, '$1×$3=_'],
+  [String.raw`^([1-9])(\d)(?:里面?有|是?由)_个十[和,]_个一(?:组成的?)?$`, '$1=_;$2=_'],
+  [String.raw`(\d+)个${PLACE}(?!分)`, (count, place) => `[${count}×${placeValue(place)}]`],
+  [`_个${PLACE}$`, (place) => `[_×${placeValue(place)}]`],
+  [
+    String.raw`^(?:一个数)?是?由?((?:\[[^\]]+\][、,和]?)+)(?:组成|合起来)(?:的数|,这个数)?(?:是|写作)_$`,
+    (parts) => `${parts.replace(/\].?\[/g, '+')}=_`,
+  ],
+  ['#个#(?:相加)?(?:的和)?', '[$1×$2]'],
+  ['#的#倍', '[$1×$2]'],
+  [String.raw`#的(\d+/\d+|[\d.]+%)`, '[$1×$2]'],
+  ['#[与和]#的和', '[$1+$2]'],
+  ['#[与和]#的差', '[$1-$2]'],
+  ['#(?:[与和]|乘以?)#的积', '[$1×$2]'],
+  ['#除以#的商', '[$1÷$2]'],
+  [String.raw`^#比#[多大]([\d.]+|_)$`, '$1=$2+$3'],
+  [String.raw`^#比#[少小]([\d.]+|_)$`, '$1=$2-$3'],
+  [String.raw`^比#[多大]([\d.]+)的数`, '[$1+$2]'],
+  [String.raw`^比#[少小]([\d.]+)的数`, '[$1-$2]'],
+  ['^把#平均分成#份,每份', '$1÷$2'],
+  [String.raw`(?:(?<=\]),)?加上?`, '+'],
+  [String.raw`(?:(?<=\]),)?减去?`, '-'],
+  ['乘以?', '×'],
+  ['除以', '÷'],
+  [',商是?_,余数?是?_$', '=_......_'],
+  ['(?:[,的](?:[和差积商]|结果|得数))?(?:是|等于|得|里面?有)', '='],
+];
+
+const PATTERNS = REWRITES.map(([source, replacement]) => ({
+  pattern: new RegExp(source.replaceAll('#', TERM), 'g'),
+  replacement,
+}));
+
+export const inSigns = (sentence: string) =>
+  PATTERNS.reduce(
+    (text, { pattern, replacement }) =>
+      typeof replacement === 'string'
+        ? text.replace(pattern, replacement)
+        : text.replace(pattern, (_, ...groups) => replacement(...groups)),
+    sentence.replace(/[,;。.?]+$/, ''),
+  );
+
+/** The key of a sentence whose clauses each state a sum in words: "12个30的和是_,16的25倍是_". */
+export const wordKey: KeyFinder = ({ text, answers, grade }) => {
+  for (const clauses of [[text], text.split(/(?<=_[^,;。]*)[,;。](?=.*_)/)]) {
+    const sums = clauses.flatMap((clause) => inSigns(clause).split(';'));
+    const keys = sums.map((sum, index) =>
+      sumKey({ text: sum, answers: sums.length > 1 ? answers.slice(index, index + 1) : answers, grade }),
+    );
+    if (keys.every((key) => key !== null)) return keys.flat();
+  }
+  return null;
+};

@@ -1,0 +1,14 @@
+import { solveEquation } from '@/shared/arithmetic';
+import { checkWorking } from '@/shared/marking';
+
+const lastSide = (line: string) => line.replace(/=$/, '').split('=').at(-1);
+
+/** The first line that does not follow from the one before it, or that states a false sum. */
+export function firstWrongLine(text: string, working: string[]): number | null {
+  const root = text.includes('x') ? solveEquation(text) : null;
+  const index = working.findIndex((line, at) => {
+    if (root) return solveEquation(line)?.equals(root) === false;
+    return checkWorking(line.startsWith('=') ? `${lastSide(working[at - 1] ?? text)}${line}` : line)?.isTrue === false;
+  });
+  return index < 0 ? null : index;
+}

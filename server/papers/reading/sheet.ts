@@ -1,0 +1,89 @@
+import type { GreyImage, PageReader } from '@/server/adapters/page-reader';
+import { GLYPH_SIZE } from '@/server/adapters/page-reader-glyphs';
+import type { TextArea } from './detect';
+import { heightOf, holdsMiddleOf, widthOf, type Box } from './geometry';
+import { confidenceOf, spotGlyphs, type Glyph } from './glyphs';
+import { decodePhoto } from './image';
+import { placesIn, separateRed, shadesIn } from './ink';
+import { median, sum } from './statistics';
+import { straighten, type StraightPhoto } from './straighten';
+
+/** A page made ready to read. Its picture and all its boxes share one grid of pixels. */
+export interface Sheet extends Pick<StraightPhoto, 'turn' | 'toPage'> {
+  reader: PageReader;
+  /** How much darker than the paper each pixel is, with the teacher's red pen lifted off. */
+  darkness: GreyImage;
+  darknessWithRed: GreyImage;
+  /** Strokes paler than this show through from the back, or were rubbed out. */
+  faintest: number;
+  /** The usual height of a digit. */
+  digitHeight: number;
+  glyphs: Glyph[];
+  textBoxes: Box[];
+}
+
+/** Keeps memory and time in bounds on a dense double page. */
+const SPOTTING_PIXELS = 3_500_000;
+/** Steeper than this, in radians, an area is no line of the page. */
+const STEEPEST_LINE = 0.35;
+/** Red writing this many times longer than high is a question in red; ticks, scores and corrections are shorter. */
+const RED_QUESTION_LENGTH = 3.5;
+const DIGIT_SHARE_OF_LINE = 0.56;
+const PRINT_SHARE_OF_HANDWRITING = 0.8;
+const FAINTEST_SHARE_OF_PRINT = 0.2;
+/** The spotter looks again if the digits turn out this many times larger or smaller than was guessed. */
+const SIZE_TOLERANCE = 1.15;
+
+function toBox({ middle, length, thickness, angle }: TextArea): Box {
+  const isLine = Math.abs(angle) < STEEPEST_LINE;
+  const [cos, sin] = [Math.cos(angle), isLine ? 0 : Math.abs(Math.sin(angle))];
+  const [across, down] = [(length * cos + thickness * sin) / 2, (length * sin + thickness * cos) / 2];
+  const slope = isLine ? Math.tan(angle) : 0;
+  return { left: middle.x - across, right: middle.x + across, top: middle.y - down, bottom: middle.y + down, slope };
+}
+
+function restoreRedQuestions(darkness: GreyImage, withRed: GreyImage, boxes: Box[]): void {
+  const weight = (image: GreyImage, box: Box) => sum(shadesIn(image, box).map((shade) => shade ** 2));
+  for (const box of boxes.filter((each) => widthOf(each) > RED_QUESTION_LENGTH * heightOf(each))) {
+    if (weight(darkness, box) > weight(withRed, box) / 6) continue;
+    for (const at of placesIn(darkness, box)) darkness.pixels[at] = withRed.pixels[at] ?? 0;
+  }
+}
+
+const clearDigits = (glyphs: Glyph[]) =>
+  glyphs.filter((glyph) => /\d/.test(glyph.character) && confidenceOf(glyph) > 0.8);
+
+/** Digits just before a sign belong to the questions, and not to their numbers or their answers. */
+function digitHeightOf(glyphs: Glyph[]): number {
+  const signs = glyphs.filter((glyph) => /[-+×÷=]/.test(glyph.character) && confidenceOf(glyph) > 0.8);
+  const digits = clearDigits(glyphs);
+  const inSums = digits.filter((digit) =>
+    signs.some((sign) => holdsMiddleOf({ ...digit, right: digit.right + 1.5 * heightOf(digit) }, sign)),
+  );
+  const counted = inSums.length > 6 ? inSums : digits;
+  return median(counted.map((digit) => heightOf(digit) * (digit.isHandwritten ? PRINT_SHARE_OF_HANDWRITING : 1)));
+}
+
+async function spotAtBestSize(reader: PageReader, darkness: GreyImage, guess: number) {
+  const scaleFor = (height: number) =>
+    Math.min(GLYPH_SIZE / height, Math.sqrt(SPOTTING_PIXELS / darkness.pixels.length));
+  const first = await spotGlyphs(reader, darkness, scaleFor(guess));
+  const digitHeight = digitHeightOf(first) || guess;
+  const isNear = Math.abs(Math.log(scaleFor(digitHeight) / scaleFor(guess))) < Math.log(SIZE_TOLERANCE);
+  const glyphs = isNear ? first : await spotGlyphs(reader, darkness, scaleFor(digitHeight));
+  const faintest = FAINTEST_SHARE_OF_PRINT * median(clearDigits(glyphs).map((digit) => digit.darkness));
+  return { digitHeight, faintest, glyphs: glyphs.filter((glyph) => glyph.darkness > faintest) };
+}
+
+/** Null when the photo holds no text. */
+export async function openSheet(reader: PageReader, bytes: Uint8Array): Promise<Sheet | null> {
+  const photo = await straighten(reader, await decodePhoto(bytes));
+  if (!photo) return null;
+  const { lineHeight, turn, toPage } = photo;
+  const textBoxes = photo.textAreas.map(toBox);
+
+  const { withRed: darknessWithRed, withoutRed: darkness } = await separateRed(photo, lineHeight);
+  restoreRedQuestions(darkness, darknessWithRed, textBoxes);
+  const spotted = await spotAtBestSize(reader, darkness, lineHeight * DIGIT_SHARE_OF_LINE);
+  return { reader, turn, toPage, darkness, darknessWithRed, textBoxes, ...spotted };
+}
