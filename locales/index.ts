@@ -6,5 +6,6 @@ export { errors } from './errors';
 export { home } from './home';
 export { lesson } from './lesson';
 export { map } from './map';
+export { print } from './print';
 export { quiz } from './quiz';
 export { signIn } from './sign-in';

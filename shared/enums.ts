@@ -40,3 +40,10 @@ export type EvidenceSource = (typeof EVIDENCE_SOURCES)[number];
 
 export const ERROR_TYPES = ['calculation', 'concept', 'method', 'misread', 'notation', 'unanswered'] as const;
 export type ErrorType = (typeof ERROR_TYPES)[number];
+
+export const PAPER_STATUSES = ['uploading', 'queued', 'analysing', 'done', 'failed'] as const;
+export type PaperStatus = (typeof PAPER_STATUSES)[number];
+
+/** "unanswered" is a paper with nothing written on it, and "unavailable" a fault of ours. */
+export const PAPER_ERRORS = ['unreadable', 'unanswered', 'timeout', 'unavailable'] as const;
+export type PaperError = (typeof PAPER_ERRORS)[number];

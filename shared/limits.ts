@@ -16,4 +16,5 @@ export const LIMITS = {
   paperPages: 4,
   pageBytes: 10 * 2 ** 20,
   pagePixels: 64_000_000,
+  questionLength: 400,
 } as const;

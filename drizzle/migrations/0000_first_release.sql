@@ -5,6 +5,8 @@ CREATE TYPE "public"."lesson_status" AS ENUM('locked', 'available', 'inProgress'
 CREATE TYPE "public"."evidence_outcome" AS ENUM('alone', 'helped', 'missed');--> statement-breakpoint
 CREATE TYPE "public"."evidence_source" AS ENUM('lesson', 'quiz', 'paper');--> statement-breakpoint
 CREATE TYPE "public"."error_type" AS ENUM('calculation', 'concept', 'method', 'misread', 'notation', 'unanswered');--> statement-breakpoint
+CREATE TYPE "public"."paper_error" AS ENUM('unreadable', 'unanswered', 'timeout', 'unavailable');--> statement-breakpoint
+CREATE TYPE "public"."paper_status" AS ENUM('uploading', 'queued', 'analysing', 'done', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."message_role" AS ENUM('tutor', 'child');--> statement-breakpoint
 CREATE TYPE "public"."mood_signal" AS ENUM('ok', 'frustrated', 'bored');--> statement-breakpoint
 CREATE TYPE "public"."tutor_mode" AS ENUM('mathsLesson', 'englishDialogue');--> statement-breakpoint
@@ -116,6 +118,35 @@ CREATE TABLE "mistake_entries" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "diagnosis_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"upload_id" uuid NOT NULL,
+	"child_id" uuid NOT NULL,
+	"pages" jsonb NOT NULL,
+	"questions" jsonb NOT NULL,
+	"subject" "subject" NOT NULL,
+	"right" integer NOT NULL,
+	"total" integer NOT NULL,
+	"headline" jsonb NOT NULL,
+	"mastery" jsonb NOT NULL,
+	"error_groups" jsonb NOT NULL,
+	"abilities" jsonb NOT NULL,
+	"ability_summary" jsonb NOT NULL,
+	"recommended_lesson_ids" text[] NOT NULL,
+	CONSTRAINT "diagnosis_reports_upload" UNIQUE("upload_id")
+);
+--> statement-breakpoint
+CREATE TABLE "paper_uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"child_id" uuid NOT NULL,
+	"grade" integer NOT NULL,
+	"image_paths" text[] NOT NULL,
+	"status" "paper_status" NOT NULL,
+	"error_code" "paper_error",
+	"queued_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "quiz_attempts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"child_id" uuid NOT NULL,
@@ -192,6 +223,9 @@ ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_child_id_child_pro
 ALTER TABLE "school_places" ADD CONSTRAINT "school_places_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evidence" ADD CONSTRAINT "evidence_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mistake_entries" ADD CONSTRAINT "mistake_entries_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diagnosis_reports" ADD CONSTRAINT "diagnosis_reports_upload_id_paper_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."paper_uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diagnosis_reports" ADD CONSTRAINT "diagnosis_reports_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "paper_uploads" ADD CONSTRAINT "paper_uploads_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quiz_attempts" ADD CONSTRAINT "quiz_attempts_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_flags" ADD CONSTRAINT "care_flags_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reply_reports" ADD CONSTRAINT "reply_reports_message" FOREIGN KEY ("session_id","message_id") REFERENCES "public"."tutor_messages"("session_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -209,6 +243,8 @@ CREATE INDEX "evidence_point" ON "evidence" USING btree ("child_id","knowledge_p
 CREATE INDEX "evidence_recent" ON "evidence" USING btree ("child_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "mistake_entries_item" ON "mistake_entries" USING btree ("child_id","item_id");--> statement-breakpoint
 CREATE INDEX "mistake_entries_open" ON "mistake_entries" USING btree ("child_id","mastered","subject","due_at");--> statement-breakpoint
+CREATE INDEX "diagnosis_reports_child" ON "diagnosis_reports" USING btree ("child_id");--> statement-breakpoint
+CREATE INDEX "paper_uploads_child" ON "paper_uploads" USING btree ("child_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "quiz_attempts_open" ON "quiz_attempts" USING btree ("child_id","lesson_id") WHERE "quiz_attempts"."submitted_at" is null;--> statement-breakpoint
 CREATE INDEX "quiz_attempts_submitted" ON "quiz_attempts" USING btree ("child_id","submitted_at");--> statement-breakpoint
 CREATE INDEX "care_flags_child" ON "care_flags" USING btree ("child_id","created_at");--> statement-breakpoint

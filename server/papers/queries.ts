@@ -1,0 +1,104 @@
+import { and, desc, eq, inArray, lt, lte } from 'drizzle-orm';
+import { findKnowledgePoint } from '@/content/catalogue';
+import type { ChildRow } from '@/drizzle/schema/children';
+import { diagnosisReports, paperUploads, type PaperUpload, type ReportRow } from '@/drizzle/schema/papers';
+import type { Caller } from '@/server/auth/tokens';
+import { ownedChild, type Learner } from '@/server/children/queries';
+import type { Database } from '@/server/database/connection';
+import { found } from '@/server/http/api-error';
+import type { Store } from '@/server/services';
+import { SECOND, shifted } from '@/server/time';
+import type { PaperSummary } from '@/shared/contracts/papers';
+import type { PointLevel } from '@/shared/diagnosis';
+
+export const PAPER_TIME = 120 * SECOND;
+/** More than a school year of weekly tests in both subjects. */
+const LISTED_PAPERS = 100;
+
+export interface OwnedPaper {
+  child: Learner;
+  upload: PaperUpload;
+}
+
+const isUnfinished = inArray(paperUploads.status, ['queued', 'analysing']);
+const ofItsUpload = eq(diagnosisReports.uploadId, paperUploads.id);
+
+/** Whoever looks at a paper applies its time-out, so that holds even with every worker dead. */
+const failOverdue = ({ db, clock }: Store, childId: string) =>
+  db
+    .update(paperUploads)
+    .set({ status: 'failed', errorCode: 'timeout' })
+    .where(
+      and(
+        eq(paperUploads.childId, childId),
+        isUnfinished,
+        lte(paperUploads.queuedAt, shifted(clock.now(), -PAPER_TIME)),
+      ),
+    )
+    .returning();
+
+export async function ownedPaper(store: Store, caller: Caller, id: string): Promise<OwnedPaper> {
+  const [row] = await store.db.select().from(paperUploads).where(eq(paperUploads.id, id));
+  const upload = found(row, 'record');
+  const child = await ownedChild(store.db, caller, upload.childId);
+  const overdue = await failOverdue(store, child.id);
+  return { child, upload: overdue.find((each) => each.id === upload.id) ?? upload };
+}
+
+/** Moves one try of a paper on. Gives nothing if that try is over, or the paper is gone. */
+export async function advance(
+  db: Database,
+  { id, queuedAt }: Pick<PaperUpload, 'id' | 'queuedAt'>,
+  status: PaperUpload['status'],
+  errorCode: PaperUpload['errorCode'] = null,
+): Promise<PaperUpload | undefined> {
+  const [upload] = await db
+    .update(paperUploads)
+    .set({ status, errorCode })
+    .where(and(eq(paperUploads.id, id), eq(paperUploads.queuedAt, queuedAt), isUnfinished))
+    .returning();
+  return upload;
+}
+
+export async function findReport(db: Database, uploadId: string): Promise<ReportRow | undefined> {
+  const [report] = await db.select().from(diagnosisReports).where(eq(diagnosisReports.uploadId, uploadId));
+  return report;
+}
+
+/** The levels on the child's earlier papers, the latest first. */
+export async function earlierLevels(db: Database, { childId, createdAt }: PaperUpload): Promise<PointLevel[]> {
+  const reports = await db
+    .select({ mastery: diagnosisReports.mastery })
+    .from(paperUploads)
+    .innerJoin(diagnosisReports, ofItsUpload)
+    .where(and(eq(paperUploads.childId, childId), lt(paperUploads.createdAt, createdAt)))
+    .orderBy(desc(paperUploads.createdAt))
+    .limit(LISTED_PAPERS);
+  return reports.flatMap(({ mastery }) => mastery);
+}
+
+export async function listPapers(
+  store: Store,
+  child: Pick<ChildRow, 'id' | 'language'>,
+  limit = LISTED_PAPERS,
+): Promise<PaperSummary[]> {
+  await failOverdue(store, child.id);
+  const { subject, right, total, mastery } = diagnosisReports;
+  const rows = await store.db
+    .select({ upload: paperUploads, report: { subject, right, total, mastery } })
+    .from(paperUploads)
+    .leftJoin(diagnosisReports, ofItsUpload)
+    .where(eq(paperUploads.childId, child.id))
+    .orderBy(desc(paperUploads.createdAt))
+    .limit(limit);
+  return rows.map(({ upload, report }) => {
+    const weakest = report?.mastery.find(({ level }) => level !== 'mastered');
+    const weakestPoint = findKnowledgePoint(weakest?.knowledgePointId ?? '')?.name[child.language] ?? null;
+    return {
+      ...upload,
+      createdAt: upload.createdAt.toISOString(),
+      pageCount: upload.imagePaths.length,
+      result: report && { ...report, weakestPoint },
+    };
+  });
+}
