@@ -21,6 +21,8 @@ export const newType = (type: NewType, id: string, write: Writer) => generator(t
 /** Keeps a generator to the lessons that teach these focuses. */
 export const onlyFor = (focuses: string[], suited: Generator): Generator => ({ ...suited, focuses });
 
+export const allFor = (focuses: string[], ...suited: Generator[]) => suited.map((each) => onlyFor(focuses, each));
+
 const cuesIn = (cues: string) => cues.toLowerCase().split(/\s*[,，]\s*/);
 
 /** `cues` are phrases in both languages, with commas between them. */

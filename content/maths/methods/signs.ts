@@ -1,4 +1,4 @@
-import { t, type Bilingual, type Figure } from '@/content/maths/kit';
+import { t, type Bilingual, type Figure, type Random } from '@/content/maths/kit';
 import { withMinusSigns } from '@/content/maths/kit/text';
 import type { Operator } from '@/shared/arithmetic';
 
@@ -12,6 +12,8 @@ export const SAID: Record<Operator, Bilingual> = {
 };
 
 export const plusOrMinus = (a: number, operator: PlusOrMinus, b: number) => (operator === '+' ? a + b : a - b);
+
+export const eitherSign = (random: Random) => random.pick<PlusOrMinus>(['+', '-']);
 
 export const onBoard = (...lines: string[]): Figure => ({ kind: 'expression', lines: lines.map(withMinusSigns) });
 
