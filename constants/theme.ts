@@ -22,6 +22,11 @@ export const SUBJECT_TONES = { maths: 'primary', english: 'english' } as const s
 
 export const SUBJECT_ICONS = { maths: 'calculate', english: 'translate' } as const;
 
+export const COURSE_LOOKS = {
+  topic: { icon: 'extension', tone: 'success' },
+  holiday: { icon: 'ac-unit', tone: 'primary' },
+} as const;
+
 export const LEVEL_TONES = { mastered: 'success', shaky: 'warning', weak: 'error' } as const satisfies Record<
   string,
   Tone

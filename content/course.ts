@@ -58,6 +58,8 @@ export interface Course {
   title: Bilingual;
   /** One line for a catalogue card. */
   blurb?: Bilingual;
+  /** Up to three characters for the card's cover. */
+  emblem?: string;
   premium: boolean;
   units: Unit[];
 }

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { startApp } from '@/app/shell/start-app';
+import { localBilling } from './local-billing';
 import { DevPanel } from './panel/dev-panel';
 
 /** The API runs on the machine that serves the app. With no port of its own, it serves the app itself. */
@@ -10,4 +11,4 @@ function devApiAddress() {
   return port ? `http://${host}:${port}` : '';
 }
 
-startApp({ apiAddress: devApiAddress(), Overlay: DevPanel });
+startApp({ apiAddress: devApiAddress(), billing: localBilling, Overlay: DevPanel });

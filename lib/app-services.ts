@@ -1,17 +1,22 @@
-import { createContext, useContext, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
+import type { BillingService, Send } from './billing';
 
 /** What an entry point hands to the app. */
 export interface AppServices {
   /** Empty for the server that served the web app. */
   apiAddress: string;
+  billing: (send: Send) => BillingService;
   /** Drawn above every screen. */
   Overlay?: ComponentType;
 }
 
-export const AppServicesContext = createContext<AppServices | null>(null);
+let handedIn: AppServices | undefined;
 
-export function useAppServices(): AppServices {
-  const services = useContext(AppServicesContext);
-  if (!services) throw new Error('The app was started without its services');
-  return services;
+export function provideAppServices(services: AppServices) {
+  handedIn = services;
+}
+
+export function appServices(): AppServices {
+  if (!handedIn) throw new Error('The app was started without its services');
+  return handedIn;
 }

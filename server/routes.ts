@@ -5,6 +5,7 @@ import { billingRoutes } from './billing/routes';
 import { childRoutes } from './children/routes';
 import { courseRoutes } from './courses/routes';
 import type { Route } from './http/route';
+import { mistakeRoutes } from './mistakes/routes';
 import { quizRoutes } from './quiz/routes';
 import { speechRoutes } from './speech/routes';
 import { statusRoutes } from './status/routes';
@@ -20,6 +21,7 @@ export const routes: Route[] = [
   ...activityRoutes,
   ...courseRoutes,
   ...quizRoutes,
+  ...mistakeRoutes,
   ...tutorRoutes,
   ...speechRoutes,
 ];

@@ -5,6 +5,7 @@ export const LIMITS = {
   codeLength: 6,
   passwordMinLength: 8,
   passwordMaxLength: 128,
+  activationCodeLength: 64,
   nicknameLength: 20,
   childrenPerAccount: 8,
   bookPages: 200,

@@ -5,8 +5,10 @@ import { Screen } from '@/components/ui/screen';
 import { useChild } from '@/hooks/use-child';
 import { useHomeQuery } from '@/lib/api/courses';
 import { ContinueCard } from './continue-card';
+import { CourseTiles } from './course-tiles';
 import { Greeting } from './greeting';
 import { TextbookCard } from './textbook-card';
+import { TodayCard } from './today-card';
 
 export function HomeScreen({ route: { name: subject } }: BottomTabScreenProps<HomeTabRoutes>) {
   const home = useHomeQuery(useChild().id);
@@ -18,6 +20,8 @@ export function HomeScreen({ route: { name: subject } }: BottomTabScreenProps<Ho
           <>
             <ContinueCard subject={subject} {...overview} />
             <TextbookCard textbook={overview.textbook} />
+            <TodayCard subject={subject} {...overview} />
+            <CourseTiles subject={subject} />
           </>
         )}
       </QueryView>

@@ -10,7 +10,6 @@ import { Screen } from '@/components/ui/screen';
 import { useChild } from '@/hooks/use-child';
 import { useOpen } from '@/hooks/use-open';
 import { useCourseMapQuery } from '@/lib/api/courses';
-import { showToast } from '@/lib/toast';
 import type { CourseMap, MapLesson, MapUnit } from '@/shared/contracts/courses';
 import { LockedLessonSheet } from './locked-lesson-sheet';
 import { PageSheet } from './page-sheet';
@@ -35,7 +34,7 @@ export function MapScreen({ route }: ScreenProps<'CourseMap'>) {
 
   function pick({ locked, subject }: CourseMap, lesson: MapLesson) {
     setIsFindingPage(false);
-    if (locked) showToast(t('errors.subscriptionNeeded'));
+    if (locked) open({ name: 'Subscription', params: undefined });
     else if (lesson.status === 'locked') setLockedLesson(lesson);
     else open(lessonDestination(subject, lesson.id));
   }

@@ -11,6 +11,9 @@ export type Routes = {
   AddChild: undefined;
   EditChild: { childId: string };
   Parent: undefined;
+  Subscription: undefined;
+  Catalogue: { kind: string; subject?: string };
+  MistakeBook: { subject: string };
   CourseMap: { courseId: string };
   Lesson: { lessonId: string };
   Practice: { sessionId: string };

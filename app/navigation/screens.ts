@@ -1,13 +1,16 @@
 import type { ComponentType } from 'react';
+import { CatalogueScreen } from '@/app/catalogue/catalogue-screen';
 import { AddChildScreen } from '@/app/children/add-child-screen';
 import { ChildPickerScreen } from '@/app/children/child-picker-screen';
 import { EditChildScreen } from '@/app/children/edit-child-screen';
 import { HomeTabs } from '@/app/home/home-tabs';
 import { LessonScreen, PracticeScreen } from '@/app/lesson/lesson-screen';
 import { MapScreen } from '@/app/map/map-screen';
+import { MistakeBookScreen } from '@/app/mistakes/mistake-book-screen';
 import { ParentScreen } from '@/app/parent/parent-screen';
 import { QuizScreen } from '@/app/quiz/quiz-screen';
 import { SignInScreen } from '@/app/sign-in/sign-in-screen';
+import { SubscriptionScreen } from '@/app/subscription/subscription-screen';
 import type { Routes, ScreenProps } from './routes';
 
 /** "family" needs a sign-in, "child" a chosen child as well, and "parent" the parent gate. */
@@ -25,6 +28,9 @@ export const SCREENS: Screens = {
   AddChild: { path: 'parent/new-child', access: 'parent', component: AddChildScreen },
   EditChild: { path: 'parent/children/:childId', access: 'parent', component: EditChildScreen },
   Parent: { path: 'parent', access: 'parent', component: ParentScreen },
+  Subscription: { path: 'subscription', access: 'family', component: SubscriptionScreen },
+  Catalogue: { path: 'catalogue/:kind', access: 'child', component: CatalogueScreen },
+  MistakeBook: { path: 'mistakes/:subject', access: 'child', component: MistakeBookScreen },
   CourseMap: { path: 'courses/:courseId', access: 'child', component: MapScreen },
   Lesson: { path: 'lessons/:lessonId', access: 'child', component: LessonScreen },
   Practice: { path: 'practice/:sessionId', access: 'child', component: PracticeScreen },

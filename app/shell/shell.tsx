@@ -10,7 +10,7 @@ import { Toasts } from '@/components/ui/toasts';
 import { PALETTES } from '@/constants/theme';
 import { SchemeContext } from '@/hooks/use-colors';
 import { useAppSelector } from '@/hooks/use-store';
-import { useAppServices } from '@/lib/app-services';
+import { appServices } from '@/lib/app-services';
 import { OfflineStrip } from './offline-strip';
 import { useConnectionWatch } from './use-connection-watch';
 import { useQuizKeeper } from './use-quiz-keeper';
@@ -29,7 +29,7 @@ function BackgroundWork() {
 }
 
 export function Shell() {
-  const { Overlay } = useAppServices();
+  const { Overlay } = appServices();
   const scheme = useChosenScheme();
   const backgroundColor = PALETTES[scheme].background;
   useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);

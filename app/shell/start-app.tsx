@@ -7,8 +7,7 @@ import { loadAsync as loadFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
-import { connection } from '@/lib/api/connection';
-import { AppServicesContext, type AppServices } from '@/lib/app-services';
+import { provideAppServices, type AppServices } from '@/lib/app-services';
 import { setAudioMode } from '@/lib/audio/mode';
 import { startTranslations } from '@/lib/i18n';
 import { openStore, type AppStore } from '@/lib/store';
@@ -27,7 +26,7 @@ async function prepare(): Promise<AppStore> {
 }
 
 export function startApp(services: AppServices) {
-  connection.address = services.apiAddress;
+  provideAppServices(services);
   void SplashScreen.preventAutoHideAsync();
   const preparing = prepare();
 
@@ -36,11 +35,9 @@ export function startApp(services: AppServices) {
     useEffect(() => void preparing.then(setStore).finally(SplashScreen.hide), []);
     if (!store) return null;
     return (
-      <AppServicesContext value={services}>
-        <Provider store={store}>
-          <Shell />
-        </Provider>
-      </AppServicesContext>
+      <Provider store={store}>
+        <Shell />
+      </Provider>
     );
   }
   registerRootComponent(App);

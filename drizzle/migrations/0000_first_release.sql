@@ -114,6 +114,7 @@ CREATE TABLE "mistake_entries" (
 	"source_id" uuid NOT NULL,
 	"missed_at" timestamp with time zone NOT NULL,
 	"mastered" boolean DEFAULT false NOT NULL,
+	"right_in_a_row" smallint DEFAULT 0 NOT NULL,
 	"due_at" timestamp with time zone NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
 );

@@ -1,4 +1,4 @@
-import { boolean, index, jsonb, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgEnum, pgTable, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { ERROR_TYPES } from '@/shared/enums';
 import type { Item } from '@/shared/item';
 import { childReference } from './children';
@@ -26,6 +26,7 @@ export const mistakeEntries = pgTable(
     sourceId: uuid().notNull(),
     missedAt: instant().notNull(),
     mastered: boolean().notNull().default(false),
+    rightInARow: smallint().notNull().default(0),
     dueAt: instant().notNull(),
     createdAt: instant().notNull(),
   },
@@ -34,3 +35,5 @@ export const mistakeEntries = pgTable(
     index('mistake_entries_open').on(table.childId, table.mastered, table.subject, table.dueAt),
   ],
 );
+
+export type MistakeRow = typeof mistakeEntries.$inferSelect;

@@ -8,7 +8,7 @@ import { OFFLINE, refusal, type ApiError } from './errors';
 const TIMEOUT_MS = 20_000;
 
 /** A bare path is a GET. */
-type ApiRequest = string | (AxiosRequestConfig & { url: string });
+export type ApiRequest = string | (AxiosRequestConfig & { url: string });
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, { signal, dispatch }) => {
   const config: Exclude<ApiRequest, string> = typeof request === 'string' ? { url: request } : request;

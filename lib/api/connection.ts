@@ -1,7 +1,9 @@
-/** Where the API is, and who is calling. The token is kept out of the store, which is saved unencrypted. */
-export const connection: { address: string; token: string | null } = { address: '', token: null };
+import { appServices } from '@/lib/app-services';
 
-export const apiUrl = (path: string) => connection.address.replace(/\/$/, '') + path;
+/** Who is calling. The token is kept out of the store, which is saved unencrypted. */
+export const connection: { token: string | null } = { token: null };
+
+export const apiUrl = (path: string) => appServices().apiAddress.replace(/\/$/, '') + path;
 
 export const authHeaders = (token = connection.token): Record<string, string> =>
   token ? { Authorization: `Bearer ${token}` } : {};

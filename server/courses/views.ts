@@ -36,6 +36,7 @@ export function toSummary({ course, lessons, needsSubscription }: CourseState, l
     premium,
     title: course.title[language],
     blurb: course.blurb?.[language] ?? null,
+    emblem: course.emblem ?? null,
     editionName: findEdition(editionId ?? '')?.name[language] ?? null,
     locked: needsSubscription,
     lessonCount: lessons.length,

@@ -1,8 +1,13 @@
-import { and, count, eq, lte, sql } from 'drizzle-orm';
-import { mistakeEntries } from '@/drizzle/schema/mistakes';
+import { and, asc, count, desc, eq, lte, sql } from 'drizzle-orm';
+import { mistakeEntries, type MistakeRow } from '@/drizzle/schema/mistakes';
+import type { Caller } from '@/server/auth/tokens';
+import { ownedChild } from '@/server/children/queries';
 import type { Database } from '@/server/database/connection';
 import type { Sitting } from '@/server/evidence/queries';
+import { found } from '@/server/http/api-error';
 import type { Store } from '@/server/services';
+import type { MistakeFilter } from '@/shared/contracts/mistakes';
+import type { Schedule } from './schedule';
 
 export type Mistake = Pick<typeof mistakeEntries.$inferInsert, 'item' | 'given' | 'errorType' | 'misconceptionId'>;
 
@@ -35,6 +40,7 @@ export async function addMistakes(db: Database, { at, ...sitting }: Sitting, mis
         errorType: sql`excluded.error_type`,
         misconceptionId: sql`excluded.misconception_id`,
         mastered: false,
+        rightInARow: 0,
         missedAt: at,
         dueAt: at,
       },
@@ -51,3 +57,43 @@ export const countMistakes = ({ db, clock }: Store, childId: string) =>
     .from(mistakeEntries)
     .where(and(eq(mistakeEntries.childId, childId), eq(mistakeEntries.mastered, false)))
     .groupBy(mistakeEntries.subject);
+
+export const PAGE_SIZE = 20;
+
+const onShelf = (childId: string, { subject, shelf }: MistakeFilter) =>
+  and(
+    eq(mistakeEntries.childId, childId),
+    eq(mistakeEntries.mastered, shelf === 'mastered'),
+    eq(mistakeEntries.subject, subject),
+  );
+
+export function pageOfMistakes(db: Database, childId: string, filter: MistakeFilter): Promise<MistakeRow[]> {
+  const { knowledgePointId, shelf, page } = filter;
+  const isOnPoint = knowledgePointId ? eq(mistakeEntries.knowledgePointId, knowledgePointId) : undefined;
+  return db
+    .select()
+    .from(mistakeEntries)
+    .where(and(onShelf(childId, filter), isOnPoint))
+    .orderBy((shelf === 'mastered' ? desc : asc)(mistakeEntries.dueAt), mistakeEntries.id)
+    .limit(PAGE_SIZE)
+    .offset((page - 1) * PAGE_SIZE);
+}
+
+export const countByPoint = (db: Database, childId: string, filter: MistakeFilter) =>
+  db
+    .select({ id: mistakeEntries.knowledgePointId, count: count() })
+    .from(mistakeEntries)
+    .where(onShelf(childId, filter))
+    .groupBy(mistakeEntries.knowledgePointId)
+    .orderBy(desc(count()), mistakeEntries.knowledgePointId);
+
+export async function ownedMistake(db: Database, caller: Caller, id: string) {
+  const [row] = await db.select().from(mistakeEntries).where(eq(mistakeEntries.id, id));
+  const entry = found(row, 'record');
+  return { entry, child: await ownedChild(db, caller, entry.childId) };
+}
+
+export async function updateMistake(db: Database, id: string, schedule: Schedule): Promise<MistakeRow> {
+  const [row] = await db.update(mistakeEntries).set(schedule).where(eq(mistakeEntries.id, id)).returning();
+  return found(row, 'record');
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { SUBSCRIPTION_STATUSES } from '@/shared/enums';
+import { LIMITS } from '@/shared/limits';
 
 export const PlanId = z.enum(['month', 'term', 'year']);
 export type PlanId = z.infer<typeof PlanId>;
@@ -16,5 +17,5 @@ export const Subscription = z.object({
 export type Subscription = z.infer<typeof Subscription>;
 
 /** POST /billing/redemptions. The code decides the plan. Sending it again adds no more time. */
-export const Redemption = z.object({ code: z.string().max(64) });
+export const Redemption = z.object({ code: z.string().max(LIMITS.activationCodeLength) });
 export type Redemption = z.infer<typeof Redemption>;

@@ -47,6 +47,7 @@ export const CourseSummary = z.object({
   subject: z.enum(SUBJECTS),
   title: z.string(),
   blurb: z.string().nullable(),
+  emblem: z.string().nullable(),
   editionName: z.string().nullable(),
   premium: z.boolean(),
   locked: z.boolean(),

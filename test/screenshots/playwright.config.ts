@@ -6,7 +6,7 @@ const [width = 390, height = 844] = process.env.SCREEN_SIZE?.split('x').map(Numb
 export default defineConfig(base, {
   testDir: '.',
   testMatch: '*.shots.ts',
-  timeout: 300_000,
+  timeout: 180_000,
   use: { viewport: { width, height } },
   projects: [
     { name: 'en', use: { locale: 'en-GB' } },

@@ -5,7 +5,7 @@ import { found } from '@/server/http/api-error';
 import type { Route } from '@/server/http/route';
 import type { apiClient } from './client';
 import { newFamily, type Family } from './families';
-import { fetchQuiz } from './quizzes';
+import { fetchQuiz, keepMistakes, takeQuiz } from './quizzes';
 import type { TestServer } from './server';
 
 type Fields = Record<string, unknown>;
@@ -24,6 +24,10 @@ const POINTS = [{ knowledgePointId: 'times-as-many' }];
 export const RECORDS: Record<string, (family: Family) => Promise<string>> = {
   '/children/:id': async ({ child }) => child.id,
   '/quizzes/:id': async (family) => (await fetchQuiz(family, firstLessonId(family))).id,
+  async '/mistakes/:id'(family) {
+    await keepMistakes(family, await takeQuiz(family, firstLessonId(family), 0));
+    return (await family.parent.get(`/children/${family.child.id}/mistakes?subject=maths`)).body.entries[0].id;
+  },
   '/tutor/sessions/:id': async ({ parent, child }) =>
     (await parent.post('/tutor/practice', { childId: child.id, points: POINTS }).expect(200)).body.id,
 };

@@ -60,11 +60,14 @@ export async function remoteFamily(serverUrl: string, options: FamilyOptions) {
     quizOf,
     unlockThrough: (lessonId: string, courseId = child.mathsEditionId) =>
       api.put(`/children/${child.id}/courses/${courseId}/school-page`, { lessonId }).expect(204),
-    async completeLesson(lessonId: string, right = 5) {
+    async completeLesson(lessonId: string, right = 5, { keepMistakes = false } = {}) {
       const { id, items } = await quizOf(lessonId);
       const answers = items.map(({ answer }, index) => (index < right ? showAnswer(answer, 'en') : null));
       const now = new Date().toISOString();
       await api.post(`/quizzes/${id}/submission`, { answers, startedAt: now, submittedAt: now }).expect(200);
+      if (keepMistakes)
+        await api.post(`/quizzes/${id}/mistakes`, { itemIds: items.map((item) => item.id) }).expect(204);
+      return { items };
     },
   };
 }

@@ -6,6 +6,7 @@ export const calculation: Topic = {
   id: 'calculation',
   title: say('计算小能手', 'Calculation skills'),
   blurb: say('弄懂算理，算得又对又快。', 'See why each method works, and get it right every time.'),
+  emblem: '+−',
   premium: false,
   stages: [
     stage(

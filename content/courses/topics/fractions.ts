@@ -6,6 +6,7 @@ export const fractions: Topic = {
   id: 'fractions',
   title: say('分数不再难', 'Fractions made clear'),
   blurb: say('分一分、画一画，看懂每一个分数。', 'Cut, shade and compare until every fraction makes sense.'),
+  emblem: '½',
   premium: true,
   stages: [
     stage(

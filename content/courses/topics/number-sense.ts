@@ -6,6 +6,7 @@ export const numberSense: Topic = {
   id: 'number-sense',
   title: say('和数做朋友', 'Number sense'),
   blurb: say('数一数、比一比，知道每个数有多大。', 'Count, compare and get a feel for how big a number is.'),
+  emblem: '123',
   premium: true,
   stages: [
     stage(

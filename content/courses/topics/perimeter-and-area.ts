@@ -6,6 +6,7 @@ export const perimeterAndArea: Topic = {
   id: 'perimeter-and-area',
   title: say('周长与面积', 'Perimeter and area'),
   blurb: say('分清“一圈”和“一片”，公式自己推出来。', 'Tell the fence from the field, and build each formula yourself.'),
+  emblem: 'm²',
   premium: true,
   stages: [
     stage([3], lesson('rectangles-squares', '长方形和正方形', 'Rectangles and squares', 'polygons:rectangles')),

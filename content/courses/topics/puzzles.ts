@@ -6,6 +6,7 @@ export const puzzles: Topic = {
   id: 'puzzles',
   title: say('思维小挑战', 'Thinking puzzles'),
   blurb: say('找规律、讲道理，想出自己的办法。', 'Spot the pattern, give your reason and find your own way.'),
+  emblem: '?!',
   premium: true,
   stages: [
     stage(

@@ -6,6 +6,7 @@ export const shapes: Topic = {
   id: 'shapes',
   title: say('图形乐园', 'Shapes and space'),
   blurb: say('搭一搭、拼一拼，在脑子里转一转。', 'Build it, fit it together and turn it round in your head.'),
+  emblem: '△○',
   premium: true,
   stages: [
     stage(

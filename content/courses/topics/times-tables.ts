@@ -6,6 +6,7 @@ export const timesTables: Topic = {
   id: 'times-tables',
   title: say('玩转乘法口诀', 'Times tables'),
   blurb: say('口诀记得牢，忘了也能推出来。', 'Know your tables, and work out any that you forget.'),
+  emblem: '9×9',
   premium: true,
   stages: [
     stage(

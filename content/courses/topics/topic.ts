@@ -14,6 +14,7 @@ export interface Topic {
   id: string;
   title: Bilingual;
   blurb: Bilingual;
+  emblem: string;
   premium: boolean;
   stages: Stage[];
 }

@@ -6,6 +6,7 @@ export const units: Topic = {
   id: 'units',
   title: say('生活中的单位', 'Units and measures'),
   blurb: say('认识身边的单位，会估也会换。', 'Get a feel for everyday units, and swap between them.'),
+  emblem: 'cm',
   premium: true,
   stages: [
     stage(

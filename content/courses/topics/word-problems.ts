@@ -6,6 +6,7 @@ export const wordProblems: Topic = {
   id: 'word-problems',
   title: say('画图解应用题', 'Word problems with bar models'),
   blurb: say('先把故事画出来，再决定怎么算。', 'Draw the story first, then decide what to work out.'),
+  emblem: '▬▭',
   premium: true,
   stages: [
     stage(

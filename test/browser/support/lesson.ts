@@ -12,8 +12,7 @@ export function lessonDriver(page: Page, t: TFunction, { api }: Family, sessionI
 
   /** Presses a button that sends a turn, and waits for the tutor. */
   async function send(buttonName: string) {
-    const [response] = await Promise.all([page.waitForResponse('**/messages'), button(page, buttonName).click()]);
-    await response.finished();
+    await Promise.all([page.waitForResponse('**/messages'), button(page, buttonName).click()]);
     await expect(page.getByRole('img', { name: t('lesson.thinking') })).toBeHidden();
   }
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { startApp } from '@/app/shell/start-app';
+import { activationCodeBilling } from '@/lib/billing';
 import { tokenStore } from '@/lib/token-store';
 import { forkServer } from '@/test/support/fork-server';
 import { remoteFamily, type FamilyOptions } from '@/test/support/remote-family';
@@ -24,7 +25,7 @@ export function setUpPhone() {
   function open() {
     // A real server answers when it likes, outside any `act`.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-    const App = startApp({ apiAddress: server.url });
+    const App = startApp({ apiAddress: server.url, billing: activationCodeBilling });
     render(<App />);
   }
 

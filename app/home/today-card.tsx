@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { ThinkingDots } from '@/components/ui/thinking-dots';
+import { IconTile } from '@/components/ui/tinted';
+import { useChild } from '@/hooks/use-child';
+import { usePractice } from '@/hooks/use-practice';
+import { dotted } from '@/lib/dotted';
+import type { SubjectHome } from '@/shared/contracts/courses';
+import type { Subject } from '@/shared/enums';
+
+export function TodayCard({ subject, weakestPoint, mistakes: { open, due } }: SubjectHome & { subject: Subject }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { practise, isOpening } = usePractice(useChild().id);
+  const waiting = open > 0 ? t('home.mistakesWaiting', { count: open }) : t('home.noMistakes');
+  return (
+    <Section title={t('home.today')}>
+      <Card className="gap-3">
+        {subject === 'maths' && weakestPoint && (
+          <ListRow
+            leading={<IconTile icon="track-changes" tone="error" />}
+            title={t('home.practise', weakestPoint)}
+            detail={dotted(t(`home.seenIn.${weakestPoint.source}`), t('common.rightOfTotal', weakestPoint))}
+            trailing={isOpening ? <ThinkingDots color="primaryInk" /> : undefined}
+            onPress={() => practise([{ knowledgePointId: weakestPoint.id }])}
+          />
+        )}
+        <ListRow
+          leading={<IconTile icon="menu-book" tone="warning" />}
+          title={t('mistakes.title')}
+          detail={due > 0 ? t('home.mistakesDue', { count: due }) : waiting}
+          onPress={() => navigation.navigate('MistakeBook', { subject })}
+        />
+      </Card>
+    </Section>
+  );
+}

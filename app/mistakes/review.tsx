@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { AnswerEntry } from '@/components/answer/answer-entry';
+import { ItemQuestion } from '@/components/answer/item-question';
+import { Button } from '@/components/ui/button';
+import { ProgressHeader } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { Callout, ErrorCallout } from '@/components/ui/tinted';
+import { SUBJECT_TONES } from '@/constants/theme';
+import type { MistakeEntry } from '@/shared/contracts/mistakes';
+import type { Subject } from '@/shared/enums';
+import { inputFor } from '@/shared/marking';
+import { Outcome } from './outcome';
+import { useReview } from './use-review';
+
+interface ReviewProps {
+  subject: Subject;
+  entries: MistakeEntry[];
+  onClose: () => void;
+}
+
+export function Review({ subject, entries, onClose }: ReviewProps) {
+  const { t } = useTranslation();
+  const review = useReview(entries);
+  if (!review) return null;
+  const { index, entry, item, similar, given, verdict, isBusy } = review;
+  const isMarked = verdict === 'right' || verdict === 'wrong';
+  const isLast = index === entries.length - 1;
+
+  const actions = isMarked ? (
+    <>
+      {entry.pointName && (
+        <Button
+          variant="secondary"
+          icon="shuffle"
+          label={t('mistakes.similar')}
+          busy={isBusy}
+          onPress={review.trySimilar}
+        />
+      )}
+      <Button
+        variant={subject}
+        label={t(isLast ? 'common.done' : 'mistakes.next')}
+        onPress={isLast ? onClose : review.goOn}
+      />
+    </>
+  ) : (
+    <Button variant={subject} label={t('answer.check')} disabled={!given} busy={isBusy} onPress={review.check} />
+  );
+
+  return (
+    <Screen
+      pageKey={`${item.id} ${isMarked}`}
+      header={
+        <ProgressHeader
+          segments={entries.map((_, place) => (place < index || (place === index && (isMarked || similar)) ? 1 : 0))}
+          tone={SUBJECT_TONES[subject]}
+          onClose={onClose}
+        />
+      }
+      footer={
+        <>
+          <ErrorCallout error={review.error} />
+          {actions}
+        </>
+      }
+    >
+      {isMarked ? (
+        <Outcome {...review} subject={subject} isRight={verdict === 'right'} />
+      ) : (
+        <>
+          <ItemQuestion
+            item={item}
+            caption={
+              similar ? t('mistakes.similarCaption') : t('quiz.position', { number: index + 1, total: entries.length })
+            }
+          />
+          {verdict && (
+            <Callout
+              tone="primary"
+              icon="auto-fix-high"
+              text={t(verdict === 'form' ? 'mistakes.almost' : 'mistakes.noAnswer')}
+            />
+          )}
+          <AnswerEntry input={inputFor(item.answer)} value={given} onChange={review.enter} onSubmit={review.check} />
+        </>
+      )}
+    </Screen>
+  );
+}

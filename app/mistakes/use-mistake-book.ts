@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import { useChild } from '@/hooks/use-child';
+import { useMistakesQuery } from '@/lib/api/mistakes';
+import type { MistakeFilter } from '@/shared/contracts/mistakes';
+import type { Subject } from '@/shared/enums';
+
+export type Narrowing = Partial<Omit<MistakeFilter, 'subject'>>;
+
+export function useMistakeBook(subject: Subject) {
+  const [narrowing, setNarrowing] = useState<Narrowing>({});
+  const filter: MistakeFilter = { subject, shelf: 'open', page: 1, ...narrowing };
+  const book = useMistakesQuery({ childId: useChild().id, ...filter });
+  const entries = book.currentData?.entries;
+  const narrow = (change: Narrowing) => setNarrowing({ ...narrowing, page: 1, ...change });
+
+  // The last entry of a point or a page has just moved to the other shelf.
+  if (entries?.length === 0 && (filter.knowledgePointId || filter.page > 1)) narrow({ knowledgePointId: undefined });
+
+  return { book, filter, narrow, due: entries?.filter((entry) => !entry.mastered && entry.daysToReview === 0) ?? [] };
+}

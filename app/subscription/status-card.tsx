@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Teacher } from '@/components/teacher/teacher';
+import { HeroCard } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useLanguage } from '@/hooks/use-store';
+import type { Subscription } from '@/shared/contracts/billing';
+
+const DATE_LOCALES = { en: 'en-GB', zh: 'zh-CN' };
+
+export function StatusCard({ status, expiresAt }: Subscription) {
+  const { t } = useTranslation();
+  const locale = DATE_LOCALES[useLanguage()];
+  const date =
+    expiresAt && new Date(expiresAt).toLocaleDateString(locale, { year: 'numeric', month: 'long', day: 'numeric' });
+  return (
+    <HeroCard className="min-h-32 justify-center gap-1">
+      <View className="absolute bottom-0 right-0">
+        <Teacher size="large" expression={status === 'active' ? 'pleased' : 'listening'} />
+      </View>
+      <View className="gap-1 pr-24">
+        <Text variant="tag" color="onFill">
+          {t(`subscription.status.${status}`)}
+        </Text>
+        <Text variant="heading" color="onFill">
+          {t(`subscription.headline.${status}`)}
+        </Text>
+        <Text variant="caption" color="onFill">
+          {t(`subscription.detail.${status}`, { date })}
+        </Text>
+      </View>
+    </HeroCard>
+  );
+}

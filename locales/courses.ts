@@ -1,0 +1,34 @@
+import { defineStrings } from './define-strings';
+
+export const courses = defineStrings({
+  en: {
+    topic: { title: 'Topic Courses', detail: 'Build a skill', intro: 'Pick one skill, and we’ll make it strong.' },
+    holiday: {
+      title: 'Holiday Courses',
+      detail: 'Winter plan',
+      intro: 'One short lesson a day keeps last term fresh.',
+    },
+    lessons_one: '{{count}} lesson',
+    lessons_other: '{{count}} lessons',
+    free: 'Free',
+    unlocked: 'Unlocked',
+    locked: 'Locked',
+    why: 'Picked for you: {{name}}, {{right}} of {{total}} right',
+    peek: 'See the lessons',
+    noneTitle: 'No course for this grade',
+    noneDetail: 'Try the other subject, or carry on with your textbook.',
+  },
+  zh: {
+    topic: { title: '专题课', detail: '练好一项本领', intro: '挑一项本领，我们一起把它练扎实。' },
+    holiday: { title: '假期课', detail: '寒假计划', intro: '每天一小课，上学期的本领忘不掉。' },
+    lessons_one: '{{count}} 课',
+    lessons_other: '{{count}} 课',
+    free: '免费',
+    unlocked: '已解锁',
+    locked: '未解锁',
+    why: '为你推荐：{{name}} {{total}} 题对 {{right}} 题',
+    peek: '看看有哪些课',
+    noneTitle: '这个年级没有这类课程',
+    noneDetail: '看看另一科，或者接着学课本吧。',
+  },
+});

@@ -1,0 +1,69 @@
+import { randomInt } from 'node:crypto';
+import { findKnowledgePoint } from '@/content/catalogue';
+import { similarItem } from '@/content/similar-item';
+import type { MistakeRow } from '@/drizzle/schema/mistakes';
+import { recordActivity } from '@/server/activity/minutes';
+import type { Learner } from '@/server/children/queries';
+import { ApiError, found } from '@/server/http/api-error';
+import type { Store } from '@/server/services';
+import { withinBook } from '@/server/tutor/maths/pupil';
+import type { MistakeEntry, MistakeFilter, MistakePage } from '@/shared/contracts/mistakes';
+import type { Item } from '@/shared/item';
+import { markAnswer } from '@/shared/marking';
+import { seededRandom } from '@/shared/random';
+import { countByPoint, PAGE_SIZE, pageOfMistakes, updateMistake } from './queries';
+import { afterRetry, daysToReview } from './schedule';
+
+const nameOf = (pointId: string, { language }: Learner) => findKnowledgePoint(pointId)?.name[language] ?? null;
+
+export function toEntry(row: MistakeRow, child: Learner, now: Date): MistakeEntry {
+  const { id, item, given, errorType, misconceptionId, source, mastered } = row;
+  return {
+    ...{ id, item, given, errorType, misconceptionId, source, mastered },
+    pointName: nameOf(row.knowledgePointId, child),
+    daysToReview: daysToReview(row.dueAt, now, child.account.timeZone),
+  };
+}
+
+export async function readMistakeBook(
+  { db, clock }: Store,
+  child: Learner,
+  filter: MistakeFilter,
+): Promise<MistakePage> {
+  const [rows, points] = await Promise.all([pageOfMistakes(db, child.id, filter), countByPoint(db, child.id, filter)]);
+  const total = points
+    .filter(({ id }) => id === (filter.knowledgePointId ?? id))
+    .reduce((sum, { count }) => sum + count, 0);
+  return {
+    entries: rows.map((row) => toEntry(row, child, clock.now())),
+    pageCount: Math.ceil(total / PAGE_SIZE),
+    points: points.map((point) => ({ ...point, name: nameOf(point.id, child) })),
+  };
+}
+
+export async function retryMistake(
+  store: Store,
+  child: Learner,
+  row: MistakeRow,
+  given: string,
+): Promise<MistakeEntry> {
+  const { verdict } = markAnswer(row.item.answer, given);
+  if (verdict === 'none' || verdict === 'form') throw new ApiError('badRequest', 'That is not a whole answer yet.');
+  const now = store.clock.now();
+  const changed = await updateMistake(
+    store.db,
+    row.id,
+    afterRetry(row, verdict === 'right', now, child.account.timeZone),
+  );
+  await recordActivity(store, child.id);
+  return toEntry(changed, child, now);
+}
+
+export function drawSimilar(child: Learner, { item, knowledgePointId, misconceptionId }: MistakeRow): Item {
+  const { focuses } = withinBook(child, { knowledgePointId });
+  const random = seededRandom(randomInt(2 ** 31));
+  return found(
+    similarItem(item, { random, focuses, misconceptionId: misconceptionId ?? undefined }),
+    'similar question',
+  );
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { ERROR_TYPES, EVIDENCE_SOURCES, SUBJECTS } from '@/shared/enums';
+import type { Item } from '@/shared/item';
+import { LIMITS } from '@/shared/limits';
+
+export const MistakeEntry = z.object({
+  id: z.uuid(),
+  item: z.custom<Item>(),
+  given: z.string().nullable(),
+  pointName: z.string().nullable(),
+  errorType: z.enum(ERROR_TYPES),
+  misconceptionId: z.string().nullable(),
+  source: z.enum(EVIDENCE_SOURCES),
+  mastered: z.boolean(),
+  /** Days in the family's time zone until its next review; 0 when that is due. */
+  daysToReview: z.int(),
+});
+export type MistakeEntry = z.infer<typeof MistakeEntry>;
+
+export const MistakeFilter = z.object({
+  subject: z.enum(SUBJECTS),
+  shelf: z.enum(['open', 'mastered']).default('open'),
+  knowledgePointId: z.string().max(128).optional(),
+  page: z.coerce.number().int().min(1).max(10_000).default(1),
+});
+export type MistakeFilter = z.infer<typeof MistakeFilter>;
+
+/** GET /children/:id/mistakes: one page, the longest due first. `points` counts the whole shelf. */
+export const MistakePage = z.object({
+  entries: z.array(MistakeEntry),
+  pageCount: z.int(),
+  points: z.array(z.object({ id: z.string(), name: z.string().nullable(), count: z.int() })),
+});
+export type MistakePage = z.infer<typeof MistakePage>;
+
+/** POST /mistakes/:id/retries */
+export const MistakeRetry = z.object({ given: z.string().max(LIMITS.answerLength) });
+
+/** PATCH /mistakes/:id */
+export const MistakeChange = z.object({ mastered: z.boolean() });
+
+/** POST /mistakes/:id/similar */
+export const SimilarItem = z.object({ item: z.custom<Item>() });
+export type SimilarItem = z.infer<typeof SimilarItem>;

@@ -1,0 +1,54 @@
+import { button, enterAnswer, passParentGate, shown } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+test('acceptance 11: with an expired subscription a premium course leads to Subscription, and renewing keeps progress', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  const family = await signIn();
+  await family.api.put('/dev/subscription', { status: 'active' });
+  const [first] = await family.lessonsOf('maths-fractions-3');
+  await family.completeLesson(first.id);
+  await family.api.put('/dev/subscription', { status: 'expired' });
+
+  await page.goto('/');
+  await button(page, /^Topic Courses/).click();
+  await button(page, /^Fractions made clear.*Locked/).click();
+  await expect(page.getByRole('heading', { name: 'Subscription' })).toBeVisible();
+  await expect(shown(page, 'Expired')).toBeVisible();
+
+  await button(page, /^Subscribe for/).click();
+  await passParentGate(page, t);
+  await button(page, /^Pay/).click();
+  await expect(shown(page, /^Until /)).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, /^Fractions made clear.*Unlocked/).click();
+  await expect(page.getByRole('button', { name: `${first.title} · Completed` })).toBeVisible();
+});
+
+test('a mistake is retried with its picture and without its answer, and then waits for its next review', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  const family = await signIn();
+  const [lesson] = await family.lessonsOf();
+  const { items } = await family.completeLesson(lesson.id, 4, { keepMistakes: true });
+
+  await page.goto('/');
+  await button(page, /^Mistake Book.*1 ready to try again/).click();
+  await button(page, 'Try 1 again').click();
+  await expect(shown(page, 'Question 1 of 1')).toBeVisible();
+  await expect(page.getByRole('img').first()).toBeVisible();
+  await expect(page.getByText(items[4].explanation.en)).toHaveCount(0);
+  await enterAnswer(page, t, items[4].answer);
+  await button(page, 'Check').click();
+  await expect(shown(page, 'I’ll ask you again in 2 days.')).toBeVisible();
+
+  await button(page, 'Try one like it').click();
+  await expect(shown(page, 'One like it')).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Mark as mastered').click();
+  await expect(shown(page, 'Nothing to put right')).toBeVisible();
+});
