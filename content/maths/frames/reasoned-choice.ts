@@ -82,3 +82,9 @@ export const quantitySense = frame(
   () => t`选哪个最合适？ | Which fits best?`,
   t`把每个选项都想象一下，和你熟悉的东西比一比。 | Picture each option, and compare it with something you know.`,
 );
+
+export const explainFigure = frame(
+  'explainMethod',
+  () => t`这是为什么呢？ | Why is that?`,
+  t`把每种说法都放到图上试一试。 | Try each reason against the picture.`,
+);
