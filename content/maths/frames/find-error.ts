@@ -1,5 +1,5 @@
 import { CHILDREN, choice, newType, sentences, t } from '@/content/maths/kit';
-import type { Figure, Recipe, Sketch, Writer } from '@/content/maths/kit';
+import type { Bilingual, Figure, Recipe, Sketch, Writer } from '@/content/maths/kit';
 import { trapsOf } from '@/content/maths/kit/finish';
 import { settle } from '@/content/maths/kit/settle';
 import { inBoth, isPresent } from '@/content/maths/kit/text';
@@ -27,6 +27,8 @@ const asWritten = (given: string, answer: Answer) =>
     return option ? `“${inLanguage(option.label, language)}”` : given;
   });
 
+const asSentence = (prompt: Bilingual) => (/[。？！]$/.test(prompt.zh) ? prompt : t`${prompt}。 | ${prompt}.`);
+
 function withWrongResult({ figure, solvedFigure }: Sketch, given: string): Figure | undefined {
   const shown = solvedFigure?.kind === 'row' ? solvedFigure.figures.at(-1) : solvedFigure;
   return shown?.kind === 'column' ? { ...shown, filled: undefined, written: [given] } : figure;
@@ -45,7 +47,7 @@ export const findError = (id: string, write: Writer) =>
     const wrong = asWritten(given, answer);
     const ask = t`帮${child.him}检查一下，你发现了什么？ | Check ${child.his} work. What do you find?`;
     return {
-      prompt: sentences(sketch.prompt, t`${child}的答案是${wrong}。 | ${child} answers ${wrong}.`, ask),
+      prompt: sentences(asSentence(sketch.prompt), t`${child}的答案是${wrong}。 | ${child} answers ${wrong}.`, ask),
       figure: withWrongResult(sketch, given),
       answer: choice(cause.name, ...random.shuffle(slips).map((slip) => slip.cause.name), ...SPARE_OPTIONS),
       steps: [

@@ -1,9 +1,10 @@
-import { capital, countingUnit, digitAt, inPlace, lit, placeName, sentences, t, trap } from '@/content/maths/kit';
+import { capital, countingUnit, digitAt, inPlace, lit, nth, placeName, sentences, t, trap } from '@/content/maths/kit';
 import type { Figure, StepSketch, Working } from '@/content/maths/kit';
 import {
   addsCarryThenMultiplies,
   alwaysCarriesOne,
   carriesWrongDigit,
+  faceValue,
   losesProductCarry,
   timesZeroKeepsNumber,
 } from '@/content/maths/misconceptions';
@@ -40,7 +41,7 @@ function multiplyingStep(layout: Layout, column: Column): StepSketch {
     ask:
       place === 0
         ? t`从个位乘起。${digit} × ${by}得几个一？ | Start with the ones. How many ones is ${digit} × ${by}?`
-        : t`再乘${here}上的${digit}。现在一共有几个${unit}？ | Now multiply the ${digit} in the ${here} place. How many ${here} are there in all?`,
+        : t`再乘${here}上的数。现在一共有几个${unit}？ | Now multiply the ${here} digit. How many ${here} are there in all?`,
     figure: board(layout, place, blocks),
     lights,
     answer: total,
@@ -79,12 +80,30 @@ function carryingStep(layout: Layout, { place, total, carriedOut }: Column): Ste
     ask: t`${here}上写不下${total}。${inPlace(total, place)}里，能换出几个${countingUnit(place + 1)}？
       | ${total} will not fit in the ${here} place. How many ${next} can you make from ${inPlace(total, place)}?`,
     figure: board(layout, place, loose),
+    lights: [`place:${place}`],
     handsOn: Boolean(loose),
     answer: carriedOut,
     writes: t`${here}写${total % 10}，向${next}进${carriedOut} | Write ${total % 10}, carry ${carriedOut}`,
     traps: [trap(total % 10 === 1 ? carriesWrongDigit : alwaysCarriesOne, 1), trap(carriesWrongDigit, total % 10)],
     nudge: t`每满十个，就捆成一捆。 | Every full ten of them makes a bundle.`,
     pointer: t`从${total}里十个十个地拿，能拿几次？ | How many times can you take ten out of ${total}?`,
+  };
+}
+
+/** With nothing to carry, the thing to understand is what a digit of the product is worth. */
+function worthStep(layout: Layout, { place, total }: Column): StepSketch {
+  const piece = digitAt(layout.top, place) * 10 ** place;
+  const here = placeName(place);
+  return {
+    ask: t`这个${total}要写在${here}上。它实际表示多少？ | That ${total} goes in the ${here} place. How much is it really worth?`,
+    lights: [`place:${place}`],
+    answer: piece * layout.by,
+    writes: `${piece} × ${layout.by} = ${piece * layout.by}`,
+    traps: [trap(faceValue, total)],
+    nudge: t`同一个数字，写在不同的数位上，一样大吗？ | Is a digit worth the same in every place?`,
+    pointer: layout.blocks
+      ? lit(t`这些长条里，一共有多少个小方块？ | How many small cubes are in all these rods?`, 'tens')
+      : t`${inPlace(total, place)}，写成一个数是多少？ | Write ${inPlace(total, place)} as a number.`,
   };
 }
 
@@ -110,6 +129,7 @@ export function columnProduct(a: number, b: number): Working {
         multiplyingStep(layout, column),
         ...(column === firstCarry ? [carryingStep(layout, column)] : []),
       ]),
+      ...(columns.every(({ total }) => total < 10) ? [worthStep(layout, nth(columns, -1))] : []),
       {
         ask: t`每一位都乘完了。${sum}的积是多少？ | Every place is done. What is ${sum}?`,
         answer: a * b,

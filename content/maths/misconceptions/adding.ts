@@ -20,8 +20,8 @@ export const losesCarry: Misconception = {
         given,
         isRare,
         ask: t`算${sum}的那一位满十了，满的十去哪儿了？ | The column with ${sum} makes a new ten. Where did it go?`,
-        parting: t`算${sum}的那一位得${column.total}，应向前一位进1，孩子算前一位时漏加了这个1。
-          | The column with ${sum} comes to ${column.total}, so 1 is carried. That 1 was left out of the next column.`,
+        parting: t`算${sum}的那一位满十了，应向前一位进1，孩子算前一位时漏加了这个1。
+          | The column with ${sum} fills a ten, so 1 is carried. That 1 was left out of the next column.`,
       };
     }),
   ),

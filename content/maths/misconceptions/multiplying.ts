@@ -36,8 +36,8 @@ export const losesProductCarry: Misconception = {
           isRare: isRare || withoutEndZeros(bottom) > 10,
           ask: t`算${product}的那一位要向前进几？进上去的数加了吗？
             | What is carried from the column with ${product}? Did you add it in?`,
-          parting: t`算${product}的那一位得${column.total}，要向前一位进${column.carriedOut}，孩子漏加了这个${column.carriedOut}。
-            | The column with ${product} comes to ${column.total}, so ${column.carriedOut} is carried. That ${column.carriedOut} was never added.`,
+          parting: t`算${product}的那一位满${column.carriedOut * 10}了，要向前一位进${column.carriedOut}，孩子漏加了这个${column.carriedOut}。
+            | The column with ${product} fills ${column.carriedOut} ten(s), so ${column.carriedOut} is carried. That ${column.carriedOut} was never added.`,
         };
       }),
     ),
