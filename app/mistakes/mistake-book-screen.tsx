@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { subjectIn } from '@/components/subject-filter';
 import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
 import { Header } from '@/components/ui/header';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { useLanguage } from '@/hooks/use-store';
+import { print } from '@/lib/print/print';
+import { worksheet } from '@/lib/print/worksheet';
 import type { MistakeEntry } from '@/shared/contracts/mistakes';
 import { EntryCard } from './entry-card';
 import { Filters } from './filters';
@@ -18,13 +22,25 @@ export function MistakeBookScreen({ route, navigation }: ScreenProps<'MistakeBoo
   const { t } = useTranslation();
   const subject = subjectIn(route.params.subject);
   const { book, filter, narrow, due } = useMistakeBook(subject);
+  const language = useLanguage();
+  const items = book.currentData?.entries.map(({ item }) => item) ?? [];
   const [reviewed, setReviewed] = useState<MistakeEntry[]>();
 
   if (reviewed) return <Review subject={subject} entries={reviewed} onClose={() => setReviewed(undefined)} />;
   return (
     <Screen
       pageKey={filter.page}
-      header={<Header title={t('mistakes.title')} />}
+      header={
+        <Header title={t('mistakes.title')}>
+          {items.length > 0 && (
+            <Chip
+              icon="print"
+              label={t('mistakes.print')}
+              onPress={() => print(worksheet({ title: t('mistakes.title'), items, language }))}
+            />
+          )}
+        </Header>
+      }
       footer={
         due.length > 0 && (
           <Button
