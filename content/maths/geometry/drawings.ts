@@ -1,7 +1,10 @@
+import { nth } from '@/content/maths/kit';
 import { isPresent, type Maybe } from '@/content/maths/kit/text';
 import type { Figure, PlaneItem, Point, Thing } from '@/shared/figures';
 import type { CircleItem, LineItem, PlaneFigure, PolygonItem } from '@/shared/figures/plane';
 import type { Wording } from '@/shared/language';
+import type { UnitId } from '@/shared/units';
+import { oblong } from './outlines';
 
 type Items = Maybe<PlaneItem | PlaneItem[]>[];
 type Look = Pick<PlaneItem, 'name' | 'tint' | 'dashed' | 'label'>;
@@ -76,3 +79,11 @@ export const note = (text: Point, label: Wording): PlaneItem => ({ text, label }
 export const sideBySide = (...figures: Figure[]): Figure => ({ kind: 'row', figures });
 
 export const becoming = (...figures: Figure[]): Figure => ({ kind: 'row', figures, between: '→' });
+
+/** A rectangle with its length written underneath and its width on the right. */
+export const sized = (length: number, width: number, unit: UnitId, look?: Omit<PolygonItem, 'polygon'>) =>
+  shape(oblong(length, width), { sides: [`${length} ${unit}`, `${width} ${unit}`], ...look });
+
+/** From a polygon's first corner to each corner that is not its neighbour. */
+export const diagonalsOf = (outline: Point[]) =>
+  outline.slice(2, -1).map((corner) => stroke(nth(outline, 0), corner, { dashed: true, name: 'cuts' }));

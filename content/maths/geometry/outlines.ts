@@ -51,3 +51,13 @@ export function triangleWith(left: number, right: number, base = 6): Point[] {
 /** The unit squares of columns with these heights, each by its bottom-left corner. */
 export const columnCells = (heights: readonly number[], from = ORIGIN) =>
   heights.flatMap((height, x) => range(height).map((y) => along(from, [x, y])));
+
+/** The parallelogram with this angle between its base and its side. */
+export function leaning(base: number, side: number, degrees: number): Point[] {
+  const top = toward(degrees, side);
+  return [ORIGIN, [base, 0], along(top, [base, 0]), top];
+}
+
+/** The mean of the corners. */
+export const middleOf = (points: Point[]) =>
+  points.reduce((mean, point) => along(mean, point, 1 / points.length), ORIGIN);
