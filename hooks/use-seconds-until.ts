@@ -8,3 +8,5 @@ function watchClock(notify: () => void) {
 /** Counts down to a time, and stays at 0. */
 export const useSecondsUntil = (time: number) =>
   useSyncExternalStore(watchClock, () => Math.max(0, Math.ceil((time - Date.now()) / 1000)));
+
+export const useHasPassed = (time: number) => useSyncExternalStore(watchClock, () => Date.now() >= time);

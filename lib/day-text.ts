@@ -1,8 +1,10 @@
 import i18next, { t } from 'i18next';
 
+export const dateLocale = () => (i18next.language === 'zh' ? 'zh-CN' : 'en-GB');
+
 /** "7 January 2027" */
 export const dateText = (time: string, withYear = true) =>
-  new Date(time).toLocaleDateString(i18next.language === 'zh' ? 'zh-CN' : 'en-GB', {
+  new Date(time).toLocaleDateString(dateLocale(), {
     day: 'numeric',
     month: 'long',
     year: withYear ? 'numeric' : undefined,

@@ -4,6 +4,7 @@ import { authRoutes } from './auth/routes';
 import { billingRoutes } from './billing/routes';
 import { childRoutes } from './children/routes';
 import { courseRoutes } from './courses/routes';
+import { dashboardRoutes } from './dashboard/routes';
 import type { Route } from './http/route';
 import { mistakeRoutes } from './mistakes/routes';
 import { quizRoutes } from './quiz/routes';
@@ -19,6 +20,7 @@ export const routes: Route[] = [
   ...billingRoutes,
   ...childRoutes,
   ...activityRoutes,
+  ...dashboardRoutes,
   ...courseRoutes,
   ...quizRoutes,
   ...mistakeRoutes,

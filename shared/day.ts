@@ -1,6 +1,7 @@
 import type { ChildDay, FamilyLimits } from './contracts/family';
 
-const WAKING_TIME = '06:00';
+export const WAKING_HOUR = 6;
+const WAKING_TIME = `0${WAKING_HOUR}:00`;
 
 function isPastBedtime(bedtime: string, time: string): boolean {
   const isAfterMidnight = bedtime < WAKING_TIME;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { DayWatch } from '@/components/day/day-watch';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { ChildContext } from '@/hooks/use-child';
@@ -20,7 +21,7 @@ export function ChildScope({ children }: { children: ReactNode }) {
   if (child)
     return (
       <ChildContext key={child.id} value={child}>
-        {children}
+        <DayWatch>{children}</DayWatch>
       </ChildContext>
     );
   if (family.currentData) return family.currentData.length > 0 ? <ChildPickerScreen /> : <ChildSetup isFirst />;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { PrivacyLink } from '@/components/privacy-link';
 import { Card } from '@/components/ui/card';
 import { Checkbox } from '@/components/ui/checkbox';
 import { QueryView } from '@/components/ui/query-view';
@@ -28,6 +29,7 @@ export function GuardianConsent({ isGiven, showsError, onChange }: GuardianConse
                 {t('children.consentSpeech', { speech })}
               </Text>
             ) : null}
+            <PrivacyLink />
             <Checkbox label={t('children.consent')} checked={isGiven} onChange={onChange} />
             <FieldError text={showsError && !isGiven ? t('children.consentMissing') : undefined} />
           </Card>

@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { HomeTabRoutes } from '@/app/navigation/routes';
+import { WhileDayLasts } from '@/components/day/day-notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useChild } from '@/hooks/use-child';
@@ -18,7 +19,9 @@ export function HomeScreen({ route: { name: subject } }: BottomTabScreenProps<Ho
       <QueryView query={home} skeleton={['hero', 'row', 'line', 'card', 'card']}>
         {({ [subject]: overview }) => (
           <>
-            <ContinueCard subject={subject} {...overview} />
+            <WhileDayLasts>
+              <ContinueCard subject={subject} {...overview} />
+            </WhileDayLasts>
             <TextbookCard textbook={overview.textbook} />
             <TodayCard subject={subject} {...overview} />
             <CourseTiles subject={subject} />

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useAppActive } from '@/hooks/use-app-active';
 import type { SendTurn } from '@/hooks/use-conversation';
+import { useIsInInterlude } from '@/hooks/use-day';
 import { useDictation, type DictationProblem } from '@/hooks/use-dictation';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useLanguage } from '@/hooks/use-store';
@@ -62,6 +63,7 @@ export function useComposer({ awaiting, boardAnswer, isWaiting, isBusyElsewhere,
   const isTutorSpeaking = useNowSaying() !== null;
   const isHidden = !useAppActive();
   const isHeld =
+    useIsInInterlude() ||
     awaiting.kind === 'continue' ||
     isWaiting ||
     isBusyElsewhere ||

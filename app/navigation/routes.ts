@@ -10,7 +10,11 @@ export type Routes = {
   ChildPicker: undefined;
   AddChild: undefined;
   EditChild: { childId: string };
-  Parent: undefined;
+  Parent: { childId?: string; week?: string } | undefined;
+  Transcript: { sessionId: string; messageId?: string };
+  Settings: undefined;
+  Limits: undefined;
+  Privacy: undefined;
   Subscription: undefined;
   Catalogue: { kind: string; subject?: string };
   MistakeBook: { subject: string };

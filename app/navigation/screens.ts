@@ -8,7 +8,11 @@ import { LessonScreen, PracticeScreen } from '@/app/lesson/lesson-screen';
 import { MapScreen } from '@/app/map/map-screen';
 import { MistakeBookScreen } from '@/app/mistakes/mistake-book-screen';
 import { ParentScreen } from '@/app/parent/parent-screen';
+import { TranscriptScreen } from '@/app/parent/transcript-screen';
+import { PrivacyScreen } from '@/app/privacy/privacy-screen';
 import { QuizScreen } from '@/app/quiz/quiz-screen';
+import { LimitsScreen } from '@/app/settings/limits-screen';
+import { SettingsScreen } from '@/app/settings/settings-screen';
 import { SignInScreen } from '@/app/sign-in/sign-in-screen';
 import { SubscriptionScreen } from '@/app/subscription/subscription-screen';
 import type { Routes, ScreenProps } from './routes';
@@ -28,6 +32,10 @@ export const SCREENS: Screens = {
   AddChild: { path: 'parent/new-child', access: 'parent', component: AddChildScreen },
   EditChild: { path: 'parent/children/:childId', access: 'parent', component: EditChildScreen },
   Parent: { path: 'parent', access: 'parent', component: ParentScreen },
+  Transcript: { path: 'parent/conversations/:sessionId', access: 'parent', component: TranscriptScreen },
+  Settings: { path: 'parent/settings', access: 'parent', component: SettingsScreen },
+  Limits: { path: 'parent/limits', access: 'parent', component: LimitsScreen },
+  Privacy: { path: 'privacy', access: 'anyone', component: PrivacyScreen },
   Subscription: { path: 'subscription', access: 'family', component: SubscriptionScreen },
   Catalogue: { path: 'catalogue/:kind', access: 'child', component: CatalogueScreen },
   MistakeBook: { path: 'mistakes/:subject', access: 'child', component: MistakeBookScreen },

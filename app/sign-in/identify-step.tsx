@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PrivacyLink } from '@/components/privacy-link';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -61,11 +62,14 @@ export function IdentifyStep({ flow }: { flow: SignInFlow }) {
           <Button variant="quiet" label={t('signIn.forgotPassword')} onPress={() => flow.requestCode('reset')} />
         )}
       </View>
-      {!usesPassword && (
-        <Text variant="caption" color="muted" className="mt-auto text-center">
-          {t('signIn.newHere')}
-        </Text>
-      )}
+      <View className="-mb-4 mt-auto items-center">
+        {!usesPassword && (
+          <Text variant="caption" color="muted" className="text-center">
+            {t('signIn.newHere')}
+          </Text>
+        )}
+        <PrivacyLink />
+      </View>
     </Screen>
   );
 }

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorText, isOffline } from '@/lib/api/errors';
+import { ClosedForToday } from '@/components/day/day-notice';
+import { errorCode, errorText, isOffline } from '@/lib/api/errors';
 import { Notice } from './notice';
 import { Skeleton, type SkeletonShape } from './skeleton';
 
 export function FailureNotice({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
   const action = { label: t('common.tryAgain'), icon: 'refresh', onPress: onRetry } as const;
+  const code = errorCode(error);
+  if (code === 'dailyLimit' || code === 'bedtime') return <ClosedForToday reason={code} />;
   if (isOffline(error)) {
     return (
       <Notice

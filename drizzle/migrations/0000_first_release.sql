@@ -174,6 +174,7 @@ CREATE TABLE "care_flags" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"child_id" uuid NOT NULL,
 	"session_id" uuid NOT NULL,
+	"message_id" uuid NOT NULL,
 	"text" text NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"seen_at" timestamp with time zone
@@ -252,4 +253,5 @@ CREATE INDEX "care_flags_child" ON "care_flags" USING btree ("child_id","created
 CREATE INDEX "reply_reports_created" ON "reply_reports" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "tutor_messages_position" ON "tutor_messages" USING btree ("session_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "tutor_sessions_resume" ON "tutor_sessions" USING btree ("child_id","resume_key");--> statement-breakpoint
-CREATE INDEX "tutor_sessions_started" ON "tutor_sessions" USING btree ("child_id","started_at");
+CREATE INDEX "tutor_sessions_started" ON "tutor_sessions" USING btree ("child_id","started_at");--> statement-breakpoint
+CREATE INDEX "tutor_sessions_ended" ON "tutor_sessions" USING btree ("child_id","ended_at");

@@ -43,6 +43,7 @@ export const tutorSessions = pgTable(
   (table) => [
     uniqueIndex('tutor_sessions_resume').on(table.childId, table.resumeKey),
     index('tutor_sessions_started').on(table.childId, table.startedAt),
+    index('tutor_sessions_ended').on(table.childId, table.endedAt),
   ],
 );
 export type SessionRow = typeof tutorSessions.$inferSelect;
@@ -98,6 +99,7 @@ export const careFlags = pgTable(
     id: primaryId(),
     childId: childReference(),
     sessionId: uuid().notNull(),
+    messageId: uuid().notNull(),
     text: text().notNull(),
     createdAt: instant().notNull(),
     seenAt: instant(),

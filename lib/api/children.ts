@@ -10,10 +10,13 @@ const queries = api.injectEndpoints({
     children: build.query<ChildProfile[], void>({
       query: () => '/children',
       providesTags: ['Children'],
-      // Lessons come in the family's language, so the screens of every phone follow it.
-      async onQueryStarted(_none, { dispatch, queryFulfilled }) {
-        const language = (await queryFulfilled.catch(() => null))?.data[0]?.language;
-        if (language) dispatch(preferencesChanged({ language }));
+      // Every phone follows what a parent did on another: a change of language, or deleting a child.
+      async onQueryStarted(_none, { dispatch, queryFulfilled, getCacheEntry }) {
+        const known = getCacheEntry().data ?? [];
+        const children = (await queryFulfilled.catch(() => null))?.data;
+        if (!children) return;
+        if (children[0]) dispatch(preferencesChanged({ language: children[0].language }));
+        for (const { id } of known) if (!children.some((child) => child.id === id)) dispatch(childRemoved(id));
       },
     }),
     editions: build.query<EditionSummary[], Language>({

@@ -4,7 +4,7 @@ import { api, post } from './base';
 /** A session to open or resume, or the id of one that is open already. */
 export type SessionSource = SessionRequest | string;
 
-// These are mutations so that no conversation is saved on the phone.
+// These are mutations, so that a lesson never resumes from a saved copy.
 export const { useOpenSessionMutation, useOpenPracticeMutation, useEndSessionMutation, useReportReplyMutation } =
   api.injectEndpoints({
     endpoints: (build) => ({

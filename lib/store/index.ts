@@ -3,6 +3,7 @@ import {
   combineReducers,
   configureStore,
   createListenerMiddleware,
+  isAnyOf,
   type Reducer,
   type ThunkAction,
   type UnknownAction,
@@ -11,15 +12,17 @@ import i18next from 'i18next';
 import { createTransform, persistReducer, persistStore, type PersistConfig } from 'redux-persist';
 import { api } from '@/lib/api/base';
 import { connection } from '@/lib/api/connection';
+import { forgetExports } from '@/lib/exports';
 import { showToast } from '@/lib/toast';
 import { tokenStore } from '@/lib/token-store';
 import { repliesWorthSaving, withoutMentionOf } from './cache';
 import { network } from './network';
 import { preferences, preferencesChanged } from './preferences';
 import { quizzes } from './quizzes';
+import { rest } from './rest';
 import { childRemoved, session, signedOut } from './session';
 
-/** Raise it, and give the changed part a `migrate`, when a saved shape changes. */
+/** Raise it when the shape of a reply or of a saved part changes, and give such a part a `migrate`. */
 const FORMAT_VERSION = 1;
 
 /** Each part has its own key, so that a full cache can never cost a child their quiz answers. */
@@ -51,9 +54,12 @@ const reducer = combineReducers({
   api: saved('cache', cacheReducer, {
     whitelist: ['queries'],
     throttle: 100,
+    // Replies can be fetched again, so those of another version are dropped.
+    migrate: async (stored) => (stored?._persist.version === FORMAT_VERSION ? stored : undefined),
     transforms: [createTransform((queries: Queries) => repliesWorthSaving(queries), null, { whitelist: ['queries'] })],
   }),
   network: network.reducer,
+  rest: rest.reducer,
 });
 
 export type RootState = ReturnType<typeof reducer>;
@@ -69,6 +75,8 @@ listeners.startListening({
     await tokenStore.clear();
   },
 });
+
+listeners.startListening({ matcher: isAnyOf(signedOut, childRemoved), effect: forgetExports });
 
 listeners.startListening({
   actionCreator: preferencesChanged,

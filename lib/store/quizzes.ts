@@ -24,6 +24,8 @@ export const deadlineOf = ({ startedAt, quiz }: HeldQuiz) =>
 
 export const isUnderWay = ({ startedAt, submittedAt }: HeldQuiz) => startedAt !== null && submittedAt === null;
 
+export const hasUnsentWork = (held: HeldQuiz) => held.unsent.length > 0 || isUnderWay(held);
+
 export const findQuizFor = (held: HeldQuiz[], { childId, lessonId }: QuizRequest) =>
   held.find(({ quiz, dismissed }) => !dismissed && quiz.childId === childId && quiz.lessonId === lessonId);
 
@@ -80,6 +82,9 @@ export const quizzes = createSlice({
     resultDismissed: changeQuiz((held) => {
       held.dismissed = held.submittedAt !== null;
     }),
+    accountDeleted(state, { payload }: PayloadAction<string | null>) {
+      state.held = state.held.filter(({ accountId }) => accountId !== payload);
+    },
   },
   extraReducers: (builder) =>
     builder
@@ -88,7 +93,7 @@ export const quizzes = createSlice({
       })
       // A child's answers wait for their own account to sign in again.
       .addCase(signedOut, (state) => {
-        state.held = state.held.filter((held) => held.unsent.length > 0 || isUnderWay(held));
+        state.held = state.held.filter(hasUnsentWork);
       }),
 });
 
@@ -101,4 +106,5 @@ export const {
   mistakesKept,
   quizPartSent,
   resultDismissed,
+  accountDeleted,
 } = quizzes.actions;

@@ -79,6 +79,6 @@ export const messagesOf = (db: Database, sessionId: string, from = 0): Promise<M
     .where(and(eq(tutorMessages.sessionId, sessionId), gte(tutorMessages.position, from)))
     .orderBy(tutorMessages.position);
 
-export async function flagForParent(db: Database, childId: string, { sessionId, text, createdAt }: MessageRow) {
-  await db.insert(careFlags).values({ childId, sessionId, text, createdAt });
+export async function flagForParent(db: Database, childId: string, { id, sessionId, text, createdAt }: MessageRow) {
+  await db.insert(careFlags).values({ childId, sessionId, messageId: id, text, createdAt });
 }

@@ -29,6 +29,8 @@ export const ChildDay = FamilyLimits.extend({
   minutesUsed: z.int(),
   /** Why lessons are closed for today. Opening one is then refused with this as the error's code. */
   over: z.enum(['dailyLimit', 'bedtime']).nullable(),
+  /** When that reason lapses, so that a saved reply never closes the next day too. */
+  overUntil: z.iso.datetime().nullable(),
 });
 export type ChildDay = z.infer<typeof ChildDay>;
 

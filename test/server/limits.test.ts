@@ -37,6 +37,7 @@ test("the daily limit closes one child's lessons until the family's midnight", a
 
   await answerAt('23:59');
   await expect(openFirstLesson()).rejects.toMatchObject({ status: 403, code: 'dailyLimit' });
+  expect((await today()).overUntil).toMatch(/-01T16:00/);
   expect((await today(await newChild(family.parent))).over).toBeNull();
 
   setBeijingTime('00:00', 2);
@@ -64,6 +65,7 @@ test("bedtime follows the family's time zone", async () => {
   await parent.put('/account/limits', { ...BEDTIME, code: await requestCode(server, parent.identifier) });
   setBeijingTime('21:30');
   await expect(openFirstLesson()).rejects.toMatchObject({ status: 403, code: 'bedtime' });
+  expect((await today()).overUntil).toMatch(/-01T22:00/);
 
   await parent.patch('/account', { timeZone: 'Asia/Urumqi' });
   expect((await today()).over).toBeNull();

@@ -29,3 +29,5 @@ export async function enterAnswer(page: Page, t: TFunction, answer: Answer, how:
     .getByRole('textbox', { name: t('answer.yours') })
     .fill(miss ? right.replace(/\d+|^\w/, (start) => `${(Number(start) || 0) + 17}`) : right);
 }
+
+export const savedOnPhone = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));

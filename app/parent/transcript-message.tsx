@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChildBubble, TutorBubble } from '@/components/chat/bubbles';
+import { IconButton } from '@/components/ui/icon-button';
+import { MathsText } from '@/components/ui/maths-text';
+import { Text } from '@/components/ui/text';
+import { Callout, Pill } from '@/components/ui/tinted';
+import { dotted } from '@/lib/dotted';
+import type { TutorMessage } from '@/shared/contracts/tutor';
+
+function ChildNote({ text, verdict, moodSignal }: TutorMessage) {
+  const { t } = useTranslation();
+  if (!text) return <Pill tone="neutral" icon="hourglass-empty" label={t('parent.cause.silence')} />;
+  const label = dotted(
+    verdict === 'wrong' && t('parent.outcome.missed'),
+    moodSignal && moodSignal !== 'ok' && t(`parent.transcript.${moodSignal}`),
+  );
+  return label ? <Pill tone="warning" label={label} /> : null;
+}
+
+interface TranscriptMessageProps {
+  message: TutorMessage;
+  /** The other one spoke last. */
+  opensTurn: boolean;
+  onReport: () => void;
+}
+
+export function TranscriptMessage({ message, opensTurn, onReport }: TranscriptMessageProps) {
+  const { t } = useTranslation();
+  const feedback = message.feedback ? <Callout tone="english" icon="auto-awesome" text={message.feedback} /> : null;
+  if (message.role === 'child') {
+    return (
+      <View className="gap-1.5">
+        <View className="items-end gap-1.5">
+          <ChildBubble message={message} />
+          <ChildNote {...message} />
+        </View>
+        {feedback}
+      </View>
+    );
+  }
+  return (
+    <View className="gap-1.5">
+      {feedback}
+      <View className="flex-row items-center">
+        <View className="shrink">
+          <TutorBubble>
+            {opensTurn && (
+              <Text variant="tag" color="primaryInk">
+                {dotted(t('common.teacher'), t('common.ai'))}
+              </Text>
+            )}
+            <MathsText>{message.text}</MathsText>
+          </TutorBubble>
+        </View>
+        <IconButton icon="outlined-flag" color="outline" label={t('lesson.report.open')} onPress={onReport} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { MessageRow } from '@/drizzle/schema/tutor';
+import { MINUTE } from '@/server/time';
+import type { HardMoment } from '@/shared/contracts/dashboard';
+
+/** A child who says nothing for this long after a nudge has left the table. */
+const TIME_AWAY = 5 * MINUTE;
+
+interface Bout extends Pick<HardMoment, 'cause' | 'recovered'> {
+  /** The turn that shows it best. */
+  turn: MessageRow;
+}
+
+function causeOf(turn: MessageRow, later: MessageRow[]): Bout['cause'] | null {
+  if (turn.moodSignal !== 'frustrated') return null;
+  if (turn.action !== 'idle') return turn.verdict === 'wrong' ? 'misses' : 'words';
+  const next = later.find(({ action }) => action !== 'idle');
+  const hasStayed = next && next.createdAt.getTime() - turn.createdAt.getTime() < TIME_AWAY;
+  return hasStayed && next.action !== 'stillThinking' ? 'silence' : null;
+}
+
+/** Signals with no right answer between them are one bout, which the child's own words tell best. */
+export function boutsIn(turns: MessageRow[]): Bout[] {
+  const bouts: Bout[] = [];
+  let open: Bout | undefined;
+  for (const [index, turn] of turns.entries()) {
+    const cause = causeOf(turn, turns.slice(index + 1));
+    if (cause && !open) bouts.push((open = { turn, cause, recovered: false }));
+    if (!open) continue;
+    if (cause === 'words' && open.cause !== 'words') Object.assign(open, { turn, cause });
+    open.recovered = turn.verdict === 'right';
+    if (open.recovered) open = undefined;
+  }
+  return bouts;
+}

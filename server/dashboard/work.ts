@@ -1,0 +1,62 @@
+import { findLesson } from '@/content/catalogue';
+import type { Learner } from '@/server/children/queries';
+import type { HardMoment, Work } from '@/shared/contracts/dashboard';
+import { boutsIn } from './frustration';
+import type { PastConversation, TakenQuiz, WeekFinding } from './queries';
+import { groupsOf, tallyOf } from './tallies';
+import { isWithin, localTime, type Span } from './week';
+
+/** An English item's id starts with its lesson's. */
+export const englishLessonOf = ({ problemId }: WeekFinding) => problemId.replace(/\..*/, '');
+
+export const newestFirst = (a: { at: string }, b: { at: string }) => b.at.localeCompare(a.at);
+
+/** Null for a lesson that has since left its book. */
+const titleOf = (lessonId: string, { language }: Learner) => findLesson(lessonId)?.lesson.title[language] ?? null;
+
+/** A conversation stands in every week in which the child spoke, at their first words of that week. */
+export function conversationWork(
+  { id, mode, lessonId, title, turns }: PastConversation,
+  child: Learner,
+  span: Span,
+): Work[] {
+  const spoken = turns.filter(({ action, createdAt }) => action !== 'idle' && isWithin(span, createdAt));
+  if (!spoken[0]) return [];
+  const work = { id, title: title[child.language], at: localTime(spoken[0].createdAt, child), turns: spoken.length };
+  if (mode === 'englishDialogue') return [{ ...work, subject: 'english', kind: 'dialogue' }];
+  return [{ ...work, subject: 'maths', kind: lessonId ? 'lesson' : 'practice' }];
+}
+
+export const quizWork = (quiz: TakenQuiz, child: Learner): Work => ({
+  ...quiz,
+  kind: 'quiz',
+  title: titleOf(quiz.lessonId, child),
+  at: localTime(quiz.at, child),
+});
+
+/** One entry for each English unit and day. */
+export function exerciseWork(findings: WeekFinding[], child: Learner, dayStarts: Date[]): Work[] {
+  const keyOf = (finding: WeekFinding) =>
+    `${englishLessonOf(finding)}/${dayStarts.findLastIndex((start) => start <= finding.createdAt)}`;
+  const exercises = findings.filter(({ subject, source }) => subject === 'english' && source === 'lesson');
+  return groupsOf(exercises, keyOf).map((group) => ({
+    ...tallyOf(group),
+    id: keyOf(group[0]),
+    kind: 'exercises',
+    subject: 'english',
+    title: titleOf(englishLessonOf(group[0]), child),
+    at: localTime(group[0].createdAt, child),
+  }));
+}
+
+export const hardMomentsIn = ({ id, title, turns }: PastConversation, child: Learner, span: Span): HardMoment[] =>
+  boutsIn(turns)
+    .filter(({ turn }) => isWithin(span, turn.createdAt))
+    .map(({ turn, ...bout }) => ({
+      ...bout,
+      sessionId: id,
+      messageId: turn.id,
+      said: turn.text,
+      title: title[child.language],
+      at: localTime(turn.createdAt, child),
+    }));
