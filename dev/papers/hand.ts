@@ -2,7 +2,7 @@ import { around, boxAt, type Point } from '@/server/papers/reading/geometry';
 import type { Random } from '@/shared/random';
 import { between, wobble } from './chance';
 import { penShapes, type PenShape } from './pen-shapes';
-import { CHINESE_HAND, firstOf, HAND_FACES, type Typeface } from './typefaces';
+import { CHINESE_HAND, firstOf, HAND_FACES, SONG, type Typeface } from './typefaces';
 
 /** How one person writes. Lengths are in digit heights. */
 export interface Hand {
@@ -76,6 +76,7 @@ export function drawHand(random: Random, digits: Typeface = () => null): Hand {
       pen,
       HAND_FACES.caveat,
       CHINESE_HAND,
+      SONG,
     ),
     size: between(random, 1, 1.6),
     stretch: 0.95 + wobble(random, 0.3),

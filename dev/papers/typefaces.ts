@@ -61,6 +61,7 @@ const ITALIC = packagedFace('tinos', 'latin', 'italic');
 
 export const TIMES = packagedFace('tinos');
 export const SONG = installedFace('Noto Serif CJK SC');
+export const HEI = installedFace('Noto Sans CJK SC');
 
 /** The wide signs and the italic unknown of Chinese textbooks. */
 export const TEXTBOOK_SIGNS: Typeface = (character) => {

@@ -18,7 +18,14 @@ const withHandSize = (style: Style, size: number): Style => ({ ...style, hand: {
 function framed(style: Style, frame: string, text: string): Drawing {
   const { random, size, hand } = style;
   const reach = size * (0.85 + style.stretch * 0.15);
-  const writing = lettering(withHandSize(style, Math.min(hand.size, text.length > 1 ? 1.15 : 1.5)), text, true);
+  const writing = lettering(
+    withHandSize(
+      style,
+      /[<=>]/.test(text) ? between(random, 1, 2.1) : Math.min(hand.size, text.length > 1 ? 1.15 : 1.5),
+    ),
+    text,
+    true,
+  );
   const width = frame === '○' ? 2 * reach : Math.max(2 * reach, writing.width);
   const ring = `M0 0a${reach} ${reach} 0 0 0 ${width} 0a${reach} ${reach} 0 0 0 ${-width} 0`;
   const shape = printedShape(style, frame === '○' ? ring : `M0 ${-reach}H${width}V${reach}H0Z`, width);
@@ -32,7 +39,7 @@ function answered(style: Style, holder: string, text: string): Drawing {
   const { random, size, hand } = style;
   if (holder === '○' || holder === '□') return framed(style, holder, text);
   const writing = moved(lettering(style, text, true), 0, size * hand.untidiness * (0.1 + wobble(random, 0.5)));
-  if (!holder) return moved(writing, size * (0.25 - hand.untidiness * between(random, -0.2, 0.85)), 0);
+  if (!holder) return moved(writing, size * (0.25 - hand.untidiness * between(random, -0.2, 0.65 * hand.size)), 0);
   const width = Math.max(size * 2, writing.width + size * between(random, -0.2, 0.8));
   const inside = { ...centred(writing, width), width };
   if (holder === '_') return overlaid([inside, moved(rule(style, width, false), 0, size * 0.7)]);
@@ -72,7 +79,8 @@ export function typesetColumn(style: Style, sum: ColumnSum): Drawing {
   const width = Math.max(...rows.map((row) => row.width + pitch), ...answers.map((answer) => answer.width));
   const ruleAt = (y: number) => moved(rule(style, width + pitch * 0.5, !isPrinted), -pitch * 0.2, y);
   const answerY = (index: number) => pitch * 1.6 + handHeight * (0.95 + 1.5 * index + (index === 2 ? 0.3 : 0));
-  const box = `M${-pitch * 0.2} ${pitch * 1.6}v${handHeight * 1.8}H${width + pitch * 0.3}v${-handHeight * 1.8}`;
+  const boxHeight = handHeight * between(style.random, 1.45, 1.9);
+  const box = `M${-pitch * 0.2} ${pitch * 1.6}v${boxHeight}H${width + pitch * 0.3}v${-boxHeight}Z`;
   return overlaid([
     ...rows.map((row, index) => moved(row, width - row.width, index * pitch)),
     moved(lettering({ ...style, signSpace: 0 }, operator, !isPrinted), 0, pitch),
@@ -82,24 +90,39 @@ export function typesetColumn(style: Style, sum: ColumnSum): Drawing {
       moved(row, width - row.width - (index === 1 ? handHeight * 0.75 : 0), answerY(index)),
     ),
     ...(answers.length > 2 ? [ruleAt(answerY(1) + handHeight * 0.9)] : []),
-    ...(hasAnswerBox ? [printedShape(style, box, width)] : []),
+    ...(hasAnswerBox ? [printedShape({ ...style, size: style.size * between(style.random, 1, 3.5) }, box, width)] : []),
   ]);
 }
 
-/** The head of a long division, from the middle line of its quotient. */
+export interface LongDivision {
+  dividend: string;
+  divisor: string;
+  quotient: string;
+  /** The rows below the dividend, with a space for each place that is left empty on the right. */
+  working?: string[];
+  isPrinted?: boolean;
+}
+
+/** Long division, from the middle line of its quotient. */
 export function typesetDivision(
   style: Style,
-  [dividend, divisor, quotient]: [string, string, string],
-  isPrinted: boolean,
+  { dividend, divisor, quotient, working = [], isPrinted }: LongDivision,
 ): Drawing {
   const height = style.size * (isPrinted ? 1 : style.hand.size);
   const [outside, inside] = [lettering(style, `${divisor})`, !isPrinted), lettering(style, dividend, !isPrinted)];
   const [row, answer] = [inRow([outside, inside]), lettering(style, quotient, true)];
   const ruleY = style.size * style.hand.size * 0.75;
+  const ruleAt = (y: number) =>
+    moved(rule(style, inside.width + height * 0.5, !isPrinted), outside.width - height * 0.35, y);
+  const below = working.flatMap((text, index) => {
+    const [line, y] = [lettering(style, text, true), ruleY + height * (2.2 + 1.55 * index)];
+    return [moved(line, row.width - line.width, y), ...(index % 2 === 0 ? [ruleAt(y + 0.78 * height)] : [])];
+  });
   return overlaid([
     moved(answer, row.width - answer.width, 0),
-    moved(rule(style, inside.width + height * 0.5, !isPrinted), outside.width - height * 0.35, ruleY),
+    ruleAt(ruleY),
     moved(row, 0, ruleY + height * 0.7),
+    ...below,
   ]);
 }
 

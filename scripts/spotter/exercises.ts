@@ -8,6 +8,7 @@ const CHINESE = [
   ...'一二三四五六七八九十百千万亿个位数的是和差积商倍比多少大小最有每共还剩平均分米厘毫克吨元角时秒年月日人本只条张块',
   ...'长方形正周面宽高边圆计算下列各题口直接写出得竖式脱简便填空选择判断对错在里上或解决问答学校买了用去果树车行习练第单',
   ...'姓名班级成绩明红书页天读作可以要使能不这那们把被除乘加减余应约等于中间末尾几工厂生产原来现已知求图示表千克入己乙丁',
+  ...'体互相阴影部估依他们什么作例份件修印别到则利班队院阳州川顺帅师归旧非北引收以从公因质合奇偶边底顶腰梯扇规律°°？“”《》①②③④',
 ];
 const UNITS = '米 厘米 分米 千克 克 元 角 分 时 秒 个 人 本 吨 万 cm m kg g dm'.split(' ');
 const ENGLISH =
@@ -59,8 +60,18 @@ export function drawExercise(style: Style, kind: ExerciseKind): Drawing {
   const blank = () =>
     pick([`({${answer()}})`, `({${answer()}})`, `□{${chance(0.3) ? '' : whole(2)}}`, `_{${answer()}}`]);
   const words = (most = 5) => some(int(1, most), () => pick(CHINESE));
+  const quantity = () => whole(2) + pick(UNITS);
+  const letters = () => some(int(2, 7), () => pick([...'aabcdeeefghiijkllmnooprrssttuvwyz']));
   const label = () =>
-    chance(0.8) ? '' : pick([`${int(1, 20)}. `, `(${int(1, 20)})  `, `${int(1, 9)}、`, `${int(1, 20)}) `]);
+    chance(0.8)
+      ? ''
+      : pick([
+          `${int(1, 20)}. `,
+          `(${int(1, 20)})  `,
+          `${int(1, 9)}、`,
+          `${int(1, 20)}) `,
+          `${pick([...'①②③④⑤⑥⑦⑧⑨'])} `,
+        ]);
   const equals = () => (chance(0.05) ? '≈' : '=');
 
   if (kind === 'columns') return moved(drawColumn(style, random, plain), 0, -2 * style.size);
@@ -72,6 +83,8 @@ export function drawExercise(style: Style, kind: ExerciseKind): Drawing {
     () =>
       `${number()}${pick([`○{${pick([...'<>='])}}`, `□{${pick([...'<>='])}}`, `({${pick([...'<>='])}})`, pick([...'<>'])])}${number()}`,
     () => `${whole(2)}○{${pick([...'<>='])}}${whole(2)}`,
+    () => `${quantity()} ○{${pick([...'<>='])}} ${quantity()}`,
+    () => `${quantity()}○{${pick([...'<>=='])}}${pair()}`,
     () => `{=${sum()}}`,
   ];
   const working = [
@@ -82,6 +95,9 @@ export function drawExercise(style: Style, kind: ExerciseKind): Drawing {
   const drills = [() => `${whole(2)}${sign()}${whole(1)}={${chance(0.75) ? int(10, 999) : decimal()}}`];
   const sentences = [
     () => `${label()}${words()}${plain()}${words(2)}${blank()}${pick(UNITS)}${pick([...'，。；？'])}`,
+    () => `${label()}${words(9)}${pick([...'，、。'])}${words(6)}(${words(3)})`,
+    () => `${words(2)}({${pick([words(2), whole(2), pick([...'√×'])])}})${words(2)}`,
+    () => `${pick([words(2), letters()])} _{${letters()}} ${letters()}`,
     () => `${plain()}${pick(UNITS)}=${blank()}${pick(UNITS)}`,
     () => `${words(3)}${pick(['。', '“>”', '：', '，', '……'])}({${pick([...'ABCD√×√×'])}})`,
     ...Array<() => string>(3).fill(() => `${words(1)}({${pick([...'ABBCD'])}}) ${pick([...'ABCD'])}.${whole(2)}`),
@@ -93,7 +109,8 @@ export function drawExercise(style: Style, kind: ExerciseKind): Drawing {
 
 function drawColumn(style: Style, { chance, pick, int }: Random, number: () => string): Drawing {
   const isPrinted = chance();
-  if (chance(0.2)) return typesetDivision(style, [number(), `${int(2, 30)}`, number()], isPrinted);
+  if (chance(0.2))
+    return typesetDivision(style, { dividend: number(), divisor: `${int(2, 30)}`, quotient: number(), isPrinted });
   return typesetColumn(style, {
     operands: [number(), number()],
     operator: pick([...'+-×']),

@@ -7,6 +7,7 @@ import {
   CHINESE_HAND,
   firstOf,
   HAND_FACES,
+  HEI,
   installedFace,
   SONG,
   TEXTBOOK_SIGNS,
@@ -31,7 +32,6 @@ type RecordedShapes = (digit: string) => PenShape[];
 const SIDE = 384;
 const raw = { width: SIDE, height: SIDE, channels: 1 } as const;
 
-const HEI = installedFace('Noto Sans CJK SC');
 const SANS = ['Liberation Sans', 'Nimbus Sans', 'URW Gothic', 'DejaVu Sans:weight=40', 'Nimbus Sans:bold'].map(
   installedFace,
 );
@@ -111,6 +111,8 @@ function drawRows(style: Style): Drawing[] {
     'fractions',
     'fractions',
     'columns',
+    'columns',
+    'sentences',
     'sentences',
     'sentences',
   ]);

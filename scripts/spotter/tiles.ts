@@ -22,7 +22,7 @@ const PAPER_WEIGHT = 0.35;
 const WORD_WEIGHT = 0.4;
 
 function classOf(character: string): number {
-  const plain = character === '…' ? character : character.normalize('NFKC');
+  const plain = /[…①-⑳]/.test(character) ? character : character.normalize('NFKC');
   const known = GLYPH_CLASSES.indexOf(SAME_GLYPH[plain] ?? plain);
   return known < 0 ? GLYPH_CLASSES.indexOf(WORD_GLYPH) : known;
 }
