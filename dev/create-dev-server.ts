@@ -50,6 +50,7 @@ export async function createDevServer(options: DevServerOptions) {
     webFolder,
     log: createLog(settings.LOG_LEVEL, options.logTo),
     adapters: await createAdapters(settings),
+    openPaperReader: () => standIns.paperReader.open(settings),
     routes: [...routes, ...devRoutes, ...extraRoutes],
     migrationsFolder: MIGRATIONS_FOLDER,
   });

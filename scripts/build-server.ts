@@ -3,7 +3,7 @@ import path from 'node:path';
 import { build } from 'esbuild';
 import { runProgram } from '@/server/process';
 
-const ENTRIES = { index: 'server/index.ts', operator: 'server/operator/index.ts' };
+const ENTRIES = { index: 'server/index.ts', worker: 'server/worker.ts', 'reading-process': 'server/papers/job/reading-process.ts', operator: 'server/operator/index.ts' };
 const PRODUCT_SOURCE = /^(server|drizzle|content|shared)\//;
 
 runProgram(async () => {

@@ -3,23 +3,29 @@ import type { Server } from 'node:http';
 import type { Server as SocketServer } from 'node:net';
 import type { Logger } from 'pino';
 import type { Adapters } from './adapters';
+import type { PaperReader } from './adapters/paper-reader';
 import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { createApp } from './http/app';
 import type { Route } from './http/route';
 import { startJobs } from './jobs';
+import { startPaperWorkers } from './papers/job/worker';
 import { createRateLimits } from './rate-limits';
 import type { Clock, Services } from './services';
 import type { Settings } from './settings';
 import { SECOND } from './time';
 
-interface ServerParts {
+export interface BackendParts {
   settings: Settings;
   adapters: Adapters;
-  routes: Route[];
+  openPaperReader(): PaperReader;
   clock: Clock;
   log: Logger;
   migrationsFolder: string;
+}
+
+interface ServerParts extends BackendParts {
+  routes: Route[];
   webFolder?: string;
 }
 
@@ -51,22 +57,35 @@ async function drain(server: Server): Promise<void> {
   clearTimeout(deadline);
 }
 
-export async function createServer(parts: ServerParts): Promise<RunningServer> {
-  const { settings, adapters, routes, clock, log } = parts;
+/** All but the HTTP side: the database, the job queue and the paper workers. */
+export async function startBackend(parts: BackendParts) {
+  const { settings, adapters, clock, log } = parts;
   await migrateDatabase(settings.DATABASE_URL, parts.migrationsFolder);
   const { db, pool } = connectDatabase(settings, log);
   const jobs = await startJobs(db, log);
   const rateLimits = createRateLimits(pool, settings.SECRET_KEY);
   const services = { ...adapters, db, settings, log, clock, rateLimits, jobs };
-  const server = createApp(routes, services, parts.webFolder).listen(settings.PORT);
+  const stopWorkers = startPaperWorkers(services, parts.openPaperReader, settings.PAPER_WORKERS);
+  return {
+    services,
+    async stop() {
+      await stopWorkers();
+      await jobs.stop();
+      await pool.end();
+    },
+  };
+}
+
+export async function createServer(parts: ServerParts): Promise<RunningServer> {
+  const { services, stop } = await startBackend(parts);
+  const server = createApp(parts.routes, services, parts.webFolder).listen(parts.settings.PORT);
   server.keepAliveTimeout = KEEP_ALIVE_TIME;
   return {
     port: await listeningPort(server),
     services,
     async close() {
       await drain(server);
-      await jobs.stop();
-      await pool.end();
+      await stop();
     },
   };
 }

@@ -1,8 +1,11 @@
 import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
+import { LIMITS } from '@/shared/limits';
 import type { Database } from './database/connection';
 import type { Services } from './services';
+
+export const PAPER_QUEUE = { name: 'papers', retryLimit: 1, retryDelay: 1, expireInSeconds: LIMITS.paperSeconds };
 
 /** Lets pg-boss run its statements on our pool, or inside one of our transactions. */
 const through = (db: Database): PgBoss.Db => ({
@@ -17,6 +20,7 @@ const through = (db: Database): PgBoss.Db => ({
 
 export async function migrateJobs(db: Database): Promise<void> {
   const boss = await new PgBoss({ db: through(db), supervise: false, schedule: false }).start();
+  await boss.createQueue(PAPER_QUEUE.name, PAPER_QUEUE);
   await boss.stop({ graceful: false });
 }
 

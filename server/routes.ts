@@ -7,6 +7,7 @@ import { courseRoutes } from './courses/routes';
 import { dashboardRoutes } from './dashboard/routes';
 import type { Route } from './http/route';
 import { mistakeRoutes } from './mistakes/routes';
+import { paperRoutes } from './papers/routes';
 import { quizRoutes } from './quiz/routes';
 import { speechRoutes } from './speech/routes';
 import { statusRoutes } from './status/routes';
@@ -26,4 +27,5 @@ export const routes: Route[] = [
   ...mistakeRoutes,
   ...tutorRoutes,
   ...speechRoutes,
+  ...paperRoutes,
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LanguageModelSettings } from './adapters/language-model';
+import { PageReaderSettings } from './adapters/page-reader-files';
 import { TranscriberSettings } from './adapters/transcriber';
 import { VoiceSettings } from './adapters/voice';
 
@@ -42,6 +43,9 @@ export const Settings = z.object({
   ...TranscriberSettings.partial({ TRANSCRIBER_BASE_URL: true }).shape,
   ...VoiceSettings.partial({ VOICE_BASE_URL: true }).shape,
 
+  ...PageReaderSettings.shape,
+  PAPER_WORKERS: z.coerce.number().int().min(0).default(1),
+
   MODEL_TIMEOUT_SECONDS: z.coerce.number().positive().max(20).default(20),
   MODEL_PROVIDER: text.optional(),
   SPEECH_PROVIDER: text.optional(),
@@ -58,6 +62,7 @@ export const Settings = z.object({
   MODEL_CALLS_PER_DAY: count(600),
   TRANSCRIPTIONS_PER_DAY: count(600),
   NEW_CLIPS_PER_DAY: count(1500),
+  PAPERS_PER_DAY: count(30),
   DEFAULT_DAILY_MINUTES: z.coerce.number().int().min(10).max(1440).default(60),
 
   PRICE_MONTH: price(39),

@@ -17,5 +17,8 @@ export const LIMITS = {
   paperPages: 4,
   pageBytes: 10 * 2 ** 20,
   pagePixels: 64_000_000,
+  /** A page is shrunk to this many pixels on its longer side, since larger photos read no better. */
+  pageSide: 2400,
+  paperSeconds: 120,
   questionLength: 400,
 } as const;

@@ -22,6 +22,8 @@ export type Routes = {
   Lesson: { lessonId: string };
   Practice: { sessionId: string };
   Quiz: { lessonId: string };
+  PaperCheck: undefined;
+  Report: { paperId: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -7,12 +7,14 @@ import { HomeTabs } from '@/app/home/home-tabs';
 import { LessonScreen, PracticeScreen } from '@/app/lesson/lesson-screen';
 import { MapScreen } from '@/app/map/map-screen';
 import { MistakeBookScreen } from '@/app/mistakes/mistake-book-screen';
+import { PaperCheckScreen } from '@/app/papers/paper-check-screen';
 import { ParentScreen } from '@/app/parent/parent-screen';
 import { TranscriptScreen } from '@/app/parent/transcript-screen';
 import { PrivacyScreen } from '@/app/privacy/privacy-screen';
 import { QuizScreen } from '@/app/quiz/quiz-screen';
 import { LimitsScreen } from '@/app/settings/limits-screen';
 import { SettingsScreen } from '@/app/settings/settings-screen';
+import { ReportScreen } from '@/app/report/report-screen';
 import { SignInScreen } from '@/app/sign-in/sign-in-screen';
 import { SubscriptionScreen } from '@/app/subscription/subscription-screen';
 import type { Routes, ScreenProps } from './routes';
@@ -43,4 +45,6 @@ export const SCREENS: Screens = {
   Lesson: { path: 'lessons/:lessonId', access: 'child', component: LessonScreen },
   Practice: { path: 'practice/:sessionId', access: 'child', component: PracticeScreen },
   Quiz: { path: 'lessons/:lessonId/quiz', access: 'child', component: QuizScreen },
+  PaperCheck: { path: 'papers', access: 'child', component: PaperCheckScreen },
+  Report: { path: 'papers/:paperId', access: 'family', component: ReportScreen },
 };

@@ -2,6 +2,7 @@ import type { Deliver } from '@/dev/outbox';
 import type { Environment } from '@/server/settings';
 import { startMailServer } from './mail';
 import { startModel } from './model';
+import { startPaperReader } from './paper-reader';
 import { startSmsGateway } from './sms';
 import { startTranscriber } from './transcriber';
 
@@ -12,5 +13,6 @@ export async function startStandIns(given: Environment, deliver: Deliver) {
     sms: given.SMS_URL ? null : await startSmsGateway(deliver),
     model: given.MODEL_BASE_URL ? null : await startModel(),
     transcriber: given.TRANSCRIBER_BASE_URL ? null : await startTranscriber(),
+    paperReader: await startPaperReader(given),
   };
 }

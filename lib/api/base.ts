@@ -38,7 +38,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, { 
 /** Screens show the saved reply at once and fetch again behind it, which is also how they work offline. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Account', 'Children', 'Progress'],
+  tagTypes: ['Account', 'Children', 'Progress', 'Papers'],
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,

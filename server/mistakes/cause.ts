@@ -13,7 +13,7 @@ const USUAL_ERRORS: Partial<Record<Answer['kind'], ErrorType>> = {
   expression: 'method',
 };
 
-function likelyErrorType(answer: Answer, given: string): ErrorType {
+export function likelyErrorType(answer: Answer, given: string): ErrorType {
   const isBadlyWritten = markAnswer(answer, given).verdict !== 'wrong';
   return isBadlyWritten ? 'notation' : (USUAL_ERRORS[answer.kind] ?? 'concept');
 }

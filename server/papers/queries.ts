@@ -1,6 +1,6 @@
 import { and, desc, eq, inArray, lt, lte } from 'drizzle-orm';
 import { findKnowledgePoint } from '@/content/catalogue';
-import type { ChildRow } from '@/drizzle/schema/children';
+import { childProfiles, type ChildRow } from '@/drizzle/schema/children';
 import { diagnosisReports, paperUploads, type PaperUpload, type ReportRow } from '@/drizzle/schema/papers';
 import type { Caller } from '@/server/auth/tokens';
 import { ownedChild, type Learner } from '@/server/children/queries';
@@ -10,8 +10,8 @@ import type { Store } from '@/server/services';
 import { SECOND, shifted } from '@/server/time';
 import type { PaperSummary } from '@/shared/contracts/papers';
 import type { PointLevel } from '@/shared/diagnosis';
+import { LIMITS } from '@/shared/limits';
 
-export const PAPER_TIME = 120 * SECOND;
 /** More than a school year of weekly tests in both subjects. */
 const LISTED_PAPERS = 100;
 
@@ -32,7 +32,7 @@ const failOverdue = ({ db, clock }: Store, childId: string) =>
       and(
         eq(paperUploads.childId, childId),
         isUnfinished,
-        lte(paperUploads.queuedAt, shifted(clock.now(), -PAPER_TIME)),
+        lte(paperUploads.queuedAt, shifted(clock.now(), -LIMITS.paperSeconds * SECOND)),
       ),
     )
     .returning();
@@ -41,7 +41,7 @@ export async function ownedPaper(store: Store, caller: Caller, id: string): Prom
   const [row] = await store.db.select().from(paperUploads).where(eq(paperUploads.id, id));
   const upload = found(row, 'record');
   const child = await ownedChild(store.db, caller, upload.childId);
-  const overdue = await failOverdue(store, child.id);
+  const overdue = upload.status === 'done' ? [] : await failOverdue(store, child.id);
   return { child, upload: overdue.find((each) => each.id === upload.id) ?? upload };
 }
 
@@ -60,9 +60,45 @@ export async function advance(
   return upload;
 }
 
-export async function findReport(db: Database, uploadId: string): Promise<ReportRow | undefined> {
-  const [report] = await db.select().from(diagnosisReports).where(eq(diagnosisReports.uploadId, uploadId));
-  return report;
+export async function insertUpload(
+  { db, clock }: Store,
+  paper: Pick<PaperUpload, 'id' | 'childId' | 'grade' | 'imagePaths'>,
+): Promise<PaperUpload> {
+  const now = clock.now();
+  const [upload] = await db.insert(paperUploads).values({ ...paper, status: 'queued', queuedAt: now, createdAt: now }).returning();
+  return found(upload, 'record');
+}
+
+/** Begins a new try of a failed paper. */
+export async function requeue({ db, clock }: Store, id: string): Promise<PaperUpload | undefined> {
+  const [upload] = await db
+    .update(paperUploads)
+    .set({ status: 'queued', errorCode: null, queuedAt: clock.now() })
+    .where(and(eq(paperUploads.id, id), eq(paperUploads.status, 'failed')))
+    .returning();
+  return upload;
+}
+
+export const deleteUpload = (db: Database, id: string) => db.delete(paperUploads).where(eq(paperUploads.id, id));
+
+const reportsOf = (db: Database, uploadId: string) =>
+  db.select().from(diagnosisReports).where(eq(diagnosisReports.uploadId, uploadId));
+
+export const reportOf = async (db: Database, uploadId: string) => found((await reportsOf(db, uploadId))[0], 'report');
+
+/** Corrections from two phones take turns, so that neither is lost. */
+export const lockReport = async (transaction: Database, uploadId: string) =>
+  found((await reportsOf(transaction, uploadId).for('update'))[0], 'report');
+
+export const putReport = (db: Database, report: Omit<ReportRow, 'id'>) =>
+  db.insert(diagnosisReports).values(report).onConflictDoUpdate({ target: diagnosisReports.uploadId, set: report });
+
+export async function booksOf(db: Database, childId: string) {
+  const [books] = await db
+    .select({ maths: childProfiles.mathsEditionId, english: childProfiles.englishEditionId })
+    .from(childProfiles)
+    .where(eq(childProfiles.id, childId));
+  return found(books, 'record');
 }
 
 /** The levels on the child's earlier papers, the latest first. */

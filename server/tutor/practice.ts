@@ -4,13 +4,13 @@ import type { Learner } from '@/server/children/queries';
 import { plainHash } from '@/server/hashing';
 import { found } from '@/server/http/api-error';
 import type { Services } from '@/server/services';
-import type { PracticeRequest, TutorSession } from '@/shared/contracts/tutor';
+import type { TutorSession } from '@/shared/contracts/tutor';
 import type { Problem } from '@/shared/item';
 import { say, type Bilingual } from '@/shared/language';
 import { opening } from './maths/conversation';
 import { knownOf, withinBook } from './maths/pupil';
 import type { Transition } from './maths/rules/move';
-import { startPractice, startTeaching, type Pupil } from './maths/rules/start';
+import { practiceSet, startPractice, startTeaching, type Pupil } from './maths/rules/start';
 import type { Target } from './maths/rules/state';
 import { openSession } from './sessions';
 
@@ -36,24 +36,29 @@ async function open(services: Services, child: Learner, { title, key, targets, s
   });
 }
 
-/** Five to eight fresh problems on the points, which come weakest first. */
-export function openPractice(
-  services: Services,
-  child: Learner,
-  points: PracticeRequest['points'],
-): Promise<TutorSession> {
-  const [first, ...rest] = points.map(({ knowledgePointId, misconceptionId }) => {
-    const { id } = found(findMathsPoint(knowledgePointId), 'knowledge point');
-    return withinBook(child, { knowledgePointId: id, misconceptionId });
+function practiceTargets(child: Learner, points: Target[]): [Target, ...Target[]] {
+  const [first, ...rest] = points.map((target) => {
+    found(findMathsPoint(target.knowledgePointId), 'knowledge point');
+    return target.focuses ? target : withinBook(child, target);
   });
-  const targets: [Target, ...Target[]] = [found(first, 'knowledge point'), ...rest];
-  const title = say('针对练习', 'Targeted practice');
+  return [found(first, 'knowledge point'), ...rest];
+}
+
+/** Five to eight fresh problems on the points, which come weakest first. */
+export function openPractice(services: Services, child: Learner, points: Target[], seed?: number): Promise<TutorSession> {
+  const targets = practiceTargets(child, points);
   return open(services, child, {
-    title,
+    title: say('针对练习', 'Targeted practice'),
     targets,
     key: JSON.stringify(targets),
-    start: (pupil) => startPractice(pupil, targets),
+    start: (pupil) => startPractice({ ...pupil, seed: seed ?? pupil.seed }, targets),
   });
+}
+
+/** The problems that a practice with this seed would hold if it were opened now. */
+export async function problemsToPractise(services: Services, child: Learner, points: Target[], seed: number) {
+  const targets = practiceTargets(child, points);
+  return practiceSet({ ...(await knownOf(services, child, targets)), seed }, targets);
 }
 
 /** "Teach me this one": that very problem in steps, then another like it. */

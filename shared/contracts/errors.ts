@@ -3,6 +3,9 @@ import { z } from 'zod';
 export const ErrorCode = z.enum([
   'badRequest',
   'tooLarge',
+  'notAPhoto',
+  'brokenPhoto',
+  'tooManyPixels',
   'notFound',
   'signedOut',
   'tooManyRequests',

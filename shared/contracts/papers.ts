@@ -10,7 +10,10 @@ const Standing = z.object({ level: z.enum(MASTERY_LEVELS), ...tally });
 const Pages = z.object({ pageStart: z.int().nullable(), pageEnd: z.int().nullable() });
 const Box = z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() });
 
-export const Turn = z.coerce.number<string>().pipe(z.literal(PAGE_TURNS));
+const Turn = z.coerce.number<string>().pipe(z.literal(PAGE_TURNS));
+
+/** GET /papers/:id/pages/:page */
+export const PhotoQuery = z.object({ turn: Turn.optional() });
 
 /** POST /papers, beside the files in `images`. */
 export const PaperFields = z.object({
@@ -64,10 +67,9 @@ export const PointMastery = Standing.extend({
 export type PointMastery = z.infer<typeof PointMastery>;
 
 export const ErrorCause = z.object({
-  /** The misconception's id, name and description are null where none fits. */
+  /** The misconception's id and name are null where none fits. */
   misconceptionId: z.string().nullable(),
   name: z.string().nullable(),
-  description: z.string().nullable(),
   /** It showed at least twice. Once is only a "may be". */
   isHabit: z.boolean(),
   questionIds: z.array(z.string()),

@@ -9,6 +9,7 @@ const REQUIRED = {
   MAIL_FROM: 'hello@example.com',
   MODEL_BASE_URL: 'https://model.example.com',
   MODEL_NAME: 'tutor',
+  OCR_MODEL: 'PP-OCRv6_small',
 };
 
 const exampleLines = [...readFileSync('.env.example', 'utf8').matchAll(/^(# )?([A-Z0-9_]+)=(.*)$/gm)].map(

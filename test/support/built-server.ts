@@ -9,7 +9,7 @@ export async function startBuiltServer(beside: TestServer, overrides: Record<str
   await promisify(execFile)(process.execPath, ['--import', 'tsx', 'scripts/build-server.ts']);
   const settings = Object.entries(beside.services.settings).map(([name, value]) => [name, String(value ?? '')]);
   const child = spawn(process.execPath, ['dist/server/index.mjs'], {
-    env: { ...Object.fromEntries(settings), ...overrides, NODE_ENV: 'production' },
+    env: { ...Object.fromEntries(settings), PAPER_WORKERS: '0', ...overrides, NODE_ENV: 'production' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

@@ -5,6 +5,7 @@ import { found } from '@/server/http/api-error';
 import type { Route } from '@/server/http/route';
 import type { apiClient } from './client';
 import { newFamily, type Family } from './families';
+import { checkedPaper } from './papers';
 import { fetchQuiz, keepMistakes, takeQuiz } from './quizzes';
 import type { TestServer } from './server';
 
@@ -23,6 +24,7 @@ const POINTS = [{ knowledgePointId: 'times-as-many' }];
 /** How a family comes to own each kind of record that a path names. A new kind needs a line here. */
 export const RECORDS: Record<string, (family: Family) => Promise<string>> = {
   '/children/:id': async ({ child }) => child.id,
+  '/papers/:id': async ({ parent, child }) => (await checkedPaper(parent, child.id, [['24×3=|62']])).id,
   '/quizzes/:id': async (family) => (await fetchQuiz(family, firstLessonId(family))).id,
   async '/mistakes/:id'(family) {
     await keepMistakes(family, await takeQuiz(family, firstLessonId(family), 0));
@@ -60,6 +62,7 @@ export async function exampleFor(server: TestServer, route: Route) {
     courseId: family.child.mathsEditionId,
     lessonId: firstLessonId(family),
     points: POINTS,
+    questionId: '1-1',
   };
   const makeRecord = Object.entries(RECORDS).find(([prefix]) => route.path.startsWith(prefix))?.[1];
   const fieldsOf = (schema: z.ZodType | undefined, values: Fields): Fields =>

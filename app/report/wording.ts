@@ -1,0 +1,32 @@
+import { t } from 'i18next';
+import { dayText } from '@/lib/day-text';
+import { dotted } from '@/lib/dotted';
+import type { DiagnosisReport, ErrorCause, ErrorGroup, Paper, PointMastery } from '@/shared/contracts/papers';
+import type { Tally } from '@/shared/mastery';
+
+export const paperDetail = ({ createdAt, photos }: Paper) => dotted(dayText(createdAt), t('papers.pages', { count: photos.length }));
+
+export const countText = ({ right, total }: Tally) => t('common.rightOfTotal', { right, total });
+
+export function levelText({ level, isProvisional }: PointMastery): string {
+  const name = t(`common.level.${level}`);
+  return isProvisional ? t('report.soFar', { level: name }) : name;
+}
+
+export function changeOf({ right, total, before }: PointMastery) {
+  if (!before) return null;
+  const gain = right * before.total - before.right * total;
+  const direction = gain === 0 ? 'same' : gain > 0 ? 'up' : 'down';
+  return { direction, text: t(`report.change.${direction}`, { before: countText(before) }) } as const;
+}
+
+export function causeText({ type }: ErrorGroup, { name, isHabit }: ErrorCause): string {
+  if (name) return t(isHabit ? 'report.habit' : 'report.maybe', { name });
+  return t(type === 'unanswered' ? 'report.tryBlanks' : 'report.noCause');
+}
+
+export const questionsOf = ({ questions }: DiagnosisReport, { questionIds }: ErrorCause) =>
+  questions.filter(({ id }) => questionIds.includes(id));
+
+export const leftOutTexts = ({ pages }: DiagnosisReport) =>
+  pages.flatMap(({ state }, index) => (state === 'read' ? [] : t(`report.leftOut.${state}`, { number: index + 1 })));

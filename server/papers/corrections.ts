@@ -1,0 +1,37 @@
+import type { PaperUpload } from '@/drizzle/schema/papers';
+import type { Database } from '@/server/database/connection';
+import { found } from '@/server/http/api-error';
+import type { QuestionCorrection } from '@/shared/contracts/papers';
+import type { DiagnosedQuestion } from '@/shared/diagnosis';
+import { correctQuestion } from './marking/correct';
+import { lockReport } from './queries';
+import { diagnoseQuestion } from './report/diagnose-question';
+import { saveReport } from './save-report';
+
+export const questionIn = (questions: DiagnosedQuestion[], questionId: string) =>
+  found(questions.find(({ id }) => id === questionId), 'question');
+
+function replaceQuestion(
+  db: Database,
+  upload: PaperUpload,
+  questionId: string,
+  replace: (question: DiagnosedQuestion) => DiagnosedQuestion[],
+): Promise<void> {
+  return db.transaction(async (transaction) => {
+    const { pages, questions: before } = await lockReport(transaction, upload.id);
+    const changed = questionIn(before, questionId);
+    const questions = before.flatMap((question) => (question === changed ? replace(question) : question));
+    await saveReport(transaction, upload, { pages, questions }, questionId);
+  });
+}
+
+export const applyCorrection = (db: Database, upload: PaperUpload, questionId: string, correction: QuestionCorrection) =>
+  replaceQuestion(db, upload, questionId, (question) => {
+    const corrected = diagnoseQuestion({ ...question, ...correctQuestion(question, correction, upload.grade) }, upload.grade);
+    // The model's pick of a point holds for as long as the question's words do.
+    const picked = corrected.text === question.text ? question.knowledgePointId : null;
+    return [{ ...corrected, knowledgePointId: corrected.knowledgePointId ?? picked }];
+  });
+
+export const leaveOutQuestion = (db: Database, upload: PaperUpload, questionId: string) =>
+  replaceQuestion(db, upload, questionId, () => []);

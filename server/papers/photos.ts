@@ -1,0 +1,42 @@
+import { fileTypeFromBuffer } from 'file-type';
+import sharp from 'sharp';
+import { ApiError } from '@/server/http/api-error';
+import { LIMITS } from '@/shared/limits';
+import type { PageTurn } from '@/shared/paper';
+
+export interface UploadedPhoto {
+  bytes: Uint8Array;
+  turn?: PageTurn;
+}
+
+const PHOTO_TYPES: unknown[] = ['jpg', 'png', 'apng'];
+/** Fine enough that a second compression costs the reader no faint pencil or thin red pen. */
+const STORED_JPEG = { quality: 95, chromaSubsampling: '4:4:4' };
+
+/** Checks a photo, and gives it as an upright JPEG that holds nothing but its pixels: no place, time or camera. */
+export async function cleanPhoto({ bytes, turn = 0 }: UploadedPhoto, page: number): Promise<Buffer> {
+  const refuseAsBroken = () => Promise.reject(new ApiError('brokenPhoto', `Page ${page} is damaged or was cut off.`));
+  const type = await fileTypeFromBuffer(bytes).catch(refuseAsBroken);
+  if (!PHOTO_TYPES.includes(type?.ext)) throw new ApiError('notAPhoto', `Page ${page} is neither a JPEG nor a PNG.`);
+
+  // Many cameras write files that draw a harmless warning, so only a real error counts.
+  const photo = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+  const { width, height } = await photo.metadata().catch(refuseAsBroken);
+  if (width * height > LIMITS.pagePixels) {
+    throw new ApiError('tooManyPixels', `Page ${page} has more than ${LIMITS.pagePixels / 1e6} million pixels.`);
+  }
+  return photo
+    .rotate(turn)
+    .resize(LIMITS.pageSide, LIMITS.pageSide, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg(STORED_JPEG)
+    .toBuffer()
+    .catch(refuseAsBroken);
+}
+
+export const photoToShow = (stored: Uint8Array, turn: PageTurn) => sharp(stored).rotate(turn).jpeg().toBuffer();
+
+export async function aspectRatioOf(stored: Uint8Array, turn: PageTurn): Promise<number> {
+  const { width, height } = await sharp(stored).metadata();
+  return turn % 180 === 0 ? width / height : height / width;
+}

@@ -1,0 +1,35 @@
+import type { Competency } from '@/content/maths/knowledge-point';
+import { findMathsPoint } from '@/content/maths/points';
+import type { DiagnosedQuestion, Diagnosis } from '@/shared/diagnosis';
+import { say, type Bilingual } from '@/shared/language';
+import { groupedBy, known, shareOf, tallyOf } from './tallies';
+
+/** The Chinese names are the national curriculum's own. */
+const COMPETENCIES: Record<Competency, Bilingual> = {
+  numberSense: say('数感', 'Number sense'),
+  quantitySense: say('量感', 'Sense of measures'),
+  symbolAwareness: say('符号意识', 'Using symbols'),
+  calculation: say('运算能力', 'Calculating'),
+  geometricIntuition: say('几何直观', 'Thinking in pictures'),
+  spatialSense: say('空间观念', 'Sense of space'),
+  reasoning: say('推理意识', 'Reasoning'),
+  dataAwareness: say('数据意识', 'Reading data'),
+  modelAwareness: say('模型意识', 'Modelling'),
+  application: say('应用意识', 'Applying maths'),
+  creativity: say('创新意识', 'Finding new ways'),
+};
+
+const VOCABULARY = say('词汇', 'Vocabulary');
+const GRAMMAR = say('语法', 'Grammar');
+
+const abilitiesFor = (pointId: string): Bilingual[] =>
+  findMathsPoint(pointId)?.competencies.map((competency) => COMPETENCIES[competency]) ?? [
+    pointId.startsWith('english-grammar') ? GRAMMAR : VOCABULARY,
+  ];
+
+/** Only those that this paper tested, the strongest first. */
+export const abilitiesOf = (questions: DiagnosedQuestion[]): Diagnosis['abilities'] =>
+  groupedBy(questions, ({ knowledgePointId }) => known(knowledgePointId).flatMap(abilitiesFor))
+    .map(([name, asked]) => ({ name, ...tallyOf(asked) }))
+    .filter(({ total }) => total > 0)
+    .sort((a, b) => shareOf(b) - shareOf(a));

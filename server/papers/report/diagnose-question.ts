@@ -1,0 +1,43 @@
+import { findKnowledgePoint } from '@/content/catalogue';
+import { classify } from '@/content/maths/classify';
+import { likelyErrorType } from '@/server/mistakes/cause';
+import { correctQuestion } from '@/server/papers/marking/correct';
+import type { DiagnosedQuestion, PlacedQuestion } from '@/shared/diagnosis';
+import type { ErrorType } from '@/shared/enums';
+import { problemOn } from './question-item';
+
+type Fault = Pick<DiagnosedQuestion, 'errorType' | 'misconceptionId' | 'parting'>;
+
+const unexplained = (errorType: ErrorType | null): Fault => ({ errorType, misconceptionId: null, parting: null });
+
+/** The sum and result of the line where the working goes wrong, if that line is a sum of its own: "80-25=65". */
+function wrongSum({ working, firstWrongLine }: PlacedQuestion) {
+  const [sum, result] = working[firstWrongLine ?? -1]?.split('=') ?? [];
+  return sum && result ? [{ text: `${sum}=`, answer: result }] : [];
+}
+
+function faultIn(question: PlacedQuestion, grade: number): Fault {
+  const { mark, form, answer, expected, firstWrongLine } = question;
+  if (mark !== 'wrong') return unexplained(mark === 'blank' ? 'unanswered' : null);
+  const cause = [question, ...wrongSum(question)]
+    .map((written) => classify(written.text, written.answer, grade))
+    .find(({ misconception }) => misconception);
+  if (cause) return { errorType: cause.errorType, misconceptionId: cause.misconception, parting: cause.parting };
+  if (firstWrongLine !== null) return unexplained('calculation');
+  // No sum in the story is wrong, so the fault lies in which sums were chosen.
+  if (form === 'word') return unexplained('method');
+  return unexplained(expected ? likelyErrorType(expected, answer) : 'concept');
+}
+
+export function diagnoseQuestion(question: PlacedQuestion, grade: number): DiagnosedQuestion {
+  const { knowledgePointId, focus } = classify(question.text, question.answer, grade);
+  const ticked = (mark: 'right' | 'wrong') => correctQuestion(question, { mark }, grade).mark;
+  return {
+    ...question,
+    ...faultIn(question, grade),
+    knowledgePointId: findKnowledgePoint(knowledgePointId ?? '')?.id ?? null,
+    focus,
+    canTick: ticked('right') !== ticked('wrong'),
+    canTeach: problemOn(question, grade) !== null,
+  };
+}

@@ -1,0 +1,23 @@
+import { findKnowledgePoint } from '@/content/catalogue';
+import type { DiagnosedQuestion, Diagnosis } from '@/shared/diagnosis';
+import type { Subject } from '@/shared/enums';
+import { abilitiesOf } from './abilities';
+import { recommendLessons, weakTargets } from './lessons';
+import { headlineOf, remarksOn } from './remarks';
+import { errorGroupsOf, groupedBy, known, masteryOf, tallyOf } from './tallies';
+
+/** The whole report, from the questions and the ids of the child's books alone. A correction simply runs it again. */
+export function diagnose(questions: DiagnosedQuestion[], books: Record<Subject, string>): Diagnosis {
+  const [[subject] = (['maths'] as const)] = groupedBy(questions, ({ knowledgePointId }) =>
+    known(findKnowledgePoint(knowledgePointId ?? '')?.subject),
+  );
+  const mastery = masteryOf(questions);
+  const counted = { subject, ...tallyOf(questions), mastery, errorGroups: errorGroupsOf(questions) };
+  return {
+    ...counted,
+    headline: headlineOf({ ...counted, questions }),
+    abilities: abilitiesOf(questions),
+    abilitySummary: remarksOn({ ...counted, questions }),
+    recommendedLessonIds: recommendLessons(weakTargets(mastery, questions), mastery, books[subject]),
+  };
+}

@@ -1,0 +1,63 @@
+import { editions, findCourse, findEdition } from '@/content/catalogue';
+import type { Edition, Lesson } from '@/content/course';
+import { findMathsPoint } from '@/content/maths/points';
+import { lessonsOf } from '@/server/courses/course-state';
+import type { Target } from '@/server/tutor/maths/rules/state';
+import type { DiagnosedQuestion, PointLevel } from '@/shared/diagnosis';
+import { TERMS } from '@/shared/enums';
+import { groupedBy, known } from './tallies';
+
+/** With eight problems at most, each point still gets two. */
+const MOST_TARGETS = 4;
+
+/** A point with the misconception and the case that the paper's misses on it showed most. */
+export function targetOn(knowledgePointId: string, questions: DiagnosedQuestion[]): Target {
+  const asked = questions.filter((question) => question.knowledgePointId === knowledgePointId);
+  const missed = asked.filter(({ errorType }) => errorType);
+  const [[misconceptionId, telling] = [undefined, missed.length > 0 ? missed : asked]] = groupedBy(missed, (question) =>
+    known(question.misconceptionId),
+  );
+  const [[focus] = []] = groupedBy(telling, (question) => known(question.focus));
+  return { knowledgePointId, misconceptionId, focuses: focus ? [focus] : undefined };
+}
+
+/** The points on which something was missed, weakest first. */
+export const weakTargets = (mastery: PointLevel[], questions: DiagnosedQuestion[]): Target[] =>
+  mastery
+    .filter(({ right, total }) => right < total)
+    .slice(0, MOST_TARGETS)
+    .map(({ knowledgePointId }) => targetOn(knowledgePointId, questions));
+
+const termNumber = ({ grade, term }: Edition) => grade * TERMS.length + TERMS.indexOf(term);
+
+const lessonsIn = (books: Edition[]) => books.flatMap(({ id }) => known(findCourse(id))).flatMap(lessonsOf);
+
+function lessonOn({ knowledgePointId, focuses = [] }: Target, lessons: Lesson[]): Lesson[] {
+  const teaching = lessons.filter(({ knowledgePointIds }) => knowledgePointIds.includes(knowledgePointId));
+  const isAboutIt = (lesson: Lesson) =>
+    lesson.knowledgePointIds[0] === knowledgePointId &&
+    focuses.every((focus) => lesson.focuses[knowledgePointId]?.includes(focus) ?? true);
+  const inNearestBook = teaching.filter(({ courseId }) => courseId === teaching[0]?.courseId);
+  return known(inNearestBook.find(isAboutIt) ?? inNearestBook[0]);
+}
+
+/**
+ * A lesson for each weak point, from the child's own book or else the nearest term of its series, and one on what the
+ * weakest rests on if the paper did not test that. They come in the order of teaching, so prerequisites come first.
+ */
+export function recommendLessons(targets: Target[], mastery: PointLevel[], editionId: string): string[] {
+  const own = findEdition(editionId);
+  if (!own) return [];
+  const series = editions
+    .filter(({ subject, publisher }) => subject === own.subject && publisher === own.publisher)
+    .sort((a, b) => termNumber(a) - termNumber(b));
+  const termsAway = (book: Edition) => (book === own ? -1 : Math.abs(termNumber(book) - termNumber(own)));
+  const nearestFirst = lessonsIn([...series].sort((a, b) => termsAway(a) - termsAway(b)));
+
+  const [weakest] = mastery.filter(({ level }) => level === 'weak');
+  const groundwork = (findMathsPoint(weakest?.knowledgePointId ?? '')?.prerequisites ?? [])
+    .filter((id) => !mastery.some(({ knowledgePointId }) => knowledgePointId === id))
+    .flatMap((knowledgePointId) => lessonOn({ knowledgePointId }, lessonsIn([own])));
+  const chosen = new Set([...groundwork.slice(0, 1), ...targets.flatMap((target) => lessonOn(target, nearestFirst))]);
+  return lessonsIn(series).filter((lesson) => chosen.has(lesson)).map(({ id }) => id);
+}

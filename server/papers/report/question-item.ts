@@ -1,0 +1,52 @@
+import { isDeepStrictEqual } from 'node:util';
+import { itemOf } from '@/content/maths/draw';
+import { problemFromQuestion } from '@/content/maths/problem-from-question';
+import { plainHash } from '@/server/hashing';
+import { asWritten } from '@/server/papers/marking/answers';
+import { workOutKey } from '@/server/papers/marking/mark-question';
+import type { Answer } from '@/shared/answer';
+import type { DiagnosedQuestion } from '@/shared/diagnosis';
+import type { Item, Problem } from '@/shared/item';
+import { say, type Bilingual } from '@/shared/language';
+import { markAnswer, showAnswer } from '@/shared/marking';
+import { BLANK, type MarkedQuestion } from '@/shared/paper';
+
+const UNKNOWN_POINT = 'unknown';
+
+/** A wrongly answered question as the tutor would teach it, provided that the tutor comes to the paper's own answer. */
+export function problemOn({ text, mark, expected }: MarkedQuestion, grade: number): Problem | null {
+  if (mark !== 'wrong' || !expected) return null;
+  const problem = problemFromQuestion(text, grade);
+  return problem && markAnswer(expected, showAnswer(problem.answer, 'zh')).verdict === 'right' ? problem : null;
+}
+
+export const keyOf = (question: MarkedQuestion, grade: number): Answer[] => question.key ?? workOutKey(question, grade) ?? [];
+
+/** An item has one answer, so of several blanks or parts only the one that was missed is asked again. */
+function askingOneThing({ text, expected }: MarkedQuestion, key: Answer[]): Bilingual {
+  const missed = key.findIndex((answer) => isDeepStrictEqual(answer, expected));
+  if (key.length < 2 || missed < 0) return say(text, text);
+  if (!text.includes(BLANK)) return say(`${text}（答第${missed + 1}问）`, `${text} (Answer part ${missed + 1}.)`);
+  const fillings = key.map((answer, index) => (index === missed ? BLANK : asWritten(answer)));
+  const filled = text.replaceAll(BLANK, () => fillings.shift() ?? BLANK);
+  return say(filled, filled);
+}
+
+/** A wrongly answered question for the Mistake Book. Without a known right answer it could not be tried again. */
+export function itemOn(question: DiagnosedQuestion, grade: number): Item | null {
+  const { mark, expected, knowledgePointId } = question;
+  if (mark !== 'wrong' || !expected) return null;
+  const problem = problemOn(question, grade);
+  if (problem) return itemOf(problem);
+  const prompt = askingOneThing(question, keyOf(question, grade));
+  return {
+    id: plainHash(prompt.zh),
+    knowledgePointId: knowledgePointId ?? UNKNOWN_POINT,
+    type: expected.kind === 'choice' ? 'choice' : 'fill',
+    prompt,
+    answer: expected,
+    traps: [],
+    explanation: say(`正确答案是${showAnswer(expected, 'zh')}。`, `The answer is ${showAnswer(expected, 'en')}.`),
+    isNewType: false,
+  };
+}

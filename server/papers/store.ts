@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import type { PaperUpload } from '@/drizzle/schema/papers';
+import { childFolder } from '@/server/adapters/file-store';
+import type { Learner } from '@/server/children/queries';
+import { replaceEvidence } from '@/server/evidence/queries';
+import { ApiError } from '@/server/http/api-error';
+import { enqueue, PAPER_QUEUE } from '@/server/jobs';
+import { withdrawMistakes } from '@/server/mistakes/withdraw';
+import type { Services } from '@/server/services';
+import { DAY } from '@/server/time';
+import { cleanPhoto, type UploadedPhoto } from './photos';
+import { deleteUpload, insertUpload, requeue, type OwnedPaper } from './queries';
+import { sittingOf } from './save-report';
+
+export interface PaperJob {
+  childId: string;
+  paperId: string;
+  queuedAt: string;
+}
+
+const folderOf = ({ id, childId }: Pick<PaperUpload, 'id' | 'childId'>) => `${childFolder(childId)}/papers/${id}`;
+
+const dailyPapers = ({ settings }: Services, { account }: Learner) => ({
+  name: 'papers',
+  key: account.id,
+  count: settings.PAPERS_PER_DAY,
+  per: DAY,
+});
+
+const queueJob = (through: Pick<Services, 'jobs' | 'db'>, { id, childId, queuedAt }: PaperUpload) =>
+  enqueue<PaperJob>(through, PAPER_QUEUE.name, { childId, paperId: id, queuedAt: queuedAt.toISOString() });
+
+export const fromFileStore = <Result>({ log }: Services, work: Promise<Result>) =>
+  work.catch((err: unknown) => {
+    log.error({ err }, 'The file store failed');
+    throw new ApiError('unavailable', 'Photos cannot be reached just now. Try again shortly.');
+  });
+
+/** Either the photos, the row and the job are all stored, or none is. */
+export async function storePaper(services: Services, child: Learner, uploaded: UploadedPhoto[]): Promise<PaperUpload> {
+  const { db, jobs, files, clock, rateLimits } = services;
+  const paper = { id: randomUUID(), childId: child.id, grade: child.grade };
+  const photos = new Map<string, Buffer>();
+  for (const [index, photo] of uploaded.entries()) {
+    photos.set(`${folderOf(paper)}/${index + 1}.jpg`, await cleanPhoto(photo, index + 1));
+  }
+
+  await rateLimits.spend(dailyPapers(services, child));
+  try {
+    for (const [path, bytes] of photos) await fromFileStore(services, files.put(path, bytes));
+    return await db.transaction(async (transaction) => {
+      const upload = await insertUpload({ db: transaction, clock }, { ...paper, imagePaths: [...photos.keys()] });
+      await queueJob({ jobs, db: transaction }, upload);
+      return upload;
+    });
+  } catch (error) {
+    await Promise.allSettled([files.deleteAll(folderOf(paper)), rateLimits.refund(dailyPapers(services, child))]);
+    throw error;
+  }
+}
+
+/** A paper that has not failed is left as it is, so a second tap does no harm. */
+export async function retryPaper(services: Services, { child, upload }: OwnedPaper): Promise<PaperUpload> {
+  const { db, jobs, clock, rateLimits } = services;
+  if (upload.status !== 'failed') return upload;
+  await rateLimits.spend(dailyPapers(services, child));
+  return db.transaction(async (transaction) => {
+    const queued = await requeue({ db: transaction, clock }, upload.id);
+    if (queued) await queueJob({ jobs, db: transaction }, queued);
+    return queued ?? { ...upload, status: 'queued', errorCode: null };
+  });
+}
+
+/** If the file store is down everything stays, so that the family can try again and no photo is orphaned. */
+export function deletePaper(services: Services, upload: PaperUpload): Promise<void> {
+  return services.db.transaction(async (transaction) => {
+    await deleteUpload(transaction, upload.id);
+    await replaceEvidence(transaction, sittingOf(upload), []);
+    await withdrawMistakes(transaction, sittingOf(upload), []);
+    await fromFileStore(services, services.files.deleteAll(folderOf(upload)));
+  });
+}

@@ -1,0 +1,76 @@
+import { findKnowledgePoint, findLesson } from '@/content/catalogue';
+import { findMisconception } from '@/content/maths/misconceptions/catalogue';
+import type { ReportRow } from '@/drizzle/schema/papers';
+import type { Learner } from '@/server/children/queries';
+import { courseState } from '@/server/courses/course-state';
+import type { Store } from '@/server/services';
+import type { DiagnosisReport, ErrorCause, Paper, RecommendedLesson, ReportQuestion } from '@/shared/contracts/papers';
+import type { Cause, DiagnosedQuestion } from '@/shared/diagnosis';
+import type { Language } from '@/shared/language';
+import { ANSWER_SEPARATOR } from '@/shared/paper';
+import { asWritten } from './marking/answers';
+import { earlierLevels, reportOf, type OwnedPaper } from './queries';
+import { entryFor } from './report/entry';
+import { keyOf } from './report/question-item';
+import { known } from './report/tallies';
+
+function toQuestion(question: DiagnosedQuestion, grade: number, language: Language): ReportQuestion {
+  const key = question.mark === 'wrong' && question.expected ? keyOf(question, grade) : [];
+  return {
+    ...question,
+    rightAnswer: key.map(asWritten).join(ANSWER_SEPARATOR) || null,
+    parting: question.parting?.[language] ?? null,
+    entry: entryFor(question, grade),
+  };
+}
+
+const toCause = (cause: Cause, language: Language): ErrorCause => ({ ...cause, name: findMisconception(cause.misconceptionId ?? '')?.name[language] ?? null });
+
+async function toLessons(store: Store, child: Learner, report: ReportRow): Promise<RecommendedLesson[]> {
+  const ownBook = await courseState(store, child, child[`${report.subject}EditionId`]);
+  return report.recommendedLessonIds.flatMap((id) => known(findLesson(id))).map(({ lesson, unit, course }) => {
+    const tested = report.mastery.find(({ knowledgePointId }) => lesson.knowledgePointIds.includes(knowledgePointId));
+    return {
+      ...lesson,
+      unit,
+      subject: course.subject,
+      title: lesson.title[child.language],
+      bookTitle: course === ownBook.course ? null : course.title[child.language],
+      knowledgePointId: tested?.knowledgePointId ?? lesson.knowledgePointIds[0] ?? '',
+      isOpen: ownBook.lessons.some((own) => own.lesson === lesson && own.status !== 'locked'),
+    };
+  });
+}
+
+async function toReport(store: Store, { child, upload }: OwnedPaper, report: ReportRow): Promise<DiagnosisReport> {
+  const { language } = child;
+  const earlier = await earlierLevels(store.db, upload);
+  const remarks = report.abilitySummary.map(({ about, text }) => ({ about, text: text[language] }));
+  return {
+    ...report,
+    headline: { title: report.headline.title[language], detail: report.headline.detail[language] },
+    questions: report.questions.map((question) => toQuestion(question, upload.grade, language)),
+    mastery: report.mastery.map((point) => ({
+      ...point,
+      name: findKnowledgePoint(point.knowledgePointId)?.name[language] ?? '',
+      before: earlier.find(({ knowledgePointId }) => knowledgePointId === point.knowledgePointId) ?? null,
+    })),
+    errorGroups: report.errorGroups.map((group) => ({ ...group, causes: group.causes.map((cause) => toCause(cause, language)) })),
+    abilities: report.abilities.map((ability) => ({ ...ability, name: ability.name[language] })),
+    abilitySummary: remarks.map(({ text }) => text).join(language === 'zh' ? '' : ' '),
+    remarks,
+    lessons: await toLessons(store, child, report),
+    canPractise: report.subject === 'maths' && report.mastery.length > 0,
+  };
+}
+
+export async function toPaper(store: Store, paper: OwnedPaper): Promise<Paper> {
+  const { id, status, imagePaths, createdAt } = paper.upload;
+  const report = status === 'done' ? await reportOf(store.db, id) : null;
+  return {
+    ...paper.upload,
+    createdAt: createdAt.toISOString(),
+    photos: imagePaths.map((_, index) => `/papers/${id}/pages/${index + 1}?turn=${report?.pages[index]?.turn ?? 0}`),
+    report: report && (await toReport(store, paper, report)),
+  };
+}
