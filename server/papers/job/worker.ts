@@ -9,12 +9,17 @@ import { SECOND } from '@/server/time';
 import { LIMITS } from '@/shared/limits';
 import { checkPaper } from './check-paper';
 
-const IDLE_TIME = SECOND / 2;
+const IDLE_TIME = SECOND / 5;
 
 const isTimeout = (error: unknown): boolean =>
   error instanceof Error && (error.name === 'TimeoutError' || isTimeout(error.cause));
 
-async function runJob(services: Services, reader: PaperReader, job: PgBoss.JobWithMetadata<PaperJob>, stopping: AbortSignal) {
+async function runJob(
+  services: Services,
+  reader: PaperReader,
+  job: PgBoss.JobWithMetadata<PaperJob>,
+  stopping: AbortSignal,
+) {
   const { db, clock, log } = services;
   const upload = await advance(db, { id: job.data.paperId, queuedAt: new Date(job.data.queuedAt) }, 'analysing');
   if (!upload) return;
