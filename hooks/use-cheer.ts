@@ -7,7 +7,12 @@ const CHIMES = { right: require('@/assets/sounds/right.wav'), finished: require(
 
 type Chime = keyof typeof CHIMES;
 
-const players: Partial<Record<Chime, AudioPlayer>> = {};
+let players: Record<Chime, AudioPlayer> | undefined;
+
+/** Called at start, since the web app may be offline by the time that one is due. */
+export function loadChimes() {
+  players ??= { right: createAudioPlayer(CHIMES.right), finished: createAudioPlayer(CHIMES.finished) };
+}
 
 /** A chime and a haptic, unless sound is off. A miss has none. */
 export function useCheer() {
@@ -16,7 +21,8 @@ export function useCheer() {
     async (chime: Chime) => {
       if (!isSoundOn) return;
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-      const player = (players[chime] ??= createAudioPlayer(CHIMES[chime]));
+      const player = players?.[chime];
+      if (!player?.isLoaded) return;
       await player.seekTo(0);
       player.play();
     },

@@ -34,6 +34,7 @@ export function LessonChat({
   return (
     <Chat
       messages={messages.slice(0, messages.length - reply.length)}
+      readsFromStart={!isWaiting && stage?.awaiting?.kind === 'continue'}
       renderMessage={(message) => <EarlierMessage key={message.id} message={message} />}
     >
       {stage?.mood && <MoodCallout mood={stage.mood} />}

@@ -101,6 +101,7 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
                 key={awaiting.key}
                 awaiting={awaiting}
                 offer={stage.offer}
+                wasNudged={stage.wasNudged}
                 boardAnswer={boardAnswer}
                 isWaiting={lesson.isWaiting}
                 isBusyElsewhere={overlay !== undefined}

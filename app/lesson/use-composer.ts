@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppActive } from '@/hooks/use-app-active';
 import type { SendTurn } from '@/hooks/use-conversation';
 import { useIsInInterlude } from '@/hooks/use-day';
@@ -20,27 +20,24 @@ export interface ComposerOptions {
   awaiting: Awaiting;
   boardAnswer: BoardAnswer | undefined;
   isWaiting: boolean;
+  wasNudged: boolean;
   /** The child is drawing on the board, or has a sheet open. */
   isBusyElsewhere: boolean;
   send: SendTurn;
 }
 
-/** Calls `onIdle` at most once. The count starts again whenever `activity` changes or a hold ends. */
+/** The count starts again whenever `activity` changes or a hold ends. */
 function useIdleNudge(isHeld: boolean, activity: string, onIdle: () => void) {
-  const hasFired = useRef(false);
-  const fire = useEffectEvent(() => {
-    hasFired.current = true;
-    onIdle();
-  });
+  const fire = useEffectEvent(onIdle);
   useEffect(() => {
-    if (isHeld || hasFired.current) return;
+    if (isHeld) return;
     const timer = setTimeout(() => fire(), MOOD_RULES.idleSeconds * 1000);
     return () => clearTimeout(timer);
   }, [isHeld, activity]);
 }
 
 /** The child's reply to one question, as it is typed, drawn, picked or said. */
-export function useComposer({ awaiting, boardAnswer, isWaiting, isBusyElsewhere, send }: ComposerOptions) {
+export function useComposer({ awaiting, boardAnswer, isWaiting, wasNudged, isBusyElsewhere, send }: ComposerOptions) {
   const [answer, setAnswer] = useState('');
   const [words, setWords] = useState('');
   const [isInWords, setIsInWords] = useState(awaiting.kind === 'explanation');
@@ -66,6 +63,7 @@ export function useComposer({ awaiting, boardAnswer, isWaiting, isBusyElsewhere,
     useIsInInterlude() ||
     awaiting.kind === 'continue' ||
     isWaiting ||
+    wasNudged ||
     isBusyElsewhere ||
     isTutorSpeaking ||
     isHidden ||

@@ -26,7 +26,7 @@ export function VerdictStamp({ verdict }: { verdict: keyof typeof LOOKS }) {
       <View
         role="status"
         aria-live="polite"
-        className="pointer-events-none absolute -bottom-3.5 left-0 right-0 items-center"
+        className="pointer-events-none absolute -bottom-6 left-0 right-0 items-center"
       >
         <Spring>
           <View className="rounded-full border-2 border-background">

@@ -8,6 +8,7 @@ import { Navigator } from '@/app/navigation/navigator';
 import { ThemeScope } from '@/components/ui/theme-scope';
 import { Toasts } from '@/components/ui/toasts';
 import { PALETTES } from '@/constants/theme';
+import { loadChimes } from '@/hooks/use-cheer';
 import { SchemeContext } from '@/hooks/use-colors';
 import { useAppSelector } from '@/hooks/use-store';
 import { appServices } from '@/lib/app-services';
@@ -25,6 +26,7 @@ function useChosenScheme() {
 function BackgroundWork() {
   useConnectionWatch();
   useQuizKeeper();
+  useEffect(loadChimes, []);
   return null;
 }
 

@@ -2,25 +2,38 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
+import { useHeight } from '@/hooks/use-height';
+import { useOnceFor } from '@/hooks/use-once-for';
 import type { TutorMessage } from '@/shared/contracts/tutor';
 
 /** Only the end of a long conversation is drawn, until the rest is asked for. */
 const RECENT_MESSAGES = 24;
+const GAP = 10;
 
 interface ChatProps {
   messages: TutorMessage[];
   renderMessage: (message: TutorMessage) => ReactNode;
   /** Follows the last message. */
   children?: ReactNode;
+  /** When the children don't fit, their start stays in sight instead of their end. */
+  readsFromStart?: boolean;
 }
 
-export function Chat({ messages, renderMessage, children }: ChatProps) {
+export function Chat({ messages, renderMessage, children, readsFromStart }: ChatProps) {
   const { t } = useTranslation();
   const list = useRef<ScrollView>(null);
   const [unfoldedAtLength, setUnfoldedAtLength] = useState<number>();
   const isLookingBack = unfoldedAtLength === messages.length;
   const shown = isLookingBack ? messages : messages.slice(-RECENT_MESSAGES);
-  const follow = () => isLookingBack || list.current?.scrollToEnd({ animated: false });
+  const [earlierHeight, measureEarlier] = useHeight();
+
+  function follow() {
+    if (isLookingBack) return;
+    if (readsFromStart) list.current?.scrollTo({ y: earlierHeight + GAP, animated: false });
+    else list.current?.scrollToEnd({ animated: false });
+  }
+  useOnceFor(`${earlierHeight} ${readsFromStart}`, follow);
+
   return (
     <ScrollView
       ref={list}
@@ -33,12 +46,14 @@ export function Chat({ messages, renderMessage, children }: ChatProps) {
       className="flex-1"
       contentContainerClassName="gap-2 px-4 py-2.5"
     >
-      {shown.length < messages.length && (
-        <View className="items-center">
-          <Chip icon="history" label={t('lesson.earlier')} onPress={() => setUnfoldedAtLength(messages.length)} />
-        </View>
-      )}
-      {shown.map(renderMessage)}
+      <View onLayout={measureEarlier} className="gap-2">
+        {shown.length < messages.length && (
+          <View className="items-center">
+            <Chip icon="history" label={t('lesson.earlier')} onPress={() => setUnfoldedAtLength(messages.length)} />
+          </View>
+        )}
+        {shown.map(renderMessage)}
+      </View>
       {children}
     </ScrollView>
   );

@@ -88,6 +88,8 @@ export const LessonStage = z.object({
   awaiting: Awaiting.nullable(),
   mood: MoodStrip.nullable(),
   wrongInARow: z.int(),
+  /** Silence gets one nudge a step. */
+  wasNudged: z.boolean(),
   offer: z.enum(['stillThinking', 'break']).nullable(),
   summary: LessonSummary.nullable(),
 });

@@ -29,8 +29,12 @@ export function lessonDriver(page: Page, t: TFunction, { api }: Family, sessionI
     if (awaiting?.kind === 'explanation') return say(text);
     if (awaiting?.kind !== 'answer') return send(t('common.continue'));
 
-    const places = { choice: text.charCodeAt(0) - 'A'.charCodeAt(0), comparison: '<=>'.indexOf(text) };
+    // A frustrated child is offered a number as a choice.
+    const byLabel = awaiting.input.options?.findIndex(({ label }) => [label, label.zh, label.en].includes(text));
+    const byLetter = /^[A-F]\b/.test(text) ? text.charCodeAt(0) - 'A'.charCodeAt(0) : undefined;
+    const places = { choice: byLetter ?? byLabel, comparison: '<=>'.indexOf(text) };
     const place = places[awaiting.input.kind];
+    if (place === -1) return say(text);
     if (place === undefined) await page.getByRole('textbox', { name: t('answer.yours') }).fill(text);
     else await page.getByRole('radio').nth(place).click();
     await send(t('answer.check'));

@@ -70,6 +70,7 @@ export const stageOf = (state: LessonState): LessonStage => ({
   awaiting: awaitingOf(state),
   mood: state.mood.strip,
   wrongInARow: state.task.attempt.misses.length,
+  wasNudged: state.task.attempt.wasNudged,
   offer: state.mood.offer,
   summary: state.part === 'summary' ? summarise(state) : null,
 });
