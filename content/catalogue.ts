@@ -56,7 +56,7 @@ export function coursesFor({ grade, mathsEditionId, englishEditionId }: Pupil): 
 
 /** The same seed gives the same quiz. Questions in `seen` are left out while others can be found. */
 export function quizItems(lesson: Lesson, seed: number, seen: readonly string[] = []): Item[] {
-  if (findCourse(lesson.courseId)?.subject === 'english') return englishQuizItems(lesson, seed);
+  if (findCourse(lesson.courseId)?.subject === 'english') return englishQuizItems(lesson, seed, seen);
   const { knowledgePointIds, focuses, quizSize: size } = lesson;
   return drawQuiz(knowledgePointIds.map(mathsPoint), { size, focuses, seen, random: seededRandom(seed) }).map(itemOf);
 }

@@ -16,9 +16,10 @@ export interface NumberAnswer {
 }
 
 export interface ChoiceOption {
-  /** With a figure, this is only spoken. */
+  /** With a figure or a picture, this is only spoken. */
   label: Wording;
   figure?: Figure;
+  picture?: string;
 }
 
 export interface ChoiceAnswer {

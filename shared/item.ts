@@ -25,6 +25,8 @@ export interface Item {
   type: 'choice' | 'fill' | 'open' | 'listen' | 'speak' | 'reorder';
   prompt: Bilingual;
   figure?: Figure;
+  /** The name of an English word's picture, which the server serves. */
+  picture?: string;
   /** English that is played aloud, and shown only afterwards. */
   heard?: string;
   answer: Answer;

@@ -13,8 +13,8 @@ const QUIZ_SECONDS = 600;
 const PUBLISHERS: Record<Publisher, Bilingual> = {
   pep: say('人教PEP版', 'PEP'),
   pepsl: say('人教新起点', 'PEP Starting Line'),
-  fltrp: say('外研版（三年级起点）', 'FLTRP (from Grade 3)'),
-  fltrpsl: say('外研版（一年级起点）', 'FLTRP (from Grade 1)'),
+  fltrp: say('外研版', 'FLTRP'),
+  fltrpsl: say('外研版', 'FLTRP'),
   yilin: say('译林版', 'Yilin'),
 };
 
@@ -23,6 +23,8 @@ export interface EnglishUnit {
   lessonId: string;
   courseId: string;
   grade: Grade;
+  /** Null in a topic or holiday course. */
+  book: BookSource | null;
   words: Word[];
   source: UnitSource;
 }
@@ -89,11 +91,12 @@ function extraCourse({ id, kind, grade, title, blurb, units }: (typeof OFFERED)[
   };
 }
 
-const placed = (courseId: string, grade: Grade, units: UnitSource[]): EnglishUnit[] =>
+const placed = (courseId: string, grade: Grade, units: UnitSource[], book: BookSource | null): EnglishUnit[] =>
   units.map((source) => ({
     lessonId: lessonId(courseId, source),
     courseId,
     grade,
+    book,
     words: wordsListed(source.words),
     source,
   }));
@@ -104,6 +107,6 @@ export const englishCourses: Course[] = [...BOOKS.map(bookCourse), ...OFFERED.ma
 
 /** In teaching order within each series. */
 export const englishUnits: EnglishUnit[] = [
-  ...BOOKS.flatMap((book) => placed(bookId(book), book.grade, book.units)),
-  ...OFFERED.flatMap((course) => placed(course.id, course.grade, course.units)),
+  ...BOOKS.flatMap((book) => placed(bookId(book), book.grade, book.units, book)),
+  ...OFFERED.flatMap((course) => placed(course.id, course.grade, course.units, null)),
 ];

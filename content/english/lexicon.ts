@@ -8,12 +8,17 @@ export interface Word {
   meaning: string;
   /** A name for `pictureSvg`. Only concrete words have one. */
   picture: string | null;
+  /** The text of its clip. */
+  heard: string;
 }
+
+const SENSES_WITH_OWN_SOUND = ['read#past', 'close#near'];
 
 function readWord(line: string): Word {
   const [key, meaning, picture = null] = fieldsOf(line);
   if (!key || !meaning) throw new Error(`Expected "word | meaning": ${line}`);
-  return { key, text: key.replace(/#.*/, ''), meaning, picture };
+  const [text = key, sense] = key.split('#');
+  return { key, text, meaning, picture, heard: SENSES_WITH_OWN_SOUND.includes(key) ? `${text} (${sense})` : text };
 }
 
 export const englishWords: Word[] = WORD_TABLES.flatMap((table) => table.trim().split('\n')).map(readWord);
@@ -28,10 +33,12 @@ export function sensesOf(text: string): Word[] {
   return sensesByText.get(text.toLowerCase()) ?? [];
 }
 
+export const wordByKey = (key: string) => wordsByKey.get(key);
+
 /** Reads a unit's list of keys, such as "red; orange#colour". */
 export const wordsListed = (list: string): Word[] =>
   list.split(';').map((key) => {
-    const word = wordsByKey.get(key.trim());
+    const word = wordByKey(key.trim());
     if (!word) throw new Error(`"${key.trim()}" is not in the word tables`);
     return word;
   });

@@ -21,7 +21,7 @@ export const withChoice = (text: string, choice: string) => text.replace(CHOICES
 /** The text as it is read out: with its right choice, in its first order, and without marks. */
 export function plain(text: string): string {
   const [firstOrder = ''] = text.split(' = ');
-  return withChoice(firstOrder, choicesIn(text)[0] ?? '').replace(/[{}<>]/g, '');
+  return withChoice(firstOrder, choicesIn(text)[0] ?? '').replace(/[{}<>]|#\w+/g, '');
 }
 
 export const plainSentence = ({ zh, en }: Bilingual) => say(plain(zh), plain(en));

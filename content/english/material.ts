@@ -33,7 +33,6 @@ function newWords(unit: EnglishUnit): Word[] {
 function buildMaterial(unit: EnglishUnit): UnitMaterial {
   const { lessonId, grade, words, source } = unit;
   const asked = newWords(unit);
-  const spoken = [...source.patterns.map((pattern) => pattern.reorder), ...source.speaking];
   return {
     lessonId,
     grade,
@@ -42,7 +41,7 @@ function buildMaterial(unit: EnglishUnit): UnitMaterial {
     spelling: asked.flatMap((word) => spellingItem(unit, word) ?? []),
     patterns: source.patterns.map((pattern) => toPattern(unit, pattern)),
     listening: source.listening.map((line) => listeningItem(unit, line)),
-    speaking: spoken.map((line) => speakingItem(unit, line)),
+    speaking: source.speaking.map((line) => speakingItem(unit, line)),
     scenarioId: source.scenario,
   };
 }
@@ -50,11 +49,16 @@ function buildMaterial(unit: EnglishUnit): UnitMaterial {
 const unitsByLesson = new Map(englishUnits.map((unit) => [unit.lessonId, unit]));
 const built = new Map<string, UnitMaterial>();
 
+export function materialOf(unit: EnglishUnit): UnitMaterial {
+  const material = built.get(unit.lessonId) ?? buildMaterial(unit);
+  built.set(unit.lessonId, material);
+  return material;
+}
+
 /** Undefined when the id is not an English lesson's. */
 export function unitMaterial(lessonId: string): UnitMaterial | undefined {
   const unit = unitsByLesson.get(lessonId);
-  if (unit && !built.has(lessonId)) built.set(lessonId, buildMaterial(unit));
-  return built.get(lessonId);
+  return unit && materialOf(unit);
 }
 
 export const itemsOf = ({ meanings, spelling, patterns, listening, speaking }: UnitMaterial): Item[] => [

@@ -28,10 +28,9 @@ export interface UnitSource {
   patterns: PatternSource[];
   /**
    * Choices in the English ask for the picture or word heard, and choices in the Chinese for the meaning.
-   * A passage is followed by its question: `English | Chinese | question | 问题 | [a/b/c]`.
+   * `English | Chinese | [a/b/c]` asks for the reply, and `English | Chinese | question | 问题 | [a/b/c]` about a passage.
    */
   listening: string[];
-  /** Spoken after the patterns' own sentences. */
   speaking: string[];
 }
 

@@ -9,7 +9,7 @@ const HARMLESS = anyPattern(
     /(?<![A-Za-z]|[A-Za-z][\d@$!*]{1,2})[\d(|/]+|\d{3,}|(?<![A-Za-z]{2})\d+(?![A-Za-z\d])/,
     /(?<!\b(?:a|my|your|his|you) )\bDick\b/,
     /\b[Pp]ussy ?(?:cat|willow)s?\b/,
-    /\b(?:[Cc]ock(?:erel|atoo|pit|roach)|[Ss]huttlecock|[Pp]eacock|[Rr]apeseed|[Cc]umulative|[Ss]hiitake)\w*/,
+    /\b(?:[Cc]ock(?:erel|atoo|pit|roach)|[Ss]huttlecock|[Pp]eacock|[Rr]apeseed|[Cc]umulative|[Ss]hiitake|Jinggang)\w*/,
   ],
   'g',
 );

@@ -1,11 +1,12 @@
 import type { EnglishUnit } from '@/content/english/catalogue';
-import { sensesOf } from '@/content/english/lexicon';
-import { choicesIn, fieldsOf, plainSentence, sentenceOf, withChoice } from '@/content/english/markup';
+import { sensesOf, wordByKey } from '@/content/english/lexicon';
+import { choicesIn, fieldsOf, plain, plainSentence, sentenceOf, withChoice } from '@/content/english/markup';
+import { areUnmistakable } from '@/content/english/pictures/lookalikes';
 import { SKILL_POINTS } from '@/content/english/points';
 import type { ChoiceOption } from '@/shared/answer';
 import type { Item } from '@/shared/item';
 import { say, type Bilingual } from '@/shared/language';
-import { itemBase, mixedChoice, translated } from './item';
+import { instructed, itemBase, mixedChoice, translated } from './item';
 
 interface Question {
   prompt: Bilingual;
@@ -13,40 +14,55 @@ interface Question {
   options: ChoiceOption[];
 }
 
-const labelled = (labels: string[]) => labels.map((label) => ({ label }));
+const labelled = (choices: string[]) => choices.map((choice) => ({ label: plain(choice) }));
 
-/** The picture of the sense that this unit teaches, or else of the main sense. A plural shows its singular. */
-function pictureOf(unit: EnglishUnit, text: string): string | null {
-  const senses = [text, text.replace(/s$/, ''), text.replace(/es$/, '')].flatMap(sensesOf);
-  return (senses.find((sense) => unit.words.includes(sense)) ?? senses[0])?.picture ?? null;
+/** The picture of the sense that this unit teaches, or else of the one named. A plural shows its singular. */
+function pictureOf(unit: EnglishUnit, choice: string): string | null {
+  const forms = [choice, choice.replace(/s$/, ''), choice.replace(/es$/, '')];
+  const taught = forms.flatMap(sensesOf).find((sense) => unit.words.includes(sense));
+  return (taught ?? forms.map(wordByKey).find(Boolean))?.picture ?? null;
 }
 
-function whatWasHeard(unit: EnglishUnit, choices: string[]): Question {
-  const pictures = choices.flatMap((label): ChoiceOption[] => {
-    const name = pictureOf(unit, label);
-    return name ? [{ label, figure: { kind: 'picture', name } }] : [];
+/** Null unless every choice has a picture that could not be taken for another's. */
+function pictured(unit: EnglishUnit, choices: string[]): ChoiceOption[] | null {
+  const options = choices.flatMap((choice) => {
+    const picture = pictureOf(unit, choice);
+    return picture ? [{ label: plain(choice), picture }] : [];
   });
-  return pictures.length === choices.length
-    ? { prompt: say('听一听，选出图片。', 'Listen and choose the picture.'), options: pictures }
-    : { prompt: say('听一听，选出你听到的词。', 'Listen and choose what you hear.'), options: labelled(choices) };
+  return options.length === choices.length && areUnmistakable(options.map(({ picture }) => picture)) ? options : null;
 }
 
-function questionOf(unit: EnglishUnit, line: string): Question {
-  const [en = '', zh = '', questionEn, questionZh, answers] = fieldsOf(line);
-  if (answers) {
+function recognising(unit: EnglishUnit, { zh, en }: Bilingual): Question {
+  const meanings = choicesIn(zh).map((choice) => withChoice(zh, choice));
+  if (meanings.length > 0) {
+    return { prompt: say('听一听，选出它的意思。', 'Listen and choose the meaning.'), options: labelled(meanings) };
+  }
+  const pictures = pictured(unit, choicesIn(en));
+  return pictures
+    ? { prompt: say('听一听，选出图片。', 'Listen and choose the picture.'), options: pictures }
+    : { prompt: say('听一听，选出你听到的词。', 'Listen and choose what you hear.'), options: labelled(choicesIn(en)) };
+}
+
+function understanding(unit: EnglishUnit, [first = '', questionZh, answers]: string[]): Question {
+  if (!answers) {
     return {
-      prompt: say(`听一听，回答问题：${questionZh}\n${questionEn}`, `Listen and answer.\n${questionEn}`),
-      options: labelled(choicesIn(answers)),
+      prompt: say('听一听，选出合适的回答。', 'Listen and choose the reply.'),
+      options: labelled(choicesIn(first)),
     };
   }
-  const meanings = choicesIn(zh).map((choice) => withChoice(zh, choice));
-  if (meanings.length === 0) return whatWasHeard(unit, choicesIn(en));
-  return { prompt: say('听一听，选出它的意思。', 'Listen and choose the meaning.'), options: labelled(meanings) };
+  return {
+    prompt: instructed(say(`听一听，回答问题：${questionZh}`, 'Listen and answer.'), first),
+    options: pictured(unit, choicesIn(answers)) ?? labelled(choicesIn(answers)),
+  };
 }
 
+/** The new question types ask the child to understand what is said, and not just to recognise it. */
 export function listeningItem(unit: EnglishUnit, line: string): Item {
-  const sentence = plainSentence(sentenceOf(line));
-  const { prompt, options } = questionOf(unit, line);
+  const marked = sentenceOf(line);
+  const sentence = plainSentence(marked);
+  const asked = fieldsOf(line).slice(2);
+  const isNewType = asked.length > 0;
+  const { prompt, options } = isNewType ? understanding(unit, asked) : recognising(unit, marked);
   const base = itemBase(unit, 'listen', sentence.en);
   return {
     ...base,
@@ -56,5 +72,6 @@ export function listeningItem(unit: EnglishUnit, line: string): Item {
     heard: sentence.en,
     answer: mixedChoice(options, base.id),
     explanation: translated(sentence),
+    isNewType,
   };
 }

@@ -15,8 +15,11 @@ const COMMON_LETTERS = [...'aeioubdlmnprst'];
 const cueOf = (word: Word) =>
   word.meaning.replace(/（[a-z]+ ?的?([^）a-z]+)）/i, '（$1）').replace(/（[^）]*[a-z][^）]*）/gi, '');
 
+/** 红色 and 蓝色 are not alike for both being colours. */
+const CLASS_NAMES = /[的地子]|(?<!颜)色|星期(?=.)/g;
+
 const meaningCharacters = (word: Word) =>
-  sensesOf(word.text).flatMap((sense) => sense.meaning.match(/(?![的地])\p{Script=Han}/gu) ?? []);
+  sensesOf(word.text).flatMap((sense) => sense.meaning.replace(CLASS_NAMES, '').match(/\p{Script=Han}/gu) ?? []);
 
 /** Meanings that share a character may be near enough for both to be right, so they are never offered together. */
 function unlikeWords(word: Word, candidates: Word[]): Word[] {
@@ -62,7 +65,7 @@ export function spellingItem(unit: EnglishUnit, word: Word): Item | null {
     knowledgePointId: SKILL_POINTS.spelling,
     type: 'fill',
     prompt: instructed(say(`拼出完整的单词：${cueOf(word)}`, `Spell the whole word: ${cueOf(word)}`), blanked),
-    ...(word.picture && { figure: { kind: 'picture', name: word.picture } }),
+    ...(word.picture && { picture: word.picture }),
     heard: word.text,
     answer: {
       kind: 'words',
