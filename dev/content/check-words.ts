@@ -5,7 +5,7 @@ import { faultIf, type Fault } from './fault';
 const HAN = /\p{Script=Han}/u;
 const QUOTED = /“[^”]*”|"[^"]*"|\([^)]*\)/g;
 const DEBRIS = /undefined|NaN|Infinity|\[object|null|\d\.\d*(0{6}|9{6})\d|\d\.\d{9}|\(e?s\)|a\(n\)|\{\w*\/\w*\}|\|/;
-const VERBS = `add appear become begin belong bring change come continue cost count cross divide do end equal fit follow get
+const VERBS = `add appear become begin belong bring change come continue cost count cross divide do end equal fill fit follow get
   give go grow hold join keep leave lie look make mark match mean meet move need pass place point reach remain replace
   represent rise say see share show sit split stand start stay take tell turn use weigh win work`;
 const ENDS_IN_S_ALONE = new RegExp(

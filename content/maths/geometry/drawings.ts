@@ -87,3 +87,14 @@ export const sized = (length: number, width: number, unit: UnitId, look?: Omit<P
 /** From a polygon's first corner to each corner that is not its neighbour. */
 export const diagonalsOf = (outline: Point[]) =>
   outline.slice(2, -1).map((corner) => stroke(nth(outline, 0), corner, { dashed: true, name: 'cuts' }));
+
+const circleWith = (radius: number, from: number, label: Wording): PlaneItem[] => [
+  disc([0, 0], radius),
+  stroke([from, 0], [radius, 0], { name: 'radius', label }),
+  lettered([0, 0], 'O'),
+];
+
+/** A circle about the origin with one length marked. Its parts are circle, radius and O. */
+export const radiusOf = (radius: number, label: Wording) => circleWith(radius, 0, label);
+
+export const diameterOf = (radius: number, label: Wording) => circleWith(radius, -radius, label);

@@ -61,3 +61,7 @@ export function leaning(base: number, side: number, degrees: number): Point[] {
 /** The mean of the corners. */
 export const middleOf = (points: Point[]) =>
   points.reduce((mean, point) => along(mean, point, 1 / points.length), ORIGIN);
+
+/** Isosceles, unless the top starts at another `inset` from the left. */
+export const trapezium = (bottom: number, top: number, height: number, inset = (bottom - top) / 2) =>
+  pts`0,0 ${bottom},0 ${inset + top},${height} ${inset},${height}`;
