@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { Animated, View } from 'react-native';
 import { TeacherBadge } from '@/components/teacher/teacher';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
@@ -16,9 +15,7 @@ export function BreathingSheet({ onReady }: { onReady: () => void }) {
   const goBack = useGoBack();
   const [isBreathingIn, setIsBreathingIn] = useState(true);
   const breath = useCycle(2 * HALF_BREATH_MS);
-  const swell = useAnimatedStyle(() => ({
-    transform: [{ scale: interpolate(breath.get(), [0, 0.5, 1], [0.66, 1, 0.66]) }],
-  }));
+  const swell = { transform: [{ scale: breath([0.66, 1, 0.66]) }] };
 
   useEffect(() => {
     const timer = setInterval(() => setIsBreathingIn((wasIn) => !wasIn), HALF_BREATH_MS);

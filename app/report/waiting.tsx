@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { Animated, Image, View } from 'react-native';
 import { TeacherSays } from '@/components/teacher/teacher-says';
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress';
 import { Text } from '@/components/ui/text';
 import { Callout } from '@/components/ui/tinted';
 import { useCycle } from '@/hooks/use-cycle';
+import { useHeight } from '@/hooks/use-height';
 import { useIsOnline } from '@/hooks/use-store';
 import type { Paper } from '@/shared/contracts/papers';
 import { usePhotos } from './use-photos';
@@ -14,13 +14,19 @@ import { usePhotos } from './use-photos';
 const STEPS = ['uploading', 'queued', 'analysing', 'done'] as const;
 
 function ScanLine() {
-  const progress = useCycle(3200);
-  const style = useAnimatedStyle(() => ({ top: `${interpolate(progress.get(), [0, 0.25, 0.75, 1], [50, 90, 8, 50])}%` }));
+  const through = useCycle(3200);
+  const [height, measure] = useHeight();
+  const translateY = through(
+    [0.5, 0.9, 0.08, 0.5].map((share) => share * height),
+    [0, 0.25, 0.75, 1],
+  );
   return (
-    <Animated.View style={[{ position: 'absolute', left: 0, right: 0 }, style]}>
-      <View className="absolute -inset-y-3 inset-x-0 bg-primary opacity-20" />
-      <View className="h-1 bg-primary" />
-    </Animated.View>
+    <View onLayout={measure} className="absolute inset-0">
+      <Animated.View style={{ transform: [{ translateY }] }}>
+        <View className="absolute -inset-y-3 inset-x-0 bg-primary opacity-20" />
+        <View className="h-1 bg-primary" />
+      </Animated.View>
+    </View>
   );
 }
 
@@ -33,14 +39,30 @@ export function Waiting({ paper }: { paper: Paper }) {
     <>
       {!useIsOnline() && <Callout tone="warning" icon="wifi-off" text={t('papers.waitingOffline')} />}
       <View className="min-h-40 flex-1 overflow-hidden rounded-card bg-neutralSoft p-3">
-        {uri && <Image aria-label={t('report.photo', { number: 1 })} source={{ uri }} resizeMode="contain" style={{ flex: 1 }} />}
+        {uri && (
+          <Image
+            aria-label={t('report.photo', { number: 1 })}
+            source={{ uri }}
+            resizeMode="contain"
+            style={{ flex: 1 }}
+          />
+        )}
         <ScanLine />
       </View>
       <Card className="gap-2">
-        <ProgressBar segments={STEPS.map((_, index) => reached + 0.5 - index).map((share) => Math.min(1, Math.max(0, share)))} label={t(`papers.steps.${status}`)} />
+        <ProgressBar
+          segments={STEPS.map((_, index) => reached + 0.5 - index).map((share) => Math.min(1, Math.max(0, share)))}
+          label={t(`papers.steps.${status}`)}
+        />
         <View className="flex-row gap-1">
           {STEPS.map((step) => (
-            <Text key={step} variant={step === status ? 'tag' : 'caption'} color={step === status ? 'primaryInk' : 'muted'} maxFontSizeMultiplier={1.1} className="flex-1 text-center">
+            <Text
+              key={step}
+              variant={step === status ? 'tag' : 'caption'}
+              color={step === status ? 'primaryInk' : 'muted'}
+              maxFontSizeMultiplier={1.1}
+              className="flex-1 text-center"
+            >
               {t(`papers.steps.${step}`)}
             </Text>
           ))}

@@ -2,9 +2,10 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { KeyboardAvoidingView, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { loadLaterScreens } from '@/app/navigation/later';
 import { Navigator } from '@/app/navigation/navigator';
+import { GestureRoot } from '@/components/ui/gesture-root';
 import { ThemeScope } from '@/components/ui/theme-scope';
 import { Toasts } from '@/components/ui/toasts';
 import { PALETTES } from '@/constants/theme';
@@ -22,11 +23,22 @@ function useChosenScheme() {
   return theme === 'system' ? deviceScheme : theme;
 }
 
+/** Time for the first screen to have the network and the processor to itself. */
+const SETTLING_MS = 800;
+
+function fetchForOffline() {
+  void loadLaterScreens();
+  loadChimes();
+}
+
 /** A component of its own, so that this work never redraws the screens. */
 function BackgroundWork() {
   useConnectionWatch();
   useQuizKeeper();
-  useEffect(loadChimes, []);
+  useEffect(() => {
+    const timer = setTimeout(fetchForOffline, SETTLING_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return null;
 }
 
@@ -37,7 +49,7 @@ export function Shell() {
   useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <SchemeContext value={scheme}>
           <ThemeScope>
@@ -54,6 +66,6 @@ export function Shell() {
           </ThemeScope>
         </SchemeContext>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -10,14 +10,16 @@ import { Provider } from 'react-redux';
 import { provideAppServices, type AppServices } from '@/lib/app-services';
 import { setAudioMode } from '@/lib/audio/mode';
 import { startTranslations } from '@/lib/i18n';
+import { followMotionSetting } from '@/lib/motion';
 import { openStore, type AppStore } from '@/lib/store';
 import { Shell } from './shell';
 
 async function prepare(): Promise<AppStore> {
-  // The app can do without either of these.
+  // The app can do without any of these.
   const niceties = Promise.allSettled([
     loadFonts({ Inter_400Regular, Inter_700Bold, ...MaterialIcons.font }),
     setAudioMode('playing'),
+    followMotionSetting(),
   ]);
   const store = await openStore();
   await startTranslations(store.getState().preferences.language);

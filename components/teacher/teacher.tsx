@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { PALETTES } from '@/constants/theme';
+import { motion } from '@/lib/motion';
 import type { Expression } from './face';
 import { Portrait } from './portrait';
 
@@ -10,7 +10,7 @@ export type { Expression };
 /** True for `onFor` milliseconds, then false for `offFor`, over and over while active. */
 function useFlicker(active: boolean, onFor: number, offFor: number): boolean {
   const [isOn, setIsOn] = useState(false);
-  const isRunning = !useReducedMotion() && active;
+  const isRunning = !motion.isReduced && active;
   useEffect(() => {
     if (!isRunning) return;
     const timer = setTimeout(() => setIsOn(!isOn), isOn ? onFor : offFor);

@@ -1,6 +1,5 @@
-import { useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { useCycle } from '@/hooks/use-cycle';
+import { Animated, useWindowDimensions, View } from 'react-native';
+import { useCycle, type Cycle } from '@/hooks/use-cycle';
 import { seededRandom } from '@/shared/random';
 
 const random = seededRandom(7);
@@ -11,12 +10,12 @@ const SCRAPS = Array.from({ length: 28 }, () => ({
   color: random.pick(['bg-primary', 'bg-secondary', 'bg-warning', 'bg-success', 'bg-english']),
 }));
 
-function Scrap({ left, headStart, spin, color, fall }: (typeof SCRAPS)[number] & { fall: SharedValue<number> }) {
+function Scrap({ left, headStart, spin, color, fall }: (typeof SCRAPS)[number] & { fall: Cycle }) {
   const { height } = useWindowDimensions();
-  const style = useAnimatedStyle(() => ({
-    opacity: 1 - fall.get() ** 4,
-    transform: [{ translateY: fall.get() * height - headStart }, { rotate: `${fall.get() * spin}deg` }],
-  }));
+  const style = {
+    opacity: fall([1, 1, 0.8, 0]),
+    transform: [{ translateY: fall([-headStart, height - headStart]) }, { rotate: fall(['0deg', `${spin}deg`]) }],
+  };
   return (
     <Animated.View style={[{ position: 'absolute', left: `${left}%` }, style]}>
       <View className={`h-3.5 w-2 ${color}`} />

@@ -1,28 +1,21 @@
 import type { ReactNode } from 'react';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { Animated } from 'react-native';
 import { useCycle } from '@/hooks/use-cycle';
 
 /** Fades in and rises a little, easing out. */
 export function Appear({ children }: { children: ReactNode }) {
-  const progress = useCycle(280, 1);
-  const style = useAnimatedStyle(() => {
-    const remaining = (1 - progress.get()) ** 3;
-    return { opacity: 1 - remaining, transform: [{ translateY: 12 * remaining }] };
-  });
+  const through = useCycle(280, 1);
+  const style = { opacity: through([0, 0.7, 0.96, 1]), transform: [{ translateY: through([12, 3.5, 0.5, 0]) }] };
   return <Animated.View style={style}>{children}</Animated.View>;
 }
 
 /** Swells and springs back, once. */
 export function Spring({ children }: { children: ReactNode }) {
-  const progress = useCycle(420, 1);
-  const style = useAnimatedStyle(() => ({
-    transform: [{ scale: interpolate(progress.get(), [0, 0.35, 0.7, 1], [0.9, 1.1, 0.97, 1]) }],
-  }));
-  return <Animated.View style={style}>{children}</Animated.View>;
+  const through = useCycle(420, 1);
+  return <Animated.View style={{ transform: [{ scale: through([0.9, 1.1, 0.97, 1]) }] }}>{children}</Animated.View>;
 }
 
 export function Pulse({ children }: { children: ReactNode }) {
-  const progress = useCycle(1100);
-  const style = useAnimatedStyle(() => ({ opacity: interpolate(progress.get(), [0, 0.5, 1], [1, 0.5, 1]) }));
-  return <Animated.View style={style}>{children}</Animated.View>;
+  const through = useCycle(1100);
+  return <Animated.View style={{ opacity: through([1, 0.5, 1]) }}>{children}</Animated.View>;
 }

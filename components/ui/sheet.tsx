@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './button';
+import { GestureRoot } from './gesture-root';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { ThemeScope } from './theme-scope';
@@ -28,7 +28,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView>
+      <GestureRoot>
         <ThemeScope>
           <KeyboardAvoidingView behavior="padding" className="flex-1 items-center justify-end bg-scrim">
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
@@ -48,7 +48,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             </View>
           </KeyboardAvoidingView>
         </ThemeScope>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

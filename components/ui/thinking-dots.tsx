@@ -1,13 +1,10 @@
-import { View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { Animated, View } from 'react-native';
 import type { ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import { useCycle } from '@/hooks/use-cycle';
+import { useCycle, type Cycle } from '@/hooks/use-cycle';
 
-function Dot({ cycle, hopsAt, color }: { cycle: SharedValue<number>; hopsAt: number; color: ColorName }) {
-  const style = useAnimatedStyle(() => ({
-    transform: [{ translateY: interpolate(cycle.get(), [hopsAt, hopsAt + 0.2, hopsAt + 0.4], [0, -5, 0], 'clamp') }],
-  }));
+function Dot({ cycle, hopsAt, color }: { cycle: Cycle; hopsAt: number; color: ColorName }) {
+  const style = { transform: [{ translateY: cycle([0, -5, 0], [hopsAt, hopsAt + 0.2, hopsAt + 0.4]) }] };
   return (
     <Animated.View style={style}>
       <View className="h-2 w-2 rounded-full" style={{ backgroundColor: useColors()[color] }} />
