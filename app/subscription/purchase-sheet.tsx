@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ParentGate } from '@/components/parent-gate';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { ErrorCallout } from '@/components/ui/tinted';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useAppSelector } from '@/hooks/use-store';
 import { usePurchaseMutation } from '@/lib/api/billing';
 import { dotted } from '@/lib/dotted';
 import { showToast } from '@/lib/toast';
@@ -22,7 +20,6 @@ interface PurchaseSheetProps {
 
 export function PurchaseSheet({ plan, takesCode, onClose }: PurchaseSheetProps) {
   const { t } = useTranslation();
-  const [isParent, setIsParent] = useState(useAppSelector((state) => state.session.parentGateOpen));
   const [code, setCode] = useState('');
   const [purchase] = usePurchaseMutation();
   const { attempt, isBusy, error } = useAttempt();
@@ -34,13 +31,6 @@ export function PurchaseSheet({ plan, takesCode, onClose }: PurchaseSheetProps) 
       onClose();
     });
 
-  if (!isParent) {
-    return (
-      <Sheet title={t('children.gateTitle')} onClose={onClose}>
-        <ParentGate onPassed={() => setIsParent(true)} />
-      </Sheet>
-    );
-  }
   return (
     <Sheet
       title={dotted(t(`subscription.plan.${plan.id}`), t('subscription.months', { count: plan.months }))}

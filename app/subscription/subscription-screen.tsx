@@ -1,14 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ParentGate } from '@/components/parent-gate';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Header } from '@/components/ui/header';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tinted';
 import { COURSE_LOOKS } from '@/constants/theme';
+import { useAppSelector } from '@/hooks/use-store';
 import { useOfferQuery, useRestoreMutation } from '@/lib/api/billing';
 import { errorText } from '@/lib/api/errors';
 import { showToast } from '@/lib/toast';
@@ -22,7 +25,10 @@ export function SubscriptionScreen() {
   const offer = useOfferQuery();
   const [restore, restoring] = useRestoreMutation();
   const [planId, setPlanId] = useState<PlanId>('term');
-  const [isBuying, setIsBuying] = useState(false);
+  const [sheet, setSheet] = useState<'gate' | 'purchase'>();
+  // Locked courses lead a child here, and a child is shown no price.
+  const [isParent, setIsParent] = useState(useAppSelector((state) => state.session.parentGateOpen));
+  const close = () => setSheet(undefined);
   const { plans, subscription, takesCode = true } = offer.currentData ?? {};
   const plan = plans?.find(({ id }) => id === planId);
   const action = subscription?.status === 'active' ? 'extend' : 'buy';
@@ -37,9 +43,12 @@ export function SubscriptionScreen() {
     <Screen
       header={<Header title={t('subscription.title')} />}
       footer={
-        plan && (
-          <Button label={t(`subscription.${action}`, { price: plan.priceYuan })} onPress={() => setIsBuying(true)} />
-        )
+        plan &&
+        (isParent ? (
+          <Button label={t(`subscription.${action}`, { price: plan.priceYuan })} onPress={() => setSheet('purchase')} />
+        ) : (
+          <Button icon="lock-outline" label={t('subscription.seePlans')} onPress={() => setSheet('gate')} />
+        ))
       }
     >
       <QueryView query={offer} skeleton={['hero', 'card', 'row', 'row', 'row']}>
@@ -58,7 +67,7 @@ export function SubscriptionScreen() {
                 detail={t('subscription.holidaysDetail')}
               />
             </Card>
-            <PlanPicker plans={loaded.plans} value={planId} onChange={setPlanId} />
+            {isParent && <PlanPicker plans={loaded.plans} value={planId} onChange={setPlanId} />}
             <Text variant="caption" color="muted">
               {t('subscription.alwaysFree')}
             </Text>
@@ -71,7 +80,12 @@ export function SubscriptionScreen() {
           </>
         )}
       </QueryView>
-      {plan && isBuying && <PurchaseSheet plan={plan} takesCode={takesCode} onClose={() => setIsBuying(false)} />}
+      {sheet === 'gate' && !isParent && (
+        <Sheet title={t('children.gateTitle')} onClose={close}>
+          <ParentGate onPassed={() => setIsParent(true)} />
+        </Sheet>
+      )}
+      {plan && sheet === 'purchase' && <PurchaseSheet plan={plan} takesCode={takesCode} onClose={close} />}
     </Screen>
   );
 }

@@ -18,8 +18,10 @@ test('acceptance 11: with an expired subscription a premium course leads to Subs
   await expect(page.getByRole('heading', { name: 'Subscription' })).toBeVisible();
   await expect(shown(page, 'Expired')).toBeVisible();
 
-  await button(page, /^Subscribe for/).click();
+  await expect(page.getByText('¥')).toHaveCount(0);
+  await button(page, 'Parents: see the plans').click();
   await passParentGate(page, t);
+  await button(page, /^Subscribe for/).click();
   await button(page, /^Pay/).click();
   await expect(shown(page, /^Until /)).toBeVisible();
   await button(page, 'Back').click();

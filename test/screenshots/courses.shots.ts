@@ -18,10 +18,12 @@ test('the catalogues and Subscription', async ({ page, t, shot, shotsOfWaiting, 
   }
 
   await shown(page, t('courses.locked')).click();
-  await expect(shown(page, t('subscription.choose'))).toBeVisible();
+  await expect(shown(page, t('subscription.topics'))).toBeVisible();
+  await shot('subscription-for-a-child');
+  await button(page, t('subscription.seePlans')).click();
+  await passParentGate(page, t);
   await shot('subscription');
   await button(page, /¥/).click();
-  await passParentGate(page, t);
   await shot('subscription-purchase');
   await page.getByRole('dialog').getByRole('button', { name: /¥/ }).click();
   await expect(shown(page, t('subscription.status.active'))).toBeVisible();
