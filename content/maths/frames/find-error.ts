@@ -9,13 +9,19 @@ import { choiceLetter, showAnswer } from '@/shared/marking';
 
 const SPARE_OPTIONS = [t`没有错，做对了 | There is no mistake`, t`抄错了题里的数 | Copies a number wrongly`];
 
+/** No child answers a story with 950/7 trees, or gives a whole measure as a fraction. */
+function isBelievable(given: string, answer: Answer): boolean {
+  if (answer.kind !== 'number' || /\D/.test(answer.value)) return true;
+  return answer.counter ? !/[./]/.test(given) : !(answer.unit && given.includes('/'));
+}
+
 function slipsOf(write: Writer, recipe: Recipe) {
   const sketch = write(recipe);
   const sketches = trapsOf(sketch);
   const { answer, traps } = settle(sketch.answer, sketches, recipe.random);
   const slips = traps.flatMap((sprung) => {
     const cause = sketches.find(({ misconception }) => misconception.id === sprung.misconceptionId)?.misconception;
-    return cause && !sprung.isAmbiguous ? { ...sprung, cause } : [];
+    return cause && !sprung.isAmbiguous && isBelievable(sprung.given, answer) ? { ...sprung, cause } : [];
   });
   return { sketch, answer, slips };
 }

@@ -1,8 +1,9 @@
 import { estimateAndDecide } from '@/content/maths/frames';
-import { about, CHILDREN, count, faq, goodsAt, keyIdea, lit, skill, story, t, trap } from '@/content/maths/kit';
+import { about, CHILDREN, count, faq, goodsAt, keyIdea, skill, story, t, trap } from '@/content/maths/kit';
 import type { MathsPoint, Recipe, Working } from '@/content/maths/kit';
-import { addsExtraZero, cutsInsteadOfRounding, losesEndZero } from '@/content/maths/misconceptions';
+import { addsExtraZero, losesEndZero } from '@/content/maths/misconceptions';
 import type { UnitId } from '@/shared/units';
+import { roundingStep } from './rounding-step';
 
 interface Factors {
   factor: number;
@@ -19,36 +20,19 @@ function nearRound({ random, level }: Recipe): Factors {
 
 function byRounding({ factor, round, times }: Factors, unit?: UnitId): Working {
   const step = round < 100 ? 10 : 100;
-  const from = factor - (factor % step);
   const [estimate, slack] = [round * times, (Math.abs(factor - round) + step / 20) * times];
-  const whole = step === 10 ? t`整十数 | ten` : t`整百数 | hundred`;
   return {
     answer: about(estimate, Math.floor(estimate - slack), Math.ceil(estimate + slack), unit),
     traps: [trap(losesEndZero, estimate / 10), trap(addsExtraZero, estimate * 10)],
     steps: [
+      roundingStep({ exact: factor, round, step }),
       {
-        ask: t`${factor}最接近哪个${whole}？ | Which whole ${whole} is ${factor} nearest to?`,
-        figure: {
-          kind: 'numberLine',
-          from,
-          to: from + step,
-          step: step / 10,
-          points: [{ at: factor, label: `${factor}` }],
-        },
-        answer: round,
-        writes: `${factor} ≈ ${round}`,
-        traps: [trap(cutsInsteadOfRounding, from)],
-        nudge: t`它夹在哪两个${whole}中间？ | Which whole ${whole}s does it lie between?`,
-        pointer: lit(
-          t`看这个点，它离数线的哪一头更近？ | Look at the dot. Which end of the line is closer?`,
-          'point:0',
-        ),
-      },
-      {
-        ask: t`把${factor}看成${round}，${factor} × ${times}大约是多少？ | Think of ${factor} as ${round}. About how much is ${factor} × ${times}?`,
+        ask: t`把${factor}看成${round}，${factor} × ${times}大约是多少？
+          | Think of ${factor} as ${round}. About how much is ${factor} × ${times}?`,
         sum: `${factor} × ${times}`,
         nudge: t`估算不用列竖式，口算${round} × ${times}就行。 | No columns are needed. Do ${round} × ${times} in your head.`,
-        pointer: t`先算${round / step} × ${times}，再想想末尾要添几个0。 | Start with ${round / step} × ${times}, then think about the zeros.`,
+        pointer: t`先算${round / step} × ${times}，再想想末尾要添几个0。
+          | Start with ${round / step} × ${times}, then think about the zeros.`,
         simpler: {
           ask: t`${round / step} × ${times}是多少？ | What is ${round / step} × ${times}?`,
           answer: estimate / step,
@@ -126,7 +110,8 @@ export const estimatingProducts: MathsPoint = {
         t`你把原来的数换成了什么样的数？ | What kind of number did you swap it for?`,
       ),
       keyIdea(
-        t`看大了，估出的积就比实际大；看小了，就比实际小。 | Rounding up makes the estimate bigger, and rounding down makes it smaller.`,
+        t`看大了，估出的积就比实际大；看小了，就比实际小。
+          | Rounding up makes the estimate bigger, and rounding down makes it smaller.`,
         '比实际, 估大, 估小, 看大, 看小, bigger, smaller, above, below, too high, too low',
         t`准确的积会比你估的多，还是少？ | Will the exact product be more or less than yours?`,
       ),
