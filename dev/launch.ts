@@ -1,6 +1,7 @@
 import { createDevServer } from './create-dev-server';
 import { databaseName, ensureDatabase, findDatabaseAddress } from './database';
-import { ensureDemoAccount } from './demo-account';
+import { ensureDemoAccount } from './demo/account';
+import { tendDemoFamily } from './demo/family';
 import { DEMO_SIGN_IN } from './demo-sign-in';
 import { codeIn, type Deliver } from './outbox';
 
@@ -14,10 +15,23 @@ export async function launchDevServer() {
   const DATABASE_URL = await findDatabaseAddress();
   await ensureDatabase(DATABASE_URL);
   const server = await createDevServer({ environment: { ...process.env, DATABASE_URL }, onMessage: printMessage });
-  await ensureDemoAccount(server.services);
+  const demoAccount = await ensureDemoAccount(server.services);
 
   console.log(`Thinkling API  http://localhost:${server.port} (database "${databaseName(DATABASE_URL)}")`);
   for (const notice of server.notices) console.log(`Stand-in       ${notice}`);
   console.log(`Demo sign-in   ${DEMO_SIGN_IN.identifier}, password ${DEMO_SIGN_IN.password}`);
-  return server;
+
+  // It takes some seconds, which the app spends building anyway.
+  const stopping = new AbortController();
+  const tending = tendDemoFamily(server.services, demoAccount, { signal: stopping.signal }).catch((error: unknown) => {
+    if (!stopping.signal.aborted) console.error('The demo family could not be made:', error);
+  });
+  return {
+    port: server.port,
+    async close() {
+      stopping.abort();
+      await tending;
+      await server.close();
+    },
+  };
 }

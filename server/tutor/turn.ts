@@ -76,7 +76,12 @@ async function answer(
 }
 
 /** What was said to a turn that has been answered, with the stage as it is now. */
-async function storedReply({ db }: Services, caller: Caller, sessionId: string, messageId: string): Promise<Reply> {
+async function storedReply(
+  { db }: Services,
+  caller: Pick<Caller, 'account'>,
+  sessionId: string,
+  messageId: string,
+): Promise<Reply> {
   const exchange = exchangeIn(await messagesOf(db, sessionId), messageId);
   if (!exchange?.replies.length) throw movedOn();
   const { session, child } = await ownedSession(db, caller, sessionId);
@@ -92,7 +97,7 @@ async function storedReply({ db }: Services, caller: Caller, sessionId: string, 
 /** Yields the verdict at once, and then the reply or "resting". However often a turn is sent, it counts once. */
 export async function* takeTurn(
   services: Services,
-  caller: Caller,
+  caller: Pick<Caller, 'account'>,
   sessionId: string,
   sent: ChildTurn,
 ): AsyncGenerator<TurnEvent> {

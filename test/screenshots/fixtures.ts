@@ -16,7 +16,12 @@ interface Fixtures {
   /** Saves the page in both themes. With CHECK_ACCESS set, a serious axe finding fails the run. */
   shot: (screen: string) => Promise<void>;
   /** Saves a screen while the requests that match hang, fail and find no connection. Nothing may be cached for them yet. */
-  shotsOfWaiting: (screen: string, address: string, requests: string | RegExp) => Promise<void>;
+  shotsOfWaiting: (
+    screen: string,
+    address: string,
+    requests: string | RegExp,
+    arrive?: () => Promise<void>,
+  ) => Promise<void>;
 }
 
 export const test = base.extend<Fixtures>({
@@ -35,7 +40,7 @@ export const test = base.extend<Fixtures>({
     }),
 
   shotsOfWaiting: ({ page, shot, t }, provide) =>
-    provide(async (screen, address, requests) => {
+    provide(async (screen, address, requests, arrive) => {
       const states = [
         {
           name: 'loading',
@@ -58,6 +63,7 @@ export const test = base.extend<Fixtures>({
           route.request().isNavigationRequest() ? route.fallback() : answer(route),
         );
         await page.goto(address);
+        await arrive?.();
         await expect(sign.first()).toBeVisible();
         await shot(`${screen}-${name}`);
       }

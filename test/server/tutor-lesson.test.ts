@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { wrongReply } from '@/dev/answer-key';
 import { lessonProgress } from '@/drizzle/schema/courses';
 import { evidence } from '@/drizzle/schema/evidence';
 import { tutorSessions } from '@/drizzle/schema/tutor';
@@ -8,7 +9,6 @@ import { newChild, newFamily, newParent } from '@/test/support/families';
 import { serverForTests } from '@/test/support/harness';
 import { takeQuiz } from '@/test/support/quizzes';
 import { sendTurn } from '@/test/support/tutor/client';
-import { wrongReply } from '@/test/support/tutor/pupils';
 import { inSession, openCrayons, openLesson } from '@/test/support/tutor/sessions';
 
 const server = serverForTests();

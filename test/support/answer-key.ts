@@ -1,7 +1,6 @@
 import { z } from 'zod';
+import { rightReply, storedState, wrongReply } from '@/dev/answer-key';
 import { IdParams, route } from '@/server/http/route';
-import { storedState } from './tutor/client';
-import { rightReply, wrongReply } from './tutor/pupils';
 
 export const answerKeyRoutes = [
   route({

@@ -20,7 +20,7 @@ import { STATE_VERSION, type LessonState, type Target } from './rules/state';
 const MISTAKE_MEMORY = 14 * DAY;
 
 const CurrentVersion = z.object({ version: z.literal(STATE_VERSION) });
-const isCurrent = (state: unknown): state is LessonState => CurrentVersion.safeParse(state).success;
+export const isCurrent = (state: unknown): state is LessonState => CurrentVersion.safeParse(state).success;
 
 /** The latest miss or misconception on a point that the child has not got right unaided since. */
 async function lastMistake({ db, clock }: Store, childId: string): Promise<Target | undefined> {

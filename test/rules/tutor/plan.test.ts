@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { mathsPoints } from '@/content/maths/points';
+import { rightReply, wrongReply } from '@/dev/answer-key';
 import {
   practiceSet,
   prerequisiteOf,
@@ -11,7 +12,6 @@ import { LESSON_PARTS } from '@/shared/enums';
 import { say } from '@/shared/language';
 import { pupil, sit } from '@/test/support/tutor/lesson';
 import { CRAYONS } from '@/test/support/tutor/problems';
-import { rightReply, wrongReply } from '@/test/support/tutor/pupils';
 
 const points = mathsPoints.map(({ id }) => ({ knowledgePointId: id }));
 const built = points.find(prerequisiteOf);

@@ -1,8 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
-import { tutorSessions } from '@/drizzle/schema/tutor';
-import type { Database } from '@/server/database/connection';
-import type { LessonState } from '@/server/tutor/maths/rules/state';
 import type { ChildTurn, TurnEvent } from '@/shared/contracts/tutor';
 
 /** Resolves as soon as the verdict line is on its way. */
@@ -27,9 +23,3 @@ export async function readTurn(response: Response) {
 }
 
 export const sendTurn = async (...turn: Parameters<typeof postTurn>) => readTurn(await postTurn(...turn));
-
-/** With `rightReply` and `wrongReply`, this lets a test answer whatever the tutor has asked. */
-export async function storedState(db: Database, sessionId: string): Promise<LessonState> {
-  const [session] = await db.select().from(tutorSessions).where(eq(tutorSessions.id, sessionId));
-  return session?.state as LessonState;
-}

@@ -1,38 +1,13 @@
-import { currentQuestion, reasonChoice } from '@/server/tutor/maths/rules/question';
+import { rightReply, wrongReply } from '@/dev/answer-key';
+import { currentQuestion } from '@/server/tutor/maths/rules/question';
 import type { LessonState } from '@/server/tutor/maths/rules/state';
 import { say } from '@/shared/language';
-import { choiceText, markAnswer, middleValues, showAnswer } from '@/shared/marking';
+import { middleValues } from '@/shared/marking';
 import type { Said } from './lesson';
 
 type Behaviour = (state: LessonState) => Said;
 
-const FAR_OFF = ['98761', '98762', '98763', '1:01', '2:02', '3:03'];
-
-const awaited = (state: LessonState) =>
-  state.waitingFor === 'reason' ? reasonChoice(state) : currentQuestion(state.task).answer;
-
 const words = ({ language }: LessonState, zh: string, en: string) => say(zh, en)[language];
-
-/** What a child who knows the lesson would say next. */
-export function rightReply(state: LessonState): string {
-  const { waitingFor, task, language } = state;
-  if (waitingFor === 'continue') return words(state, '继续', 'Continue');
-  if (waitingFor === 'explanation')
-    return task.problem.explainBack.keyIdeas.map(({ idea }) => idea[language]).join(' ');
-  return showAnswer(awaited(state), language);
-}
-
-/** A wrong answer of the kind that is asked for, which no misconception explains. */
-export function wrongReply(state: LessonState): string {
-  const answer = awaited(state);
-  const options =
-    answer.kind === 'choice'
-      ? answer.options.map((_, index) => choiceText(answer.options, index, state.language))
-      : FAR_OFF;
-  const candidates = answer.kind === 'comparison' ? ['<', '>', '='] : options;
-  const wrong = candidates.filter((text) => markAnswer(answer, text).verdict === 'wrong');
-  return wrong[state.task.attempt.misses.length % wrong.length] ?? '98760';
-}
 
 const quick: Behaviour = (state) => ({ text: rightReply(state), seconds: 3 });
 

@@ -1,10 +1,10 @@
+import { rightReply, storedState } from '@/dev/answer-key';
 import { openTeaching } from '@/server/tutor/practice';
 import type { ChildTurn, TutorSession } from '@/shared/contracts/tutor';
 import { newFamily, type Family } from '@/test/support/families';
 import type { TestServer } from '@/test/support/server';
-import { sendTurn, storedState } from './client';
+import { sendTurn } from './client';
 import { CRAYONS } from './problems';
-import { rightReply } from './pupils';
 
 export function inSession(server: TestServer, family: Family, session: TutorSession) {
   const path = `/tutor/sessions/${session.id}`;

@@ -1,7 +1,7 @@
+import { DEMO_SIGN_IN } from '@/dev/demo-sign-in';
 import { ensureAccount, updateAccount } from '@/server/account/queries';
 import { hashPassword } from '@/server/auth/passwords';
 import type { Store } from '@/server/services';
-import { DEMO_SIGN_IN } from './demo-sign-in';
 
 /** The password is set at every start, so that the printed one works even after someone has changed it. */
 export async function ensureDemoAccount({ db, clock }: Store) {

@@ -1,0 +1,70 @@
+import { openLesson } from '@/server/courses/lessons';
+import type { Avatar, Grade } from '@/shared/enums';
+import { say, type Bilingual } from '@/shared/language';
+import { WAITING_LESSON } from './activities';
+import { englishQuiz } from './english';
+import { getStuckOn, mathsLesson, practise } from './maths';
+import type { Activity } from './pupil';
+
+export interface DemoChild {
+  nickname: Bilingual;
+  avatar: Avatar;
+  grade: Grade;
+  /** What they did on each day, ending with today. */
+  days: Activity[][];
+  /** The sample paper that they had checked just now. */
+  paper?: string;
+}
+
+/** Taken in turn for the days that pass between two starts. */
+export const ORDINARY_DAYS: Activity[][] = [
+  [mathsLesson(5)],
+  [mathsLesson(4, 'slips'), englishQuiz(4)],
+  [mathsLesson(3, 'losesHeart')],
+  [mathsLesson(5, 'slips')],
+  [mathsLesson(4)],
+];
+
+const YOUNGER_GRADE = 3;
+
+export const DEMO_CHILDREN: DemoChild[] = [
+  {
+    nickname: say('朵朵', 'Mia'),
+    avatar: 'panda',
+    grade: 3,
+    paper: 'carries',
+    days: [
+      [mathsLesson(4, 'slips')],
+      [mathsLesson(4, 'slips'), mathsLesson(4)],
+      [mathsLesson(3, 'keepsMissing')],
+      [mathsLesson(3, 'losesHeart'), englishQuiz(4)],
+      [],
+      [mathsLesson(4, 'slips'), mathsLesson(3, 'slips')],
+      [mathsLesson(4)],
+      [mathsLesson(4, 'keepsMissing')],
+      [],
+      [mathsLesson(5), englishQuiz(5)],
+      [mathsLesson(5), mathsLesson(4, 'slips')],
+      [mathsLesson(5, 'slips')],
+      [],
+      [mathsLesson(5)],
+      [mathsLesson(3, 'slips')],
+      [getStuckOn('mass-units'), mathsLesson(2, 'losesHeart')],
+      [mathsLesson(5), englishQuiz(4)],
+      [],
+      [mathsLesson(5)],
+      [mathsLesson(5), englishQuiz(5)],
+      [
+        practise('mass-units'),
+        mathsLesson(5, 'keepsMissing'),
+        ({ services, child }) => openLesson(services, child, WAITING_LESSON),
+      ],
+    ],
+  },
+  {
+    nickname: say('乐乐', 'Leo'),
+    avatar: 'fox',
+    grade: YOUNGER_GRADE,
+    days: [...ORDINARY_DAYS, ...ORDINARY_DAYS].flatMap((day) => [day, []]).concat([[mathsLesson(4, 'keepsMissing')]]),
+  },
+];
