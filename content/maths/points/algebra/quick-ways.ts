@@ -1,6 +1,7 @@
 import { severalMethods } from '@/content/maths/frames';
-import { keyIdea, nth, sentences, skill, t, type Recipe } from '@/content/maths/kit';
-import { byShortcut, falseShortcuts, giving, onBoard, SAME_VALUE_POINTER } from '@/content/maths/methods';
+import { choice, keyIdea, nth, sentences, skill, t } from '@/content/maths/kit';
+import type { Counted, Recipe, Working } from '@/content/maths/kit';
+import { byShortcut, falseShortcuts, giving, onBoard, SAME_VALUE_POINTER, solvedBy } from '@/content/maths/methods';
 import type { Shortcut } from '@/content/maths/methods';
 import type { ExplainBack } from '@/shared/item';
 
@@ -46,3 +47,21 @@ export const anotherWay = (pick: (recipe: Recipe) => Shortcut) =>
       explanation: t`${rule}所以${sum} = ${rewritten}。 | ${rule} So ${sum} = ${rewritten}.`,
     };
   });
+
+/** The working of a story whose calculation has a quick way. It begins by choosing that calculation. */
+export function quickStory(shortcut: Shortcut, counted: Counted): Working {
+  const { sum, rewritten } = shortcut;
+  const working = byShortcut(shortcut);
+  const choosing = {
+    ask: t`哪个算式符合题意？ | Which calculation fits the story?`,
+    answer: choice(sum, ...falseShortcuts(shortcut)),
+    nudge: t`说一说，算式里的每一步求的是什么？ | Say what each step of a calculation would find.`,
+    pointer: t`对照题目：有没有哪个量算了两遍，或者漏掉了？ | Check against the story. Is anything counted again, or left out?`,
+  };
+  return {
+    ...working,
+    ...solvedBy([sum, rewritten], counted),
+    steps: [choosing, ...working.steps],
+    explainBack: SHORTCUT_BACK,
+  };
+}

@@ -18,20 +18,10 @@ import {
   trap,
 } from '@/content/maths/kit';
 import type { MathsPoint, Recipe, Sketch } from '@/content/maths/kit';
-import {
-  byShortcut,
-  calculate,
-  eitherSign,
-  factorOut,
-  multiplyOut,
-  pairUp,
-  solvedBy,
-  wordProblem,
-  workOut,
-} from '@/content/maths/methods';
+import { calculate, eitherSign, factorOut, multiplyOut, pairUp, wordProblem, workOut } from '@/content/maths/methods';
 import type { Shortcut } from '@/content/maths/methods';
 import { choosesWrongOperation, stopsAfterOneStep, strictlyLeftToRight } from '@/content/maths/misconceptions';
-import { anotherWay, quickWay, SHORTCUT_BACK } from '@/content/maths/points/algebra/quick-ways';
+import { anotherWay, quickStory, quickWay } from '@/content/maths/points/algebra/quick-ways';
 import { valueOf } from '@/shared/arithmetic';
 import { fractionPair, properFraction, sizeOf } from './proper-fractions';
 
@@ -110,9 +100,7 @@ const twoDays = story('two-days', ({ random, level }) => {
   const [pages, child] = [common * Math.ceil(random.int(50, 160) / common), random.pick(CHILDREN)];
   const way = multiplyOut(a.text, '+', b.text, pages);
   return {
-    ...byShortcut(way),
-    ...solvedBy([way.sum, way.rewritten], PAGE),
-    explainBack: SHORTCUT_BACK,
+    ...quickStory(way, PAGE),
     prompt: t`一本书有${pages}页，${child}周六读了全书的${a.text}，周日读了全书的${b.text}。两天一共读了多少页？
       | A book has ${pages} pages. ${child} reads ${a.text} of it on Saturday and ${b.text} of it on Sunday. How many pages is that in all?`,
   };

@@ -1,5 +1,5 @@
 import { meaningOfStep } from '@/content/maths/frames';
-import { calc, keyIdea, lit, noun, PAGE, PERSON, sentences, t } from '@/content/maths/kit';
+import { calc, keyIdea, lcm, lit, noun, PAGE, PERSON, range, sentences, t } from '@/content/maths/kit';
 import type { Bilingual, Random, Recipe, Value } from '@/content/maths/kit';
 import { baseStep, changedBy, eitherSign, portionOf } from '@/content/maths/methods';
 import type { Exercise, Measured, Portion, Sought } from '@/content/maths/methods';
@@ -126,8 +126,15 @@ const CHANGE_TALES: (Tale & { link: (rate: string, isMore: boolean) => Bilingual
   },
 ];
 
-const baseSize = (random: Random, { sizes: [least, most] }: Tale, { bottom }: Portion) =>
-  bottom * random.int(Math.ceil(least / bottom), Math.floor(most / bottom));
+/** Where it can, it makes the wrong operation come out whole too, so that an ugly result gives no clue. */
+function baseSize(random: Random, { sizes: [least, most] }: Tale, { bottom }: Portion): number {
+  const multiples = (step: number) =>
+    range(Math.floor(most / step))
+      .map((index) => (index + 1) * step)
+      .filter((size) => size >= least);
+  const roundest = [lcm(bottom * bottom, 10), bottom * bottom].map(multiples).find(({ length }) => length > 1);
+  return random.pick(roundest ?? multiples(bottom));
+}
 
 const told = ({ gives, asks }: Tale, link: Bilingual, size: number, factor: string, sought: Sought) =>
   sentences(link, sought === 'other' ? gives.base(size) : gives.other(calc(`${size} × ${factor}`)), asks[sought]);
