@@ -1,7 +1,7 @@
 import { findError, meaningOfStep } from '@/content/maths/frames';
-import { digitAt, inPlace, lit, oneOf, placeName, skill, story, t, trap } from '@/content/maths/kit';
+import { digitAt, digitsOf, inPlace, lit, nth, oneOf, placeName, skill, story, t, trap } from '@/content/maths/kit';
 import type { Misconception, Recipe, Sketch, StepSketch, Working } from '@/content/maths/kit';
-import { calculate, longDivision } from '@/content/maths/methods';
+import { calculate, longDivision, onBoard, stepsOf } from '@/content/maths/methods';
 import { faceValue } from '@/content/maths/misconceptions';
 import { digitCount, placesOf } from '@/content/maths/written/digits';
 import { divisionStory } from './sharing-tales';
@@ -21,6 +21,7 @@ export function firstPlaceStep(all: number, by: number): StepSketch {
   const names = placesOf(all).reverse().map(placeName);
   return {
     ask: t`${all} ÷ ${by}，商的最高位在哪一位？ | In which place does the quotient of ${all} ÷ ${by} start?`,
+    figure: onBoard(`${all} ÷ ${by}`),
     answer: oneOf(names, placeName(place)),
     traps: names.map((name) => trap(misplacesQuotient, name)),
     writes: t`商从${placeName(place)}写起 | The quotient starts in the ${placeName(place)}`,
@@ -40,7 +41,7 @@ export function columnDivisions(
     if (working.figure?.kind !== 'division') return calculate(working);
     return {
       ...calculate(working, t`用竖式计算 | Use written division`),
-      steps: [all > 99 && firstPlaceStep(all, by), ...working.steps],
+      steps: [all > 99 && firstPlaceStep(all, by), ...stepsOf(working)],
     };
   };
   return [
@@ -53,7 +54,11 @@ export function columnDivisions(
 /** What the first product in the working stands for, when books are shared between classes. */
 export const firstProduct = (numbers: (recipe: Recipe) => [all: number, by: number]) =>
   meaningOfStep('first-product', (recipe) => {
-    const [all, by] = numbers(recipe);
+    // A first digit of 1 would make the product look like the divisor.
+    const [all, by] = recipe.random.until(
+      () => numbers(recipe),
+      ([a, b]) => nth(digitsOf(Math.floor(a / b)), -1) > 1,
+    );
     const quotient = Math.floor(all / by);
     const place = digitCount(quotient) - 1;
     const [digit, unit] = [digitAt(quotient, place), 10 ** place];
@@ -62,7 +67,7 @@ export const firstProduct = (numbers: (recipe: Recipe) => [all: number, by: numb
     return {
       scene: t`把${all}本书平均分给${by}个班，看竖式里第一次乘得的数。 | ${all} books are shared between ${by} classes. Look at the first product in the working.`,
       figure: { kind: 'division', dividend: all, divisor: by, filled: 1 },
-      subject: product,
+      subject: t`乘积${product} | the product ${product}`,
       right: handedOut(product * unit),
       wrong: [
         trap(faceValue, handedOut(product)),

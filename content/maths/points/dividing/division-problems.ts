@@ -37,7 +37,7 @@ function fromBar(recipe: Recipe): Sketch {
   const [whole, share] = [t`总数 | The total`, t`每份是多少 | The size of a part`];
   const segments = [
     { size: 1, label: seeksTotal ? `${each}` : '?' },
-    { size: parts - 1, pieces: parts - 1 },
+    { size: parts - 1, pieces: parts - 1, tint: 'blue' as const },
   ];
   return {
     prompt: t`图里每一段同样长。“？”是多少？ | The parts of the bar are equal. What number does “?” stand for?`,
@@ -100,7 +100,7 @@ const toyShop = story('toy-shop', (recipe) => {
   const all = price * number;
   if (focus === 'to-9' && random.chance(0.4)) {
     return wordProblem(tableFact(price, number), {
-      prompt: t`${child}买${count(number, toy)}，要付多少元？ | ${child} buys ${count(number, toy)}. How many yuan is that?`,
+      prompt: t`在玩具店，${child}买${count(number, toy)}，要付多少元？ | At the toy shop, ${child} buys ${count(number, toy)}. How many yuan is that?`,
       figure,
       counted: 'yuan',
       nudge,
@@ -109,7 +109,7 @@ const toyShop = story('toy-shop', (recipe) => {
     });
   }
   return wordProblem(tableQuotient(all, price), {
-    prompt: t`${child}有${all}元，可以买几${toy.measure}${toy}？ | ${child} has ${all} yuan. ${howMany(toy)} can ${child.he} buy?`,
+    prompt: t`${child}带${all}元去玩具店，可以买几${toy.measure}${toy}？ | ${child} takes ${all} yuan to the toy shop. ${howMany(toy)} can ${child.he} buy?`,
     figure,
     counted: toy,
     nudge,

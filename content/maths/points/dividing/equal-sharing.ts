@@ -22,10 +22,11 @@ import {
 } from '@/content/maths/kit';
 import type { Drawn, Figure, MathsPoint, Misconception, Recipe, StepSketch, Working } from '@/content/maths/kit';
 import { stopsAfterOneStep } from '@/content/maths/misconceptions';
+import { pile } from '@/content/maths/points/counting/pictures';
 import type { Thing } from '@/shared/figures';
 import { englishOrdinal } from '@/shared/speech';
 import { sharesForEach, takesAwayOnce } from './misconceptions';
-import { pile, toShare } from './sharing-tales';
+import { toShare } from './sharing-tales';
 
 const anySplitIsFair: Misconception = {
   id: 'any-split-is-fair',

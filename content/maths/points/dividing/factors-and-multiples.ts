@@ -21,9 +21,9 @@ import {
   trap,
 } from '@/content/maths/kit';
 import type { Bilingual, MathsPoint, Misconception, Recipe, Sketch } from '@/content/maths/kit';
+import { pile } from '@/content/maths/points/counting/pictures';
 import { factorPairs, factorsOf, leastFactor, multiplesOf } from './factors';
 import { factorForMultiple } from './misconceptions';
-import { pile } from './sharing-tales';
 
 const missesEnds: Misconception = {
   id: 'misses-one-and-itself',

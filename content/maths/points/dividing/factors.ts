@@ -1,5 +1,4 @@
 import { nth, range } from '@/content/maths/kit';
-import type { Figure } from '@/content/maths/kit';
 
 export const factorsOf = (whole: number) => range(whole + 1).filter((factor) => whole % factor === 0);
 
@@ -19,5 +18,3 @@ export const factorPairs = (whole: number) =>
 
 export const multiplesOf = (whole: number, limit: number) =>
   range(Math.floor(limit / whole)).map((at) => whole * (at + 1));
-
-export const numberCards = (cards: (number | string)[]): Figure => ({ kind: 'cards', groups: [{ cards }] });

@@ -16,9 +16,10 @@ import {
   trap,
 } from '@/content/maths/kit';
 import type { Bilingual, Figure, MathsPoint, Misconception, Recipe, StepSketch } from '@/content/maths/kit';
+import { pile } from '@/content/maths/points/counting/pictures';
 import { numbered } from '@/shared/figures/common';
 import { sharesForEach, takesAwayOnce } from './misconceptions';
-import { pile, toShare } from './sharing-tales';
+import { toShare } from './sharing-tales';
 
 const divisorWrittenFirst: Misconception = {
   id: 'divisor-written-first',

@@ -22,8 +22,10 @@ import {
 } from '@/content/maths/kit';
 import type { MathsPoint, Recipe, Sketch, StepSketch } from '@/content/maths/kit';
 import { remainderTooBig } from '@/content/maths/misconceptions';
+import { pile } from '@/content/maths/points/counting/pictures';
+import type { Point } from '@/shared/figures';
 import { swapsQuotientAndRemainder } from './misconceptions';
-import { pile, toShare, unevenFact } from './sharing-tales';
+import { toShare, unevenFact } from './sharing-tales';
 
 const MOST = 40;
 
@@ -157,7 +159,18 @@ const stickShapes = story('stick-shapes', ({ random, level }) => {
   return {
     prompt: t`${child}用小棒摆${nth(SHAPES, sides - 3)}，每个用${sides}根。摆到不能再摆，还有剩余。可能剩几根？全写出来。
       | ${child} makes ${nth(SHAPES, sides - 3)} from ${sides} sticks each, until no more can be made. Some sticks are left. List how many there could be.`,
-    figure: pile('stick', sides * 2, sides),
+    figure: {
+      kind: 'plane',
+      items: [
+        {
+          polygon: range(sides).map((at): Point => [
+            Math.sin(((2 * at + 1) * Math.PI) / sides),
+            -Math.cos(((2 * at + 1) * Math.PI) / sides),
+          ]),
+          tint: 'orange',
+        },
+      ],
+    },
     answer: allOf(possible),
     traps: [trap(remainderTooBig, [...possible, sides].join(','))],
     steps: [

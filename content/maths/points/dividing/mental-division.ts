@@ -78,7 +78,7 @@ const estimateIt = skill('estimate', (recipe) => {
   const near = nearRound(recipe);
   return {
     ...estimating(near),
-    prompt: t`估一估，${near.all} ÷ ${near.by}大约是几十？ | Estimate ${near.all} ÷ ${near.by} to the nearest ten.`,
+    prompt: t`估一估，${near.all} ÷ ${near.by}大约是多少？得数取整十数。 | Estimate ${near.all} ÷ ${near.by} to the nearest ten.`,
   };
 });
 
@@ -86,7 +86,7 @@ const cycleTour = story('cycle-tour', (recipe) => {
   const near = nearRound(recipe);
   return {
     ...estimating(near),
-    prompt: t`叔叔骑车旅行，${near.by}天骑了${near.all}千米。平均每天大约骑几十千米？
+    prompt: t`叔叔骑车旅行，${near.by}天骑了${near.all}千米。平均每天大约骑多少千米？得数取整十数。
       | Uncle cycles ${near.all} km in ${near.by} days. To the nearest ten, about how many kilometres is that a day?`,
     figure: {
       kind: 'barModel',

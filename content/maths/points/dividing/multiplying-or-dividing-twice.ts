@@ -6,7 +6,6 @@ import {
   CHILDREN,
   choice,
   count,
-  CRATE,
   drawn,
   faq,
   howMany,
@@ -34,7 +33,7 @@ interface Nest {
 
 const NESTS: Nest[] = [
   { outer: noun('个', '书架', 'bookcase'), middle: noun('层', '', 'shelf', 'shelves'), item: drawn('book') },
-  { outer: CRATE, middle: BOX, item: noun('支', '彩笔', 'crayon') },
+  { outer: noun('个', '纸箱', 'crate'), middle: BOX, item: noun('支', '彩笔', 'crayon') },
   { outer: noun('个', '方阵', 'squad'), middle: ROW, item: PUPIL },
   { outer: noun('块', '菜地', 'plot'), middle: ROW, item: noun('棵', '白菜', 'cabbage') },
 ];
@@ -53,7 +52,7 @@ function packing({ random, focus, level }: Recipe) {
   );
   const nest = random.pick(NESTS);
   const figure: Figure | undefined =
-    outers <= 8 ? { kind: 'groups', groups: outers, each: middles, thing: 'rectangle' } : undefined;
+    outers <= 8 ? { kind: 'groups', groups: outers, each: middles, thing: 'square' } : undefined;
   const layout = t`有${count(outers, nest.outer)}，${every(nest.outer)}有${count(middles, nest.middle)}。 | There are ${count(outers, nest.outer)}, each with ${count(middles, nest.middle)}.`;
   const allMiddles: StepSketch = {
     ask: t`一共有${howMany(nest.middle)}？ | ${howMany(nest.middle)} are there in all?`,

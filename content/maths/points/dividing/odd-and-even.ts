@@ -16,7 +16,7 @@ import {
   whether,
 } from '@/content/maths/kit';
 import type { Bilingual, MathsPoint, Misconception, Sketch, Working } from '@/content/maths/kit';
-import { numberCards } from './factors';
+import { numberCards } from '@/content/maths/points/counting/pictures';
 
 const oddSpreads: Misconception = {
   id: 'any-odd-makes-odd',

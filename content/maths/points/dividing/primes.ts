@@ -18,7 +18,8 @@ import {
   whether,
 } from '@/content/maths/kit';
 import type { Figure, MathsPoint, Misconception, Recipe, Sketch, StepSketch } from '@/content/maths/kit';
-import { factorsOf, isPrime, leastFactor, numberCards, primeFactors } from './factors';
+import { numberCards } from '@/content/maths/points/counting/pictures';
+import { factorsOf, isPrime, leastFactor, primeFactors } from './factors';
 
 const oddMeansPrime: Misconception = {
   id: 'odd-means-prime',

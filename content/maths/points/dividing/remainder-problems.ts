@@ -21,8 +21,9 @@ import {
 } from '@/content/maths/kit';
 import type { Bilingual, Counted, MathsPoint, Misconception, Noun, Recipe, Sketch, Working } from '@/content/maths/kit';
 import { ignoresLeftovers } from '@/content/maths/misconceptions';
+import { pile } from '@/content/maths/points/counting/pictures';
 import { swapsQuotientAndRemainder } from './misconceptions';
-import { pile, unevenFact } from './sharing-tales';
+import { unevenFact } from './sharing-tales';
 
 const roundsUpLeftovers: Misconception = {
   id: 'counts-leftovers-as-whole',

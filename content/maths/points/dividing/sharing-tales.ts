@@ -1,6 +1,7 @@
 import { BOX, CHILDREN, CRATE, drawn, GROUP, howMany, noun, pairWhere, sentences, t, trap } from '@/content/maths/kit';
 import type { Bilingual, Child, Drawn, Figure, Noun, Random, Recipe, Sketch, Working } from '@/content/maths/kit';
 import { wordProblem } from '@/content/maths/methods';
+import { pile } from '@/content/maths/points/counting/pictures';
 import type { Thing } from '@/shared/figures';
 import { takesAwayOnce } from './misconceptions';
 
@@ -101,18 +102,13 @@ export const toShare = (thing: Thing, all: number, plates: number): Figure => ({
   leftOver: all,
 });
 
-export const pile = (thing: Thing, all: number, ringEvery?: number): Figure => ({
-  kind: 'things',
-  groups: [{ thing, count: all, ringEvery }],
-});
-
 function pictureOf({ item, isSharing }: Tale, all: number, by: number): Figure | undefined {
   if ('thing' in item && all <= MOST_DRAWN) return isSharing ? toShare(item.thing, all, by) : pile(item.thing, all);
   if (isSharing && by > 9) return undefined;
   const segments = isSharing
     ? [
         { size: 1, label: '?' },
-        { size: by - 1, pieces: by - 1 },
+        { size: by - 1, pieces: by - 1, tint: 'blue' as const },
       ]
     : [
         { size: 1, label: `${by}` },
