@@ -40,6 +40,7 @@ export const parent = defineStrings({
     cause: { misses: 'Several misses in a row', silence: 'Went quiet for a while', words: '“{{said}}”' },
     recovered: 'Kept going and got one right',
     notRecovered: 'Stopped before the next success',
+    reports: 'Paper reports',
     work: { maths: 'Maths lessons and quizzes', english: 'English practice and dialogues' },
     kind: {
       lesson: 'Lesson',
@@ -109,6 +110,7 @@ export const parent = defineStrings({
     cause: { misses: '连续答错了几次', silence: '好一会儿没有作答', words: '“{{said}}”' },
     recovered: '坚持下来，又做对了',
     notRecovered: '还没做对就停下了',
+    reports: '试卷诊断报告',
     work: { maths: '数学课和小测', english: '英语练习和对话' },
     kind: {
       lesson: '上课',

@@ -1,16 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePageField } from '@/components/page-field';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
 import { Callout, IconTile } from '@/components/ui/tinted';
 import { SUBJECT_TONES } from '@/constants/theme';
-import { digitsIn } from '@/lib/digits';
 import type { CourseMap, MapLesson } from '@/shared/contracts/courses';
-import { LIMITS } from '@/shared/limits';
-import { lessonsAtPage } from '@/shared/unlocking';
 import { STATUS_ICONS } from './lesson-stop';
 import { SchoolPlaceButton } from './school-place-button';
 
@@ -23,24 +19,12 @@ interface PageSheetProps {
 /** Finds a page's lesson. When that is locked, a parent can say that school has reached it. */
 export function PageSheet({ course: { id, subject, units, schoolLessonId }, onPick, onClose }: PageSheetProps) {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
-  const page = Number(typed);
-  const lastPage = units[units.length - 1]?.pageEnd ?? LIMITS.bookPages;
-  const found = page >= 1 && page <= lastPage ? lessonsAtPage(units, page) : [];
+  const { field, page, found } = usePageField(units);
   const schoolLesson = units.flatMap(({ lessons }) => lessons).find((lesson) => lesson.id === schoolLessonId);
 
   return (
     <Sheet title={t('map.goToPage')} onClose={onClose}>
-      <TextField
-        label={t('map.pageNumber')}
-        variant="heading"
-        value={typed}
-        onChangeText={(text) => setTyped(digitsIn(text))}
-        error={typed && found.length === 0 ? t('map.noSuchPage', { page }) : undefined}
-        inputMode="numeric"
-        maxLength={3}
-        autoFocus
-      />
+      {field}
       {found.length > 0 && (
         <Card className="gap-3">
           {found.map((lesson) => (

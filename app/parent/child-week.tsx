@@ -14,6 +14,7 @@ import { Breakthroughs } from './breakthroughs';
 import { HardMoments } from './hard-moments';
 import { MinutesChart } from './minutes-chart';
 import { QuizTrend } from './quiz-trend';
+import { Reports } from './reports';
 import { WeakPoints } from './weak-points';
 import { WeekSwitcher } from './week-switcher';
 import { WorkList } from './work-list';
@@ -68,6 +69,7 @@ export function ChildWeek({ child, week, onWeek }: ChildWeekProps) {
             <Breakthroughs {...dashboard} />
             <QuizTrend {...dashboard} />
             <HardMoments {...dashboard} />
+            <Reports childId={child.id} />
             <WorkList {...dashboard} />
           </Fragment>
         )}

@@ -1,3 +1,4 @@
+import type { SampleId } from '@/dev/papers/samples';
 import { openLesson } from '@/server/courses/lessons';
 import type { Avatar, Grade } from '@/shared/enums';
 import { say, type Bilingual } from '@/shared/language';
@@ -13,7 +14,7 @@ export interface DemoChild {
   /** What they did on each day, ending with today. */
   days: Activity[][];
   /** The sample paper that they had checked just now. */
-  paper?: string;
+  paper?: SampleId;
 }
 
 /** Taken in turn for the days that pass between two starts. */
@@ -32,7 +33,7 @@ export const DEMO_CHILDREN: DemoChild[] = [
     nickname: say('朵朵', 'Mia'),
     avatar: 'panda',
     grade: 3,
-    paper: 'carries',
+    paper: 'unit-test',
     days: [
       [mathsLesson(4, 'slips')],
       [mathsLesson(4, 'slips'), mathsLesson(4)],

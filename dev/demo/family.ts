@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { eq, max } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { editions } from '@/content/catalogue';
+import { samplePhoto } from '@/dev/papers/samples';
 import { accounts, type AccountRow } from '@/drizzle/schema/accounts';
 import { activeMinutes, childProfiles } from '@/drizzle/schema/children';
 import { ensureAccount, updateAccount } from '@/server/account/queries';
@@ -8,6 +10,7 @@ import { addChild, deleteChild } from '@/server/children/profiles';
 import { childrenOf, type Learner } from '@/server/children/queries';
 import type { Database } from '@/server/database/connection';
 import { found } from '@/server/http/api-error';
+import { storePaper } from '@/server/papers/store';
 import type { Services } from '@/server/services';
 import { DAY, shifted } from '@/server/time';
 import type { Grade, Subject } from '@/shared/enums';
@@ -45,7 +48,7 @@ async function liveThrough(services: Services, child: Learner, days: Activity[][
 async function raise(
   services: Services,
   account: AccountRow,
-  { nickname, avatar, grade, days }: DemoChild,
+  { nickname, avatar, grade, days, paper }: DemoChild,
   options: Options,
 ) {
   const { language = MACHINE.locale.startsWith('zh') ? 'zh' : 'en' } = options;
@@ -60,7 +63,10 @@ async function raise(
     englishEditionId: bookOf('english', grade),
     guardianConsent: true,
   });
-  await liveThrough(services, { ...profile, account }, days, options);
+  const child = { ...profile, account };
+  await liveThrough(services, child, days, options);
+  // On the real clock, by which the reader's time-out runs.
+  if (paper) await storePaper(services, child, [{ bytes: await readFile(samplePhoto(paper)) }]);
 }
 
 /** The children grow up in an account that nobody can sign in to, so an interrupted start leaves no half family. */

@@ -15,7 +15,8 @@ import { connection } from '@/lib/api/connection';
 import { forgetExports } from '@/lib/exports';
 import { showToast } from '@/lib/toast';
 import { tokenStore } from '@/lib/token-store';
-import { repliesWorthSaving, withoutMentionOf } from './cache';
+import { repliesWorthSaving } from './cache';
+import { cacheReducer } from './cache-reducer';
 import { network } from './network';
 import { preferences, preferencesChanged } from './preferences';
 import { quizzes } from './quizzes';
@@ -39,11 +40,6 @@ function saved<State>(key: string, reducer: Reducer<State>, options: Partial<Per
   };
   return persistReducer({ ...config, ...options }, reducer);
 }
-
-const cacheReducer: typeof api.reducer = (state, action) => {
-  const cache = api.reducer(state, action);
-  return childRemoved.match(action) ? { ...cache, queries: withoutMentionOf(cache.queries, action.payload) } : cache;
-};
 
 type Queries = ReturnType<typeof api.reducer>['queries'];
 

@@ -27,6 +27,7 @@ test('the demo family appears whole or not at all, and keeps up with the calenda
   await Promise.all([tend(), tend()]);
   expect(await services.db.$count(childProfiles)).toBe(2);
   const mia = `/children/${(await read('/children'))[0].id}`;
+  await expect.poll(() => read(`${mia}/papers`), { timeout: 120_000 }).toMatchObject([{ status: 'done' }]);
   const { mastered, hardMoments, work } = await read(`${mia}/dashboard`);
   expect(mastered).toContainEqual(expect.objectContaining({ before: expect.objectContaining({ level: 'weak' }) }));
   expect(hardMoments).toContainEqual(expect.objectContaining({ recovered: true }));

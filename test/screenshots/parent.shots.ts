@@ -17,6 +17,8 @@ test('the dashboard of the demo family', async ({ page, t, shot, signIn, languag
   await api.delete(`/children/${child.id}`);
   await api.post('/test/demo-family', { language }).expect(204);
   const [{ id: childId, nickname }] = (await api.get('/children')).body;
+  const paperStatus = async () => (await api.get(`/children/${childId}/papers`)).body[0].status;
+  await expect.poll(paperStatus, { timeout: 120_000 }).toBe('done');
   await page.goto('/app/parent');
   await passParentGate(page, t);
   await expect(shown(page, t('parent.minutesEachDay'))).toBeVisible();
