@@ -210,7 +210,7 @@ export const meetingSymmetry: MathsPoint = {
     faq(
       t`生活中什么是对称的？ | What things around me are symmetrical?`,
       '生活, around me',
-      t`蝴蝶、许多树叶、京剧脸谱和天安门城楼都是。 | Butterflies, many leaves, opera masks and old city gates are.`,
+      t`蝴蝶、许多树叶、京剧脸谱和古城门都是。 | Butterflies, many leaves, opera masks and old city gates are.`,
     ),
   ],
   explainBack: {
