@@ -38,7 +38,17 @@ export type MasteryLevel = (typeof MASTERY_LEVELS)[number];
 export const EVIDENCE_SOURCES = ['lesson', 'quiz', 'paper'] as const;
 export type EvidenceSource = (typeof EVIDENCE_SOURCES)[number];
 
-export const ERROR_TYPES = ['calculation', 'concept', 'method', 'misread', 'notation', 'unanswered'] as const;
+export const ERROR_TYPES = [
+  'calculation',
+  'concept',
+  'method',
+  'misread',
+  'notation',
+  'spelling',
+  'vocabulary',
+  'grammar',
+  'unanswered',
+] as const;
 export type ErrorType = (typeof ERROR_TYPES)[number];
 
 export const PAPER_STATUSES = ['uploading', 'queued', 'analysing', 'done', 'failed'] as const;

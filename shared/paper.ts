@@ -57,6 +57,8 @@ export interface MarkedQuestion extends Marking {
   /** The final written answer: "63", "1 3/4", "5……2", ">", "B", "√", "3;2", or "". A guess while the reading is in doubt. */
   answer: string;
   form: QuestionForm;
+  /** Left out for maths. */
+  subject?: 'english';
   /** The question with its working and answer. */
   box: PageBox;
   answerBox: PageBox;

@@ -43,8 +43,10 @@ function label(glyphs: DrawnGlyph[], left: number, top: number, wanted: Float32A
     const kind = classOf(character);
     const share = (GLYPH_CLASSES[kind] === WORD_GLYPH ? WORD_WEIGHT : 1) * Math.sqrt(9 / (reachX * reachY));
     for (let at = 0; at < nearest.length; at++) {
-      const [column, row] = [at % CELLS, Math.floor(at / CELLS)];
-      const [offsetX, offsetY] = [x - (column + 0.5) * GLYPH_CELL, y - (row + 0.5) * GLYPH_CELL];
+      const column = at % CELLS;
+      const row = (at - column) / CELLS;
+      const offsetX = x - (column + 0.5) * GLYPH_CELL;
+      const offsetY = y - (row + 0.5) * GLYPH_CELL;
       const distance = Math.max(Math.abs(offsetX) / reachX, Math.abs(offsetY) / reachY);
       if (distance >= (nearest[at] ?? 0)) continue;
       nearest[at] = distance;

@@ -10,7 +10,6 @@ import { deserialize, serialize } from 'node:v8';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { wobble } from '@/dev/papers/chance';
 import type { PenShape } from '@/dev/papers/pen-shapes';
-import { SESSION_OPTIONS } from '@/server/adapters/page-reader';
 import { around, boxAt, heightOf, middleY, widthOf } from '@/server/papers/reading/geometry';
 import { seededRandom } from '@/shared/random';
 import { exportModel } from './export';
@@ -28,9 +27,8 @@ const STEPS = 16_000;
 const PEAK_RATE = 0.012;
 const WARM_UP_STEPS = 100;
 const STEPS_PER_SAVE = 200;
-const STEPS_PER_PAGE = 4;
+const STEPS_PER_PAGE = 5;
 const PAGES_KEPT = { fewest: 60, most: 1500 };
-const PAGES_AHEAD = 4;
 const FOLDER = '.cache/spotter';
 
 function readRecordedDigits(file: string): (digit: string) => PenShape[] {
@@ -65,12 +63,9 @@ async function main([digitsFile]: string[]) {
   if (!digitsFile) throw new Error('Usage: tsx scripts/spotter/train.ts DIGITS.jsonl');
   const recorded = readRecordedDigits(digitsFile);
   const { model, shapes } = trainingStep();
-  const session = await InferenceSession.create(model, SESSION_OPTIONS);
+  const session = await InferenceSession.create(model, { intraOpNumThreads: 1, logSeverityLevel: 3 });
   const { step: done, layers } = startingPoint(shapes);
   const random = seededRandom(done);
-  const drawPage = () => drawTrainingPage(seededRandom(random.int(0, 2 ** 30)), recorded);
-  // Pages are drawn ahead, so that sharp's threads work while the network does.
-  const coming = Array.from({ length: PAGES_AHEAD }, drawPage);
   let pages: TrainingPage[] = [];
   let error = 0;
   mkdirSync(FOLDER, { recursive: true });
@@ -78,8 +73,7 @@ async function main([digitsFile]: string[]) {
   for (let step = done + 1; step <= STEPS; step++) {
     const due = Math.max(PAGES_KEPT.fewest - pages.length, Number(step % STEPS_PER_PAGE === 0));
     for (let page = 0; page < due; page++) {
-      coming.push(drawPage());
-      pages = [...(await Promise.all(coming.splice(0, 1))), ...pages.slice(0, PAGES_KEPT.most)];
+      pages = [await drawTrainingPage(random, recorded), ...pages.slice(0, PAGES_KEPT.most)];
     }
     const { image, wanted, weight } = cutTiles(random, pages);
     const rate = PEAK_RATE * Math.min(step / WARM_UP_STEPS, 1 - step / STEPS);

@@ -39,7 +39,7 @@ const DETECTOR_INPUT = [normalised(0.485, 0.229), normalised(0.456, 0.224), norm
 const RECOGNISER_INPUT = DETECTOR_INPUT.map(() => normalised(0.5, 0.5));
 const SPOTTER_INPUT = [channel(spotterInput)];
 
-export const SESSION_OPTIONS: InferenceSession.SessionOptions = {
+const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   intraOpNumThreads: 2,
   logSeverityLevel: 3,
   // A thread that spins while it waits would take a core from the API.

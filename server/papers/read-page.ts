@@ -1,12 +1,14 @@
 import type { LanguageModel } from '@/server/adapters/language-model';
 import type { PageReader } from '@/server/adapters/page-reader';
 import type { MarkedPage, QuestionForm } from '@/shared/paper';
+import { isEnglish, layOutEnglish } from './layout/english';
 import { layOut } from './layout/lay-out';
 import { inTurn } from './marking/evidence';
 import { atFirstGlance, markDraft } from './marking/mark-draft';
 import { workOutKey } from './marking/mark-question';
 import { askForKeys } from './marking/model-keys';
 import { copyPage, withSecondReader } from './marking/vision';
+import { readEnglishLines } from './reading/english-lines';
 import { readLines, UNREAD } from './reading/lines';
 import { openSheet } from './reading/sheet';
 
@@ -27,7 +29,7 @@ export async function readPage(bytes: Uint8Array, { reader, model, signal, grade
   const sheet = await openSheet(reader, bytes);
   if (!sheet) return { turn: 0, questions: [], lines: [] };
   const lines = await readLines(sheet);
-  const drafts = layOut(lines);
+  const drafts = isEnglish(lines) ? layOutEnglish(await readEnglishLines(sheet)) : layOut(lines);
 
   const keyless = drafts.filter(
     (draft) => FORMS_IN_WORDS.includes(draft.form) && !workOutKey(atFirstGlance(draft), grade),

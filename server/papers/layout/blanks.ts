@@ -3,7 +3,7 @@ import { around, grow, widthOf } from '@/server/papers/reading/geometry';
 import type { Glyph } from '@/server/papers/reading/glyphs';
 import { isWrittenByHand } from '@/server/papers/reading/lines';
 import { BLANK } from '@/shared/paper';
-import { filledBlank, type Blank, type Draft } from './draft';
+import { filledBlank, matching, type Blank, type Draft } from './draft';
 
 /** A blank, and the stretch of glyphs that it takes up with its brackets. */
 export interface PlacedBlank extends Blank {
@@ -43,6 +43,16 @@ export const writtenBlanks = (glyphs: Glyph[], pattern: RegExp) =>
       ? filledBlank(found)
       : null,
   );
+
+/** Each match of a pattern in which "#" is a handwritten letter or digit. Brackets are no part of the answer. */
+export function writtenRuns(glyphs: Glyph[], pattern: RegExp): PlacedBlank[] {
+  const masked = glyphs.map((glyph) =>
+    glyph.isHandwritten && /[\p{L}\d]/u.test(glyph.character) ? { ...glyph, character: '#' } : glyph,
+  );
+  return blanksAt(masked, pattern, ({ length }, start) =>
+    filledBlank(matching(glyphs.slice(start, start + length), /[^()]+/)),
+  );
+}
 
 /** Cuts the blanks out of a text. Of two that overlap, the one listed first counts. */
 export function withBlanks(glyphs: Glyph[], found: PlacedBlank[]): Pick<Draft, 'parts' | 'blanks'> {

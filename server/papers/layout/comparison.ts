@@ -11,8 +11,8 @@ export function comparison(line: Line): Draft | null {
   if (![left, right].every((side) => /^\(?\d/.test(side) && !/[○<=>]|\([\d./]*\)|[-+×÷]$/.test(side))) return null;
 
   const [after, inside] = [glyphs.slice(-right.length), glyphs.slice(left.length, -right.length)];
-  // An equals sign is the child's answer only if it is handwritten and what follows it is print.
-  if (sign[0] === '=' && (!isWrittenByHand(inside) || isWrittenByHand(after))) return null;
+  // Outside a ring, an equals sign is the child's answer only if it is handwritten and what follows it is print.
+  if (sign[0] === '=' && !inside[0]?.isRinged && (!isWrittenByHand(inside) || isWrittenByHand(after))) return null;
   if (/^[<>]$/.test(sign[0]) && !isWrittenByHand(inside) && glyphs.some(({ isHandwritten }) => isHandwritten))
     return null;
   const blanks = [

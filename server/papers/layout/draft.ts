@@ -14,6 +14,7 @@ export interface Blank {
 /** A question as it lies on the sheet, before it is marked. */
 export interface Draft {
   form: QuestionForm;
+  subject?: 'english';
   /** Its text: stretches of the sheet, and what stands for the blanks between them. */
   parts: (Glyph[] | string)[];
   blanks: Blank[];

@@ -1,7 +1,7 @@
 import { around } from '@/server/papers/reading/geometry';
-import { confidenceOf } from '@/server/papers/reading/glyphs';
+import { confidenceOf, type Glyph } from '@/server/papers/reading/glyphs';
 import type { Line } from '@/server/papers/reading/lines';
-import { mean, median } from '@/server/papers/reading/statistics';
+import { mean } from '@/server/papers/reading/statistics';
 import { choice, trueOrFalse } from './choice';
 import { columnSum, longDivision } from './column';
 import { comparison } from './comparison';
@@ -19,7 +19,7 @@ import { wordProblem } from './word-problem';
 /** Forms that take several lines come first, or their working would be read as sums of its own. */
 const SUM_FORMS = [columnSum, longDivision, equation, steps, comparison, missingNumber, oneLineSum];
 /** Below this mean confidence, a question is the grain of a desk or a blur. */
-const LEGIBLE = 0.7;
+const LEGIBLE = 0.58;
 const SHORTEST_SENTENCE = 5;
 
 function questionsInWords(paragraph: Paragraph, lines: NumberedLine[]): Draft[] {
@@ -39,7 +39,19 @@ function withoutExamples(drafts: Draft[]): Draft[] {
   const printed = answered.filter(({ lines }) =>
     lines.every(({ glyphs }) => glyphs.every(({ isHandwritten }) => !isHandwritten)),
   );
-  return printed.length > drafts.length / 3 ? drafts : drafts.filter((draft) => !printed.includes(draft));
+  // A neat hand passes for print, so a sum that stands in a column of others is kept.
+  const isListed = ({ form, lines }: Draft) =>
+    drafts.some(
+      (other) =>
+        other.form === form &&
+        !printed.includes(other) &&
+        Math.abs(around(other.lines).left - around(lines).left) < sizeOf(lines.flatMap(({ glyphs }) => glyphs)),
+    );
+  return printed.length > drafts.length / 3
+    ? drafts
+    : drafts.filter(
+        (draft) => !printed.includes(draft) || !['line', 'fraction', 'steps'].includes(draft.form) || isListed(draft),
+      );
 }
 
 /** Finds the questions of a maths paper among its lines. */
@@ -52,13 +64,21 @@ export function layOut(sheetLines: Line[]): Draft[] {
     if (draft) drafts.push(draft);
   };
 
+  let story: Glyph[] = [];
   for (const paragraph of findParagraphs(lines)) {
     const found = free.has(paragraph[0]) ? questionsInWords(paragraph, lines) : [];
-    found.forEach(take);
+    const [{ isNumbered, isPart }] = paragraph;
+    found.forEach((draft) => take(isPart && story.length > 0 ? { ...draft, parts: [story, ...draft.parts] } : draft));
+    // A story that asks nothing itself belongs to each of the numbered parts below it.
+    if ((isNumbered && !isPart) || isHeading(paragraph[0])) {
+      story =
+        isNumbered && found.length === 0 && /\d/.test(paragraph[0].text)
+          ? paragraph.flatMap(({ glyphs }) => glyphs)
+          : [];
+    }
     paragraph.filter(({ text }) => found.length > 0 || hasWords(text)).forEach((line) => free.delete(line));
   }
   for (const form of SUM_FORMS) for (const line of free) take(form(line, [...free]));
 
-  const placed = withoutExamples(drafts.filter(isLegible)).map((draft) => ({ ...around(draft.lines), draft }));
-  return inReadingOrder(placed, median(lines.map(({ glyphs }) => sizeOf(glyphs)))).map(({ draft }) => draft);
+  return inReadingOrder(withoutExamples(drafts.filter(isLegible)));
 }

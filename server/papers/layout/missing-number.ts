@@ -14,7 +14,10 @@ export function missingNumber(line: Line): Draft | null {
     ...bracketBlanks(glyphs, (inside) => !/.[-+×÷]./.test(spell(inside)) && !/\p{L}/u.test(spell(inside))),
     ...blanksAt(glyphs, /[○□]/g, emptyFrame),
   ];
-  if (framed.length === 0 && !hasUnits && isWrittenByHand(result)) return null;
+  const isAllByHand =
+    isWrittenByHand(glyphs.filter(({ character }) => /\d/.test(character))) &&
+    result.some(({ isHandwritten }) => isHandwritten);
+  if (framed.length === 0 && !hasUnits && (isAllByHand || isWrittenByHand(result))) return null;
 
   const emptyLine = (_: unknown, start: number) => {
     const [before, after] = [around(glyphs.slice(start - 1, start)), around(glyphs.slice(start, start + 1))];
@@ -28,6 +31,8 @@ export function missingNumber(line: Line): Draft | null {
     ...writtenBlanks(glyphs, /\d[\d./]*/g),
     ...blanksAt(glyphs, /(?<=[-+×÷])(?==)|(?<==)(?=\p{sc=Han})/gu, emptyLine),
   ];
+  // With no brackets, a sum whose every term looks handwritten was copied out by the child.
+  if (framed.length === 0 && !hasUnits && numbers.length > 1) return null;
   const blanks = numbers.length > 0 ? numbers : writtenBlanks(glyphs, /[-+×÷]/g);
   return blanks.length > 0
     ? { form: hasUnits ? 'convert' : 'missing', ...withBlanks(glyphs, blanks), working: [], lines: [line] }

@@ -1,28 +1,38 @@
 import { lineOf, type Line } from '@/server/papers/reading/lines';
-import { sizeOf } from './draft';
+import { matching, sizeOf } from './draft';
 
 /** "(3)", "3)", "③" and "3、"; and "3." where it can't be the start of a decimal. */
 const PLAIN_NUMBER =
-  /^(?:\(?\d{1,2}\)(?=[\d(□○x]|\p{sc=Han}{3}|[一把在])|[①-⑳]|\d{1,2}[、,](?=.)|\d{1,2}\.(?=[^\d.]|\d+\.\d))/u;
+  /^(?:[(.]*\d{1,2}\)+(?=[\d(□○x]|\p{sc=Han}{3}|[一把在])|[①-⑳]|\d{1,2}(?=\(\p{sc=Han}{2}|一个)|\d{1,2}[、,](?=.)|\d{1,2}\.(?=[^\d.]|\d+\.\d))/u;
+/** Workbooks label some questions: "(易错题)". */
+const TAG = /^\(\p{sc=Han}{2,8}\)(?![是的叫和])/u;
 const DOTTED_NUMBER = /^([1-9]\d?)\.(?=\d.*[^\d.])/;
-/** In digit heights. Some books leave a narrower space after a decimal point. */
-const SPACE_AFTER_NUMBER = 0.7;
+/** From a question's number to its first digit, in digit heights. Some books leave a space after a decimal point. */
+const SPACE_AFTER_NUMBER = { usual: 0.7, amongDecimals: 1.1 };
 
 export interface NumberedLine extends Line {
   /** It began with a question number, which has been taken off. */
   isNumbered: boolean;
+  /** The number was in brackets, as those of a question's parts are. */
+  isPart: boolean;
 }
 
-function isSpacedAt({ glyphs }: Line, length: number): boolean {
-  const [dot, next] = glyphs.slice(length - 1);
-  return Boolean(dot && next && next.left - dot.right > SPACE_AFTER_NUMBER * sizeOf(glyphs));
+/** The length of a number that a space sets off from its sum, whether or not its dot was seen. */
+function spacedNumber({ text, glyphs }: Line, space: number): number {
+  const digits = matching(glyphs, /^[1-9][\d.]*(?=[^\d.])/).filter(
+    ({ character, level }) => character !== '.' && !level,
+  );
+  const gaps = digits.slice(1).map((digit, at) => (digit.left - (digits[at]?.right ?? 0)) / sizeOf(glyphs));
+  const count = gaps.findIndex((gap) => gap > space && gaps.every((other) => other === gap || other < 0.6 * gap)) + 1;
+  return count === 0 || count > 2 ? 0 : count + Number(text[count] === '.');
 }
 
 /** "3.125×8" is question 3 if the page's lines run 2., 3., 4. with few repeats, or if a wide space follows the dot. */
 export function withoutNumbers(lines: Line[]): NumberedLine[] {
   const leading = lines.flatMap(({ text }) => /^\d{1,2}(?=[.、,].*[^\d.])/.exec(text)?.map(Number) ?? []);
   const dotted = lines.flatMap(({ text }) => /^\d{1,2}(?=\.\d.*[^\d.])/.exec(text)?.map(Number) ?? []);
-  const hasDecimals = lines.filter(({ text }) => /[-+×÷=]\d+\.\d/.test(text)).length > dotted.length / 3;
+  const hasDecimals = lines.filter(({ text }) => /^[^=]+[-+×÷=]\d+\.\d|^0\./.test(text)).length > dotted.length / 3;
+  const space = hasDecimals ? SPACE_AFTER_NUMBER.amongDecimals : SPACE_AFTER_NUMBER.usual;
   const isInRun = (number: number) => leading.includes(number - 1) || leading.includes(number + 1);
 
   return lines
@@ -30,11 +40,17 @@ export function withoutNumbers(lines: Line[]): NumberedLine[] {
       const [prefix = '', number] = DOTTED_NUMBER.exec(line.text) ?? [];
       const isSentence =
         /\p{sc=Han}{3}/u.test(line.text) && leading.filter((each) => each === Number(number)).length === 1;
-      const isNumber =
-        prefix && (isSpacedAt(line, prefix.length) || (isInRun(Number(number)) && (!hasDecimals || isSentence)));
+      const isNumber = prefix && isInRun(Number(number)) && (!hasDecimals || isSentence);
       const isDivision = /^\d+\)[\d.]+$/.test(line.text);
-      const length = isDivision ? 0 : (PLAIN_NUMBER.exec(line.text)?.[0].length ?? (isNumber ? prefix.length : 0));
-      return { ...lineOf(line.glyphs.slice(length)), isNumbered: length > 0 };
+      const length = isDivision
+        ? 0
+        : (PLAIN_NUMBER.exec(line.text)?.[0].length ?? (isNumber ? prefix.length : spacedNumber(line, space)));
+      const tag = length > 0 ? (TAG.exec(line.text.slice(length))?.[0] ?? '') : '';
+      return {
+        ...lineOf(line.glyphs.slice(length + tag.length)),
+        isNumbered: length > 0,
+        isPart: length > 0 && line.text.startsWith('('),
+      };
     })
     .filter(({ text }) => text);
 }

@@ -4,6 +4,7 @@ import { lineOf, UNREAD, type Line } from '@/server/papers/reading/lines';
 import { anyPhrase } from '@/shared/plain-text';
 import { UNIT_NAMES } from '@/shared/units';
 import { sizeOf } from './draft';
+import { mendSum } from './mend';
 
 const MATHS_WORDS = new RegExp(`${anyPhrase(UNIT_NAMES)}|[万亿余解]|\\(\\p{sc=Han}{1,2}\\)?$`, 'giu');
 
@@ -21,12 +22,7 @@ function startsAnother(before: Glyph[], rest: Glyph[], size: number): boolean {
   return gap > 1 || (last.isHandwritten && isPrint && gap > 0.3);
 }
 
-/** Specks at the ends of a sum read as dots and commas. */
-function trimmed(glyphs: Glyph[]): Glyph[] {
-  const isSolid = (glyph: Glyph) =>
-    !/[.,:…]/.test(glyph.character) && (glyph.character !== UNREAD || confidenceOf(glyph) > 0.8);
-  return glyphs.slice(Math.max(0, glyphs.findIndex(isSolid)), glyphs.findLastIndex(isSolid) + 1);
-}
+const isSmudge = (glyph: Glyph) => glyph.character === UNREAD && confidenceOf(glyph) < 0.8;
 
 /** Parts the sums that stand close together on one row. */
 export function splitSums(line: Line): Line[] {
@@ -38,8 +34,7 @@ export function splitSums(line: Line): Line[] {
     if (current && !startsAnother(current, line.glyphs.slice(index), size)) current.push(glyph);
     else sums.push([glyph]);
   });
-  return sums
-    .map(trimmed)
-    .filter(({ length }) => length > 0)
-    .map(lineOf);
+  return sums.map((glyphs) =>
+    mendSum(lineOf(glyphs.filter((glyph, at) => !isSmudge(glyph) || (at > 0 && at < glyphs.length - 1)))),
+  );
 }

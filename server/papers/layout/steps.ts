@@ -1,3 +1,4 @@
+import { joint } from '@/server/papers/reading/fractions';
 import { isWrittenByHand, type Line } from '@/server/papers/reading/lines';
 import { blankAfter, matching, RESULT, type Blank, type Draft } from './draft';
 import { linesBelow } from './neighbours';
@@ -15,15 +16,22 @@ export function resultOf({ text, glyphs }: Line): Blank {
   );
 }
 
+/** A small, quick equals sign is easily missed, or taken for a minus. */
+const withEquals = (line: Line) =>
+  line.text.startsWith('=') ? line.glyphs : [joint('=', line), ...matching(line.glyphs, /[^-].*/)];
+
 /** A sum, and below it lines that each begin with an equals sign. */
 export function steps(head: Line, lines: Line[]): Draft | null {
   if (!SUM.test(head.text)) return null;
-  const below = linesBelow(head, lines, ROW_REACH, ({ text }) => /^=.*\d/.test(text));
+  const isStep = ({ text }: Line) => /^=.*\d/.test(text);
+  const mayBeStep = ({ text, glyphs }: Line) =>
+    !/=./.test(head.text) && /^[\d(-][^=]*$/.test(text) && isWrittenByHand(glyphs);
+  const following = linesBelow(head, lines, ROW_REACH, (line) => isStep(line) || mayBeStep(line));
+  const end = following.findIndex((line, at) => !isStep(line) && /^=?[\d./ ]+$/.test(following[at - 1]?.text ?? ''));
+  const below = following.slice(0, end < 0 ? undefined : end);
   const last = below.at(-1);
-  if (!last) return null;
-  const working = [matching(head.glyphs, /=.+/), ...below.map(({ glyphs }) => glyphs)].filter(
-    ({ length }) => length > 0,
-  );
+  if (!last || !below.some(isStep)) return null;
+  const working = [matching(head.glyphs, /=.+/), ...below.map(withEquals)].filter(({ length }) => length > 0);
   return {
     form: 'steps',
     parts: [matching(head.glyphs, /^[^=]+/), '='],

@@ -4,7 +4,7 @@ import { markQuestion } from './mark-question';
 export interface Correction {
   text?: string;
   answer?: string;
-  /** The family's tick, from the teacher's marks. It can't overrule arithmetic. */
+  /** The family's tick, from the teacher's marks. It overrules a model or a word list, but not arithmetic. */
   mark?: 'right' | 'wrong';
 }
 
@@ -29,7 +29,7 @@ export function correctQuestion(question: MarkedQuestion, correction: Correction
   const marked = { ...read, ...markQuestion(read, grade) };
 
   const byArithmetic = markQuestion({ ...read, key: undefined, working: [] }, grade).mark;
-  if (!mark || mark === marked.mark || byArithmetic !== 'unsure') return marked;
+  if (!mark || mark === marked.mark || (byArithmetic !== 'unsure' && !question.subject)) return marked;
   return {
     ...marked,
     mark,

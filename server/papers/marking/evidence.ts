@@ -7,6 +7,14 @@ import { lookAgain, weigh } from '@/server/papers/reading/second-look';
 import type { Sheet } from '@/server/papers/reading/sheet';
 import type { QuestionForm } from '@/shared/paper';
 
+export interface AnswerEvidence {
+  best: string;
+  /** The expected answer if it may well be what is written, or else the best reading. */
+  nearestTo(expected?: string): string;
+  /** Whether the reading stands: it is the expected answer, or it is clear and the expected answer is far behind. */
+  rulesOutAllBut(expected?: string): boolean;
+}
+
 // All are objections: logs of how many times less likely a reader finds one text than its own favourite.
 /** The right answer is taken as written if it is no further than this behind the best reading. */
 const BENEFIT_OF_DOUBT = 2;
@@ -15,6 +23,15 @@ const AGREEMENT = 1.5;
 /** The right answer has to be this far behind before a child is told "wrong". */
 const RULED_OUT = 6;
 const SURE_GLYPH = 0.8;
+const SURE_SIGN = 0.88;
+const SURE_WORD = 0.95;
+
+const withOneLess = (text: string, kind: RegExp) =>
+  [...text.matchAll(kind)].map(({ index }) => text.slice(0, index) + text.slice(index + 1));
+
+/** Both readers can miss a faint digit, or take a speck for a point and a stray line for a 1. */
+const isSlipOfEye = (seen: string, expected: string) =>
+  seen !== '' && (withOneLess(expected, /./g).includes(seen) || withOneLess(seen, /\.|^1|1$/g).includes(expected));
 
 /** One at a time, since the models share two threads. */
 export async function inTurn<Item, Result>(items: Item[], work: (item: Item) => Promise<Result>): Promise<Result[]> {
@@ -33,10 +50,12 @@ export const tidyAnswer = (text: string) =>
 export async function checkText(sheet: Sheet, part: Glyph[] | string): Promise<{ best: string; isSure: boolean }> {
   if (typeof part === 'string') return { best: part, isSure: true };
   const text = spell(part);
-  if (/[\p{L}□…]/u.test(text) || !/\d/.test(text) || part.some(({ isRecognised }) => isRecognised)) {
+  const isPunctuation = ({ character }: Glyph) =>
+    /[,。、;?()]/.test(character) || (character === '.' && !/\d/.test(text));
+  if (/[\p{L}□…<>]/u.test(text) || !/\d/.test(text) || part.some(({ isRecognised }) => isRecognised)) {
     return {
       best: text,
-      isSure: part.every((glyph) => /[,。、;?()]/.test(glyph.character) || confidenceOf(glyph) > SURE_GLYPH),
+      isSure: part.every((glyph) => isPunctuation(glyph) || confidenceOf(glyph) > SURE_GLYPH),
     };
   }
   const { best, objections } = await lookAgain(sheet, part, grow(around(part), 0.1 * sizeOf(part)), ALPHABETS.sum);
@@ -52,14 +71,14 @@ function alphabetFor(form: QuestionForm, seen: string) {
 }
 
 /** A second look at what is written in a blank. */
-export async function checkAnswer(sheet: Sheet, { glyphs, room }: Blank, form: QuestionForm) {
+export async function checkAnswer(sheet: Sheet, { glyphs, room }: Blank, form: QuestionForm): Promise<AnswerEvidence> {
   const seen = spell(glyphs);
   const alphabet = alphabetFor(form, seen);
-  if (alphabet === ALPHABETS.number && /\p{sc=Han}/u.test(seen)) {
+  if (glyphs.some(({ isRinged }) => isRinged) || (alphabet === ALPHABETS.number && /\p{sc=Han}/u.test(seen))) {
     return {
       best: seen,
       nearestTo: () => seen,
-      rulesOutAllBut: () => glyphs.every((glyph) => confidenceOf(glyph) > 0.95),
+      rulesOutAllBut: () => glyphs.every((glyph) => confidenceOf(glyph) > (glyph.isRinged ? SURE_SIGN : SURE_WORD)),
     };
   }
   const reading = await lookAgain(sheet, glyphs, room, alphabet);
@@ -73,16 +92,16 @@ export async function checkAnswer(sheet: Sheet, { glyphs, room }: Blank, form: Q
   };
   const best = tidyAnswer(reading.best);
   const behind = (text: string) => weigh(objections(text)) - weigh(objections(best));
-  const nearestTo = (expected?: string) => (best && expected && behind(expected) < BENEFIT_OF_DOUBT ? expected : best);
+  const nearestTo = (expected?: string) =>
+    (best || seen) && expected && behind(expected) < BENEFIT_OF_DOUBT ? expected : best;
   return {
     best,
     nearestTo,
-    /** Whether the reading stands: it is the expected answer, or it is clear and the expected answer is far behind. */
     rulesOutAllBut(expected?: string) {
       if (expected && nearestTo(expected) === expected) return true;
       const { spotter, recogniser } = objections(best);
       const isAgreed = best === tidyAnswer(seen) && spotter < AGREEMENT && (recogniser < AGREEMENT || !best);
-      return isAgreed && (!expected || behind(expected) > RULED_OUT);
+      return isAgreed && (!expected || (behind(expected) > RULED_OUT && !isSlipOfEye(best, expected)));
     },
   };
 }

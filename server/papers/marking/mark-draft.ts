@@ -9,6 +9,8 @@ import { ANSWER_SEPARATOR, type MarkedQuestion, type PageBox } from '@/shared/pa
 import { asWritten } from './answers';
 import { checkAnswer, checkText, inTurn, tidyAnswer } from './evidence';
 import { markQuestion, workOutKey, type Outcome, type ReadQuestion } from './mark-question';
+import { otherReadings } from './other-readings';
+import { checkWord } from './word-evidence';
 
 interface Setting {
   grade?: number;
@@ -16,7 +18,11 @@ interface Setting {
 }
 
 /** A misreading seldom lands on the right answer, so a fairly clear one needs no second look. */
-const CLEAR_AT_A_GLANCE = 0.8;
+const CLEAR_AT_A_GLANCE = 0.6;
+/** Chances of another reading of the question, by which the answer is right: it is believed, or it casts doubt. */
+const OTHER_READING = { believed: 0.2, possible: 0.03 };
+/** What may be a question's number, and not the start of its sum. */
+const GLUED_NUMBERS = [/^[1-9]\.?(?=[1-9])/, /^[1-9]\d\.?(?=[1-9])/];
 const EDGE_OF_PHOTO = 0.004;
 const IN_DOUBT = { mark: 'unsure', doubt: 'reading', firstWrongLine: null } as const;
 
@@ -26,6 +32,7 @@ const placeOf = ({ glyphs, room }: Blank) => (glyphs.length > 0 ? around(glyphs)
 
 export const atFirstGlance = (draft: Draft): ReadQuestion => ({
   form: draft.form,
+  subject: draft.subject,
   text: textOf(draft),
   answer: draft.blanks.map(({ glyphs }) => tidyAnswer(spell(glyphs))).join(ANSWER_SEPARATOR),
   working: draft.working.map(spell),
@@ -34,25 +41,31 @@ export const atFirstGlance = (draft: Draft): ReadQuestion => ({
 /** "Wrong" and "blank" need both readers to be sure of everything that the mark rests on. */
 async function markCarefully(sheet: Sheet, draft: Draft, { grade, key }: Setting): Promise<ReadQuestion & Outcome> {
   const glance = atFirstGlance(draft);
-  const parts = await inTurn(draft.parts, (part) => checkText(sheet, part));
-  const steps = await inTurn(draft.working, (line) => checkText(sheet, line));
-  const answers = await inTurn(draft.blanks, (blank) => checkAnswer(sheet, blank, draft.form));
-
-  const markWith = (text: string) => {
-    const read = {
-      ...glance,
-      key,
-      text,
-      working: steps.map(({ best }) => best),
-      answer: answers.map(({ best }) => best).join(ANSWER_SEPARATOR),
-    };
-    const expected = (key ?? workOutKey(read, grade) ?? []).map(asWritten);
+  const answers = await inTurn(draft.blanks, (blank) =>
+    draft.subject && draft.form === 'fill' ? checkWord(sheet, blank) : checkAnswer(sheet, blank, draft.form),
+  );
+  const markWith = (text: string, working = glance.working) => {
+    const read = { ...glance, key, text, working, answer: answers.map(({ best }) => best).join(ANSWER_SEPARATOR) };
+    const expected = (key ?? workOutKey(read, grade) ?? workOutKey({ ...read, answer: '' }, grade) ?? []).map(
+      asWritten,
+    );
     const answer = answers.map((each, index) => each.nearestTo(expected[index])).join(ANSWER_SEPARATOR);
     return { expected, question: { ...read, answer, ...markQuestion({ ...read, answer }, grade) } };
   };
-  const { expected, question } = markWith(parts.map(({ best }) => best).join(''));
-  const rightOne = [question, markWith(glance.text).question].find(({ mark }) => mark === 'right');
-  if (rightOne || question.mark === 'unsure') return rightOne ?? question;
+  const rightAs = (texts: string[]) =>
+    texts.map((text) => markWith(text).question).find(({ mark }) => mark === 'right');
+  const asSeen = rightAs([glance.text, ...otherReadings(draft, OTHER_READING.believed)]);
+  if (asSeen) return asSeen;
+
+  const parts = await inTurn(draft.parts, (part) => checkText(sheet, part));
+  const steps = await inTurn(draft.working, (line) => checkText(sheet, line));
+  const { expected, question } = markWith(
+    parts.map(({ best }) => best).join(''),
+    steps.map(({ best }) => best),
+  );
+  if (question.mark === 'right' || question.mark === 'unsure') return question;
+  const withoutNumber = GLUED_NUMBERS.map((number) => question.text.replace(number, ''));
+  if (rightAs([...withoutNumber, ...otherReadings(draft, OTHER_READING.possible)])) return { ...question, ...IN_DOUBT };
 
   const { form, mark, firstWrongLine: wrongLine } = question;
   const isWrongLineSure =
@@ -68,16 +81,22 @@ async function markCarefully(sheet: Sheet, draft: Draft, { grade, key }: Setting
 export async function markDraft(sheet: Sheet, draft: Draft, setting: Setting): Promise<MarkedQuestion> {
   const glance = { ...atFirstGlance(draft), key: setting.key };
   const outcome = markQuestion(glance, setting.grade);
+  const isForFamily = outcome.doubt === 'key' && !outcome.expected && draft.form === 'word';
   const isClear = draft.blanks.every(({ glyphs }) => glyphs.every((glyph) => confidenceOf(glyph) > CLEAR_AT_A_GLANCE));
   const question =
-    outcome.mark === 'right' && isClear ? { ...glance, ...outcome } : await markCarefully(sheet, draft, setting);
+    (outcome.mark === 'right' && isClear) || isForFamily
+      ? { ...glance, ...outcome }
+      : await markCarefully(sheet, draft, setting);
 
+  const isGuess = draft.blanks.some(({ glyphs }) =>
+    glyphs.some((glyph) => glyph.isRinged && confidenceOf(glyph) < 0.5),
+  );
   const answerPlace = around(draft.blanks.map(placeOf));
   const place = around([...draft.lines, answerPlace]);
   const margin = sheet.digitHeight / 4;
   return {
     ...question,
-    ...(question.mark === 'wrong' && isCutOff(sheet.toPage(place)) && IN_DOUBT),
+    ...((isGuess || (question.mark === 'wrong' && isCutOff(sheet.toPage(place)))) && IN_DOUBT),
     text: question.text.replaceAll(UNREAD, '?'),
     answer: /^;*$/.test(question.answer) ? '' : question.answer.replaceAll(UNREAD, '?'),
     box: sheet.toPage(grow(place, margin)),

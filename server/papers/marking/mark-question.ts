@@ -4,10 +4,11 @@ import { markAnswer } from '@/shared/marking';
 import { ANSWER_SEPARATOR, type Doubt, type MarkedQuestion, type Marking } from '@/shared/paper';
 import { plainText } from '@/shared/plain-text';
 import { choiceKey, judgeKey } from './choice-keys';
+import { englishKey } from './english-keys';
 import { wordKey } from './word-keys';
 import { firstWrongLine } from './working';
 
-export type ReadQuestion = Pick<MarkedQuestion, 'text' | 'answer' | 'form' | 'working' | 'key'>;
+export type ReadQuestion = Pick<MarkedQuestion, 'text' | 'answer' | 'form' | 'subject' | 'working' | 'key'>;
 export type Outcome = Marking & Pick<MarkedQuestion, 'firstWrongLine'>;
 
 const UNIT_STEPS = [10, 60, 100, 1000, 10_000];
@@ -17,15 +18,20 @@ const answersOf = (answer: string) =>
     .split(ANSWER_SEPARATOR)
     .map((each) => each.trim());
 
+/** The text with "_" for each place to be filled. */
+export const withBlanksMarked = (text: string) =>
+  plainText(text)
+    .replace(/\( ?\)|[○◯]|_+|(?<!\d)□(?!\d)|(?<=[=≈])$|(?<=[是得])(?:多少|几)[?。.]?$/g, '_')
+    .replace(/(?<![\dA-Za-z]) (?![A-D]\.)| (?![\dA-Za-z])/g, '');
+
 /** The answer for each blank, where code can work it out from the text. */
 export function workOutKey(
-  { text, answer, form }: Pick<ReadQuestion, 'text' | 'answer' | 'form'>,
+  { text, answer, form, subject }: Omit<ReadQuestion, 'working'>,
   grade?: number,
 ): Answer[] | null {
-  const blanked = plainText(text)
-    .replace(/\( ?\)|[○◯]|_+|(?<!\d)□(?!\d)|(?<=[=≈])$|(?<=[是得])(?:多少|几)[?。.]?$/g, '_')
-    .replace(/(?<![\da-z]) | (?![\dA-Za-z])/g, '');
+  const blanked = withBlanksMarked(text);
   const asked = { text: exactValue(blanked) ? `${blanked}=_` : blanked, answers: answersOf(answer), grade };
+  if (subject === 'english') return englishKey(asked);
   if (form === 'choice') return choiceKey(asked);
   return form === 'judge' ? judgeKey(asked) : wordKey(asked);
 }

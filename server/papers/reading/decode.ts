@@ -45,17 +45,18 @@ export function restrict(frames: Frame[], alphabet: Alphabet): Frame[] {
 /** The log of the chance that the frames spell `text`, summed over every alignment (the CTC forward algorithm). */
 export function logChance(frames: Frame[], text: string): number {
   const states = ['', ...[...text].flatMap((character) => [character, ''])];
-  let paths: number[] = states.map((_, state) => Number(state === 0));
+  const paths = new Float64Array(states.length).fill(1, 0, 1);
   let logScale = 0;
   for (const frame of frames) {
-    const next = states.map((character, state) => {
-      const skipping = character === states[state - 2] ? 0 : (paths[state - 2] ?? 0);
-      const arriving = (paths[state] ?? 0) + (paths[state - 1] ?? 0) + skipping;
-      return arriving * Math.max(frame.get(character) ?? 0, FAINTEST_CHANCE);
-    });
-    const total = sum(next);
-    paths = next.map((chance) => chance / total);
+    let total = 0;
+    // From the last state back, so that each still finds the paths of the frame before.
+    for (let state = states.length - 1; state >= 0; state--) {
+      const skipping = state < 2 || states[state] === states[state - 2] ? 0 : (paths[state - 2] ?? 0);
+      const arriving = (paths[state] ?? 0) + (state > 0 ? (paths[state - 1] ?? 0) : 0) + skipping;
+      total += paths[state] = arriving * Math.max(frame.get(states[state] ?? '') ?? 0, FAINTEST_CHANCE);
+    }
+    for (let state = 0; state < states.length; state++) paths[state] = (paths[state] ?? 0) / total;
     logScale += Math.log(total);
   }
-  return logScale + Math.log(sum(paths.slice(-2)));
+  return logScale + Math.log(sum([...paths.slice(-2)]));
 }

@@ -1,7 +1,7 @@
 import type { Frame, GreyImage, PageReader } from '@/server/adapters/page-reader';
 import { GLYPH_CELL, GLYPH_CLASSES, GLYPH_MEASURES, GLYPH_SIZE } from '@/server/adapters/page-reader-glyphs';
-import { boxAt, grow, type Box } from './geometry';
-import { resize } from './image';
+import { boxAt, grow, heightOf, overlapX, overlapY, widthOf, type Box } from './geometry';
+import { crop, resize } from './image';
 import { darkestIn } from './ink';
 import { highest, sum } from './statistics';
 
@@ -15,6 +15,8 @@ export interface Glyph extends Box {
   darkness: number;
   /** Read by the recogniser, which places it only roughly, and not by the spotter. */
   isRecognised?: boolean;
+  /** It stands for a printed ring and what is in it. */
+  isRinged?: boolean;
   /** Its part in a stacked fraction. A joint is the bar, or the space after a whole number. */
   level?: 'above' | 'joint' | 'below';
 }
@@ -44,6 +46,12 @@ export const confidenceOf = ({ character, chances }: Glyph) => chances.get(chara
 const isSameGlyph = (a: Vote, b: Vote) =>
   Math.abs(a.x - b.x) < Math.max(3.5, 0.45 * Math.min(a.width, b.width)) &&
   Math.abs(a.y - b.y) < Math.max(5, 0.45 * Math.min(a.height, b.height));
+
+/** A large digit may be spotted twice, a little apart. */
+const isEcho = (a: Glyph, b: Glyph) =>
+  a.character === b.character &&
+  overlapX(a, b) > 0.5 * Math.min(widthOf(a), widthOf(b)) &&
+  overlapY(a, b) > 0.4 * Math.min(heightOf(a), heightOf(b));
 
 function groupVotes(votes: Vote[]): Vote[][] {
   const groups: [Vote, ...Vote[]][] = [];
@@ -79,7 +87,7 @@ export async function spotGlyphs(reader: PageReader, darkness: GreyImage, scale:
   }
 
   const [across, down] = [darkness.width / width, darkness.height / height];
-  return groupVotes(votes).map((group) => {
+  const glyphs = groupVotes(votes).map((group) => {
     const weightOf = ({ cell, presence }: Vote) =>
       presence ** 2 / (0.02 + measure('offsetX', cell) ** 2 + measure('offsetY', cell) ** 2);
     const weights = group.map(weightOf);
@@ -99,4 +107,17 @@ export async function spotGlyphs(reader: PageReader, darkness: GreyImage, scale:
       isHandwritten: average(({ cell }) => measure('handwritten', cell)) > 0.5,
     };
   });
+  return glyphs.filter((glyph, index) => glyphs.findIndex((other) => isEcho(glyph, other)) === index);
+}
+
+/** The same for a part of the picture. */
+export async function spotWithin(reader: PageReader, darkness: GreyImage, part: Box, scale: number): Promise<Glyph[]> {
+  const glyphs = await spotGlyphs(reader, crop(darkness, part), scale);
+  return glyphs.map((glyph) => ({
+    ...glyph,
+    left: glyph.left + part.left,
+    right: glyph.right + part.left,
+    top: glyph.top + part.top,
+    bottom: glyph.bottom + part.top,
+  }));
 }

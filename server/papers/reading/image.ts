@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import type { GreyImage } from '@/server/adapters/page-reader';
 import { LIMITS } from '@/shared/limits';
-import type { Point } from './geometry';
+import { heightOf, widthOf, type Box, type Point } from './geometry';
 import { clamp } from './statistics';
 
 export interface Photo {
@@ -58,25 +58,22 @@ export const placed = ({ origin, across, down }: Placement, { x, y }: Point): Po
   y: origin.y + x * across.y + y * down.y,
 });
 
-function shadeAt({ width, height, pixels }: GreyImage, atX: number, atY: number): number {
-  const x = clamp(atX - 0.5, 0, width - 1);
-  const y = clamp(atY - 0.5, 0, height - 1);
-  const column = Math.floor(x);
-  const row = Math.floor(y);
-  const at = row * width + column;
-  const upper = (pixels[at] ?? 0) * (1 - x + column) + (pixels[at + 1] ?? 0) * (x - column);
-  const lower = (pixels[at + width] ?? 0) * (1 - x + column) + (pixels[at + width + 1] ?? 0) * (x - column);
-  return upper * (1 - y + row) + lower * (y - row);
-}
-
 /** Cuts out a piece at any angle, slant and scale. Beyond the picture, its edge goes on. */
 export function cutOut(image: GreyImage, width: number, height: number, placement: Placement): GreyImage {
   const pixels = new Uint8Array(width * height);
-  const { across } = placement;
+  const { pixels: source, width: stride } = image;
+  const { x: stepX, y: stepY } = placement.across;
+  const [lastX, lastY] = [stride - 1.001, image.height - 1.001];
   for (let row = 0; row < height; row++) {
-    const { x, y } = placed(placement, { x: 0.5, y: row + 0.5 });
+    const { x: startX, y: startY } = placed(placement, { x: 0.5, y: row + 0.5 });
     for (let column = 0; column < width; column++) {
-      pixels[row * width + column] = Math.round(shadeAt(image, x + column * across.x, y + column * across.y));
+      const x = clamp(startX + column * stepX - 0.5, 0, lastX);
+      const y = clamp(startY + column * stepY - 0.5, 0, lastY);
+      const at = (y | 0) * stride + (x | 0);
+      const share = x - (x | 0);
+      const upper = (source[at] ?? 0) * (1 - share) + (source[at + 1] ?? 0) * share;
+      const lower = (source[at + stride] ?? 0) * (1 - share) + (source[at + stride + 1] ?? 0) * share;
+      pixels[row * width + column] = upper + (lower - upper) * (y - (y | 0)) + 0.5;
     }
   }
   return { width, height, pixels };
@@ -88,3 +85,10 @@ export function turnedAbout(middle: Point, angle: number, step: number, width: n
   const down = { x: -across.y, y: across.x };
   return { origin: placed({ origin: middle, across, down }, { x: -width / 2, y: -height / 2 }), across, down };
 }
+
+export const crop = (image: GreyImage, box: Box) =>
+  cutOut(image, Math.ceil(widthOf(box)), Math.ceil(heightOf(box)), {
+    origin: { x: Math.round(box.left), y: Math.round(box.top) },
+    across: { x: 1, y: 0 },
+    down: { x: 0, y: 1 },
+  });

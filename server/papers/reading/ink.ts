@@ -9,12 +9,16 @@ const REDNESS_OF_BLACK = 8;
 const RED_LIFT = 4;
 const CELLS_PER_LINE = 8;
 
-/** Gives each pixel the pick of its five-by-five neighbourhood. */
-function spread(image: GreyImage, pick: typeof Math.max): GreyImage {
-  let { pixels } = image;
+/** Gives each pixel the lightest (1) or the darkest (-1) shade of its five-by-five neighbourhood. */
+function spread(image: GreyImage, toward: 1 | -1): GreyImage {
+  const pixels = new Uint8Array(image.pixels);
   for (const step of [1, 1, image.width, image.width]) {
-    const source = pixels;
-    pixels = source.map((shade, at) => pick(shade, source[at - step] ?? shade, source[at + step] ?? shade));
+    const source = pixels.slice();
+    for (let at = step; at < source.length - step; at++) {
+      pixels[at] =
+        toward *
+        Math.max(toward * (source[at - step] ?? 0), toward * (source[at] ?? 0), toward * (source[at + step] ?? 0));
+    }
   }
   return { ...image, pixels };
 }
@@ -23,7 +27,7 @@ function spread(image: GreyImage, pick: typeof Math.max): GreyImage {
 async function barePaper(image: GreyImage, lineHeight: number): Promise<GreyImage> {
   const cell = Math.max(2, lineHeight / CELLS_PER_LINE);
   const cells = await resize(image, Math.ceil(image.width / cell), Math.ceil(image.height / cell), 'linear');
-  return resize(spread(spread(cells, Math.max), Math.min), image.width, image.height, 'linear');
+  return resize(spread(spread(cells, 1), -1), image.width, image.height, 'linear');
 }
 
 /** How much darker than its paper each pixel is, from 0 to 255. */

@@ -4,7 +4,7 @@ import type { TextArea } from './detect';
 import { cutOut, turnedAbout } from './image';
 import { highest, median, sum } from './statistics';
 
-const SAMPLED_LINES = 5;
+const SAMPLED_LINES = 4;
 /** The middle of a long line tells as much as the whole. */
 const SAMPLE_WIDTH = 6 * STRIP_HEIGHT;
 /** Upside-down text still yields characters, but few confident ones: a high power keeps only those. */
@@ -33,6 +33,8 @@ export async function readingDirection(reader: PageReader, image: GreyImage, are
     const axis = (quarter * Math.PI) / 2;
     const lines = bothWays.filter(({ angle }) => Math.cos(angle - axis) > Math.SQRT1_2);
     const tilts = lines.filter(({ isDirected }) => isDirected).map(({ angle }) => Math.asin(Math.sin(angle - axis)));
+    // A few upright strokes or a line in the margin are not worth reading.
+    if (quarter > 0 && tilts.length < areas.filter(({ isDirected }) => isDirected).length / 4) continue;
     const score = (await legibility(reader, image, lines)) * (quarter === 0 ? UPRIGHT_ADVANTAGE : 1);
     ways.push({ direction: axis + median(tilts), score });
   }

@@ -1,5 +1,5 @@
 import { WORD_GLYPH } from '@/server/adapters/page-reader-glyphs';
-import { decode, spell } from './decode';
+import { spell } from './decode';
 import type { Cluster } from './fractions';
 import { fuse } from './fuse';
 import {
@@ -11,45 +11,17 @@ import {
   middleX,
   overlapX,
   overlapY,
-  stretchOf,
   widthOf,
   type Box,
 } from './geometry';
 import { confidenceOf, type Glyph } from './glyphs';
-import { darkestIn } from './ink';
-import { look } from './look';
+import { readBox } from './read-box';
 import type { Sheet } from './sheet';
-import { mean, median, sum } from './statistics';
+import { sum } from './statistics';
 
 /** What only the recogniser can read: Chinese, English words, units and the ends of sentences. */
-const WORDS = /\p{sc=Han}+|[A-Za-z' ]*[a-wyz]{2}[A-Za-z' ]*|[mgtL](?![a-z\d])|[。;?!“”"°《》∠]/gu;
-const CHINESE = /\p{sc=Han}/u;
-const CLEAR_GLYPH = 0.85;
-
-async function recognise(sheet: Sheet, box: Box, spotted: Glyph[]): Promise<Glyph[]> {
-  // Some words are printed in red.
-  const frames = await look({ ...sheet, darkness: sheet.darknessWithRed }, box);
-  const size = Math.max(
-    0.5 * heightOf(box),
-    median(spotted.filter(({ character }) => character === WORD_GLYPH).map(heightOf)),
-  );
-  return decode(frames).map(({ character: seen, confidence, at }) => {
-    const character = /[…²³①-⑳]/.test(seen) ? seen : seen.normalize('NFKC').charAt(0);
-    const x = box.left + ((at + 0.5) * widthOf(box)) / frames.length;
-    const reach = size * (CHINESE.test(character) ? 0.5 : 0.25);
-    const place = grow(stretchOf(box, x - reach, x + reach), 0, (size - heightOf(box)) / 2);
-    const near = spotted.filter((glyph) => Math.abs(middleX(glyph) - x) < size * 0.7);
-    const isHandwritten = mean(near.map((glyph) => Number(glyph.isHandwritten))) > 0.5;
-    return {
-      ...place,
-      character,
-      chances: new Map([[character, confidence]]),
-      darkness: darkestIn(sheet.darkness, place),
-      isHandwritten,
-      isRecognised: true,
-    };
-  });
-}
+const WORDS = /\p{sc=Han}+|[A-Za-z' ]*[a-wyz]{2}[A-Za-z' ]*|[mgtL](?![a-z\d])|[。;?!“”"°《》∠①-⑳]/gu;
+const CLEAR_GLYPH = 0.8;
 
 const liesOn = (word: Box, glyph: Box) => middleX(glyph) > word.left && middleX(glyph) < word.right;
 
@@ -73,7 +45,13 @@ function wordsAmong(recognised: Glyph[], spotted: Glyph[]): Glyph[] {
 
 /** Keeps the recogniser's words, and reads each stretch between them with both readers. */
 function interleave(words: Glyph[], recognised: Glyph[], spotted: Glyph[]): Glyph[] {
-  const free = spotted.filter((glyph) => !words.some((word) => liesOn(word, glyph)));
+  const isStrokeOf = (word: Glyph, glyph: Glyph) =>
+    liesOn(word, glyph) ||
+    (liesOn(grow(word, 0.3 * heightOf(word), 0), glyph) &&
+      !/[()○□]/.test(glyph.character) &&
+      confidenceOf(glyph) < 0.95 &&
+      !recognised.some((other) => other.character === glyph.character && overlapX(other, glyph) > 0));
+  const free = spotted.filter((glyph) => !words.some((word) => isStrokeOf(word, glyph)));
   return [...words, undefined].flatMap((word, index) => {
     const before = words[index - 1];
     const isBetween = (box: Box) =>
@@ -82,24 +60,36 @@ function interleave(words: Glyph[], recognised: Glyph[], spotted: Glyph[]): Glyp
   });
 }
 
-const isPlain = (box: Box, glyphs: Glyph[]) =>
-  glyphs.every((glyph) => glyph.character !== WORD_GLYPH && confidenceOf(glyph) > CLEAR_GLYPH) &&
-  sum(glyphs.map(widthOf)) > 0.4 * (widthOf(box) - heightOf(box));
+/** The answer to a clear sum need not be clear yet: it gets a second look unless it is right. */
+function isPlain(box: Box, glyphs: Glyph[]): boolean {
+  const question = glyphs.slice(0, /^[\d.]+[-+×÷][\d.]+=(?=[\d.]+$)/.exec(spell(glyphs))?.[0].length);
+  const fillsBox = sum(glyphs.map(widthOf)) > 0.4 * (widthOf(box) - heightOf(box));
+  return fillsBox && question.every((glyph) => glyph.character !== WORD_GLYPH && confidenceOf(glyph) > CLEAR_GLYPH);
+}
+
+/** The boxes of close rows overlap. Of those on a glyph's own row, the first counts. */
+function lineThrough(glyph: Glyph, boxes: Box[]): Box | undefined {
+  const holding = boxes.filter((box) => holdsMiddleOf(box, glyph));
+  return holding.find((box) => holdsMiddleOf(grow(box, 0, -0.25 * heightOf(box)), glyph)) ?? holding[0];
+}
 
 /** Has the recogniser read each line that holds words, or that the spotter was not sure of. */
 export async function withRecogniser(sheet: Sheet, clusters: Cluster[]): Promise<Cluster[]> {
   const fractions = clusters.filter(({ length }) => length > 1);
-  const unread = new Set(clusters.filter(({ length }) => length === 1).flat());
-  const read: Glyph[] = [];
-  for (const box of sheet.textBoxes.toSorted((a, b) => widthOf(b) - widthOf(a))) {
-    const spotted = [...unread].filter((glyph) => holdsMiddleOf(box, glyph)).sort(byMiddle);
+  const single = clusters.filter(({ length }) => length === 1).flat();
+  const unread = new Set(single.filter(({ isRinged }) => !isRinged));
+  const read = single.filter(({ isRinged }) => isRinged);
+  const boxes = sheet.textBoxes.toSorted((a, b) => widthOf(b) - widthOf(a));
+  const boxOf = new Map(single.map((glyph) => [glyph, lineThrough(glyph, boxes)]));
+  for (const box of boxes) {
+    const spotted = [...unread].filter((glyph) => boxOf.get(glyph) === box).sort(byMiddle);
     if (spotted.length === 0 || isPlain(box, spotted) || heightOf(box) > 1.5 * widthOf(box)) continue;
 
     const stacked = fractions
       .map(around)
       .filter((fraction) => overlapY(fraction, box) > 0.3 * heightOf(box) && overlapX(fraction, box) > 0);
     const taken = [...read.filter((glyph) => holdsMiddleOf(box, glyph)), ...stacked];
-    const recognised = (await recognise(sheet, box, spotted)).filter(
+    const recognised = (await readBox(sheet, box, spotted)).filter(
       (glyph) => !taken.some((other) => liesOn(other, glyph)),
     );
     const words = wordsAmong(recognised, spotted);

@@ -2,11 +2,10 @@ import type { Frame } from '@/server/adapters/page-reader';
 import { GLYPH_SIZE } from '@/server/adapters/page-reader-glyphs';
 import { decode, logChance, restrict, spell, type Alphabet } from './decode';
 import { around, byMiddle, grow, heightOf, holdsMiddleOf, middleX, middleY, widthOf, type Box } from './geometry';
-import { SAME_PEN, spotGlyphs, type Glyph } from './glyphs';
-import { cutOut } from './image';
+import { SAME_PEN, spotWithin, type Glyph } from './glyphs';
 import { look } from './look';
 import type { Sheet } from './sheet';
-import { highest, mean, median } from './statistics';
+import { clamp, highest, mean, median } from './statistics';
 
 /** What two independent readers, each with several views, make of one stretch of writing. */
 export interface Reading {
@@ -28,22 +27,8 @@ const NOTHING: Frame = new Map([['', 1]]);
 
 const toFrames = (glyphs: Glyph[]) => glyphs.toSorted(byMiddle).flatMap(({ chances }) => [chances, NOTHING]);
 
-async function spotAgain({ reader, darkness }: Sheet, box: Box, scale: number): Promise<Glyph[]> {
-  const crop = grow(box, (3 * GLYPH_SIZE) / scale, (2 * GLYPH_SIZE) / scale);
-  const placement = { origin: { x: crop.left, y: crop.top }, across: { x: 1, y: 0 }, down: { x: 0, y: 1 } };
-  const glyphs = await spotGlyphs(
-    reader,
-    cutOut(darkness, Math.ceil(widthOf(crop)), Math.ceil(heightOf(crop)), placement),
-    scale,
-  );
-  return glyphs.map((glyph) => ({
-    ...glyph,
-    left: glyph.left + crop.left,
-    right: glyph.right + crop.left,
-    top: glyph.top + crop.top,
-    bottom: glyph.bottom + crop.top,
-  }));
-}
+const spotAgain = ({ reader, darkness }: Sheet, box: Box, scale: number) =>
+  spotWithin(reader, darkness, grow(box, (2.5 * GLYPH_SIZE) / scale, (1.75 * GLYPH_SIZE) / scale), scale);
 
 /** The band along which glyphs run, at their own slope. */
 function bandOf(glyphs: Glyph[]): Box {
@@ -89,9 +74,10 @@ function byLevel(glyphs: Glyph[]): Glyph[][] {
   return [0, ...starts].map((start, index) => glyphs.slice(start, starts[index]));
 }
 
-function objectionOf(views: Frame[][], text: string): number {
-  const margins = views.map((frames) => logChance(frames, spell(decode(frames))) - logChance(frames, text));
-  return mean(margins.map((margin) => Math.min(STRONGEST_OBJECTION, Math.max(0, margin))));
+function objector(views: Frame[][]): (text: string) => number {
+  const favourites = views.map((frames) => logChance(frames, spell(decode(frames))));
+  return (text) =>
+    mean(views.map((frames, at) => clamp((favourites[at] ?? 0) - logChance(frames, text), 0, STRONGEST_OBJECTION)));
 }
 
 /** Looks closely at some glyphs, and at the room around them in which one may have been missed. */
@@ -108,12 +94,10 @@ export async function lookAgain(sheet: Sheet, glyphs: Glyph[], room: Box, alphab
     joined('recogniser', RECOGNISER_VIEWS.length),
   ];
 
-  const objections = (text: string) => ({
-    spotter: objectionOf(spotter, text),
-    recogniser: objectionOf(recogniser, text),
-  });
+  const [bySpotter, byRecogniser] = [objector(spotter), objector(recogniser)];
+  const objections = (text: string) => ({ spotter: bySpotter(text), recogniser: byRecogniser(text) });
   const candidates = [...spotter, ...recogniser].map((frames) => spell(decode(frames)));
-  return { best: highest(candidates, (text) => -weigh(objections(text))) ?? '', objections };
+  return { best: highest(new Set(candidates), (text) => -weigh(objections(text))) ?? '', objections };
 }
 
 /** The recogniser often loses handwritten digits, so its word counts for less. */

@@ -1,10 +1,10 @@
 import type { GreyImage, PageReader } from '@/server/adapters/page-reader';
-import { GLYPH_SIZE } from '@/server/adapters/page-reader-glyphs';
 import type { TextArea } from './detect';
-import { heightOf, holdsMiddleOf, widthOf, type Box } from './geometry';
-import { confidenceOf, spotGlyphs, type Glyph } from './glyphs';
+import { heightOf, widthOf, type Box } from './geometry';
+import type { Glyph } from './glyphs';
 import { decodePhoto } from './image';
 import { placesIn, separateRed, shadesIn } from './ink';
+import { spotPage } from './spot-page';
 import { median, sum } from './statistics';
 import { straighten, type StraightPhoto } from './straighten';
 
@@ -22,17 +22,11 @@ export interface Sheet extends Pick<StraightPhoto, 'turn' | 'toPage'> {
   textBoxes: Box[];
 }
 
-/** Keeps memory and time in bounds on a dense double page. */
-const SPOTTING_PIXELS = 3_500_000;
 /** Steeper than this, in radians, an area is no line of the page. */
 const STEEPEST_LINE = 0.35;
 /** Red writing this many times longer than high is a question in red; ticks, scores and corrections are shorter. */
 const RED_QUESTION_LENGTH = 3.5;
 const DIGIT_SHARE_OF_LINE = 0.56;
-const PRINT_SHARE_OF_HANDWRITING = 0.8;
-const FAINTEST_SHARE_OF_PRINT = 0.2;
-/** The spotter looks again if the digits turn out this many times larger or smaller than was guessed. */
-const SIZE_TOLERANCE = 1.15;
 
 function toBox({ middle, length, thickness, angle }: TextArea): Box {
   const isLine = Math.abs(angle) < STEEPEST_LINE;
@@ -50,40 +44,20 @@ function restoreRedQuestions(darkness: GreyImage, withRed: GreyImage, boxes: Box
   }
 }
 
-const clearDigits = (glyphs: Glyph[]) =>
-  glyphs.filter((glyph) => /\d/.test(glyph.character) && confidenceOf(glyph) > 0.8);
-
-/** Digits just before a sign belong to the questions, and not to their numbers or their answers. */
-function digitHeightOf(glyphs: Glyph[]): number {
-  const signs = glyphs.filter((glyph) => /[-+×÷=]/.test(glyph.character) && confidenceOf(glyph) > 0.8);
-  const digits = clearDigits(glyphs);
-  const inSums = digits.filter((digit) =>
-    signs.some((sign) => holdsMiddleOf({ ...digit, right: digit.right + 1.5 * heightOf(digit) }, sign)),
-  );
-  const counted = inSums.length > 6 ? inSums : digits;
-  return median(counted.map((digit) => heightOf(digit) * (digit.isHandwritten ? PRINT_SHARE_OF_HANDWRITING : 1)));
-}
-
-async function spotAtBestSize(reader: PageReader, darkness: GreyImage, guess: number) {
-  const scaleFor = (height: number) =>
-    Math.min(GLYPH_SIZE / height, Math.sqrt(SPOTTING_PIXELS / darkness.pixels.length));
-  const first = await spotGlyphs(reader, darkness, scaleFor(guess));
-  const digitHeight = digitHeightOf(first) || guess;
-  const isNear = Math.abs(Math.log(scaleFor(digitHeight) / scaleFor(guess))) < Math.log(SIZE_TOLERANCE);
-  const glyphs = isNear ? first : await spotGlyphs(reader, darkness, scaleFor(digitHeight));
-  const faintest = FAINTEST_SHARE_OF_PRINT * median(clearDigits(glyphs).map((digit) => digit.darkness));
-  return { digitHeight, faintest, glyphs: glyphs.filter((glyph) => glyph.darkness > faintest) };
-}
-
 /** Null when the photo holds no text. */
 export async function openSheet(reader: PageReader, bytes: Uint8Array): Promise<Sheet | null> {
   const photo = await straighten(reader, await decodePhoto(bytes));
-  if (!photo) return null;
+  if (!photo?.textAreas.length) return null;
   const { lineHeight, turn, toPage } = photo;
   const textBoxes = photo.textAreas.map(toBox);
 
   const { withRed: darknessWithRed, withoutRed: darkness } = await separateRed(photo, lineHeight);
   restoreRedQuestions(darkness, darknessWithRed, textBoxes);
-  const spotted = await spotAtBestSize(reader, darkness, lineHeight * DIGIT_SHARE_OF_LINE);
+  const spotted = await spotPage(
+    reader,
+    darkness,
+    textBoxes,
+    Math.sqrt(lineHeight * median(textBoxes.map(heightOf))) * DIGIT_SHARE_OF_LINE,
+  );
   return { reader, turn, toPage, darkness, darknessWithRed, textBoxes, ...spotted };
 }

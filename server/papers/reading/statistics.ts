@@ -4,7 +4,7 @@ export const mean = (values: readonly number[]) => sum(values) / Math.max(1, val
 
 export const median = (values: readonly number[]) => values.toSorted((a, b) => a - b)[values.length >> 1] ?? 0;
 
-export const clamp = (value: number, low: number, high: number) => Math.min(high, Math.max(low, value));
+export const clamp = (value: number, low: number, high: number) => (value < low ? low : value > high ? high : value);
 
 export function highest<Item>(items: Iterable<Item>, score: (item: Item) => number): Item | undefined {
   let best: { item: Item; score: number } | undefined;

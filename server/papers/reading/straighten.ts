@@ -21,6 +21,7 @@ const DETECTED_LINE_HEIGHT = { least: 17, best: 24 };
 /** Keeps the detector's memory and time in bounds on a dense double page. */
 const DETECTION_PIXELS = 1_300_000;
 const LINE_HEIGHT = 36;
+const SQUAT = 2.8;
 /** Room around the detected text, in lines, for answers that the first look missed. */
 const MARGIN_LINES = 5;
 
@@ -47,6 +48,10 @@ function shareOf(page: Box, box: Box): PageBox {
   };
 }
 
+/** A squat area may be a sum of stacked fractions, which is two lines high. */
+const lineHeightOf = ({ length, thickness }: TextArea) =>
+  Math.min(length, thickness) * (Math.max(length / thickness, thickness / length) < SQUAT ? 0.65 : 1);
+
 function writtenPart(areas: TextArea[], direction: number, margin: number): Box {
   const boxes = areas.map((area) => grow(boxAt(turned(area.middle, -direction)), area.length / 2, area.thickness / 2));
   return grow(around(boxes), margin);
@@ -60,7 +65,7 @@ export async function straighten(reader: PageReader, photo: Photo): Promise<Stra
   if (areas.length === 0) return null;
 
   const direction = await readingDirection(reader, photo.grey, areas);
-  const thickness = median(areas.map((area) => Math.min(area.thickness, area.length)));
+  const thickness = median(areas.map(lineHeightOf));
   const part = within(writtenPart(areas, direction, MARGIN_LINES * thickness), turnedBox(whole, -direction));
   const scale = Math.min(LINE_HEIGHT / thickness, LONGEST_SIDE / Math.max(widthOf(part), heightOf(part)));
   const [width, height] = [Math.ceil(widthOf(part) * scale), Math.ceil(heightOf(part) * scale)];

@@ -1,0 +1,36 @@
+import type { Glyph } from '@/server/papers/reading/glyphs';
+import { lineOf, type Line } from '@/server/papers/reading/lines';
+
+/** Glyphs that make no sense where they stand in a sum, and what they must be. An empty string takes one out. */
+const MENDS: [place: RegExp, meant: string][] = [
+  [/^[.,:…、]+|[.,:…、]+$|(?<=\d\.)\.(?=\d)|(?<==[^=]*\d)[-+]$/g, ''],
+  [/(?<=[\d)])[xX](?=\d)/g, '×'],
+  [/(?<=\d),(?=\d+[-+×÷=])|(?<=^\d+):(?=\d+[-+×÷][^:]*$)/g, '.'],
+  [/(?<=^\d+)=(?=\d+=\d*$)/g, '-'],
+  [/(?<=[\d.])[DaoO](?![a-z])|[DaoO](?=\d)/g, '0'],
+  [/\((?=\d[^)]*$)|\[(?=\d[^\]]*$)/g, '1'],
+];
+
+/** A 2 written in one quick stroke. */
+const HASTY_TWO = /(?<==.*)>|>(?=.*=)/g;
+
+function replaced({ text, glyphs }: Line, place: RegExp, meant: string, applies: (glyph: Glyph) => boolean): Line {
+  const found = [...text.matchAll(place)]
+    .flatMap(({ index, 0: { length } }) => glyphs.slice(index, index + length))
+    .filter(applies);
+  return lineOf(
+    glyphs.flatMap((glyph) =>
+      found.includes(glyph) ? [...meant].map((character) => ({ ...glyph, character })) : glyph,
+    ),
+  );
+}
+
+/** A mended glyph keeps its low chance, so no answer is called wrong on its word alone. */
+export function mendSum(line: Line): Line {
+  const isPrintedBracket = ({ character, isHandwritten }: Glyph) => character === '(' && !isHandwritten;
+  const mended = MENDS.reduce(
+    (each, [place, meant]) => replaced(each, place, meant, (glyph) => !isPrintedBracket(glyph)),
+    line,
+  );
+  return replaced(mended, HASTY_TWO, '2', ({ isRinged }) => !isRinged);
+}
