@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { startApp } from '@/app/shell/start-app';
 import { localBilling } from './local-billing';
 import { DevPanel } from './panel/dev-panel';
+import { samplePapers } from './sample-papers';
 
 /** The API runs on the machine that serves the app. With no port of its own, it serves the app itself. */
 function devApiAddress() {
@@ -11,4 +12,4 @@ function devApiAddress() {
   return port ? `http://${host}:${port}` : '';
 }
 
-startApp({ apiAddress: devApiAddress(), billing: localBilling, Overlay: DevPanel });
+startApp({ apiAddress: devApiAddress(), billing: localBilling, samplePapers, Overlay: DevPanel });

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { apiUrl } from '@/lib/api/connection';
 import { useMakeClipMutation, useSpeechOptionsQuery } from '@/lib/api/speech';
 import { speaker } from '@/lib/audio/speaker';
-import { useChild } from './use-child';
+import { ChildContext } from './use-child';
 import { useAppSelector, useLanguage } from './use-store';
 
 const OPTIONS_FRESH_SECONDS = 600;
@@ -36,8 +36,8 @@ export const useIsVoiceOn = () => useAppSelector((state) => state.preferences.vo
 export function useReadToYoungChild() {
   const speak = useSpeak();
   const isVoiceOn = useIsVoiceOn();
-  const { grade } = useChild();
+  const child = useContext(ChildContext);
   return (text: string) => {
-    if (isVoiceOn && grade <= LAST_GRADE_READ_TO) speak(text);
+    if (isVoiceOn && child && child.grade <= LAST_GRADE_READ_TO) speak(text);
   };
 }

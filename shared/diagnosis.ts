@@ -1,5 +1,6 @@
 import type { ErrorCause, Remark, ReportPage } from './contracts/papers';
 import type { ErrorType, Subject } from './enums';
+import type { Item } from './item';
 import type { Bilingual } from './language';
 import type { Standing, Tally } from './mastery';
 import type { MarkedQuestion, PageTurn } from './paper';
@@ -21,6 +22,8 @@ export interface DiagnosedQuestion extends PlacedQuestion {
   errorType: ErrorType | null;
   misconceptionId: string | null;
   parting: Bilingual | null;
+  /** A wrong answer's question as it goes in the Mistake Book. Without a known right answer it could not be tried again. */
+  item: Omit<Item, 'knowledgePointId'> | null;
   canTick: boolean;
   canTeach: boolean;
 }

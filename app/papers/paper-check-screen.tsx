@@ -29,7 +29,9 @@ function SendFooter({ isPreparing, isSending, sentShare, send }: PaperCheck) {
   }
   return (
     <>
-      <Text variant="caption" color="muted" className="text-center">{t('papers.consent')}</Text>
+      <Text variant="caption" color="muted" className="text-center">
+        {t('papers.consent')}
+      </Text>
       <Button icon="auto-awesome" label={t('papers.check')} disabled={isPreparing} onPress={send} />
     </>
   );
@@ -52,7 +54,6 @@ export function PaperCheckScreen() {
       {hasPages ? (
         <>
           <ChosenPages {...check} />
-          <Tips />
           <UnsavedGuard />
         </>
       ) : (

@@ -9,7 +9,7 @@ import { MathsText } from '@/components/ui/maths-text';
 import { OptionGroup } from '@/components/ui/option-tile';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { Callout, ErrorCallout } from '@/components/ui/tinted';
+import { ErrorCallout } from '@/components/ui/tinted';
 import type { ReportQuestion } from '@/shared/contracts/papers';
 import { LIMITS } from '@/shared/limits';
 import { BLANK } from '@/shared/paper';
@@ -29,35 +29,49 @@ export function CorrectionForm({ question, startsWithText, onSaved }: Correction
   const [text, setText] = useState(question.text);
   const [answer, setAnswer] = useState(startsWithText ? question.answer : '');
   const [isEditingText, setIsEditingText] = useState(startsWithText);
-  const [sent, setSent] = useState<string>();
   const { entry } = question;
   const isReady = text.trim() !== '' && (answer.trim() !== '' || startsWithText);
-
-  function save(written: string) {
-    setSent(written);
-    void change(question, { text, answer: written }, onSaved);
-  }
+  const save = (written: string) => change(question, { text, answer: written }, onSaved);
 
   return (
     <>
       {isEditingText ? (
-        <TextField label={t('report.printedQuestion')} value={text} onChangeText={setText} maxLength={LIMITS.questionLength} multiline autoCorrect={false} autoCapitalize="none" />
+        <TextField
+          label={t('report.printedQuestion')}
+          value={text}
+          onChangeText={setText}
+          maxLength={LIMITS.questionLength}
+          multiline
+          autoCorrect={false}
+          autoCapitalize="none"
+        />
       ) : (
         <View className="-my-1 flex-row items-center justify-center">
-          <MathsText variant="label" className="shrink">{spacedSum(text)}</MathsText>
-          <IconButton icon="edit" color="primaryInk" label={t('report.misreadQuestion')} onPress={() => setIsEditingText(true)} />
+          <MathsText variant="label" className="shrink">
+            {spacedSum(text)}
+          </MathsText>
+          <IconButton
+            icon="edit"
+            color="primaryInk"
+            label={t('report.misreadQuestion')}
+            onPress={() => setIsEditingText(true)}
+          />
         </View>
       )}
       {text.split(BLANK).length > 2 && <Text color="muted">{t('report.severalBlanks')}</Text>}
       {Array.isArray(entry) ? (
-        <OptionGroup label={t('answer.yours')} options={entry.map((sign) => ({ value: sign, label: sign }))} value={answer} onChange={setAnswer} />
+        <OptionGroup
+          label={t('answer.yours')}
+          options={entry.map((sign) => ({ value: sign, label: sign }))}
+          value={answer}
+          onChange={setAnswer}
+        />
       ) : (
         <View className={entry.kind === 'keypad' ? 'pb-4' : undefined}>
           <AnswerEntry input={entry} value={answer} onChange={setAnswer} onSubmit={() => isReady && save(answer)} />
         </View>
       )}
       <ErrorCallout error={changeError} />
-      {sent === answer && !isChanging && !changeError && <Callout tone="warning" text={t('report.notAnAnswer')} />}
       <Button label={t('common.save')} disabled={!isReady} busy={isChanging} onPress={() => save(answer)} />
       <View className="-my-1 flex-row flex-wrap justify-center gap-x-2">
         <Chip label={t('report.leftBlank')} disabled={!text.trim()} onPress={() => save('')} />

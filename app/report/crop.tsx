@@ -8,7 +8,7 @@ import { useWidth } from './use-width';
 
 const TALLEST = 150;
 /** In points. Enlarged further, a photo only blurs. */
-const WIDEST_PAGE = 900;
+const WIDEST_PAGE = 1400;
 /** As a share of the page, since a stray stroke beside the box may be what makes the answer plain. */
 const MARGIN = 0.012;
 
@@ -20,14 +20,22 @@ export function Crop({ question: { page, box, text } }: { question: ReportQuesti
   const uri = photos[page - 1];
   const aspectRatio = report.pages[page - 1]?.aspectRatio ?? 1;
   const [left, top] = [Math.max(0, box.x - MARGIN), Math.max(0, box.y - MARGIN / 2)];
-  const [across, down] = [Math.min(1, box.x + box.width + MARGIN) - left, Math.min(1, box.y + box.height + MARGIN / 2) - top];
+  const [across, down] = [
+    Math.min(1, box.x + box.width + MARGIN) - left,
+    Math.min(1, box.y + box.height + MARGIN / 2) - top,
+  ];
   const width = Math.min(WIDEST_PAGE * Math.max(1, aspectRatio), room / across, (TALLEST / down) * aspectRatio);
   const height = width / aspectRatio;
   return (
     <View onLayout={onLayout} className="items-center">
       {uri ? (
         <View className="overflow-hidden rounded-tile" style={{ width: across * width, height: down * height }}>
-          <Image aria-label={t('report.question')} source={{ uri }} resizeMethod="scale" style={{ position: 'absolute', width, height, left: -left * width, top: -top * height }} />
+          <Image
+            aria-label={t('report.question')}
+            source={{ uri }}
+            resizeMethod="scale"
+            style={{ position: 'absolute', width, height, left: -left * width, top: -top * height }}
+          />
         </View>
       ) : (
         <MathsText variant="label">{spacedSum(text)}</MathsText>

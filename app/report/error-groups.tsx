@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import type { IconName } from '@/components/ui/icon';
@@ -13,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { IconTile, Pill } from '@/components/ui/tinted';
 import type { ErrorCause, ErrorGroup, ReportQuestion } from '@/shared/contracts/papers';
 import type { ErrorType } from '@/shared/enums';
+import { ShowMore } from './show-more';
 import { useReport } from './use-report';
 import { causeText, questionsOf } from './wording';
 import { Working, WrittenAnswer } from './written-answer';
@@ -36,7 +36,11 @@ function MissedQuestion({ question }: { question: ReportQuestion }) {
       <Tappable onPress={() => show(question)} className="justify-center gap-1 py-1.5">
         <WrittenAnswer question={question} />
         {question.firstWrongLine !== null && <Working question={question} />}
-        {question.parting && <MathsText variant="caption" color="muted">{question.parting}</MathsText>}
+        {question.parting && (
+          <MathsText variant="caption" color="muted">
+            {question.parting}
+          </MathsText>
+        )}
       </Tappable>
       {question.canTeach && (
         <View className="flex-row">
@@ -53,13 +57,16 @@ function Cause({ group, cause }: { group: ErrorGroup; cause: ErrorCause }) {
   const [count, setCount] = useState(SHOWN_AT_FIRST);
   return (
     <View className="gap-2">
-      <Text variant={cause.name ? 'label' : 'body'} color={cause.isHabit ? 'errorInk' : cause.name ? 'warningInk' : 'muted'}>
+      <Text
+        variant={cause.name ? 'label' : 'body'}
+        color={cause.isHabit ? 'errorInk' : cause.name ? 'warningInk' : 'muted'}
+      >
         {causeText(group, cause)}
       </Text>
-      {questions.slice(0, count).map((question) => <MissedQuestion key={question.id} question={question} />)}
-      {questions.length > count && (
-        <Button variant="quiet" label={t('report.showMore', { count: questions.length - count })} onPress={() => setCount(Infinity)} className="!py-0" />
-      )}
+      {questions.slice(0, count).map((question) => (
+        <MissedQuestion key={question.id} question={question} />
+      ))}
+      <ShowMore count={questions.length - count} onPress={() => setCount(Infinity)} />
     </View>
   );
 }
@@ -69,7 +76,8 @@ export function ErrorGroups({ groups }: { groups: ErrorGroup[] }) {
   return (
     <Section title={t('report.wentWrong')}>
       {groups.map((group) => {
-        const tone = group.type === 'unanswered' ? 'neutral' : group.causes.some(({ isHabit }) => isHabit) ? 'error' : 'warning';
+        const tone =
+          group.type === 'unanswered' ? 'neutral' : group.causes.some(({ isHabit }) => isHabit) ? 'error' : 'warning';
         return (
           <Card key={group.type} className="gap-3">
             <ListRow
@@ -77,7 +85,9 @@ export function ErrorGroups({ groups }: { groups: ErrorGroup[] }) {
               title={t(`report.errorTypes.${group.type}`)}
               trailing={<Pill tone={tone} label={String(group.questionTexts.length)} />}
             />
-            {group.causes.map((cause) => <Cause key={cause.misconceptionId} group={group} cause={cause} />)}
+            {group.causes.map((cause) => (
+              <Cause key={cause.misconceptionId} group={group} cause={cause} />
+            ))}
           </Card>
         );
       })}

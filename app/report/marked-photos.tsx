@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 import { Card, TappableCard } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
@@ -22,7 +21,13 @@ function Legend({ questions }: { questions: ReportQuestion[] }): ReactNode {
     const { length } = questions.filter((question) => question.mark === mark);
     return (
       length > 0 && (
-        <View key={mark} accessible role="img" aria-label={`${t(`report.marks.${mark}`)} ${length}`} className="flex-row items-center gap-1">
+        <View
+          key={mark}
+          accessible
+          role="img"
+          aria-label={`${t(`report.marks.${mark}`)} ${length}`}
+          className="flex-row items-center gap-1"
+        >
           <MarkBadge mark={mark} />
           <Text variant="tag">{length}</Text>
         </View>
@@ -39,16 +44,26 @@ function MarkedPhoto({ number, aspectRatio }: { number: number; aspectRatio: num
   const { zoom, gesture, style, canZoomIn, zoomIn, zoomOut } = useZoom(size.width, size.height);
   const uri = photos[number - 1];
   const questions = report.questions.filter(({ page }) => page === number);
-  const scale = Math.min(1 / zoom, ...questions.map(({ box }) => Math.max(0.45, (box.height * size.height) / BADGE_SIZE)));
+  const scale = Math.min(
+    1 / Math.round(zoom),
+    ...questions.map(({ box }) => Math.max(0.45, (box.height * size.height) / BADGE_SIZE)),
+  );
   return (
     <Card className="overflow-hidden !p-0">
       <GestureDetector gesture={gesture} touchAction={zoom > 1 ? 'none' : 'pan-y'}>
-        <View collapsable={false} onLayout={onLayout} className="overflow-hidden bg-neutralSoft" style={{ aspectRatio }}>
+        <View
+          collapsable={false}
+          onLayout={onLayout}
+          className="overflow-hidden bg-neutralSoft"
+          style={{ aspectRatio }}
+        >
           {uri && (
-            <Animated.View style={style}>
+            <View style={style}>
               <Image aria-label={t('report.photo', { number })} source={{ uri }} resizeMethod="scale" style={size} />
-              {questions.map((question) => <PhotoMark key={question.id} question={question} scale={scale} {...size} />)}
-            </Animated.View>
+              {questions.map((question) => (
+                <PhotoMark key={question.id} question={question} scale={scale} {...size} />
+              ))}
+            </View>
           )}
         </View>
       </GestureDetector>
@@ -56,8 +71,20 @@ function MarkedPhoto({ number, aspectRatio }: { number: number; aspectRatio: num
         <View className="flex-1 flex-row flex-wrap gap-x-3 gap-y-1 py-1">
           <Legend questions={questions} />
         </View>
-        <IconButton icon="zoom-out" color="primaryInk" label={t('report.zoomOut')} disabled={zoom === 1} onPress={zoomOut} />
-        <IconButton icon="zoom-in" color="primaryInk" label={t('report.zoomIn')} disabled={!canZoomIn} onPress={zoomIn} />
+        <IconButton
+          icon="zoom-out"
+          color="primaryInk"
+          label={t('report.zoomOut')}
+          disabled={zoom === 1}
+          onPress={zoomOut}
+        />
+        <IconButton
+          icon="zoom-in"
+          color="primaryInk"
+          label={t('report.zoomIn')}
+          disabled={!canZoomIn}
+          onPress={zoomIn}
+        />
       </View>
     </Card>
   );
@@ -72,14 +99,21 @@ export function MarkedPhotos() {
       {report.pages.length > 1 && (
         <View role="radiogroup" className="-my-1 flex-row flex-wrap gap-x-2">
           {report.pages.map((_, index) => (
-            <Chip key={index} label={t('papers.page', { number: index + 1 })} selected={index === shown} onPress={() => setShown(index)} />
+            <Chip
+              key={index}
+              label={t('papers.page', { number: index + 1 })}
+              selected={index === shown}
+              onPress={() => setShown(index)}
+            />
           ))}
         </View>
       )}
       {photos[shown] === null ? (
         <TappableCard onPress={reloadPhotos} className="flex-row items-center gap-3">
           <IconTile icon="hide-image" tone="neutral" />
-          <Text color="muted" className="flex-1">{t('report.noPhoto')}</Text>
+          <Text color="muted" className="flex-1">
+            {t('report.noPhoto')}
+          </Text>
         </TappableCard>
       ) : (
         <MarkedPhoto key={shown} number={shown + 1} aspectRatio={report.pages[shown]?.aspectRatio ?? 1} />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { PALETTES, TONES } from '@/constants/theme';
@@ -15,7 +16,7 @@ interface PhotoMarkProps {
   scale: number;
 }
 
-export function PhotoMark({ question, width, height, scale }: PhotoMarkProps) {
+export const PhotoMark = memo(function PhotoMark({ question, width, height, scale }: PhotoMarkProps) {
   const { t } = useTranslation();
   const { show } = useReport();
   const { text, mark, box } = question;
@@ -35,9 +36,16 @@ export function PhotoMark({ question, width, height, scale }: PhotoMarkProps) {
         borderColor: PALETTES.light[TONES[MARK_LOOKS[mark].tone].solid],
       }}
     >
-      <View className="absolute" style={{ top: -BADGE_SIZE / 2, right: -BADGE_SIZE / 2, transform: [{ scale }, { translateX: BADGE_SIZE / 4 }, { translateY: BADGE_SIZE / 4 }] }}>
+      <View
+        className="absolute"
+        style={{
+          top: -BADGE_SIZE / 2,
+          right: -BADGE_SIZE / 2,
+          transform: [{ scale }, { translateX: BADGE_SIZE / 2.5 }, { translateY: BADGE_SIZE / 4 }],
+        }}
+      >
         <MarkBadge mark={mark} />
       </View>
     </Pressable>
   );
-}
+});

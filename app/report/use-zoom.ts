@@ -1,48 +1,54 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { clamp } from '@/shared/figures/scene';
 
 const MOST_ZOOM = 4;
 const STEP = 2;
 
+/** Places are measured from the frame's centre, in shares of its sides. */
+const WHOLE = { scale: 1, x: 0, y: 0 };
+type Framing = typeof WHOLE;
+
+function inFrame({ scale, x, y }: Framing): Framing {
+  const slack = (scale - 1) / 2;
+  return { scale, x: clamp(x, -slack, slack), y: clamp(y, -slack, slack) };
+}
+
+const scaledBy =
+  (factor: number, stillX = 0, stillY = 0) =>
+  (before: Framing) => {
+    const scale = clamp(before.scale * factor, 1, MOST_ZOOM);
+    const growth = scale / before.scale;
+    return inFrame({ scale, x: stillX + (before.x - stillX) * growth, y: stillY + (before.y - stillY) * growth });
+  };
+
 /** Pinching, dragging and stepwise zoom for something that fills a frame of this size. */
 export function useZoom(width: number, height: number) {
-  const view = useSharedValue({ scale: 1, x: 0, y: 0 });
-  const [zoom, setZoom] = useState(1);
+  const [{ scale, x, y }, setFraming] = useState(WHOLE);
+  const isZoomed = scale > 1;
 
-  function moveTo(scale: number, x: number, y: number) {
-    'worklet';
-    const slack = (scale - 1) / 2;
-    view.set({ scale, x: clamp(x, -slack * width, slack * width), y: clamp(y, -slack * height, slack * height) });
-  }
-
-  /** The point that stays still is measured from the frame's centre. */
-  function scaleBy(factor: number, stillX: number, stillY: number) {
-    'worklet';
-    const { scale, x, y } = view.get();
-    const next = clamp(scale * factor, 1, MOST_ZOOM);
-    moveTo(next, stillX + ((x - stillX) * next) / scale, stillY + ((y - stillY) * next) / scale);
-    return next;
-  }
-
-  const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange, focalX, focalY }) => scaleBy(scaleChange, focalX - width / 2, focalY - height / 2))
-    .onEnd(() => scheduleOnRN(setZoom, view.get().scale));
-  // Until it is zoomed, a drag scrolls the page.
-  const drag = Gesture.Pan()
-    .enabled(zoom > 1)
-    .onChange(({ changeX, changeY }) => moveTo(view.get().scale, view.get().x + changeX, view.get().y + changeY));
+  const gesture = useMemo(() => {
+    const pinch = Gesture.Pinch()
+      .runOnJS(true)
+      .onChange(({ scaleChange, focalX, focalY }) =>
+        setFraming(scaledBy(scaleChange, focalX / width - 0.5, focalY / height - 0.5)),
+      );
+    // Until it is zoomed, a drag scrolls the page.
+    const drag = Gesture.Pan()
+      .runOnJS(true)
+      .enabled(isZoomed)
+      .onChange(({ changeX, changeY }) =>
+        setFraming((before) => inFrame({ ...before, x: before.x + changeX / width, y: before.y + changeY / height })),
+      );
+    return Gesture.Simultaneous(pinch, drag);
+  }, [width, height, isZoomed]);
 
   return {
-    zoom,
-    gesture: Gesture.Simultaneous(pinch, drag),
-    style: useAnimatedStyle(() => {
-      const { scale, x, y } = view.get();
-      return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-    }),
-    canZoomIn: zoom < MOST_ZOOM,
-    zoomIn: () => setZoom(scaleBy(STEP, 0, 0)),
-    zoomOut: () => setZoom(scaleBy(1 / STEP, 0, 0)),
+    zoom: scale,
+    gesture,
+    style: { transform: [{ translateX: x * width }, { translateY: y * height }, { scale }] },
+    canZoomIn: scale < MOST_ZOOM,
+    zoomIn: () => setFraming(scaledBy(STEP)),
+    zoomOut: () => setFraming(scaledBy(1 / STEP)),
   };
 }

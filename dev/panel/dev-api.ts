@@ -9,6 +9,7 @@ export const devApi = api.injectEndpoints({
       transformResponse: (outbox: SentMessage[]) => outbox.pop() ?? null,
     }),
     steerModel: build.mutation<void, string>({ query: (behaviour) => post('/dev/model', { behaviour }) }),
+    steerReader: build.mutation<void, string>({ query: (outcome) => post('/dev/paper-reader', { pages: [outcome] }) }),
     steerTranscriber: build.mutation<void, { text: string } | { fails: true }>({
       query: (next) => post('/dev/transcriber', next),
     }),

@@ -10,11 +10,13 @@ import { SUBSCRIPTION_STATUSES } from '@/shared/enums';
 import { devApi } from './dev-api';
 
 const MODEL_FAULTS = { blocked: 'Blocked reply', timeout: 'Time-out', refusal: 'Refusal', misbehave: 'Misbehaves' };
+const READER_FAULTS = { unreadable: 'Unreadable', timeout: 'Times out' };
 const ROW = 'flex-row flex-wrap gap-x-2';
 
 export function Switches({ onDone }: { onDone: () => void }) {
   const [heard, setHeard] = useState('');
   const [steerModel] = devApi.useSteerModelMutation();
+  const [steerReader] = devApi.useSteerReaderMutation();
   const [steerTranscriber] = devApi.useSteerTranscriberMutation();
   const [switchSubscription] = devApi.useSwitchSubscriptionMutation();
   const current = useAccountQuery().data?.subscriptionStatus;
@@ -41,6 +43,13 @@ export function Switches({ onDone }: { onDone: () => void }) {
         <View className={ROW}>
           {Object.entries(MODEL_FAULTS).map(([behaviour, label]) => (
             <Chip key={behaviour} label={label} onPress={() => report(steerModel(behaviour))} />
+          ))}
+        </View>
+      </Section>
+      <Section title="The next paper">
+        <View className={ROW}>
+          {Object.entries(READER_FAULTS).map(([outcome, label]) => (
+            <Chip key={outcome} label={label} onPress={() => report(steerReader(outcome))} />
           ))}
         </View>
       </Section>

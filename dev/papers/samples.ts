@@ -1,11 +1,10 @@
-import path from 'node:path';
 import type { Grade } from '@/shared/enums';
 import { say, type Bilingual } from '@/shared/language';
 
 export type SampleId = 'carries' | 'fractions' | 'unit-test' | 'english';
 
 /** `npx tsx dev/papers/draw-samples.ts` makes the photos. */
-export const samplePhoto = (id: SampleId) => path.resolve('dev/papers/photos', `${id}.jpg`);
+export const samplePhoto = (id: SampleId) => `dev/papers/photos/${id}.jpg`;
 
 const sample = (id: SampleId, grade: Grade, title: Bilingual) => ({ id, grade, title, file: samplePhoto(id) });
 

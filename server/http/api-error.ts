@@ -7,6 +7,7 @@ export const STATUSES: Record<ErrorCode, number> = {
   unknownActivationCode: 400,
   notAPhoto: 400,
   brokenPhoto: 400,
+  notAnAnswer: 400,
   signedOut: 401,
   wrongCode: 401,
   wrongPassword: 401,

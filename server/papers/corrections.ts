@@ -1,6 +1,6 @@
 import type { PaperUpload } from '@/drizzle/schema/papers';
 import type { Database } from '@/server/database/connection';
-import { found } from '@/server/http/api-error';
+import { ApiError, found } from '@/server/http/api-error';
 import type { QuestionCorrection } from '@/shared/contracts/papers';
 import type { DiagnosedQuestion } from '@/shared/diagnosis';
 import { correctQuestion } from './marking/correct';
@@ -9,7 +9,10 @@ import { diagnoseQuestion } from './report/diagnose-question';
 import { saveReport } from './save-report';
 
 export const questionIn = (questions: DiagnosedQuestion[], questionId: string) =>
-  found(questions.find(({ id }) => id === questionId), 'question');
+  found(
+    questions.find(({ id }) => id === questionId),
+    'question',
+  );
 
 function replaceQuestion(
   db: Database,
@@ -25,9 +28,21 @@ function replaceQuestion(
   });
 }
 
-export const applyCorrection = (db: Database, upload: PaperUpload, questionId: string, correction: QuestionCorrection) =>
+export const applyCorrection = (
+  db: Database,
+  upload: PaperUpload,
+  questionId: string,
+  correction: QuestionCorrection,
+) =>
   replaceQuestion(db, upload, questionId, (question) => {
-    const corrected = diagnoseQuestion({ ...question, ...correctQuestion(question, correction, upload.grade) }, upload.grade);
+    const corrected = diagnoseQuestion(
+      { ...question, ...correctQuestion(question, correction, upload.grade) },
+      upload.grade,
+    );
+    // Without the family's word for it, a guess at the answer would be marked as if it were certain.
+    if (corrected.doubt === 'reading' || (question.doubt === 'reading' && correction.answer === undefined)) {
+      throw new ApiError('notAnAnswer', 'Give just the answer, as it is written on the paper.');
+    }
     // The model's pick of a point holds for as long as the question's words do.
     const picked = corrected.text === question.text ? question.knowledgePointId : null;
     return [{ ...corrected, knowledgePointId: corrected.knowledgePointId ?? picked }];

@@ -27,11 +27,15 @@ export async function saveReport(
   await putReport(transaction, { ...diagnosis, pages, questions, uploadId: upload.id, childId: upload.childId });
 
   const sitting = sittingOf(upload, diagnosis.subject);
-  const { findings, mistakes } = recordsOf(questions, upload.grade);
+  const { findings, mistakes } = recordsOf(questions);
   // A correction leaves the other questions' entries as they are, with whatever reviews they have had since.
   const isAffected = ([questionId]: [string, unknown]) => !changedQuestionId || questionId === changedQuestionId;
   const kept = [...mistakes].filter((entry) => !isAffected(entry)).map(([, { item }]) => item.id);
   await replaceEvidence(transaction, sitting, findings);
   await withdrawMistakes(transaction, sitting, kept);
-  await addMistakes(transaction, sitting, [...mistakes].filter(isAffected).map(([, mistake]) => mistake));
+  await addMistakes(
+    transaction,
+    sitting,
+    [...mistakes].filter(isAffected).map(([, mistake]) => mistake),
+  );
 }

@@ -6,6 +6,7 @@ export const ErrorCode = z.enum([
   'notAPhoto',
   'brokenPhoto',
   'tooManyPixels',
+  'notAnAnswer',
   'notFound',
   'signedOut',
   'tooManyRequests',

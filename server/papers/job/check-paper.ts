@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { PaperUpload } from '@/drizzle/schema/papers';
 import type { PaperReader } from '@/server/adapters/paper-reader';
 import { aspectRatioOf } from '@/server/papers/photos';
@@ -28,7 +29,9 @@ export async function checkPaper(
   const { pages, questions: marked, failure } = collate(read);
   if (failure) return void (await advance(db, upload, 'failed', failure));
 
-  const diagnosed = marked.map((question) => diagnoseQuestion(question, grade));
+  const diagnosed = [];
+  // Requests are served between one question and the next.
+  for (const question of marked) diagnosed.push(await setImmediate(diagnoseQuestion(question, grade)));
   const questions = await withPickedPoints(model, diagnosed, grade, AbortSignal.timeout(PICKING_TIME));
   await db.transaction(async (transaction) => {
     if (await advance(transaction, upload, 'done')) await saveReport(transaction, upload, { pages, questions });

@@ -19,6 +19,8 @@ const COMPETENCIES: Record<Competency, Bilingual> = {
   creativity: say('创新意识', 'Finding new ways'),
 };
 
+const MOST_ABILITIES = 4;
+
 const VOCABULARY = say('词汇', 'Vocabulary');
 const GRAMMAR = say('语法', 'Grammar');
 
@@ -27,9 +29,10 @@ const abilitiesFor = (pointId: string): Bilingual[] =>
     pointId.startsWith('english-grammar') ? GRAMMAR : VOCABULARY,
   ];
 
-/** Only those that this paper tested, the strongest first. */
+/** Those that this paper tested most, the strongest first. */
 export const abilitiesOf = (questions: DiagnosedQuestion[]): Diagnosis['abilities'] =>
   groupedBy(questions, ({ knowledgePointId }) => known(knowledgePointId).flatMap(abilitiesFor))
     .map(([name, asked]) => ({ name, ...tallyOf(asked) }))
     .filter(({ total }) => total > 0)
+    .slice(0, MOST_ABILITIES)
     .sort((a, b) => shareOf(b) - shareOf(a));

@@ -1,10 +1,11 @@
 import { findKnowledgePoint } from '@/content/catalogue';
 import { classify } from '@/content/maths/classify';
+import { itemOf } from '@/content/maths/draw';
 import { likelyErrorType } from '@/server/mistakes/cause';
 import { correctQuestion } from '@/server/papers/marking/correct';
 import type { DiagnosedQuestion, PlacedQuestion } from '@/shared/diagnosis';
 import type { ErrorType } from '@/shared/enums';
-import { problemOn } from './question-item';
+import { plainItem, problemOn } from './question-item';
 
 type Fault = Pick<DiagnosedQuestion, 'errorType' | 'misconceptionId' | 'parting'>;
 
@@ -31,13 +32,15 @@ function faultIn(question: PlacedQuestion, grade: number): Fault {
 
 export function diagnoseQuestion(question: PlacedQuestion, grade: number): DiagnosedQuestion {
   const { knowledgePointId, focus } = classify(question.text, question.answer, grade);
+  const problem = problemOn(question, grade);
   const ticked = (mark: 'right' | 'wrong') => correctQuestion(question, { mark }, grade).mark;
   return {
     ...question,
     ...faultIn(question, grade),
     knowledgePointId: findKnowledgePoint(knowledgePointId ?? '')?.id ?? null,
     focus,
+    item: problem ? itemOf(problem) : plainItem(question, grade),
     canTick: ticked('right') !== ticked('wrong'),
-    canTeach: problemOn(question, grade) !== null,
+    canTeach: problem !== null,
   };
 }

@@ -1,17 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
-import { itemOf } from '@/content/maths/draw';
 import { problemFromQuestion } from '@/content/maths/problem-from-question';
 import { plainHash } from '@/server/hashing';
 import { asWritten } from '@/server/papers/marking/answers';
 import { workOutKey } from '@/server/papers/marking/mark-question';
 import type { Answer } from '@/shared/answer';
 import type { DiagnosedQuestion } from '@/shared/diagnosis';
-import type { Item, Problem } from '@/shared/item';
+import type { Problem } from '@/shared/item';
 import { say, type Bilingual } from '@/shared/language';
 import { markAnswer, showAnswer } from '@/shared/marking';
 import { BLANK, type MarkedQuestion } from '@/shared/paper';
-
-const UNKNOWN_POINT = 'unknown';
 
 /** A wrongly answered question as the tutor would teach it, provided that the tutor comes to the paper's own answer. */
 export function problemOn({ text, mark, expected }: MarkedQuestion, grade: number): Problem | null {
@@ -20,7 +17,8 @@ export function problemOn({ text, mark, expected }: MarkedQuestion, grade: numbe
   return problem && markAnswer(expected, showAnswer(problem.answer, 'zh')).verdict === 'right' ? problem : null;
 }
 
-export const keyOf = (question: MarkedQuestion, grade: number): Answer[] => question.key ?? workOutKey(question, grade) ?? [];
+export const keyOf = (question: MarkedQuestion, grade: number): Answer[] =>
+  question.key ?? workOutKey(question, grade) ?? [];
 
 /** An item has one answer, so of several blanks or parts only the one that was missed is asked again. */
 function askingOneThing({ text, expected }: MarkedQuestion, key: Answer[]): Bilingual {
@@ -32,16 +30,13 @@ function askingOneThing({ text, expected }: MarkedQuestion, key: Answer[]): Bili
   return say(filled, filled);
 }
 
-/** A wrongly answered question for the Mistake Book. Without a known right answer it could not be tried again. */
-export function itemOn(question: DiagnosedQuestion, grade: number): Item | null {
-  const { mark, expected, knowledgePointId } = question;
+/** A wrongly answered question that the tutor has no working for, in its own words. */
+export function plainItem(question: MarkedQuestion, grade: number): DiagnosedQuestion['item'] {
+  const { mark, expected } = question;
   if (mark !== 'wrong' || !expected) return null;
-  const problem = problemOn(question, grade);
-  if (problem) return itemOf(problem);
   const prompt = askingOneThing(question, keyOf(question, grade));
   return {
-    id: plainHash(prompt.zh),
-    knowledgePointId: knowledgePointId ?? UNKNOWN_POINT,
+    id: plainHash(`${prompt.zh} ${showAnswer(expected, 'zh')}`),
     type: expected.kind === 'choice' ? 'choice' : 'fill',
     prompt,
     answer: expected,

@@ -2,22 +2,30 @@ import type { Finding } from '@/server/evidence/queries';
 import type { Mistake } from '@/server/mistakes/queries';
 import type { DiagnosedQuestion } from '@/shared/diagnosis';
 import { say } from '@/shared/language';
-import { itemOn } from './question-item';
+
+const UNKNOWN_POINT = 'unknown';
 
 /** What a paper adds to the child's evidence and, by question id, to the Mistake Book. An unsure answer adds nothing. */
-export function recordsOf(questions: DiagnosedQuestion[], grade: number) {
+export function recordsOf(questions: DiagnosedQuestion[]) {
   const findings = new Map<string, Finding>();
   const mistakes = new Map<string, Mistake>();
   for (const question of questions.filter(({ mark }) => mark !== 'unsure')) {
     const { id, text, mark, knowledgePointId, errorType, misconceptionId } = question;
     const given = question.answer || null;
-    const item = itemOn(question, grade);
+    const item = question.item && { ...question.item, knowledgePointId: knowledgePointId ?? UNKNOWN_POINT };
     if (item && errorType) mistakes.set(id, { item, given, errorType, misconceptionId });
     if (!knowledgePointId) continue;
     // A sum that stands on the paper twice counts twice.
     const problemId = item && !findings.has(item.id) ? item.id : id;
     const outcome = mark === 'right' ? 'alone' : 'missed';
-    findings.set(problemId, { knowledgePointId, problemId, outcome, question: say(text, text), given, misconceptionId });
+    findings.set(problemId, {
+      knowledgePointId,
+      problemId,
+      outcome,
+      question: say(text, text),
+      given,
+      misconceptionId,
+    });
   }
   return { findings: [...findings.values()], mistakes };
 }

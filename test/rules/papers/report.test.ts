@@ -1,0 +1,104 @@
+import { expect, test } from 'vitest';
+import { findLesson } from '@/content/catalogue';
+import { cannedPage } from '@/dev/stand-ins/canned-page';
+import { diagnose } from '@/server/papers/report/diagnose';
+import { diagnoseQuestion } from '@/server/papers/report/diagnose-question';
+import { entryFor } from '@/server/papers/report/entry';
+import { collate } from '@/server/papers/report/pages';
+import { recordsOf } from '@/server/papers/report/records';
+
+const BOOKS = { maths: 'maths-pep-3a', english: 'english-pep-3a' };
+const [RIGHT, LOST_CARRY, ANOTHER_LOST_CARRY, WILD, UNSURE] = [
+  '15×5=|75',
+  '24×3=|62',
+  '18×4=|42',
+  '26×3=|931',
+  '27×3=|81?',
+];
+
+const collated = (...pages) => collate(pages.map((lines) => ({ ...cannedPage(lines, 3), aspectRatio: 0.75 })));
+const questionsOn = (...lines) => collated(lines).questions.map((question) => diagnoseQuestion(question, 3));
+const reportOn = (...lines) => diagnose(questionsOn(...lines), BOOKS);
+const statesOf = (...pages) => collated(...pages).pages.map(({ state }) => state);
+
+test.each([
+  [49, 100, 'weak'],
+  [50, 100, 'shaky'],
+  [79, 100, 'shaky'],
+  [159, 200, 'shaky'],
+  [80, 100, 'mastered'],
+])('%i of %i on a point is %s', (right, total, level) => {
+  const [good, bad] = questionsOn(RIGHT, LOST_CARRY);
+  const questions = Array.from({ length: total }, (_, index) => ({ ...(index < right ? good : bad), id: `${index}` }));
+  expect(diagnose(questions, BOOKS).mastery).toMatchObject([{ right, total, level, isProvisional: false }]);
+});
+
+test('an unsure answer counts neither way, and makes provisional only a level that it could change', () => {
+  expect(reportOn(LOST_CARRY, UNSURE).mastery).toMatchObject([{ total: 1, level: 'weak', isProvisional: true }]);
+  expect(reportOn(LOST_CARRY, WILD, UNSURE).mastery).toMatchObject([{ total: 2, isProvisional: false }]);
+  expect(reportOn(UNSURE)).toMatchObject({ total: 0, mastery: [], errorGroups: [], abilities: [] });
+});
+
+test('twice is a habit, once a maybe, and a wild answer gets no cause', () => {
+  const causesIn = (...lines) => reportOn(...lines).errorGroups.flatMap(({ causes }) => causes);
+  expect(causesIn(LOST_CARRY)).toMatchObject([{ misconceptionId: expect.stringContaining('carry'), isHabit: false }]);
+  expect(causesIn(WILD, WILD, LOST_CARRY, ANOTHER_LOST_CARRY)).toEqual([
+    { misconceptionId: expect.stringContaining('carry'), isHabit: true, questionIds: ['1-3', '1-4'] },
+    { misconceptionId: null, isHabit: false, questionIds: ['1-1', '1-2'] },
+  ]);
+});
+
+test('the cause of a wrong story is found in the line of working that goes wrong', () => {
+  const [story] = collated(['每盒24支，3盒有多少支？|62']).questions;
+  const worked = { ...story, mark: 'wrong', doubt: null, working: ['24×3=62(支)'], firstWrongLine: 0 };
+  expect(diagnoseQuestion(worked, 3).misconceptionId).toContain('carry');
+});
+
+test('the remarks rest on the paper’s own questions, in both languages', () => {
+  const { headline, abilitySummary } = reportOn('20×4=|80', '300×3=|900', LOST_CARRY, ANOTHER_LOST_CARRY, '6+4×5=|');
+  expect(headline.detail).toEqual({
+    zh: '3道错题里，有2道是同一个习惯造成的。',
+    en: 'One habit caused 2 of your 3 slips.',
+  });
+  expect(abilitySummary.map(({ about }) => about)).toEqual(['strength', 'habit', 'plan', 'limits']);
+  for (const language of ['zh', 'en']) {
+    expect(abilitySummary[0].text[language]).toContain('20 × 4');
+    expect(abilitySummary[1].text[language]).toContain('24 × 3');
+  }
+});
+
+test('lessons are on the very case that was missed, in the order of teaching', () => {
+  const ids = reportOn(LOST_CARRY, ANOTHER_LOST_CARRY, '6+4×5=|50', '30-8÷2=|26').recommendedLessonIds;
+  const orders = ids.map((id) => findLesson(id).lesson.order);
+  expect(ids.length).toBeGreaterThan(1);
+  expect(ids.at(-1)).toBe('maths-pep-3a-multiplying-carrying');
+  expect(orders).toEqual([...orders].sort((a, b) => a - b));
+  expect(reportOn(RIGHT).recommendedLessonIds).toEqual([]);
+});
+
+test('a blank counts against its point, but is neither taught nor put in the Mistake Book', () => {
+  const questions = questionsOn('24×3=|', LOST_CARRY, LOST_CARRY, UNSURE);
+  const { findings, mistakes } = recordsOf(questions);
+  expect(questions.map(({ canTeach }) => canTeach)).toEqual([false, true, true, false]);
+  expect(findings.map(({ outcome }) => outcome)).toEqual(['missed', 'missed', 'missed']);
+  expect([...mistakes.keys()]).toEqual(['1-2', '1-3']);
+});
+
+test('the keypad for a division is the same whether or not it leaves a remainder', () => {
+  const [exact, inexact] = questionsOn('15÷5=|3?', '17÷5=|3?').map((question) => entryFor(question, 3));
+  expect(exact).toEqual(inexact);
+  expect(exact.keys).toContain('……');
+});
+
+test('of two photos of one page the clearer counts, and the same sums in another order are another page', () => {
+  const page = ['9+2=|11', '9+3=|12', '9+4=|13', '9+5=|14', '9+6=|15', '9+7=|16'];
+  const blurred = ['9+2=|11?', '9+8=|12', '9+4=|13', '9+5=|14', '9+6=|15'];
+  expect(statesOf(blurred, page, page, [...page].reverse())).toEqual(['repeated', 'read', 'repeated', 'read']);
+});
+
+test('a paper fails only when none of its pages counts', () => {
+  expect(statesOf([], ['24×3=|'], [RIGHT])).toEqual(['unreadable', 'unanswered', 'read']);
+  expect(collated([], ['24×3=|'], [RIGHT])).toMatchObject({ failure: null, questions: [{ id: '3-1', page: 3 }] });
+  expect(collated([], ['24×3=|']).failure).toBe('unanswered');
+  expect(collated([], []).failure).toBe('unreadable');
+});
