@@ -1,4 +1,5 @@
 import type { DestinationStream } from 'pino';
+import { CLIP_FOLDER } from '@/content/english';
 import { createAdapters } from '@/server/adapters';
 import { createServer } from '@/server/create-server';
 import type { Route } from '@/server/http/route';
@@ -53,6 +54,7 @@ export async function createDevServer(options: DevServerOptions) {
     openPaperReader: () => standIns.paperReader.open(settings),
     routes: [...routes, ...devRoutes, ...extraRoutes],
     migrationsFolder: MIGRATIONS_FOLDER,
+    clipFolder: CLIP_FOLDER,
   });
   return {
     ...server,

@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
-import { apiUrl } from '@/lib/api/connection';
+import { apiUrl, englishClipUrl } from '@/lib/api/connection';
 import { useMakeClipMutation, useSpeechOptionsQuery } from '@/lib/api/speech';
-import { speaker } from '@/lib/audio/speaker';
+import { speaker, type Utterance } from '@/lib/audio/speaker';
+import type { Language } from '@/shared/language';
 import { ChildContext } from './use-child';
 import { useAppSelector, useLanguage } from './use-store';
 
@@ -15,12 +16,14 @@ export const useSpeechOptions = () =>
 /** The text being spoken, or null in silence. */
 export const useNowSaying = () => useSyncExternalStore(speaker.watch, speaker.nowSaying);
 
+const useSilenceOnLeaving = () => useFocusEffect(useCallback(() => speaker.stop, []));
+
 /** Speaks in the server's voice where it has one, and in the device's otherwise. Leaving the screen stops it. */
 export function useSpeak() {
   const appLanguage = useLanguage();
   const serverHasVoice = useSpeechOptions()?.voice;
   const [makeClip] = useMakeClipMutation();
-  useFocusEffect(useCallback(() => speaker.stop, []));
+  useSilenceOnLeaving();
 
   return (text: string, { language = appLanguage, slow = false } = {}) => {
     const clip = serverHasVoice
@@ -30,6 +33,13 @@ export function useSpeak() {
   };
 }
 
+/** Plays the recording of an English word or sentence. Leaving the screen stops it. */
+export function usePlayClip() {
+  useSilenceOnLeaving();
+  return (text: string, options?: Pick<Utterance, 'slow' | 'onEnd'>) =>
+    void speaker.say({ text, language: 'en', clip: englishClipUrl(text), ...options });
+}
+
 export const useIsVoiceOn = () => useAppSelector((state) => state.preferences.voice);
 
 /** Reads a text out unasked, but only to a child who may not read yet. */
@@ -37,7 +47,7 @@ export function useReadToYoungChild() {
   const speak = useSpeak();
   const isVoiceOn = useIsVoiceOn();
   const child = useContext(ChildContext);
-  return (text: string) => {
-    if (isVoiceOn && child && child.grade <= LAST_GRADE_READ_TO) speak(text);
+  return (text: string, language?: Language) => {
+    if (isVoiceOn && child && child.grade <= LAST_GRADE_READ_TO) speak(text, { language });
   };
 }

@@ -1,9 +1,15 @@
 import { cp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { CLIP_FOLDER } from '@/content/english';
 import { runProgram } from '@/server/process';
 
-const ENTRIES = { index: 'server/index.ts', worker: 'server/worker.ts', 'reading-process': 'server/papers/job/reading-process.ts', operator: 'server/operator/index.ts' };
+const ENTRIES = {
+  index: 'server/index.ts',
+  worker: 'server/worker.ts',
+  'reading-process': 'server/papers/job/reading-process.ts',
+  operator: 'server/operator/index.ts',
+};
 const PRODUCT_SOURCE = /^(server|drizzle|content|shared)\//;
 
 runProgram(async () => {
@@ -24,6 +30,7 @@ runProgram(async () => {
   });
   const strays = Object.keys(metafile.inputs).filter((file) => !PRODUCT_SOURCE.test(file));
   if (strays.length > 0) throw new Error(`The server bundle must not hold ${strays.join(', ')}`);
+  await cp(CLIP_FOLDER, path.join(outdir, 'clips'), { recursive: true });
   await cp('drizzle/migrations', path.join(outdir, 'migrations'), { recursive: true });
   await cp('server/adapters/glyph-spotter.onnx', path.join(outdir, 'glyph-spotter.onnx'));
   console.log(`Built the server in ${outdir}`);

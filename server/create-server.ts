@@ -22,6 +22,7 @@ export interface BackendParts {
   clock: Clock;
   log: Logger;
   migrationsFolder: string;
+  clipFolder: string;
 }
 
 interface ServerParts extends BackendParts {
@@ -59,12 +60,12 @@ async function drain(server: Server): Promise<void> {
 
 /** All but the HTTP side: the database, the job queue and the paper workers. */
 export async function startBackend(parts: BackendParts) {
-  const { settings, adapters, clock, log } = parts;
+  const { settings, adapters, clock, log, clipFolder } = parts;
   await migrateDatabase(settings.DATABASE_URL, parts.migrationsFolder);
   const { db, pool } = connectDatabase(settings, log);
   const jobs = await startJobs(db, log);
   const rateLimits = createRateLimits(pool, settings.SECRET_KEY);
-  const services = { ...adapters, db, settings, log, clock, rateLimits, jobs };
+  const services = { ...adapters, db, settings, log, clock, rateLimits, jobs, clipFolder };
   const stopWorkers = startPaperWorkers(services, parts.openPaperReader, settings.PAPER_WORKERS);
   return {
     services,

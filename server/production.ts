@@ -16,15 +16,21 @@ export async function productionParts(settings: Settings): Promise<BackendParts>
   let files: ReturnType<typeof makersFiles> | undefined;
   const obtainFiles = () => (files = files?.catch(() => makersFiles(settings)) ?? makersFiles(settings));
   // Lessons need not wait for a download, or stop for a failed one: each paper asks again.
-  if (settings.PAPER_WORKERS > 0) obtainFiles().catch((err: unknown) => log.error({ err }, 'The files of OCR_MODEL cannot be had'));
+  if (settings.PAPER_WORKERS > 0)
+    obtainFiles().catch((err: unknown) => log.error({ err }, 'The files of OCR_MODEL cannot be had'));
 
   return {
     settings,
     log,
     adapters: await createAdapters(settings),
     openPaperReader: () =>
-      createPaperReader({ start: (options) => fork(built('reading-process.mjs'), options), obtainFiles, model: settings }),
+      createPaperReader({
+        start: (options) => fork(built('reading-process.mjs'), options),
+        obtainFiles,
+        model: settings,
+      }),
     clock: systemClock,
     migrationsFolder: built('migrations'),
+    clipFolder: built('clips'),
   };
 }

@@ -5,6 +5,7 @@ import { billingRoutes } from './billing/routes';
 import { childRoutes } from './children/routes';
 import { courseRoutes } from './courses/routes';
 import { dashboardRoutes } from './dashboard/routes';
+import { englishRoutes } from './english/routes';
 import type { Route } from './http/route';
 import { mistakeRoutes } from './mistakes/routes';
 import { paperRoutes } from './papers/routes';
@@ -27,5 +28,6 @@ export const routes: Route[] = [
   ...mistakeRoutes,
   ...tutorRoutes,
   ...speechRoutes,
+  ...englishRoutes,
   ...paperRoutes,
 ];

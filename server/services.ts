@@ -23,4 +23,6 @@ export interface Services extends Store, Adapters {
   log: Logger;
   rateLimits: RateLimits;
   jobs: PgBoss;
+  /** Holds the English clips. */
+  clipFolder: string;
 }

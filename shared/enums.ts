@@ -35,6 +35,10 @@ export type Verdict = (typeof VERDICTS)[number];
 export const MASTERY_LEVELS = ['mastered', 'shaky', 'weak'] as const;
 export type MasteryLevel = (typeof MASTERY_LEVELS)[number];
 
+/** How a question went: right unaided, right with help, or not right. */
+export const OUTCOMES = ['alone', 'helped', 'missed'] as const;
+export type Outcome = (typeof OUTCOMES)[number];
+
 export const EVIDENCE_SOURCES = ['lesson', 'quiz', 'paper'] as const;
 export type EvidenceSource = (typeof EVIDENCE_SOURCES)[number];
 

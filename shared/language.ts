@@ -13,3 +13,9 @@ export const inLanguage = (wording: Wording, language: Language): string =>
 
 /** Each in its own language, so that anyone can find theirs. */
 export const LANGUAGE_NAMES: Bilingual = { zh: '中文', en: 'English' };
+
+/** The voice for a text that is all words. Undefined for maths, which either language can read. */
+export function languageOfWords(text: string): Language | undefined {
+  if (/[一-鿿]/.test(text)) return 'zh';
+  return /[a-z]{2}/.test(text) && !/[\d=+×÷²]/.test(text) ? 'en' : undefined;
+}

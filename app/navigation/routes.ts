@@ -21,6 +21,8 @@ export type Routes = {
   CourseMap: { courseId: string };
   Lesson: { lessonId: string };
   Practice: { sessionId: string };
+  EnglishUnit: { lessonId: string };
+  EnglishSection: { lessonId: string; section: string };
   Quiz: { lessonId: string };
   PaperCheck: undefined;
   Report: { paperId: string };

@@ -39,6 +39,12 @@ export const SCREENS: Screens = {
   CourseMap: { path: 'courses/:courseId', access: 'child', component: later((screens) => screens.MapScreen) },
   Lesson: { path: 'lessons/:lessonId', access: 'child', component: later((screens) => screens.LessonScreen) },
   Practice: { path: 'practice/:sessionId', access: 'child', component: later((screens) => screens.PracticeScreen) },
+  EnglishUnit: { path: 'english/:lessonId', access: 'child', component: later((screens) => screens.EnglishUnitScreen) },
+  EnglishSection: {
+    path: 'english/:lessonId/:section',
+    access: 'child',
+    component: later((screens) => screens.EnglishSectionScreen),
+  },
   Quiz: { path: 'lessons/:lessonId/quiz', access: 'child', component: later((screens) => screens.QuizScreen) },
   PaperCheck: { path: 'papers', access: 'child', component: later((screens) => screens.PaperCheckScreen) },
   Report: { path: 'papers/:paperId', access: 'family', component: later((screens) => screens.ReportScreen) },

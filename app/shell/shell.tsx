@@ -16,6 +16,7 @@ import { appServices } from '@/lib/app-services';
 import { OfflineStrip } from './offline-strip';
 import { useConnectionWatch } from './use-connection-watch';
 import { useQuizKeeper } from './use-quiz-keeper';
+import { useStepKeeper } from './use-resend';
 
 function useChosenScheme() {
   const theme = useAppSelector((state) => state.preferences.theme);
@@ -39,6 +40,7 @@ function BackgroundWork() {
     const timer = setTimeout(fetchForOffline, SETTLING_MS);
     return () => clearTimeout(timer);
   }, []);
+  useStepKeeper();
   return null;
 }
 

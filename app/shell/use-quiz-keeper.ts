@@ -1,17 +1,15 @@
 import { useEffect } from 'react';
 import { useAppActive } from '@/hooks/use-app-active';
-import { useAppDispatch, useAppSelector, useIsOnline } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { sendQuizzes } from '@/lib/store/quiz-sync';
 import { deadlineOf, quizSubmitted } from '@/lib/store/quizzes';
-
-const RETRY_EVERY_MS = 15_000;
+import { useResend } from './use-resend';
 
 /** Submits a quiz when its time is up and sends what is waiting, whichever screen is open. */
 export function useQuizKeeper() {
   const dispatch = useAppDispatch();
   const held = useAppSelector((state) => state.quizzes.held);
   const accountId = useAppSelector((state) => state.session.accountId);
-  const isOnline = useIsOnline();
   // Timers stand still while a phone sleeps, so they are set again on waking.
   const isActive = useAppActive();
 
@@ -24,11 +22,8 @@ export function useQuizKeeper() {
     return () => timers.forEach(clearTimeout);
   }, [dispatch, held, isActive]);
 
-  const hasUnsent = held.some((entry) => entry.accountId === accountId && entry.unsent.length > 0);
-  useEffect(() => {
-    if (!hasUnsent || !isOnline) return;
-    void dispatch(sendQuizzes());
-    const timer = setInterval(() => dispatch(sendQuizzes()), RETRY_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [dispatch, hasUnsent, isOnline]);
+  useResend(
+    held.some((entry) => entry.accountId === accountId && entry.unsent.length > 0),
+    sendQuizzes,
+  );
 }

@@ -5,11 +5,13 @@ import { TextBox } from '@/components/ui/text-field';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import { useReadToYoungChild } from '@/hooks/use-voice';
 import type { AnswerInput } from '@/shared/answer';
+import { languageOfWords } from '@/shared/language';
 import { LIMITS } from '@/shared/limits';
 import { AnswerBox } from './answer-box';
 import { Choices } from './choices';
 import { Keypad } from './keypad';
 import { Signs } from './signs';
+import { Tiles } from './tiles';
 
 interface AnswerEntryProps {
   input: AnswerInput;
@@ -30,9 +32,9 @@ export function AnswerEntry({ input, value, onChange, onSubmit, isCompact }: Ans
   const latest = useRef(value);
   useEffect(() => void (latest.current = value), [value]);
 
-  function pick(picked: string, label: string) {
+  function pick(picked: string, label?: string) {
     onChange(picked);
-    readOut(label);
+    if (label) readOut(label, languageOfWords(label));
   }
 
   switch (input.kind) {
@@ -48,6 +50,7 @@ export function AnswerEntry({ input, value, onChange, onSubmit, isCompact }: Ans
     case 'comparison':
       return <Signs value={value} onChange={pick} />;
     case 'words':
+      if (input.tiles) return <Tiles tiles={input.tiles} value={value} onChange={onChange} />;
       return (
         <TextBox
           label={t('answer.yours')}

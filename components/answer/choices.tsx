@@ -5,10 +5,12 @@ import { FigureView } from '@/components/board/figure-view';
 import { MathsText } from '@/components/ui/maths-text';
 import { OptionTile } from '@/components/ui/option-tile';
 import { Text } from '@/components/ui/text';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import { useLanguage } from '@/hooks/use-store';
 import type { ChoiceOption } from '@/shared/answer';
 import { inLanguage } from '@/shared/language';
 import { choiceLetter, choiceText } from '@/shared/marking';
+import { Picture } from './picture';
 
 /** In Latin letters; a Chinese character is as wide as two. */
 const widthOf = (label: string) => label.replace(/[\u3000-\uffef]/g, '..').length;
@@ -36,8 +38,8 @@ function Letter({ index, selected }: { index: number; selected: boolean }) {
 interface ChoicesProps {
   options: ChoiceOption[];
   value: string;
-  /** `label` is the option's own words, for reading aloud. */
-  onChange: (value: string, label: string) => void;
+  /** `label` is the option's own words, for reading aloud. A picture's would give the answer away. */
+  onChange: (value: string, label?: string) => void;
   /** The height of a tile's picture. */
   pictureHeight: number;
 }
@@ -46,9 +48,11 @@ interface ChoicesProps {
 export function Choices({ options, value, onChange, pictureHeight }: ChoicesProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isNarrow } = useScreenSize();
   const columns = options.length % 3 === 0 ? 3 : 2;
   const asTiles = options.every(
-    ({ figure, label }) => figure ?? widthOf(inLanguage(label, language)) <= LONGEST_IN_A_TILE[columns],
+    ({ figure, picture, label }) =>
+      figure ?? picture ?? widthOf(inLanguage(label, language)) <= LONGEST_IN_A_TILE[columns],
   );
   return (
     <View
@@ -64,14 +68,16 @@ export function Choices({ options, value, onChange, pictureHeight }: ChoicesProp
             key={index}
             aria-label={`${choiceLetter(index)}. ${label}`}
             selected={selected}
-            onPress={() => onChange(choiceText(options, index, language), label)}
+            onPress={() => onChange(choiceText(options, index, language), option.picture ? undefined : label)}
             className={asTiles ? clsx('grow', columns === 3 ? 'basis-1/4' : 'basis-2/5') : 'flex-row gap-2.5'}
             style={asTiles && { minHeight: Math.max(56, pictureHeight) }}
           >
-            <View className={clsx(asTiles && 'absolute left-1 top-1')}>
+            <View className={clsx(asTiles && 'absolute left-1 top-1 z-10')}>
               <Letter index={index} selected={selected} />
             </View>
-            {option.figure ? (
+            {option.picture ? (
+              <Picture name={option.picture} size={isNarrow ? 'small' : 'medium'} label={label} />
+            ) : option.figure ? (
               <View aria-hidden className="shrink grow justify-center self-stretch px-2">
                 <FigureView figure={option.figure} language={language} maxHeight={pictureHeight} />
               </View>

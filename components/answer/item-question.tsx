@@ -1,27 +1,25 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FigureView } from '@/components/board/figure-view';
-import { IconButton } from '@/components/ui/icon-button';
 import { MathsText } from '@/components/ui/maths-text';
 import { Paper } from '@/components/ui/paper';
-import { Text } from '@/components/ui/text';
-import { Pill } from '@/components/ui/tinted';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import { useLanguage } from '@/hooks/use-store';
 import { useReadToYoungChild, useSpeak } from '@/hooks/use-voice';
+import { isEnglishItem } from '@/shared/english';
 import type { Item } from '@/shared/item';
+import { EnglishQuestion } from './english-question';
+import { QuestionCaption } from './question-caption';
 
 const LONG_PROMPT = { zh: 44, en: 100 };
 
 interface ItemQuestionProps {
-  item: Pick<Item, 'id' | 'prompt' | 'figure' | 'isNewType'>;
+  item: Item;
   /** Such as "Question 3 of 5". */
   caption: string;
 }
 
-export function ItemQuestion({ item, caption }: ItemQuestionProps) {
-  const { t } = useTranslation();
+function MathsQuestion({ item, caption }: ItemQuestionProps) {
   const language = useLanguage();
   const { isShort } = useScreenSize();
   const speak = useSpeak();
@@ -30,13 +28,7 @@ export function ItemQuestion({ item, caption }: ItemQuestionProps) {
   useOnceFor(item.id, () => readOut(prompt));
   return (
     <View className="gap-2">
-      <View className="flex-row items-center gap-2">
-        <Text variant="caption" color="muted" className="flex-1">
-          {caption}
-        </Text>
-        {item.isNewType && <Pill icon="auto-awesome" tone="warning" label={t('lesson.parts.newType')} />}
-        <IconButton icon="volume-up" tone="primary" label={t('common.readAloud')} onPress={() => speak(prompt)} />
-      </View>
+      <QuestionCaption caption={caption} isNewType={item.isNewType} onRead={() => speak(prompt)} />
       <MathsText variant={isShort || prompt.length > LONG_PROMPT[language] ? 'label' : 'heading'}>{prompt}</MathsText>
       {item.figure && (
         <Paper className="mt-1 p-3">
@@ -46,3 +38,6 @@ export function ItemQuestion({ item, caption }: ItemQuestionProps) {
     </View>
   );
 }
+
+export const ItemQuestion = (props: ItemQuestionProps) =>
+  isEnglishItem(props.item) ? <EnglishQuestion {...props} /> : <MathsQuestion {...props} />;

@@ -14,6 +14,8 @@ import type { Answer } from '@/shared/answer';
 import type { Item } from '@/shared/item';
 import { showAnswer } from '@/shared/marking';
 import { isPicked } from './choices';
+import { ClipButtons } from './clip-buttons';
+import { Picture } from './picture';
 
 const FIGURE_HEIGHT = 150;
 const OPTION_HEIGHT = 64;
@@ -27,15 +29,19 @@ interface AnswerWellProps {
 
 function AnswerWell({ label, tone, answer, text }: AnswerWellProps) {
   const language = useLanguage();
-  const figure =
-    answer.kind === 'choice' ? answer.options.find((_, index) => isPicked(text, index))?.figure : undefined;
+  const option = answer.kind === 'choice' ? answer.options.find((_, index) => isPicked(text, index)) : undefined;
   return (
     <Tinted tone={tone} className="grow basis-28 gap-0.5 rounded-tile px-3 py-2">
       <Text variant="caption" color={TONES[tone].ink}>
         {label}
       </Text>
-      {figure ? (
-        <FigureView figure={figure} language={language} maxHeight={OPTION_HEIGHT} />
+      {option?.picture && (
+        <View className="items-start">
+          <Picture name={option.picture} size="small" />
+        </View>
+      )}
+      {option?.figure ? (
+        <FigureView figure={option.figure} language={language} maxHeight={OPTION_HEIGHT} />
       ) : (
         <MathsText variant="label" color={TONES[tone].ink}>
           {text}
@@ -50,7 +56,7 @@ export function ItemReview({ item, given, caption }: { item: Item; given: string
   const { t } = useTranslation();
   const language = useLanguage();
   const speak = useSpeak();
-  const { prompt, figure, answer, explanation } = item;
+  const { prompt, figure, picture, heard, answer, explanation } = item;
   return (
     <Card className="gap-2.5">
       <View className="-my-3 -mr-2 flex-row items-center">
@@ -69,6 +75,12 @@ export function ItemReview({ item, given, caption }: { item: Item; given: string
         <Paper className="p-3">
           <FigureView figure={figure} language={language} maxHeight={FIGURE_HEIGHT} />
         </Paper>
+      )}
+      {heard && (
+        <View className="flex-row items-center gap-3">
+          {picture && <Picture name={picture} size="small" />}
+          <ClipButtons text={heard} />
+        </View>
       )}
       <View className="flex-row flex-wrap gap-2">
         <AnswerWell label={t('quiz.yourAnswer')} tone="warning" answer={answer} text={given ?? t('quiz.noAnswer')} />

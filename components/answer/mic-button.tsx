@@ -10,11 +10,19 @@ import type { Dictation } from '@/hooks/use-dictation';
 /** With a long-press handler, a browser leaves its own menu shut. */
 const holdOn = () => undefined;
 
-export function MicButton({ dictation, showsLabel }: { dictation: Dictation; showsLabel?: boolean }) {
+interface MicButtonProps {
+  dictation: Dictation;
+  showsLabel?: boolean;
+  /** Large and teal, where speaking English is the screen's main action. */
+  isRound?: boolean;
+}
+
+export function MicButton({ dictation, showsLabel, isRound }: MicButtonProps) {
   const { t } = useTranslation();
   const { isRecording, isTranscribing, press, release } = dictation;
   const isFilled = isRecording || showsLabel;
-  const ink = isFilled ? 'onFill' : 'primaryInk';
+  const size = isRound ? 'large' : 'medium';
+  const ink = isFilled || isRound ? 'onFill' : 'primaryInk';
   return (
     <Tappable
       aria-label={t('answer.holdToSpeak')}
@@ -24,18 +32,20 @@ export function MicButton({ dictation, showsLabel }: { dictation: Dictation; sho
       onLongPress={holdOn}
       pressRetentionOffset={200}
       className={clsx(
-        'min-h-[52px] flex-row items-center justify-center gap-2 rounded-control web:touch-none',
-        isFilled ? 'bg-primaryFill' : 'bg-primarySoft',
+        'min-h-[52px] flex-row items-center justify-center gap-2 web:touch-none',
+        isRound
+          ? ['h-24 w-24 rounded-full border-8 bg-englishFill', isRecording ? 'border-english' : 'border-englishSoft']
+          : ['rounded-control', isFilled ? 'bg-primaryFill' : 'bg-primarySoft'],
       )}
     >
       {isTranscribing ? (
         <ThinkingDots color={ink} />
       ) : isRecording ? (
         <Pulse>
-          <Icon name="graphic-eq" color={ink} />
+          <Icon name="graphic-eq" color={ink} size={size} />
         </Pulse>
       ) : (
-        <Icon name="mic" color={ink} />
+        <Icon name="mic" color={ink} size={size} />
       )}
       {showsLabel && !isTranscribing && (
         <Text variant="label" color={ink}>

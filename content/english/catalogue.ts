@@ -1,9 +1,10 @@
 import type { Course, Edition, Lesson, Unit } from '@/content/course';
+import type { Word } from '@/shared/english';
 import { GRADES, type Grade } from '@/shared/enums';
 import { say, type Bilingual } from '@/shared/language';
 import { BOOKS } from './books';
 import { COURSES } from './courses';
-import { wordsListed, type Word } from './lexicon';
+import { wordsListed } from './lexicon';
 import { rulePointId, SKILL_POINTS, topicPointId } from './points';
 import type { BookSource, Publisher, UnitSource } from './source';
 

@@ -1,7 +1,7 @@
 export { CLIP_FOLDER, clipName } from './audio';
 export { englishCourses, englishEditions } from './catalogue';
-export { englishWords, sensesOf, type Word } from './lexicon';
-export { englishItem, unitMaterial, type UnitMaterial } from './material';
+export { englishWords, sensesOf } from './lexicon';
+export { englishItem, unitMaterial } from './material';
 export { pictureSvg } from './pictures';
 export { englishPoints } from './points';
 export { englishQuizItems } from './quiz';

@@ -1,16 +1,6 @@
+import type { Word } from '@/shared/english';
 import { fieldsOf } from './markup';
 import { WORD_TABLES } from './words';
-
-export interface Word {
-  /** The text, followed by its sense where it has several: "orange#colour". */
-  key: string;
-  text: string;
-  meaning: string;
-  /** A name for `pictureSvg`. Only concrete words have one. */
-  picture: string | null;
-  /** The text of its clip. */
-  heard: string;
-}
 
 const SENSES_WITH_OWN_SOUND = ['read#past', 'close#near'];
 

@@ -1,24 +1,17 @@
-import type { Grade } from '@/shared/enums';
+import type { SectionMaterial, Word } from '@/shared/english';
 import type { Item } from '@/shared/item';
 import { englishUnits, type EnglishUnit } from './catalogue';
 import { lessonIdOfItem } from './items/item';
 import { listeningItem } from './items/listening';
-import { toPattern, type Pattern } from './items/patterns';
-import { speakingItem, type SpeakingItem } from './items/speaking';
+import { toPattern } from './items/patterns';
+import { speakingItem } from './items/speaking';
 import { meaningItem, spellingItem } from './items/words';
-import type { Word } from './lexicon';
 import type { ScenarioId } from './scenario-ids';
 
-/** Everything that the sections of one English lesson show. */
-export interface UnitMaterial {
+interface UnitMaterial extends SectionMaterial {
   lessonId: string;
-  grade: Grade;
-  words: Word[];
+  /** Only the quiz asks these. */
   meanings: Item[];
-  spelling: Item[];
-  patterns: Pattern[];
-  listening: Item[];
-  speaking: SpeakingItem[];
   scenarioId: ScenarioId;
 }
 

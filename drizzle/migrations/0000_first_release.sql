@@ -2,9 +2,10 @@ CREATE TYPE "public"."term" AS ENUM('autumn', 'spring');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('zh', 'en');--> statement-breakpoint
 CREATE TYPE "public"."subject" AS ENUM('maths', 'english');--> statement-breakpoint
 CREATE TYPE "public"."lesson_status" AS ENUM('locked', 'available', 'inProgress', 'completed');--> statement-breakpoint
+CREATE TYPE "public"."unit_section" AS ENUM('cards', 'spelling', 'patterns', 'listening', 'speaking');--> statement-breakpoint
 CREATE TYPE "public"."evidence_outcome" AS ENUM('alone', 'helped', 'missed');--> statement-breakpoint
 CREATE TYPE "public"."evidence_source" AS ENUM('lesson', 'quiz', 'paper');--> statement-breakpoint
-CREATE TYPE "public"."error_type" AS ENUM('calculation', 'concept', 'method', 'misread', 'notation', 'unanswered');--> statement-breakpoint
+CREATE TYPE "public"."error_type" AS ENUM('calculation', 'concept', 'method', 'misread', 'notation', 'spelling', 'vocabulary', 'grammar', 'unanswered');--> statement-breakpoint
 CREATE TYPE "public"."paper_error" AS ENUM('unreadable', 'unanswered', 'timeout', 'unavailable');--> statement-breakpoint
 CREATE TYPE "public"."paper_status" AS ENUM('uploading', 'queued', 'analysing', 'done', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."message_role" AS ENUM('tutor', 'child');--> statement-breakpoint
@@ -82,6 +83,24 @@ CREATE TABLE "school_places" (
 	"page" integer,
 	"lesson_id" text,
 	CONSTRAINT "school_places_pkey" PRIMARY KEY("child_id","course_id")
+);
+--> statement-breakpoint
+CREATE TABLE "section_rounds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"child_id" uuid NOT NULL,
+	"lesson_id" text NOT NULL,
+	"section" "unit_section" NOT NULL,
+	"round" integer NOT NULL,
+	"outcomes" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "speaking_scores" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"child_id" uuid NOT NULL,
+	"item_id" text NOT NULL,
+	"transcript" text NOT NULL,
+	"score" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "evidence" (
@@ -223,6 +242,8 @@ ALTER TABLE "active_minutes" ADD CONSTRAINT "active_minutes_child_id_child_profi
 ALTER TABLE "child_profiles" ADD CONSTRAINT "child_profiles_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "school_places" ADD CONSTRAINT "school_places_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "section_rounds" ADD CONSTRAINT "section_rounds_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "speaking_scores" ADD CONSTRAINT "speaking_scores_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evidence" ADD CONSTRAINT "evidence_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mistake_entries" ADD CONSTRAINT "mistake_entries_child_id_child_profiles_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."child_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diagnosis_reports" ADD CONSTRAINT "diagnosis_reports_upload_id_paper_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."paper_uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -240,6 +261,8 @@ CREATE INDEX "child_profiles_account" ON "child_profiles" USING btree ("account_
 CREATE UNIQUE INDEX "lesson_progress_lesson" ON "lesson_progress" USING btree ("child_id","lesson_id");--> statement-breakpoint
 CREATE INDEX "lesson_progress_course" ON "lesson_progress" USING btree ("child_id","course_id");--> statement-breakpoint
 CREATE INDEX "lesson_progress_completed" ON "lesson_progress" USING btree ("child_id","completed_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "section_rounds_round" ON "section_rounds" USING btree ("child_id","lesson_id","section","round");--> statement-breakpoint
+CREATE INDEX "speaking_scores_item" ON "speaking_scores" USING btree ("child_id","item_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "evidence_problem" ON "evidence" USING btree ("source_id","problem_id");--> statement-breakpoint
 CREATE INDEX "evidence_point" ON "evidence" USING btree ("child_id","knowledge_point_id","created_at");--> statement-breakpoint
 CREATE INDEX "evidence_recent" ON "evidence" USING btree ("child_id","created_at");--> statement-breakpoint

@@ -1,10 +1,10 @@
 import { bigint, index, pgEnum, pgTable, text, uniqueIndex, uuid, jsonb } from 'drizzle-orm/pg-core';
-import { EVIDENCE_SOURCES } from '@/shared/enums';
+import { EVIDENCE_SOURCES, OUTCOMES } from '@/shared/enums';
 import type { Bilingual } from '@/shared/language';
 import { childReference } from './children';
 import { instant, subject } from './columns';
 
-export const evidenceOutcome = pgEnum('evidence_outcome', ['alone', 'helped', 'missed']);
+export const evidenceOutcome = pgEnum('evidence_outcome', OUTCOMES);
 export const evidenceSource = pgEnum('evidence_source', EVIDENCE_SOURCES);
 
 /** How a child did on one problem. Mastery and every report are worked out from these rows. */
@@ -17,7 +17,7 @@ export const evidence = pgTable(
     knowledgePointId: text().notNull(),
     outcome: evidenceOutcome().notNull(),
     source: evidenceSource().notNull(),
-    /** The tutor session, quiz attempt or paper upload. */
+    /** The tutor session, section round, quiz attempt or paper upload. */
     sourceId: uuid().notNull(),
     /** Tells the problems of one source apart. */
     problemId: text().notNull(),

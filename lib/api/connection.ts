@@ -7,3 +7,7 @@ export const apiUrl = (path: string) => appServices().apiAddress.replace(/\/$/, 
 
 export const authHeaders = (token = connection.token): Record<string, string> =>
   token ? { Authorization: `Bearer ${token}` } : {};
+
+export const pictureUrl = (name: string) => apiUrl(`/pictures/${encodeURIComponent(name)}`);
+
+export const englishClipUrl = (text: string) => apiUrl(`/speech/audio?text=${encodeURIComponent(text)}`);

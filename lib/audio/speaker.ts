@@ -1,8 +1,8 @@
-import { createAudioPlayer } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 import type { Language } from '@/shared/language';
 import { spokenMaths } from '@/shared/speech';
+import { playClip } from './play-clip';
 
 export interface Utterance {
   text: string;
@@ -10,32 +10,22 @@ export interface Utterance {
   /** The address of a recording of the text. Without one, the device's own voice reads it. */
   clip?: string | Promise<string | undefined>;
   slow?: boolean;
+  /** Not called if it is cut off. */
+  onEnd?: () => void;
 }
 
 /** Android takes a bare language code, and falls back silently on anything else. */
 const DEVICE_LANGUAGES = Platform.OS === 'android' ? { zh: 'zh', en: 'en' } : { zh: 'zh-CN', en: 'en-US' };
-const SLOW_RATE = 0.65;
+
+const rateOf = ({ slow }: Utterance) => (slow ? 0.65 : 1);
 
 /** Some voices never report that they have finished. */
 const longestLikelyMs = ({ text, language }: Utterance) => 8000 + text.length * (language === 'zh' ? 350 : 120);
 
 /** Each way of speaking returns the function that silences it. */
-function playClip(uri: string, { slow }: Utterance, onEnd: () => void, onFailure: () => void) {
-  const player = createAudioPlayer({ uri });
-  player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
-    if (error) onFailure();
-    else if (didJustFinish) onEnd();
-  });
-  if (slow) player.setPlaybackRate(SLOW_RATE, 'high');
-  player.play();
-  return () => {
-    player.pause();
-    player.remove();
-  };
-}
-
-function readOnDevice({ text, language, slow }: Utterance, onEnd: () => void) {
-  const options = { language: DEVICE_LANGUAGES[language], rate: slow ? SLOW_RATE : 1, onDone: onEnd, onError: onEnd };
+function readOnDevice(utterance: Utterance, onEnd: () => void) {
+  const { text, language } = utterance;
+  const options = { language: DEVICE_LANGUAGES[language], rate: rateOf(utterance), onDone: onEnd, onError: onEnd };
   Speech.speak(spokenMaths(text, language), options);
   return () => void Speech.stop();
 }
@@ -54,12 +44,18 @@ function replaceCurrent(next: typeof current) {
 /** The app's one voice: whatever is said next cuts off what was being said. */
 export const speaker = {
   async say(utterance: Utterance): Promise<void> {
-    const finish = () => current?.utterance === utterance && replaceCurrent(null);
+    function finish() {
+      if (current?.utterance !== utterance) return;
+      replaceCurrent(null);
+      utterance.onEnd?.();
+    }
     replaceCurrent({ utterance, timer: setTimeout(finish, longestLikelyMs(utterance)) });
     const clip = await utterance.clip;
     if (current?.utterance !== utterance) return;
     const readInstead = () => current?.utterance === utterance && speaker.say({ ...utterance, clip: undefined });
-    current.silence = clip ? playClip(clip, utterance, finish, readInstead) : readOnDevice(utterance, finish);
+    current.silence = clip
+      ? playClip({ uri: clip, rate: rateOf(utterance), onEnd: finish, onFailure: readInstead })
+      : readOnDevice(utterance, finish);
   },
   stop: () => replaceCurrent(null),
   nowSaying: () => current?.utterance.text ?? null,

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { pictureUrl } from '@/lib/api/connection';
 import type { Answer, ChoiceOption } from '@/shared/answer';
 import type { Figure } from '@/shared/figures';
 import { figureSvg } from '@/shared/figures/svg';
@@ -26,10 +27,13 @@ const OPTION_ROOM = { width: 110, height: 80 };
 const drawn = (figure: Figure | undefined, room: typeof FIGURE_ROOM, language: Language) =>
   figure && { markup: figureSvg(figure, { ...room, language }) };
 
+const pictured = (name: string | undefined) =>
+  name && markup`<img src="${pictureUrl(name)}" width="64" height="64" alt="">`;
+
 function answerPlace(answer: Answer, language: Language) {
   const input = inputFor(answer);
-  const option = ({ label, figure }: ChoiceOption, index: number) =>
-    markup`<span>${choiceLetter(index)}. <span>${drawn(figure, OPTION_ROOM, language) ?? maths(inLanguage(label, language))}</span></span>`;
+  const option = ({ label, figure, picture }: ChoiceOption, index: number) =>
+    markup`<span>${choiceLetter(index)}. <span>${drawn(figure, OPTION_ROOM, language) ?? pictured(picture) ?? maths(inLanguage(label, language))}</span></span>`;
   if (input.kind === 'choice') return markup`<div class="options">${input.options.map(option)}</div>`;
   const tiles = input.kind === 'words' && input.tiles?.map((tile) => markup`<span class="tile">${tile}</span> `);
   const suffix = input.kind === 'keypad' && input.suffix?.[language];
@@ -37,10 +41,10 @@ function answerPlace(answer: Answer, language: Language) {
 }
 
 /** Paper can't speak, so a parent reads out what would be heard, from the page of answers. */
-const question = ({ prompt, figure, answer, heard }: Item, language: Language) => markup`
+const question = ({ prompt, figure, picture, answer, heard }: Item, language: Language) => markup`
   <li class="question">
     <p>${maths(prompt[language])} ${heard && markup`<small>${t('print.askToRead')}</small>`}</p>
-    <div class="${answer.kind !== 'choice' && answer.kind !== 'words' && 'room'}">${drawn(figure, FIGURE_ROOM, language)}</div>
+    <div class="${answer.kind !== 'choice' && answer.kind !== 'words' && 'room'}">${drawn(figure, FIGURE_ROOM, language) ?? pictured(picture)}</div>
     ${answerPlace(answer, language)}
   </li>`;
 

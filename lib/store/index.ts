@@ -22,6 +22,7 @@ import { preferences, preferencesChanged } from './preferences';
 import { quizzes } from './quizzes';
 import { rest } from './rest';
 import { childRemoved, session, signedOut } from './session';
+import { unitSteps } from './unit-steps';
 
 /** Raise it when the shape of a reply or of a saved part changes, and give such a part a `migrate`. */
 const FORMAT_VERSION = 1;
@@ -47,6 +48,7 @@ const reducer = combineReducers({
   session: saved('session', session.reducer, { blacklist: ['parentGateOpen'] }),
   preferences: saved('preferences', preferences.reducer),
   quizzes: saved('quizzes', quizzes.reducer),
+  unitSteps: saved('unitSteps', unitSteps.reducer),
   api: saved('cache', cacheReducer, {
     whitelist: ['queries'],
     throttle: 100,

@@ -13,7 +13,7 @@ const fileOf = (clipId: string) => `voice/${clipId}.mp3`;
 const recordOnce = sharedWork<void>();
 
 /** Generated audio must say so in its metadata, with who made it and an id. */
-function labelled(audio: Buffer, clipId: string): Buffer {
+export function labelled(audio: Buffer, clipId: string): Buffer {
   const value = JSON.stringify({ Label: '1', ContentProducer: 'Thinkling', ProduceID: clipId });
   return id3.write({ userDefinedText: [{ description: 'AIGC', value }] }, audio);
 }

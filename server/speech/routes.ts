@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { ownedChild } from '@/server/children/queries';
+import { hearReading } from '@/server/english/readings';
 import { fileRoute, route, type Route } from '@/server/http/route';
 import { Clip, ClipRequest, SpeechOptions, TranscribeFields, Transcription } from '@/shared/contracts/speech';
 import { LIMITS } from '@/shared/limits';
@@ -16,12 +18,15 @@ export const speechRoutes: Route[] = [
   route({
     method: 'post',
     path: '/speech/transcribe',
-    summary: 'Turn a recording into text',
+    summary: 'Turn a recording into text, and score it if it reads a speaking line',
     upload: { field: 'audio', maxFiles: 1, maxBytes: LIMITS.recordingBytes },
     body: TranscribeFields,
     reply: Transcription,
     async handler({ caller, body, files }, services) {
-      const heard = await transcribe(services, caller.account.id, Buffer.concat(files), body.language);
+      const audio = Buffer.concat(files);
+      const child = body.childId && (await ownedChild(services.db, caller, body.childId));
+      if (child && body.itemId) return hearReading(services, child, body.itemId, audio);
+      const heard = await transcribe(services, caller.account.id, audio, body.language);
       return { ...heard, score: null };
     },
   }),

@@ -21,7 +21,7 @@ const FORMATS = new Map(
 );
 
 /** Transcribers go by a file's name and type, so both must match the bytes. */
-async function recordingOf(bytes: Buffer): Promise<Recording> {
+export async function recordingOf(bytes: Buffer): Promise<Recording> {
   const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
   const extension = type && FORMATS.get(type.ext);
   if (!extension) throw new ApiError('badRequest', 'The audio must be m4a, WebM, WAV, MP3, Ogg or FLAC.');

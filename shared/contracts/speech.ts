@@ -5,14 +5,25 @@ import { LANGUAGES } from '@/shared/language';
 export const SpeechOptions = z.object({ transcriber: z.boolean(), voice: z.boolean() });
 export type SpeechOptions = z.infer<typeof SpeechOptions>;
 
-/** POST /speech/transcribe, multipart: the file `audio` and these fields. */
-export const TranscribeFields = z.object({ language: z.enum(LANGUAGES).default('zh') });
+/** POST /speech/transcribe, multipart: the file `audio` and these fields. A child's speaking line is scored. */
+export const TranscribeFields = z
+  .object({
+    language: z.enum(LANGUAGES).default('zh'),
+    childId: z.uuid().optional(),
+    itemId: z.string().max(128).optional(),
+  })
+  .refine(({ childId, itemId }) => childId ?? !itemId, { path: ['childId'], error: 'An item is scored for a child' });
+
+const WordMark = z.object({ text: z.string(), mark: z.enum(['right', 'near', 'missed']) });
+export type WordMark = z.infer<typeof WordMark>;
 
 /** Silence gives an empty transcript. */
 export const Transcription = z.object({
   transcript: z.string(),
   confidence: z.number().nullable(),
   score: z.int().nullable(),
+  /** With a score, each word of the line. */
+  words: z.array(WordMark).optional(),
 });
 export type Transcription = z.infer<typeof Transcription>;
 

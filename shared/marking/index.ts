@@ -7,4 +7,5 @@ export type { FormReason, Mark, MarkReason, NoneReason, WrongReason } from './ma
 export { markAnswer } from './mark-answer';
 export { matchTrap } from './match-trap';
 export { matchMiddleValue, middleValues, type MiddleValue } from './middle-values';
+export { outcomeOfTries } from './outcome-of-tries';
 export { showAnswer } from './show-answer';

@@ -1,4 +1,4 @@
-import { button, shown } from './support/actions';
+import { button, holdMicrophone, shown } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { CARRYING_LESSON, openLesson } from './support/lesson';
 
@@ -92,11 +92,7 @@ test('what the microphone heard is shown, and counts only once the child has cor
   const lesson = await openLesson(page, t, family);
   await family.api.post('/dev/transcriber', { text: 'I do not no' });
 
-  await button(page, 'Hold to speak').hover();
-  await page.mouse.down();
-  await expect(shown(page, t('answer.listening'))).toBeVisible();
-  await page.waitForTimeout(800);
-  await page.mouse.up();
+  await holdMicrophone(page, t);
 
   await expect(page.getByRole('textbox', { name: 'Your message' })).toHaveValue('I do not no');
   await lesson.say('I do not know');

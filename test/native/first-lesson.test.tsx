@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { speak } from 'expo-speech';
 import { Platform } from 'react-native';
@@ -48,4 +48,24 @@ test('the tutor speaks in the device’s voice, answers a turn, and takes typing
   await press('Send');
   await press('Hint');
   expect(speak).toHaveBeenCalledTimes(1);
+});
+
+test('a child turns an English card and spells a word with tiles', async () => {
+  await phone.openSignedIn();
+  await press(/English/, 'tab');
+  await press('Start');
+  await press('Start: Flashcards');
+  await press('Turn it over');
+  await press('Got it');
+  await press('Close');
+
+  await press(/^Spelling/);
+  for (const letter of 'ear') {
+    const tiles = await screen.findByLabelText('Tiles');
+    fireEvent.press(within(tiles).getByRole('button', { name: letter }));
+  }
+  await press('Check');
+  await see('That’s right!');
+  await press('Close');
+  expect(await find('button', 'Flashcards, 1 of 15 done')).toBeVisible();
 });

@@ -22,6 +22,8 @@ const PUBLIC_ROUTES = [
   'post /auth/password',
   'get /editions',
   'get /speech/clips/:clipId',
+  'get /speech/audio',
+  'get /pictures/:name',
 ];
 
 const AWKWARD_VALUES = [

@@ -61,6 +61,7 @@ export async function exampleFor(server: TestServer, route: Route) {
     childId: family.child.id,
     courseId: family.child.mathsEditionId,
     lessonId: firstLessonId(family),
+    unitId: `${family.child.englishEditionId}-u1`,
     points: POINTS,
     questionId: '1-1',
   };

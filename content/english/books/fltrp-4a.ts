@@ -161,7 +161,7 @@ export const fltrp4a: BookSource = {
         {
           rule: 'transport',
           fill: 'We travel [by/on/at] train. | 我们坐火车旅行。',
-          reorder: 'I go to school by bike. | 我骑自行车上学。',
+          reorder: 'I go to school by bike. = I go by bike to school. | 我骑自行车上学。',
         },
         {
           rule: 'present-simple',

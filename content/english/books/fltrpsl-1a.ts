@@ -238,7 +238,7 @@ export const fltrpsl1a: BookSource = {
         {
           rule: 'plurals',
           fill: 'I see three [cats/cat/a cat]. | 我看见三只猫。',
-          reorder: 'I have two balls. | 我有两个球。',
+          reorder: 'I have two kites. | 我有两只风筝。',
         },
       ],
       listening: [

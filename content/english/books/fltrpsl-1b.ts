@@ -140,7 +140,7 @@ export const fltrpsl1b: BookSource = {
       title: say('农场', 'The farm'),
       topic: 'animals',
       scenario: 'on-the-farm',
-      words: "they; they're; cow; pig; farm; duck; chicken; egg; thin; very; fat; big; little",
+      words: "they; they're; cow; pig; farm; duck; chicken#bird; egg; thin; very; fat; big; little",
       patterns: [
         { rule: 'be', fill: 'They [are/is/am] cows. | 它们是奶牛。', reorder: 'They are ducks. | 它们是鸭子。' },
         {

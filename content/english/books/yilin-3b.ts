@@ -187,7 +187,8 @@ export const yilin3b: BookSource = {
       pages: [51, 58],
       topic: 'animals',
       scenario: 'on-the-farm',
-      words: 'farm; rabbit; cow; sheep; chicken; carrot; pig; Welcome to ...; home; these; those; help; cute; move',
+      words:
+        'farm; rabbit; cow; sheep; chicken#bird; carrot; pig; Welcome to ...; home; these; those; help; cute; move',
       patterns: [
         {
           rule: 'this-that',

@@ -19,7 +19,7 @@ export const yilin4b: BookSource = {
         {
           rule: 'there-be',
           fill: 'There [is/are/am] a hole in the net. | 网上有一个洞。',
-          reorder: 'There are many animals in the forest. | 森林里有许多动物。',
+          reorder: 'There are many animals {in the forest}. | 森林里有许多动物。',
         },
         {
           rule: 'describing',

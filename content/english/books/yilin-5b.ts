@@ -54,7 +54,7 @@ export const yilin5b: BookSource = {
         {
           rule: 'transport',
           fill: 'I come to school [on/by/in] foot. | 我步行来上学。',
-          reorder: 'She comes to school by metro. | 她坐地铁来上学。',
+          reorder: 'She comes to school by metro. = She comes by metro to school. | 她坐地铁来上学。',
         },
         {
           rule: 'place',

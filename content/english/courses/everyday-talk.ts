@@ -17,7 +17,7 @@ export const everydayTalk: CourseSource = {
       patterns: [
         {
           rule: 'polite',
-          fill: 'Hello, [this/that/it] is Amy speaking. | 你好，我是埃米。',
+          fill: 'Hello, [this/that/she] is Amy speaking. | 你好，我是埃米。',
           reorder: 'May I speak to Ben? | 我可以和本通话吗？',
         },
         {

@@ -117,7 +117,7 @@ export const firstGrammar: CourseSource = {
         {
           rule: 'possessives',
           fill: '[His/Her/He] name is Tom. | 他的名字叫汤姆。',
-          reorder: 'Her name is Amy. | 她的名字叫埃米。',
+          reorder: 'Her name is Amy. = Amy is her name. | 她的名字叫埃米。',
         },
       ],
       listening: [

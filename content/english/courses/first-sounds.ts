@@ -58,7 +58,7 @@ export const firstSounds: CourseSource = {
         },
         {
           rule: 'first-sounds',
-          fill: 'I have [ten/two/door] pens. | 我有十支钢笔。',
+          fill: 'I have [ten/two/four] pens. | 我有十支钢笔。',
           reorder: 'I see two tigers. | 我看见两只老虎。',
         },
       ],

@@ -174,7 +174,7 @@ export const firstTalk: CourseSource = {
         {
           rule: 'lets',
           fill: "Let's [jump/run/sit]! | 我们跳一跳吧！",
-          reorder: "Let's play together. | 我们一起玩吧。",
+          reorder: "Let's play {together}. | 我们一起玩吧。",
         },
         { rule: 'can', fill: 'Can I [play/plays/playing], too? | 我也可以玩吗？', reorder: 'We can run. | 我们会跑。' },
       ],

@@ -54,7 +54,7 @@ export const winter2: CourseSource = {
         {
           rule: 'there-be',
           fill: 'There [is/are/am] ice on the lake. | 湖面上有冰。',
-          reorder: 'There is snow on the hill. | 小山上有雪。',
+          reorder: 'There is snow {on the hill}. | 小山上有雪。',
         },
         {
           rule: 'lets',

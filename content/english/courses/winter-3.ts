@@ -21,7 +21,7 @@ export const winter3: CourseSource = {
         {
           rule: 'be',
           fill: 'We [are/is/am] new friends. | 我们是新朋友。',
-          reorder: 'My name is Sam. | 我的名字叫萨姆。',
+          reorder: 'My name is Sam. = Sam is my name. | 我的名字叫萨姆。',
         },
         {
           rule: 'lets',

@@ -125,7 +125,7 @@ export const winter6: CourseSource = {
         {
           rule: 'there-be',
           fill: 'There [were/was/is] many stars last night. | 昨晚有许多星星。',
-          reorder: 'There is a planet in the sky. | 天上有一颗行星。',
+          reorder: 'There is a planet {in the sky}. | 天上有一颗行星。',
         },
       ],
       listening: [

@@ -3,16 +3,12 @@ import { sensesOf } from '@/content/english/lexicon';
 import { choicesIn, ordersOf, plainSentence, sentenceOf, withChoice } from '@/content/english/markup';
 import { NAMES } from '@/content/english/names';
 import { rulePointId } from '@/content/english/points';
-import { RULES, type Rule } from '@/content/english/rules';
+import { RULES } from '@/content/english/rules';
 import type { PatternSource } from '@/content/english/source';
+import type { Pattern } from '@/shared/english';
 import type { Item } from '@/shared/item';
 import { say, type Bilingual } from '@/shared/language';
 import { instructed, itemBase, mixedChoice, randomFor } from './item';
-
-export interface Pattern extends Rule {
-  fill: Item;
-  reorder: Item;
-}
 
 const explained = (sentence: string, tip: Bilingual) => say(`${sentence}\n${tip.zh}`, `${sentence}\n${tip.en}`);
 

@@ -1,7 +1,8 @@
 import type { EnglishUnit } from '@/content/english/catalogue';
-import { sensesOf, type Word } from '@/content/english/lexicon';
+import { sensesOf } from '@/content/english/lexicon';
 import { wordsIn } from '@/content/english/markup';
 import { SKILL_POINTS, topicPointId } from '@/content/english/points';
+import type { Word } from '@/shared/english';
 import type { Item } from '@/shared/item';
 import { say } from '@/shared/language';
 import { instructed, itemBase, mixedChoice, randomFor, translated } from './item';
@@ -66,7 +67,7 @@ export function spellingItem(unit: EnglishUnit, word: Word): Item | null {
     type: 'fill',
     prompt: instructed(say(`拼出完整的单词：${cueOf(word)}`, `Spell the whole word: ${cueOf(word)}`), blanked),
     ...(word.picture && { picture: word.picture }),
-    heard: word.text,
+    heard: word.heard,
     answer: {
       kind: 'words',
       accepted: [...new Set([spelling, word.text])],

@@ -1,6 +1,6 @@
 import { block, disc, HUES, line, oval, shape, TINTS } from './shapes';
 
-const { red, orange, yellow, green, blue, purple, pink, brown, black, grey, white } = HUES;
+const { red, orange, yellow, green, blue, pink, brown, black, grey, white } = HUES;
 const { wood, card, sky, lime, silver } = TINTS;
 
 const LONG_SLEEVES = 'M12 4h8l6 3l4 17l-4 1l-3-11v14H9V14L6 25l-4-1L6 7z';

@@ -1,6 +1,6 @@
+import type { Rule } from '@/shared/english';
 import type { Grade } from '@/shared/enums';
 import { say } from '@/shared/language';
-import type { Rule } from './rule';
 
 /** Grammar that a book teaches in its first year. */
 export const FIRST_GRAMMAR = {

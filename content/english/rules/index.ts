@@ -2,8 +2,6 @@ import { FIRST_GRAMMAR } from './first-grammar';
 import { LATER_GRAMMAR } from './later-grammar';
 import { SOUNDS } from './sounds';
 
-export type { Rule } from './rule';
-
 export const GRAMMAR = { ...FIRST_GRAMMAR, ...LATER_GRAMMAR };
 
 export const RULES = { ...GRAMMAR, ...SOUNDS };

@@ -1,5 +1,5 @@
+import type { Rule } from '@/shared/english';
 import { say } from '@/shared/language';
-import type { Rule } from './rule';
 
 /** How letters sound. Together they are the one knowledge point of phonics. */
 export const SOUNDS = {

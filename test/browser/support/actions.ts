@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { orderOfText } from '@/lib/tiles';
 import type { Answer } from '@/shared/answer';
 import { showAnswer } from '@/shared/marking';
 
@@ -13,6 +14,26 @@ export async function passParentGate(page: Page, t: TFunction) {
   await page.keyboard.press('Enter');
 }
 
+export async function holdMicrophone(page: Page, t: TFunction, whileHolding = () => page.waitForTimeout(600)) {
+  await button(page, t('answer.holdToSpeak')).hover();
+  await page.mouse.down();
+  await shown(page, t('answer.listening')).waitFor();
+  await whileHolding();
+  await page.mouse.up();
+}
+
+async function layTiles(page: Page, t: TFunction, tiles: (string | undefined)[]) {
+  const placed = page.getByRole('group', { name: t('answer.yours') }).getByRole('button');
+  while (await placed.count()) await placed.first().click();
+  for (const name of tiles) {
+    await page
+      .getByRole('group', { name: t('answer.tiles') })
+      .getByRole('button', { name, exact: true })
+      .first()
+      .click();
+  }
+}
+
 /** Enters the right answer, or a wrong one, without going on. */
 export async function enterAnswer(page: Page, t: TFunction, answer: Answer, how: 'right' | 'wrong' = 'right') {
   const miss = how === 'wrong' ? 1 : 0;
@@ -24,6 +45,14 @@ export async function enterAnswer(page: Page, t: TFunction, answer: Answer, how:
       .click();
   if (answer.kind === 'choice') return pick(answer.correct, answer.options.length);
   if (answer.kind === 'comparison') return pick('<=>'.indexOf(answer.sign), 3);
+  if (answer.kind === 'words' && answer.tiles) {
+    const order = orderOfText(answer.tiles, showAnswer(answer, 'en'));
+    return layTiles(
+      page,
+      t,
+      order.slice(miss).map((index) => answer.tiles?.[index]),
+    );
+  }
   const right = answer.kind === 'number' ? answer.value : showAnswer(answer, 'en');
   await page
     .getByRole('textbox', { name: t('answer.yours') })

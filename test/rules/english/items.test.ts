@@ -53,7 +53,7 @@ describe('a sentence to put in order', () => {
 
   test('has a second order when it holds a word that can move', () => {
     const movable =
-      /\b(and|or|please|now|today|tomorrow|yesterday|sometimes|usually|often|soon|(every|last|next) (day|night|week|month|year))\b/i;
+      /\b(and|or|please|now|today|tomorrow|yesterday|sometimes|usually|often|soon|together|(every|last|next) (day|night|week|month|year))\b/i;
     const lacksOrder = ({ answer }) => movable.test(answer.accepted[0]) && answer.accepted.length === 1;
     expect(faults(({ patterns }) => patterns.map(({ reorder }) => reorder).filter(lacksOrder))).toEqual([]);
   });
