@@ -101,7 +101,7 @@ const whichHasFewer = skill('which-has-fewer', (recipe) => {
     explanation:
       a === b
         ? t`正好对上，它们同样多。 | They match exactly, so there are just as many.`
-        : t`${a < b ? top : bottom}不够对，所以${right}。 | The ${a < b ? top : bottom} run out first, so there are fewer of them.`,
+        : t`${a < b ? top : bottom}先排完了，所以${right}。 | The ${a < b ? top : bottom} run out first, so there are fewer of them.`,
   };
 });
 
@@ -139,7 +139,7 @@ const dinnerTime = story('dinner-time', (recipe) => {
   const [ask, right] = [t`${food}够不够？ | Are there enough ${food}?`, nth(options, side(a, b))];
   return {
     prompt: sentences(
-      t`开饭啦！每只${animal}吃一${food.measure}。 | Dinner time! Each ${animal.one} wants a(n) ${food.one}.`,
+      t`开饭啦！每只${animal}吃一${food.measure}${food}。 | Dinner time! Each ${animal.one} wants a(n) ${food.one}.`,
       ask,
     ),
     figure: matched(eater, a, eaten, b),

@@ -136,7 +136,7 @@ const ringToss = story('ring-toss', (recipe) => {
 const whereIsIt = quantitySense('where-is-it', (recipe) => {
   const { isMore, isFar, base, right, other, opposite, line } = gaps(recipe);
   return {
-    scene: t`数线上，另一个点是几？ | What number is the other point on the line?`,
+    scene: t`给数线上的另一个点配上数。 | Give the other point on the line a number.`,
     figure: line(base, right),
     right,
     wrong: [trap(anyGapIsLarge, other), trap(stepsWrongWay, opposite)],

@@ -109,7 +109,7 @@ const aboutThePrice = story('about-the-price', (recipe) => {
 const whereIsTheFlag = quantitySense('where-is-the-flag', (recipe) => {
   const { whole, low, high, near, far, line } = nearRound(recipe);
   return {
-    scene: t`小旗插在哪个数上？ | On which number does the flag stand?`,
+    scene: t`估一估小旗表示的数。 | Estimate the number at the flag.`,
     figure: line([low, high], [whole]),
     right: whole,
     wrong: [low + high - whole, trap(stepsWrongWay, near * 2 - whole)],

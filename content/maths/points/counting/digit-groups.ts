@@ -4,6 +4,7 @@ import {
   digitsOf,
   keyIdea,
   lit,
+  nth,
   placeName,
   sentences,
   story,
@@ -12,12 +13,11 @@ import {
 } from '@/content/maths/kit';
 import type { Bilingual, Recipe, Sketch, StepSketch, Working } from '@/content/maths/kit';
 import type { Piece } from '@/content/maths/kit/text';
-import { dropsHoldingZero } from '@/content/maths/misconceptions';
 import { digitCount, placesOf } from '@/content/maths/written/digits';
 import type { ExplainBack } from '@/shared/item';
 import { chineseNumeral } from '@/shared/speech';
-import { miscountsZeros, readsEveryZero } from './misconceptions';
-import { nameChoice } from './number-names';
+import { miscountsZeros, readsEveryZero, swapsPlaces } from './misconceptions';
+import { lookalikes, nameChoice } from './number-names';
 import { placeChart } from './pictures';
 import { inWords } from './place-value';
 import type { Draw } from './place-value';
@@ -90,7 +90,7 @@ export function writingLarge(whole: number): Working {
     traps: [
       trap(miscountsZeros, `${whole}`.replace('0', '')),
       trap(miscountsZeros, `${whole}`.replace('0', '00')),
-      trap(dropsHoldingZero, `${whole}`.replace(/0+(?=[1-9])/g, '')),
+      trap(swapsPlaces, nth(lookalikes(whole), 0)),
     ],
     steps: [
       topGroupStep(

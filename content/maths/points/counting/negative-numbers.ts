@@ -1,85 +1,29 @@
-import { explainMethod, findError, meaningOfStep } from '@/content/maths/frames';
+import { explainMethod, findError } from '@/content/maths/frames';
 import {
   allFor,
   amount,
-  calc,
   CHILDREN,
-  choice,
   count,
   faq,
   intWhere,
   keyIdea,
-  listOf,
   lit,
   nth,
   oneOf,
   onlyFor,
   pairWhere,
-  sentences,
   skill,
   story,
   t,
   trap,
-  twoOf,
   whether,
 } from '@/content/maths/kit';
-import type {
-  Bilingual,
-  Counted,
-  Figure,
-  MathsPoint,
-  Misconception,
-  Recipe,
-  Sketch,
-  StepSketch,
-} from '@/content/maths/kit';
+import type { Figure, MathsPoint, Recipe, Sketch } from '@/content/maths/kit';
 import { countsStartNumber } from '@/content/maths/misconceptions';
 import type { Thing } from '@/shared/figures';
 import { runOf } from './number-order';
-import { numberCards } from './pictures';
-
-const dropsMinus: Misconception = {
-  id: 'loses-direction-of-signed-number',
-  name: t`正负号弄错了 | Gets the sign wrong`,
-  errorType: 'concept',
-  ask: t`它在0的哪一边？ | On which side of 0 is it?`,
-  habit: t`只看了离0有多远，没有看方向；相反的方向要用相反的符号。 | Only the distance from 0 is noticed. Opposite directions take opposite signs.`,
-};
-
-const ordersBySize: Misconception = {
-  id: 'orders-negatives-by-size',
-  name: t`比负数时只看数字 | Compares negatives by their digits`,
-  errorType: 'concept',
-  ask: t`把它们标在数线上，谁在最左边？ | Mark them on a number line. Which is furthest left?`,
-  habit: t`以为负号后面的数越大，这个数就越大；其实它离0越远，就越小。 | A bigger number after the minus is taken to be larger. The further below 0 it is, the smaller it is.`,
-};
-
-const zeroAsPositive: Misconception = {
-  id: 'zero-as-positive',
-  name: t`把0当成正数 | Counts 0 as positive`,
-  errorType: 'concept',
-  ask: t`记着0的那一轮，真的加分了吗？ | Did the round marked 0 really gain anything?`,
-  habit: t`以为不带负号的都是正数；0既不是正数，也不是负数。 | Anything without a minus is called positive. Zero is neither positive nor negative.`,
-};
-
-const sideStep = (
-  ask: Bilingual,
-  value: number,
-  sides: [above: Bilingual, below: Bilingual],
-  pointer: StepSketch['pointer'],
-): StepSketch => ({
-  ask,
-  answer: whether(value > 0, ...sides),
-  nudge: t`先找到作为分界的0。 | First find the 0 that divides the two sides.`,
-  pointer,
-});
-
-const signedStep = (ask: Bilingual, value: number, pointer: StepSketch['pointer']): StepSketch => ({
-  ask,
-  writes: t`记作${value} | It is written ${value}`,
-  nudge: t`符号表示方向，数字表示离0有多远。 | The sign gives the direction, and the digits the distance from 0.`,
-  pointer,
-});
+import { againstStandard, packetCheck, quizScores, recordIt, whatZeroMeans } from './opposite-amounts';
+import { dropsMinus, ordersBySize, sideStep, signed, signedStep, zeroAsPositive } from './signed-numbers';
 
 const thermometer = (value: number): Figure => ({
   kind: 'thermometer',
@@ -112,7 +56,7 @@ function readThermometer({ random, level }: Recipe): Sketch {
         lit(t`每小格是2度，从0起数到液面。 | Each small step is 2 degrees. Count from 0 to the liquid.`, 'scale'),
       ),
     ],
-    explanation: t`从0往${value < 0 ? '下' : '上'}${Math.abs(value) / 2}小格，每格2度，记作${count(value, 'celsius')}。 | It is ${Math.abs(value) / 2} step(s) of 2 degrees ${value < 0 ? 'below' : 'above'} 0, which is ${count(value, 'celsius')}.`,
+    explanation: t`从0往${value < 0 ? '下' : '上'}${Math.abs(value) / 2}小格，每格2度，记作${count(signed(value), 'celsius')}。 | It is ${Math.abs(value) / 2} step(s) of 2 degrees ${value < 0 ? 'below' : 'above'} 0, which is ${count(signed(value), 'celsius')}.`,
   };
 }
 
@@ -144,178 +88,6 @@ const coldestCity = story('coldest-city', ({ random, level }) => {
     ],
     solvedFigure: thermometer(-coldest),
     explanation: t`−${coldest}°C比0°C低${coldest}度，低得最多，所以${cityAt(coldest)}最冷。 | −${coldest}°C is ${coldest} degrees below zero, the furthest of all, so ${cityAt(coldest)} is coldest.`,
-  };
-});
-
-const OPPOSITES: { up: Bilingual; down: Bilingual; unit: Counted; scale: number }[] = [
-  { up: t`向东走 | walking east`, down: t`向西走 | walking west`, unit: 'm', scale: 10 },
-  { up: t`存入 | paying in`, down: t`取出 | taking out`, unit: 'yuan', scale: 50 },
-  { up: t`水位上升 | a rise of`, down: t`水位下降 | a fall of`, unit: 'cm', scale: 1 },
-  { up: t`运进 | bringing in`, down: t`运出 | sending out`, unit: 't', scale: 1 },
-];
-
-const recordIt = skill('record-it', ({ random, level }) => {
-  const { up, down, unit, scale } = random.pick(OPPOSITES);
-  const [known, size] = twoOf(random, runOf(scale * 2, scale, 8));
-  const value = random.chance(level(1, 0.8, 0.7)) ? -size : size;
-  const event = t`${value < 0 ? down : up}${count(size, unit)} | ${value < 0 ? down : up} ${count(size, unit)}`;
-  const ask = t`${event}记作多少？ | How do we record ${event}?`;
-  return {
-    prompt: sentences(
-      t`${up}${count(known, unit)}记作+${known}。 | We record ${up} ${count(known, unit)} as +${known}.`,
-      ask,
-    ),
-    figure: {
-      kind: 'numberLine',
-      from: -10 * scale,
-      to: 10 * scale,
-      step: scale,
-      labels: [0],
-      jumps: [{ from: 0, to: known, label: `+${known}` }],
-    },
-    answer: value,
-    traps: [trap(dropsMinus, -value)],
-    steps: [
-      {
-        ...sideStep(
-          t`这两件事的意义怎样？ | How do the two events compare?`,
-          value,
-          [t`方向相同 | The same way`, t`正好相反 | Opposite ways`],
-          t`先不看数，只比前面的词。 | Ignore the numbers, and compare the words.`,
-        ),
-        nudge: t`题里把什么规定为正？ | What has been chosen as positive?`,
-      },
-      signedStep(ask, value, lit(t`从0出发，它该画向哪一边？ | From 0, which way would its arrow go?`, 'jump:0')),
-    ],
-    explanation: t`规定了${up}为正，${down}就为负。${event}记作${value}。 | Opposite directions take opposite signs, so ${event} is ${value}.`,
-  };
-});
-
-const quizScores = story('quiz-scores', ({ random, level }) => {
-  const [child, losses] = [random.pick(CHILDREN), random.int(1, level(2, 3, 4))];
-  const scores = random.shuffle([
-    0,
-    ...random.sample(runOf(1, 1, 9), 5).map((size, at) => (at < losses ? -size : size)),
-  ]);
-  const kinds = [t`正数 | Positive`, t`负数 | Negative`, t`都不是 | Neither`];
-  const ask = t`${child}有几轮是加分的？ | In how many rounds did ${child} gain points?`;
-  return {
-    prompt: sentences(
-      t`知识竞赛里，加分记为正，扣分记为负。这是六轮的记录。 | In a quiz, gains are positive and losses negative. Here are six rounds.`,
-      ask,
-    ),
-    figure: numberCards(scores.map((score, at) => `${score > 0 && at % 2 ? '+' : ''}${score}`.replace('-', '−'))),
-    answer: 5 - losses,
-    traps: [trap(zeroAsPositive, 6 - losses), trap(dropsMinus, losses)],
-    steps: [
-      {
-        ask: t`记录里的0是什么数？ | What kind of number is the 0?`,
-        answer: oneOf(kinds, nth(kinds, 2)),
-        traps: [trap(zeroAsPositive, nth(kinds, 0))],
-        writes: t`0是正、负数的分界 | 0 divides positive from negative`,
-        nudge: t`这一轮加分了吗？扣分了吗？ | Did that round gain anything? Did it lose anything?`,
-        pointer: lit(t`想想它在数线上的位置。 | Think where it sits on a number line.`, `card:${scores.indexOf(0)}`),
-      },
-      {
-        ask,
-        writes: t`${5 - losses}个正数 | ${5 - losses} positive number(s)`,
-        nudge: t`正号可以省略不写。 | A plus sign may be left out.`,
-        pointer: t`去掉带负号的，再去掉0。 | Leave out those with a minus, and the 0.`,
-      },
-    ],
-    explanation: t`正数有${listOf(scores.filter((score) => score > 0))}，共${5 - losses}个。0既不是正数，也不是负数。 | The gains are ${listOf(scores.filter((score) => score > 0))}: ${5 - losses} round(s). Zero is neither positive nor negative.`,
-  };
-});
-
-const whatZeroMeans = meaningOfStep('what-it-means', ({ random }) => {
-  const [standard, gap, child] = [random.int(9, 13) * 10, random.int(2, 9), random.pick(CHILDREN)];
-  return {
-    scene: t`跳绳以每分钟${standard}下为标准，多跳1下记作+1。${child}的成绩记作−${gap}。 | The skipping target is ${standard} a minute, and 1 over is recorded as +1. ${child} gets −${gap}.`,
-    subject: `−${gap}`,
-    right: t`跳了${standard - gap}下 | ${standard - gap} skips`,
-    wrong: [
-      trap(dropsMinus, t`跳了${standard + gap}下 | ${standard + gap} skips`),
-      t`只跳了${gap}下 | Only ${gap} skips`,
-    ],
-    steps: [
-      {
-        ask: t`记作0的同学，跳了多少下？ | How many skips does a record of 0 mean?`,
-        answer: standard,
-        writes: t`0表示${standard}下 | 0 means ${standard} skips`,
-        nudge: t`这里的0表示“没有跳”吗？ | Does 0 mean no skipping here?`,
-        pointer: t`它表示比标准不多也不少。 | It means neither over the target nor under it.`,
-      },
-    ],
-    pointer: t`正号表示比标准多，负号呢？ | A plus means over the target. What about a minus?`,
-    explanation: t`−${gap}表示比标准少${gap}下：${standard} - ${gap} = ${standard - gap}。 | It means ${gap} under the target: ${standard} - ${gap} = ${standard - gap}.`,
-  };
-});
-
-const againstStandard = skill('against-standard', ({ random, level }) => {
-  const [standard, child] = [random.int(29, 31) * 5, random.pick(CHILDREN)];
-  const gap = intWhere(random, -level(5, 9, 9), level(2, 4, 4), (n) => Math.abs(n) > 1);
-  const height = standard + gap;
-  const ask = t`${child}的身高记作多少？ | How is ${child}'s height recorded?`;
-  return {
-    prompt: sentences(
-      t`把${standard}厘米记作0，高出的部分记为正。${child}高${height}厘米。 | A height of ${standard} cm is recorded as 0, and taller is positive. ${child} is ${height} cm tall.`,
-      ask,
-    ),
-    figure: {
-      kind: 'numberLine',
-      from: standard - 10,
-      to: standard + 10,
-      step: 1,
-      labels: [standard],
-      points: [{ at: height, label: `${height}` }],
-    },
-    answer: gap,
-    routes: [`${height} - ${standard}`],
-    traps: [trap(dropsMinus, -gap)],
-    steps: [
-      sideStep(
-        t`${child}和标准比，怎么样？ | How does ${child} compare with the standard?`,
-        gap,
-        [t`比标准高 | Taller`, t`比标准矮 | Shorter`],
-        t`这里的0是${standard}厘米。 | Here, 0 stands for ${standard} cm.`,
-      ),
-      signedStep(ask, gap, t`${height}和${standard}相差多少？ | How far apart are ${height} and ${standard}?`),
-    ],
-    explanation: t`${child}比标准${gap > 0 ? '高' : '矮'}${Math.abs(gap)}厘米，记作${gap}。 | ${child} is ${Math.abs(gap)} cm ${gap > 0 ? 'above' : 'below'} the standard, which is recorded as ${gap}.`,
-  };
-});
-
-const packetCheck = story('packet-check', ({ random }) => {
-  const [mass, slack] = [random.int(2, 10) * 50, random.int(3, 8)];
-  const [least, most, good] = [mass - slack, mass + slack, mass - random.int(1, slack - 1)];
-  const limit = (word: Bilingual, sign: string): StepSketch => ({
-    ask: t`合格的一袋，最${word}是多少克？ | What is the ${word} that a packet may weigh?`,
-    answer: amount(calc(`${mass} ${sign} ${slack}`), 'g'),
-    sum: `${mass} ${sign} ${slack}`,
-    nudge: t`“±”是把哪两个符号写在了一起？ | Which signs are joined in “±”?`,
-    pointer: t`和${mass}克相差不能超过${slack}克。 | It may differ from ${mass} g by up to ${slack} g.`,
-  });
-  return {
-    prompt: t`饼干袋上印着“净含量${mass}±${slack}克”。质检员称了几袋，哪一袋合格？ | A biscuit packet says “${mass}±${slack} g”. An inspector weighs some. Which passes?`,
-    answer: choice(count(good, 'g'), count(least - random.int(1, 4), 'g'), count(most + random.int(1, 4), 'g')),
-    steps: [
-      limit(t`少 | least`, '-'),
-      limit(t`多 | most`, '+'),
-      {
-        ask: t`哪一袋合格？ | Which packet passes?`,
-        nudge: t`比${mass}克轻，就一定不合格吗？ | Does a packet under ${mass} g always fail?`,
-        pointer: t`找${least}和${most}之间的。 | Look between ${least} and ${most}.`,
-      },
-    ],
-    solvedFigure: {
-      kind: 'numberLine',
-      from: least,
-      to: most,
-      step: 1,
-      labels: [least, mass, most],
-      points: [{ at: good }],
-    },
-    explanation: t`比标准多或少不超过${slack}克都合格，也就是${least}克到${most}克。${good}克在这个范围里。 | Up to ${slack} g either way is allowed: from ${least} g to ${most} g. Only ${good} g is in that range.`,
   };
 });
 
@@ -355,7 +127,7 @@ const readPoint = skill('read-point', ({ random, level }) => {
         t`先看0到1有几格，再从0数到点A。 | See how many steps make 1, then count from 0 to the point.`,
       ),
     ],
-    explanation: t`点A在0的${value < 0 ? '左' : '右'}边，离0有${Math.abs(value)}个单位，表示${value}。 | The point is ${Math.abs(value)} to the ${value < 0 ? 'left' : 'right'} of 0, so it is ${value}.`,
+    explanation: t`点A在0的${value < 0 ? '左' : '右'}边，离0有${Math.abs(value)}个单位，表示${signed(value)}。 | The point is ${Math.abs(value)} to the ${value < 0 ? 'left' : 'right'} of 0, so it is ${signed(value)}.`,
   };
 });
 
@@ -399,7 +171,7 @@ const robotWalk = story('robot-walk', ({ random, level }) => {
         { from: 0, to: end },
       ],
     },
-    explanation: t`先开${start}格到0，再向左${-end}格，停在${end}。 | It takes ${start} step(s) to reach 0, and ${-end} more to stop at ${end}.`,
+    explanation: t`先开${start}格到0，再向左${-end}格，停在${signed(end)}。 | It takes ${start} step(s) to reach 0, and ${-end} more to stop at ${signed(end)}.`,
   };
 });
 

@@ -26,7 +26,7 @@ import { composed, highestPlaceStep, inWords, madeOf } from './place-value';
 import type { Draw } from './place-value';
 
 /** Numbers that look or sound like this one: two neighbouring digits change places. */
-function lookalikes(whole: number): number[] {
+export function lookalikes(whole: number): number[] {
   const digits = [...`${whole}`];
   const swapped = range(digits.length - 1).map((at) =>
     [...digits.slice(0, at), digits[at + 1], digits[at], ...digits.slice(at + 2)].join(''),

@@ -29,7 +29,7 @@ const huge = ({ random, level }: Recipe) => {
 
 const regroup = skill('regroup', ({ random, level }) => {
   const [place, units] = [
-    random.int(level(7, 7, 8), level(8, 9, 10)),
+    random.pick(level([7], [7, 9], [7, 9, 10])),
     random.int(2, 9) * 10 + level(0, random.int(1, 9), random.int(1, 9)),
   ];
   const whole = units * 10 ** place;

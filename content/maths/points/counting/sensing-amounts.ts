@@ -35,7 +35,6 @@ import type {
 import type { Thing } from '@/shared/figures';
 import type { Wording } from '@/shared/language';
 import { miscountsZeros } from './misconceptions';
-import { pile } from './pictures';
 
 const givesNumberOfParts: Misconception = {
   id: 'gives-number-of-benchmarks',
@@ -73,11 +72,8 @@ const glance = skill('glance', (recipe) => {
   const [tens, things] = [tensOf(recipe), drawn(recipe.random.pick<Thing>(['star', 'heart', 'strawberry', 'flower']))];
   return {
     ...fromTen(tens, things),
-    prompt: t`左边这一份是10${things.measure}。右边大约有多少${things.measure}？ | The part on the left has 10. About how many are on the right?`,
-    figure: {
-      kind: 'row',
-      figures: [pile(things.thing, 10), pile(things.thing, tens * 10 + recipe.random.pick([-1, 1, 2]))],
-    },
+    prompt: t`左边这一份是10${things.measure}。一共大约有多少${things.measure}？ | The part on the left has 10. About how many are there in all?`,
+    figure: { kind: 'array', rows: 5, columns: tens * 2, split: 2, thing: things.thing },
   };
 });
 
@@ -93,7 +89,7 @@ const bookshelf = story('bookshelf', (recipe) => {
   const [tens, child] = [tensOf(recipe), recipe.random.pick(CHILDREN)];
   return {
     ...fromTen(tens, drawn('book')),
-    prompt: t`${child}摆书。上面一排是10本，下面一排大约多少本？ | ${child} lines up books. The top row has 10. About how many are in the bottom row?`,
+    prompt: t`${child}整理书架。短的一层能放10本书，长的一层大约能放多少本？ | ${child} tidies the bookcase. The short shelf holds 10 books. About how many fit on the long shelf?`,
     figure: againstKnown('10', tens, '?'),
     solvedFigure: againstKnown('10', tens, `${tens * 10}`, tens),
   };
@@ -102,7 +98,7 @@ const bookshelf = story('bookshelf', (recipe) => {
 const waysToFifty = newType('severalMethods', 'ways-to-fifty', ({ random }) => {
   const [tens, things] = [random.int(3, 5), random.pick(FOODS)];
   return {
-    prompt: t`10${things.measure}一盘，正好${tens}盘。换成5${things.measure}一盘，能放几盘？ | In tens, the ${things} fill ${tens} plates of 10. How many plates of 5 would they fill?`,
+    prompt: t`${things}10${things.measure}一盘，正好${tens}盘。换成5${things.measure}一盘，能放几盘？ | The ${things} fill ${tens} plates of 10. How many plates of 5 would they fill?`,
     figure: { kind: 'groups', groups: tens, each: 10, thing: things.thing },
     answer: amount(tens * 2, PLATE),
     routes: [`${tens} × 10 ÷ 5`],
@@ -251,7 +247,10 @@ const feelIt = quantitySense('feel-it', (recipe) => {
   );
   const likes = LIKE[unit === 'cm' ? 'cm' : 'minute'];
   return {
-    scene: sentences(fact, t`${count(all, item)}呢？ | What about ${count(all, item)}?`),
+    scene: sentences(
+      fact,
+      t`把${count(all, item)}和身边的事物比一比。 | Compare ${count(all, item)} with something you know.`,
+    ),
     figure: againstKnown('100', all / 100, `${all}`),
     right: nth(likes, 1),
     wrong: likes,

@@ -36,3 +36,20 @@ export const factorForMultiple: Misconception = {
   habit: t`把因数和倍数说反了；因数不会大于这个数，倍数不会小于这个数。
     | The two are swapped. A factor is never more than the number, and a multiple is never less.`,
 };
+
+export const anySplitIsFair: Misconception = {
+  id: 'any-split-is-fair',
+  name: t`以为分开了就是平均分 | Takes any split for equal sharing`,
+  errorType: 'concept',
+  ask: t`每一份都数过了吗？ | Have you counted every share?`,
+  habit: t`只看分成了几份，没有检查每份是不是同样多。 | The shares are counted, but not checked to see that they all match.`,
+};
+
+export const givesAllTheExtra: Misconception = {
+  id: 'gives-all-the-extra',
+  name: t`把多出的全给了对方 | Hands over all of the extra`,
+  errorType: 'concept',
+  ask: t`照这样给完，两人各有几个？ | After giving that many, how many has each child?`,
+  habit: t`把多出来的全部给出去，对方反而多了；多出来的部分要两人平分。
+    | All of the extra is handed over, so the other child now has more. The extra should be shared between them.`,
+};
