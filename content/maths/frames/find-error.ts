@@ -3,6 +3,7 @@ import type { Bilingual, Figure, Recipe, Sketch, Writer } from '@/content/maths/
 import { trapsOf } from '@/content/maths/kit/finish';
 import { settle } from '@/content/maths/kit/settle';
 import { inBoth, isPresent } from '@/content/maths/kit/text';
+import { wrongOperation } from '@/content/maths/misconceptions';
 import type { Answer } from '@/shared/answer';
 import { inLanguage } from '@/shared/language';
 import { choiceLetter, showAnswer } from '@/shared/marking';
@@ -20,8 +21,12 @@ function slipsOf(write: Writer, recipe: Recipe) {
   const sketches = trapsOf(sketch);
   const { answer, traps } = settle(sketch.answer, sketches, recipe.random);
   const slips = traps.flatMap((sprung) => {
-    const cause = sketches.find(({ misconception }) => misconception.id === sprung.misconceptionId)?.misconception;
-    return cause && !sprung.isAmbiguous && isBelievable(sprung.given, answer) ? { ...sprung, cause } : [];
+    const source = sketches.find(({ misconception }) => misconception.id === sprung.misconceptionId);
+    // A child who is learning to add may not have met the times sign that a plus could be misread as.
+    const isAhead =
+      source?.misconception === wrongOperation && sprung.parting?.en.includes('×') && !/[×÷]/.test(sketch.prompt.en);
+    const isUsable = source && !sprung.isAmbiguous && !isAhead && isBelievable(sprung.given, answer);
+    return isUsable ? { ...sprung, cause: source.misconception, isOwn: source.rank === 0 } : [];
   });
   return { sketch, answer, slips };
 }
@@ -48,7 +53,9 @@ export const findError = (id: string, write: Writer) =>
       () => slipsOf(write, recipe),
       (drawn) => drawn.slips.length > 0,
     );
-    const { cause, given, parting = cause.habit } = random.pick(slips);
+    // The writer's own traps are about the lesson's idea; the rest are slips in its arithmetic.
+    const own = slips.filter(({ isOwn }) => isOwn);
+    const { cause, given, parting = cause.habit } = random.pick(own.length > 0 ? own : slips);
     const child = random.pick(CHILDREN);
     const wrong = asWritten(given, answer);
     const ask = t`帮${child.him}检查一下，你发现了什么？ | Check ${child.his} work. What do you find?`;

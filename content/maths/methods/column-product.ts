@@ -10,6 +10,7 @@ import {
 } from '@/content/maths/misconceptions';
 import { productColumns, type Column } from '@/content/maths/written/digits';
 import { rowsOfBlocks } from './mental-products';
+import { beside } from './signs';
 
 interface Layout {
   top: number;
@@ -17,10 +18,8 @@ interface Layout {
   blocks?: Figure;
 }
 
-function board({ top, by }: Layout, filled: number | 'all', beside?: Figure): Figure {
-  const column: Figure = { kind: 'column', operator: '×', operands: [top, by], filled };
-  return beside ? { kind: 'row', figures: [beside, column] } : column;
-}
+const board = ({ top, by }: Layout, filled: number | 'all', blocks?: Figure) =>
+  beside(blocks, { kind: 'column', operator: '×', operands: [top, by], filled });
 
 const sumOf = ({ top, by }: Layout, { place, carriedIn }: Column) =>
   `${digitAt(top, place)} × ${by}${carriedIn ? ` + ${carriedIn}` : ''}`;

@@ -16,7 +16,8 @@ import type { Bilingual, Figure, StepSketch, Value, Working } from '@/content/ma
 import { borrowsWithoutPaying, carriesWrongDigit, losesCarry, smallerFromLarger } from '@/content/maths/misconceptions';
 import { borrowsAt, digitCount, sumColumns } from '@/content/maths/written/digits';
 import { decimalPlaces } from '@/shared/figures/column';
-import type { PlusOrMinus } from './signs';
+import { columnBlocks } from './column-blocks';
+import { beside, type PlusOrMinus } from './signs';
 
 interface Turn extends Pick<StepSketch, 'nudge' | 'traps'> {
   /** Which column, counted from the right. */
@@ -101,6 +102,8 @@ export function columnSum(first: Value, operator: PlusOrMinus, second: Value): W
   const sum = operands.join(` ${operator} `);
   const answer = show((operator === '+' ? a + b : a - b) / 10 ** decimals);
   const board = (filled: number | 'all'): Figure => ({ kind: 'column', operator, operands, filled });
+  const fitsBlocks = decimals === 0 && Math.min(a, b) > 0 && Math.max(a, b) < 100;
+  const blocks = fitsBlocks ? columnBlocks(a, operator, b) : undefined;
   const firstRegrouping = turns.find(({ regrouping }) => regrouping);
 
   const steps = turns.flatMap((turn): StepSketch[] => {
@@ -108,7 +111,7 @@ export function columnSum(first: Value, operator: PlusOrMinus, second: Value): W
     const [here, lights] = [placeName(column - decimals), [`place:${column}`]];
     const isLast = column === turns.length - 1;
     const shared = {
-      figure: board(column),
+      figure: beside(blocks?.atColumn(column), board(column)),
       lights,
       nudge,
       pointer: lit(t`${here}上要算${turn.sum}。 | This column needs ${turn.sum}.`, ...lights),
@@ -124,8 +127,9 @@ export function columnSum(first: Value, operator: PlusOrMinus, second: Value): W
           traps: turn.traps,
         };
     if (!regrouping || turn !== firstRegrouping) return [own];
-    if (operator === '-') return [{ ...regrouping, figure: board(column), lights }, own];
-    return isLast ? [own] : [own, { ...regrouping, lights }];
+    const byHand = { ...regrouping, figure: beside(blocks?.handled, board(column)), handsOn: fitsBlocks, lights };
+    if (operator === '-') return [byHand, own];
+    return isLast ? [own] : [own, byHand];
   });
 
   return {

@@ -9,7 +9,9 @@ function inUnits(a: number, operator: PlusOrMinus, b: number): Working {
   const sum = `${a} ${operator} ${b}`;
   const inWords = t`${inPlace(first, place)}${SAID[operator]}${inPlace(second, place)}
     | ${inPlace(first, place)} ${SAID[operator]} ${inPlace(second, place)}`;
+  const bundles = operator === '+' ? { rows: [a, b] } : { rows: [a], crossed: b };
   return {
+    figure: Math.max(a, b) < 100 ? { kind: 'blocks', sticks: true, ...bundles } : undefined,
     answer: result,
     routes: [sum],
     steps: [

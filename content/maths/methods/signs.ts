@@ -17,6 +17,10 @@ export const eitherSign = (random: Random) => random.pick<PlusOrMinus>(['+', '-'
 
 export const onBoard = (...lines: string[]): Figure => ({ kind: 'expression', lines: lines.map(withMinusSigns) });
 
+/** Written working, with its blocks on the left when it has any. */
+export const beside = (blocks: Figure | undefined, working: Figure): Figure =>
+  blocks ? { kind: 'row', figures: [blocks, working] } : working;
+
 /** The sum with branches under its first number. */
 export const splitFirst = (first: number, rest: string, into: [number, number]): Figure => ({
   kind: 'expression',

@@ -56,7 +56,7 @@ export const carriesWrongDigit: Misconception = {
     | The tens digit of a column's total is written down and its ones digit is carried, the wrong way round.`,
   rule: onWhole('+', (a, b) => {
     const full = firstFullColumn(a, b);
-    if (!full) return undefined;
+    if (!full || a + b === 10) return undefined;
     const { own, place } = full;
     const amounts = sumColumns(a, b).map((column) => column.own);
     amounts.splice(place, 2, 1, (amounts[place + 1] ?? 0) + (own % 10));

@@ -83,7 +83,7 @@ export const things: Layout<ThingsFigure> = ({ groups, stacked, brace: total }, 
     ]);
     const all = inStack(rows, 10, 'origin');
     const { right, top, bottom } = boxOf(all);
-    return [all, total && brace([right + 6, bottom], [right + 6, top], total)];
+    return [all, total && spot('brace', brace([right + 6, bottom], [right + 6, top], total), 2)];
   };
   if (stacked) return grown(sheet, LARGEST, matched);
 
@@ -100,7 +100,7 @@ export const things: Layout<ThingsFigure> = ({ groups, stacked, brace: total }, 
     });
     const all = inRow(columns, 6 + unit * 0.3, 'origin');
     const { left, right, bottom } = boxOf(all);
-    return [all, total && brace([left, bottom + 4], [right, bottom + 4], total)];
+    return [all, total && spot('brace', brace([left, bottom + 4], [right, bottom + 4], total), 2)];
   };
   const perRow = roomiest([5, 10, 3, 4, 2, 20], sheet, (option) => sideBySide(36, option));
   return grown(sheet, LARGEST, (unit) => sideBySide(unit, perRow));

@@ -1,10 +1,9 @@
 import { estimateAndDecide } from '@/content/maths/frames';
 import { about, count, faq, goodsAt, keyIdea, noun, skill, story, t, trap } from '@/content/maths/kit';
 import type { MathsPoint, Recipe, Working } from '@/content/maths/kit';
-import { onBoard } from '@/content/maths/methods';
+import { onBoard, roundingStep, type NearRound } from '@/content/maths/methods';
 import { addsExtraZero, losesEndZero } from '@/content/maths/misconceptions';
 import type { UnitId } from '@/shared/units';
-import { roundingStep, type NearRound } from './rounding-step';
 
 /** With a `side`, both factors lie that side of their round numbers, so the estimate surely errs one way. */
 function factors({ random, focus, level }: Recipe, side?: number): [NearRound, NearRound] {

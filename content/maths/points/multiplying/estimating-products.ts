@@ -1,9 +1,9 @@
 import { estimateAndDecide } from '@/content/maths/frames';
 import { about, CHILDREN, count, faq, goodsAt, keyIdea, skill, story, t, trap } from '@/content/maths/kit';
 import type { MathsPoint, Recipe, Working } from '@/content/maths/kit';
+import { roundingStep } from '@/content/maths/methods';
 import { addsExtraZero, losesEndZero } from '@/content/maths/misconceptions';
 import type { UnitId } from '@/shared/units';
-import { roundingStep } from './rounding-step';
 
 interface Factors {
   factor: number;

@@ -1,17 +1,5 @@
 import { findError, meaningOfStep, severalMethods } from '@/content/maths/frames';
-import {
-  digitAt,
-  digitsOf,
-  faq,
-  intWhere,
-  keyIdea,
-  lit,
-  onlyFor,
-  pairWhere,
-  skill,
-  t,
-  trap,
-} from '@/content/maths/kit';
+import { allFor, digitAt, digitsOf, faq, intWhere, keyIdea, lit, pairWhere, skill, t, trap } from '@/content/maths/kit';
 import type { Figure, MathsPoint, Recipe, Working } from '@/content/maths/kit';
 import { calculate, longProduct, zerosAside } from '@/content/maths/methods';
 import { distributesToOneTerm, multipliesColumnByColumn, secondRowNotShifted } from '@/content/maths/misconceptions';
@@ -221,7 +209,7 @@ export const longMultiplication: MathsPoint = {
     weakReason: t`上下对着的数字乘一乘就行了。 | I multiply each digit by the digit below it.`,
   },
   generators: [
-    ...splitting.map((generator) => onlyFor(['splitting'], generator)),
-    ...columns.map((generator) => onlyFor(['no-carry', 'carry', 'three-digit', 'zeros'], generator)),
+    ...allFor(['splitting'], ...splitting),
+    ...allFor(['no-carry', 'carry', 'three-digit', 'zeros'], ...columns),
   ],
 };

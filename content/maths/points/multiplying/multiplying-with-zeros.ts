@@ -1,5 +1,6 @@
 import { explainMethod, findError } from '@/content/maths/frames';
 import {
+  allFor,
   CHILDREN,
   choice,
   digitAt,
@@ -7,7 +8,6 @@ import {
   keyIdea,
   lit,
   newType,
-  onlyFor,
   pairWhere,
   range,
   signBetween,
@@ -248,8 +248,5 @@ export const multiplyingWithZeros: MathsPoint = {
     weakReason: t`看见0，当它不在就行了。 | When I see a 0, I act as if it were not there.`,
   },
   misconceptions: [zeroWipesOutSum],
-  generators: [
-    ...withZeroAlone.map((generator) => onlyFor(['times-zero'], generator)),
-    ...withZeroInside.map((generator) => onlyFor(['middle-or-end'], generator)),
-  ],
+  generators: [...allFor(['times-zero'], ...withZeroAlone), ...allFor(['middle-or-end'], ...withZeroInside)],
 };
