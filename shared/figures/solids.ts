@@ -91,6 +91,13 @@ export function viewOf(heights: Heights, side: Side): SquaresFigure {
 /** How far across and up the page one unit of depth goes. */
 export const DEPTH: Point = [0.42, 0.36];
 
+/** A level circle is drawn this many times as tall as it is wide. */
+export const SQUASH = 0.3;
+
+/** How many degrees past its widest points a cone's rim stays in view. A low cone shows more of it. */
+export const rimPastWidest = (radius: number, height: number) =>
+  (Math.asin(Math.min(1, (radius * SQUASH) / height)) * 180) / Math.PI;
+
 /** Whether some of the top of every stack can be seen, so that the picture fixes how many cubes there are. */
 export function showsEveryStack(heights: Heights, eye?: Side): boolean {
   const seen = eye === 'left' ? heights.map((stacks) => [...stacks].reverse()) : heights;

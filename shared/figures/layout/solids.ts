@@ -37,14 +37,13 @@ import {
   type Segment,
   type Style,
 } from '@/shared/figures/scene';
-import type { SolidFigure } from '@/shared/figures/solids';
+import { rimPastWidest, SQUASH, type SolidFigure } from '@/shared/figures/solids';
 import { boxFaces, FACES, unitLines, viewer } from './oblique';
 import type { Layout } from './sheet';
 
 type Solid = Local<SolidFigure>;
 
 const WATER: Style = { fill: ['blue', 'main'], opacity: 0.5 };
-const SQUASH = 0.3;
 
 const edgeOf = (tint: Tint): Style => ({ stroke: [tint, 'ink'], width: 2 });
 const hiddenEdgeOf = (tint: Tint): Style => ({ stroke: [tint, 'ink'], width: 1.3, dashed: true, opacity: 0.7 });
@@ -128,11 +127,12 @@ function round({ solid: kind, labels = {}, water, eye }: Solid, size: number[], 
     ...(isCone ? [along(ORIGIN, UP, height)] : rim(top, to, from)),
   ];
   const disc = (y: number) => (style: Style) => ellipse([0, y], radius, radius * SQUASH, style);
-  const side = (style: Style) => polygon(wall(-height, 180, 360), style);
+  const beyond = isCone ? rimPastWidest(radius, height) : 0;
+  const side = (style: Style) => polygon(wall(-height, 180 - beyond, 360 + beyond), style);
   const axis = upright(isCone ? 0 : radius, 0, -height);
   return [
     side({ fill: [tint, 'soft'] }),
-    [255, 285, 310].map((from) => polygon(wall(-height, from, 360), shade(tint, 0.14))),
+    [255, 285, 310].map((from) => polygon(wall(-height, from, 360 + beyond), shade(tint, 0.14))),
     water && [
       polygon(wall(-height * water, 180, 360), WATER),
       disc(-height * water)({ ...WATER, ...edgeOf('blue'), opacity: 0.4 }),
