@@ -2,7 +2,7 @@ import { amount, calc, choice, count, newType, sentences, t, whether } from '@/c
 import type { Bilingual, Counted, Figure, Recipe, StepSketch } from '@/content/maths/kit';
 import { valueOf } from '@/shared/arithmetic';
 
-export interface Estimation {
+interface Estimation {
   /** Ends in a question such as "Is 300 yuan enough?". */
   prompt: Bilingual;
   figure?: Figure;
@@ -18,7 +18,7 @@ export interface Estimation {
   steps?: StepSketch[];
 }
 
-export function estimation({ prompt, figure, sum, rounded, limit, counted, under, over, steps = [] }: Estimation) {
+function estimation({ prompt, figure, sum, rounded, limit, counted, under, over, steps = [] }: Estimation) {
   const estimate = calc(rounded);
   const isHigh = valueOf(rounded).gt(valueOf(sum));
   if (valueOf(sum).equals(estimate) || (isHigh ? +estimate > limit : +estimate < limit)) {

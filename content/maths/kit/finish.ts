@@ -37,7 +37,7 @@ export const trapsOf = (sketch: Sketch): TrapSketch[] => [
 ];
 
 /** In Chinese working, the unit follows the result in brackets: 24 × 3 = 72（支）. */
-export function workedLine(sum: string, answer: Answer): Wording {
+function workedLine(sum: string, answer: Answer): Wording {
   const line = (result: string) => withMinusSigns(`${sum} ${answer.kind === 'estimate' ? '≈' : '='} ${result}`);
   const label = answer.kind === 'number' && (answer.unit ? unitLabel(answer.unit, 'zh') : answer.counter?.zh);
   const zh = label && !label.startsWith('°') ? `${answer.value}（${label}）` : showAnswer(answer, 'zh');

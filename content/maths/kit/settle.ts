@@ -11,7 +11,7 @@ import { isValue, show, withMinusSigns } from './text';
 const MAX_OPTIONS = 4;
 const NUMBER = /^-?(\d+(\.\d{1,6})?%?|(\d+ )?\d+\/[1-9]\d*)$/;
 
-export function optionOf(option: Option): ChoiceOption {
+function optionOf(option: Option): ChoiceOption {
   if (isValue(option)) return { label: withMinusSigns(show(option)) };
   return 'label' in option ? option : { label: option };
 }
@@ -36,7 +36,7 @@ function groupedBy<T>(entries: T[], key: (entry: T) => string): [T, ...T[]][] {
 }
 
 /** One trap for each wrong answer. `enter` gives it as a child would, or null when it is no wrong answer here. */
-export function siftTraps(sketches: TrapSketch[], enter: (given: Option) => string | null): Trap[] {
+function siftTraps(sketches: TrapSketch[], enter: (given: Option) => string | null): Trap[] {
   const likeliestFirst = [...sketches].sort((a, b) => a.rank - b.rank);
   return groupedBy(likeliestFirst, ({ given }) => keyOf(given)).flatMap(([first, ...rivals]) => {
     const { misconception, ask = misconception.ask, parting, rank } = first;
@@ -47,7 +47,7 @@ export function siftTraps(sketches: TrapSketch[], enter: (given: Option) => stri
 }
 
 /** The traps that these numbers spring. A rule can happen to give the right answer, or one that no child would write. */
-export function trapsAgainst(answer: Answer, sketches: TrapSketch[]): Trap[] {
+function trapsAgainst(answer: Answer, sketches: TrapSketch[]): Trap[] {
   return siftTraps(sketches, (given) => {
     const text = textOf(given);
     if (answer.kind !== 'number') return markAnswer(answer, text).verdict === 'wrong' ? text : null;

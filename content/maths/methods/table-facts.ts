@@ -10,7 +10,7 @@ export const rhyme = (a: number, b: number) =>
   `${rhymeStart(a, b)}${a * b < 10 ? '得' : ''}${a * b === 10 ? '一' : ''}${chineseNumeral(a * b)}`;
 
 /** A product with 0 or 1, from what multiplying means. */
-export function plainProduct(a: number, b: number): Working {
+function plainProduct(a: number, b: number): Working {
   const [each, groups] = [Math.min(a, b), Math.max(a, b)];
   return {
     figure: groups > 0 && groups <= 10 ? { kind: 'groups', groups, each, thing: 'peach' } : undefined,

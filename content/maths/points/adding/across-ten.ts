@@ -23,7 +23,7 @@ export const forgetsTheOtherOnes: Misconception = {
     | After subtracting from the 10, the child forgets to add the ones that were there already.`,
 };
 
-export const acrossTen: Method = (a, operator, b) =>
+const acrossTen: Method = (a, operator, b) =>
   operator === '+'
     ? { ...makeTen(a, b), traps: [trap(keepsWhatWasMoved, 10 + Math.min(a, b))] }
     : { ...breakTen(a, b), traps: [trap(forgetsTheOtherOnes, 10 - b)] };
@@ -58,7 +58,7 @@ export const thinkAddition = (draw: DrawSum) =>
     const thinking = (first: number, second: number) =>
       t`想${equation([first, '+', second])} | Think ${equation([first, '+', second])}`;
     return {
-      scene: t`加法也能帮忙算减法。 | Adding can help you subtract.`,
+      scene: t`想一道加法，就能直接知道得数。 | A single addition fact tells you the answer straight away.`,
       subject: written(sum),
       figure: { kind: 'bond', whole: a, parts: [b, '?'] },
       right: thinking(b, a - b),

@@ -60,7 +60,7 @@ function miscounts([a, operator, b]: Sum): Sum[] {
   );
 }
 
-export const sumForPicture = (draw: DrawSum) =>
+const sumForPicture = (draw: DrawSum) =>
   skill('sum-for-picture', (recipe) => {
     const [sum, food] = [draw(recipe), recipe.random.pick(FOODS)];
     const [a, operator, b] = sum;

@@ -1,4 +1,4 @@
-import { findError } from '@/content/maths/frames';
+import { findError, quantitySense } from '@/content/maths/frames';
 import {
   allFor,
   faq,
@@ -9,16 +9,18 @@ import {
   nth,
   onlyFor,
   PERSON,
+  range,
   sentences,
   skill,
   story,
   t,
   trap,
+  twoOf,
 } from '@/content/maths/kit';
 import type { Bilingual, MathsPoint, Recipe, StepSketch, Writer } from '@/content/maths/kit';
 import { ignoresKey } from '@/content/maths/misconceptions';
-import { distinct, inStages, placeOfMost } from './reckoning';
-import { decideByData, mostAgainstLeast, readAndCombine, SURVEYS, twoTogether } from './surveys';
+import { distinct, inStages, placeOfMost, tableOf } from './reckoning';
+import { decideByData, mostAgainstLeast, readAndCombine, readingStep, SURVEYS, twoTogether } from './surveys';
 import type { Shown, ShownSurvey } from './surveys';
 
 const stepFor = ({ random, focus, level }: Recipe) =>
@@ -100,6 +102,64 @@ const drawTheBar = newType('drawToShow', 'draw-the-bar', (recipe) => {
   };
 });
 
+const SEASONS = [t`春季 | Spring`, t`夏季 | Summer`, t`秋季 | Autumn`, t`冬季 | Winter`];
+
+const birthdays = story('birthdays', (recipe) => {
+  const [step, [first, second]] = [stepFor(recipe), twoOf(recipe.random, range(4))];
+  const ask = t`${nth(SEASONS, first)}和${nth(SEASONS, second)}过生日的相差几人？
+    | What is the difference between the ${nth(SEASONS, first)} and ${nth(SEASONS, second)} birthdays?`;
+  return {
+    ...readAndCombine(
+      charted(SEASONS, distinct(recipe.random, 4, step * 3, step * 8, step), step),
+      [first, second],
+      '-',
+      ask,
+    ),
+    prompt: sentences(
+      t`班里要办集体生日会，先统计了大家的生日。 | To plan shared parties, a class charts its birthdays.`,
+      ask,
+    ),
+  };
+});
+
+const chooseScale = quantitySense('choose-the-scale', (recipe) => {
+  const [{ names }, step] = [recipe.random.pick(SURVEYS), stepFor(recipe)];
+  const values = distinct(recipe.random, 4, step * 3, step * 8, step);
+  const [shown, most] = [charted(names, values, step), Math.max(...values)];
+  const scale = (people: number) => t`一格代表${people}人 | A square for every ${people}`;
+  return {
+    scene: t`要把这张表画成条形统计图，方格纸只有10格高。一格代表几人好？
+      | This table is to become a bar chart, on paper 10 squares high. How many people should a square stand for?`,
+    figure: tableOf(['', ...names], [t`人数 | Votes`, ...values]),
+    right: scale(step),
+    wrong: [
+      trap(
+        ignoresKey,
+        scale(1),
+        t`最高的直条要画多少格？画得下吗？ | How many squares would the tallest bar need? Will it fit?`,
+      ),
+      scale(2),
+      scale(step * 20),
+    ],
+    steps: [
+      {
+        ...readingStep(
+          {
+            ...shown,
+            parts: () => ['row:1'],
+            howToRead: t`最高的直条画得下，别的就都画得下。 | If the tallest bar fits, they all do.`,
+          },
+          placeOfMost(values),
+        ),
+        ask: t`最高的直条要表示多少人？ | How many people must the tallest bar show?`,
+      },
+    ],
+    pointer: t`用每个选项试一试：会不会画不下，或者矮得看不清？ | Try each option. Would the bars overflow, or be too short to read?`,
+    explanation: t`一格代表${step}人，最多的${most}人画${most / step}格，既画得下，又看得清。
+      | With ${step} to a square, the largest number, ${most}, takes ${most / step} squares. It fits, and is easy to read.`,
+  };
+});
+
 const SURVEYED = ['unit-scale', 'larger-scale'];
 
 const visitors = ageBands(
@@ -148,6 +208,8 @@ export const barCharts: MathsPoint = {
     onlyFor(SURVEYED, story('lining-up', twoTogether(survey))),
     onlyFor(SURVEYED, decideByData(survey)),
     onlyFor(SURVEYED, drawTheBar),
+    onlyFor(['unit-scale'], birthdays),
+    onlyFor(['larger-scale'], chooseScale),
     ...allFor(
       ['grouped'],
       skill('age-bands', visitors),

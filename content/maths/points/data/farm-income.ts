@@ -1,5 +1,5 @@
 import { choosePlan, findError } from '@/content/maths/frames';
-import { allFor, calc, count, faq, keyIdea, nth, sentences, skill, story, t, trap } from '@/content/maths/kit';
+import { allFor, calc, capital, count, faq, keyIdea, nth, sentences, skill, story, t, trap } from '@/content/maths/kit';
 import type { MathsPoint, Misconception, Recipe, Sketch, Writer } from '@/content/maths/kit';
 import type { PlusOrMinus } from '@/content/maths/methods';
 import { perimeterForArea } from '@/content/maths/misconceptions';
@@ -16,10 +16,10 @@ const takingsForProfit: Misconception = {
 /** For a square metre: kilograms grown, yuan a kilogram, and yuan spent. */
 function cropsOf({ random }: Recipe) {
   const crops = random
-    .sample([t`番茄 | Tomato`, t`黄瓜 | Cucumber`, t`辣椒 | Pepper`, t`豆角 | Beans`], 2)
+    .sample([t`番茄 | tomatoes`, t`黄瓜 | cucumbers`, t`辣椒 | peppers`, t`豆角 | beans`], 2)
     .map((name) => ({ name, grown: random.int(4, 8), price: random.int(3, 6), cost: random.int(5, 11) }));
   const figure = tableOf(
-    ['', ...crops.map(({ name }) => name)],
+    ['', ...crops.map(({ name }) => capital(name))],
     [t`每平方米产量 | Yield per m²`, ...crops.map(({ grown }) => count(grown, 'kg'))],
     [t`每千克售价 | Price per kg`, ...crops.map(({ price }) => count(price, 'yuan'))],
     [t`每平方米成本 | Cost per m²`, ...crops.map(({ cost }) => count(cost, 'yuan'))],
@@ -105,7 +105,7 @@ function profit(recipe: Recipe): Sketch {
       ],
     ),
     prompt: sentences(
-      t`爷爷种了${area}平方米${crop.name}，全部卖出。 | Grandpa grows ${area} square metres of ${crop.name} and sells it all.`,
+      t`爷爷种了${area}平方米${crop.name}，全部卖出。 | Grandpa grows ${area} square metres of ${crop.name} and sells them all.`,
       ask,
     ),
     figure,
@@ -155,7 +155,7 @@ const bestCrop = choosePlan('best-crop', (recipe) => {
   return {
     prompt: t`学校的劳动基地想让纯收入最高，应该种哪一种？ | The school garden wants the most profit. Which should it grow?`,
     figure,
-    plans: crops.map((crop, at) => ({ ...profitStage(crop, at), name: crop.name })),
+    plans: crops.map((crop, at) => ({ ...profitStage(crop, at), name: t`种${crop.name} | Growing ${crop.name}` })),
     counted: 'yuan',
     best: 'most',
   };

@@ -10,6 +10,7 @@ import { lineGraphs } from './line-graphs';
 import { mean } from './mean';
 import { pieCharts } from './pie-charts';
 import { planningAMenu } from './planning-a-menu';
+import { savingWater } from './saving-water';
 import { sortingByRule } from './sorting-by-rule';
 import { sortingOwnRules } from './sorting-own-rules';
 import { sortingRubbish } from './sorting-rubbish';
@@ -33,4 +34,5 @@ export const dataPoints: MathsPoint[] = [
   likelihood,
   farmIncome,
   pieCharts,
+  savingWater,
 ];

@@ -2,7 +2,7 @@ import { capital, keyIdea, lit, nth, oneOf, range, t, trap } from '@/content/mat
 import type { Bilingual, Figure, Misconception, Random, Recipe, Working } from '@/content/maths/kit';
 import type { ExplainBack } from '@/shared/item';
 
-export interface Feature {
+interface Feature {
   /** The rule's name: 颜色. */
   rule: Bilingual;
   /** Its two values, as adjectives. */

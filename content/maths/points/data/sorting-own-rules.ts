@@ -167,7 +167,7 @@ const inLayers =
     };
   };
 
-const shapesInLayers = inLayers(t`纸片 | the shapes`);
+const shapesInLayers = inLayers(t`纸片 | the cards`);
 
 export const sortingOwnRules: MathsPoint = {
   id: 'sorting-own-rules',

@@ -103,7 +103,7 @@ const scaleUp = missingInformation('scale-up', (recipe) => {
     right: t`楼里住着${homes}户 | The block has ${homes} homes`,
     wrong: [
       t`楼下有${homes}个垃圾桶 | The block has ${homes} bins`,
-      t`垃圾车早上${homes}时来 | The lorry comes at ${homes} in the morning`,
+      t`垃圾车每周来${homes}次 | The lorry comes ${homes} times a week`,
       t`这栋楼建成${homes}年了 | The block is ${homes} years old`,
     ],
     steps: [

@@ -15,7 +15,7 @@ import {
   trap,
 } from '@/content/maths/kit';
 import type { MathsPoint, Noun, Recipe, Working } from '@/content/maths/kit';
-import { calculate, workOut } from '@/content/maths/methods';
+import { calculate, onBoard, plusOrMinus, SAID, type PlusOrMinus } from '@/content/maths/methods';
 import { stopsAfterOneStep } from '@/content/maths/misconceptions';
 import { plates } from './equal-groups';
 
@@ -81,7 +81,32 @@ const fromPicture = skill('from-picture', (recipe) => {
 
 const twoSigns = skill('two-signs', (recipe) => {
   const { each, full, spare } = trayful(recipe);
-  return calculate(workOut(`${each} × ${full + 1} ${recipe.random.pick(['+', '-'])} ${spare}`));
+  const sign = recipe.random.pick<PlusOrMinus>(['+', '-']);
+  const [first, product] = [`${each} × ${full + 1}`, each * (full + 1)];
+  const [second, result] = [`${product} ${sign} ${spare}`, plusOrMinus(product, sign, spare)];
+  return calculate({
+    figure: onBoard(`{first:${first}} ${sign} ${spare} = □`),
+    answer: result,
+    routes: [`${first} ${sign} ${spare}`],
+    traps: [trap(stopsAfterOneStep, product)],
+    steps: [
+      {
+        ask: t`该先算的那一步，得多少？ | Do the step that comes first. What does it give?`,
+        answer: product,
+        sum: first,
+        nudge: t`先求同样多的几份。 | Find the equal groups first.`,
+        pointer: lit(t`这一步可以用口诀。 | Your tables will do this step.`, 'first'),
+      },
+      {
+        ask: t`接着算，最后得多少？ | Carry on. What is the final result?`,
+        sum: second,
+        nudge: t`看清符号，是添上，还是去掉？ | Check the sign. Are we adding, or taking away?`,
+        pointer: t`用${product}${SAID[sign]}${spare}。 | Work out ${product} ${SAID[sign]} ${spare}.`,
+      },
+    ],
+    explanation: t`先算乘法，${first} = ${product}；再算${second} = ${result}。
+      | Multiply first: ${first} = ${product}. Then ${second} = ${result}.`,
+  });
 });
 
 const boats = story('boats', (recipe) => {
