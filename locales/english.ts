@@ -34,7 +34,7 @@ export const english = defineStrings({
       listen: 'Not quite. Listen once more',
     },
     letters: { right: '{{letter}}', wrong: '{{letter}} is wrong', missing: 'one is missing' },
-    sayLine: 'Listen, then hold the microphone and say it.',
+    sayLine: 'Listen, then hold and say it.',
     typeLine: 'Listen, say it aloud, then type it.',
     typeInstead: 'Type it',
     speakInstead: 'Use the microphone',

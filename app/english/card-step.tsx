@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ClipButtons } from '@/components/answer/clip-buttons';
 import { Picture } from '@/components/answer/picture';
-import { TalkingTeacher } from '@/components/teacher/talking-teacher';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
-import { Pill } from '@/components/ui/tinted';
+import { Pill, Tinted } from '@/components/ui/tinted';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import { useIsVoiceOn, usePlayClip, useReadToYoungChild } from '@/hooks/use-voice';
@@ -82,11 +81,9 @@ export function CardStep({ run, word, example }: { run: SectionRun; word: Word; 
               {word.picture && (showsBack || run.isFirstSight) ? (
                 <Picture name={word.picture} size={isShort ? 'medium' : 'hero'} />
               ) : (
-                <TalkingTeacher
-                  text={word.heard}
-                  size={isShort ? 'medium' : 'large'}
-                  expression={showsBack ? 'pleased' : 'listening'}
-                />
+                <Tinted tone="english" className="rounded-full p-4">
+                  <Icon name={showsBack ? 'translate' : 'question-mark'} size="huge" color="englishInk" />
+                </Tinted>
               )}
               <Text
                 variant={isLarge ? 'display' : 'title'}

@@ -10,7 +10,8 @@ import type { Rule } from '@/shared/english';
 import type { Item } from '@/shared/item';
 import { inputFor, showAnswer } from '@/shared/marking';
 import { StepPage } from './step-page';
-import { TriesFooter } from './tries-footer';
+import { TriesButton } from './tries-button';
+import { TriesFeedback } from './tries-feedback';
 import type { SectionRun } from './use-section';
 import { useTries } from './use-tries';
 
@@ -21,7 +22,7 @@ export function ExerciseStep({ run, item, rule }: { run: SectionRun; item: Item;
   // A child who can't read the answer sees it picked or laid out.
   const value = tries.stage === 'shown' ? showAnswer(item.answer, language) : tries.given;
   return (
-    <StepPage run={run} footer={<TriesFooter item={item} rule={rule} tries={tries} onGoOn={run.goOn} />}>
+    <StepPage run={run} news={tries.lastTry} footer={<TriesButton tries={tries} onGoOn={run.goOn} />}>
       {rule && (
         <Tinted tone="english" className="rounded-control px-3.5 py-2">
           <Text variant="caption" color="englishInk">
@@ -39,6 +40,7 @@ export function ExerciseStep({ run, item, rule }: { run: SectionRun; item: Item;
         />
       </Appear>
       <AnswerEntry input={inputFor(item.answer)} value={value} onChange={tries.enter} onSubmit={tries.check} />
+      <TriesFeedback item={item} rule={rule} tries={tries} />
     </StepPage>
   );
 }

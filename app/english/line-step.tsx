@@ -13,7 +13,8 @@ import { LineCard } from './line-card';
 import { ReadingScore } from './reading-score';
 import { RecordBar } from './record-bar';
 import { StepPage } from './step-page';
-import { TriesFooter } from './tries-footer';
+import { TriesButton } from './tries-button';
+import { TriesFeedback } from './tries-feedback';
 import { useReading } from './use-reading';
 import type { SectionRun } from './use-section';
 import { useTries } from './use-tries';
@@ -50,9 +51,8 @@ export function LineStep({ run, item }: { run: SectionRun; item: SpeakingItem })
   return (
     <StepPage
       run={run}
-      footer={
-        isTyping ? <TriesFooter item={item} tries={tries} onGoOn={run.goOn} /> : <RecordBar turn={turn} onKeep={keep} />
-      }
+      news={tries.lastTry || (note ?? reading)}
+      footer={isTyping ? <TriesButton tries={tries} onGoOn={run.goOn} /> : <RecordBar turn={turn} onKeep={keep} />}
     >
       <QuestionCaption
         caption={dotted(t('english.sections.speaking'), `${run.position}/${run.total}`)}
@@ -77,6 +77,7 @@ export function LineStep({ run, item }: { run: SectionRun; item: SpeakingItem })
           {canSpeak && !tries.isOver && (
             <Button variant="quiet" icon="mic" label={t('english.speakInstead')} onPress={speakInstead} />
           )}
+          <TriesFeedback item={item} tries={tries} />
         </>
       )}
     </StepPage>

@@ -52,8 +52,9 @@ export function Choices({ options, value, onChange, pictureHeight }: ChoicesProp
   const columns = options.length % 3 === 0 ? 3 : 2;
   const asTiles = options.every(
     ({ figure, picture, label }) =>
-      figure ?? picture ?? widthOf(inLanguage(label, language)) <= LONGEST_IN_A_TILE[columns],
+      figure ?? picture ?? widthOf(inLanguage(label, language)) <= LONGEST_IN_A_TILE[columns] - (isNarrow ? 4 : 0),
   );
+  const widest = Math.max(...options.map(({ label }) => widthOf(inLanguage(label, language))));
   return (
     <View
       role="radiogroup"
@@ -83,7 +84,7 @@ export function Choices({ options, value, onChange, pictureHeight }: ChoicesProp
               </View>
             ) : (
               <MathsText
-                variant={asTiles && widthOf(label) <= 5 ? 'heading' : 'label'}
+                variant={asTiles && widest <= 5 ? 'heading' : 'label'}
                 color={selected ? 'primaryInk' : 'foreground'}
                 centred={asTiles}
                 className={clsx(!asTiles && 'flex-1')}

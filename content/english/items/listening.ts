@@ -18,7 +18,7 @@ const labelled = (choices: string[]) => choices.map((choice) => ({ label: plain(
 
 /** The picture of the sense that this unit teaches, or else of the one named. A plural shows its singular. */
 function pictureOf(unit: EnglishUnit, choice: string): string | null {
-  const forms = [choice, choice.replace(/s$/, ''), choice.replace(/es$/, '')];
+  const forms = [choice.replace(/^an? /, ''), choice.replace(/s$/, ''), choice.replace(/es$/, '')];
   const taught = forms.flatMap(sensesOf).find((sense) => unit.words.includes(sense));
   return (taught ?? forms.map(wordByKey).find(Boolean))?.picture ?? null;
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/button';
+import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useLanguage } from '@/hooks/use-store';
@@ -11,20 +11,14 @@ import { Feedback } from './feedback';
 import { MarkedLetters } from './marked-letters';
 import type { Tries } from './use-tries';
 
-interface TriesFooterProps {
+interface TriesFeedbackProps {
   item: Item;
   rule?: Rule;
   tries: Tries;
-  onGoOn: () => void;
 }
 
 /** The hint after a miss is the wrong letters, the pattern's rule or the clip slowed down. */
-export function TriesFooter({
-  item,
-  rule,
-  tries: { stage, isOver, lastTry, canCheck, check },
-  onGoOn,
-}: TriesFooterProps) {
+export function TriesFeedback({ item, rule, tries: { stage, isOver, lastTry, canCheck, check } }: TriesFeedbackProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const play = usePlayClip();
@@ -44,7 +38,7 @@ export function TriesFooter({
   });
 
   return (
-    <>
+    <View className="-mb-5 mt-auto">
       {stage === 'retrying' && (
         <Feedback isRight={false} title={nudge}>
           {isWritten && <MarkedLetters given={lastTry} expected={answer} />}
@@ -60,11 +54,6 @@ export function TriesFooter({
           {(stage === 'right' || explanation !== answer) && <Text>{explanation}</Text>}
         </Feedback>
       )}
-      {isOver ? (
-        <Button variant="english" icon="arrow-forward" label={t('common.continue')} onPress={onGoOn} />
-      ) : (
-        <Button variant="english" icon="check" label={t('answer.check')} disabled={!canCheck} onPress={check} />
-      )}
-    </>
+    </View>
   );
 }
