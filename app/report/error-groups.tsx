@@ -25,6 +25,9 @@ const ICONS: Record<ErrorType, IconName> = {
   method: 'alt-route',
   misread: 'search',
   notation: 'straighten',
+  spelling: 'spellcheck',
+  vocabulary: 'translate',
+  grammar: 'rule',
   unanswered: 'edit-off',
 };
 

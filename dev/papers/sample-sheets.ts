@@ -77,7 +77,7 @@ const english: Paper = {
     [['({B}) 1. He _{} my best friend.', '        A. am        B. are        C. is']],
     [['({A}) 2. There _{} a shop near my home.', '        A. is        B. are        C. be']],
     ['四、补全句子。'],
-    ['1. My mother is a _{teacher} (老师).'],
+    ['1. My mother is a _{driver} (司机).'],
     ['2. I can _{play} basketball.'],
   ],
 };

@@ -1,6 +1,7 @@
 /**
  * Trains the glyph spotter on pages that it draws itself: `npx tsx scripts/spotter/train.ts DIGITS.jsonl`. A run that was
- * stopped goes on from its checkpoint. It needs the Noto CJK, Liberation, DejaVu and URW fonts.
+ * stopped goes on from its checkpoint. It needs the Noto CJK, Liberation, DejaVu and URW fonts. To ship the result,
+ * copy .cache/spotter/glyph-spotter.onnx to server/adapters.
  *
  * Each line of the file is {"digit", "strokes"}, from the training writers of E. Alpaydin and F. Alimoglu, "Pen-Based
  * Recognition of Handwritten Digits", UCI Machine Learning Repository, CC BY 4.0.
@@ -11,6 +12,7 @@ import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { wobble } from '@/dev/papers/chance';
 import type { PenShape } from '@/dev/papers/pen-shapes';
 import { around, boxAt, heightOf, middleY, widthOf } from '@/server/papers/reading/geometry';
+import { runProgram } from '@/server/process';
 import { seededRandom } from '@/shared/random';
 import { exportModel } from './export';
 import { OUTPUTS, type Weights } from './network';
@@ -104,7 +106,4 @@ async function main([digitsFile]: string[]) {
   }
 }
 
-main(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error);
-  process.exit(1);
-});
+runProgram(() => main(process.argv.slice(2)));

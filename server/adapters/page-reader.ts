@@ -42,6 +42,8 @@ const SPOTTER_INPUT = [channel(spotterInput)];
 const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   intraOpNumThreads: 2,
   logSeverityLevel: 3,
+  // No two pictures have the same size, so a plan for one is of no use to the next.
+  enableMemPattern: false,
   // A thread that spins while it waits would take a core from the API.
   extra: { session: { intra_op: { allow_spinning: '0' } } },
 };

@@ -47,7 +47,7 @@ export const writtenBlanks = (glyphs: Glyph[], pattern: RegExp) =>
 /** Each match of a pattern in which "#" is a handwritten letter or digit. Brackets are no part of the answer. */
 export function writtenRuns(glyphs: Glyph[], pattern: RegExp): PlacedBlank[] {
   const masked = glyphs.map((glyph) =>
-    glyph.isHandwritten && /[\p{L}\d]/u.test(glyph.character) ? { ...glyph, character: '#' } : glyph,
+    glyph.isHandwritten && /[^ (),.。?]/.test(glyph.character) ? { ...glyph, character: '#' } : glyph,
   );
   return blanksAt(masked, pattern, ({ length }, start) =>
     filledBlank(matching(glyphs.slice(start, start + length), /[^()]+/)),

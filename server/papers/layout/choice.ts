@@ -8,14 +8,14 @@ import type { Paragraph } from './paragraphs';
 /** A stem with brackets for a letter, and then its options. */
 export function choice(lines: Paragraph): Draft | null {
   const glyphs = lines.flatMap((line) => line.glyphs);
-  const options = [...spell(glyphs).matchAll(/([A-D])[.、,](.+?)(?=[A-D][.、,]|$)/g)];
+  const options = [...spell(glyphs).matchAll(/([A-D])[.、,]+(.+?)(?=[A-D][.、,]|$)/g)];
   const stem = glyphs.slice(0, options[0]?.index);
   const blanks = bracketBlanks(stem, (inside) => inside.length === 1 || isWrittenByHand(inside)).slice(-1);
   if (options.length < 2 || blanks.length === 0) return null;
   const { parts } = withBlanks(stem, blanks);
-  const listed = options.flatMap(({ index, 0: option, 1: letter }) => [
+  const listed = options.flatMap(({ index, 0: option, 1: letter, 2: label = '' }) => [
     ` ${letter}.`,
-    glyphs.slice(index + 2, index + option.length),
+    glyphs.slice(index, index + option.length).slice(-label.length),
   ]);
   return { form: 'choice', parts: [...parts, ...listed], blanks, working: [], lines };
 }

@@ -22,7 +22,8 @@ function numberIn({ glyphs }: Line): Glyph[] {
   return number.filter((glyph) => glyph.character === '.' || !isCarried(glyph));
 }
 
-function answerRow(row: Line | undefined, beside: Line, rowsAway: number): Blank {
+/** The answer's row, or else the empty space below the row `beside`. */
+function answerRow(row: Line | undefined, beside: Line): Blank {
   const size = sizeOf(beside.glyphs);
   if (row) return { glyphs: numberIn(row), room: { ...row, left: row.left - size, right: row.right + size } };
   return {
@@ -30,16 +31,20 @@ function answerRow(row: Line | undefined, beside: Line, rowsAway: number): Blank
     room: {
       left: beside.left,
       right: beside.right,
-      top: beside.top + rowsAway * size,
-      bottom: beside.bottom + rowsAway * size,
+      top: beside.bottom + 0.5 * size,
+      bottom: beside.bottom + 3.2 * size,
     },
   };
 }
 
 /** Column working under a printed sum is that sum's working. The answer beside the sum counts, if there is one. */
 function underHeading(column: Draft, top: Line, lines: Line[]): Draft {
-  const heading = nextLine(top, lines, -HEADING_REACH);
-  if (!heading || !SUM.test(heading.text) || !isWrittenByHand(top.glyphs)) return column;
+  const heading = nextLine(
+    top,
+    lines.filter(({ text }) => SUM.test(text) && /\d[-+×÷]/.test(text)),
+    -HEADING_REACH,
+  );
+  if (!heading) return column;
   const sum = matching(heading.glyphs, /^[^=≈]+/);
   const operands: string[] = textOf(column).match(/[\d.]+/g) ?? [];
   if (
@@ -49,8 +54,8 @@ function underHeading(column: Draft, top: Line, lines: Line[]): Draft {
   )
     return column;
   const beside = oneLineSum(heading);
-  const blanks = beside?.blanks[0]?.glyphs.length ? beside.blanks : column.blanks;
-  return { ...column, parts: beside?.parts ?? [sum, '='], blanks, lines: [heading, ...column.lines] };
+  const answered = beside?.blanks[0]?.glyphs.length ? beside : column;
+  return { ...answered, form: 'column', parts: beside?.parts ?? [sum, '='], lines: [heading, ...column.lines] };
 }
 
 /** Numbers set one below another, found by the row that begins with the sign. */
@@ -60,7 +65,9 @@ export function columnSum(signRow: Line, lines: Line[]): Draft | null {
   const isOperand = (line: Line) =>
     isNumber(line) && isWrittenByHand(numberIn(line)) === isWrittenByHand(numberIn(signRow));
   const [nearest, ...higher] = linesBelow(signRow, lines, -ROW_REACH, isNumber);
-  if (!nearest) return null;
+  // The end of a rule in long division passes for a minus.
+  if (!nearest || (spell(sign) === '-' && Number(nearest.text) < -Number(signRow.text) && higher.length > 0))
+    return null;
   const above =
     spell(sign) === '+' && higher[0] && isOperand(higher[0]) && nextLine(nearest, higher, -2)
       ? [higher[0], nearest]
@@ -75,8 +82,9 @@ export function columnSum(signRow: Line, lines: Line[]): Draft | null {
   const column: Draft = {
     form: 'column',
     parts,
-    blanks: [answerRow(below.at(-1), signRow, 1.9)],
+    blanks: [answerRow(below.at(-1), signRow)],
     working: [],
+    mayBePartial: partials > 1 && below.length <= partials,
     lines: [...above, signRow, ...below],
   };
   return underHeading(column, above[0] ?? nearest, lines);
@@ -88,13 +96,13 @@ export function longDivision(row: Line, lines: Line[]): Draft | null {
   const [quotient] = linesBelow(row, lines, -ROW_REACH, (line) => isNumber(line) && isWrittenByHand(line.glyphs));
   if (!quotient) return null;
   const below = linesBelow(row, lines, ROW_REACH, isNumber);
-  const answer = answerRow(quotient, row, 0);
-  const last = below.length > 1 ? below.at(-1) : undefined;
+  const answer = answerRow(quotient, row);
+  const last = below.length % 2 === 0 ? below.at(-1) : undefined;
   const remainder = last && Number(last.text) > 0 ? [joint('…', last), ...numberIn(last)] : [];
   const parts = [matching(row.glyphs, /[\d.]+$/), '÷', numberIn(row), '='];
   const blanks = [{ ...answer, glyphs: [...answer.glyphs, ...remainder] }];
   return underHeading(
-    { form: 'column', parts, blanks, working: [], lines: [quotient, row, ...below] },
+    { form: 'column', parts, blanks, working: [], mayBePartial: true, lines: [quotient, row, ...below] },
     quotient,
     lines,
   );

@@ -15,10 +15,14 @@ export interface Blank {
 export interface Draft {
   form: QuestionForm;
   subject?: 'english';
+  /** What was taken for its number. */
+  number?: string;
   /** Its text: stretches of the sheet, and what stands for the blanks between them. */
   parts: (Glyph[] | string)[];
   blanks: Blank[];
   working: Glyph[][];
+  /** Some of it may have been missed, so its answer can't be called wrong. */
+  mayBePartial?: boolean;
   /** All the lines that it takes up. */
   lines: Line[];
 }

@@ -2,7 +2,7 @@ import { joint } from '@/server/papers/reading/fractions';
 import { around, byMiddle, middleY } from '@/server/papers/reading/geometry';
 import { lineOf, type Line } from '@/server/papers/reading/lines';
 import { highest } from '@/server/papers/reading/statistics';
-import { sizeOf } from './draft';
+import { matching, sizeOf } from './draft';
 import { dropBetween } from './neighbours';
 
 /** A question number, with any brackets for a letter before it: "( B ) 3." */
@@ -16,9 +16,9 @@ const REACH = { across: 12, toOption: 30, down: 5 };
 
 export const joined = (lines: Line[]) =>
   lineOf(
-    lines.flatMap((line, index) =>
-      index > 0 ? [joint(' ', { ...line, right: line.left }), ...line.glyphs] : line.glyphs,
-    ),
+    lines
+      .flatMap((line) => [joint(' ', { ...line, right: line.left }), ...matching(line.glyphs, /\S(?:.*\S)?/)])
+      .slice(1),
   );
 
 function rowsOf(lines: Line[]): Line[] {

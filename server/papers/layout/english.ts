@@ -8,7 +8,8 @@ import { filledBlank, matching, sizeOf, type Blank, type Draft } from './draft';
 import { englishBlocks, joined, NUMBER } from './english-blocks';
 import { inReadingOrder } from './reading-order';
 
-const OPTIONS = /(?<![A-Za-z])([A-D])[.、,] ?(.+?)(?= ?(?<![A-Z])[A-D][.、,]| [A-D]$|$)/g;
+const OPTIONS =
+  /(?<![A-Z])([A-D](?=[.、,])|(?<=A[.、,].* )[B-D](?= )). ?(.+?)(?= ?(?<![A-Z])[A-D][.、,]| [B-D] | [A-D]$|$)/g;
 /** A word and then its meaning, or the other way round, with no line to write on. */
 const TRANSLATION = /(?<=^\p{sc=Han}+[ :(]*)[A-Za-z][A-Za-z' -]*(?=\)?$)|(?<=^[A-Za-z' -]+[:(]*)\p{sc=Han}+(?=\)?$)/gu;
 const FEWEST_LETTERS = 30;

@@ -61,20 +61,19 @@ export function layOut(sheetLines: Line[]): Draft[] {
   const drafts: Draft[] = [];
   const take = (draft: Draft | null) => {
     draft?.lines.forEach((line) => free.delete(line));
-    if (draft) drafts.push(draft);
+    if (draft) drafts.push({ ...draft, number: lines.find((line) => line === draft.lines[0])?.number });
   };
 
   let story: Glyph[] = [];
   for (const paragraph of findParagraphs(lines)) {
     const found = free.has(paragraph[0]) ? questionsInWords(paragraph, lines) : [];
-    const [{ isNumbered, isPart }] = paragraph;
+    const [{ number }] = paragraph;
+    const isPart = number.startsWith('(');
     found.forEach((draft) => take(isPart && story.length > 0 ? { ...draft, parts: [story, ...draft.parts] } : draft));
     // A story that asks nothing itself belongs to each of the numbered parts below it.
-    if ((isNumbered && !isPart) || isHeading(paragraph[0])) {
+    if ((number && !isPart) || isHeading(paragraph[0])) {
       story =
-        isNumbered && found.length === 0 && /\d/.test(paragraph[0].text)
-          ? paragraph.flatMap(({ glyphs }) => glyphs)
-          : [];
+        number && found.length === 0 && /\d/.test(paragraph[0].text) ? paragraph.flatMap(({ glyphs }) => glyphs) : [];
     }
     paragraph.filter(({ text }) => found.length > 0 || hasWords(text)).forEach((line) => free.delete(line));
   }

@@ -1,3 +1,4 @@
+import { widthOf } from '@/server/papers/reading/geometry';
 import type { Glyph } from '@/server/papers/reading/glyphs';
 import { lineOf, type Line } from '@/server/papers/reading/lines';
 
@@ -8,6 +9,7 @@ const MENDS: [place: RegExp, meant: string][] = [
   [/(?<=\d),(?=\d+[-+×÷=])|(?<=^\d+):(?=\d+[-+×÷][^:]*$)/g, '.'],
   [/(?<=^\d+)=(?=\d+=\d*$)/g, '-'],
   [/(?<=[\d.])[DaoO](?![a-z])|[DaoO](?=\d)/g, '0'],
+  [/(?<=^[\d.]+[-+×÷]\d*)[A-WYZa-wyz√\ufffd](?=\d*=)|(?<=^\d*)[A-Z√\ufffd](?=\d*[-+×÷][\d.]+=)/g, '1'],
   [/\((?=\d[^)]*$)|\[(?=\d[^\]]*$)/g, '1'],
 ];
 
@@ -25,6 +27,18 @@ function replaced({ text, glyphs }: Line, place: RegExp, meant: string, applies:
   );
 }
 
+/** An answer that is written over its equals sign hides it. */
+function withEqualsSign(line: Line): Line {
+  const hands = line.glyphs
+    .map(({ character, isHandwritten }) => (isHandwritten && /\d/.test(character) ? '#' : character))
+    .join('');
+  const [, sum = '', answer = ''] = /^([\d.]+[-+×÷][\d.]+)[-+÷:]?(#[#.]*)$/.exec(hands) ?? [];
+  const last = line.glyphs[sum.length - 1];
+  if (!last) return line;
+  const sign = { ...last, left: last.right, right: last.right + widthOf(last), character: '=', chances: new Map() };
+  return lineOf([...line.glyphs.slice(0, sum.length), sign, ...line.glyphs.slice(-answer.length)]);
+}
+
 /** A mended glyph keeps its low chance, so no answer is called wrong on its word alone. */
 export function mendSum(line: Line): Line {
   const isPrintedBracket = ({ character, isHandwritten }: Glyph) => character === '(' && !isHandwritten;
@@ -32,5 +46,11 @@ export function mendSum(line: Line): Line {
     (each, [place, meant]) => replaced(each, place, meant, (glyph) => !isPrintedBracket(glyph)),
     line,
   );
-  return replaced(mended, HASTY_TWO, '2', ({ isRinged }) => !isRinged);
+  return withEqualsSign(replaced(mended, HASTY_TWO, '2', ({ isRinged }) => !isRinged));
+}
+
+/** Each reader may put the same bracket in a slightly different place. */
+export function withSingleBrackets(line: Line): Line {
+  const surplus = line.text.split('(').length - line.text.split(')').length;
+  return surplus === 0 ? line : replaced(line, surplus > 0 ? /(?<=\()\(/g : /\)(?=\))/g, '', () => true);
 }

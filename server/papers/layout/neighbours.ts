@@ -16,7 +16,7 @@ export function dropBetween(upper: Line, lower: Line): number {
 
 /** Specks and carried digits lie between the rows of working. */
 const isSlight = (line: Line, beside: Line) =>
-  !/[\p{L}\d]/u.test(line.text) || sizeOf(line.glyphs) < 0.62 * sizeOf(beside.glyphs);
+  !/[\p{L}\d]/u.test(line.text) || (line.text.length < 4 && sizeOf(line.glyphs) < 0.62 * sizeOf(beside.glyphs));
 
 /** The nearest line straight below, or with a negative reach straight above, within `reach` heights of writing. */
 export function nextLine(from: Line, lines: Line[], reach: number): Line | undefined {

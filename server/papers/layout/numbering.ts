@@ -8,13 +8,11 @@ const PLAIN_NUMBER =
 const TAG = /^\(\p{sc=Han}{2,8}\)(?![是的叫和])/u;
 const DOTTED_NUMBER = /^([1-9]\d?)\.(?=\d.*[^\d.])/;
 /** From a question's number to its first digit, in digit heights. Some books leave a space after a decimal point. */
-const SPACE_AFTER_NUMBER = { usual: 0.7, amongDecimals: 1.1 };
+const SPACE_AFTER_NUMBER = { usual: 0.7, amongDecimals: 1.4 };
 
 export interface NumberedLine extends Line {
-  /** It began with a question number, which has been taken off. */
-  isNumbered: boolean;
-  /** The number was in brackets, as those of a question's parts are. */
-  isPart: boolean;
+  /** The question number that has been taken off its start, as it was read: "3.", "(1)" or "". */
+  number: string;
 }
 
 /** The length of a number that a space sets off from its sum, whether or not its dot was seen. */
@@ -29,11 +27,13 @@ function spacedNumber({ text, glyphs }: Line, space: number): number {
 
 /** "3.125×8" is question 3 if the page's lines run 2., 3., 4. with few repeats, or if a wide space follows the dot. */
 export function withoutNumbers(lines: Line[]): NumberedLine[] {
-  const leading = lines.flatMap(({ text }) => /^\d{1,2}(?=[.、,].*[^\d.])/.exec(text)?.map(Number) ?? []);
   const dotted = lines.flatMap(({ text }) => /^\d{1,2}(?=\.\d.*[^\d.])/.exec(text)?.map(Number) ?? []);
   const hasDecimals = lines.filter(({ text }) => /^[^=]+[-+×÷=]\d+\.\d|^0\./.test(text)).length > dotted.length / 3;
   const space = hasDecimals ? SPACE_AFTER_NUMBER.amongDecimals : SPACE_AFTER_NUMBER.usual;
-  const isInRun = (number: number) => leading.includes(number - 1) || leading.includes(number + 1);
+  const leading = lines.map((line) =>
+    parseInt(/^\d{1,2}(?=[.、,].*[^\d.])/.exec(line.text)?.[0] ?? line.text.slice(0, spacedNumber(line, space))),
+  );
+  const isInRun = (number: number) => leading.some((other) => Math.abs(other - number) === 1);
 
   return lines
     .map((line) => {
@@ -41,15 +41,14 @@ export function withoutNumbers(lines: Line[]): NumberedLine[] {
       const isSentence =
         /\p{sc=Han}{3}/u.test(line.text) && leading.filter((each) => each === Number(number)).length === 1;
       const isNumber = prefix && isInRun(Number(number)) && (!hasDecimals || isSentence);
+      const spaced =
+        prefix || isInRun(parseInt(line.text.slice(0, spacedNumber(line, space)))) ? spacedNumber(line, space) : 0;
       const isDivision = /^\d+\)[\d.]+$/.test(line.text);
-      const length = isDivision
-        ? 0
-        : (PLAIN_NUMBER.exec(line.text)?.[0].length ?? (isNumber ? prefix.length : spacedNumber(line, space)));
+      const length = isDivision ? 0 : (PLAIN_NUMBER.exec(line.text)?.[0].length ?? (isNumber ? prefix.length : spaced));
       const tag = length > 0 ? (TAG.exec(line.text.slice(length))?.[0] ?? '') : '';
       return {
         ...lineOf(line.glyphs.slice(length + tag.length)),
-        isNumbered: length > 0,
-        isPart: length > 0 && line.text.startsWith('('),
+        number: line.text.slice(0, length),
       };
     })
     .filter(({ text }) => text);

@@ -1,3 +1,4 @@
+import { confidenceOf } from '@/server/papers/reading/glyphs';
 import { isWrittenByHand, type Line } from '@/server/papers/reading/lines';
 import { blankAfter, matching, RESULT, type Draft } from './draft';
 
@@ -28,6 +29,7 @@ export function oneLineSum(line: Line): Draft | null {
       blankAfter(glyphs.slice(0, last + 1), isWhole ? tail : matching(tail, new RegExp(`(?:\\d.*)?${RESULT.source}`))),
     ],
     working: steps.length > 1 ? steps : [],
+    mayBePartial: glyphs.slice(first, first + 1).some((sign) => confidenceOf(sign) === 0),
     lines: [line],
   };
 }

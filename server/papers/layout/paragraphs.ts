@@ -9,7 +9,7 @@ import { hasWords } from './split';
 export type Paragraph = [NumberedLine, ...NumberedLine[]];
 
 const HEADING =
-  /^\(?[一二三四五六七八九十][、.,]|^[-=]、|^.{0,3}(?:填空|选择|判断|计算|口算|解决问题|应用)题?[。.(]|姓名|班级|共\d+分\)/;
+  /^\(?[一二三四五六七八九十][、.,]|^[-=]、|^.{0,3}(?:填空|选择|判断|计算|口算|解决问题|应用)题?[。.(]|姓名|班级|^\D{0,6}\(\d*\)(?:分\(\d*\)秒|题|月\(\d*\)日)$|共\d+分\)/;
 const OPTION = /^[A-D][.、,]/;
 const ROW_REACH = 3.2;
 /** A sentence's last brackets may stand at the far margin. */
@@ -37,7 +37,7 @@ function startsNextRow(paragraph: Paragraph, rowStart: NumberedLine, line: Numbe
   const isOpen = !/[。?.):]$/.test(text);
   const isWorking = /^答|=/.test(line.text) && isWrittenByHand(line.glyphs);
   const isWording = hasWords(line.text)
-    ? isOpen || paragraph[0].isNumbered || !/[(?]/.test(text)
+    ? isOpen || paragraph[0].number !== '' || !/[(?]/.test(text)
     : isOpen && /[。?]$|^\([^=]*$/.test(line.text);
   return isAligned && isWording && !isWorking;
 }
@@ -47,15 +47,12 @@ export function findParagraphs(lines: NumberedLine[]): Paragraph[] {
   const free = new Set(lines);
   const paragraphs: Paragraph[] = [];
   const isTail = (line: NumberedLine) =>
-    !line.isNumbered &&
-    [...free].some(
-      (other) => other !== line && (other.isNumbered || hasWords(other.text)) && carriesRowOn(other, line),
-    );
+    !line.number &&
+    [...free].some((other) => other !== line && (other.number || hasWords(other.text)) && carriesRowOn(other, line));
   const goesOnInWords = (line: NumberedLine) =>
-    line.isNumbered &&
+    line.number &&
     lines.some(
-      (other) =>
-        !other.isNumbered && (/^\([√×]?\)$/.test(other.text) || hasWords(other.text)) && carriesRowOn(line, other),
+      (other) => !other.number && (/^\([√×]?\)$/.test(other.text) || hasWords(other.text)) && carriesRowOn(line, other),
     );
 
   for (const first of lines) {
@@ -66,15 +63,11 @@ export function findParagraphs(lines: NumberedLine[]): Paragraph[] {
     )
       continue;
     const paragraph: Paragraph = [first];
-    const nextQuestion = lines.find(
-      (line) => line.isNumbered && overlapX(first, line) > 0 && dropBetween(first, line) > 1,
-    );
+    const nextQuestion = lines.find((line) => line.number && overlapX(first, line) > 0 && dropBetween(first, line) > 1);
     free.delete(first);
     for (let [rowStart, last] = [first, first]; !isHeading(first);) {
       const followers = [...free]
-        .filter(
-          (line) => !line.isNumbered && !isHeading(line) && !(nextQuestion && dropBetween(nextQuestion, line) > -0.6),
-        )
+        .filter((line) => !line.number && !isHeading(line) && !(nextQuestion && dropBetween(nextQuestion, line) > -0.6))
         .sort((a, b) => a.left - b.left);
       const beside = followers.find((line) => carriesRowOn(last, line));
       const [below] = followers

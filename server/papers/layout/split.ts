@@ -4,12 +4,16 @@ import { lineOf, UNREAD, type Line } from '@/server/papers/reading/lines';
 import { anyPhrase } from '@/shared/plain-text';
 import { UNIT_NAMES } from '@/shared/units';
 import { sizeOf } from './draft';
-import { mendSum } from './mend';
+import { mendSum, withSingleBrackets } from './mend';
 
 const MATHS_WORDS = new RegExp(`${anyPhrase(UNIT_NAMES)}|[万亿余解]|\\(\\p{sc=Han}{1,2}\\)?$`, 'giu');
 
+/** The recogniser takes some untidy answers for Chinese. */
+const SHORT_SUM = /^[\d.()]+[-+×÷][-+×÷\d.()]+=.{0,4}$/;
+
 /** Whether a text has words besides units. */
-export const hasWords = (text: string) => /\p{sc=Han}|[a-z]{3}/u.test(text.replace(MATHS_WORDS, ''));
+export const hasWords = (text: string) =>
+  !SHORT_SUM.test(text) && /\p{sc=Han}|[a-z]{3}/u.test(text.replace(MATHS_WORDS, ''));
 
 /** A second sum begins where a finished one is followed by a space, or its handwritten answer by print. */
 function startsAnother(before: Glyph[], rest: Glyph[], size: number): boolean {
@@ -25,7 +29,8 @@ function startsAnother(before: Glyph[], rest: Glyph[], size: number): boolean {
 const isSmudge = (glyph: Glyph) => glyph.character === UNREAD && confidenceOf(glyph) < 0.8;
 
 /** Parts the sums that stand close together on one row. */
-export function splitSums(line: Line): Line[] {
+export function splitSums(seen: Line): Line[] {
+  const line = withSingleBrackets(seen);
   if (hasWords(line.text)) return [line];
   const size = sizeOf(line.glyphs);
   const sums: Glyph[][] = [];

@@ -27,7 +27,12 @@ export function steps(head: Line, lines: Line[]): Draft | null {
   const mayBeStep = ({ text, glyphs }: Line) =>
     !/=./.test(head.text) && /^[\d(-][^=]*$/.test(text) && isWrittenByHand(glyphs);
   const following = linesBelow(head, lines, ROW_REACH, (line) => isStep(line) || mayBeStep(line));
-  const end = following.findIndex((line, at) => !isStep(line) && /^=?[\d./ ]+$/.test(following[at - 1]?.text ?? ''));
+  // Working ends at its result, unless that is a fraction which is then reduced.
+  const end = following.findIndex(
+    ({ text }, at) =>
+      /^=?[\d./ ]+$/.test(following[at - 1]?.text ?? '') &&
+      !(following[at - 1]?.text.includes('/') && /^=[\d./ ]+$/.test(text)),
+  );
   const below = following.slice(0, end < 0 ? undefined : end);
   const last = below.at(-1);
   if (!last || !below.some(isStep)) return null;

@@ -8,7 +8,7 @@ import type { Paragraph } from './paragraphs';
 import { hasWords } from './split';
 import { resultOf } from './steps';
 
-const ASKS = /\d.*(?:\?|多少|几|求)/;
+const ASKS = /\d.*(?:\?|多少|几|求)|(?:多少|几).*\?/;
 /** In heights of the question's writing. */
 const SPACE_FOR_WORKING = { across: 8, down: 18 };
 
@@ -22,7 +22,7 @@ export function wordProblem(paragraph: Paragraph, lines: NumberedLine[]): Draft 
   const [story, size] = [around(paragraph), sizeOf(glyphs)];
   const others = lines.filter((line) => !paragraph.includes(line) && middleY(line) > story.bottom - size / 2);
   const beginsNext = (line: NumberedLine) =>
-    line.isNumbered ||
+    line.number ||
     (hasWords(line.text) && line.text.length > 6 && !isConclusion(line) && !isWrittenByHand(line.glyphs));
   const next = others.find((line) => overlapX(story, line) > 0 && beginsNext(line));
   const room = {

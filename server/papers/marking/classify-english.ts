@@ -1,4 +1,4 @@
-import { sensesOf } from '@/content/english';
+import { sensesOf } from '@/content/english/lexicon';
 import { englishUnits } from '@/content/english/catalogue';
 import { rulePointId, SKILL_POINTS, topicPointId } from '@/content/english/points';
 import { GRAMMAR } from '@/content/english/rules';
@@ -58,8 +58,8 @@ function ruleOf(stem: string, choices: string[]) {
   return byWords ?? (areForms ? RULE_SIGNS.find(([, sign]) => sign.test(stem))?.[0] : undefined);
 }
 
-function topicOf(cues: string[]): string | null {
-  const units = cues.flatMap(wordsFor).flatMap((word) => englishUnits.filter(({ words }) => words.includes(word)));
+function topicOf(cue: string): string | null {
+  const units = wordsFor(cue).flatMap((word) => englishUnits.filter(({ words }) => words.includes(word)));
   const points = units
     .map(({ source }) => topicPointId(source.topic))
     .filter((point) => point !== SKILL_POINTS.phonics);
@@ -82,10 +82,12 @@ export function classifyEnglish({
   }
   if (word) {
     const why = say(`${word.text} 的意思是“${word.meaning}”。`, `“${word.text}” means “${word.meaning}”.`);
-    return { knowledgePointId: topicOf([cue]), errorType: 'vocabulary', why };
+    return { knowledgePointId: topicOf(cue), errorType: 'vocabulary', why };
   }
   const choices = (options.length > 0 ? options : [answer]).map((choice) => choice.toLowerCase());
-  const rule = ruleOf(stem.toLowerCase(), choices);
+  const rule = ruleOf(stem.toLowerCase().replaceAll('_', ' _ '), choices);
   if (rule) return { knowledgePointId: rulePointId(rule), errorType: 'grammar', why: GRAMMAR[rule].tip };
-  return { knowledgePointId: topicOf(choices), errorType: 'vocabulary', why: null };
+  const topics = options.map(topicOf);
+  const shared = topics.find((topic, index) => topic && topics.lastIndexOf(topic) > index);
+  return { knowledgePointId: shared ?? null, errorType: shared ? 'vocabulary' : 'grammar', why: null };
 }

@@ -1,5 +1,6 @@
 import type { MarkedQuestion } from '@/shared/paper';
 import { markQuestion } from './mark-question';
+import { asDivisions } from './other-readings';
 
 export interface Correction {
   text?: string;
@@ -26,7 +27,15 @@ export function correctQuestion(question: MarkedQuestion, correction: Correction
     working: withAnswer(question, answer.trim()),
     key,
   };
-  const marked = { ...read, ...markQuestion(read, grade) };
+  const markedAs = (reading: string) => ({
+    ...read,
+    text: reading,
+    ...markQuestion({ ...read, text: reading }, grade),
+  });
+  // The family is asked only for the answer, though a blur may have changed the sign as well.
+  const isSignInDoubt = question.doubt === 'reading' && text === question.text && text.endsWith('=');
+  const divisions = isSignInDoubt ? asDivisions(read.text).map(markedAs) : [];
+  const marked = divisions.find((division) => division.mark === 'right') ?? markedAs(read.text);
 
   const byArithmetic = markQuestion({ ...read, key: undefined, working: [] }, grade).mark;
   if (!mark || mark === marked.mark || (byArithmetic !== 'unsure' && !question.subject)) return marked;

@@ -1,5 +1,5 @@
 import { closest, distance } from 'fastest-levenshtein';
-import { sensesOf } from '@/content/english';
+import { sensesOf } from '@/content/english/lexicon';
 import type { Answer } from '@/shared/answer';
 import { markAnswer } from '@/shared/marking';
 import { choiceAnswer } from './answers';

@@ -3,13 +3,13 @@ import { spell } from '@/server/papers/reading/decode';
 import { around, grow } from '@/server/papers/reading/geometry';
 import { confidenceOf } from '@/server/papers/reading/glyphs';
 import { UNREAD } from '@/server/papers/reading/lines';
-import type { Sheet } from '@/server/papers/reading/sheet';
+import { liftedShare, type Sheet } from '@/server/papers/reading/sheet';
 import type { Answer } from '@/shared/answer';
 import { ANSWER_SEPARATOR, type MarkedQuestion, type PageBox } from '@/shared/paper';
 import { asWritten } from './answers';
 import { checkAnswer, checkText, inTurn, tidyAnswer } from './evidence';
 import { markQuestion, workOutKey, type Outcome, type ReadQuestion } from './mark-question';
-import { otherReadings } from './other-readings';
+import { asDivisions, otherReadings } from './other-readings';
 import { checkWord } from './word-evidence';
 
 interface Setting {
@@ -22,11 +22,23 @@ const CLEAR_AT_A_GLANCE = 0.6;
 /** Chances of another reading of the question, by which the answer is right: it is believed, or it casts doubt. */
 const OTHER_READING = { believed: 0.2, possible: 0.03 };
 /** What may be a question's number, and not the start of its sum. */
-const GLUED_NUMBERS = [/^[1-9]\.?(?=[1-9])/, /^[1-9]\d\.?(?=[1-9])/];
+const GLUED_NUMBERS = { printed: [/^[1-9]\d?\.(?=[1-9])/], written: [/^[1-9]\.?(?=[1-9])/, /^[1-9]\d\.?(?=[1-9])/] };
+const MOST_LIFTED = 0.05;
 const EDGE_OF_PHOTO = 0.004;
 const IN_DOUBT = { mark: 'unsure', doubt: 'reading', firstWrongLine: null } as const;
 
 const isCutOff = ({ x, y, width, height }: PageBox) => Math.min(x, y, 1 - x - width, 1 - y - height) < EDGE_OF_PHOTO;
+
+/** Lifting the teacher's pen off a question may have lifted a digit too. */
+const isUnderRedPen = (sheet: Sheet, { parts }: Draft) =>
+  parts
+    .flat()
+    .some(
+      (glyph) =>
+        typeof glyph !== 'string' &&
+        /\d/.test(glyph.character) &&
+        liftedShare(sheet, grow(glyph, sheet.digitHeight / 2, 0)) > MOST_LIFTED,
+    );
 
 const placeOf = ({ glyphs, room }: Blank) => (glyphs.length > 0 ? around(glyphs) : room);
 
@@ -54,8 +66,14 @@ async function markCarefully(sheet: Sheet, draft: Draft, { grade, key }: Setting
   };
   const rightAs = (texts: string[]) =>
     texts.map((text) => markWith(text).question).find(({ mark }) => mark === 'right');
-  const asSeen = rightAs([glance.text, ...otherReadings(draft, OTHER_READING.believed)]);
+  const asSeen = rightAs([
+    glance.text,
+    `${draft.number ?? ''}${glance.text}`,
+    ...otherReadings(draft, OTHER_READING.believed),
+  ]);
   if (asSeen) return asSeen;
+
+  if (answers.every((each) => !each.best && each.rulesOutAllBut())) return markWith(glance.text).question;
 
   const parts = await inTurn(draft.parts, (part) => checkText(sheet, part));
   const steps = await inTurn(draft.working, (line) => checkText(sheet, line));
@@ -64,8 +82,14 @@ async function markCarefully(sheet: Sheet, draft: Draft, { grade, key }: Setting
     steps.map(({ best }) => best),
   );
   if (question.mark === 'right' || question.mark === 'unsure') return question;
-  const withoutNumber = GLUED_NUMBERS.map((number) => question.text.replace(number, ''));
-  if (rightAs([...withoutNumber, ...otherReadings(draft, OTHER_READING.possible)])) return { ...question, ...IN_DOUBT };
+  const asDivision = question.text.endsWith('=') && rightAs(asDivisions(question.text));
+  if (asDivision) return asDivision;
+  const numbers = draft.lines[0]?.glyphs[0]?.isHandwritten ? GLUED_NUMBERS.written : GLUED_NUMBERS.printed;
+  const withoutNumber = numbers.map((number) => question.text.replace(number, ''));
+  const possible = rightAs([...withoutNumber, ...otherReadings(draft, OTHER_READING.possible)]);
+  if (possible) return { ...possible, ...IN_DOUBT };
+  // Primary sums don't go below nought, so the question was misread.
+  if (expected.some((answer) => /^[-−]\d/.test(answer))) return { ...question, ...IN_DOUBT };
 
   const { form, mark, firstWrongLine: wrongLine } = question;
   const isWrongLineSure =
@@ -96,7 +120,10 @@ export async function markDraft(sheet: Sheet, draft: Draft, setting: Setting): P
   const margin = sheet.digitHeight / 4;
   return {
     ...question,
-    ...((isGuess || (question.mark === 'wrong' && isCutOff(sheet.toPage(place)))) && IN_DOUBT),
+    ...((isGuess ||
+      (question.mark === 'wrong' &&
+        (draft.mayBePartial || isCutOff(sheet.toPage(place)) || isUnderRedPen(sheet, draft)))) &&
+      IN_DOUBT),
     text: question.text.replaceAll(UNREAD, '?'),
     answer: /^;*$/.test(question.answer) ? '' : question.answer.replaceAll(UNREAD, '?'),
     box: sheet.toPage(grow(place, margin)),

@@ -14,3 +14,7 @@ export function otherReadings(draft: Draft, leastChance: number): string[] {
         ),
   );
 }
+
+/** In a blurred photo, both readers take ÷ for + with no doubt at all. */
+export const asDivisions = (text: string) =>
+  [...text.matchAll(/\+/g)].map(({ index }) => `${text.slice(0, index)}÷${text.slice(index + 1)}`);

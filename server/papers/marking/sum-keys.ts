@@ -74,12 +74,11 @@ const compoundUnits: KeyFinder = ({ text }) => {
   return [inLarge.floor(), inSmall.mod(inSmall.div(inLarge))].map((part) => numberAnswer(part));
 };
 
+const withoutRemainder = (text: string) => text.replace(/^(.+)÷(.+)=(.+?)\.{3,}(.+)$/, '$1=$2×$3+$4');
+
 /** One blank on each of several equal sides: "3/4=_/8=_%". */
 const equalSides: KeyFinder = ({ text, answers }) => {
-  const sides = text
-    .replace(/^(.+)÷(.+)=(.+?)\.{3,}(.+)$/, '$1=$2×$3+$4')
-    .replace(/_%/g, '_÷100')
-    .split('=');
+  const sides = withoutRemainder(text).replace(/_%/g, '_÷100').split('=');
   const known = sides.find((side) => !side.includes('_'));
   const values = sides.filter((side) => side.includes('_')).map((side) => solve(`${side}=${known}`));
   // An endless decimal that is cut short may be right, by an instruction elsewhere on the page.
@@ -95,7 +94,9 @@ const equalSides: KeyFinder = ({ text, answers }) => {
 const openBlanks: KeyFinder = ({ text, answers }) => {
   const chosen = answers.slice(0, -1).flatMap((answer) => exactValue(answer) ?? []);
   if (chosen.length === 0 || chosen.length < answers.length - 1 || !/\d/.test(text)) return null;
-  const last = solve(chosen.reduce((filled, value) => filled.replace('_', `(${value.toFraction()})`), text));
+  const last = solve(
+    chosen.reduce((filled, value) => filled.replace('_', `(${value.toFraction()})`), withoutRemainder(text)),
+  );
   return last?.gte(0) ? [...chosen, last].map((value) => numberAnswer(value, text)) : null;
 };
 

@@ -1,4 +1,4 @@
-import { englishWords, sensesOf, type Word } from '@/content/english';
+import { englishWords, sensesOf, type Word } from '@/content/english/lexicon';
 import { unknownWords } from '@/content/english/levels';
 
 /** "（一）个；高兴的" gives 个 and 高兴. */

@@ -1,13 +1,12 @@
 import { sizeOf, type Blank } from '@/server/papers/layout/draft';
 import { ALPHABETS } from '@/server/papers/reading/alphabets';
 import { decode, logChance, restrict, spell } from '@/server/papers/reading/decode';
-import { grow, heightOf } from '@/server/papers/reading/geometry';
-import { shadesIn } from '@/server/papers/reading/ink';
+import { grow } from '@/server/papers/reading/geometry';
 import { UNREAD } from '@/server/papers/reading/lines';
 import { look } from '@/server/papers/reading/look';
 import type { Sheet } from '@/server/papers/reading/sheet';
 import { mean } from '@/server/papers/reading/statistics';
-import { inTurn, type AnswerEvidence } from './evidence';
+import { inTurn, isBare, type AnswerEvidence } from './evidence';
 
 /** Room around the writing, in its own heights. Children space their letters widely, so one view is narrowed. */
 const VIEWS = [
@@ -16,10 +15,8 @@ const VIEWS = [
   { margin: 0.6, stretch: 1.3 },
 ];
 // Logs of how many times less likely the right word is than the best reading.
-const BENEFIT_OF_DOUBT = 0.7;
+const BENEFIT_OF_DOUBT = { usual: 0.7, lookAlike: 2.5 };
 const RULED_OUT = 4;
-/** The share of an empty place that specks may cover. */
-const SPECKS = 0.01;
 const LOOK_ALIKES = ['aou', 'uv', 'nhr', 'il', 'lt', 'tf', 'ec', 'gqy', 'ad'];
 
 const lettersOf = (text: string) => text.toLowerCase().replace(/[^a-z]/g, '');
@@ -31,16 +28,10 @@ const looksLike = (seen: string, word: string) =>
       letter === word[at] || LOOK_ALIKES.some((group) => group.includes(letter) && group.includes(word.charAt(at))),
   );
 
-function isBare({ darkness, faintest }: Sheet, { room }: Blank): boolean {
-  const aboveLine = { ...room, bottom: room.bottom - 0.3 * heightOf(room) };
-  return mean(shadesIn(darkness, aboveLine).map((shade) => Number(shade > faintest))) < SPECKS;
-}
-
 /** A second look at a handwritten word. It is misspelt only if every view reads it alike, and no slip of the eye explains it. */
 export async function checkWord(sheet: Sheet, blank: Blank): Promise<AnswerEvidence> {
-  const seen = spell(blank.glyphs) || (isBare(sheet, blank) ? '' : UNREAD);
-  if (!/^[a-z][a-z\d' -]+$/i.test(seen))
-    return { best: seen, nearestTo: () => seen, rulesOutAllBut: () => seen === '' };
+  const seen = spell(blank.glyphs) || (isBare(sheet, blank.room) ? '' : UNREAD);
+  if (lettersOf(seen).length < 2) return { best: seen, nearestTo: () => seen, rulesOutAllBut: () => seen === '' };
 
   const size = sizeOf(blank.glyphs);
   const views = await inTurn(VIEWS, async ({ margin, stretch }) =>
@@ -54,7 +45,11 @@ export async function checkWord(sheet: Sheet, blank: Blank): Promise<AnswerEvide
   return {
     best,
     nearestTo: (word) =>
-      word && (lettersOf(word) === lettersOf(seen) || behind(word) < BENEFIT_OF_DOUBT) ? word : best,
+      word &&
+      (lettersOf(word) === lettersOf(seen) ||
+        behind(word) < (looksLike(agreed, lettersOf(word)) ? BENEFIT_OF_DOUBT.lookAlike : BENEFIT_OF_DOUBT.usual))
+        ? word
+        : best,
     rulesOutAllBut: (word = '') =>
       readings.every((reading) => reading === agreed) &&
       behind(word) > RULED_OUT &&

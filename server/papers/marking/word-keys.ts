@@ -1,8 +1,7 @@
 import { exactValue } from '@/shared/arithmetic';
 import { inDigits } from '@/shared/marking/notation';
+import { rewrite, type Rewrite } from '@/shared/plain-text';
 import { sumKey, type KeyFinder } from './sum-keys';
-
-type Rewrite = [pattern: string, replacement: string | ((...groups: string[]) => string)];
 
 /** "#" in a pattern is a number, a blank, or a sum that an earlier rewrite has bracketed. */
 const TERM = String.raw`(\[(?:[^[\]]|\[[^[\]]*\])*\]|\d+/\d+|[\d.]+%?|_)`;
@@ -15,22 +14,22 @@ const digitCount = (word: string) => Number(inDigits(word));
 const wholeValue = (sum: string) => /^\d+$/.exec(exactValue(sum)?.toFraction() ?? '')?.[0];
 
 /** Each turns a textbook phrase into notation. A sentence has a key only if no words at all are left. */
-const REWRITES: Rewrite[] = [
-  ['最大的?([一两二三四五六七八九])位数', (count) => '9'.repeat(digitCount(count))],
-  ['最小的?([两二三四五六七八九])位数', (count) => `${10 ** (digitCount(count) - 1)}`],
-  [`^${SUM}的[和差积商]是_位数$`, (sum) => `${wholeValue(sum)?.length}=_`],
-  [`^${SUM}的?[和差积商]的?末尾一?共?有_个[0零]$`, (sum) => `${wholeValue(sum)?.match(/0*$/)?.[0].length}=_`],
+const REWRITES: [source: string, replacement: Rewrite[1]][] = [
+  ['最大的?([一两二三四五六七八九])位数', (_, count) => '9'.repeat(digitCount(count))],
+  ['最小的?([两二三四五六七八九])位数', (_, count) => `${10 ** (digitCount(count) - 1)}`],
+  [`^${SUM}的[和差积商]是_位数$`, (_, sum) => `${wholeValue(sum)?.length}=_`],
+  [`^${SUM}的?[和差积商]的?末尾一?共?有_个[0零]$`, (_, sum) => `${wholeValue(sum)?.match(/0*$/)?.[0].length}=_`],
   [`^(?:一个)?正方形的?边长是?#${LENGTH},(?:它的)?周长是_\\2$`, '$1×4=_'],
   [`^(?:一个)?正方形的?周长是?#${LENGTH},(?:它的)?边长是_\\2$`, '$1÷4=_'],
   [`^(?:一个)?正方形的?边长是?#${LENGTH},(?:它的)?面积是_平方\\2$`, '$1×$1=_'],
   [`^(?:一个)?长方形[的,]?长是?#${LENGTH}[,、]宽是?#\\2,(?:它的)?周长是_\\2$`, '[$1+$3]×2=_'],
   [`^(?:一个)?长方形[的,]?长是?#${LENGTH}[,、]宽是?#\\2,(?:它的)?面积是_平方\\2$`, '$1×$3=_'],
   [String.raw`^([1-9])(\d)(?:里面?有|是?由)_个十[和,]_个一(?:组成的?)?$`, '$1=_;$2=_'],
-  [String.raw`(\d+)个${PLACE}(?!分)`, (count, place) => `[${count}×${placeValue(place)}]`],
-  [`_个${PLACE}$`, (place) => `[_×${placeValue(place)}]`],
+  [String.raw`(\d+)个${PLACE}(?!分)`, (_, count, place) => `[${count}×${placeValue(place)}]`],
+  [`_个${PLACE}$`, (_, place) => `[_×${placeValue(place)}]`],
   [
     String.raw`^(?:一个数)?是?由?((?:\[[^\]]+\][、,和]?)+)(?:组成|合起来)(?:的数|,这个数)?(?:是|写作)_$`,
-    (parts) => `${parts.replace(/\].?\[/g, '+')}=_`,
+    (_, parts) => `${parts.replace(/\].?\[/g, '+')}=_`,
   ],
   ['#个#(?:相加)?(?:的和)?', '[$1×$2]'],
   ['#的#倍', '[$1×$2]'],
@@ -52,19 +51,12 @@ const REWRITES: Rewrite[] = [
   ['(?:[,的](?:[和差积商]|结果|得数))?(?:是|等于|得|里面?有)', '='],
 ];
 
-const PATTERNS = REWRITES.map(([source, replacement]) => ({
-  pattern: new RegExp(source.replaceAll('#', TERM), 'g'),
+const PATTERNS = REWRITES.map(([source, replacement]): Rewrite => [
+  new RegExp(source.replaceAll('#', TERM), 'g'),
   replacement,
-}));
+]);
 
-export const inSigns = (sentence: string) =>
-  PATTERNS.reduce(
-    (text, { pattern, replacement }) =>
-      typeof replacement === 'string'
-        ? text.replace(pattern, replacement)
-        : text.replace(pattern, (_, ...groups) => replacement(...groups)),
-    sentence.replace(/[,;。.?]+$/, ''),
-  );
+export const inSigns = (sentence: string) => rewrite(sentence.replace(/[,;。.?]+$/, ''), PATTERNS);
 
 /** The key of a sentence whose clauses each state a sum in words: "12个30的和是_,16的25倍是_". */
 export const wordKey: KeyFinder = ({ text, answers, grade }) => {

@@ -6,7 +6,7 @@ const SIGNS = ['+十＋', `-一－—${FRACTION_BAR}`, '×xX*', '÷'];
 
 /** What stands around an answer reads as nothing. */
 const unframed = (alphabet: Alphabet): Alphabet =>
-  new Map([...alphabet, ...[...'=＝()（）_□'].map((edge) => [edge, ''] as const)]);
+  new Map([...alphabet, ...[...'=＝-()（）_□'].map((edge) => [edge, ''] as const)]);
 
 export const ALPHABETS = {
   number: unframed(alphabetOf(...DIGITS, '.,，、·．', '%', '…')),

@@ -1,3 +1,4 @@
+import { spell } from './decode';
 import { byMiddle, grow, heightOf, holdsMiddleOf, overlapX, overlapY, widthOf, type Box } from './geometry';
 import { joint } from './fractions';
 import { confidenceOf } from './glyphs';
@@ -17,8 +18,8 @@ export async function readEnglishLines(sheet: Sheet): Promise<Line[]> {
   const rooms = findUnderlines(sheet).map((line) => ({ ...line, top: line.top - ROOM_ABOVE * sheet.digitHeight }));
   const lines: Line[] = [];
   for (const box of sheet.textBoxes.filter((each) => heightOf(each) < 2 * widthOf(each))) {
-    const glyphs = (await readBox(sheet, box, [])).filter(({ character }) => character !== '_');
-    if (glyphs.length > 0)
+    const glyphs = (await readBox(sheet, box, [])).filter(({ character }) => !/[_—]/.test(character));
+    if (spell(glyphs).trim())
       lines.push(
         lineOf(glyphs.map((glyph) => ({ ...glyph, isHandwritten: rooms.some((room) => holdsMiddleOf(room, glyph)) }))),
       );

@@ -12,7 +12,8 @@ const INSIDE = 0.76;
 const PARTING = { level: 0.22, clear: 0.42 };
 /** How much the parting of the strokes counts beside the spotter, whose chances add up to one at most. */
 const SHAPE_WEIGHT = 1.2;
-const UNEXPLAINED = 0.1;
+/** Keeps either of the two from being sure alone. */
+const UNEXPLAINED = 0.24;
 
 /** Tells <, = and > apart by the distance between their two strokes, from left to right. */
 function signByShape(darkness: GreyImage, { x, y, radius }: Ring, palest: number): string | null {
@@ -41,7 +42,7 @@ function readRing(darkness: GreyImage, ring: Ring, spotted: Glyph[], faintest: n
     chances: new Map([[character, 1]]),
     isHandwritten: false,
   });
-  if (darkest < faintest) return printed('○');
+  if (darkest < 0.6 * faintest) return printed('○');
 
   const shape = signByShape(darkness, ring, darkest / 3);
   const weightOf = (sign: string) =>

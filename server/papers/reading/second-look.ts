@@ -19,7 +19,7 @@ const SPOTTER_SIZES = [1.05, 1.45];
 /** Room around the writing, in digit heights. */
 const RECOGNISER_VIEWS = [
   { across: 0.35, down: 0.2, stretch: 1.15 },
-  { across: 0.7, down: 0.35, stretch: 1.6 },
+  { across: 0.9, down: 0.35, stretch: 1.5 },
 ];
 /** One view's objection counts for no more than this, so that it can't outvote all the others. */
 const STRONGEST_OBJECTION = 9;

@@ -1,11 +1,11 @@
 import type { GreyImage, PageReader } from '@/server/adapters/page-reader';
 import type { TextArea } from './detect';
-import { heightOf, widthOf, type Box } from './geometry';
+import { grow, heightOf, widthOf, type Box } from './geometry';
 import type { Glyph } from './glyphs';
 import { decodePhoto } from './image';
 import { placesIn, separateRed, shadesIn } from './ink';
 import { spotPage } from './spot-page';
-import { median, sum } from './statistics';
+import { mean, median, sum } from './statistics';
 import { straighten, type StraightPhoto } from './straighten';
 
 /** A page made ready to read. Its picture and all its boxes share one grid of pixels. */
@@ -60,4 +60,19 @@ export async function openSheet(reader: PageReader, bytes: Uint8Array): Promise<
     Math.sqrt(lineHeight * median(textBoxes.map(heightOf))) * DIGIT_SHARE_OF_LINE,
   );
   return { reader, turn, toPage, darkness, darknessWithRed, textBoxes, ...spotted };
+}
+
+/** The share of a box from which red pen was lifted. */
+export const liftedShare = ({ darkness, darknessWithRed, faintest }: Sheet, box: Box) =>
+  mean(
+    placesIn(darkness, box).map((at) =>
+      Number((darknessWithRed.pixels[at] ?? 0) - (darkness.pixels[at] ?? 0) > 1.5 * faintest),
+    ),
+  );
+
+/** The share of a place to write that is inked, leaving out the brackets and lines at its edges. */
+export function inkedShare({ darkness, faintest }: Sheet, room: Box, palest = faintest): number {
+  return mean(
+    shadesIn(darkness, grow(room, -0.1 * widthOf(room), -0.22 * heightOf(room))).map((shade) => Number(shade > palest)),
+  );
 }
