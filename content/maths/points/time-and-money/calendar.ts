@@ -22,7 +22,7 @@ import { stopsAfterOneStep } from '@/content/maths/misconceptions';
 import { runOf } from '@/content/maths/points/counting/number-order';
 import { monthName } from '@/shared/figures/measures';
 import type { ExplainBack } from '@/shared/item';
-import { dateOf, daysIn, dropsFirstDay, isLeap, monthLengthStep, recentYear, wrongMonthLength } from './months';
+import { dateOf, daysIn, dropsFirstOfRun, isLeap, monthLengthStep, recentYear, wrongMonthLength } from './months';
 import { longShadowInSummer, predictShadow, shadowChange, shadowDiary } from './solar-terms';
 import { makeNextPage, readingStreak, tornCalendar } from './weekdays';
 
@@ -217,7 +217,7 @@ export const calendar: MathsPoint = {
     ],
     weakReason: t`不用看，每个月都是30天。 | Nothing. Every month has 30 days.`,
   },
-  misconceptions: [wrongMonthLength, evenYearIsLeap, dropsFirstDay, longShadowInSummer],
+  misconceptions: [wrongMonthLength, evenYearIsLeap, dropsFirstOfRun, longShadowInSummer],
   generators: [
     ...allFor(
       ['months'],

@@ -10,7 +10,7 @@ export const wrongMonthLength: Misconception = {
   habit: t`把每个月都当成30天，或记混了大月、小月和二月。 | Every month is given 30 days, or long months, short months and February are confused.`,
 };
 
-export const dropsFirstDay: Misconception = {
+export const dropsFirstOfRun: Misconception = {
   id: 'leaves-out-first-of-a-run',
   name: t`相减以后漏了开头的那一个 | Subtracts, and loses the first of the run`,
   errorType: 'method',

@@ -14,7 +14,7 @@ import {
 } from '@/content/maths/kit';
 import { countsStartNumber } from '@/content/maths/misconceptions';
 import { monthName } from '@/shared/figures/measures';
-import { dateOf, daysIn, dropsFirstDay, monthLengthStep, recentYear, wrongMonthLength } from './months';
+import { dateOf, daysIn, dropsFirstOfRun, monthLengthStep, recentYear, wrongMonthLength } from './months';
 
 const WEEKDAYS = [
   t`星期日 | Sunday`,
@@ -92,7 +92,7 @@ export const readingStreak = story('reading-streak', ({ random, level }) => {
     prompt: t`${child}参加读书打卡，从${dateOf(month, from)}到${dateOf(month + 1, to)}，每天都读。一共读了多少天？ | ${child} reads every day from ${dateOf(month, from)} to ${dateOf(month + 1, to)}, including both. How many days is that?`,
     answer: amount(first + to, 'day'),
     routes: [`${last} - ${from} + 1 + ${to}`],
-    traps: [trap(dropsFirstDay, first + to - 1), last === 30 && trap(wrongMonthLength, first + to + 1)],
+    traps: [trap(dropsFirstOfRun, first + to - 1), last === 30 && trap(wrongMonthLength, first + to + 1)],
     steps: [
       monthLengthStep(year, month),
       {
@@ -100,7 +100,7 @@ export const readingStreak = story('reading-streak', ({ random, level }) => {
         figure: { kind: 'calendar', year, month, ringed: [from] },
         answer: amount(first, 'day'),
         sum: `${last} - ${from} + 1`,
-        traps: [trap(dropsFirstDay, first - 1)],
+        traps: [trap(dropsFirstOfRun, first - 1)],
         nudge: t`${from}日当天读了吗？ | Does ${dateOf(month, from)} itself count?`,
         pointer: lit(t`从这一天数到月底。 | Count from here to the end of the month.`, `day:${from}`),
       },
