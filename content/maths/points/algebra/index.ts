@@ -3,11 +3,18 @@ import { additionLaws } from './addition-laws';
 import { barModelProblems } from './bar-model-problems';
 import { brackets } from './brackets';
 import { distributiveLaw } from './distributive-law';
+import { equalityProperties } from './equality-properties';
+import { equationProblems } from './equation-problems';
+import { lettersForPatterns } from './letters-for-patterns';
+import { lettersForQuantities } from './letters-for-quantities';
+import { lettersInFormulae } from './letters-in-formulae';
 import { linkedQuestions } from './linked-questions';
+import { meaningOfEquations } from './meaning-of-equations';
 import { multiplicationLaws } from './multiplication-laws';
 import { nestedBrackets } from './nested-brackets';
 import { priceQuantityCost } from './price-quantity-cost';
 import { sameLevelOperations } from './same-level-operations';
+import { solvingEquations } from './solving-equations';
 import { speedTimeDistance } from './speed-time-distance';
 import { twoLevelOperations } from './two-level-operations';
 import { twoStepProblems } from './two-step-problems';
@@ -19,11 +26,18 @@ export const algebraPoints: MathsPoint[] = [
   barModelProblems,
   brackets,
   distributiveLaw,
+  equalityProperties,
+  equationProblems,
+  lettersForPatterns,
+  lettersForQuantities,
+  lettersInFormulae,
   linkedQuestions,
+  meaningOfEquations,
   multiplicationLaws,
   nestedBrackets,
   priceQuantityCost,
   sameLevelOperations,
+  solvingEquations,
   speedTimeDistance,
   twoLevelOperations,
   twoStepProblems,
