@@ -17,6 +17,7 @@ export interface PlacedQuestion extends MarkedQuestion {
 /** A marked question, with what it tests and what lies behind its answer. */
 export interface DiagnosedQuestion extends PlacedQuestion {
   knowledgePointId: string | null;
+  /** The case of a maths point, or the English word that was asked for. */
   focus: string | null;
   /** Set for every wrong or blank answer, and for no other. */
   errorType: ErrorType | null;

@@ -56,16 +56,20 @@ function MissedQuestion({ question }: { question: ReportQuestion }) {
 
 function Cause({ group, cause }: { group: ErrorGroup; cause: ErrorCause }) {
   const { t } = useTranslation();
-  const questions = questionsOf(useReport().report, cause);
+  const { report } = useReport();
+  const questions = questionsOf(report, cause);
+  const text = causeText(report, group, cause);
   const [count, setCount] = useState(SHOWN_AT_FIRST);
   return (
     <View className="gap-2">
-      <Text
-        variant={cause.name ? 'label' : 'body'}
-        color={cause.isHabit ? 'errorInk' : cause.name ? 'warningInk' : 'muted'}
-      >
-        {causeText(group, cause)}
-      </Text>
+      {text && (
+        <Text
+          variant={cause.name ? 'label' : 'body'}
+          color={cause.isHabit ? 'errorInk' : cause.name ? 'warningInk' : 'muted'}
+        >
+          {text}
+        </Text>
+      )}
       {questions.slice(0, count).map((question) => (
         <MissedQuestion key={question.id} question={question} />
       ))}

@@ -14,17 +14,29 @@ export function NextSteps() {
   return (
     <Section title={t('report.next')}>
       <Card className="gap-3">
-        {report.lessons.map((lesson) => (
-          <ListRow
-            key={lesson.id}
-            leading={<IconTile icon={lesson.isOpen ? 'school' : 'track-changes'} tone={SUBJECT_TONES[lesson.subject]} />}
-            title={lesson.title}
-            detail={dotted(t(lesson.isOpen ? 'report.lessonForYou' : 'report.asPractice'), lesson.bookTitle, lessonPagesText(lesson, lesson.unit))}
-            onPress={() => openLesson(lesson)}
-          />
-        ))}
+        {report.lessons.map((lesson) => {
+          const isPractice = !lesson.isOpen && lesson.subject === 'maths';
+          return (
+            <ListRow
+              key={lesson.id}
+              leading={<IconTile icon={isPractice ? 'track-changes' : 'school'} tone={SUBJECT_TONES[lesson.subject]} />}
+              title={lesson.title}
+              detail={dotted(
+                t(isPractice ? 'report.asPractice' : 'report.lessonForYou'),
+                lesson.bookTitle,
+                lessonPagesText(lesson, lesson.unit),
+              )}
+              onPress={() => openLesson(lesson)}
+            />
+          );
+        })}
         {report.canPractise && (
-          <ListRow leading={<IconTile icon="print" tone="success" />} title={t('report.worksheet')} detail={t('report.worksheetDetail')} onPress={printWorksheet} />
+          <ListRow
+            leading={<IconTile icon="print" tone="success" />}
+            title={t('report.worksheet')}
+            detail={t('report.worksheetDetail')}
+            onPress={printWorksheet}
+          />
         )}
       </Card>
     </Section>

@@ -15,7 +15,8 @@ const STYLE = `
 
 const section = (title: string, parts: Html[]) => parts.length > 0 && markup`<h2>${title}</h2>${parts}`;
 const paragraph = (text: string) => markup`<p>${maths(text)}</p>`;
-const row = (...cells: (string | undefined)[]) => markup`<div class="row">${cells.map((cell) => markup`<span>${cell}</span>`)}</div>`;
+const row = (...cells: (string | undefined)[]) =>
+  markup`<div class="row">${cells.map((cell) => markup`<span>${cell}</span>`)}</div>`;
 
 function missed({ text, answer, rightAnswer, parting, working, firstWrongLine }: ReportQuestion) {
   const wrongLine = working[firstWrongLine ?? -1];
@@ -29,7 +30,8 @@ function missed({ text, answer, rightAnswer, parting, working, firstWrongLine }:
 
 const causesIn = (report: DiagnosisReport, group: ErrorGroup) =>
   group.causes.map(
-    (cause) => markup`<h3>${dotted(t(`report.errorTypes.${group.type}`), causeText(group, cause))}</h3>${questionsOf(report, cause).map(missed)}`,
+    (cause) =>
+      markup`<h3>${dotted(t(`report.errorTypes.${group.type}`), causeText(report, group, cause))}</h3>${questionsOf(report, cause).map(missed)}`,
   );
 
 export function printedReport(report: DiagnosisReport, checkedAt: string): string {
@@ -37,10 +39,26 @@ export function printedReport(report: DiagnosisReport, checkedAt: string): strin
   const parts = [
     paragraph(dotted(dateText(checkedAt), t('papers.score', { right, total }), headline.detail)),
     leftOutTexts(report).map(paragraph),
-    section(t('report.points'), mastery.map((point) => row(point.name, countText(point), levelText(point), changeOf(point)?.text))),
-    section(t('report.wentWrong'), errorGroups.flatMap((group) => causesIn(report, group))),
-    section(t('report.abilities'), [...abilities.map((ability) => row(ability.name, countText(ability))), ...remarks.map(({ text }) => paragraph(text))]),
-    section(t('report.lessons'), lessons.map((lesson) => paragraph(dotted(lesson.title, lesson.bookTitle, lessonPagesText(lesson, lesson.unit))))),
+    section(
+      t('report.points'),
+      mastery.map((point) => row(point.name, countText(point), levelText(point), changeOf(point)?.text)),
+    ),
+    section(
+      t('report.wentWrong'),
+      errorGroups.flatMap((group) => causesIn(report, group)),
+    ),
+    section(t('report.abilities'), [
+      ...abilities.map((ability) => row(ability.name, countText(ability))),
+      ...remarks.map(({ text }) => paragraph(text)),
+    ]),
+    section(
+      t('report.lessons'),
+      lessons.map((lesson) => paragraph(dotted(lesson.title, lesson.bookTitle, lessonPagesText(lesson, lesson.unit)))),
+    ),
   ];
-  return printedDocument({ title: t('report.title'), style: STYLE, body: markup`${parts}<p><small>${t('report.aiPrinted')}</small></p>` });
+  return printedDocument({
+    title: t('report.title'),
+    style: STYLE,
+    body: markup`${parts}<p><small>${t('report.aiPrinted')}</small></p>`,
+  });
 }

@@ -7,11 +7,23 @@ import { useEnterAsChild } from '@/hooks/use-enter-as-child';
 import { useOpen } from '@/hooks/use-open';
 import { useAppDispatch, useAppSelector, useLanguage } from '@/hooks/use-store';
 import { errorText, isOffline } from '@/lib/api/errors';
-import { paperReceived, useChangeQuestionMutation, useFetchWorksheetMutation, usePractisePaperMutation, useTeachQuestionMutation } from '@/lib/api/papers';
+import {
+  paperReceived,
+  useChangeQuestionMutation,
+  useFetchWorksheetMutation,
+  usePractisePaperMutation,
+  useTeachQuestionMutation,
+} from '@/lib/api/papers';
 import { print } from '@/lib/print/print';
 import { worksheet } from '@/lib/print/worksheet';
 import { showToast } from '@/lib/toast';
-import type { DiagnosisReport, Paper, QuestionCorrection, RecommendedLesson, ReportQuestion } from '@/shared/contracts/papers';
+import type {
+  DiagnosisReport,
+  Paper,
+  QuestionCorrection,
+  RecommendedLesson,
+  ReportQuestion,
+} from '@/shared/contracts/papers';
 import { printedReport } from './printed-report';
 import { usePhotos } from './use-photos';
 
@@ -39,9 +51,12 @@ export function useReportOf(paper: Paper, report: DiagnosisReport) {
   const paperId = paper.id;
 
   const run = (work: () => Promise<void>) =>
-    attempt(() => work().catch((error: unknown) => showToast(isOffline(error) ? t('common.needsInternet') : errorText(error))));
+    attempt(() =>
+      work().catch((error: unknown) => showToast(isOffline(error) ? t('common.needsInternet') : errorText(error))),
+    );
   const openSession = ({ id }: { id: string }) => open({ name: 'Practice', params: { sessionId: id } });
-  const practise = (knowledgePointId?: string) => run(() => practisePaper({ paperId, knowledgePointId }).unwrap().then(openSession));
+  const practise = (knowledgePointId?: string) =>
+    run(() => practisePaper({ paperId, knowledgePointId }).unwrap().then(openSession));
 
   function show(question?: ReportQuestion) {
     changing.clearError();
@@ -65,7 +80,9 @@ export function useReportOf(paper: Paper, report: DiagnosisReport) {
         const isSettled = question.doubt === 'reading' && !unread.some(({ id }) => id === question.id);
         if (isSettled) setShownId(unread[0]?.id);
       }),
-    practise,
+    /** English has no tutor to practise with, so its missed questions are tried again in the Mistake Book. */
+    practise: () =>
+      report.subject === 'maths' ? practise() : open({ name: 'MistakeBook', params: { subject: report.subject } }),
     isOpeningPractice: practising.isLoading,
     teach({ id: questionId }: ReportQuestion) {
       show();

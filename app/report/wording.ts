@@ -4,7 +4,8 @@ import { dotted } from '@/lib/dotted';
 import type { DiagnosisReport, ErrorCause, ErrorGroup, Paper, PointMastery } from '@/shared/contracts/papers';
 import type { Tally } from '@/shared/mastery';
 
-export const paperDetail = ({ createdAt, photos }: Paper) => dotted(dayText(createdAt), t('papers.pages', { count: photos.length }));
+export const paperDetail = ({ createdAt, photos }: Paper) =>
+  dotted(dayText(createdAt), t('papers.pages', { count: photos.length }));
 
 export const countText = ({ right, total }: Tally) => t('common.rightOfTotal', { right, total });
 
@@ -20,9 +21,14 @@ export function changeOf({ right, total, before }: PointMastery) {
   return { direction, text: t(`report.change.${direction}`, { before: countText(before) }) } as const;
 }
 
-export function causeText({ type }: ErrorGroup, { name, isHabit }: ErrorCause): string {
+export function causeText(
+  { subject }: DiagnosisReport,
+  { type }: ErrorGroup,
+  { name, isHabit }: ErrorCause,
+): string | null {
   if (name) return t(isHabit ? 'report.habit' : 'report.maybe', { name });
-  return t(type === 'unanswered' ? 'report.tryBlanks' : 'report.noCause');
+  if (type === 'unanswered') return t('report.tryBlanks');
+  return subject === 'maths' ? t('report.noCause') : null;
 }
 
 export const questionsOf = ({ questions }: DiagnosisReport, { questionIds }: ErrorCause) =>

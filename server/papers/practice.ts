@@ -1,32 +1,64 @@
+import { unitMaterial } from '@/content/english';
 import { itemOf } from '@/content/maths/draw';
 import { findMathsPoint } from '@/content/maths/points';
+import type { ReportRow } from '@/drizzle/schema/papers';
 import { found } from '@/server/http/api-error';
 import type { Services } from '@/server/services';
 import { openPractice, openTeaching, problemsToPractise } from '@/server/tutor/practice';
+import type { Item } from '@/shared/item';
 import { LIMITS } from '@/shared/limits';
+import { seededRandom } from '@/shared/random';
 import { questionIn } from './corrections';
 import { reportOf, type OwnedPaper } from './queries';
 import { targetOn, weakTargets } from './report/lessons';
 import { problemOn } from './report/question-item';
 
+const ENGLISH_EXERCISES = 8;
+
 /** One seed for a paper, so that its worksheet holds the very problems of its practice. */
 const seedOf = ({ upload }: OwnedPaper) => parseInt(upload.id.slice(0, 7), 16);
 
 /** A paper with nothing missed is practised on all that it tested. */
-async function targetsOf({ db }: Services, { upload }: OwnedPaper, onlyPointId?: string) {
-  const { mastery, questions } = await reportOf(db, upload.id);
+function targetsOf({ mastery, questions }: ReportRow, onlyPointId?: string) {
   if (onlyPointId) return [targetOn(onlyPointId, questions)];
   const levels = mastery.filter(({ knowledgePointId }) => findMathsPoint(knowledgePointId));
   const weak = weakTargets(levels, questions);
-  const tested = levels.slice(0, LIMITS.practicePoints).map(({ knowledgePointId }) => targetOn(knowledgePointId, questions));
+  const tested = levels
+    .slice(0, LIMITS.practicePoints)
+    .map(({ knowledgePointId }) => targetOn(knowledgePointId, questions));
   return weak.length > 0 ? weak : tested;
 }
 
 export const practisePaper = async (services: Services, paper: OwnedPaper, onlyPointId?: string) =>
-  openPractice(services, paper.child, await targetsOf(services, paper, onlyPointId), seedOf(paper));
+  openPractice(
+    services,
+    paper.child,
+    targetsOf(await reportOf(services.db, paper.upload.id), onlyPointId),
+    seedOf(paper),
+  );
 
-export async function worksheetItems(services: Services, paper: OwnedPaper) {
-  const problems = await problemsToPractise(services, paper.child, await targetsOf(services, paper), seedOf(paper));
+/** The recommended units' written exercises on the points that were missed. */
+function englishExercises({ mastery, questions, recommendedLessonIds }: ReportRow, seed: number): Item[] {
+  const random = seededRandom(seed);
+  const targets = weakTargets(mastery, questions);
+  const exercises = recommendedLessonIds
+    .flatMap((id) => unitMaterial(id) ?? [])
+    .flatMap(({ meanings, spelling, patterns }) => [
+      ...meanings,
+      ...spelling,
+      ...patterns.flatMap(({ fill, reorder }) => [fill, reorder]),
+    ]);
+  return targets.flatMap(({ knowledgePointId }) =>
+    random
+      .shuffle(exercises.filter((item) => item.knowledgePointId === knowledgePointId))
+      .slice(0, ENGLISH_EXERCISES / targets.length),
+  );
+}
+
+export async function worksheetItems(services: Services, paper: OwnedPaper): Promise<Item[]> {
+  const report = await reportOf(services.db, paper.upload.id);
+  if (report.subject === 'english') return englishExercises(report, seedOf(paper));
+  const problems = await problemsToPractise(services, paper.child, targetsOf(report), seedOf(paper));
   return problems.map(itemOf);
 }
 

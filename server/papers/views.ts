@@ -24,22 +24,27 @@ function toQuestion(question: DiagnosedQuestion, grade: number, language: Langua
   };
 }
 
-const toCause = (cause: Cause, language: Language): ErrorCause => ({ ...cause, name: findMisconception(cause.misconceptionId ?? '')?.name[language] ?? null });
+const toCause = (cause: Cause, language: Language): ErrorCause => ({
+  ...cause,
+  name: findMisconception(cause.misconceptionId ?? '')?.name[language] ?? null,
+});
 
 async function toLessons(store: Store, child: Learner, report: ReportRow): Promise<RecommendedLesson[]> {
   const ownBook = await courseState(store, child, child[`${report.subject}EditionId`]);
-  return report.recommendedLessonIds.flatMap((id) => known(findLesson(id))).map(({ lesson, unit, course }) => {
-    const tested = report.mastery.find(({ knowledgePointId }) => lesson.knowledgePointIds.includes(knowledgePointId));
-    return {
-      ...lesson,
-      unit,
-      subject: course.subject,
-      title: lesson.title[child.language],
-      bookTitle: course === ownBook.course ? null : course.title[child.language],
-      knowledgePointId: tested?.knowledgePointId ?? lesson.knowledgePointIds[0] ?? '',
-      isOpen: ownBook.lessons.some((own) => own.lesson === lesson && own.status !== 'locked'),
-    };
-  });
+  return report.recommendedLessonIds
+    .flatMap((id) => known(findLesson(id)))
+    .map(({ lesson, unit, course }) => {
+      const tested = report.mastery.find(({ knowledgePointId }) => lesson.knowledgePointIds.includes(knowledgePointId));
+      return {
+        ...lesson,
+        unit,
+        subject: course.subject,
+        title: lesson.title[child.language],
+        bookTitle: course === ownBook.course ? null : course.title[child.language],
+        knowledgePointId: tested?.knowledgePointId ?? lesson.knowledgePointIds[0] ?? '',
+        isOpen: ownBook.lessons.some((own) => own.lesson === lesson && own.status !== 'locked'),
+      };
+    });
 }
 
 async function toReport(store: Store, { child, upload }: OwnedPaper, report: ReportRow): Promise<DiagnosisReport> {
@@ -55,12 +60,15 @@ async function toReport(store: Store, { child, upload }: OwnedPaper, report: Rep
       name: findKnowledgePoint(point.knowledgePointId)?.name[language] ?? '',
       before: earlier.find(({ knowledgePointId }) => knowledgePointId === point.knowledgePointId) ?? null,
     })),
-    errorGroups: report.errorGroups.map((group) => ({ ...group, causes: group.causes.map((cause) => toCause(cause, language)) })),
+    errorGroups: report.errorGroups.map((group) => ({
+      ...group,
+      causes: group.causes.map((cause) => toCause(cause, language)),
+    })),
     abilities: report.abilities.map((ability) => ({ ...ability, name: ability.name[language] })),
     abilitySummary: remarks.map(({ text }) => text).join(language === 'zh' ? '' : ' '),
     remarks,
     lessons: await toLessons(store, child, report),
-    canPractise: report.subject === 'maths' && report.mastery.length > 0,
+    canPractise: report.subject === 'maths' ? report.mastery.length > 0 : report.recommendedLessonIds.length > 0,
   };
 }
 

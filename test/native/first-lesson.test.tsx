@@ -1,5 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { openSettings } from 'expo-linking';
+import { printAsync } from 'expo-print';
 import { speak } from 'expo-speech';
 import { Platform } from 'react-native';
 import { tokenStore } from '@/lib/token-store';
@@ -68,4 +71,24 @@ test('a child turns an English card and spells a word with tiles', async () => {
   await see('That’s right!');
   await press('Close');
   expect(await find('button', 'Flashcards, 1 of 15 done')).toBeVisible();
+});
+
+test('acceptance 7: a denied camera is explained with a link to the settings, and a HEIC from the gallery gets its report', async () => {
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValueOnce({ granted: false });
+  const { api } = await phone.openSignedIn();
+  await press('Paper Check');
+  await press('Camera');
+  await see(/needs the camera to photograph your paper/);
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+  expect(launchCameraAsync).not.toHaveBeenCalled();
+
+  await api.post('/dev/paper-reader', { pages: [['24×3=|62', '18×4=|42']] });
+  await press('Gallery');
+  await press('Check my paper');
+  await see(/^A habit: /);
+  await press('Print the report');
+  expect(printAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ html: expect.stringContaining('Right answer: 72') }),
+  );
 });

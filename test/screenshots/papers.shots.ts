@@ -1,10 +1,10 @@
-import { samplePhoto } from '@/dev/papers/samples';
+import { SAMPLE_PAPERS, samplePhoto } from '@/dev/papers/samples';
 import { button, shown } from '@/test/browser/support/actions';
 import { choosePhotos } from '@/test/browser/support/papers';
 import { checkedPaper } from '@/test/support/papers';
 import { expect, test } from './fixtures';
 
-test('Paper Check and the Diagnosis Report', async ({ page, t, shot, signIn }) => {
+test('Paper Check and the Diagnosis Report', async ({ page, t, language, shot, signIn }) => {
   const { api, child } = await signIn();
   const heading = (name: string | RegExp) => page.getByRole('heading', { name }).first();
   const shotFrom = async (name: string | RegExp, screen: string) => {
@@ -74,6 +74,15 @@ test('Paper Check and the Diagnosis Report', async ({ page, t, shot, signIn }) =
   await page.goto('/app/papers');
   await expect(shown(page, t('papers.failed.unavailable.short'))).toBeVisible();
   await shotFrom(t('papers.earlier'), 'paper-check');
+
+  for (const { id, title } of SAMPLE_PAPERS.filter((sample) => ['fractions', 'english'].includes(sample.id))) {
+    await button(page, title[language]).click();
+    await expect(heading(t('report.title'))).toBeVisible({ timeout: 120_000 });
+    await expect(page.getByRole('img', { name: t('report.photo', { number: 1 }) }).first()).toBeVisible();
+    await shot(`report-${id}`);
+    await shotFrom(t('report.wentWrong'), `report-${id}-errors`);
+    await button(page, t('common.back')).click();
+  }
 });
 
 test('Paper Check and the report, while they load and when they cannot', async ({ shotsOfWaiting, signIn }) => {

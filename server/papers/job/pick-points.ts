@@ -19,7 +19,7 @@ export async function withPickedPoints(
   grade: number,
   signal: AbortSignal,
 ): Promise<DiagnosedQuestion[]> {
-  const unplaced = questions.filter(({ knowledgePointId }) => !knowledgePointId);
+  const unplaced = questions.filter(({ knowledgePointId, subject }) => !knowledgePointId && subject !== 'english');
   if (unplaced.length === 0) return questions;
   // Publishers teach a point up to a year apart.
   const points = mathsPoints.filter((point) => Math.abs(point.grade - grade) <= 1);
@@ -28,8 +28,16 @@ export async function withPickedPoints(
     questions: unplaced.map(({ id, text }) => ({ id, text })),
   });
   const maxTokens = TOKENS_PER_QUESTION * (unplaced.length + 1);
-  const result = await model.ask({ instructions: INSTRUCTIONS, input, reply: Reply, maxTokens, temperature: 0, signal });
-  const picks = result.kind === 'reply' ? result.reply.picks.filter(({ point }) => points.some(({ id }) => id === point)) : [];
+  const result = await model.ask({
+    instructions: INSTRUCTIONS,
+    input,
+    reply: Reply,
+    maxTokens,
+    temperature: 0,
+    signal,
+  });
+  const picks =
+    result.kind === 'reply' ? result.reply.picks.filter(({ point }) => points.some(({ id }) => id === point)) : [];
   return questions.map((question) => ({
     ...question,
     knowledgePointId: question.knowledgePointId ?? picks.find(({ id }) => id === question.id)?.point ?? null,

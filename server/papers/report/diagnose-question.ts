@@ -2,6 +2,7 @@ import { findKnowledgePoint } from '@/content/catalogue';
 import { classify } from '@/content/maths/classify';
 import { itemOf } from '@/content/maths/draw';
 import { likelyErrorType } from '@/server/mistakes/cause';
+import { classifyEnglish } from '@/server/papers/marking/classify-english';
 import { correctQuestion } from '@/server/papers/marking/correct';
 import type { DiagnosedQuestion, PlacedQuestion } from '@/shared/diagnosis';
 import type { ErrorType } from '@/shared/enums';
@@ -19,7 +20,7 @@ function wrongSum({ working, firstWrongLine }: PlacedQuestion) {
 
 function faultIn(question: PlacedQuestion, grade: number): Fault {
   const { mark, form, answer, expected, firstWrongLine } = question;
-  if (mark !== 'wrong') return unexplained(mark === 'blank' ? 'unanswered' : null);
+  if (mark !== 'wrong') return unexplained(null);
   const cause = [question, ...wrongSum(question)]
     .map((written) => classify(written.text, written.answer, grade))
     .find(({ misconception }) => misconception);
@@ -30,17 +31,39 @@ function faultIn(question: PlacedQuestion, grade: number): Fault {
   return unexplained(expected ? likelyErrorType(expected, answer) : 'concept');
 }
 
-export function diagnoseQuestion(question: PlacedQuestion, grade: number): DiagnosedQuestion {
+function asMaths(question: PlacedQuestion, grade: number) {
   const { knowledgePointId, focus } = classify(question.text, question.answer, grade);
   const problem = problemOn(question, grade);
+  return {
+    ...faultIn(question, grade),
+    knowledgePointId,
+    focus,
+    item: problem ? itemOf(problem) : plainItem(question, grade),
+    canTeach: problem !== null,
+  };
+}
+
+function asEnglish(question: PlacedQuestion, grade: number) {
+  const { knowledgePointId, errorType, why } = classifyEnglish(question);
+  const { expected } = question;
+  return {
+    ...unexplained(errorType),
+    parting: why,
+    knowledgePointId,
+    focus: (expected?.kind === 'words' && expected.accepted[0]) || null,
+    item: plainItem(question, grade, why),
+    canTeach: false,
+  };
+}
+
+export function diagnoseQuestion(question: PlacedQuestion, grade: number): DiagnosedQuestion {
+  const diagnosis = question.subject === 'english' ? asEnglish(question, grade) : asMaths(question, grade);
   const ticked = (mark: 'right' | 'wrong') => correctQuestion(question, { mark }, grade).mark;
   return {
     ...question,
-    ...faultIn(question, grade),
-    knowledgePointId: findKnowledgePoint(knowledgePointId ?? '')?.id ?? null,
-    focus,
-    item: problem ? itemOf(problem) : plainItem(question, grade),
+    ...diagnosis,
+    ...(question.mark !== 'wrong' && unexplained(question.mark === 'blank' ? 'unanswered' : null)),
+    knowledgePointId: findKnowledgePoint(diagnosis.knowledgePointId ?? '')?.id ?? null,
     canTick: ticked('right') !== ticked('wrong'),
-    canTeach: problem !== null,
   };
 }

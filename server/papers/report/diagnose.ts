@@ -1,16 +1,14 @@
-import { findKnowledgePoint } from '@/content/catalogue';
 import type { DiagnosedQuestion, Diagnosis } from '@/shared/diagnosis';
 import type { Subject } from '@/shared/enums';
 import { abilitiesOf } from './abilities';
 import { recommendLessons, weakTargets } from './lessons';
 import { headlineOf, remarksOn } from './remarks';
-import { errorGroupsOf, groupedBy, known, masteryOf, tallyOf } from './tallies';
+import { errorGroupsOf, masteryOf, tallyOf } from './tallies';
 
 /** The whole report, from the questions and the ids of the child's books alone. A correction simply runs it again. */
 export function diagnose(questions: DiagnosedQuestion[], books: Record<Subject, string>): Diagnosis {
-  const [[subject] = (['maths'] as const)] = groupedBy(questions, ({ knowledgePointId }) =>
-    known(findKnowledgePoint(knowledgePointId ?? '')?.subject),
-  );
+  const english = questions.filter((question) => question.subject === 'english');
+  const subject: Subject = english.length > questions.length / 2 ? 'english' : 'maths';
   const mastery = masteryOf(questions);
   const counted = { subject, ...tallyOf(questions), mastery, errorGroups: errorGroupsOf(questions) };
   return {

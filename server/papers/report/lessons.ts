@@ -1,5 +1,6 @@
 import { editions, findCourse, findEdition } from '@/content/catalogue';
 import type { Edition, Lesson } from '@/content/course';
+import { unitMaterial } from '@/content/english';
 import { findMathsPoint } from '@/content/maths/points';
 import { lessonsOf } from '@/server/courses/course-state';
 import type { Target } from '@/server/tutor/maths/rules/state';
@@ -37,8 +38,9 @@ function lessonOn({ knowledgePointId, focuses = [] }: Target, lessons: Lesson[])
   const isAboutIt = (lesson: Lesson) =>
     lesson.knowledgePointIds[0] === knowledgePointId &&
     focuses.every((focus) => lesson.focuses[knowledgePointId]?.includes(focus) ?? true);
+  const hasTheWord = ({ id }: Lesson) => unitMaterial(id)?.words.some(({ text }) => focuses.includes(text));
   const inNearestBook = teaching.filter(({ courseId }) => courseId === teaching[0]?.courseId);
-  return known(inNearestBook.find(isAboutIt) ?? inNearestBook[0]);
+  return known(inNearestBook.find(hasTheWord) ?? inNearestBook.find(isAboutIt) ?? inNearestBook[0]);
 }
 
 /**
@@ -59,5 +61,7 @@ export function recommendLessons(targets: Target[], mastery: PointLevel[], editi
     .filter((id) => !mastery.some(({ knowledgePointId }) => knowledgePointId === id))
     .flatMap((knowledgePointId) => lessonOn({ knowledgePointId }, lessonsIn([own])));
   const chosen = new Set([...groundwork.slice(0, 1), ...targets.flatMap((target) => lessonOn(target, nearestFirst))]);
-  return lessonsIn(series).filter((lesson) => chosen.has(lesson)).map(({ id }) => id);
+  return lessonsIn(series)
+    .filter((lesson) => chosen.has(lesson))
+    .map(({ id }) => id);
 }

@@ -31,7 +31,7 @@ function askingOneThing({ text, expected }: MarkedQuestion, key: Answer[]): Bili
 }
 
 /** A wrongly answered question that the tutor has no working for, in its own words. */
-export function plainItem(question: MarkedQuestion, grade: number): DiagnosedQuestion['item'] {
+export function plainItem(question: MarkedQuestion, grade: number, why?: Bilingual | null): DiagnosedQuestion['item'] {
   const { mark, expected } = question;
   if (mark !== 'wrong' || !expected) return null;
   const prompt = askingOneThing(question, keyOf(question, grade));
@@ -41,7 +41,8 @@ export function plainItem(question: MarkedQuestion, grade: number): DiagnosedQue
     prompt,
     answer: expected,
     traps: [],
-    explanation: say(`正确答案是${showAnswer(expected, 'zh')}。`, `The answer is ${showAnswer(expected, 'en')}.`),
+    explanation:
+      why ?? say(`正确答案是${showAnswer(expected, 'zh')}。`, `The answer is ${showAnswer(expected, 'en')}.`),
     isNewType: false,
   };
 }

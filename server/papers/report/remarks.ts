@@ -6,7 +6,9 @@ import type { DiagnosedQuestion, Diagnosis, PointLevel } from '@/shared/diagnosi
 import { say, type Bilingual } from '@/shared/language';
 import { spacedSum } from '@/shared/spaced-sum';
 
-type Findings = Pick<Diagnosis, 'subject' | 'right' | 'total' | 'mastery' | 'errorGroups'> & { questions: DiagnosedQuestion[] };
+type Findings = Pick<Diagnosis, 'subject' | 'right' | 'total' | 'mastery' | 'errorGroups'> & {
+  questions: DiagnosedQuestion[];
+};
 
 /** One right answer may be luck. */
 const STRENGTH_COUNT = 2;
@@ -16,11 +18,12 @@ const nameOf = ({ knowledgePointId }: PointLevel) => findKnowledgePoint(knowledg
 
 function quoted({ text }: DiagnosedQuestion): string {
   // A bar would be taken for the one that parts a sentence's two languages.
-  const characters = [...text.replace(/=$|\|/g, '')];
+  const characters = [...text.replace(/[=。.?？]$|\|/g, '')];
   return spacedSum(characters.slice(0, LONGEST_QUOTE).join('')) + (characters.length > LONGEST_QUOTE ? '…' : '');
 }
 
-const strongest = ({ mastery }: Findings) => mastery.findLast(({ level, right }) => level === 'mastered' && right >= STRENGTH_COUNT);
+const strongest = ({ mastery }: Findings) =>
+  mastery.findLast(({ level, right }) => level === 'mastered' && right >= STRENGTH_COUNT);
 
 function costliestCause({ errorGroups, questions }: Findings) {
   const [cause] = errorGroups
@@ -34,15 +37,31 @@ function costliestCause({ errorGroups, questions }: Findings) {
 export function headlineOf(findings: Findings): Diagnosis['headline'] {
   const { right, total, questions } = findings;
   const [missed, unsure] = [total - right, questions.length - total];
-  if (total === 0) return { title: t`这份试卷要请你帮帮忙 | I need your help with this one`, detail: t`告诉我写的是什么，报告就出来了。 | Tell me what is written, and the report will follow.` };
-  if (missed === 0 && unsure > 0) return { title: t`批改过的全对！ | All right so far!`, detail: t`还有${unsure}题等你确认。 | ${unsure} answer(s) {needs/need} your help.` };
-  if (missed === 0) return { title: t`全对，真棒！ | Every one is right!`, detail: t`每一题都做得很仔细。 | That was careful work.` };
+  if (total === 0)
+    return {
+      title: t`这份试卷要请你帮帮忙 | I need your help with this one`,
+      detail: t`告诉我写的是什么，报告就出来了。 | Tell me what is written, and the report will follow.`,
+    };
+  if (missed === 0 && unsure > 0)
+    return {
+      title: t`批改过的全对！ | All right so far!`,
+      detail: t`还有${unsure}题等你确认。 | ${unsure} answer(s) {needs/need} your help.`,
+    };
+  if (missed === 0)
+    return { title: t`全对，真棒！ | Every one is right!`, detail: t`每一题都做得很仔细。 | That was careful work.` };
 
   const [strength, cause] = [strongest(findings), costliestCause(findings)];
-  const title = strength ? t`你的强项：${nameOf(strength)} | Your strength: ${nameOf(strength)}` : t`找到该练的地方了 | Now we know what to practise`;
-  if (!cause?.isHabit) return { title, detail: t`有${missed}题值得再看一看。 | ${missed} question(s) {is/are} worth another look.` };
-  if (cause.cost === missed) return { title, detail: t`${missed}道错题都是同一个习惯造成的。 | Your ${missed} slips come from one habit.` };
-  return { title, detail: t`${missed}道错题里，有${cause.cost}道是同一个习惯造成的。 | One habit caused ${cause.cost} of your ${missed} slips.` };
+  const title = strength
+    ? t`你的强项：${nameOf(strength)} | Your strength: ${nameOf(strength)}`
+    : t`找到该练的地方了 | Now we know what to practise`;
+  if (!cause?.isHabit)
+    return { title, detail: t`有${missed}题值得再看一看。 | ${missed} question(s) {is/are} worth another look.` };
+  if (cause.cost === missed)
+    return { title, detail: t`${missed}道错题都是同一个习惯造成的。 | Your ${missed} slips come from one habit.` };
+  return {
+    title,
+    detail: t`${missed}道错题里，有${cause.cost}道是同一个习惯造成的。 | One habit caused ${cause.cost} of your ${missed} slips.`,
+  };
 }
 
 function strength(findings: Findings) {
@@ -51,12 +70,28 @@ function strength(findings: Findings) {
     ({ mark, knowledgePointId }) => mark === 'right' && (!point || knowledgePointId === point.knowledgePointId),
   );
   if (!example) return undefined;
-  if (!point) return t`你做对了${findings.right}题，比如 ${quoted(example)}。 | You got ${findings.right} right, including ${quoted(example)}.`;
+  if (!point)
+    return t`你做对了${findings.right}题，比如 ${quoted(example)}。 | You got ${findings.right} right, including ${quoted(example)}.`;
   return t`“${nameOf(point)}”学得扎实：${point.total}题做对${point.right}题，比如 ${quoted(example)}。
     | You are sure of “${nameOf(point)}”: ${point.right} of ${point.total} right, including ${quoted(example)}.`;
 }
 
+/** English has no catalogue of misconceptions, so there the point that cost most is named. */
+function costliestPoint({ mastery, questions }: Findings) {
+  const [point] = mastery.toSorted((a, b) => b.total - b.right - (a.total - a.right));
+  const example = questions.find(
+    ({ errorType, knowledgePointId }) => errorType && knowledgePointId === point?.knowledgePointId,
+  );
+  return (
+    point &&
+    example &&
+    t`丢分最多的是“${nameOf(point)}”，错了${point.total - point.right}题，比如 ${quoted(example)}。
+    | “${nameOf(point)}” cost most: ${point.total - point.right} question(s), such as ${quoted(example)}.`
+  );
+}
+
 function habit(findings: Findings) {
+  if (findings.subject === 'english') return costliestPoint(findings);
   const cause = costliestCause(findings);
   if (cause?.isHabit) {
     return t`丢分最多的习惯是“${cause.name}”，错了${cause.cost}题，比如 ${quoted(cause.example)}。
@@ -66,22 +101,28 @@ function habit(findings: Findings) {
     return t`${quoted(cause.example)} 的错因可能是“${cause.name}”。只出现一次，还不能算习惯。
       | The slip in ${quoted(cause.example)} may be “${cause.name}”. Once is not yet a habit.`;
   }
-  const missed = findings.questions.find(({ mark }) => mark === 'wrong') ?? findings.questions.find(({ mark }) => mark === 'blank');
-  return missed && t`没有发现固定的错误习惯。把 ${quoted(missed)} 讲给家人听，看看卡在哪一步。
-    | No habit shows. Talk someone through ${quoted(missed)} to find where it gets hard.`;
+  const missed =
+    findings.questions.find(({ mark }) => mark === 'wrong') ?? findings.questions.find(({ mark }) => mark === 'blank');
+  return (
+    missed &&
+    t`没有发现固定的错误习惯。把 ${quoted(missed)} 讲给家人听，看看卡在哪一步。
+    | No habit shows. Talk someone through ${quoted(missed)} to find where it gets hard.`
+  );
 }
 
 function plan({ mastery: [weakest], right, total }: Findings) {
   if (weakest && weakest.right < weakest.total) {
-    return t`这一周每天练几道“${nameOf(weakest)}”，边做边说出每一步。
-      | This week, do a few “${nameOf(weakest)}” questions each day, saying every step aloud.`;
+    return t`这一周每天练几道“${nameOf(weakest)}”，边做边说出自己是怎么想的。
+      | This week, do a few “${nameOf(weakest)}” questions each day, thinking aloud as you go.`;
   }
-  if (right < total) return t`这一周把错题遮住答案再做一遍。 | This week, cover your answers and try the missed questions again.`;
+  if (right < total)
+    return t`这一周把错题遮住答案再做一遍。 | This week, cover your answers and try the missed questions again.`;
   return total > 0 ? t`这一周可以放心学新课了。 | This week you are ready for your next lesson.` : undefined;
 }
 
 function untested({ subject, questions }: Findings): Bilingual {
-  if (subject === 'english') return t`笔试看不出听力和口语怎么样。 | A written paper can’t show how you listen or speak.`;
+  if (subject === 'english')
+    return t`笔试看不出听力和口语怎么样。 | A written paper can’t show how you listen or speak.`;
   const themes = questions.map(({ knowledgePointId }) => findMathsPoint(knowledgePointId ?? '')?.theme);
   const absent = [
     ...(themes.includes('shapesAndMeasuring') || themes.includes(undefined) ? [] : [say('图形', 'shapes')]),
@@ -94,7 +135,10 @@ function untested({ subject, questions }: Findings): Bilingual {
 
 function limits(findings: Findings) {
   const unsure = findings.questions.length - findings.total;
-  return sentences(unsure > 0 && t`还有${unsure}题没有批改，暂不计入。 | ${unsure} answer(s) {is/are} not marked yet.`, untested(findings));
+  return sentences(
+    unsure > 0 && t`还有${unsure}题没有批改，暂不计入。 | ${unsure} answer(s) {is/are} not marked yet.`,
+    untested(findings),
+  );
 }
 
 /** A strength, the habit that cost most, what to do this week, and what the paper can't tell. */

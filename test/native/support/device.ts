@@ -35,11 +35,41 @@ jest.mock('expo-audio', () => {
   };
 });
 
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///IMG_0042.heic', mimeType: 'image/heic' }] }),
+  getPendingResultAsync: async () => null,
+}));
+
+jest.mock('expo-image-manipulator', () => {
+  const size = { width: 1500, height: 2000 };
+  const saveAsync = async () => ({ ...size, uri: 'dev/papers/photos/carries.jpg' });
+  return {
+    SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+    ImageManipulator: { manipulate: () => ({ renderAsync: async () => ({ ...size, saveAsync }) }) },
+  };
+});
+
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
+
+globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
+
 // The phone's network stack is native, so requests reach the real server through Node's.
 jest.mock('axios', () => {
   const axios = jest.requireActual('axios/dist/node/axios.cjs');
   axios.defaults.adapter = 'http';
   axios.defaults.proxy = false;
+  // That stack also reads the files that a form names.
+  axios.interceptors.request.use((request) => {
+    if (!request.data?.getParts) return request;
+    const { createReadStream } = jest.requireActual('node:fs');
+    const form = axios.toFormData({});
+    for (const { fieldName, string, uri } of request.data.getParts())
+      form.append(fieldName, string ?? createReadStream(uri));
+    return { ...request, data: form };
+  });
   return axios;
 });
 jest.mock('expo/fetch', () => ({

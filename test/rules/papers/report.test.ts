@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { findLesson } from '@/content/catalogue';
 import { cannedPage } from '@/dev/stand-ins/canned-page';
+import { correctQuestion } from '@/server/papers/marking/correct';
 import { diagnose } from '@/server/papers/report/diagnose';
 import { diagnoseQuestion } from '@/server/papers/report/diagnose-question';
 import { entryFor } from '@/server/papers/report/entry';
@@ -101,4 +102,23 @@ test('a paper fails only when none of its pages counts', () => {
   expect(collated([], ['24×3=|'], [RIGHT])).toMatchObject({ failure: null, questions: [{ id: '3-1', page: 3 }] });
   expect(collated([], ['24×3=|']).failure).toBe('unanswered');
   expect(collated([], []).failure).toBe('unreadable');
+});
+
+test('an English paper is reported on English points and error types, with units of the English book', () => {
+  const [line] = collated(['24×3=|']).questions;
+  const questions = [
+    ['朋友( )', 'freind'],
+    ['苹果( )', 'apple'],
+  ].map(([text, answer], index) =>
+    diagnoseQuestion(
+      { ...correctQuestion({ ...line, form: 'fill', subject: 'english' }, { text, answer }), id: `${index}` },
+      3,
+    ),
+  );
+  expect(diagnose(questions, BOOKS)).toMatchObject({
+    subject: 'english',
+    mastery: [{ knowledgePointId: 'english-spelling', level: 'shaky' }],
+    errorGroups: [{ type: 'spelling' }],
+    recommendedLessonIds: [expect.stringContaining(BOOKS.english)],
+  });
 });
