@@ -9,6 +9,8 @@ interface Likeness {
   /** Those that the child's book teaches. */
   focuses?: string[];
   misconceptionId?: string;
+  /** Of the child's English book, for a question that came from a paper. */
+  unitIds: string[];
 }
 
 const CANDIDATES = 12;
@@ -25,7 +27,7 @@ const TRAITS = [
   ({ figure }: Item) => figure?.kind,
 ];
 
-function candidatesFor(item: Item, { random, focuses = [], misconceptionId }: Likeness): Item[] {
+function candidatesFor(item: Item, { random, focuses = [], misconceptionId, unitIds }: Likeness): Item[] {
   const point = findMathsPoint(item.knowledgePointId);
   if (point) {
     const wish = { random, misconceptionId, seen: [item.id], asks: item.isNewType ? 'newType' : 'routine' } as const;
@@ -33,11 +35,17 @@ function candidatesFor(item: Item, { random, focuses = [], misconceptionId }: Li
       itemOf(drawProblem(point, { ...wish, difficulty: 2, focus: focuses[index % focuses.length] })),
     );
   }
-  const material = unitMaterial(item.id.split('.')[0] ?? '');
-  if (!material) return [];
-  const { meanings, spelling, listening, patterns } = material;
+  const ownUnit = unitMaterial(item.id.split('.')[0] ?? '');
+  const units = ownUnit ? [ownUnit] : unitIds.flatMap((id) => unitMaterial(id) ?? []);
   return random
-    .shuffle([...meanings, ...spelling, ...listening, ...patterns.flatMap(({ fill, reorder }) => [fill, reorder])])
+    .shuffle(
+      units.flatMap(({ meanings, spelling, listening, patterns }) => [
+        ...meanings,
+        ...spelling,
+        ...listening,
+        ...patterns.flatMap(({ fill, reorder }) => [fill, reorder]),
+      ]),
+    )
     .filter(({ knowledgePointId }) => knowledgePointId === item.knowledgePointId);
 }
 

@@ -9,7 +9,7 @@ export type Cycle = (values: number[] | string[], moments?: number[]) => Animate
 
 /**
  * Runs for `duration` milliseconds, `times` over. With reduced motion it stands at its end.
- * It uses React Native's own Animated, so that the web app starts without Reanimated.
+ * It uses React Native's own Animated, which keeps Reanimated out of the web app.
  */
 export function useCycle(duration: number, times = FOR_EVER): Cycle {
   const [progress] = useState(() => new Animated.Value(motion.isReduced ? 1 : 0));

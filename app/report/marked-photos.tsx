@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { TouchArea } from '@/components/touch/touch-area';
 import { Card, TappableCard } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
@@ -41,7 +41,7 @@ function MarkedPhoto({ number, aspectRatio }: { number: number; aspectRatio: num
   const { report, photos } = useReport();
   const [width, onLayout] = useWidth();
   const size = { width, height: width / aspectRatio };
-  const { zoom, gesture, style, canZoomIn, zoomIn, zoomOut } = useZoom(size.width, size.height);
+  const { zoom, touches, style, canZoomIn, zoomIn, zoomOut } = useZoom(size.width, size.height);
   const uri = photos[number - 1];
   const questions = report.questions.filter(({ page }) => page === number);
   const scale = Math.min(
@@ -50,23 +50,16 @@ function MarkedPhoto({ number, aspectRatio }: { number: number; aspectRatio: num
   );
   return (
     <Card className="overflow-hidden !p-0">
-      <GestureDetector gesture={gesture} touchAction={zoom > 1 ? 'none' : 'pan-y'}>
-        <View
-          collapsable={false}
-          onLayout={onLayout}
-          className="overflow-hidden bg-neutralSoft"
-          style={{ aspectRatio }}
-        >
-          {uri && (
-            <View style={style}>
-              <Image aria-label={t('report.photo', { number })} source={{ uri }} resizeMethod="scale" style={size} />
-              {questions.map((question) => (
-                <PhotoMark key={question.id} question={question} scale={scale} {...size} />
-              ))}
-            </View>
-          )}
-        </View>
-      </GestureDetector>
+      <TouchArea {...touches} onLayout={onLayout} className="overflow-hidden bg-neutralSoft" style={{ aspectRatio }}>
+        {uri && (
+          <View style={style}>
+            <Image aria-label={t('report.photo', { number })} source={{ uri }} resizeMethod="scale" style={size} />
+            {questions.map((question) => (
+              <PhotoMark key={question.id} question={question} scale={scale} {...size} />
+            ))}
+          </View>
+        )}
+      </TouchArea>
       <View className="flex-row items-center pl-3.5 pr-1">
         <View className="flex-1 flex-row flex-wrap gap-x-3 gap-y-1 py-1">
           <Legend questions={questions} />

@@ -1,5 +1,5 @@
-import { useMemo, useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
+import { useState } from 'react';
+import type { TouchAreaProps } from '@/components/touch/touches';
 import { clamp } from '@/shared/figures/scene';
 
 const MOST_ZOOM = 4;
@@ -25,27 +25,19 @@ const scaledBy =
 /** Pinching, dragging and stepwise zoom for something that fills a frame of this size. */
 export function useZoom(width: number, height: number) {
   const [{ scale, x, y }, setFraming] = useState(WHOLE);
-  const isZoomed = scale > 1;
-
-  const gesture = useMemo(() => {
-    const pinch = Gesture.Pinch()
-      .runOnJS(true)
-      .onChange(({ scaleChange, focalX, focalY }) =>
-        setFraming(scaledBy(scaleChange, focalX / width - 0.5, focalY / height - 0.5)),
-      );
-    // Until it is zoomed, a drag scrolls the page.
-    const drag = Gesture.Pan()
-      .runOnJS(true)
-      .enabled(isZoomed)
-      .onChange(({ changeX, changeY }) =>
-        setFraming((before) => inFrame({ ...before, x: before.x + changeX / width, y: before.y + changeY / height })),
-      );
-    return Gesture.Simultaneous(pinch, drag);
-  }, [width, height, isZoomed]);
+  const drag: TouchAreaProps['drag'] = {
+    startsAfter: 8,
+    onMove: ({ step }) =>
+      setFraming((before) => inFrame({ ...before, x: before.x + step[0] / width, y: before.y + step[1] / height })),
+  };
+  const touches: TouchAreaProps = {
+    drag: scale > 1 ? drag : undefined,
+    onPinch: (factor, centre) => setFraming(scaledBy(factor, centre[0] / width - 0.5, centre[1] / height - 0.5)),
+  };
 
   return {
     zoom: scale,
-    gesture,
+    touches,
     style: { transform: [{ translateX: x * width }, { translateY: y * height }, { scale }] },
     canZoomIn: scale < MOST_ZOOM,
     zoomIn: () => setFraming(scaledBy(STEP)),

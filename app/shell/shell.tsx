@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { loadLaterScreens } from '@/app/navigation/later';
 import { Navigator } from '@/app/navigation/navigator';
-import { GestureRoot } from '@/components/ui/gesture-root';
+import { GestureRoot } from '@/components/touch/gesture-root';
 import { ThemeScope } from '@/components/ui/theme-scope';
 import { Toasts } from '@/components/ui/toasts';
 import { PALETTES } from '@/constants/theme';

@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
 import { useState, type Ref } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { TouchArea } from '@/components/touch/touch-area';
+import type { TouchAreaProps } from '@/components/touch/touches';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import type { Point } from '@/shared/figures';
@@ -22,29 +23,24 @@ interface TileProps {
 
 export function Tile({ text, isPlaced, onPress, onDrop, ref }: TileProps) {
   const [moved, setMoved] = useState<Point>();
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(DRAG_DISTANCE)
-    .onUpdate(({ translationX, translationY }) => setMoved([translationX, translationY]))
-    .onEnd(async ({ translationX, translationY }, isDropped) => {
-      if (isDropped) await onDrop([translationX, translationY]);
-      setMoved(undefined);
-    });
+  const drag: TouchAreaProps['drag'] = {
+    startsAfter: DRAG_DISTANCE,
+    onMove: (finger) => setMoved(finger.moved),
+    onEnd: (whole) => onDrop(whole).then(() => setMoved(undefined)),
+  };
   return (
     <View ref={ref} collapsable={false} className={moved && 'z-10'}>
-      <GestureDetector gesture={drag}>
-        <View collapsable={false} style={moved && { transform: [{ translateX: moved[0] }, { translateY: moved[1] }] }}>
-          <Tappable
-            // A browser ends a drag with a click.
-            onPress={() => moved ?? onPress()}
-            className={clsx(TILE_BOX, isPlaced ? 'border-english bg-englishSoft' : 'border-border bg-raised')}
-          >
-            <Text variant="heading" color={isPlaced ? 'englishInk' : 'foreground'}>
-              {text}
-            </Text>
-          </Tappable>
-        </View>
-      </GestureDetector>
+      <TouchArea drag={drag} style={moved && { transform: [{ translateX: moved[0] }, { translateY: moved[1] }] }}>
+        <Tappable
+          // A browser ends a drag with a click.
+          onPress={() => moved ?? onPress()}
+          className={clsx(TILE_BOX, isPlaced ? 'border-english bg-englishSoft' : 'border-border bg-raised')}
+        >
+          <Text variant="heading" color={isPlaced ? 'englishInk' : 'foreground'}>
+            {text}
+          </Text>
+        </Tappable>
+      </TouchArea>
     </View>
   );
 }

@@ -2,8 +2,8 @@ import { clsx } from 'clsx';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useStroke } from '@/components/drawing/use-stroke';
+import { TouchArea } from '@/components/touch/touch-area';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { TYPE_SCALE } from '@/constants/theme';
@@ -36,18 +36,16 @@ export function HandsOnFigure({ figure: start, room, onAnswer }: HandsOnFigurePr
   const resting = useMemo(() => figureScene(figure, inner), [figure, inner]);
   const activity = activityOn(figure);
   const after = (path: Point[]) => activity?.touched(touchAlong(path, resting.targets)) ?? figure;
-  const { gesture, stroke } = useStroke((path) => move(after(path)));
+  const { drag, stroke } = useStroke((path) => move(after(path)));
   if (!activity) return null;
 
   const { cue, stepped } = activity;
   const corner = clsx(isNarrow && 'absolute bottom-7');
   return (
     <View className="items-center">
-      <GestureDetector gesture={gesture}>
-        <View accessible role="img" aria-label={describeFigure(figure, room.language)} collapsable={false}>
-          <SceneView scene={stroke.length > 0 ? figureScene(after(stroke), inner) : resting} />
-        </View>
-      </GestureDetector>
+      <TouchArea drag={drag} accessible role="img" aria-label={describeFigure(figure, room.language)}>
+        <SceneView scene={stroke.length > 0 ? figureScene(after(stroke), inner) : resting} />
+      </TouchArea>
       <View className="flex-row items-center self-stretch">
         {stepped && (
           <IconButton

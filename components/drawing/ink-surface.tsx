@@ -1,7 +1,6 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G, Path } from 'react-native-svg';
+import { TouchArea } from '@/components/touch/touch-area';
 import { useColors } from '@/hooks/use-colors';
 import type { Point } from '@/shared/figures';
 import { curve } from '@/shared/figures/scene';
@@ -24,17 +23,15 @@ interface InkSurfaceProps {
 export function InkSurface({ label, strokes, finger, penWidth }: InkSurfaceProps) {
   const colors = useColors();
   return (
-    <GestureDetector gesture={finger.gesture}>
-      <View accessible role="img" aria-label={label} collapsable={false} className="absolute inset-0">
-        <Svg width="100%" height="100%" pointerEvents="none">
-          <G fill="none" stroke={colors.primaryInk} strokeWidth={penWidth} {...LINE_ENDS}>
-            {strokes.map((points, index) => (
-              <Stroke key={index} points={points} />
-            ))}
-            {finger.stroke.length > 0 && <Stroke points={finger.stroke} />}
-          </G>
-        </Svg>
-      </View>
-    </GestureDetector>
+    <TouchArea drag={finger.drag} accessible role="img" aria-label={label} className="absolute inset-0">
+      <Svg width="100%" height="100%" pointerEvents="none">
+        <G fill="none" stroke={colors.primaryInk} strokeWidth={penWidth} {...LINE_ENDS}>
+          {strokes.map((points, index) => (
+            <Stroke key={index} points={points} />
+          ))}
+          {finger.stroke.length > 0 && <Stroke points={finger.stroke} />}
+        </G>
+      </Svg>
+    </TouchArea>
   );
 }

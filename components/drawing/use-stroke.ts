@@ -1,5 +1,5 @@
-import { useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
+import type { TouchAreaProps } from '@/components/touch/touches';
 import type { Point } from '@/shared/figures';
 
 /** Follows one finger: the points of the stroke under way, and the whole stroke once the finger lifts. */
@@ -10,18 +10,10 @@ export function useStroke(onStroke: (stroke: Point[]) => void) {
     if (finished) report(finished);
   }, [finished]);
 
-  const gesture = useMemo(() => {
-    const extend = ({ x, y }: { x: number; y: number }) =>
-      setTouch((touch) => ({ ...touch, stroke: [...touch.stroke, [x, y]] }));
-    return Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(0)
-      .maxPointers(1)
-      .onBegin(extend)
-      .onUpdate(extend)
-      .onFinalize(() =>
-        setTouch((touch) => (touch.stroke.length > 0 ? { stroke: [], finished: touch.stroke } : touch)),
-      );
-  }, []);
-  return { gesture, stroke };
+  const drag: TouchAreaProps['drag'] = {
+    startsAfter: 0,
+    onMove: ({ at }) => setTouch((touch) => ({ ...touch, stroke: [...touch.stroke, at] })),
+    onEnd: () => setTouch((touch) => (touch.stroke.length > 0 ? { stroke: [], finished: touch.stroke } : touch)),
+  };
+  return { drag, stroke };
 }

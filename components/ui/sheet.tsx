@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './button';
-import { GestureRoot } from './gesture-root';
+import { GestureRoot } from '@/components/touch/gesture-root';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { ThemeScope } from './theme-scope';

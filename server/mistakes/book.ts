@@ -4,6 +4,7 @@ import { similarItem } from '@/content/similar-item';
 import type { MistakeRow } from '@/drizzle/schema/mistakes';
 import { recordActivity } from '@/server/activity/minutes';
 import type { Learner } from '@/server/children/queries';
+import { courseOf, lessonsOf } from '@/server/courses/course-state';
 import { ApiError, found } from '@/server/http/api-error';
 import type { Store } from '@/server/services';
 import { withinBook } from '@/server/tutor/maths/pupil';
@@ -61,9 +62,10 @@ export async function retryMistake(
 
 export function drawSimilar(child: Learner, { item, knowledgePointId, misconceptionId }: MistakeRow): Item {
   const { focuses } = withinBook(child, { knowledgePointId });
+  const unitIds = lessonsOf(courseOf(child, child.englishEditionId)).map(({ id }) => id);
   const random = seededRandom(randomInt(2 ** 31));
   return found(
-    similarItem(item, { random, focuses, misconceptionId: misconceptionId ?? undefined }),
+    similarItem(item, { random, focuses, unitIds, misconceptionId: misconceptionId ?? undefined }),
     'similar question',
   );
 }
