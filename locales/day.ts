@@ -5,7 +5,7 @@ export const day = defineStrings({
     rest: {
       title: 'Time to rest your eyes',
       text: 'Stand up, stretch, and look at something far away. I’ll keep your place.',
-      seconds: 'Keep looking: {{seconds}}',
+      seconds: 'Look away for {{seconds}} s',
       done: 'I’ve had my rest',
     },
     dailyLimit: {
@@ -21,7 +21,7 @@ export const day = defineStrings({
     rest: {
       title: '让眼睛休息一下',
       text: '站起来伸个懒腰，看看远处。学到哪儿，我帮你记着。',
-      seconds: '再看 {{seconds}} 秒',
+      seconds: '再远眺 {{seconds}} 秒',
       done: '我休息好了',
     },
     dailyLimit: { title: '今天就学到这里', text: '今天动了不少脑筋。去玩一会儿吧，我们明天见！' },

@@ -10,6 +10,9 @@ import { shortDayText } from '@/lib/family-time';
 import type { Dashboard } from '@/shared/contracts/dashboard';
 import { CHART_TEXT_GROWTH } from './minutes-chart';
 
+/** One question in a week's quizzes is worth about this many points. */
+const REAL_CHANGE = 5;
+
 const DIRECTIONS = {
   up: { icon: 'trending-up', tone: 'success' },
   down: { icon: 'trending-down', tone: 'warning' },
@@ -17,7 +20,7 @@ const DIRECTIONS = {
 } as const;
 
 function Change({ from, to }: { from: number; to: number }) {
-  const direction = to === from ? 'level' : to > from ? 'up' : 'down';
+  const direction = Math.abs(to - from) < REAL_CHANGE ? 'level' : to > from ? 'up' : 'down';
   const { t } = useTranslation();
   return <Pill {...DIRECTIONS[direction]} label={t(`parent.trend.${direction}`, { from })} />;
 }

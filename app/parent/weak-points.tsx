@@ -29,9 +29,12 @@ function WeakPointRow({ point, onPress }: { point: EvidencedPoint; onPress: () =
       </View>
       <ProgressBar segments={[right / total]} tone={LEVEL_TONES[level]} label={name} />
       <View className="flex-row items-center gap-2">
-        <Text variant="caption" color="muted" className="flex-1">
-          {dotted(t('parent.solvedAlone', { right, total }), misconception?.name ?? t(`common.subject.${subject}`))}
-        </Text>
+        <View className="flex-1">
+          <Text variant="caption" color="muted">
+            {dotted(t(`common.subject.${subject}`), t('parent.solvedAlone', { right, total }))}
+          </Text>
+          {misconception && <Text variant="caption">{misconception.name}</Text>}
+        </View>
         <Icon name="chevron-right" color="muted" />
       </View>
     </Tappable>

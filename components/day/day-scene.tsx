@@ -91,7 +91,7 @@ export function DayScene({ reason }: { reason: DayReason }) {
           {tree('translate(322 174) scale(0.8)')}
         </Svg>
       </View>
-      <Teacher size="hero" expression={reason === 'bedtime' ? 'gentle' : 'pleased'} />
+      <Teacher size="hero" expression="pleased" />
     </View>
   );
 }

@@ -1,8 +1,10 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { printAsync } from 'expo-print';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { speak } from 'expo-speech';
 import { Platform } from 'react-native';
 import { tokenStore } from '@/lib/token-store';
@@ -91,4 +93,31 @@ test('acceptance 7: a denied camera is explained with a link to the settings, an
   expect(printAsync).toHaveBeenCalledWith(
     expect.objectContaining({ html: expect.stringContaining('Right answer: 72') }),
   );
+});
+
+test('a parent sees the week, shares an export, and leaves no copy of it on signing out', async () => {
+  const family = await phone.openSignedIn();
+  await family.api.put('/account/password', { password: 'plum blossom' });
+  await family.completeLesson((await family.lessonsOf())[0].id, 1);
+  await press(/Switch child/);
+  await press('Parent area');
+  const [sum] = await see(/^\d+ \+ \d+ = \?$/);
+  const [first, second] = sum.props.children.split(/\D+/).map(Number);
+  await type('Answer', `${first + second}`);
+  await press('Continue');
+  await see('Ask Mia tonight');
+
+  await press('Settings');
+  await press('Export our data');
+  await type('Your password', 'plum blossom');
+  await press('Export');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled(), { timeout: 30_000 });
+  const shared = new File(jest.mocked(shareAsync).mock.calls[0][0]);
+  expect(await shared.text()).toContain(family.child.id);
+
+  await press(family.identifier);
+  await see('Sign out on this phone?');
+  fireEvent.press(screen.getByLabelText('Sign out'));
+  await see('Send code');
+  expect(shared.exists).toBe(false);
 });

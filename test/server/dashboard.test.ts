@@ -1,7 +1,9 @@
+import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { findCourse } from '@/content/catalogue';
 import { unitMaterial } from '@/content/english';
 import { mathsPoint } from '@/content/maths/points';
+import { tutorSessions } from '@/drizzle/schema/tutor';
 import { lessonsOf } from '@/server/courses/course-state';
 import { recordEvidence } from '@/server/evidence/queries';
 import { openTeaching } from '@/server/tutor/practice';
@@ -213,4 +215,14 @@ test('a week of English shows its exercises, a unit to practise in and a word to
   ]);
   expect(weakPoints).toMatchObject([{ id: 'english-spelling', lessonId: unit.id }]);
   expect(tonight.question).toContain(words.find(({ text }) => text === tonight.answer).meaning);
+});
+
+test('a dialogue is listed under English', async () => {
+  const { send, session } = await crayons();
+  await send('Hello');
+  await server.services.db
+    .update(tutorSessions)
+    .set({ mode: 'englishDialogue' })
+    .where(eq(tutorSessions.id, session.id));
+  expect((await read()).work).toMatchObject([{ id: session.id, kind: 'dialogue', subject: 'english', turns: 1 }]);
 });
