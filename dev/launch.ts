@@ -19,7 +19,9 @@ export async function launchDevServer() {
 
   console.log(`Thinkling API  http://localhost:${server.port} (database "${databaseName(DATABASE_URL)}")`);
   for (const notice of server.notices) console.log(`Stand-in       ${notice}`);
-  console.log(`Demo sign-in   ${DEMO_SIGN_IN.identifier}, password ${DEMO_SIGN_IN.password}`);
+  console.log(
+    `Demo sign-in   ${DEMO_SIGN_IN.identifier}, password ${DEMO_SIGN_IN.password} (its history takes a moment to make)`,
+  );
 
   // It takes some seconds, which the app spends building anyway.
   const stopping = new AbortController();

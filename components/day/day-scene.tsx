@@ -79,7 +79,7 @@ export function DayScene({ reason }: { reason: DayReason }) {
     </G>
   );
   return (
-    <View aria-hidden className="aspect-[9/5] min-h-44 w-full items-center justify-end">
+    <View aria-hidden className="aspect-[9/5] w-full items-center justify-end">
       <View className="absolute inset-0">
         <Svg width="100%" height="100%" viewBox="0 0 360 200" preserveAspectRatio="xMidYMax slice">
           <Rect width={360} height={200} fill={sky} />

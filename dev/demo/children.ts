@@ -3,7 +3,7 @@ import { openLesson } from '@/server/courses/lessons';
 import type { Avatar, Grade } from '@/shared/enums';
 import { say, type Bilingual } from '@/shared/language';
 import { WAITING_LESSON } from './activities';
-import { englishQuiz } from './english';
+import { englishQuiz, englishSections } from './english';
 import { getStuckOn, mathsLesson, practise } from './maths';
 import type { Activity } from './pupil';
 
@@ -19,11 +19,11 @@ export interface DemoChild {
 
 /** Taken in turn for the days that pass between two starts. */
 export const ORDINARY_DAYS: Activity[][] = [
-  [mathsLesson(5)],
-  [mathsLesson(4, 'slips'), englishQuiz(4)],
+  [mathsLesson(5), englishSections('cards', 'spelling')],
+  [mathsLesson(4, 'slips'), englishSections('patterns', 'listening')],
   [mathsLesson(3, 'losesHeart')],
   [mathsLesson(5, 'slips')],
-  [mathsLesson(4)],
+  [mathsLesson(4), englishSections('speaking'), englishQuiz(4)],
 ];
 
 const YOUNGER_GRADE = 3;
@@ -35,27 +35,28 @@ export const DEMO_CHILDREN: DemoChild[] = [
     grade: 3,
     paper: 'unit-test',
     days: [
-      [mathsLesson(4, 'slips')],
+      [mathsLesson(4, 'slips'), englishSections('cards', 'spelling')],
       [mathsLesson(4, 'slips'), mathsLesson(4)],
-      [mathsLesson(3, 'keepsMissing')],
-      [mathsLesson(3, 'losesHeart'), englishQuiz(4)],
+      [mathsLesson(3, 'keepsMissing'), englishSections('patterns', 'listening')],
+      [mathsLesson(3, 'losesHeart'), englishSections('speaking'), englishQuiz(4)],
       [],
       [mathsLesson(4, 'slips'), mathsLesson(3, 'slips')],
-      [mathsLesson(4)],
+      [mathsLesson(4), englishSections('cards', 'spelling')],
       [mathsLesson(4, 'keepsMissing')],
-      [],
+      [englishSections('patterns', 'listening', 'speaking')],
       [mathsLesson(5), englishQuiz(5)],
-      [mathsLesson(5), mathsLesson(4, 'slips')],
+      [mathsLesson(4), mathsLesson(4, 'slips')],
       [mathsLesson(5, 'slips')],
       [],
-      [mathsLesson(5)],
-      [mathsLesson(3, 'slips')],
+      [mathsLesson(4), englishSections('cards', 'spelling')],
+      [mathsLesson(3, 'slips'), englishSections('patterns', 'listening')],
       [getStuckOn('mass-units'), mathsLesson(2, 'losesHeart')],
-      [mathsLesson(5), englishQuiz(4)],
+      [mathsLesson(5), englishSections('speaking')],
       [],
       [mathsLesson(5)],
       [mathsLesson(5), englishQuiz(5)],
       [
+        englishSections('cards', 'spelling'),
         practise('mass-units'),
         mathsLesson(5, 'keepsMissing'),
         ({ services, child }) => openLesson(services, child, WAITING_LESSON),

@@ -12,7 +12,7 @@ import type { Database } from '@/server/database/connection';
 import { found } from '@/server/http/api-error';
 import { storePaper } from '@/server/papers/store';
 import type { Services } from '@/server/services';
-import { DAY, shifted } from '@/server/time';
+import { DAY, MINUTE, shifted } from '@/server/time';
 import type { Grade, Subject } from '@/shared/enums';
 import type { Language } from '@/shared/language';
 import { DEMO_CHILDREN, ORDINARY_DAYS, type DemoChild } from './children';
@@ -52,7 +52,8 @@ async function raise(
   options: Options,
 ) {
   const { language = MACHINE.locale.startsWith('zh') ? 'zh' : 'en' } = options;
-  const clock = { now: () => shifted(services.clock.now(), -days.length * DAY) };
+  // The elder's profile is made first, so that it is listed first.
+  const clock = { now: () => shifted(services.clock.now(), -days.length * DAY - grade * MINUTE) };
   const profile = await addChild({ ...services, clock }, account.id, {
     nickname: nickname[language],
     avatar,
@@ -74,7 +75,8 @@ async function makeFamily(services: Services, transaction: Database, account: Ac
   const { db, clock } = services;
   const draft = await ensureAccount(db, `draft of ${account.authUserId}`, clock.now());
   for (const leftover of await childrenOf(db, draft.id)) await deleteChild(services, leftover.id);
-  for (const child of DEMO_CHILDREN) await raise(services, draft, child, options);
+  const raising = DEMO_CHILDREN.map((child) => raise(services, draft, child, options));
+  await Promise.all(raising).finally(() => Promise.allSettled(raising));
   await transaction.update(childProfiles).set({ accountId: account.id }).where(eq(childProfiles.accountId, draft.id));
   await transaction.delete(accounts).where(eq(accounts.id, draft.id));
   await updateAccount(transaction, account.id, { timeZone: MACHINE.timeZone });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { EVIDENCE_SOURCES, MASTERY_LEVELS, SUBJECTS } from '@/shared/enums';
+import { EVIDENCE_SOURCES, MASTERY_LEVELS, OUTCOMES, SUBJECTS } from '@/shared/enums';
 
 /** On the family's clock, such as "2027-01-07T19:20". */
 const localTime = z.iso.datetime({ local: true, precision: -1 });
@@ -13,7 +13,7 @@ export const WeekChoice = z.object({ week: z.iso.date().optional() });
 const WorkedProblem = z.object({
   question: z.string(),
   given: z.string().nullable(),
-  outcome: z.enum(['alone', 'helped', 'missed']),
+  outcome: z.enum(OUTCOMES),
   source: z.enum(EVIDENCE_SOURCES),
   at: localTime,
 });
