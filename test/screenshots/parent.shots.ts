@@ -109,7 +109,7 @@ test("a rest, and the day's end", async ({ page, t, shot, signIn }) => {
   await page.clock.install();
   await page.goto(`/app/lessons/${(await lessonsOf())[0].id}`);
   await expect(page.getByRole('log')).toBeVisible();
-  for (const _half of [1, 2]) await page.clock.fastForward('03:00');
+  for (let step = 0; step < 2; step++) await page.clock.fastForward('03:00');
   await heading(t('day.rest.title'));
   await shot('rest-reminder');
 
