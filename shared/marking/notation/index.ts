@@ -10,6 +10,8 @@ const TYPING: Rewrite[] = [
   [/(?<![\d./] ?)(?:[1-9]\d?|[1-9]\d\d(?= 0| \d{3} ))(?: \d{3})+(?![\d/])/g, (grouped) => grouped.replace(/ /g, '')],
   [/^(\d+)。(?=\d+\D*$)/, '$1.'],
   [/(\d) %/g, '$1%'],
+  // Books space a ratio's colon on both sides, as no sentence does.
+  [/(?<=[\dx□]) : (?=[\dx□])/g, ':'],
   // The dots of 嗯……72 are a pause, not a decimal point.
   [/(?<![\d.)] ?|\d ?[一-鿿]{1,2})\.{2,}(?=\d)/g, ', '],
   // The backslash lies beside the Enter key.

@@ -57,6 +57,7 @@ describe("a child's working", () => {
     '3 cm × 4 cm = 12 cm²',
     '1元-3角=7角',
     '2 + 3 × 4 is 14',
+    '2 : 3 = 4 : 6',
   ])('%s is true', (text) => {
     expect(checkWorking(text)?.isTrue).toBe(true);
   });
@@ -68,7 +69,7 @@ describe("a child's working", () => {
     },
   );
 
-  it.each(['12', '3×4', 'x+3=5', '59×5≈300', 'half of 8 = 4', '3个4等于12', '□+2=5'])(
+  it.each(['12', '3×4', 'x+3=5', '59×5≈300', 'half of 8 = 4', '3个4等于12', '□+2=5', '4 : 3 = 16 : x'])(
     '%s is no finished sum',
     (text) => {
       expect(checkWorking(text)).toBeNull();
