@@ -41,6 +41,11 @@ SOUNDS = {
 }
 
 PATTERNS = {
+    # The sounds are British and the voice American, so it has to guess where an r or a short a belongs.
+    r"(?<=k.)ɑː(?=nt\b)|(?<=n.)ɑː(?=n[əɐ])": "a",
+    r"(?<=sk.ɑː)(?=f)": "ɹ",
+    r"(?<=ɡɹˈan)d?mˌ?ɑː": "mɒ",
+    r"(?<=kˈəʊl|ɡˈɑːl|ˈaʊdz)[əɐ]ɹ?": "ʌ",
     # Stress on "teen" is what tells fifteen from fifty.
     r"ˈ(ɜː|ɔː|ɪf|ɪks|ɛvən|eɪ|aɪn)tˌ?iːn": r"ˌ\1tˈiːn",
     r"(?<=w)([ˈˌ]?)ɒn(?![td])": r"\1ʌn",

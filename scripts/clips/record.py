@@ -16,10 +16,19 @@ from voice import RATE, Voice, write_mp3
 
 WORKERS = 2
 # Who listens to each take. The larger model is three times slower, so it hears only what the smaller one doubts.
-LISTENERS = ["whisper-base", "whisper-base", "whisper-small", "whisper-small"]
+LISTENERS = ["whisper-base"] * 2 + ["whisper-small"] * 6
 # With one more clip, a batch still fits the 30 seconds that Whisper hears at once.
 BATCH_SECONDS = 25
-WHISPER_SPELLINGS = {r"[:.]00\b": "", r"(?<=\d)[:.](?=\d\d)": " ", r"\$(\d+)": r"\1 dollars", r"\b([Mm])om": r"\1um"}
+WHISPER_SPELLINGS = {
+    r"[:.]00\b": "",
+    r"(?<=\d)[:.](?=\d\d)": " ",
+    r"\$(\d+)": r"\1 dollars",
+    r"\b([Mm])om": r"\1um",
+    r"avorite": "avourite",
+    r"meter": "metre",
+    r"hey are\b": "hey're",
+    r"\b(A|Use)\b": lambda word: word[0].lower(),
+}
 
 
 @dataclass

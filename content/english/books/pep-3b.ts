@@ -195,7 +195,7 @@ export const pep3b: BookSource = {
         'I still have my old [boat/car/doll]. | 我还留着我的旧小船。',
         'The ball is [in/on/under] the box. | 球在盒子里。',
         'Put the map on the shelf. | 把[地图放在架子上/帽子放在架子上/地图放在盒子里]。',
-        'We can keep this cap. | 我们可以[留着这顶帽子/留着这辆小汽车/找到这顶帽子]。',
+        'This cap is still good. | 这[顶帽子/辆小汽车/张地图]还很好。',
         "Where is my doll? | 我的娃娃在哪里？ | [It's on the box./It's cool./Yes, it is.]",
         'The car is in the box. The map is on it. | 小汽车在盒子里。地图在盒子上。 | What is in the box? | 盒子里有什么？ | [car/map/boat]',
       ],

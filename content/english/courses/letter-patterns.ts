@@ -31,7 +31,7 @@ export const letterPatterns: CourseSource = {
       ],
       listening: [
         'Where is my [cap/cup/cat]? | 我的帽子在哪里？',
-        'Look at the [pig/pen/bag]. | 看那头猪。',
+        'The [pig/pen/bag] is here. | 那头猪在这里。',
         'Here comes the [bus/box/bed]. | 公共汽车来了。',
         'I have a red [bag/bed/box]. | 我有一个红色的包。',
         'The pen is in the box, not in the bag. | 钢笔在盒子里，不在包里。 | Where is the pen? | 钢笔在哪里？ | [box/bag/bus]',
