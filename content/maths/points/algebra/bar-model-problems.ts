@@ -32,8 +32,8 @@ function timesAndMore({ random, level }: Recipe, [small, large]: Names, counted?
   const [multiple, asksTotal] = [share * times, random.chance(level(0, 0.4, 0.8))];
   const bigger = plusOrMinus(multiple, sign, extra);
   const way = sign === '+' ? t`多 | more` : t`少 | fewer`;
-  const askLarge = t`${large}有多少？ | How many has ${large}?`;
-  const askTotal = t`${small}和${large}一共有多少？ | How many have ${small} and ${large} together?`;
+  const askLarge = t`${large}有多少张？ | How many has ${large}?`;
+  const askTotal = t`${small}和${large}一共有多少张？ | How many have ${small} and ${large} together?`;
   const segments: BarSegment[] =
     sign === '+'
       ? [
@@ -125,7 +125,7 @@ function sumAndDifference(recipe: Recipe, names: Names, counted?: Counted): Sket
   const { gap, both, figure, scene } = gapBars(recipe, names);
   const sign = eitherSign(recipe.random);
   const [who, even] = [names[sign === '-' ? 0 : 1], plusOrMinus(both, sign, gap)];
-  const ask = t`${who}有多少？ | How many has ${who}?`;
+  const ask = t`${who}有多少张？ | How many has ${who}?`;
   return {
     prompt: sentences(scene, ask),
     figure,
@@ -161,7 +161,7 @@ function sumAndMultiple({ random, level }: Recipe, names: Names, counted?: Count
   ];
   const parts = plusOrMinus(times, sign, 1);
   const known = share * parts;
-  const ask = t`${small}有多少？ | How many has ${small}?`;
+  const ask = t`${small}有多少张？ | How many has ${small}?`;
   return {
     prompt: sentences(
       t`${large}的邮票是${small}的${times}倍。 | ${large} has ${times} times as many stamps as ${small}.`,

@@ -28,10 +28,10 @@ const column = (recipe: Recipe) => calculate(decimalQuotient(...numbers(recipe))
 const knots = story('knots', (recipe) => {
   const [all, each] = numbers(recipe, true);
   return wordProblem(decimalQuotient(all, each), {
-    counted: noun('个', '中国结', 'knot'),
+    counted: noun('段', '', 'piece'),
     traps: [trap(choosesWrongOperation, `${each} ÷ ${all}`)],
-    prompt: t`编一个中国结要用${each}米丝绳。${all}米丝绳可以编多少个？
-      | A Chinese knot takes ${each} m of silk cord. How many knots can be made from ${all} m?`,
+    prompt: t`手工课上编中国结，要把${all}米丝绳剪成${each}米长的小段。可以剪多少段？
+      | To make Chinese knots, ${all} m of silk cord is cut into pieces ${each} m long. How many pieces are there?`,
     figure: {
       kind: 'barModel',
       bars: [

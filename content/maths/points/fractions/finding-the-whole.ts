@@ -42,7 +42,7 @@ const TOGETHER_BACK: ExplainBack = {
 };
 
 const portion = ({ random, level, focus }: Recipe) =>
-  focus === 'direct' ? properFraction(random, level(5, 8, 10), 3) : underHalf(random, level(5, 8, 10));
+  focus === 'direct' ? properFraction(random, level(5, 8, 10), level(3, 4, 6)) : underHalf(random, level(5, 8, 10));
 
 const bareNumbers = skill('bare-numbers', (recipe) =>
   (recipe.focus === 'direct' ? partOfNumber : changeOfNumber)(recipe, portion(recipe), 'base'),

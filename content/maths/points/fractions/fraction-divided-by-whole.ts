@@ -7,7 +7,7 @@ import { properFraction } from './proper-fractions';
 import { shapesOf } from './shaded-parts';
 
 const numbers = ({ random, level }: Recipe): [Portion, number] => [
-  properFraction(random, level(5, 8, 10), 3),
+  properFraction(random, level(5, 8, 10), level(3, 4, 6)),
   random.int(2, level(3, 6, 9)),
 ];
 
@@ -34,7 +34,7 @@ const leftovers = story('leftovers', (recipe) => {
 
 const foldPaper = newType('handsOn', 'fold-paper', ({ random, level }) => {
   const { top, bottom, text } = random.until(
-    () => properFraction(random, level(4, 5, 7), 3),
+    () => properFraction(random, level(4, 5, 7), level(3, 4, 6)),
     (drawn) => drawn.top > 1,
   );
   const shares = random.int(2, level(3, 4, 5));

@@ -61,7 +61,7 @@ function shortcut(recipe: Recipe): Shortcut {
 }
 
 const ribbon = story('ribbon', ({ random, level }) => {
-  const { top, bottom, text } = properFraction(random, level(5, 8, 10), 3);
+  const { top, bottom, text } = properFraction(random, level(5, 8, 10), level(3, 4, 6));
   const bows = random.int(2, level(4, 6, 9));
   const length = Math.floor((top * bows) / bottom) + random.int(1, 2);
   return wordProblem(workOut(`${length} - ${text} × ${bows}`), {

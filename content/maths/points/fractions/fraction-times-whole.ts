@@ -16,7 +16,7 @@ import { multipliesTopAndBottom } from '@/content/maths/misconceptions';
 import { fractionStrip, properFraction } from './proper-fractions';
 
 const factors = ({ random, level }: Recipe): [Portion, number] => [
-  properFraction(random, level(7, 10, 15), 3),
+  properFraction(random, level(7, 10, 15), level(3, 4, 6)),
   random.int(2, level(4, 8, 12)),
 ];
 
@@ -67,8 +67,8 @@ const crafts = story('crafts', (recipe) => {
   const [part, times] = factors(recipe);
   const { prompt, counted } = recipe.random.pick<{ prompt: Bilingual; counted: Counted }>([
     {
-      prompt: t`编一个中国结要用${part.text}米红绳。编${times}个要用多少米？
-        | A Chinese knot takes ${part.text} m of red cord. How many metres do ${times} knots take?`,
+      prompt: t`做一朵小花要用${part.text}米彩带。做${times}朵要用多少米？
+        | A little rosette takes ${part.text} m of ribbon. How many metres do ${times} rosettes take?`,
       counted: 'm',
     },
     {

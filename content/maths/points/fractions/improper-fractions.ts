@@ -36,7 +36,7 @@ const equalIsProper: Misconception = {
 };
 
 function improper({ random, level }: Recipe) {
-  const { top: rest, bottom } = properFraction(random, level(4, 6, 9), 3);
+  const { top: rest, bottom } = properFraction(random, level(4, 6, 9), level(3, 4, 6));
   const wholes = random.int(1, level(2, 3, 3));
   const top = wholes * bottom + rest;
   const figure = shapesOf(

@@ -42,7 +42,7 @@ const countsTicks: Misconception = {
 
 const rebuildWhole = skill('rebuild-whole', ({ random, level }) => {
   const { top, bottom, text } = random.until(
-    () => properFraction(random, level(5, 7, 9), 3),
+    () => properFraction(random, level(5, 7, 9), level(3, 4, 6)),
     (drawn) => drawn.top > 1 && drawn.top < 6,
   );
   const [each, food] = [random.int(2, 4), random.pick(FOODS)];

@@ -35,7 +35,7 @@ import { partOfNumber, partTale } from './portion-tales';
 import { fractionPair, properFraction, sizeOf } from './proper-fractions';
 import { shapesOf } from './shaded-parts';
 
-const portion = ({ random, level }: Recipe) => properFraction(random, level(5, 8, 10), 3);
+const portion = ({ random, level }: Recipe) => properFraction(random, level(5, 8, 10), level(3, 4, 6));
 const twoPortions = ({ random, level }: Recipe) => fractionPair(random, level(5, 7, 9), () => true);
 
 function ofFraction(recipe: Recipe): Sketch {

@@ -22,7 +22,7 @@ const addsUpToOne: Misconception = {
 
 function anyNumber({ random, level }: Recipe): Portion {
   const { top, bottom, text } = random.until(
-    () => properFraction(random, level(7, 12, 15), 3),
+    () => properFraction(random, level(7, 12, 15), level(3, 4, 6)),
     (drawn) => drawn.top > 1,
   );
   const [whole, tenths] = [random.int(2, 20), random.pick([2, 3, 4, 6, 7, 8, 12, 15, 25])];
@@ -84,7 +84,7 @@ function findIt(recipe: Recipe): Sketch {
 
 const poster = story('poster', ({ random, level }) => {
   const { top, bottom } = random.until(
-    () => properFraction(random, level(5, 8, 10), 3),
+    () => properFraction(random, level(5, 8, 10), level(3, 4, 6)),
     (drawn) => drawn.top > 1 && sizeOf(drawn) >= 0.5,
   );
   const length = over(bottom, top);

@@ -1,7 +1,7 @@
 import { choosePlan, findError } from '@/content/maths/frames';
 import { allFor, calc, choice, faq, goodsAt, intWhere, keyIdea, lit, skill, story, t, trap } from '@/content/maths/kit';
 import type { Figure, MathsPoint, Misconception, Recipe, Sketch, StepSketch } from '@/content/maths/kit';
-import { giving, percent, portionBar, portionOf, solvedBy } from '@/content/maths/methods';
+import { giving, over, percent, portionBar, portionOf, solvedBy } from '@/content/maths/methods';
 import { stopsAfterOneStep, wrongBaseForChange } from '@/content/maths/misconceptions';
 import { chineseNumeral } from '@/shared/speech';
 import { shareStep } from './rates';
@@ -68,7 +68,7 @@ const whichDiscount = skill('which-discount', (recipe) => {
   return {
     prompt: t`一件商品原价${price}元，现在便宜了${saved}元。它是怎样打折的？
       | An item marked ${price} yuan now costs ${saved} yuan less. How is it being sold?`,
-    figure: portionBar(percent(100 - rate), `${price}`, t`便宜${saved} | ${saved} off`),
+    figure: portionBar(over(100 - rate, 100), `${price}`, t`便宜${saved} | ${saved} off`),
     answer: choice(
       discount(rate),
       rate <= 90 && trap(paidForSaved, discount(100 - rate)),
