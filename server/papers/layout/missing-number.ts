@@ -28,7 +28,7 @@ export function missingNumber(line: Line): Draft | null {
   };
   const numbers = [
     ...framed,
-    ...writtenBlanks(glyphs, /\d[\d./]*/g),
+    ...(/\([\d./]+\)/.test(text) ? [] : writtenBlanks(glyphs, /\d[\d./]*/g)),
     ...blanksAt(glyphs, /(?<=[-+×÷])(?==)|(?<==)(?=\p{sc=Han})/gu, emptyLine),
   ];
   // With no brackets, a sum whose every term looks handwritten was copied out by the child.

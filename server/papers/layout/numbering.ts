@@ -3,7 +3,7 @@ import { matching, sizeOf } from './draft';
 
 /** "(3)", "3)", "③" and "3、"; and "3." where it can't be the start of a decimal. */
 const PLAIN_NUMBER =
-  /^(?:[(.]*\d{1,2}\)+(?=[\d(□○x]|\p{sc=Han}{3}|[一把在])|[①-⑳]|\d{1,2}(?=\(\p{sc=Han}{2}|一个)|\d{1,2}[、,](?=.)|\d{1,2}\.(?=[^\d.]|\d+\.\d))/u;
+  /^(?:[(.]*\d{1,2}\)+(?=[\d(□○x]|\p{sc=Han}{3}|[一把在])|[①-⑳]|\d{1,2}(?=\(\p{sc=Han}{2}|一个|\([\d./]*\)[-+×÷])|\d{1,2}[、,](?=.)|\d{1,2}\.(?=[^\d.]|\d+\.\d))/u;
 /** Workbooks label some questions: "(易错题)". */
 const TAG = /^\(\p{sc=Han}{2,8}\)(?![是的叫和])/u;
 const DOTTED_NUMBER = /^([1-9]\d?)\.(?=\d.*[^\d.])/;

@@ -1,5 +1,6 @@
-import { englishWords, sensesOf, type Word } from '@/content/english/lexicon';
+import { englishWords, sensesOf } from '@/content/english/lexicon';
 import { unknownWords } from '@/content/english/levels';
+import type { Word } from '@/shared/english';
 
 /** "（一）个；高兴的" gives 个 and 高兴. */
 const meaningsIn = (chinese: string) =>

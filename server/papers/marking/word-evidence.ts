@@ -5,7 +5,6 @@ import { grow } from '@/server/papers/reading/geometry';
 import { UNREAD } from '@/server/papers/reading/lines';
 import { look } from '@/server/papers/reading/look';
 import type { Sheet } from '@/server/papers/reading/sheet';
-import { mean } from '@/server/papers/reading/statistics';
 import { inTurn, isBare, type AnswerEvidence } from './evidence';
 
 /** Room around the writing, in its own heights. Children space their letters widely, so one view is narrowed. */

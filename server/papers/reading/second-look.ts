@@ -1,7 +1,7 @@
 import type { Frame } from '@/server/adapters/page-reader';
 import { GLYPH_SIZE } from '@/server/adapters/page-reader-glyphs';
 import { decode, logChance, restrict, spell, type Alphabet } from './decode';
-import { around, byMiddle, grow, heightOf, holdsMiddleOf, middleX, middleY, widthOf, type Box } from './geometry';
+import { around, byMiddle, grow, heightOf, holdsMiddleOf, middleX, middleY, type Box } from './geometry';
 import { SAME_PEN, spotWithin, type Glyph } from './glyphs';
 import { look } from './look';
 import type { Sheet } from './sheet';

@@ -22,8 +22,8 @@ const DETECTED_LINE_HEIGHT = { least: 17, best: 24 };
 const DETECTION_PIXELS = 1_300_000;
 const LINE_HEIGHT = 36;
 const SQUAT = 2.8;
-/** Room around the detected text, in lines, for answers that the first look missed. */
-const MARGIN_LINES = 5;
+/** Room around the detected text, in lines, for what the first look missed. */
+const MARGIN_LINES = { usual: 5, afterPoorLook: 14 };
 
 function turnedBox({ left, top, right, bottom }: Box, angle: number): Box {
   const corners = [left, right].flatMap((x) => [top, bottom].map((y) => turned({ x, y }, angle)));
@@ -66,7 +66,10 @@ export async function straighten(reader: PageReader, photo: Photo): Promise<Stra
 
   const direction = await readingDirection(reader, photo.grey, areas);
   const thickness = median(areas.map(lineHeightOf));
-  const part = within(writtenPart(areas, direction, MARGIN_LINES * thickness), turnedBox(whole, -direction));
+  const turn = PAGE_TURNS.at(-Math.round(direction / (Math.PI / 2))) ?? 0;
+  const wasCloseEnough = thickness * firstScale >= DETECTED_LINE_HEIGHT.least && turn === 0;
+  const margin = thickness * (wasCloseEnough ? MARGIN_LINES.usual : MARGIN_LINES.afterPoorLook);
+  const part = within(writtenPart(areas, direction, margin), turnedBox(whole, -direction));
   const scale = Math.min(LINE_HEIGHT / thickness, LONGEST_SIDE / Math.max(widthOf(part), heightOf(part)));
   const [width, height] = [Math.ceil(widthOf(part) * scale), Math.ceil(heightOf(part) * scale)];
 
@@ -78,7 +81,6 @@ export async function straighten(reader: PageReader, photo: Photo): Promise<Stra
     return cutOut(shrunk, width, height, turnedAbout(middle, direction, shrink / scale, width, height));
   };
 
-  const turn = PAGE_TURNS.at(-Math.round(direction / (Math.PI / 2))) ?? 0;
   const upright = (turn * Math.PI) / 180;
   const toPage = (box: Box) => {
     const unscaled = {
@@ -103,7 +105,6 @@ export async function straighten(reader: PageReader, photo: Photo): Promise<Stra
     };
   };
   const closerScale = Math.min(DETECTED_LINE_HEIGHT.best / lineHeight, Math.sqrt(DETECTION_PIXELS / (width * height)));
-  const wasCloseEnough = thickness * firstScale >= DETECTED_LINE_HEIGHT.least && turn === 0;
   const textAreas = wasCloseEnough ? areas.map(levelArea) : await detectText(reader, grey, closerScale);
   return { grey, redChannel, lineHeight, textAreas, turn, toPage };
 }
