@@ -1,4 +1,6 @@
-import { pep3a } from './pep/3a';
+import { bnuBooks } from './bnu';
+import { jiangsuBooks } from './jiangsu';
+import { pepBooks } from './pep';
 
 /** The commonest publisher comes first. */
-export const books = [pep3a];
+export const books = [...pepBooks, ...bnuBooks, ...jiangsuBooks];

@@ -26,8 +26,6 @@ export const ORDINARY_DAYS: Activity[][] = [
   [mathsLesson(4), englishSections('speaking'), englishQuiz(4)],
 ];
 
-const YOUNGER_GRADE = 3;
-
 export const DEMO_CHILDREN: DemoChild[] = [
   {
     nickname: say('朵朵', 'Mia'),
@@ -66,7 +64,7 @@ export const DEMO_CHILDREN: DemoChild[] = [
   {
     nickname: say('乐乐', 'Leo'),
     avatar: 'fox',
-    grade: YOUNGER_GRADE,
+    grade: 1,
     days: [...ORDINARY_DAYS, ...ORDINARY_DAYS].flatMap((day) => [day, []]).concat([[mathsLesson(4, 'keepsMissing')]]),
   },
 ];
