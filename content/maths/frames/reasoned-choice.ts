@@ -7,6 +7,8 @@ interface Reasoned extends Pick<StepSketch, 'pointer' | 'writes' | 'lights'> {
   /** Whole sentences that set the scene. The frame adds its question. */
   scene?: Bilingual;
   figure?: Figure;
+  /** Where the frame's own first hint does not suit. */
+  nudge?: Bilingual;
   right: Option;
   wrong: Maybe<Option | TrapSketch>[];
   /** Small questions that lead up to the choice. */
@@ -30,7 +32,7 @@ const frame =
         prompt: sentences(scene, ask),
         figure,
         answer: choice(right, ...wrong),
-        steps: [...steps, { ask, nudge, pointer, writes, lights }],
+        steps: [...steps, { ask, nudge: written.nudge ?? nudge, pointer, writes, lights }],
         explanation,
       };
     });

@@ -1,5 +1,5 @@
-import { amount, calc, choice, intWhere, keyIdea, range, t, trap } from '@/content/maths/kit';
-import type { Counted, Figure, Misconception, Recipe, StepSketch, Working } from '@/content/maths/kit';
+import { amount, calc, capital, choice, intWhere, keyIdea, range, t, trap } from '@/content/maths/kit';
+import type { Bilingual, Counted, Figure, Misconception, Recipe, StepSketch, Working } from '@/content/maths/kit';
 import { eitherSign, giving, onBoard, SAID } from '@/content/maths/methods';
 import { sameOperationNotInverse } from '@/content/maths/misconceptions';
 import { INVERSE } from '@/content/maths/written/missing-number';
@@ -15,8 +15,22 @@ export const changesOneSide: Misconception = {
   habit: t`一边变了，另一边没跟着变；等式两边必须同时做相同的运算。 | A side is changed without the other. Whatever is done to one side must be done to both.`,
 };
 
-/** Takes `left = right` to `simpler = …` by undoing `operator` and its number on both sides. */
-export function undoOnBothSides(
+export const LEFT_SIDE = t`左边 | the left side`;
+export const BOTH_SIDES = t`两边都 | both sides`;
+
+/** 把两边都加5 / add 5 to both sides */
+export function changeTo(what: Bilingual, operator: Operator, by: number): Bilingual {
+  const english = {
+    '+': `add ${by} to ${what.en}`,
+    '-': `take ${by} from ${what.en}`,
+    '×': `multiply ${what.en} by ${by}`,
+    '÷': `divide ${what.en} by ${by}`,
+  };
+  return t`把${what}${SAID[operator]}${by} | ${english[operator]}`;
+}
+
+/** Undoes `operator` and its number on both sides, to leave `simpler` on the left. */
+function undoOnBothSides(
   simpler: string,
   operator: Operator,
   by: number,
@@ -24,7 +38,7 @@ export function undoOnBothSides(
   counted?: Counted,
 ): StepSketch[] {
   const undo = INVERSE[operator];
-  const both = (sign: Operator) => t`两边同时 ${sign} ${by} | ${sign} ${by} on both sides`;
+  const both = (sign: Operator) => capital(changeTo(BOTH_SIDES, sign, by));
   const sum = `${right} ${undo} ${by}`;
   return [
     {
@@ -32,7 +46,7 @@ export function undoOnBothSides(
       answer: choice(
         both(undo),
         trap(sameOperationNotInverse, both(operator)),
-        trap(changesOneSide, t`只把左边 ${undo} ${by} | ${undo} ${by} on the left only`),
+        trap(changesOneSide, t`只${changeTo(LEFT_SIDE, undo, by)} | Just ${changeTo(LEFT_SIDE, undo, by)}`),
       ),
       nudge: t`哪种运算能抵消“${SAID[operator]}${by}”？ | Which operation undoes “${SAID[operator]} ${by}”?`,
       pointer: t`把等号想成天平：一边变了，另一边该怎么办？ | Think of a balance. When a side changes, what must the other do?`,

@@ -16,7 +16,7 @@ import {
 import type { MathsPoint, Recipe, Sketch } from '@/content/maths/kit';
 import { giving, SAID, solvedBy } from '@/content/maths/methods';
 import type { Operator } from '@/shared/arithmetic';
-import { BALANCE_BACK, changesOneSide, solveByBalance } from './balancing';
+import { BALANCE_BACK, BOTH_SIDES, changesOneSide, changeTo, LEFT_SIDE, solveByBalance } from './balancing';
 
 const isAdding = ({ focus }: Recipe) => focus === 'add-subtract';
 
@@ -38,7 +38,7 @@ function follow(recipe: Recipe): Sketch {
     steps: [
       {
         ask: t`如果只把左边的质量${SAID[operator]}${by}，天平会怎样？
-          | Suppose only the left mass is changed, by ${operator} ${by}. What does the balance do?`,
+          | Suppose we just ${changeTo(LEFT_SIDE, operator, by)}. What does the balance do?`,
         answer: oneOf(tilts, nth(tilts, grows ? 0 : 2)),
         traps: [trap(changesOneSide, steady)],
         nudge: t`左边会变重，还是变轻？ | Does that side get heavier or lighter?`,
@@ -55,7 +55,7 @@ function follow(recipe: Recipe): Sketch {
       },
     ],
     explanation: t`等式两边同时${SAID[operator]}${by}，仍然相等：${sum} = ${calc(sum)}。
-      | With ${operator} ${by} on both sides, they stay equal: ${sum} = ${calc(sum)}.`,
+      | If we ${changeTo(BOTH_SIDES, operator, by)}, they stay equal: ${sum} = ${calc(sum)}.`,
   };
 }
 

@@ -13,7 +13,7 @@ export const reversesRelation: Misconception = {
   habit: t`照着字面顺序写等式；要先弄清哪两个量相等。 | The words are copied into symbols in the order they come. First work out which amounts are equal.`,
 };
 
-export interface EquationTale {
+interface EquationTale {
   chain: Chain;
   /** The facts, with the unknown left unsaid. */
   scene: Bilingual;

@@ -4,14 +4,20 @@ import type { MathsPoint, Recipe } from '@/content/maths/kit';
 import { findInStory, findOneOf, totalForRate, type Trio } from './rate-relations';
 
 function purchase({ random, level }: Recipe) {
-  const [price, many] = [random.int(level(12, 25, 105), level(24, 95, 240)), random.int(3, level(5, 8, 9))];
+  const sought = random.int(0, 2);
+  const small = random.int(3, level(5, 8, 9));
+  // Whichever number is divided by has a single digit.
+  const [price, many] =
+    sought === 1
+      ? [small, random.int(12, level(24, 60, 120))]
+      : [random.int(level(12, 25, 105), level(24, 95, 240)), small];
   const goods = goodsAt(random, price);
   const trio: Trio = [
     { name: t`单价 | unit price`, size: price, counted: 'yuan' },
     { name: t`数量 | quantity`, size: many, counted: goods },
     { name: t`总价 | total cost`, size: price * many, counted: 'yuan' },
   ];
-  return { price, many, goods, trio, cost: price * many, sought: random.int(0, 2) };
+  return { price, many, goods, trio, cost: price * many, sought };
 }
 
 const fillReceipt = skill('fill-receipt', (recipe) => {

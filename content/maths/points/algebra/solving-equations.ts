@@ -1,10 +1,9 @@
 import { findError } from '@/content/maths/frames';
 import { calc, CHILDREN, choice, faq, newType, sentences, skill, story, t, trap, whether } from '@/content/maths/kit';
-import type { Bilingual, MathsPoint, Recipe, Sketch } from '@/content/maths/kit';
+import type { MathsPoint, Recipe, Sketch } from '@/content/maths/kit';
 import { giving, onBoard, stepsOf } from '@/content/maths/methods';
 import { INVERSE } from '@/content/maths/written/missing-number';
-import type { Operator } from '@/shared/arithmetic';
-import { BALANCE_BACK, balanceOf, chainFor, changesOneSide, equationOf, solveByBalance } from './balancing';
+import { BALANCE_BACK, balanceOf, chainFor, changesOneSide, changeTo, equationOf, solveByBalance } from './balancing';
 import { reversesRelation } from './equation-tales';
 import { substituted } from './letter-rules';
 
@@ -17,20 +16,14 @@ function solve(recipe: Recipe): Sketch {
   };
 }
 
-const DOING: Record<Operator, Bilingual> = {
-  '+': t`加上 | add`,
-  '-': t`减去 | take away`,
-  '×': t`乘 | multiply it by`,
-  '÷': t`除以 | divide it by`,
-};
-
 const thinkOfNumber = story('think-of-a-number', (recipe) => {
   const [chain, child] = [chainFor(recipe), recipe.random.pick(CHILDREN)];
   const { times = 1, after } = chain;
   const { term, right, equation } = equationOf(chain);
   const [operator, by] = after ?? ['×', times];
-  const last = t`${DOING[operator]}${by} | ${DOING[operator]} ${by}`;
-  const actions = after && times > 1 ? t`乘${times}，再${last} | multiply it by ${times}, then ${last}` : last;
+  const isTwoStep = after && times > 1;
+  const last = changeTo(isTwoStep ? t`积 | that` : t`它 | it`, operator, by);
+  const actions = isTwoStep ? t`把它乘${times}，再${last} | multiply it by ${times}, then ${last}` : last;
   const [working, before] = [solveByBalance(chain), after ? term : 'x'];
   return {
     ...working,

@@ -32,10 +32,10 @@ const countsOneTraveller: Misconception = {
 };
 
 function journey({ random, level }: Recipe) {
-  const [speed, hours] = [
-    level(random.int(6, 9) * 10, random.int(62, 98), random.int(32, 60) * 5),
-    random.int(2, level(4, 5, 6)),
-  ];
+  const sought = random.int(0, 2);
+  const driving = level(random.int(6, 9) * 10, random.int(62, 98), random.int(32, 60) * 5);
+  // A time is found at walking speed, so that the divisor has a single digit.
+  const [speed, hours] = sought === 1 ? [random.int(3, 5), random.int(3, 8)] : [driving, random.int(2, level(4, 5, 6))];
   const trio: Trio = [
     { name: t`速度 | speed`, size: speed, counted: noun('千米/时', '', 'km/h', 'km/h') },
     { name: t`时间 | time`, size: hours, counted: 'hour' },
@@ -46,7 +46,7 @@ function journey({ random, level }: Recipe) {
     hours,
     trio,
     distance: speed * hours,
-    sought: random.int(0, 2),
+    sought,
     vehicle: speed > 100 ? t`动车 | train` : t`大巴 | coach`,
   };
 }
@@ -60,24 +60,23 @@ const fillTable = skill('fill-table', (recipe) => {
   };
 });
 
-const goingHome = story('going-home', (recipe) => {
+const travelling = story('travelling', (recipe) => {
   const { speed, hours, trio, distance, sought, vehicle } = journey(recipe);
   const child = recipe.random.pick(CHILDREN);
-  return findInStory(
-    trio,
-    sought,
+  const home = t`${child}坐${vehicle}回老家过年。 | ${child} takes the ${vehicle} home for New Year.`;
+  const prompts = [
     sentences(
-      t`${child}坐${vehicle}回老家过年。 | ${child} takes the ${vehicle} home for New Year.`,
-      nth(
-        [
-          t`${hours}小时行了${distance}千米，平均每小时行多少千米？ | It covers ${distance} km in ${hours} hours. How many kilometres is that each hour?`,
-          t`全程${distance}千米，每小时行${speed}千米，要几小时？ | It has ${distance} km to go, at ${speed} km an hour. How many hours does it take?`,
-          t`每小时行${speed}千米，${hours}小时到达。全程多少千米？ | It travels for ${hours} hours at ${speed} km an hour. How many kilometres is the trip?`,
-        ],
-        sought,
-      ),
+      home,
+      t`${hours}小时行了${distance}千米，平均每小时行多少千米？ | It covers ${distance} km in ${hours} hours. How many kilometres is that each hour?`,
     ),
-  );
+    t`${child}的爸爸参加徒步活动，全程${distance}千米，每小时走${speed}千米。要走几小时？
+      | ${child}’s dad goes on a hike of ${distance} km, walking ${speed} km an hour. How many hours does he walk?`,
+    sentences(
+      home,
+      t`每小时行${speed}千米，${hours}小时到达。全程多少千米？ | It travels for ${hours} hours at ${speed} km an hour. How many kilometres is the trip?`,
+    ),
+  ];
+  return findInStory(trio, sought, nth(prompts, sought));
 });
 
 const whoIsFaster = choosePlan('who-is-faster', ({ random }) => {
@@ -88,8 +87,7 @@ const whoIsFaster = choosePlan('who-is-faster', ({ random }) => {
     distance: nth(minutes, index) * nth(speeds, index),
   }));
   return {
-    prompt: t`这是两名同学步行上学的记录。要选走得快的去送通知，选谁？
-      | These are two pupils’ walks to school. The faster walker is to carry a message. Who should go?`,
+    prompt: t`这是两名同学步行上学的记录。谁的速度快？ | These are two pupils’ walks to school. Whose speed is greater?`,
     figure: {
       kind: 'table',
       headings: 'both',
@@ -101,7 +99,7 @@ const whoIsFaster = choosePlan('who-is-faster', ({ random }) => {
     counted: 'm',
     best: 'most',
     plans: walkers.map(({ name, distance, time }) => ({
-      name,
+      name: t`${name}的速度 | ${name}’s speed`,
       sum: `${distance} ÷ ${time}`,
       traps: [trap(totalForRate, distance)],
       ask: t`${name}每分钟走多少米？ | How many metres does ${name} walk each minute?`,
@@ -225,7 +223,7 @@ export const speedTimeDistance: MathsPoint = {
   },
   misconceptions: [countsOneTraveller, totalForRate],
   generators: [
-    ...allFor(['relations'], fillTable, goingHome, whoIsFaster),
+    ...allFor(['relations'], fillTable, travelling, whoIsFaster),
     ...allFor(['meeting'], twoCars, twoFriends, otherWay),
   ],
 };

@@ -217,6 +217,7 @@ const digitValue = meaningOfStep('digit-value', (recipe) => {
   const { value, last, places } = number;
   return {
     scene: t`快递单上写着，包裹重${value}千克。 | The label on a parcel says ${value} kg.`,
+    nudge: t`数字说有几个，数位说是什么单位。 | The digit tells how many, and its place tells of what.`,
     subject: t`“${last}” | the digit ${last}`,
     figure: onBoard(value),
     right: inPlace(last, -places),

@@ -135,6 +135,7 @@ const whatDigitMeans = meaningOfStep('what-digit-means', ({ random, focus }) => 
       focus === 'length'
         ? t`一根长绳长${value}米。 | A long rope measures ${value} m.`
         : t`一袋盐的价签上写着${value}元。 | A bag of salt is marked ${value} yuan.`,
+    nudge: t`同一个数字，站的位置不同，表示的多少也不同。 | What a digit is worth depends on where it stands.`,
     subject: t`“${digit}” | the digit ${digit}`,
     figure: { kind: 'cards', groups: [{ cards: [count(value, units[0])] }] },
     right: count(digit, nth(units, place)),

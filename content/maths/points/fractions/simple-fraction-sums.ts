@@ -26,7 +26,7 @@ function likeParts({ random, level, focus }: Recipe) {
 }
 
 function countPieces(numbers: ReturnType<typeof likeParts>, shape: 'circle' | 'bar'): Working {
-  const { parts, adds, start, change, end, first, sign, sum } = numbers;
+  const { parts, adds, start, change, end, first, sum } = numbers;
   const verb = adds ? t`添上 | Add` : t`去掉 | Take away`;
   const unit = `1/${parts}`;
   return {

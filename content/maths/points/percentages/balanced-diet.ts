@@ -8,21 +8,19 @@ import {
   lit,
   newType,
   nth,
-  oneOf,
   sentences,
   skill,
   story,
   t,
   trap,
 } from '@/content/maths/kit';
-import type { Bilingual, Figure, MathsPoint, Recipe, StepSketch, Working } from '@/content/maths/kit';
-import { giving, over, percent, portionBar, solvedBy } from '@/content/maths/methods';
-import { partOverPart, stopsAfterOneStep, wrongBaseForChange } from '@/content/maths/misconceptions';
+import type { Figure, MathsPoint, Recipe, StepSketch, Working } from '@/content/maths/kit';
+import { giving, percent, portionBar, solvedBy } from '@/content/maths/methods';
+import { stopsAfterOneStep } from '@/content/maths/misconceptions';
 import { tidy } from '@/shared/figures/common';
+import { FAT, FAT_ADVICE, judged, shareOfEnergy } from './energy-shares';
+import { cutBack, pickSwap, steamIt } from './improving-meals';
 import { percentStep, shareStep } from './rates';
-
-const VERDICTS = [t`偏低 | Too low`, t`合适 | In range`, t`偏高 | Too high`];
-const FAT = { least: 20, most: 30, perGram: 9 };
 
 const dayEnergy = ({ random, level }: Recipe) => random.pick(level([2000], [1800, 2000], [1800, 1900, 2100]));
 
@@ -38,56 +36,6 @@ function meals(recipe: Recipe) {
     { name: t`晚餐 | dinner`, rate: 100 - breakfast - lunch },
   ];
   return { day, breakfast, lunch, shares };
-}
-
-type Share = { name: Bilingual; rate: number };
-
-const energyTable = (shares: Share[], all: number): Figure => ({
-  kind: 'table',
-  headings: 'both',
-  rows: [['', t`能量/千卡 | Energy, kcal`], ...shares.map(({ name, rate }) => [name, (all * rate) / 100])],
-});
-
-/** From a table of energies to the share that one row makes. */
-function shareOfEnergy(shares: Share[], all: number, row: number): Working {
-  const { name, rate } = nth(shares, row);
-  const [sum, part] = [shares.map((share) => (all * share.rate) / 100).join(' + '), (all * rate) / 100];
-  return {
-    figure: energyTable(shares, all),
-    ...solvedBy([`${part} ÷ (${sum})`], undefined, 'percent'),
-    traps: [trap(partOverPart, `${+((rate * 100) / (100 - rate)).toFixed(1)}%`)],
-    steps: [
-      {
-        ask: t`总能量是多少千卡？ | How many kcal is the total energy?`,
-        ...giving(sum),
-        nudge: t`要求占比，先要知道单位“1”。 | To find a share, you first need the whole.`,
-        pointer: lit(t`每一行都要算进去。 | Every row counts.`, 'column:1'),
-      },
-      percentStep(t`${name}的能量占百分之几？ | What percentage of the energy is from ${name}?`, part, all),
-    ],
-    explanation: t`总能量是${all}千卡，${name}占${part} ÷ ${all} = ${rate}%。
-      | The total is ${all} kcal, and ${name} gives ${part} ÷ ${all} = ${rate}%.`,
-  };
-}
-
-function judged(working: Working, rate: number, { least, most }: { least: number; most: number }): Working {
-  const verdict = nth(VERDICTS, Number(rate >= least) + Number(rate > most));
-  return {
-    figure: working.figure,
-    answer: oneOf(VERDICTS, verdict),
-    steps: [
-      ...working.steps,
-      {
-        ask: t`和建议的范围比，怎么样？ | How does that compare with the advice?`,
-        nudge: t`范围有两头，两头都要比。 | A range has a bottom and a top. Check both.`,
-        pointer: t`把${rate}%和${least}%、${most}%排一排。 | Put ${rate}% in order with ${least}% and ${most}%.`,
-      },
-    ],
-    explanation: sentences(
-      working.explanation,
-      t`建议是${least}%到${most}%，所以${verdict}。 | The advice is ${least}% to ${most}%. ${verdict}.`,
-    ),
-  };
 }
 
 const dinner = skill('dinner', (recipe) => {
@@ -250,8 +198,6 @@ const readMenu = skill('read-menu', (recipe) => {
   };
 });
 
-const FAT_ADVICE = t`建议脂肪提供的能量占${FAT.least}%到${FAT.most}%。 | Fat should give ${FAT.least}% to ${FAT.most}% of the energy.`;
-
 const canteen = story('canteen', (recipe) => {
   const { all, fat, shares } = menu(recipe);
   return {
@@ -296,112 +242,6 @@ const readWrapper = newType('readAndApply', 'read-wrapper', ({ random }) => {
       FAT_ADVICE,
       t`这份盒饭的脂肪占比怎么样？ | How is the fat in this boxed meal?`,
     ),
-  };
-});
-
-function fattyMeal({ random, level }: Recipe) {
-  const [all, rate] = [random.pick(level([800], [600, 800], [700, 900])), random.int(35, 42)];
-  const fat = (all * rate) / 100;
-  return {
-    all,
-    fat,
-    figure: portionBar(percent(rate), `${all}`, t`脂肪${fat} | fat ${fat}`),
-    scene: t`一份午餐共${all}千卡，其中${fat}千卡来自脂肪。 | A lunch has ${all} kcal, of which ${fat} come from fat.`,
-  };
-}
-
-const cutBack = skill('cut-back', (recipe) => {
-  const { all, fat, figure, scene } = fattyMeal(recipe);
-  const most = (all * FAT.most) / 100;
-  return {
-    prompt: sentences(
-      scene,
-      t`总能量不变，要让脂肪不超过${FAT.most}%，至少要把多少千卡脂肪换成别的？ | With the same total, at least how many kcal of fat must be replaced to bring it down to ${FAT.most}%?`,
-    ),
-    figure,
-    ...solvedBy([`${fat} - ${all} × ${FAT.most}%`]),
-    traps: [trap(stopsAfterOneStep, most), trap(wrongBaseForChange, (fat * FAT.most) / 100)],
-    steps: [
-      shareStep(t`脂肪最多能提供多少千卡？ | At most how many kcal may come from fat?`, all, FAT.most),
-      {
-        ask: t`至少要换掉多少千卡？ | At least how many kcal must be replaced?`,
-        sum: `${fat} - ${most}`,
-        nudge: t`要换掉的是全部脂肪，还是超出的部分？ | Must all the fat go, or only the excess?`,
-        pointer: lit(t`这一段比${most}多了多少？ | How far over ${most} is this piece?`, 'segment:0,0'),
-      },
-    ],
-    explanation: t`上限是${all} × ${FAT.most}% = ${most}，超出了${fat - most}千卡。
-      | The limit is ${all} × ${FAT.most}% = ${most}, so there are ${fat - most} kcal too many.`,
-  };
-});
-
-const steamIt = story('steam-it', ({ random }) => {
-  const [after, rate, saved] = [random.pick([600, 700, 800]), random.int(24, 29), random.int(8, 14) * 10];
-  const [all, left] = [after + saved, (after * rate) / 100];
-  const fat = left + saved;
-  const reduced = (ask: Bilingual, from: number, nudge: Bilingual): StepSketch => ({
-    ask,
-    nudge,
-    ...giving(`${from} - ${saved}`),
-    pointer: t`原来是${from}千卡，少了${saved}千卡。 | It was ${from} kcal, and ${saved} have gone.`,
-  });
-  return {
-    prompt: t`晚餐共${all}千卡，其中${fat}千卡来自脂肪。爸爸把炸鱼改成蒸鱼，少了${saved}千卡脂肪，别的不变。现在脂肪供能占百分之几？
-      | Dinner has ${all} kcal, with ${fat} from fat. Dad steams the fish instead of frying it, which cuts just ${saved} kcal of fat. What percentage is from fat now?`,
-    figure: portionBar(over(fat, all), `${all}`, t`脂肪${fat} | fat ${fat}`),
-    ...solvedBy([`(${fat} - ${saved}) ÷ (${all} - ${saved})`], undefined, 'percent'),
-    traps: [trap(wrongBaseForChange, `${+((left * 100) / all).toFixed(1)}%`)],
-    steps: [
-      reduced(
-        t`现在脂肪提供多少千卡？ | How many kcal come from fat now?`,
-        fat,
-        t`少用的油，属于哪一部分？ | To which part did the oil belong?`,
-      ),
-      reduced(
-        t`现在的总能量是多少千卡？ | How many kcal is the total now?`,
-        all,
-        t`一部分变少了，总数会不会变？ | When a part shrinks, does the total change?`,
-      ),
-      percentStep(t`现在脂肪供能占百分之几？ | What percentage is from fat now?`, left, after),
-    ],
-    explanation: t`脂肪和总能量都少了${saved}千卡，${left} ÷ ${after} = ${rate}%。
-      | Both the fat and the total fall by ${saved} kcal: ${left} ÷ ${after} = ${rate}%.`,
-  };
-});
-
-const pickSwap = newType('choosePlan', 'pick-swap', (recipe) => {
-  const { all, fat, scene } = fattyMeal(recipe);
-  const [least, most] = [(all * FAT.least) / 100, (all * FAT.most) / 100];
-  const good = fat - most + 20;
-  const cuts = recipe.random.shuffle([fat - most - 15, good, fat - least + 25]);
-  const names = [t`方案甲 | Swap A`, t`方案乙 | Swap B`, t`方案丙 | Swap C`];
-  const best = nth(names, cuts.indexOf(good));
-  return {
-    prompt: sentences(
-      scene,
-      FAT_ADVICE,
-      t`三种换菜方案都不改变总能量，哪种合适？ | No swap changes the total. Which brings it into range?`,
-    ),
-    figure: {
-      kind: 'table',
-      headings: 'both',
-      rows: [['', t`脂肪减少/千卡 | Fat cut, kcal`], ...names.map((name, index) => [name, nth(cuts, index)])],
-    },
-    answer: oneOf(names, best),
-    steps: [
-      shareStep(t`脂肪最多能提供多少千卡？ | At most how many kcal may come from fat?`, all, FAT.most),
-      shareStep(t`脂肪最少要提供多少千卡？ | At least how many kcal should come from fat?`, all, FAT.least),
-      {
-        ask: t`哪种方案合适？ | Which swap works?`,
-        nudge: t`减得越多就越好吗？ | Is a bigger cut always better?`,
-        pointer: lit(
-          t`从${fat}里分别去掉这些数，看哪个落在范围里。 | Take each of these from ${fat}, and see which lands in the range.`,
-          'column:1',
-        ),
-      },
-    ],
-    explanation: t`脂肪应提供${least}到${most}千卡。${best}是${fat} - ${good} = ${fat - good}，正好在范围里。
-      | Fat should give ${least} to ${most} kcal. ${best} leaves ${fat} - ${good} = ${fat - good}, which is in range.`,
   };
 });
 

@@ -87,6 +87,7 @@ const whatItSays = meaningOfStep('what-it-says', (recipe) => {
   return {
     scene: t`校报上说：“我校有${rate}%的同学步行上学。” | The school paper says, “${rate}% of our pupils walk to school.”`,
     subject: `${rate}%`,
+    nudge: t`它说的是一个数量，还是两个数量的关系？ | Is it an amount, or a comparison of amounts?`,
     figure: { kind: 'hundredGrid', shaded: rate },
     right: t`步行人数是全校人数的${rate}/100 | Walkers are ${rate}/100 of all the pupils`,
     wrong: [

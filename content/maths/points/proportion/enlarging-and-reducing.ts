@@ -52,7 +52,7 @@ function shapes({ random, level }: Recipe) {
 }
 
 function newLength(from: number, times: number, grows: boolean, counted: Counted): Working {
-  const scale = grows ? `${times}:1` : `1:${times}`;
+  const scale = grows ? `${times} : 1` : `1 : ${times}`;
   const sum = `${from} ${grows ? '×' : '÷'} ${times}`;
   const [longer, shorter] = [
     t`每条边都乘${times} | Every side is multiplied by ${times}`,
@@ -97,8 +97,8 @@ const redraw = skill('redraw', (recipe) => {
     ...newLength(grows ? length : length * times, times, grows, noun('格', '', 'square')),
     figure: grows ? small : large,
     solvedFigure: both,
-    prompt: t`把这个长方形按${grows ? `${times}:1` : `1:${times}`}画出来，新图形的长是几格？
-      | This rectangle is redrawn at ${grows ? `${times}:1` : `1:${times}`}. How many squares long is the new shape?`,
+    prompt: t`把这个长方形按${grows ? `${times} : 1` : `1 : ${times}`}画出来，新图形的长是几格？
+      | This rectangle is redrawn at ${grows ? `${times} : 1` : `1 : ${times}`}. How many squares long is the new shape?`,
   };
 });
 
@@ -112,8 +112,8 @@ const paperCut = story('paper-cut', ({ random, level }) => {
   return {
     ...newLength(length, times, true, 'cm'),
     figure: { kind: 'plane', items: [rectangleAt(0, length, width, 'blue', [`${length} cm`, `${width} cm`])] },
-    prompt: t`窗花图样长${length}厘米、宽${width}厘米。${child}用复印机按${times}:1放大，放大后长多少厘米？
-      | A paper-cut pattern is ${length} cm by ${width} cm. ${child} enlarges it at ${times}:1. How many centimetres long is the copy?`,
+    prompt: t`窗花图样长${length}厘米、宽${width}厘米。${child}用复印机按${times} : 1放大，放大后长多少厘米？
+      | A paper-cut pattern is ${length} cm by ${width} cm. ${child} enlarges it at ${times} : 1. How many centimetres long is the copy?`,
   };
 });
 
@@ -155,7 +155,7 @@ function newArea(length: number, width: number, times: number, counted: Counted)
   const side = (name: Bilingual, size: number): StepSketch => ({
     ask: t`放大后，${name}是多少？ | What is the ${name} after enlarging?`,
     ...giving(`${size} × ${times}`),
-    nudge: t`${times}:1说的是边长的比。 | ${times}:1 is the ratio of the sides.`,
+    nudge: t`${times} : 1说的是边长的比。 | ${times} : 1 is the ratio of the sides.`,
     pointer: t`原来的${name}是${size}。 | The old ${name} is ${size}.`,
   });
   const sum = `${length * times} × ${width * times}`;
@@ -184,8 +184,8 @@ const areaAfter = skill('area-after', (recipe) => {
     ...newArea(length, width, times, 'cm2'),
     figure: small,
     solvedFigure: both,
-    prompt: t`每小格是1平方厘米。把这个长方形按${times}:1放大，面积变成多少平方厘米？
-      | Each square is 1 square centimetre. If this rectangle is enlarged at ${times}:1, what is its new area?`,
+    prompt: t`每小格是1平方厘米。把这个长方形按${times} : 1放大，面积变成多少平方厘米？
+      | Each square is 1 square centimetre. If this rectangle is enlarged at ${times} : 1, what is its new area?`,
   };
 });
 
@@ -194,8 +194,8 @@ const vegetablePlot = story('vegetable-plot', ({ random, level }) => {
   return {
     ...newArea(length, width, times, 'm2'),
     figure: { kind: 'plane', items: [rectangleAt(0, length, width, 'green', [`${length} m`, `${width} m`])] },
-    prompt: t`学校的菜地长${length}米、宽${width}米。把它各边按${times}:1扩建，新菜地有多少平方米？
-      | The school’s vegetable plot is ${length} m by ${width} m. Its sides are enlarged at ${times}:1. How many square metres is the new plot?`,
+    prompt: t`学校的菜地长${length}米、宽${width}米。把它各边按${times} : 1扩建，新菜地有多少平方米？
+      | The school’s vegetable plot is ${length} m by ${width} m. Its sides are enlarged at ${times} : 1. How many square metres is the new plot?`,
   };
 });
 
@@ -204,8 +204,8 @@ const howManyCopies = newType('guessAndTest', 'how-many-copies', (recipe) => {
   const { steps, explanation } = newArea(length, width, times, noun('格', '', 'square'));
   const area = length * width;
   return {
-    prompt: t`长方形按${times}:1放大，面积是原来的几倍？先猜，再用图验证。
-      | A rectangle is enlarged at ${times}:1. How many times as large is its area? Guess, then check with the picture.`,
+    prompt: t`长方形按${times} : 1放大，面积是原来的几倍？先猜，再用图验证。
+      | A rectangle is enlarged at ${times} : 1. How many times as large is its area? Guess, then check with the picture.`,
     figure: both,
     ...solvedBy([`${times} × ${times}`]),
     traps: [trap(areaScalesLikeLength, times)],

@@ -24,7 +24,7 @@ export interface Varying {
   output: (input: number) => number;
 }
 
-export const varyingTable = ({ names, inputs, output }: Varying) =>
+const varyingTable = ({ names, inputs, output }: Varying) =>
   twoRows([names[0], ...inputs], [names[1], ...inputs.map(output)]);
 
 /** Tests the quotients when the amounts rise together, and the products when one falls. */
