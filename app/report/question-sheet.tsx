@@ -19,7 +19,7 @@ type Part = 'answer' | 'text';
 
 function AsRead({ question, onEdit }: { question: ReportQuestion; onEdit: (part: Part) => void }) {
   const { t } = useTranslation();
-  const { teach, changeError } = useReport();
+  const { teach, change, changeError } = useReport();
   return (
     <>
       <Card className="gap-2">
@@ -34,6 +34,9 @@ function AsRead({ question, onEdit }: { question: ReportQuestion; onEdit: (part:
       <View className="-my-1 flex-row flex-wrap justify-center gap-x-2">
         <Chip icon="edit" label={t('report.misreadAnswer')} onPress={() => onEdit('answer')} />
         <Chip icon="edit-note" label={t('report.misreadQuestion')} onPress={() => onEdit('text')} />
+        {(question.mark === 'blank' || question.doubt) && (
+          <Chip icon="block" label={t('report.notAQuestion')} onPress={() => change(question, null)} />
+        )}
       </View>
     </>
   );
@@ -49,7 +52,12 @@ export function QuestionSheet({ question }: { question: ReportQuestion }) {
     <Sheet title={isAsking ? t('report.whatWasWritten') : t(`report.marks.${question.mark}`)} onClose={() => show()}>
       <Crop question={question} />
       {isAsking ? (
-        <CorrectionForm key={question.id} question={question} startsWithText={editing === 'text'} onSaved={() => setEditing(null)} />
+        <CorrectionForm
+          key={question.id}
+          question={question}
+          startsWithText={editing === 'text'}
+          onSaved={() => setEditing(null)}
+        />
       ) : (
         <AsRead question={question} onEdit={setEditing} />
       )}

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { MathsText } from '@/components/ui/maths-text';
-import { Pill } from '@/components/ui/tinted';
+import { Pill, Tinted } from '@/components/ui/tinted';
+import { TONES } from '@/constants/theme';
 import type { ReportQuestion } from '@/shared/contracts/papers';
 import { ANSWER_SEPARATOR } from '@/shared/paper';
 import { spacedSum } from '@/shared/spaced-sum';
@@ -11,25 +12,46 @@ const LONGEST_SUM = 24;
 
 const spaced = (answer: string) => answer.replaceAll(ANSWER_SEPARATOR, `${ANSWER_SEPARATOR} `);
 
-/** The question with the child's answer and, where that is wrong, the right one. A guess at an answer is never shown. */
-export function WrittenAnswer({ question: { text, answer, mark, doubt, rightAnswer } }: { question: ReportQuestion }) {
+const LOOKS = {
+  given: { label: 'yourAnswer', tone: 'primary', icon: null },
+  wrong: { label: 'yourAnswer', tone: 'error', icon: 'cancel' },
+  right: { label: 'rightAnswer', tone: 'success', icon: 'check-circle' },
+} as const;
+
+/** A wrong answer is not struck through, which would garble a fraction or a "<". */
+function AnswerTag({ answer, look }: { answer: string; look: keyof typeof LOOKS }) {
   const { t } = useTranslation();
-  const isWrong = mark === 'wrong';
+  const { label, tone, icon } = LOOKS[look];
+  return (
+    <Tinted
+      accessible
+      role="group"
+      aria-label={t(`report.${label}`, { answer })}
+      tone={tone}
+      className="shrink flex-row items-center gap-1 rounded-tag px-1.5"
+    >
+      <MathsText variant="label" color={TONES[tone].ink} className="shrink">
+        {spaced(answer)}
+      </MathsText>
+      {icon && <Icon name={icon} size="small" color={TONES[tone].ink} />}
+    </Tinted>
+  );
+}
+
+/** The question with the child's answer and, where that is wrong, the right one. A guess at an answer is never shown. */
+export function WrittenAnswer({ question }: { question: ReportQuestion }) {
+  const { text, answer, mark, doubt, rightAnswer } = question;
   return (
     <View className="shrink flex-row flex-wrap items-center gap-x-2 gap-y-1">
-      <MathsText variant={text.length > LONGEST_SUM ? 'body' : 'label'} className="max-w-full">{spacedSum(text)}</MathsText>
-      {answer !== '' && doubt !== 'reading' && (
-        <View accessible role="group" aria-label={t('report.yourAnswer', { answer })} className="max-w-full justify-center">
-          <MathsText variant="label" color={isWrong ? 'errorInk' : 'primaryInk'}>{spaced(answer)}</MathsText>
-          {isWrong && <View className="absolute -inset-x-0.5 h-px bg-errorInk" />}
-        </View>
-      )}
-      {rightAnswer && (
-        <View accessible role="group" aria-label={t('report.rightAnswer', { answer: rightAnswer })} className="max-w-full flex-row items-center gap-0.5 rounded-tag bg-successSoft px-1.5">
-          <Icon name="check" size="small" color="successInk" />
-          <MathsText variant="label" color="successInk" className="shrink">{spaced(rightAnswer)}</MathsText>
-        </View>
-      )}
+      <MathsText variant={text.length > LONGEST_SUM ? 'body' : 'label'} className="max-w-full">
+        {spacedSum(text)}
+      </MathsText>
+      <View className="max-w-full flex-row items-center gap-2">
+        {answer !== '' && doubt !== 'reading' && (
+          <AnswerTag answer={answer} look={mark === 'wrong' ? 'wrong' : 'given'} />
+        )}
+        {rightAnswer && <AnswerTag answer={rightAnswer} look="right" />}
+      </View>
     </View>
   );
 }

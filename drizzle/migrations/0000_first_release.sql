@@ -142,6 +142,7 @@ CREATE TABLE "diagnosis_reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"upload_id" uuid NOT NULL,
 	"child_id" uuid NOT NULL,
+	"worksheet" jsonb,
 	"pages" jsonb NOT NULL,
 	"questions" jsonb NOT NULL,
 	"subject" "subject" NOT NULL,

@@ -1,6 +1,7 @@
 import { index, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { CheckedPage, DiagnosedQuestion, Diagnosis } from '@/shared/diagnosis';
 import { PAPER_ERRORS, PAPER_STATUSES, type Grade } from '@/shared/enums';
+import type { Item } from '@/shared/item';
 import { childReference } from './children';
 import { instant, primaryId, subject } from './columns';
 
@@ -36,6 +37,8 @@ export const diagnosisReports = pgTable(
       .unique('diagnosis_reports_upload')
       .references(() => paperUploads.id, { onDelete: 'cascade' }),
     childId: childReference(),
+    /** The problems last printed for practice, so that a photo of that worksheet can be marked. */
+    worksheet: jsonb().$type<Item[]>(),
     pages: jsonb().$type<CheckedPage[]>().notNull(),
     /** Everything below is worked out from these. */
     questions: jsonb().$type<DiagnosedQuestion[]>().notNull(),

@@ -16,10 +16,17 @@ const questionPath = ({ paperId, questionId }: QuestionKey) => `${paperPath(pape
 
 const papersApi = api.injectEndpoints({
   endpoints: (build) => ({
-    papers: build.query<PaperSummary[], string>({ query: (childId) => `/children/${childId}/papers`, providesTags: ['Papers'] }),
+    papers: build.query<PaperSummary[], string>({
+      query: (childId) => `/children/${childId}/papers`,
+      providesTags: ['Papers'],
+    }),
     paper: build.query<Paper, string>({ query: paperPath, providesTags: ['Progress'] }),
     sendPaper: build.mutation<Paper, { form: FormData; onUploadProgress(event: AxiosProgressEvent): void }>({
-      query: ({ form, onUploadProgress }) => ({ ...upload('/papers', form), onUploadProgress, timeout: UPLOAD_TIMEOUT_MS }),
+      query: ({ form, onUploadProgress }) => ({
+        ...upload('/papers', form),
+        onUploadProgress,
+        timeout: UPLOAD_TIMEOUT_MS,
+      }),
       invalidatesTags: ['Papers'],
     }),
     retryPaper: build.mutation<Paper, string>({ query: (paperId) => post(`${paperPath(paperId)}/retry`) }),
@@ -29,14 +36,15 @@ const papersApi = api.injectEndpoints({
     }),
     /** With no correction, the question is left out. */
     changeQuestion: build.mutation<Paper, QuestionKey & { correction: QuestionCorrection | null }>({
-      query: ({ correction, ...key }) => (correction ? patch(questionPath(key), correction) : remove(questionPath(key))),
+      query: ({ correction, ...key }) =>
+        correction ? patch(questionPath(key), correction) : remove(questionPath(key)),
       invalidatesTags: ['Papers', 'Progress'],
     }),
     practisePaper: build.mutation<TutorSession, PaperPractice & { paperId: string }>({
       query: ({ paperId, ...body }) => post(`${paperPath(paperId)}/practice`, body),
     }),
     teachQuestion: build.mutation<TutorSession, QuestionKey>({ query: (key) => post(`${questionPath(key)}/teaching`) }),
-    fetchWorksheet: build.mutation<Worksheet, string>({ query: (paperId) => `${paperPath(paperId)}/worksheet` }),
+    fetchWorksheet: build.mutation<Worksheet, string>({ query: (paperId) => post(`${paperPath(paperId)}/worksheet`) }),
   }),
 });
 

@@ -12,9 +12,12 @@ import { markup, maths } from './html';
 const STYLE = `
   .pupil { margin: 5mm 0; text-align: right }
   .rule { display: inline-block; width: 32mm; margin: 0 2mm; border-bottom: 1pt solid }
+  .long { width: 120mm }
+  .brackets { white-space: nowrap }
+  .gap { display: inline-block; width: 20mm }
   ol { margin: 0; padding-left: 9mm }
   li { break-inside: avoid; padding-bottom: 4mm }
-  .question { font-size: 13pt }
+  .question { font-size: 13pt; line-height: 1.9 }
   .room { min-height: 18mm }
   .options { display: flex; flex-wrap: wrap; gap: 2mm 10mm; margin-bottom: 4mm }
   .options > span { display: flex; align-items: center; gap: 2mm }
@@ -35,15 +38,22 @@ function answerPlace(answer: Answer, language: Language) {
   const option = ({ label, figure, picture }: ChoiceOption, index: number) =>
     markup`<span>${choiceLetter(index)}. <span>${drawn(figure, OPTION_ROOM, language) ?? pictured(picture) ?? maths(inLanguage(label, language))}</span></span>`;
   if (input.kind === 'choice') return markup`<div class="options">${input.options.map(option)}</div>`;
-  const tiles = input.kind === 'words' && input.tiles?.map((tile) => markup`<span class="tile">${tile}</span> `);
+  if (input.kind !== 'words') return null;
+  const tiles = input.tiles?.map((tile) => markup`<span class="tile">${tile}</span> `);
+  return markup`<p>${tiles}</p><p>${t('print.answer')}<span class="rule long"></span></p>`;
+}
+
+/** As on a school paper, a short answer goes in brackets after the question, which is where Paper Check looks for it. */
+function brackets(answer: Answer, language: Language) {
+  const input = inputFor(answer);
   const suffix = input.kind === 'keypad' && input.suffix?.[language];
-  return markup`<p>${tiles}</p><p>${t('print.answer')}<span class="rule"></span>${suffix}</p>`;
+  return input.kind !== 'words' && markup`<span class="brackets">(<span class="gap"></span>) ${suffix}</span>`;
 }
 
 /** Paper can't speak, so a parent reads out what would be heard, from the page of answers. */
 const question = ({ prompt, figure, picture, answer, heard }: Item, language: Language) => markup`
   <li class="question">
-    <p>${maths(prompt[language])} ${heard && markup`<small>${t('print.askToRead')}</small>`}</p>
+    <p>${maths(prompt[language])} ${brackets(answer, language)} ${heard && markup`<small>${t('print.askToRead')}</small>`}</p>
     <div class="${answer.kind !== 'choice' && answer.kind !== 'words' && 'room'}">${drawn(figure, FIGURE_ROOM, language) ?? pictured(picture)}</div>
     ${answerPlace(answer, language)}
   </li>`;

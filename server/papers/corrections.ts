@@ -35,17 +35,14 @@ export const applyCorrection = (
   correction: QuestionCorrection,
 ) =>
   replaceQuestion(db, upload, questionId, (question) => {
-    const corrected = diagnoseQuestion(
-      { ...question, ...correctQuestion(question, correction, upload.grade) },
-      upload.grade,
-    );
+    const corrected = { ...question, ...correctQuestion(question, correction, upload.grade) };
     // Without the family's word for it, a guess at the answer would be marked as if it were certain.
     if (corrected.doubt === 'reading' || (question.doubt === 'reading' && correction.answer === undefined)) {
       throw new ApiError('notAnAnswer', 'Give just the answer, as it is written on the paper.');
     }
-    // The model's pick of a point holds for as long as the question's words do.
-    const picked = corrected.text === question.text ? question.knowledgePointId : null;
-    return [{ ...corrected, knowledgePointId: corrected.knowledgePointId ?? picked }];
+    // A maths point may have come from the model or a worksheet, and holds for as long as the question's words do.
+    const keepsPoint = corrected.text === question.text && question.subject !== 'english';
+    return [diagnoseQuestion(corrected, upload.grade, keepsPoint ? question.knowledgePointId : null)];
   });
 
 export const leaveOutQuestion = (db: Database, upload: PaperUpload, questionId: string) =>

@@ -9,7 +9,7 @@ import type { Item } from '@/shared/item';
 import { LIMITS } from '@/shared/limits';
 import { seededRandom } from '@/shared/random';
 import { questionIn } from './corrections';
-import { reportOf, type OwnedPaper } from './queries';
+import { keepWorksheet, reportOf, type OwnedPaper } from './queries';
 import { targetOn, weakTargets } from './report/lessons';
 import { problemOn } from './report/question-item';
 
@@ -59,7 +59,9 @@ export async function worksheetItems(services: Services, paper: OwnedPaper): Pro
   const report = await reportOf(services.db, paper.upload.id);
   if (report.subject === 'english') return englishExercises(report, seedOf(paper));
   const problems = await problemsToPractise(services, paper.child, targetsOf(report), seedOf(paper));
-  return problems.map(itemOf);
+  const items = problems.map(itemOf);
+  await keepWorksheet(services.db, paper.upload.id, items);
+  return items;
 }
 
 export async function teachQuestion(services: Services, { child, upload }: OwnedPaper, questionId: string) {

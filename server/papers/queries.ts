@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, lt, lte } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, lt, lte } from 'drizzle-orm';
 import { findKnowledgePoint } from '@/content/catalogue';
 import { childProfiles, type ChildRow } from '@/drizzle/schema/children';
 import { diagnosisReports, paperUploads, type PaperUpload, type ReportRow } from '@/drizzle/schema/papers';
@@ -10,10 +10,12 @@ import type { Store } from '@/server/services';
 import { SECOND, shifted } from '@/server/time';
 import type { PaperSummary } from '@/shared/contracts/papers';
 import type { PointLevel } from '@/shared/diagnosis';
+import type { Item } from '@/shared/item';
 import { LIMITS } from '@/shared/limits';
 
 /** More than a school year of weekly tests in both subjects. */
 const LISTED_PAPERS = 100;
+const REMEMBERED_WORKSHEETS = 5;
 
 export interface OwnedPaper {
   child: Learner;
@@ -65,7 +67,10 @@ export async function insertUpload(
   paper: Pick<PaperUpload, 'id' | 'childId' | 'grade' | 'imagePaths'>,
 ): Promise<PaperUpload> {
   const now = clock.now();
-  const [upload] = await db.insert(paperUploads).values({ ...paper, status: 'queued', queuedAt: now, createdAt: now }).returning();
+  const [upload] = await db
+    .insert(paperUploads)
+    .values({ ...paper, status: 'queued', queuedAt: now, createdAt: now })
+    .returning();
   return found(upload, 'record');
 }
 
@@ -90,8 +95,22 @@ export const reportOf = async (db: Database, uploadId: string) => found((await r
 export const lockReport = async (transaction: Database, uploadId: string) =>
   found((await reportsOf(transaction, uploadId).for('update'))[0], 'report');
 
-export const putReport = (db: Database, report: Omit<ReportRow, 'id'>) =>
+export const putReport = (db: Database, report: Omit<ReportRow, 'id' | 'worksheet'>) =>
   db.insert(diagnosisReports).values(report).onConflictDoUpdate({ target: diagnosisReports.uploadId, set: report });
+
+export const keepWorksheet = (db: Database, uploadId: string, worksheet: Item[]) =>
+  db.update(diagnosisReports).set({ worksheet }).where(eq(diagnosisReports.uploadId, uploadId));
+
+export async function printedItems(db: Database, childId: string): Promise<Item[]> {
+  const reports = await db
+    .select({ worksheet: diagnosisReports.worksheet })
+    .from(paperUploads)
+    .innerJoin(diagnosisReports, ofItsUpload)
+    .where(and(eq(paperUploads.childId, childId), isNotNull(diagnosisReports.worksheet)))
+    .orderBy(desc(paperUploads.createdAt))
+    .limit(REMEMBERED_WORKSHEETS);
+  return reports.flatMap(({ worksheet }) => worksheet ?? []);
+}
 
 export async function booksOf(db: Database, childId: string) {
   const [books] = await db

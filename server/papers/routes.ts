@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { ownedChild } from '@/server/children/queries';
 import { found } from '@/server/http/api-error';
 import { fileRoute, IdParams, route } from '@/server/http/route';
-import { Paper, PaperFields, PaperPractice, PaperSummary, PhotoQuery, QuestionCorrection, Worksheet } from '@/shared/contracts/papers';
+import {
+  Paper,
+  PaperFields,
+  PaperPractice,
+  PaperSummary,
+  PhotoQuery,
+  QuestionCorrection,
+  Worksheet,
+} from '@/shared/contracts/papers';
 import { TutorSession } from '@/shared/contracts/tutor';
 import { LIMITS } from '@/shared/limits';
 import { applyCorrection, leaveOutQuestion } from './corrections';
@@ -34,7 +42,8 @@ export const paperRoutes = [
     summary: "List a child's papers, newest first",
     params: IdParams,
     reply: z.array(PaperSummary),
-    handler: async ({ caller, params }, services) => listPapers(services, await ownedChild(services.db, caller, params.id)),
+    handler: async ({ caller, params }, services) =>
+      listPapers(services, await ownedChild(services.db, caller, params.id)),
   }),
   route({
     method: 'get',
@@ -60,7 +69,8 @@ export const paperRoutes = [
     path: '/papers/:id',
     summary: 'Delete a paper, with its photos, report, evidence and Mistake Book entries',
     params: IdParams,
-    handler: async ({ caller, params }, services) => deletePaper(services, (await ownedPaper(services, caller, params.id)).upload),
+    handler: async ({ caller, params }, services) =>
+      deletePaper(services, (await ownedPaper(services, caller, params.id)).upload),
   }),
   fileRoute({
     method: 'get',
@@ -70,7 +80,10 @@ export const paperRoutes = [
     query: PhotoQuery,
     async handler({ caller, params, query }, services) {
       const { upload } = await ownedPaper(services, caller, params.id);
-      const stored = await fromFileStore(services, services.files.getBytes(found(upload.imagePaths[params.page - 1], 'page')));
+      const stored = await fromFileStore(
+        services,
+        services.files.getBytes(found(upload.imagePaths[params.page - 1], 'page')),
+      );
       return { bytes: await photoToShow(stored, query.turn ?? 0), contentType: 'image/jpeg' };
     },
   }),
@@ -105,7 +118,8 @@ export const paperRoutes = [
     summary: 'Open the tutor on a sum that was answered wrongly',
     params: QuestionParams,
     reply: TutorSession,
-    handler: async ({ caller, params }, services) => teachQuestion(services, await ownedPaper(services, caller, params.id), params.questionId),
+    handler: async ({ caller, params }, services) =>
+      teachQuestion(services, await ownedPaper(services, caller, params.id), params.questionId),
   }),
   route({
     method: 'post',
@@ -114,14 +128,17 @@ export const paperRoutes = [
     params: IdParams,
     body: PaperPractice,
     reply: TutorSession,
-    handler: async ({ caller, params, body }, services) => practisePaper(services, await ownedPaper(services, caller, params.id), body.knowledgePointId),
+    handler: async ({ caller, params, body }, services) =>
+      practisePaper(services, await ownedPaper(services, caller, params.id), body.knowledgePointId),
   }),
   route({
-    method: 'get',
+    method: 'post',
     path: '/papers/:id/worksheet',
-    summary: 'Fetch the problems of that practice, for printing',
+    summary: 'Make a worksheet of the problems of that practice',
     params: IdParams,
     reply: Worksheet,
-    handler: async ({ caller, params }, services) => ({ items: await worksheetItems(services, await ownedPaper(services, caller, params.id)) }),
+    handler: async ({ caller, params }, services) => ({
+      items: await worksheetItems(services, await ownedPaper(services, caller, params.id)),
+    }),
   }),
 ];

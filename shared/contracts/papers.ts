@@ -161,6 +161,6 @@ export type QuestionCorrection = z.infer<typeof QuestionCorrection>;
 export const PaperPractice = z.object({ knowledgePointId: z.string().max(128).optional() });
 export type PaperPractice = z.infer<typeof PaperPractice>;
 
-/** GET /papers/:id/worksheet */
+/** POST /papers/:id/worksheet */
 export const Worksheet = z.object({ items: z.array(z.custom<Item>()) });
 export type Worksheet = z.infer<typeof Worksheet>;

@@ -4,7 +4,7 @@ import { outcome } from '@/test/support/client';
 import { newFamily } from '@/test/support/families';
 import { serverForTests } from '@/test/support/harness';
 import { checkedPaper } from '@/test/support/papers';
-import { storedState } from '@/test/support/tutor/client';
+import { storedState } from '@/dev/answer-key';
 
 const server = serverForTests();
 const POINT = 'column-multiplication';
@@ -105,7 +105,7 @@ test('practice and its worksheet are the same fresh problems, in which the habit
   const { parent, path, report, textbookPath } = await familyWithPaper();
   const [{ misconceptionId }] = report.errorGroups[0].causes;
   const mapBefore = (await parent.get(textbookPath)).body;
-  const { items } = (await parent.get(`${path}/worksheet`).expect(200)).body;
+  const { items } = (await parent.post(`${path}/worksheet`).expect(200)).body;
   const session = (await parent.post(`${path}/practice`).expect(200)).body;
 
   const { task, plan } = await storedState(server.services.db, session.id);
@@ -131,4 +131,19 @@ test('what is no answer changes nothing, and a guess is never marked without the
   expect(outcome(await parent.patch(`${path}/questions/1-1`, { answer: '..' }))).toBe('400 notAnAnswer');
   expect(outcome(await parent.patch(`${path}/questions/1-2`, { mark: 'right' }))).toBe('400 notAnAnswer');
   expect(await read()).toEqual(report);
+});
+
+test('a photo of the worksheet is marked by its own answers, and one that differs is first asked about', async () => {
+  const { parent, path, check } = await familyWithPaper();
+  const { items } = (await parent.post(`${path}/worksheet`)).body;
+  const story = items.findIndex(({ prompt }) => !prompt.zh.includes('×'));
+  const { id, report } = await check(
+    items.map(({ prompt, answer }, index) => `${prompt.zh}|${index === story ? 7 : answer.value}`),
+  );
+  expect(report.questions[story].doubt).toBe('reading');
+
+  const { body } = await parent.patch(`/papers/${id}/questions/${report.questions[story].id}`, { answer: '7' });
+  expect(body.report.mastery).toMatchObject([
+    { knowledgePointId: POINT, right: 4, total: 5, before: { level: 'weak' } },
+  ]);
 });

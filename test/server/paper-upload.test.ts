@@ -32,7 +32,7 @@ test('a sideways photo is read and shown upright, even if the reading process is
   expect(report.questions).toContainEqual(
     expect.objectContaining({ text: '36+27=', answer: '53', mark: 'wrong', rightAnswer: '63' }),
   );
-  const { width, height } = await sharp((await parent.get(photos[1])).body).metadata();
+  const { width, height } = await sharp((await parent.get(photos[0])).body).metadata();
   expect(await sharp(photo).metadata()).toMatchObject({ width, height });
   expect(width / height).toBeCloseTo(report.pages[0].aspectRatio);
 });

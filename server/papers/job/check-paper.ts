@@ -2,8 +2,9 @@ import { setImmediate } from 'node:timers/promises';
 import type { PaperUpload } from '@/drizzle/schema/papers';
 import type { PaperReader } from '@/server/adapters/paper-reader';
 import { aspectRatioOf } from '@/server/papers/photos';
-import { advance } from '@/server/papers/queries';
+import { advance, printedItems } from '@/server/papers/queries';
 import { diagnoseQuestion } from '@/server/papers/report/diagnose-question';
+import { recogniseItems, withItemKey } from '@/server/papers/report/own-worksheet';
 import { collate, type ReadPage } from '@/server/papers/report/pages';
 import { saveReport } from '@/server/papers/save-report';
 import type { Services } from '@/server/services';
@@ -29,9 +30,14 @@ export async function checkPaper(
   const { pages, questions: marked, failure } = collate(read);
   if (failure) return void (await advance(db, upload, 'failed', failure));
 
+  const ownItems = recogniseItems(marked, await printedItems(db, upload.childId));
   const diagnosed = [];
-  // Requests are served between one question and the next.
-  for (const question of marked) diagnosed.push(await setImmediate(diagnoseQuestion(question, grade)));
+  for (const question of marked) {
+    const item = ownItems.get(question.id);
+    diagnosed.push(diagnoseQuestion(withItemKey(question, item), grade, item?.knowledgePointId));
+    // Requests are served between one question and the next.
+    await setImmediate();
+  }
   const questions = await withPickedPoints(model, diagnosed, grade, AbortSignal.timeout(PICKING_TIME));
   await db.transaction(async (transaction) => {
     if (await advance(transaction, upload, 'done')) await saveReport(transaction, upload, { pages, questions });

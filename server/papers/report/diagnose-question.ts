@@ -56,14 +56,19 @@ function asEnglish(question: PlacedQuestion, grade: number) {
   };
 }
 
-export function diagnoseQuestion(question: PlacedQuestion, grade: number): DiagnosedQuestion {
+/** `knownPointId` is for a question whose point is known by other means than its words. */
+export function diagnoseQuestion(
+  question: PlacedQuestion,
+  grade: number,
+  knownPointId?: string | null,
+): DiagnosedQuestion {
   const diagnosis = question.subject === 'english' ? asEnglish(question, grade) : asMaths(question, grade);
   const ticked = (mark: 'right' | 'wrong') => correctQuestion(question, { mark }, grade).mark;
   return {
     ...question,
     ...diagnosis,
     ...(question.mark !== 'wrong' && unexplained(question.mark === 'blank' ? 'unanswered' : null)),
-    knowledgePointId: findKnowledgePoint(diagnosis.knowledgePointId ?? '')?.id ?? null,
+    knowledgePointId: findKnowledgePoint(knownPointId ?? diagnosis.knowledgePointId ?? '')?.id ?? null,
     canTick: ticked('right') !== ticked('wrong'),
   };
 }

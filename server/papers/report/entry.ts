@@ -16,7 +16,7 @@ export function entryFor({ form, text, expected, subject }: MarkedQuestion, grad
       choiceLetter(index),
     );
   }
-  if (!hasSeveralBlanks && (form === 'compare' || expected?.kind === 'comparison')) return ['<', '=', '>'];
+  if (!hasSeveralBlanks && (expected ? expected.kind === 'comparison' : form === 'compare')) return ['<', '=', '>'];
   if (!hasSeveralBlanks && expected?.kind === 'choice')
     return expected.options.map((_, correct) => asWritten({ ...expected, correct }));
 

@@ -16,14 +16,19 @@ const LONGEST_QUOTE = 24;
 
 const nameOf = ({ knowledgePointId }: PointLevel) => findKnowledgePoint(knowledgePointId)?.name ?? '';
 
-function quoted({ text }: DiagnosedQuestion): string {
+function quoted({ text, subject, mark, focus }: DiagnosedQuestion): string {
+  if (subject === 'english' && focus && mark !== 'blank') return `“${focus}”`;
   // A bar would be taken for the one that parts a sentence's two languages.
   const characters = [...text.replace(/[=。.?？]$|\|/g, '')];
   return spacedSum(characters.slice(0, LONGEST_QUOTE).join('')) + (characters.length > LONGEST_QUOTE ? '…' : '');
 }
 
 const strongest = ({ mastery }: Findings) =>
-  mastery.findLast(({ level, right }) => level === 'mastered' && right >= STRENGTH_COUNT);
+  mastery
+    .toSorted((a, b) => b.right - a.right)
+    .find(({ level, right }) => level === 'mastered' && right >= STRENGTH_COUNT);
+
+const mostMissed = (mastery: PointLevel[]) => mastery.toSorted((a, b) => b.total - b.right - (a.total - a.right))[0];
 
 function costliestCause({ errorGroups, questions }: Findings) {
   const [cause] = errorGroups
@@ -78,7 +83,7 @@ function strength(findings: Findings) {
 
 /** English has no catalogue of misconceptions, so there the point that cost most is named. */
 function costliestPoint({ mastery, questions }: Findings) {
-  const [point] = mastery.toSorted((a, b) => b.total - b.right - (a.total - a.right));
+  const point = mostMissed(mastery);
   const example = questions.find(
     ({ errorType, knowledgePointId }) => errorType && knowledgePointId === point?.knowledgePointId,
   );
@@ -110,7 +115,8 @@ function habit(findings: Findings) {
   );
 }
 
-function plan({ mastery: [weakest], right, total }: Findings) {
+function plan({ mastery, right, total }: Findings) {
+  const weakest = mostMissed(mastery);
   if (weakest && weakest.right < weakest.total) {
     return t`这一周每天练几道“${nameOf(weakest)}”，边做边说出自己是怎么想的。
       | This week, do a few “${nameOf(weakest)}” questions each day, thinking aloud as you go.`;

@@ -105,7 +105,7 @@ test('a paper fails only when none of its pages counts', () => {
 });
 
 test('an English paper is reported on English points and error types, with units of the English book', () => {
-  const [line] = collated(['24×3=|']).questions;
+  const [line] = collated([RIGHT]).questions;
   const questions = [
     ['朋友( )', 'freind'],
     ['苹果( )', 'apple'],
