@@ -83,7 +83,7 @@ export function readingLarge(whole: number): Working {
   };
 }
 
-export function writingLarge(whole: number): Working {
+function writingLarge(whole: number): Working {
   const top = Math.floor(whole / 10 ** topGroupPlace(whole));
   return {
     answer: whole,

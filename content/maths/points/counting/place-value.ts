@@ -56,7 +56,7 @@ export function withZeros(random: Random, length: number, zeros: number): number
   return Number([random.int(1, 9), ...rest].join(''));
 }
 
-export const placeTraps = (whole: number) => [
+const placeTraps = (whole: number) => [
   trap(bundleAsOne, total(digitsOf(whole))),
   filledPlaces(whole).length > 1 && trap(dropsHoldingZero, `${whole}`.replaceAll('0', '')),
   whole % 10 > 0 && trap(swapsPlaces, digitsOf(whole).join('')),

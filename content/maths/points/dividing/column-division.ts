@@ -16,7 +16,7 @@ export const misplacesQuotient: Misconception = {
 };
 
 /** Where the quotient starts, which tells how many digits it has. */
-export function firstPlaceStep(all: number, by: number): StepSketch {
+function firstPlaceStep(all: number, by: number): StepSketch {
   const place = digitCount(Math.floor(all / by)) - 1;
   const names = placesOf(all).reverse().map(placeName);
   return {

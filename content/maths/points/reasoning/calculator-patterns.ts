@@ -129,7 +129,7 @@ const brokenKey = severalMethods('broken-key', ({ random }) => {
       },
     ],
     pointer: t`多算的要原样减回去。 | Whatever is extra has to come off again.`,
-    explanation: t`${a + 1}个${b}去掉1个${b}，就是${a}个${b}：${a + 1} × ${b} - ${b} = ${a * b}。 | ${a + 1} lots of ${b}, less a lot, is ${a} lots: ${a + 1} × ${b} - ${b} = ${a * b}.`,
+    explanation: t`${a + 1}个${b}去掉1个${b}，就是${a}个${b}：${a + 1} × ${b} - ${b} = ${a * b}。 | Taking ${b} from ${a + 1} lots of ${b} leaves ${a} lots: ${a + 1} × ${b} - ${b} = ${a * b}.`,
   };
 });
 

@@ -218,8 +218,8 @@ const whichWayNext = newType('guessAndTest', 'which-way-next', (recipe) => {
   const [total, miss] = [least + guess * 2, Math.abs(heavies - guess)];
   const change = (isUp: boolean, by: number) =>
     isUp
-      ? t`把${by}只鸡换成兔 | Swap ${by} chicken(s) for rabbits`
-      : t`把${by}只兔换成鸡 | Swap ${by} rabbit(s) for chickens`;
+      ? t`把${by}只鸡换成兔 | Swap ${by} chicken(s) for {a rabbit/rabbits}`
+      : t`把${by}只兔换成鸡 | Swap ${by} rabbit(s) for {a chicken/chickens}`;
   const ask = t`怎样调整就对了？ | Which change makes it right?`;
   return {
     prompt: sentences(told, t`表里是第一次猜的。 | The table shows a first guess.`, ask),

@@ -31,7 +31,8 @@ const marked = (points: number): Figure => ({
         [points - 1, 0],
       ],
     },
-    ...range(points).map((at): PlaneItem => ({ point: [at, 0], label: letter(at), name: letter(at) })),
+    ...range(points).map((at): PlaneItem => ({ point: [at, 0], name: letter(at) })),
+    ...range(points).map((at): PlaneItem => ({ text: [at, (1 - points) / 14], label: letter(at) })),
   ],
 });
 

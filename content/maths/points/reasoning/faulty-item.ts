@@ -84,7 +84,7 @@ const lightMooncake = story('light-mooncake', ({ random, level }) => {
   const items = random.int(level(6, 10, 28), level(9, 27, 81));
   const [left, heaps] = [suspects(items), thirds(items)];
   return {
-    prompt: t`${items}个月饼里有1个馅放少了，轻一些。用天平至少称几次，才能保证找到它？ | Of ${items} mooncakes, 1 has too little filling and is lighter. What is the fewest weighings on a balance that is sure to find it?`,
+    prompt: t`${items}个月饼里有1个馅放少了，轻一些。用天平至少称几次，才能保证找到它？ | Of ${items} mooncakes, 1 has too little filling and is lighter. What is the least number of weighings on a balance that is sure to find it?`,
     figure: pile('mooncake', items),
     answer: left.length,
     traps: [trap(countsOnLuck, 1), trap(splitsInTwo, Math.floor(Math.log2(items)))],

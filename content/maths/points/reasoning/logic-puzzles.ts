@@ -195,7 +195,7 @@ const returnedBook = story('returned-book', ({ random, level }) => {
     runOf(returned + 1, 1, length - returned),
   ];
   return {
-    prompt: t`${returned}号书被放在了最右边。${child}每次只交换相邻的两本，至少换几次，才能从小到大排好？ | Book ${returned} was put back on the far right. ${child} may only swap neighbours. What is the fewest swaps that put the shelf in order?`,
+    prompt: t`${returned}号书被放在了最右边。${child}每次只交换相邻的两本，至少换几次，才能从小到大排好？ | Book ${returned} was put back on the far right. ${child} may only swap neighbours. What is the least number of swaps that puts the shelf in order?`,
     figure: bookshelf([...others, returned]),
     answer: bigger.length,
     traps: [trap(countsStartNumber, bigger.length + 1)],
@@ -208,7 +208,7 @@ const returnedBook = story('returned-book', ({ random, level }) => {
         pointer: lit(t`找比${returned}大的号。 | Look for numbers bigger than ${returned}.`, `item:${length - 1}`),
       },
       {
-        ask: t`至少换几次？ | What is the fewest swaps?`,
+        ask: t`至少换几次？ | How many swaps does it take?`,
         writes: t`换${bigger.length}次 | ${bigger.length} swaps`,
         nudge: t`换一次，能越过几本？ | How many books does a swap get it past?`,
         pointer: t`数数刚才写了几本。 | Count the books you just listed.`,

@@ -59,7 +59,7 @@ const usesTables = ({ focus = '' }: Recipe) => focus.endsWith('tables');
 
 function comic(recipe: Recipe): Comic {
   const { random, level } = recipe;
-  const item = drawn(random.pick<Thing>(['apple', 'peach', 'pear', 'strawberry']));
+  const item = drawn(random.pick<Thing>(['apple', 'peach', 'pear']));
   const opening = (start: number) => t`篮里有${count(start, item)}。 | A basket has ${count(start, item)}.`;
   if (usesTables(recipe)) {
     const [start, baskets, friends] = random.until(

@@ -5,6 +5,7 @@ import {
   CHILDREN,
   choice,
   count,
+  drawn,
   faq,
   intWhere,
   keyIdea,
@@ -12,6 +13,7 @@ import {
   lit,
   noun,
   nth,
+  PERSON,
   quotientOf,
   skill,
   story,
@@ -34,7 +36,7 @@ const addsWholeRemainder: Misconception = {
   habit: t`把余数全加到商上；余下的还能分开放，所以只加1。 | The whole remainder is added. The leftovers can be spread out too, so only 1 is added.`,
 };
 
-function spreading(all: number, holes: number, hole: Noun): Working {
+function spreading(all: number, holes: number, hole: Noun, { measure }: Noun): Working {
   const [each, left] = [Math.floor(all / holes), all % holes];
   return {
     answer: each + 1,
@@ -62,10 +64,10 @@ function spreading(all: number, holes: number, hole: Noun): Working {
         figure: holes <= 10 ? { kind: 'groups', groups: holes, each, leftOver: left } : undefined,
         sum: `${each} + 1`,
         nudge: t`余下的怎样放，才最分散？ | How can the rest be spread most thinly?`,
-        pointer: t`余下${left}个，可是有${holes}处可以放。 | With ${left} left, there are ${holes} places to choose from.`,
+        pointer: t`余下${left}${measure}，可是有${holes}处可以放。 | With ${left} left, there are ${holes} places to choose from.`,
       },
     ],
-    explanation: t`每处先分${each}个，还余${left}个。余下的不管放到哪里，总有一处至少是${each + 1}个。 | Giving each ${hole.one} ${each} leaves ${left}. Wherever the rest go, some ${hole.one} has at least ${each + 1}.`,
+    explanation: t`每个${hole}先分${each}${measure}，还余${left}${measure}。余下的不管分到哪里，总有一个${hole}至少有${each + 1}${measure}。 | Giving each ${hole.one} ${each} leaves ${left}. Wherever the rest go, some ${hole.one} has at least ${each + 1}.`,
   };
 }
 
@@ -73,7 +75,7 @@ function intoNests({ random, level }: Recipe): Sketch {
   const holes = random.int(3, level(4, 6, 7));
   const all = holes * level(1, 2, 3) + random.int(level(1, 2, 2), holes - 1);
   return {
-    ...spreading(all, holes, noun('个', '鸟巢', 'nest')),
+    ...spreading(all, holes, noun('个', '鸟巢', 'nest'), drawn('bird')),
     prompt: t`${all}只鸟飞进${holes}个鸟巢。不管怎样飞，鸟最多的那个巢里至少有几只？ | ${all} birds fly into ${holes} nests. Whatever they do, the fullest nest holds at least how many?`,
     figure: toShare('bird', all, holes),
   };
@@ -82,7 +84,7 @@ function intoNests({ random, level }: Recipe): Sketch {
 const birthMonths = story('birth-months', ({ random, level }) => {
   const all = intWhere(random, level(14, 26, 38), level(23, 47, 59), (n) => n % 12 > 0);
   return {
-    ...spreading(all, 12, noun('个', '月', 'month')),
+    ...spreading(all, 12, noun('个', '月', 'month'), PERSON),
     prompt: t`兴趣小组有${all}名同学，一年有12个月。过生日人数最多的那个月，至少有几人过生日？ | A club has ${all} pupils, and a year has 12 months. At least how many birthdays fall in the busiest month?`,
   };
 });

@@ -31,7 +31,7 @@ import { runOf } from '@/content/maths/points/counting/number-order';
 import { say } from '@/shared/language';
 import { countsPieces, notesFor, purse, purseOption } from './money';
 
-const TOYS = [drawn('teddy'), drawn('car'), drawn('book')];
+const TOYS = [drawn('teddy'), drawn('lantern'), drawn('book')];
 const TRINKETS = [drawn('balloon'), drawn('flag'), drawn('ball')];
 
 const shelf = (...goods: [Drawn, number][]): Figure => ({
@@ -254,7 +254,7 @@ const spendExactly = skill('spend-exactly', (recipe) => {
 const isItEnough = story('is-it-enough', (recipe) => {
   const { child, cost, totalStep, figure } = basket(recipe);
   const saved = cost + recipe.random.pick([-2, -1, 1, 3]);
-  const ask = t`钱够不够？ | Will that do, or is it too little?`;
+  const ask = t`钱够不够？ | Is there enough money?`;
   return {
     prompt: sentences(
       t`${child}有${saved}元，想买这两样。 | ${child} has ${saved} yuan, and wants both of these.`,
