@@ -113,6 +113,25 @@ export const ignoresUnits: Misconception = {
   }),
 };
 
+export const swapsUnitSizes: Misconception = {
+  id: 'swaps-unit-sizes',
+  name: t`单位的大小记反 | Has the units' sizes the wrong way round`,
+  errorType: 'concept',
+  ask: t`给两个单位各找一样身边的东西，比一比，哪个单位大？ | Think of something real for each unit. Which unit is bigger?`,
+  habit: t`数相同、单位不同时，把小单位当成了大单位。
+    | With the same number in different units, the smaller unit is taken for the larger.`,
+  rule: on('comparison', ({ left, right }) => {
+    const [a, b, ...others] = [left, right].flatMap((side) => ('measures' in side ? side.measures : []));
+    if (!a || !b || others.length > 0 || a.unit === b.unit || !a.amount.equals(b.amount)) return undefined;
+    const { fact } = unitPair(a.unit, b.unit);
+    return {
+      given: signBetween(UNITS[b.unit].rate, UNITS[a.unit].rate),
+      parting: t`两边的数相同，单位大的就大。孩子把单位记反了，其实${fact}。
+        | The numbers match, so the bigger unit decides. The child has them the wrong way round: ${fact}.`,
+    };
+  }),
+};
+
 export const readsRulerEnd: Misconception = {
   id: 'reads-ruler-end',
   name: t`不从0量起 | Reads the end of the ruler`,

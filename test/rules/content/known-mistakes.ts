@@ -78,6 +78,7 @@ export const KNOWN_MISTAKES = [
   ['400厘米=( )米', '40000', '4', 'converts-wrong-way'],
   ['3 m² = □ dm²', '30', '300', 'length-rate-for-area'],
   ['2米( )18分米', '<', '>', 'ignores-units'],
+  ['5千克( )5克', '<', '>', 'swaps-unit-sizes'],
   ['A pencil lies from 2 cm to 9 cm. Length?', '9', '7', 'reads-ruler-end'],
   ['用量角器量一个50°的角，读数是多少？', '130', '50', 'other-protractor-scale'],
   ['长方形长7厘米，宽4厘米，面积是多少？', '22', '28', 'perimeter-for-area'],
