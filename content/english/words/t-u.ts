@@ -25,7 +25,7 @@ taste | 尝；尝起来
 taxi | 出租车，的士 | taxi
 tea | 茶 | teacup-without-handle
 teach | 教
-teacher | 教师 | teacher
+teacher | 教师；老师 | teacher
 teahouse | 茶馆
 team | 队
 teaspoon | 茶匙；一茶匙之量
