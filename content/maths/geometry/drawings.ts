@@ -1,6 +1,6 @@
 import { nth } from '@/content/maths/kit';
 import { isPresent, type Maybe } from '@/content/maths/kit/text';
-import type { Figure, PlaneItem, Point, Thing } from '@/shared/figures';
+import type { Figure, PlaneItem, Point, Thing, Tint } from '@/shared/figures';
 import type { CircleItem, LineItem, PlaneFigure, PolygonItem } from '@/shared/figures/plane';
 import type { Wording } from '@/shared/language';
 import type { UnitId } from '@/shared/units';
@@ -8,6 +8,9 @@ import { oblong } from './outlines';
 
 type Items = Maybe<PlaneItem | PlaneItem[]>[];
 type Look = Pick<PlaneItem, 'name' | 'tint' | 'dashed' | 'label'>;
+
+/** Tints that stand apart from each other, and from the amber of a lit part. */
+export const BRIGHT_TINTS: Tint[] = ['blue', 'green', 'purple', 'red'];
 
 export const plane = (...items: Items): PlaneFigure => ({ kind: 'plane', items: items.filter(isPresent).flat() });
 

@@ -36,7 +36,8 @@ function squaredPaper([columns, rows]: Point, unit: number, axes?: boolean): Dra
   const numeral = (index: number) => label(index, TEXT.small, 'muted');
   return [
     rect(paper, { fill: 'raised' }),
-    gridLines(paper, columns, rows, FAINT),
+    // Strong enough to be counted through a shape's fill.
+    gridLines(paper, columns, rows, { ...FAINT, stroke: 'muted', opacity: 0.6 }),
     rect(paper, FAINT),
     axes && [
       line([[0, paper.top], ORIGIN, [paper.right, 0]], THIN),

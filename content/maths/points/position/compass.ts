@@ -48,7 +48,7 @@ export const amongWays = (way: number) =>
     capital(wayName(way)),
   );
 
-export const oppositeWay = (way: number) => trap(looksFromWrongPlace, capital(wayName(way + 4)));
+const oppositeWay = (way: number) => trap(looksFromWrongPlace, capital(wayName(way + 4)));
 
 function stepped(from: Point, way: number): Point {
   const [x, y] = toward(90 - way * 45, 1, from);

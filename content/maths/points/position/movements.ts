@@ -29,9 +29,9 @@ export const swapsClockwise: Misconception = {
   habit: t`把两种旋转方向记反了；和钟表指针转向相同的是顺时针。 | The two ways of turning are swapped. Clockwise is the way a clock's hands go.`,
 };
 
-export const CLOCKWISE = t`顺时针 | Clockwise`;
+const CLOCKWISE = t`顺时针 | Clockwise`;
 
-export const ANTICLOCKWISE = t`逆时针 | Anticlockwise`;
+const ANTICLOCKWISE = t`逆时针 | Anticlockwise`;
 
 export const turningWay = (isClockwise: boolean) => ({
   answer: whether(isClockwise, CLOCKWISE, ANTICLOCKWISE),
@@ -51,7 +51,7 @@ export const twoSlides = ([across, up]: Point) =>
   t`${slideOf([across, 0])}，再${slideOf([0, up])} | ${slideOf([across, 0])}, then ${slideOf([0, up])}`;
 
 /** A shape of two squares each way, and the dashed place it slides to, with one corner dotted on both. */
-export function slideFigure(outline: Point[], by: Point, label?: Wording): PlaneFigure {
+function slideFigure(outline: Point[], by: Point, label?: Wording): PlaneFigure {
   const from = moved(outline, [1 + Math.max(0, -by[0]), 1 + Math.max(0, -by[1])]);
   const to = moved(from, by);
   return onGrid(

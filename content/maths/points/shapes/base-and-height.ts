@@ -57,11 +57,11 @@ const countHeight: Writer = ({ random, level, focus }) => {
     steps: [
       ONTO_THE_BASE,
       {
-        ask: t`从黑点到底，这样的线段有多长？ | How long is such a line from the dot to the base?`,
+        ask: t`从圆点到底，这样的线段有多长？ | How long is such a line from the dot to the base?`,
         writes: t`高是${height}厘米 | The height is ${height} cm`,
         nudge: t`斜着的边不是高。 | A slanting side is not the height.`,
         pointer: lit(
-          t`从黑点沿着格线直奔红边，数格子。 | Count squares along the grid line from the dot to the red side.`,
+          t`从圆点沿着格线直奔红边，数格子。 | Count squares along the grid line from the dot to the red side.`,
           'top',
           'base',
         ),

@@ -1,4 +1,16 @@
-import { along, between, disc, foldLine, moved, oblong, plane, pts, shape, stroke } from '@/content/maths/geometry';
+import {
+  along,
+  between,
+  BRIGHT_TINTS,
+  disc,
+  foldLine,
+  moved,
+  oblong,
+  plane,
+  pts,
+  shape,
+  stroke,
+} from '@/content/maths/geometry';
 import {
   amount,
   CHILDREN,
@@ -19,7 +31,7 @@ import type { MathsPoint, Misconception } from '@/content/maths/kit';
 import { stopsAfterOneStep } from '@/content/maths/misconceptions';
 import type { Point, Tint } from '@/shared/figures';
 import { cutApart, missingPiece, pushTogether } from './dissections';
-import { ALL_FLATS, BRIGHT_TINTS, countingFlats, FLATS, mixesFlatShapes } from './flat-kinds';
+import { ALL_FLATS, countingFlats, FLATS, mixesFlatShapes } from './flat-kinds';
 import type { Flat } from './flat-kinds';
 import { coverPiece, lostPiece, twinPiece } from './tangram';
 

@@ -1,8 +1,19 @@
-import { along, ghost, middleOf, moved, oblong, plane, pts, shape, turned } from '@/content/maths/geometry';
+import {
+  along,
+  BRIGHT_TINTS,
+  ghost,
+  middleOf,
+  moved,
+  oblong,
+  plane,
+  pts,
+  shape,
+  turned,
+} from '@/content/maths/geometry';
 import { choice, lit, newType, nth, range, skill, t, trap } from '@/content/maths/kit';
 import type { Recipe } from '@/content/maths/kit';
 import type { Point } from '@/shared/figures';
-import { BRIGHT_TINTS, FLATS, mixesFlatShapes, namingFlat, STRAIGHT_FLATS } from './flat-kinds';
+import { FLATS, mixesFlatShapes, namingFlat, STRAIGHT_FLATS } from './flat-kinds';
 import type { Flat } from './flat-kinds';
 
 interface Dissection {

@@ -1,15 +1,4 @@
-import {
-  adding,
-  lettered,
-  plane,
-  plumb,
-  pts,
-  span,
-  standing,
-  stroke,
-  turned,
-  turnedPoint,
-} from '@/content/maths/geometry';
+import { adding, lettered, plane, pts, span, standing, stroke, turned, turnedPoint } from '@/content/maths/geometry';
 import {
   amount,
   faq,
@@ -60,7 +49,8 @@ const readDistance = skill('read-distance', ({ random, level }) => {
     figure: plane(
       stroke(at(-near - 5), at(far + 5), { tint: 'blue' }),
       [-near, far].map((foot) => stroke(at(0, height), at(foot))),
-      plumb(at(0, height), at(0), '', { dashed: false, tint: 'black' }),
+      { angle: [at(0, height), at(0), at(far)], label: 'right' },
+      stroke(at(0, height), at(0), { name: 'height' }),
       lettered(at(0, height), 'P'),
       [0, -near, far].map((foot, index) => lettered(at(foot), nth(letters, index))),
     ),

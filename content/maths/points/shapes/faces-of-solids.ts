@@ -1,5 +1,16 @@
 import { findError } from '@/content/maths/frames';
-import { dot, ghost, numberedOption, oblong, plane, pts, shape, standing, stroke } from '@/content/maths/geometry';
+import {
+  BRIGHT_TINTS,
+  dot,
+  ghost,
+  numberedOption,
+  oblong,
+  plane,
+  pts,
+  shape,
+  standing,
+  stroke,
+} from '@/content/maths/geometry';
 import {
   ANIMALS,
   CHILDREN,
@@ -21,7 +32,7 @@ import type { Bilingual, Figure, MathsPoint, Misconception, Recipe, StepSketch, 
 import type { PlaneItem, Tint } from '@/shared/figures';
 import type { SolidFigure } from '@/shared/figures/solids';
 import type { ExplainBack } from '@/shared/item';
-import { ALL_FLATS, BRIGHT_TINTS, flatAt, flatName, FLATS, mixesFlatShapes, namingFlat } from './flat-kinds';
+import { ALL_FLATS, flatAt, flatName, FLATS, mixesFlatShapes, namingFlat } from './flat-kinds';
 import type { Flat } from './flat-kinds';
 
 const tracesWrongFace: Misconception = {

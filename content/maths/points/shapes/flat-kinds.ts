@@ -58,8 +58,6 @@ export const ALL_FLATS: Flat[] = ['rectangle', 'square', 'triangle', 'circle', '
 
 export const STRAIGHT_FLATS = ALL_FLATS.filter((kind) => kind !== 'circle');
 
-export const BRIGHT_TINTS: Tint[] = ['blue', 'green', 'purple', 'red'];
-
 export const namingFlat = (kinds: Flat[], kind: Flat) => ({
   answer: oneOf(kinds.map(flatName), flatName(kind)),
   traps: kinds.map((other) => trap(mixesFlatShapes, flatName(other))),

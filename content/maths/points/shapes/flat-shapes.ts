@@ -1,4 +1,4 @@
-import { plane, stroke } from '@/content/maths/geometry';
+import { BRIGHT_TINTS, plane, stroke } from '@/content/maths/geometry';
 import {
   CHILDREN,
   choice,
@@ -14,7 +14,7 @@ import {
   whether,
 } from '@/content/maths/kit';
 import type { MathsPoint, Misconception, Recipe } from '@/content/maths/kit';
-import { ALL_FLATS, BRIGHT_TINTS, countingFlats, flatAt, FLATS, mixesFlatShapes, namingFlat } from './flat-kinds';
+import { ALL_FLATS, countingFlats, flatAt, FLATS, mixesFlatShapes, namingFlat } from './flat-kinds';
 import type { Flat } from './flat-kinds';
 
 const turningChangesShape: Misconception = {

@@ -145,7 +145,7 @@ const sortBySides = skill('sort-by-sides', ({ random, level }) => {
         pointer: t`和摆放的方向无关，只看有几条边相等。 | Only the number of equal sides matters, not the way it points.`,
       },
     ],
-    explanation: t`它的边${nth(MATCHES, rank)}，所以选“${nth(BY_SIDES, rank)}”。 | Look at the sides. ${nth(MATCHES, rank)}, so it is ${nth(BY_SIDES, rank).en.toLowerCase()}.`,
+    explanation: t`比一比它的边，${nth(MATCHES, rank)}，所以选“${nth(BY_SIDES, rank)}”。 | Look at the sides. ${nth(MATCHES, rank)}, so it is ${nth(BY_SIDES, rank).en.toLowerCase()}.`,
     explainBack: BY_EQUAL_SIDES,
   };
 });

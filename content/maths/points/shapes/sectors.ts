@@ -115,11 +115,11 @@ export const drawSector = drawToShow('draw-sector', ({ random }) => {
   return {
     subject: t`扇形（涂色部分） | a shaded sector`,
     figure: plane(radiusOf(3, 'r')),
-    right: shaded(t`尖端在黑点上 | Its tip is on the dot`, [[0, 0], ...arc]),
+    right: shaded(t`尖端在圆点上 | Its tip is on the dot`, [[0, 0], ...arc]),
     wrong: [
       trap(
         sectorOffCentre,
-        shaded(t`尖端在黑点旁边 | Its tip is past the dot`, [toward(from + opening / 2, -1.5), ...arc]),
+        shaded(t`尖端在圆点旁边 | Its tip is past the dot`, [toward(from + opening / 2, -1.5), ...arc]),
       ),
       shaded(t`没有尖端 | It has no tip`, arc),
     ],

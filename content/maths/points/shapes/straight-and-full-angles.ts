@@ -69,7 +69,7 @@ const nameTheTurn = skill('name-the-turn', ({ random, level }) => {
         pointer: t`五个名字是从小到大排的，它排在哪里？ | The five names run from smallest to biggest. Where does this come?`,
       },
     ],
-    explanation: t`射线转过的${turn}，形成的是${name}。 | The ray makes ${turn}, so the angle is ${name.en.toLowerCase()}.`,
+    explanation: t`射线转了${turn}，形成的是${name}。 | The ray makes ${turn}, so the angle is ${name.en.toLowerCase()}.`,
   };
 });
 

@@ -1,6 +1,7 @@
 import { explainFigure } from '@/content/maths/frames';
 import {
   along,
+  BRIGHT_TINTS,
   columnCells,
   disc,
   dot,
@@ -34,7 +35,6 @@ import {
 import type { MathsPoint, Misconception, StepSketch } from '@/content/maths/kit';
 import { gapsForPosts, stopsAfterOneStep } from '@/content/maths/misconceptions';
 import type { PlaneFigure } from '@/shared/figures/plane';
-import { BRIGHT_TINTS } from './flat-kinds';
 
 const anyNeatShapeTiles: Misconception = {
   id: 'any-neat-shape-tiles',

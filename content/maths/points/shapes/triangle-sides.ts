@@ -1,5 +1,5 @@
 import { explainFigure } from '@/content/maths/frames';
-import { plane, stroke, toward } from '@/content/maths/geometry';
+import { BRIGHT_TINTS, plane, stroke, toward } from '@/content/maths/geometry';
 import {
   amount,
   CHILDREN,
@@ -17,7 +17,6 @@ import {
 } from '@/content/maths/kit';
 import type { MathsPoint, Misconception } from '@/content/maths/kit';
 import { arcsCross, buriedBox, swapsArcCentres } from './constructing-triangles';
-import { BRIGHT_TINTS } from './flat-kinds';
 import { anyBarMakesRigid, braceTheGate, facingSide, truss } from './rigid-triangles';
 
 const equalSumMakesTriangle: Misconception = {

@@ -205,7 +205,7 @@ const samePhoto = story('same-photo', ({ random }) => {
         pointer: t`只比每个物体后排的高矮。 | Compare just the back row of each model.`,
       },
     ],
-    explanation: t`各列都是${listOf(columnsOf(front))}个高，从前面看就一样，前排怎么摆不影响。 | With columns of ${listOf(columnsOf(front))}, the front view is the same, however the front row is laid.`,
+    explanation: t`两个物体各列的高度都依次是${listOf(columnsOf(front))}，从前面看就一样，前排怎么摆不影响。 | With columns of ${listOf(columnsOf(front))}, the front view is the same, however the front row is laid.`,
   };
 });
 

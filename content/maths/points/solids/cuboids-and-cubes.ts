@@ -237,7 +237,7 @@ const faceOfNet = skill('face-of-net', (recipe) => {
 
 const flattenedCarton: Writer = (recipe) => {
   const [size, child] = [anyEdges(recipe), recipe.random.pick(CHILDREN)];
-  const [length, width, height] = size;
+  const [, width, height] = size;
   const reach = height + width * 2;
   return {
     prompt: t`${child}把纸盒拆开铺平（单位：厘米），量得从最上边到最下边是${reach}厘米。纸盒的高“?”是多少？ | ${child} flattens a carton, measured here in centimetres. From the very top to the very bottom is ${reach} cm. What is the height marked "?"`,

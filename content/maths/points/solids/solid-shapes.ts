@@ -1,4 +1,4 @@
-import { numberedOption } from '@/content/maths/geometry';
+import { BRIGHT_TINTS, numberedOption } from '@/content/maths/geometry';
 import {
   CHILDREN,
   choice,
@@ -19,12 +19,12 @@ import {
   whether,
 } from '@/content/maths/kit';
 import type { Bilingual, MathsPoint, Recipe, StepSketch } from '@/content/maths/kit';
-import { BLOCK_KINDS, BLOCK_TINTS, blockName, blockRow, mixesSolids, namingBlock } from './toy-blocks';
+import { BLOCK_KINDS, blockName, blockRow, mixesSolids, namingBlock } from './toy-blocks';
 import type { BlockKind } from './toy-blocks';
 
 const FEELS = {
-  cuboid: t`面都是平的，有大有小 | Flat faces, some big and some small`,
-  cube: t`面都是平的，全都一样 | Flat faces, all exactly alike`,
+  cuboid: t`每个面都平平的，有大有小 | Flat faces, some big and some small`,
+  cube: t`每个面都平平的，全都一样 | Flat faces, all exactly alike`,
   cylinder: t`两头平平的，身子圆圆的 | Two flat ends and a round body`,
   sphere: t`到处圆圆的，没有平的面 | Round all over, with no flat face`,
 };
@@ -59,7 +59,7 @@ const nameTheBlock = skill('name-the-block', (recipe) => {
   }[kind];
   return {
     prompt: t`这块积木是什么形状？选最合适的名字。 | What is the best name for this block?`,
-    figure: { kind: 'solid', solid: kind, size: [...size], tint: random.pick(BLOCK_TINTS) },
+    figure: { kind: 'solid', solid: kind, size: [...size], tint: random.pick(BRIGHT_TINTS) },
     ...namingBlock(kind),
     steps: [
       feelStep(t`它摸起来是什么样的？ | What would it feel like?`, kind),
@@ -83,7 +83,7 @@ const countBlocks = skill('count-blocks', (recipe) => {
     prompt: t`这里有几个${blockName(kind)}？ | How many ${drawn(kind)} are there?`,
     figure: {
       kind: 'queue',
-      items: row.map((thing) => ({ thing, tint: random.pick(BLOCK_TINTS) })),
+      items: row.map((thing) => ({ thing, tint: random.pick(BRIGHT_TINTS) })),
       perRow: row.length / 2,
     },
     answer: found,

@@ -17,7 +17,12 @@ export const spinTheFlag =
   (solid: 'cylinder' | 'cone'): Writer =>
   ({ random, level }) => {
     const child = random.pick(CHILDREN);
-    const [radius, height] = pairWhere(random, [3, level(5, 7, 9)], [4, 10], (a, b) => a !== b && a * 2 !== b);
+    const [radius, height] = pairWhere(
+      random,
+      [3, level(5, 7, 9)],
+      [4, 10],
+      (a, b) => a !== b && a < b * 1.5 && a * 2 !== b,
+    );
     const outline = solid === 'cone' ? pts`0,0 ${radius},0 0,${height}` : oblong(radius, height);
     const [name, tilt] = [say(drawn(solid).zh, solid), level(0, 0, -90)];
     return {

@@ -1,4 +1,4 @@
-import { along, disc, moved, oblong, plane, pts, scaled, shape, toward } from '@/content/maths/geometry';
+import { along, BRIGHT_TINTS, disc, moved, oblong, plane, pts, scaled, shape, toward } from '@/content/maths/geometry';
 import { capital, drawn, nth, oneOf, range, t, total, trap } from '@/content/maths/kit';
 import type { Misconception } from '@/content/maths/kit';
 import type { PlaneItem, Point, Tint } from '@/shared/figures';
@@ -16,8 +16,6 @@ export const mixesSolids: Misconception = {
 export const BLOCK_KINDS = ['cuboid', 'cube', 'cylinder', 'sphere'] as const;
 
 export type BlockKind = (typeof BLOCK_KINDS)[number];
-
-export const BLOCK_TINTS: Tint[] = ['blue', 'green', 'purple', 'red'];
 
 export const blockName = (kind: BlockKind) => say(drawn(kind).zh, drawn(kind).one);
 
@@ -66,7 +64,7 @@ export function blockAt(kind: BlockKind, [x, y]: Point, tint: Tint): PlaneItem[]
   return boxAt([x - length / 2 - DEPTH[0], y - DEPTH[1]], [length, 2, height], look);
 }
 
-const tintOf = (kind: BlockKind) => nth(BLOCK_TINTS, BLOCK_KINDS.indexOf(kind));
+const tintOf = (kind: BlockKind) => nth(BRIGHT_TINTS, BLOCK_KINDS.indexOf(kind));
 
 /** From the bottom up. */
 export const tower = (kinds: BlockKind[]) =>

@@ -87,7 +87,7 @@ const STANDS: { spot: Point; where: Bilingual; sees: Bilingual; view: PlaneFigur
   {
     spot: [2, 5.8],
     where: t`上 | Above`,
-    sees: t`只有屋顶 | Nothing but the roof`,
+    sees: t`屋顶 | The roof`,
     view: plane([0, 1.5].map((x) => shape(oblong(1.5, 4, [x, 0]), { tint: 'red' }))),
   },
 ];
@@ -110,7 +110,7 @@ const toyHouse = story('toy-house', ({ random, focus }) => {
   );
   const name = (animal: Drawn) => t`${animal} | The ${animal.one}`;
   const amongSights = choice(sees, ...STANDS.map((stand) => stand.sees));
-  const explanation = t`${watcher}正对着的是：${sees}。位置不同，拍到的就不同。 | This is what the ${watcher.one} faces. ${sees} is what it gets in its photo.`;
+  const explanation = t`位置不同，拍到的就不同。${watcher}正对着${sees}，拍到的就是它。 | Each place gives a different photo. ${sees} is what faces the ${watcher.one}.`;
   if (focus === 'who-sees')
     return {
       prompt: t`小动物们给小屋拍照。箭头指的这张是谁拍的？ | The animals take photos of a hut. Who took the photo after the arrow?`,
