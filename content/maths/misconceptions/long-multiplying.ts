@@ -4,7 +4,7 @@ import type { Misconception } from './misconception';
 import { onDigits, onWhole, withoutInnerZeros } from './rules';
 
 function unshifted(top: number, bottom: number) {
-  if (top < 10 || withoutEndZeros(bottom) < 10) return undefined;
+  if (top < 10 || withoutEndZeros(top) === 1 || withoutEndZeros(bottom) < 10) return undefined;
   const place = digitCount(bottom) - 1;
   const digit = digitAt(bottom, place);
   const worth = digit * 10 ** place;
