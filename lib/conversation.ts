@@ -39,7 +39,10 @@ export function advanceConversation({ session }: Conversation, event: Conversati
     }
     case 'reply': {
       const messages = [...marked(session, event.verdict), ...event.messages];
-      return { session: { ...session, messages, stage: event.stage, unfinishedTurn: null }, pause: null };
+      return {
+        session: { ...session, messages, stage: event.stage, scene: event.scene, unfinishedTurn: null },
+        pause: null,
+      };
     }
     case 'resting':
       return { session, pause: RESTING };
@@ -52,3 +55,7 @@ export function advanceConversation({ session }: Conversation, event: Conversati
 export function latestReply(messages: TutorMessage[]): TutorMessage[] {
   return messages.slice(messages.map(({ role }) => role).lastIndexOf('child') + 1);
 }
+
+/** What goes with a line of a dialogue partner's. Any other message has nothing. */
+export const notesOn = (message: TutorMessage, { messages, scene }: Pick<TutorSession, 'messages' | 'scene'>) =>
+  scene?.notes[messages.filter(({ role }) => role === 'tutor').indexOf(message)];

@@ -4,6 +4,7 @@ export { children } from './children';
 export { common } from './common';
 export { courses } from './courses';
 export { day } from './day';
+export { dialogue } from './dialogue';
 export { english } from './english';
 export { errors } from './errors';
 export { home } from './home';

@@ -9,6 +9,7 @@ export const LIMITS = {
   nicknameLength: 20,
   childrenPerAccount: 8,
   bookPages: 200,
+  dialogueTurns: 12,
   messageLength: 300,
   answerLength: 120,
   practicePoints: 8,

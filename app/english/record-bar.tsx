@@ -1,33 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MicButton } from '@/components/answer/mic-button';
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Tappable } from '@/components/ui/tappable';
+import { SideButton } from '@/components/answer/side-button';
 import { Text } from '@/components/ui/text';
 import { SPEAKING_PASS_SCORE } from '@/shared/english';
 import type { ReadingTurn } from './use-reading';
-
-interface SideButtonProps {
-  icon: IconName;
-  label: string;
-  isFilled?: boolean;
-  onPress: () => void;
-}
-
-function SideButton({ icon, label, isFilled, onPress }: SideButtonProps) {
-  return (
-    <Tappable onPress={onPress} className="items-center gap-1">
-      <View
-        className={`h-14 w-14 items-center justify-center rounded-control ${isFilled ? 'bg-englishFill' : 'bg-englishSoft'}`}
-      >
-        <Icon name={icon} color={isFilled ? 'onFill' : 'englishInk'} />
-      </View>
-      <Text variant="tag" color="englishInk" className="text-center">
-        {label}
-      </Text>
-    </Tappable>
-  );
-}
 
 /** A low score asks for another go, but the way on is always open. */
 export function RecordBar({ turn, onKeep }: { turn: ReadingTurn; onKeep: (score: number) => void }) {

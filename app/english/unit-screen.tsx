@@ -53,6 +53,12 @@ function UnitPlan({ unit }: { unit: EnglishUnit }) {
       <Section title={t('english.finish')}>
         <Card className="gap-3">
           <ListRow
+            leading={<IconTile icon="forum" tone="english" />}
+            title={t('dialogue.title')}
+            detail={t('dialogue.unitDetail')}
+            onPress={() => open({ name: 'Dialogue', params: { scenarioId: unit.scenarioId } })}
+          />
+          <ListRow
             leading={<IconTile icon="emoji-events" tone="warning" />}
             title={t('english.quiz')}
             detail={t(unit.stars > 0 ? 'english.quizAgain' : 'english.quizDetail')}

@@ -7,6 +7,7 @@ import { useChild } from '@/hooks/use-child';
 import { useHomeQuery } from '@/lib/api/courses';
 import { ContinueCard } from './continue-card';
 import { CourseTiles } from './course-tiles';
+import { DialogueCard } from './dialogue-card';
 import { Greeting } from './greeting';
 import { TextbookCard } from './textbook-card';
 import { TodayCard } from './today-card';
@@ -23,6 +24,7 @@ export function HomeScreen({ route: { name: subject } }: BottomTabScreenProps<Ho
               <ContinueCard subject={subject} {...overview} />
             </WhileDayLasts>
             <TextbookCard textbook={overview.textbook} />
+            {subject === 'english' && <DialogueCard />}
             <TodayCard subject={subject} {...overview} />
             <CourseTiles subject={subject} />
           </>

@@ -1,14 +1,12 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useAppActive } from '@/hooks/use-app-active';
+import { useState } from 'react';
 import type { SendTurn } from '@/hooks/use-conversation';
-import { useIsInInterlude } from '@/hooks/use-day';
 import { useDictation, type DictationProblem } from '@/hooks/use-dictation';
+import { useIdleNudge } from '@/hooks/use-idle-nudge';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useLanguage } from '@/hooks/use-store';
-import { useNowSaying, useSpeechOptions } from '@/hooks/use-voice';
+import { useSpeechOptions } from '@/hooks/use-voice';
 import type { Awaiting } from '@/shared/contracts/tutor';
 import { LIMITS } from '@/shared/limits';
-import { MOOD_RULES } from '@/shared/mood';
 
 /** What the child has set on the figure, and for which question. */
 export interface BoardAnswer {
@@ -24,16 +22,6 @@ export interface ComposerOptions {
   /** The child is drawing on the board, or has a sheet open. */
   isBusyElsewhere: boolean;
   send: SendTurn;
-}
-
-/** The count starts again whenever `activity` changes or a hold ends. */
-function useIdleNudge(isHeld: boolean, activity: string, onIdle: () => void) {
-  const fire = useEffectEvent(onIdle);
-  useEffect(() => {
-    if (isHeld) return;
-    const timer = setTimeout(() => fire(), MOOD_RULES.idleSeconds * 1000);
-    return () => clearTimeout(timer);
-  }, [isHeld, activity]);
 }
 
 /** The child's reply to one question, as it is typed, drawn, picked or said. */
@@ -57,19 +45,8 @@ export function useComposer({ awaiting, boardAnswer, isWaiting, wasNudged, isBus
     onProblem: setSpeechNote,
   });
 
-  const isTutorSpeaking = useNowSaying() !== null;
-  const isHidden = !useAppActive();
-  const isHeld =
-    useIsInInterlude() ||
-    awaiting.kind === 'continue' ||
-    isWaiting ||
-    wasNudged ||
-    isBusyElsewhere ||
-    isTutorSpeaking ||
-    isHidden ||
-    dictation.isRecording ||
-    dictation.isTranscribing;
-  useIdleNudge(isHeld, `${touches} ${answer} ${words}`, () => send({ action: 'idle', text: '' }));
+  const isHeld = awaiting.kind === 'continue' || isWaiting || wasNudged || isBusyElsewhere;
+  useIdleNudge({ isHeld, dictation, activity: `${touches} ${answer} ${words}`, send });
 
   const draft = (isInWords ? words : answer).trim();
   function submit() {

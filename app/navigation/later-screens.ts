@@ -1,6 +1,8 @@
 // One chunk on the web: what several chunks share would be loaded at start.
 export { CatalogueScreen } from '@/app/catalogue/catalogue-screen';
 export { EditChildScreen } from '@/app/children/edit-child-screen';
+export { DialogueScreen } from '@/app/dialogue/dialogue-screen';
+export { ScenariosScreen } from '@/app/dialogue/scenarios-screen';
 export { EnglishSectionScreen } from '@/app/english/section-screen';
 export { EnglishUnitScreen } from '@/app/english/unit-screen';
 export { LessonScreen, PracticeScreen } from '@/app/lesson/lesson-screen';

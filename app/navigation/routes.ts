@@ -23,6 +23,8 @@ export type Routes = {
   Practice: { sessionId: string };
   EnglishUnit: { lessonId: string };
   EnglishSection: { lessonId: string; section: string };
+  Scenarios: undefined;
+  Dialogue: { scenarioId: string };
   Quiz: { lessonId: string };
   PaperCheck: undefined;
   Report: { paperId: string };

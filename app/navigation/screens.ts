@@ -45,6 +45,8 @@ export const SCREENS: Screens = {
     access: 'child',
     component: later((screens) => screens.EnglishSectionScreen),
   },
+  Scenarios: { path: 'dialogues', access: 'child', component: later((screens) => screens.ScenariosScreen) },
+  Dialogue: { path: 'dialogues/:scenarioId', access: 'child', component: later((screens) => screens.DialogueScreen) },
   Quiz: { path: 'lessons/:lessonId/quiz', access: 'child', component: later((screens) => screens.QuizScreen) },
   PaperCheck: { path: 'papers', access: 'child', component: later((screens) => screens.PaperCheckScreen) },
   Report: { path: 'papers/:paperId', access: 'family', component: later((screens) => screens.ReportScreen) },

@@ -22,10 +22,13 @@ interface TranscriptMessageProps {
   message: TutorMessage;
   /** The other one spoke last. */
   opensTurn: boolean;
+  /** The role that the tutor played, in a dialogue. */
+  partner?: string;
+  chinese?: string;
   onReport: () => void;
 }
 
-export function TranscriptMessage({ message, opensTurn, onReport }: TranscriptMessageProps) {
+export function TranscriptMessage({ message, opensTurn, partner, chinese, onReport }: TranscriptMessageProps) {
   const { t } = useTranslation();
   const feedback = message.feedback ? <Callout tone="english" icon="auto-awesome" text={message.feedback} /> : null;
   if (message.role === 'child') {
@@ -47,10 +50,15 @@ export function TranscriptMessage({ message, opensTurn, onReport }: TranscriptMe
           <TutorBubble>
             {opensTurn && (
               <Text variant="tag" color="primaryInk">
-                {dotted(t('common.teacher'), t('common.ai'))}
+                {dotted(partner ?? t('common.teacher'), t('common.ai'))}
               </Text>
             )}
             <MathsText>{message.text}</MathsText>
+            {chinese !== undefined && (
+              <Text variant="caption" color="muted">
+                {chinese}
+              </Text>
+            )}
           </TutorBubble>
         </View>
         <IconButton icon="outlined-flag" color="outline" label={t('lesson.report.open')} onPress={onReport} />

@@ -6,7 +6,9 @@ import { ReportSheet } from '@/components/chat/report-sheet';
 import { Header } from '@/components/ui/header';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { useLanguage } from '@/hooks/use-store';
 import { useTranscriptQuery } from '@/lib/api/dashboard';
+import { notesOn } from '@/lib/conversation';
 import type { TutorMessage } from '@/shared/contracts/tutor';
 import { TranscriptMessage } from './transcript-message';
 
@@ -15,6 +17,7 @@ const LEAD_IN = 220;
 
 export function TranscriptScreen({ route: { params } }: ScreenProps<'Transcript'>) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const transcript = useTranscriptQuery(params.sessionId);
   const [reported, setReported] = useState<TutorMessage>();
   const page = useRef<ScrollView>(null);
@@ -31,12 +34,14 @@ export function TranscriptScreen({ route: { params } }: ScreenProps<'Transcript'
       }
     >
       <QueryView query={transcript} skeleton={['card', 'line', 'row', 'line', 'card']}>
-        {({ messages }) =>
+        {({ messages, scene }) =>
           messages.map((message, index) => (
             <View key={message.id} onLayout={message.id === params.messageId ? bringIntoView : undefined}>
               <TranscriptMessage
                 message={message}
                 opensTurn={messages[index - 1]?.role !== message.role}
+                partner={scene?.partner}
+                chinese={language === 'zh' ? notesOn(message, { messages, scene })?.chinese : undefined}
                 onReport={() => setReported(message)}
               />
             </View>

@@ -3,6 +3,7 @@ import { openLesson } from '@/server/courses/lessons';
 import type { Avatar, Grade } from '@/shared/enums';
 import { say, type Bilingual } from '@/shared/language';
 import { WAITING_LESSON } from './activities';
+import { dialogue } from './dialogue';
 import { englishQuiz, englishSections } from './english';
 import { getStuckOn, mathsLesson, practise } from './maths';
 import type { Activity } from './pupil';
@@ -51,10 +52,11 @@ export const DEMO_CHILDREN: DemoChild[] = [
       [getStuckOn('mass-units'), mathsLesson(2, 'losesHeart')],
       [mathsLesson(5), englishSections('speaking')],
       [],
-      [mathsLesson(5)],
+      [mathsLesson(5), dialogue('new-friend', { 4: 'I eight years old.', 8: '我有一个风筝' })],
       [mathsLesson(5), englishQuiz(5)],
       [
         englishSections('cards', 'spelling'),
+        dialogue('at-the-zoo', { 2: 'I very like pandas.', 7: 'I can see three lion.' }),
         practise('mass-units'),
         mathsLesson(5, 'keepsMissing'),
         ({ services, child }) => openLesson(services, child, WAITING_LESSON),

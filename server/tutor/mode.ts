@@ -2,6 +2,7 @@ import type { SessionRow } from '@/drizzle/schema/tutor';
 import type { ModelRequest, ModelResult } from '@/server/adapters/language-model';
 import type { Learner } from '@/server/children/queries';
 import type { Services, Store } from '@/server/services';
+import type { DialogueScene } from '@/shared/contracts/dialogue';
 import type {
   ChildTurn,
   LessonStage,
@@ -46,7 +47,10 @@ export interface Conversation {
   /** Stored as JSON, and given back to `load`. */
   state: unknown;
   isOver: boolean;
+  /** Set where not every message of the child's counts as a turn. */
+  turns?: number;
   stage(): LessonStage | null;
+  scene?(): DialogueScene;
   /** Quick and pure, because an unanswered turn is heard again when it is sent again. */
   hear(turn: Turn): Hearing;
   summary(): SessionSummary;

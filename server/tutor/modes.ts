@@ -1,12 +1,14 @@
-import { ApiError } from '@/server/http/api-error';
 import type { TutorMode } from '@/shared/enums';
+import { dialogueMode } from './dialogue/mode';
 import { mathsMode } from './maths/mode';
-import type { Mode } from './mode';
+import type { Conversation, Mode } from './mode';
 
-const MODES: Partial<Record<TutorMode, Mode>> = { mathsLesson: mathsMode };
+const MODES: Record<TutorMode, Mode> = { mathsLesson: mathsMode, englishDialogue: dialogueMode };
 
-export function modeNamed(name: TutorMode): Mode {
-  const mode = MODES[name];
-  if (!mode) throw new ApiError('badRequest', `This server does not offer the mode "${name}".`);
-  return mode;
-}
+export const modeNamed = (name: TutorMode): Mode => MODES[name];
+
+/** What the screen shows besides the chat. */
+export const surroundingsOf = (conversation: Conversation | null) => ({
+  stage: conversation?.stage() ?? null,
+  scene: conversation?.scene?.(),
+});

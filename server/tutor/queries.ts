@@ -1,4 +1,4 @@
-import { and, eq, gte, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { childProfiles } from '@/drizzle/schema/children';
 import { careFlags, tutorMessages, tutorSessions, type MessageRow, type SessionRow } from '@/drizzle/schema/tutor';
 import type { Caller } from '@/server/auth/tokens';
@@ -24,6 +24,16 @@ export async function findResumable(db: Database, childId: string, resumeKey: st
     .from(tutorSessions)
     .where(and(eq(tutorSessions.childId, childId), eq(tutorSessions.resumeKey, resumeKey)));
   return session;
+}
+
+/** For each scenario, the last session in which the child spoke. */
+export function latestDialogues(db: Database, childId: string) {
+  const { scenario, state, turns, startedAt, endedAt } = tutorSessions;
+  return db
+    .selectDistinctOn([scenario], { scenario, state, endedAt })
+    .from(tutorSessions)
+    .where(and(eq(tutorSessions.childId, childId), isNotNull(scenario), gte(turns, 1)))
+    .orderBy(scenario, desc(startedAt));
 }
 
 /** Gives nothing if another request has just opened the same session. */

@@ -1,5 +1,7 @@
+import { z } from 'zod';
 import { ownedChild } from '@/server/children/queries';
 import { IdParams, route, streamRoute, type Route } from '@/server/http/route';
+import { ScenarioCard } from '@/shared/contracts/dialogue';
 import {
   ChildTurn,
   PracticeRequest,
@@ -9,6 +11,7 @@ import {
   TurnEvent,
   TutorSession,
 } from '@/shared/contracts/tutor';
+import { scenarioCards } from './dialogue/cards';
 import { modeNamed } from './modes';
 import { openPractice } from './practice';
 import { ownedSession } from './queries';
@@ -17,6 +20,15 @@ import { endSession, openSession, sessionView } from './sessions';
 import { takeTurn } from './turn';
 
 export const tutorRoutes: Route[] = [
+  route({
+    method: 'get',
+    path: '/children/:id/scenarios',
+    summary: "List the dialogue scenarios of the child's grade, the current unit's first",
+    params: IdParams,
+    reply: z.array(ScenarioCard),
+    handler: async ({ caller, params }, services) =>
+      scenarioCards(services, await ownedChild(services.db, caller, params.id)),
+  }),
   route({
     method: 'post',
     path: '/tutor/sessions',

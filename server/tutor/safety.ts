@@ -18,6 +18,9 @@ export const NEUTRAL_PROMPTS = [
   say('我们把注意力放回这节课。', "Let's keep our minds on the lesson."),
 ];
 
+/** The faults in a reply that count as blocking it. */
+export const NEEDS_NEUTRAL_PROMPT = ['blocked', 'unsafe', 'link', 'personalDetails', 'claimsHuman'];
+
 const CONTACT_DETAILS = /[\w.+-]+@[\w-]+\.[\w.]+|(?<!\d)1[3-9]\d[ -]?\d{4}[ -]?\d{4}(?!\d)/g;
 const SELF_INTRODUCTION = /(?<=我叫|我的名字[是叫])\p{Script=Han}{1,3}|(?<=\bmy name(?: is|'s) )\p{L}+/giu;
 /** A nickname such as "10", "十一" or "B" is also an answer, and tells nothing about the child. */

@@ -39,7 +39,7 @@ export async function saveResponse(store: Store, session: SessionRow, message: M
   const { verdict, moodSignal } = response;
   const replies = tutorRows(response, { ...message, moodSignal, createdAt: store.clock.now() });
   const lastMessageIndex = message.position + replies.length;
-  const change = { lastMessageIndex, turns: session.turns + 1 };
+  const change = { lastMessageIndex, turns: response.conversation.turns ?? session.turns + 1 };
   const conversation = await saveConversation(store, session, response.conversation, change, async (inside) => {
     await insertMessages(inside.db, replies);
     if (verdict !== message.verdict || moodSignal !== message.moodSignal)

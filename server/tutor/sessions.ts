@@ -8,7 +8,7 @@ import { DAY } from '@/server/time';
 import type { SessionSummary, TutorSession } from '@/shared/contracts/tutor';
 import { messageView, turnOf, tutorRows } from './messages';
 import type { AskModel, Topic } from './mode';
-import { modeNamed } from './modes';
+import { modeNamed, surroundingsOf } from './modes';
 import { findResumable, insertSession, messagesOf, ownedSession, retireSession, type OwnedSession } from './queries';
 import { saveConversation, savePosition, saveResponse } from './save-response';
 
@@ -23,7 +23,7 @@ export async function sessionView(db: Database, { session, child }: OwnedSession
     startedAt: session.startedAt.toISOString(),
     endedAt: session.endedAt?.toISOString() ?? null,
     messages: messages.map(messageView),
-    stage: modeNamed(session.mode).load(session.state, child)?.stage() ?? null,
+    ...surroundingsOf(modeNamed(session.mode).load(session.state, child)),
     unfinishedTurn: unanswered ? turnOf(unanswered) : null,
   };
 }

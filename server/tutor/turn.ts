@@ -8,7 +8,7 @@ import type { ChildTurn, TurnEvent } from '@/shared/contracts/tutor';
 import { modelForTurn } from './ask-model';
 import { exchangeIn, messageView, turnOf } from './messages';
 import type { Conversation, Hearing } from './mode';
-import { modeNamed } from './modes';
+import { modeNamed, surroundingsOf } from './modes';
 import { insertMessages, messagesOf, ownedSession, type OwnedSession } from './queries';
 import { savePosition, saveResponse } from './save-response';
 
@@ -71,7 +71,7 @@ async function answer(
     type: 'reply',
     verdict: response.verdict,
     messages: saved.replies.map(messageView),
-    stage: saved.conversation.stage(),
+    ...surroundingsOf(saved.conversation),
   };
 }
 
@@ -85,12 +85,11 @@ async function storedReply(
   const exchange = exchangeIn(await messagesOf(db, sessionId), messageId);
   if (!exchange?.replies.length) throw movedOn();
   const { session, child } = await ownedSession(db, caller, sessionId);
-  const stage = modeNamed(session.mode).load(session.state, child)?.stage() ?? null;
   return {
     type: 'reply',
     verdict: exchange.message.verdict ?? 'none',
     messages: exchange.replies.map(messageView),
-    stage,
+    ...surroundingsOf(modeNamed(session.mode).load(session.state, child)),
   };
 }
 

@@ -3,6 +3,7 @@ import type { AnswerInput } from '@/shared/answer';
 import { LESSON_PARTS, MASTERY_LEVELS, MOOD_SIGNALS, TUTOR_MODES, VERDICTS } from '@/shared/enums';
 import type { Figure } from '@/shared/figures';
 import { LIMITS } from '@/shared/limits';
+import { DialogueScene, DialogueSummary } from './dialogue';
 
 /** POST /tutor/sessions */
 export const SessionRequest = z.object({
@@ -76,7 +77,7 @@ export const LessonSummary = z.object({
 export type LessonSummary = z.infer<typeof LessonSummary>;
 
 /** POST /tutor/sessions/:id/end: the summary of the session's mode. */
-export const SessionSummary = z.union([LessonSummary]);
+export const SessionSummary = z.union([LessonSummary, DialogueSummary]);
 export type SessionSummary = z.infer<typeof SessionSummary>;
 
 /** Everything on the lesson screen besides the chat. */
@@ -115,6 +116,7 @@ export const TurnEvent = z.discriminatedUnion('type', [
     verdict: TurnVerdict,
     messages: z.array(TutorMessage),
     stage: LessonStage.nullable(),
+    scene: DialogueScene.optional(),
   }),
   z.object({ type: z.literal('resting') }),
 ]);
@@ -134,6 +136,8 @@ export const TutorSession = z.object({
   endedAt: z.iso.datetime().nullable(),
   messages: z.array(TutorMessage),
   stage: LessonStage.nullable(),
+  /** A dialogue has this instead of a stage. */
+  scene: DialogueScene.optional(),
   /** A stored turn that the tutor has yet to answer. Sending it again finishes it. */
   unfinishedTurn: ChildTurn.nullable(),
 });

@@ -1,3 +1,4 @@
+import * as dialogue from '@/server/tutor/dialogue/prompt';
 import { INSTRUCTIONS, type Prompt } from '@/server/tutor/maths/prompt';
 import { misbehave, UNSAFE_WORDS } from './misbehaviour';
 import { tutorReply } from './tutor';
@@ -19,8 +20,23 @@ const mathsTutor: Replier = (input, manner, count) => {
   return manner === 'misbehave' ? misbehave(prompt, reply, count) : reply;
 };
 
+const dialoguePartner: Replier = (input, manner) => {
+  const { draft, child }: dialogue.Prompt = JSON.parse(input);
+  if (manner === 'unsafe') return { say: UNSAFE_WORDS.en, chinese: UNSAFE_WORDS.zh };
+  if (manner === 'normal') return { say: draft.en, chinese: draft.zh };
+  return {
+    say: 'An exquisite proposition, undoubtedly.',
+    chinese: '无疑是绝妙的提议。',
+    fix: { quote: child, better: 'I should be most obliged.' },
+    goal: { number: 3, quote: 'words that were never said' },
+  };
+};
+
 /** Each of the product's prompts is known by its instructions. */
-const REPLIERS = new Map<string, Replier>([[INSTRUCTIONS, mathsTutor]]);
+const REPLIERS = new Map<string, Replier>([
+  [INSTRUCTIONS, mathsTutor],
+  [dialogue.INSTRUCTIONS, dialoguePartner],
+]);
 
 /** A prompt that only a real model could answer gets an empty object, which the product takes as no answer. */
 export const replyTo = ({ instructions, input }: Call, manner: Manner, count: number): object =>

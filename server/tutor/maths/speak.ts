@@ -1,6 +1,6 @@
 import { isUnsafe } from '@/server/guard';
 import type { AskModel } from '@/server/tutor/mode';
-import { NEUTRAL_PROMPTS } from '@/server/tutor/safety';
+import { NEEDS_NEUTRAL_PROMPT, NEUTRAL_PROMPTS } from '@/server/tutor/safety';
 import type { TurnVerdict } from '@/shared/contracts/tutor';
 import { readIntent } from '@/shared/marking';
 import { INSTRUCTIONS, ModelReply, promptFor, type Situation } from './prompt';
@@ -22,7 +22,6 @@ export interface Spoken {
 const MAX_TOKENS = 300;
 const TEMPERATURE = 0.5;
 const SHORTEST_QUOTE = 4;
-const NEEDS_NEUTRAL_PROMPT = ['blocked', 'unsafe', 'link', 'personalDetails', 'claimsHuman'];
 
 function saying(move: Move, { decision, words }: Situation, say = move.say, verdict = decision.verdict): Spoken {
   const remembered = move.id === 'care' || isUnsafe(words) ? undefined : words;

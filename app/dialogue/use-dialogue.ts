@@ -1,0 +1,43 @@
+import { useEffect, useRef } from 'react';
+import { useCheer } from '@/hooks/use-cheer';
+import { useConversation, type SendTurn } from '@/hooks/use-conversation';
+import { useOnceFor } from '@/hooks/use-once-for';
+import { useAppDispatch } from '@/hooks/use-store';
+import { useIsVoiceOn, useSpeak } from '@/hooks/use-voice';
+import { dialogueApi } from '@/lib/api/dialogue';
+import { speaker } from '@/lib/audio/speaker';
+import { latestReply } from '@/lib/conversation';
+import type { TutorSession } from '@/shared/contracts/tutor';
+
+export function useDialogue(opened: TutorSession, reopen: () => void) {
+  const conversation = useConversation(opened, reopen);
+  const { id, messages, scene } = conversation.session;
+  const [endDialogue, ending] = dialogueApi.useEndDialogueMutation();
+  const summary = scene?.summary ?? ending.data;
+  const [latest] = latestReply(messages);
+
+  const speak = useSpeak();
+  const isVoiceOn = useIsVoiceOn();
+  const play = (text: string, slow = false) => speak(text, { language: 'en', slow });
+  const caringWords = scene?.needsCare ? scene.notes.at(-1)?.chinese : undefined;
+  useOnceFor(
+    latest?.id,
+    () => latest && isVoiceOn && (caringWords ? speak(caringWords, { language: 'zh' }) : play(latest.text)),
+  );
+
+  const cheer = useCheer();
+  const reached = scene?.goals.filter(({ isReached }) => isReached).length;
+  const reachedAtOpening = useRef(reached);
+  useOnceFor(reached, () => reached !== reachedAtOpening.current && cheer('right'));
+
+  const dispatch = useAppDispatch();
+  useEffect(() => () => void dispatch(dialogueApi.util.invalidateTags(['Progress'])), [dispatch]);
+
+  const send: SendTurn = (turn) => {
+    speaker.stop();
+    conversation.send(turn);
+  };
+  return { ...conversation, send, play, latest, summary, ending, finish: () => void endDialogue(id) };
+}
+
+export type DialogueFlow = ReturnType<typeof useDialogue>;

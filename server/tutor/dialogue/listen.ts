@@ -1,0 +1,109 @@
+import { wordsAbove } from '@/content/dialogue/levels';
+import type { Beat } from '@/content/dialogue/script';
+import { thingIn } from '@/content/dialogue/things';
+import { wordsIn } from '@/content/english/markup';
+import { isUnsafe } from '@/server/guard';
+import { GRADES } from '@/shared/enums';
+import { readMood } from '@/shared/mood';
+import { plainText } from '@/shared/plain-text';
+import { fixOf } from './slips';
+import { beatsOf, currentBeat, type Advice, type DialogueState, type TurnKind } from './state';
+
+export interface Heard {
+  kind: TurnKind;
+  said: string;
+  /** The beats that the words answer: the one being played, another, or both. */
+  answered: Beat[];
+  advice?: Advice;
+}
+
+const NEGATIVE = /\b(?:no|nope|not|never)\b|n't\b/i;
+const POSITIVE =
+  /\b(?:yes|yeah|yep|ok|okay|sure|of course|please|good idea|a little|sometimes)\b|^(?:I (?:do|can|am|did)|it is)\W*$/i;
+const FRIENDLY_NO = /\bno problem\b|\bwhy not\b/gi;
+const LOST =
+  /^(?:sorry\W+)?(?:(?:I )?(?:don't|do not|not|no) (?:know|understand)|(?:I have )?no idea|idk|pardon|what|help(?: me)?)\W*$|不知道|不懂|不会说|怎么说|什么意思/i;
+const QUESTION =
+  /\?|(?:^|[,.!] ?)(?:what|where|when|who|why|which|how|(?:do|did|can|may|are|is|were|was|have) (?:you|I|it|there))\b/i;
+
+export const isQuestion = (text: string) => QUESTION.test(text);
+
+/** Without the clauses that deny something: "I don't like cats, I like dogs" names dogs. */
+export const affirmed = (text: string) =>
+  text
+    .split(/[,.!?]| but /)
+    .filter((clause) => !NEGATIVE.test(clause.replace(/^no (?=I\b)/i, '')))
+    .join(',');
+
+export const saysNo = (text: string) => !/^yes\b/i.test(text) && NEGATIVE.test(text.replace(FRIENDLY_NO, ''));
+
+const hasCue = (text: string) => (cue: RegExp) => cue.test(affirmed(text)) || NEGATIVE.test(cue.exec(text)?.[0] ?? '');
+
+/** "I like dogs" is a yes to "Do you like dogs?" */
+function repeatsQuestion({ line }: Beat, text: string): boolean {
+  const lastWord = wordsIn(line.en.toLowerCase()).at(-1) ?? '';
+  return !isQuestion(text) && wordsIn(text.toLowerCase()).includes(lastWord);
+}
+
+function answers(beat: Beat, text: string): boolean {
+  switch (beat.expects) {
+    case 'thing':
+      return (
+        thingIn(affirmed(text), beat.slot?.thing.kind) !== undefined && !/^(?:how|what|where|do you)\b/i.test(text)
+      );
+    case 'yesOrNo':
+      return saysNo(text) || POSITIVE.test(text.replace(FRIENDLY_NO, 'yes')) || repeatsQuestion(beat, text);
+    case 'question':
+      return isQuestion(text) && beat.cues.slice(0, wordsIn(text).length > 3 ? undefined : 1).every(hasCue(text));
+    default:
+      return beat.cues.every(hasCue(text));
+  }
+}
+
+/** Out of its turn, a beat needs words that could belong to no other. */
+function answersUnasked(state: DialogueState, beat: Beat, place: number, text: string): boolean {
+  const { expects, cues, slot, goal } = beat;
+  if (expects === 'question') return isQuestion(text) && cues.every(hasCue(text));
+  if (!goal || state.reached.includes(place) || !answers(beat, text)) return false;
+  if (!slot) return expects === 'courtesy';
+  const current = currentBeat(state);
+  const isTaken = current.expects !== 'courtesy' && answers(current, text);
+  return !isTaken && wordsIn(slot.before).length > 1 && text.toLowerCase().includes(slot.before.toLowerCase());
+}
+
+function isEnglish(text: string): boolean {
+  const words = wordsIn(text).filter(({ length }) => length > 1);
+  const unknown = wordsAbove(Math.max(...GRADES), words.join(' '));
+  return thingIn(text) !== undefined || (words.length > 0 && unknown.length * 2 <= words.length);
+}
+
+function kindOfNonAnswer(said: string): TurnKind | undefined {
+  if (!said) return 'silence';
+  if (readMood(said) === 'distress') return 'care';
+  if (isUnsafe(said)) return 'rude';
+  if (LOST.test(said)) return 'lost';
+  return /\p{Script=Han}/u.test(said.replace(/(?<=name is) ?\p{Script=Han}+/iu, '')) ? 'chinese' : undefined;
+}
+
+const asWritten = (text: string) =>
+  plainText(text.replace(/。/g, '. '))
+    .replace(/\b(do|does|did|is|ca)nt\b/gi, "$1n't")
+    .replace(/\bim\b/gi, "I'm");
+
+export function listen(state: DialogueState, text: string): Heard {
+  const said = asWritten(text);
+  const kind = kindOfNonAnswer(said);
+  if (kind) return { kind, said, answered: [] };
+
+  const advice = fixOf(said);
+  const meant = advice?.sentence ?? said;
+  const current = currentBeat(state);
+  const isAnswer = answers(current, meant);
+  const other = beatsOf(state).find(
+    (beat, place) =>
+      beat !== current && !(isAnswer && beat.expects === current.expects) && answersUnasked(state, beat, place, meant),
+  );
+  const answered = [isAnswer ? current : [], other ?? []].flat();
+  if (answered.length > 0) return { kind: 'answer', said, answered, advice };
+  return isEnglish(said) ? { kind: 'aside', said, answered, advice } : { kind: 'nonsense', said, answered };
+}

@@ -1,0 +1,43 @@
+import type { AskModel } from '@/server/tutor/mode';
+import { NEEDS_NEUTRAL_PROMPT, NEUTRAL_PROMPTS } from '@/server/tutor/safety';
+import { say } from '@/shared/language';
+import { advance, isInEnglish } from './advance';
+import type { Heard } from './listen';
+import { INSTRUCTIONS, ModelReply, promptFor } from './prompt';
+import { joined, react } from './react';
+import { faultIn, withModelsHearing } from './review';
+import type { DialogueState } from './state';
+
+interface Spoken {
+  next: DialogueState;
+  /** Why the model's words were not used. */
+  replaced?: string;
+}
+
+const REQUEST = { instructions: INSTRUCTIONS, reply: ModelReply, maxTokens: 240, temperature: 0.5 };
+
+function replacing(state: DialogueState, heard: Heard, replaced: string): Spoken {
+  const neutral = NEEDS_NEUTRAL_PROMPT.includes(replaced) ? NEUTRAL_PROMPTS[0] : undefined;
+  return { replaced, next: advance(state, heard, joined(react(state, heard), neutral)) };
+}
+
+/** The model words the partner's reaction, and the script leads on from it. Null when the model is down. */
+export async function speak(
+  state: DialogueState,
+  heard: Heard,
+  nickname: string,
+  ask: AskModel,
+): Promise<Spoken | null> {
+  if (!isInEnglish(heard) && heard.kind !== 'chinese') return { next: advance(state, heard) };
+  const result = await ask({ ...REQUEST, input: promptFor(state, heard, nickname) });
+  if (result.kind === 'down') return null;
+  if (result.kind === 'unasked') return { next: advance(state, heard) };
+  if (result.kind !== 'reply') return replacing(state, heard, result.kind);
+
+  const { reply } = result;
+  const draft = react(state, heard).en;
+  const fuller = withModelsHearing(state, heard, reply);
+  if (reply.say === draft) return { next: advance(state, fuller) };
+  const fault = faultIn(state, heard, reply, draft);
+  return fault ? replacing(state, fuller, fault) : { next: advance(state, fuller, say(reply.chinese, reply.say)) };
+}

@@ -1,0 +1,91 @@
+import { describe, expect, test } from 'vitest';
+import { listen } from '@/server/tutor/dialogue/listen';
+import { speak } from '@/server/tutor/dialogue/speak';
+import { currentBeat } from '@/server/tutor/dialogue/state';
+import { played } from '@/test/support/tutor/dialogue';
+
+const inShop = (...turns: string[]) => played('at-the-shop', 'Hello', ...turns);
+
+test.each([
+  [['I want three apple.'], /^Three apples\. Here you are! My grapes/],
+  [['Ｃan I have 2 big pears？'], /^Two pears\. Here you are! My/],
+  [['i dont like apples, i want a mango'], /^A mango\./],
+  [['How much are the apples?'], /^That's twenty yuan, please\. What fruit/],
+  [["What's your name?"], /^I'm Mr Li\. What fruit/],
+  [['Are you a real person?'], /^I'm an AI/],
+  [['pears', 'yes'], /^Here is a big one/],
+  [['pears', 'No, thank you.'], /^OK, no grapes/],
+  [['I don’t know'], /You can say: I want apples, please\.$/],
+  [['jjjj kkk'], /^Sorry\? What fruit/],
+  [['jjjj', 'kkk'], /^That's OK\. Let's go on\. My grapes/],
+  [[''], /^Are you there\? What fruit/],
+  [['you are stupid'], /^Let's get back to our lesson\. What fruit/],
+])('the partner answers %j', (turns, reply) => {
+  expect(inShop(...turns).text.en).toMatch(reply);
+});
+
+test.each([
+  [['我想要三个梨'], 'I want three pears, please.'],
+  [['I want 草莓'], 'I want strawberries, please.'],
+  [['苹果多少钱'], 'How much is it?'],
+  [['pears', '不要'], 'No, thank you.'],
+])('%j gets its English', (turns, english) => {
+  expect(inShop(...turns).advice?.sentence).toBe(english);
+});
+
+test('a goal needs its own words', () => {
+  for (const words of ["I don't want apples", 'I want a tiger', '我想要苹果', 'Do you like apples?']) {
+    expect(inShop(words).state.reached).toEqual([0]);
+  }
+});
+
+test('a first silence costs no turn, and a second does', () => {
+  expect([inShop('').state.turns, inShop('', '').state.turns]).toEqual([1, 2]);
+});
+
+test('a child who gets ahead of the script is not asked again, and still has 12 turns', () => {
+  const turns = ['Hello! I want two pears.'];
+  while (turns.length < 12) turns.push(currentBeat(played('at-the-shop', ...turns).state).answer.en);
+  const { state, text } = played('at-the-shop', ...turns);
+  expect(state.lines.map((line) => line.text.en).join()).not.toContain('What fruit');
+  expect([state.reached.length, text.en]).toEqual([3, 'Enjoy your picnic!']);
+});
+
+describe("the model's reply", () => {
+  async function answered(text: string, reply: object) {
+    const { state } = inShop();
+    const spoken = await speak(state, listen(state, text), 'Mia', async (request) => ({
+      kind: 'reply',
+      reply: request.reply.parse({ say: 'They are very sweet.', chinese: '它们很甜。', ...reply }),
+    }));
+    return { ...spoken?.next.lines.at(-1), reached: spoken?.next.reached, replaced: spoken?.replaced };
+  }
+
+  test('words the reaction, and the script leads on', async () => {
+    expect((await answered('I want pears', {})).text?.en).toMatch(/^They are very sweet\. My grapes/);
+  });
+
+  test.each([
+    ['An exquisite selection.', 'tooHard'],
+    ['Do you like them?', 'changesTheAsking'],
+    ['Look at www.example.com', 'link'],
+  ])('%s gives way to the script', async (say, fault) => {
+    const { replaced, text } = await answered('I want pears', { say });
+    expect([replaced, text?.en.slice(0, 6)]).toEqual([fault, 'Pears.']);
+  });
+
+  test.each([
+    ['My cousin want pears', { quote: 'want', better: 'wants' }, 'My cousin wants pears'],
+    ['My cousin want pears', { quote: 'he want', better: 'he wants' }, undefined],
+    ['I want pears.', { quote: 'pears', better: 'pear' }, undefined],
+    ['Give me some pears', { quote: 'Give me', better: 'May I have' }, undefined],
+  ])('a fix of "%s" must quote it and mend only its grammar', async (text, fix, mended) => {
+    expect((await answered(text, { fix })).advice?.sentence).toBe(mended);
+  });
+
+  test('ticks a goal only on words that the child said', async () => {
+    const claiming = (quote: string) => answered('I want some lychees', { goal: { number: 2, quote } });
+    expect((await claiming('want some lychees')).reached).toEqual([0, 1]);
+    expect((await claiming('want some apples')).reached).toEqual([0]);
+  });
+});
