@@ -55,7 +55,6 @@ function MissedQuestion({ question }: { question: ReportQuestion }) {
 }
 
 function Cause({ group, cause }: { group: ErrorGroup; cause: ErrorCause }) {
-  const { t } = useTranslation();
   const { report } = useReport();
   const questions = questionsOf(report, cause);
   const text = causeText(report, group, cause);

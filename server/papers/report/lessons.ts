@@ -6,9 +6,9 @@ import { lessonsOf } from '@/server/courses/course-state';
 import type { Target } from '@/server/tutor/maths/rules/state';
 import type { DiagnosedQuestion, PointLevel } from '@/shared/diagnosis';
 import { TERMS } from '@/shared/enums';
-import { groupedBy, known } from './tallies';
+import { groupedBy, HABIT_COUNT, known } from './tallies';
 
-/** With eight problems at most, each point still gets two. */
+/** More would not all get their turn in eight problems. */
 const MOST_TARGETS = 4;
 
 /** A point with the misconception and the case that the paper's misses on it showed most. */
@@ -19,7 +19,8 @@ export function targetOn(knowledgePointId: string, questions: DiagnosedQuestion[
     known(question.misconceptionId),
   );
   const [[focus] = []] = groupedBy(telling, (question) => known(question.focus));
-  return { knowledgePointId, misconceptionId, focuses: focus ? [focus] : undefined };
+  const isHabit = misconceptionId !== undefined && telling.length >= HABIT_COUNT;
+  return { knowledgePointId, misconceptionId, isHabit, focuses: focus ? [focus] : undefined };
 }
 
 /** The points on which something was missed, weakest first. */

@@ -1,7 +1,7 @@
 import type { DiagnosedQuestion, Diagnosis, PointLevel } from '@/shared/diagnosis';
 import { masteryLevel, weakestFirst, type Tally } from '@/shared/mastery';
 
-const HABIT_COUNT = 2;
+export const HABIT_COUNT = 2;
 
 /** A blank counts against the child, as it does at school. An unsure answer counts neither way. */
 export const tallyOf = (questions: DiagnosedQuestion[]): Tally => ({

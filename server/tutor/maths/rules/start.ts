@@ -121,9 +121,11 @@ export function startLesson(pupil: Pupil, outline: LessonOutline): Transition {
 /** Five to eight fresh problems. The points take turns in the order given, each starting easy. */
 export function practiceSet({ seed, metBefore }: Pick<Pupil, 'seed' | 'metBefore'>, targets: Target[]): Problem[] {
   const { least, most, perPoint } = PRACTICE_SIZE;
-  const size = Math.min(most, Math.max(least, targets.length * perPoint));
+  // A habit gets two turns in each round, or the other points would leave it too few problems to change its level.
+  const round = targets.flatMap((target) => (target.isHabit && targets.length > 1 ? [target, target] : target));
+  const size = round.length > targets.length ? most : Math.min(most, Math.max(least, targets.length * perPoint));
   const random = seededRandom(seed);
-  const inTurn = Array.from({ length: size }, () => targets).flat();
+  const inTurn = Array.from({ length: size }, () => round).flat();
   return drawProblems(
     inTurn.slice(0, size).map(({ knowledgePointId, misconceptionId, focuses }, index) => ({
       point: mathsPoint(knowledgePointId),
@@ -132,7 +134,7 @@ export function practiceSet({ seed, metBefore }: Pick<Pupil, 'seed' | 'metBefore
         focus: focuses?.at(-1),
         random,
         asks: 'routine',
-        difficulty: index < targets.length ? 1 : 2,
+        difficulty: index < round.length ? 1 : 2,
         seen: metBefore,
       },
     })),

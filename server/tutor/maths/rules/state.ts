@@ -35,6 +35,8 @@ export interface Target {
   /** Easiest first. */
   focuses?: string[];
   misconceptionId?: string;
+  /** The misconception has shown more than once. */
+  isHabit?: boolean;
 }
 
 /** A lesson draws each problem when it is needed. A practice has its set from the start. */
