@@ -16,8 +16,8 @@ function inFull(whole: number): string {
   return rest === 0 ? head : `${head}${rest < size / 10 ? '零' : ''}${inFull(rest)}`;
 }
 
-/** 2015 is 两千零一十五. */
-export const chineseNumeral = (whole: number) =>
-  inFull(whole)
-    .replace(/^一十/, '十')
-    .replace(/^二(?=[万亿])|二(?=千)/g, '两');
+/** As a pupil writes it after 读作: 2015 is 二千零一十五. */
+export const writtenChineseNumeral = (whole: number) => inFull(whole).replace(/^一十/, '十');
+
+/** As it is said: 2015 is 两千零一十五. */
+export const chineseNumeral = (whole: number) => writtenChineseNumeral(whole).replace(/^二(?=[万亿])|二(?=千)/g, '两');

@@ -1,3 +1,3 @@
-export { chineseNumeral } from './chinese-numerals';
+export { chineseNumeral, writtenChineseNumeral } from './chinese-numerals';
 export { englishNumeral, englishOrdinal } from './english-numerals';
 export { spokenMaths } from './spoken-maths';

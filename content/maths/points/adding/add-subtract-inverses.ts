@@ -33,7 +33,7 @@ const railway = story('railway', ({ random, level }) => {
     ? t`一列火车行驶了${gone}千米，离终点还有${left}千米。全程是多少千米？
       | A train has gone ${gone} km and has ${left} km still to go. How long is the whole journey?`
     : t`一条铁路长${gone + left}千米，火车离终点还有${left}千米。它已经行驶了多少千米？
-      | A line is ${gone + left} km long, and a train has ${left} km still to go. How far has it gone?`;
+      | A railway line is ${gone + left} km long, and a train has ${left} km still to go. How far has it gone?`;
   return { ...hiddenNumber([gone + left, '-', gone], hidesFirst, 'km'), prompt };
 });
 

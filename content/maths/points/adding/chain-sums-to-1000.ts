@@ -96,10 +96,11 @@ const gainOver =
     const last = recipe.random.int(2, 3);
     const [before, after] = [nth(readings, last - stretches), nth(readings, last)];
     const when = listOf(range(stretches).map((at) => stretch(last - stretches + 1 + at)));
+    const [zhInAll, enInAll] = stretches > 1 ? ['一共', ' altogether'] : ['', ''];
     const question =
       unit === 'cm'
-        ? t`${when}共长高了多少厘米？ | How many centimetres did it grow in ${when}?`
-        : t`${when}共行驶了多少千米？ | How many kilometres did they drive on ${when}?`;
+        ? t`${when}${zhInAll}长高了多少厘米？ | How many centimetres did it grow in ${when}${enInAll}?`
+        : t`${when}${zhInAll}行驶了多少千米？ | How many kilometres did they drive on ${when}${enInAll}?`;
     return {
       prompt: sentences(scene, question),
       figure,
@@ -141,12 +142,14 @@ const gainOver =
   };
 
 const biggestGain = newType('realLifeData', 'biggest-gain', (recipe) => {
-  const { scene, readings, stretch, figure } = logOf(recipe);
+  const { scene, unit, readings, stretch, figure } = logOf(recipe);
   const sums = range(3).map((at): Sum => [nth(readings, at + 1), '-', nth(readings, at)]);
   const gains = sums.map(resultOf);
   const [best, ask] = [
     stretch(gains.indexOf(Math.max(...gains)) + 1),
-    t`哪一段增加得最多？ | Which stretch added the most?`,
+    unit === 'cm'
+      ? t`哪一年长得最多？ | In which year did it grow most?`
+      : t`哪一天行驶得最多？ | On which day did they drive furthest?`,
   ];
   return {
     prompt: sentences(scene, ask),

@@ -1,10 +1,9 @@
 import { severalMethods } from '@/content/maths/frames';
-import { amount, count, drawn, keyIdea, PERSON, sentences, t, total, trap, twoOf } from '@/content/maths/kit';
+import { amount, count, keyIdea, PERSON, sentences, t, total, trap, twoOf } from '@/content/maths/kit';
 import type { Bilingual, Counted, Figure, Random, Recipe, Working, Writer } from '@/content/maths/kit';
 import { calculate, onBoard, type PlusOrMinus } from '@/content/maths/methods';
 import { grabsRoundPair, stopsAfterOneStep } from '@/content/maths/misconceptions';
 import type { ExplainBack } from '@/shared/item';
-import { pictureOf } from './small-facts';
 import { equation, finalStep, resultOf, SIGNS, workingStep, type Sum } from './sums';
 
 export type Chain = [...Sum, next: PlusOrMinus, c: number];
@@ -82,7 +81,7 @@ export const passengers =
       ),
       figure:
         most <= 10
-          ? pictureOf([a, first, b], drawn('circle'))
+          ? { kind: 'things', groups: [{ thing: 'child', count: a, label: t`车上原有 | At the start` }] }
           : {
               kind: 'table',
               rows: [

@@ -2,6 +2,7 @@ import { capital, CHILDREN, count, noun, oneOf, sentences, t, trap, twoOf } from
 import type { Bilingual, StepSketch, Writer } from '@/content/maths/kit';
 import { moreAndFewer, type PlusOrMinus } from '@/content/maths/methods';
 import { choosesWrongOperation, stopsAfterOneStep } from '@/content/maths/misconceptions';
+import type { Tint } from '@/shared/figures';
 import { inTurn } from './chains';
 import { resultOf, type DrawSum, type Sum } from './sums';
 
@@ -26,12 +27,26 @@ export function comparing(sum: Sum, known: Bilingual, other: Bilingual) {
   return { figure, because, pointer, whoHasMore };
 }
 
+export const knownBar = (label: Bilingual, size: number, tint: Tint) => ({
+  label,
+  segments: [{ size, label: `${size}`, tint }],
+});
+
+/** Only the gap is numbered. The amount is a step on the way, so it gets no question mark. */
+export const comparedBar = (label: Bilingual, sum: Sum, tint: Tint, [a, operator, b] = sum) => ({
+  label,
+  segments: [
+    { size: Math.min(a, resultOf(sum)), tint },
+    { size: b, label: `${b}`, tint, dashed: operator === '-' },
+  ],
+});
+
 export const bothTogether =
   (draw: DrawSum): Writer =>
   (recipe) => {
     const [sum, [known, other]] = [draw(recipe), twoOf(recipe.random, CHILDREN)];
     const [a, operator, b] = sum;
-    const { figure, whoHasMore } = comparing(sum, known, other);
+    const { whoHasMore } = comparing(sum, known, other);
     const question = t`两人一共有多少张？ | How many do they have together?`;
     const working = inTurn([...sum, '+', a], [t`${other}有多少张？ | How many does ${other} have?`, question], STICKER);
     return {
@@ -41,7 +56,7 @@ export const bothTogether =
           | ${known} has ${count(a, STICKER)}, and ${other} has ${b} ${moreOrLess(operator)} than ${known}.`,
         question,
       ),
-      figure,
+      figure: { kind: 'barModel', bars: [knownBar(known, a, 'blue'), comparedBar(other, sum, 'green')], total: '?' },
       traps: [
         trap(stopsAfterOneStep, resultOf(sum)),
         operator === '-' &&

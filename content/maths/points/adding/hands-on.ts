@@ -18,8 +18,8 @@ export const hopping = (draw: DrawSum) =>
     const [first, way] = [Math.abs(rest - a), operator === '+' ? t`往右 | to the right` : t`往左 | to the left`];
     const line = (...stops: number[]): Figure => ({
       kind: 'numberLine',
-      from: Math.max(0, Math.floor((low - 1) / 5) * 5),
-      to: Math.ceil((high + 1) / 5) * 5,
+      from: high <= 10 ? 0 : Math.floor(low / 5) * 5,
+      to: Math.ceil(high / 5) * 5,
       step: 1,
       points: [{ at: a, thing: 'rabbit' }],
       jumps: stops.map((to, at) => ({ from: stops[at - 1] ?? a, to })),

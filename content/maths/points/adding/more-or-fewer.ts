@@ -19,7 +19,7 @@ import {
 } from '@/content/maths/kit';
 import type { Bilingual, MathsPoint, Noun, Recipe, Sketch, Working } from '@/content/maths/kit';
 import { plusOrMinus } from '@/content/maths/methods';
-import { followsKeyWord } from '@/content/maths/misconceptions';
+import { choosesWrongOperation, followsKeyWord } from '@/content/maths/misconceptions';
 import { bothTogether, comparing, moreOrLess, STICKER } from './comparisons';
 import { regroupings } from './number-stories';
 import { choosingStep, equation, finalStep, mistaken, opposite, resultOf, SIGNS, written, type Sum } from './sums';
@@ -33,20 +33,21 @@ function sum({ random, focus, level }: Recipe): Sum {
   );
 }
 
-function otherAmount(asked: Sum, known: Bilingual, other: Bilingual, counted: Noun): Working {
+function otherAmount(asked: Sum, known: Bilingual, other: Bilingual, counted: Noun, wordMisleads = false): Working {
+  const slip = wordMisleads ? followsKeyWord : choosesWrongOperation;
   const { figure, because, pointer, whoHasMore } = comparing(asked, known, other);
   return {
     figure,
     answer: amount(resultOf(asked), counted),
     routes: [written(asked)],
-    traps: [trap(followsKeyWord, resultOf(mistaken(asked)))],
+    traps: [trap(slip, resultOf(mistaken(asked)))],
     steps: [
       whoHasMore,
       choosingStep(
         asked,
         t`要求的数，比${asked[0]}大还是小？ | Is the number we want above or below ${asked[0]}?`,
         pointer,
-        followsKeyWord,
+        slip,
       ),
       finalStep(asked),
     ],
@@ -68,11 +69,12 @@ function stickers(recipe: Recipe): Sketch {
   const [asked, [known, other]] = [sum(recipe), twoOf(recipe.random, CHILDREN)];
   const [a, operator, b] = asked;
   // Told from the known child's side, the story's word points the wrong way.
-  const [subject, object, word] = recipe.level(false, false, true)
+  const wordMisleads = recipe.level(false, false, true);
+  const [subject, object, word] = wordMisleads
     ? [known, other, moreOrLess(opposite(operator))]
     : [other, known, moreOrLess(operator)];
   return {
-    ...otherAmount(asked, known, other, STICKER),
+    ...otherAmount(asked, known, other, STICKER, wordMisleads),
     prompt: t`${known}有${count(a, STICKER)}。${subject}比${object}${word}${b}张。${other}有多少张？
       | ${known} has ${count(a, STICKER)}. ${subject} has ${b} ${word} than ${object}. How many does ${other} have?`,
   };
@@ -84,8 +86,8 @@ const couldItBe = quantitySense('could-it-be', (recipe) => {
   const [skips, little] = [random.int(42, 58), random.int(2, 4)];
   const near: Sum = [skips, operator, little];
   return {
-    scene: t`${known}跳绳跳了${skips}下，${other}比${known}${moreOrLess(operator)}一点儿。${other}可能跳了多少下？
-      | ${known} does ${skips} skips, and ${other} does slightly ${moreOrLess(operator)}. How many might that be?`,
+    scene: t`${known}跳绳跳了${skips}下，${other}比${known}${moreOrLess(operator)}一点儿。猜猜${other}跳了多少下。
+      | ${known} does ${skips} skips, and ${other} does slightly ${moreOrLess(operator)}. Guess ${other}'s number.`,
     figure: { kind: 'numberLine', from: 0, to: 100, step: 10, points: [{ at: skips, label: `${skips}` }] },
     right: resultOf(near),
     wrong: [trap(followsKeyWord, resultOf(mistaken(near))), plusOrMinus(skips, operator, 35)],

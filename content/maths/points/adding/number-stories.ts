@@ -29,10 +29,10 @@ const SETTINGS: Record<PlusOrMinus, Setting[]> = {
     },
     {
       counted: BOTTLE,
-      parts: [t`三月 | March`, t`四月 | April`],
+      parts: [t`男生 | Boys`, t`女生 | Girls`],
       tell: (a, b) =>
-        t`同学们三月回收了${a}个空瓶，四月回收了${b}个。一共回收了多少个？
-          | Pupils recycle ${a} bottles in March and ${b} in April. How many is that in all?`,
+        t`男生回收了${a}个空瓶，女生回收了${b}个。一共回收了多少个？
+          | The boys recycle ${a} bottles and the girls recycle ${b}. How many is that in all?`,
     },
     {
       counted: SKIP,

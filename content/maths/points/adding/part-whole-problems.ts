@@ -75,10 +75,13 @@ function inTheBasket(recipe: Recipe): Sketch {
   const question =
     recipe.focus === 'part'
       ? t`篮子里有${howMany(food)}？ | ${howMany(food)} are in the basket?`
-      : t`篮子里外一共有${howMany(food)}？ | ${howMany(food)} are there, in and out of the basket?`;
+      : t`一共有${howMany(food)}？ | ${howMany(food)} are there in all?`;
   return {
-    ...solving(asked, food, [t`外面 | Out`, t`里面 | In`]),
-    prompt: sentences(t`看图。 | Look at the picture.`, question),
+    ...solving(asked, food, [t`外面 | Outside`, t`里面 | Inside`]),
+    prompt: sentences(
+      t`${food}有的在篮子里，有的在外面。 | Some ${food} are in a basket, and some are outside.`,
+      question,
+    ),
   };
 }
 

@@ -33,7 +33,7 @@ function checking({ random }: Recipe, asked: Sum) {
   const [back, isRight] = [undone(asked, claimed), claimed === resultOf(asked)];
   const working: Working = {
     figure: onBoard(`${written(asked)} ○ ${claimed}`),
-    answer: whether(isRight, t`算对了 | It is correct`, t`算错了 | It is a mistake`),
+    answer: whether(isRight, t`算对了 | It is correct`, t`算错了 | It is wrong`),
     steps: [
       {
         ...choosingStep(
@@ -64,7 +64,7 @@ const checkIt = skill('check-it', (recipe) => {
   const { claimed, working } = checking(recipe, asked);
   return {
     ...working,
-    prompt: t`有人算${written(asked)}，写的答案为“${claimed}”。验算一下，对吗？
+    prompt: t`有人算${written(asked)}，写下了“${claimed}”。验算一下，对吗？
       | Someone works out ${written(asked)} and writes “${claimed}”. Check it. Is it right?`,
   };
 });

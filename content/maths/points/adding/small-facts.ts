@@ -65,12 +65,12 @@ const sumForPicture = (draw: DrawSum) =>
     const [sum, food] = [draw(recipe), recipe.random.pick(FOODS)];
     const [a, operator, b] = sum;
     const adds = operator === '+';
-    const [prompt, left] = [t`哪个算式说的是这幅图？ | Which number sentence tells this picture?`, a - b];
+    const [prompt, left] = [t`哪个算式说的是这幅图？ | Which number sentence matches the picture?`, a - b];
     return {
       prompt: sentences(
         adds
           ? t`两堆${food}合在一起。 | The piles of ${food} are put together.`
-          : t`划掉的${food}被吃掉了。 | The crossed-out ${food} have been eaten.`,
+          : t`划掉的${food}被吃掉了。 | The crossed-out ${b === 1 ? `${food.one} has` : `${food.en} have`} been eaten.`,
         prompt,
       ),
       figure: pictureOf(sum, food),
@@ -117,6 +117,8 @@ export const comingAndGoing = (draw: DrawSum, method?: Method) =>
     const [a, operator, b] = sum;
     const [adds, working] = [operator === '+', method?.(...sum)];
     const question = adds ? t`现在一共有几只？ | How many are there now?` : t`还剩几只？ | How many are left?`;
+    const leave = animal.thing === 'bird' ? t`飞走了 | ${b} {flies/fly} away` : t`走了 | ${b} {goes/go} away`;
+    const change = adds ? t`又来了 | ${b} more {comes/come}` : leave;
     const choosing = choosingStep(
       sum,
       t`${animal}变多了，还是变少了？ | Are there more ${animal} now, or fewer?`,
@@ -124,8 +126,8 @@ export const comingAndGoing = (draw: DrawSum, method?: Method) =>
     );
     return {
       prompt: sentences(
-        t`草地上有${count(a, animal)}，${adds ? '又来了' : '走了'}${b}只。
-          | There {is/are} ${count(a, animal)} on the grass. Then ${b} ${adds ? 'more {comes/come}' : '{goes/go} away'}.`,
+        t`草地上有${count(a, animal)}，${change}${b}只。
+          | There {is/are} ${count(a, animal)} on the grass. Then ${change}.`,
         question,
       ),
       figure: pictureOf(sum, animal),

@@ -3,8 +3,8 @@ import { allFor, drawn, faq, noun, sentences, skill, story, t, trap, type MathsP
 import type { PlusOrMinus } from '@/content/maths/methods';
 import { stopsAfterOneStep } from '@/content/maths/misconceptions';
 import { CHAIN_EXPLAINING, chainWithin, halves, inTurn, twoPartsGone, type Chain, type DrawChain } from './chains';
-import { bothTogether, comparing, moreOrLess } from './comparisons';
-import { equation, SIGNS, written, type DrawSum } from './sums';
+import { bothTogether, comparedBar, knownBar, moreOrLess } from './comparisons';
+import { equation, resultOf, SIGNS, written, type DrawSum } from './sums';
 
 const chain: DrawChain = ({ random, level }) =>
   chainWithin(random, [random.pick(SIGNS), '-'], [level(12, 25, 45), level(35, 80, 180)], level(99, 250, 500));
@@ -63,7 +63,14 @@ const thirdAmount = skill('third-amount', (recipe) => {
         | There are ${a} red flowers, ${b} ${moreOrLess(operator)} yellow than red, and ${c} ${moreOrLess(next)} blue than yellow.`,
       question,
     ),
-    figure: comparing(first, t`红花 | Red`, t`黄花 | Yellow`).figure,
+    figure: {
+      kind: 'barModel',
+      bars: [
+        knownBar(t`红花 | Red`, a, 'red'),
+        comparedBar(t`黄花 | Yellow`, first, 'yellow'),
+        comparedBar(t`蓝花 | Blue`, [resultOf(first), next, c], 'blue'),
+      ],
+    },
   };
 });
 

@@ -48,14 +48,14 @@ const wording = (isMore: boolean, isFar: boolean) =>
 function gaps({ random }: Recipe) {
   const [isMore, isFar] = [random.chance(), random.chance()];
   const [base, way] = isMore ? [random.int(15, 38), 1] : [random.int(68, 88), -1];
-  const [near, far] = [base + way * random.int(3, 5), base + way * random.int(48, 58)];
-  const line = (...marks: number[]): Figure => ({
+  const [near, far] = [base + way * random.int(4, 6), base + way * random.int(48, 58)];
+  const line = (second?: number, label = `${second}`): Figure => ({
     kind: 'numberLine',
     from: 0,
     to: 100,
     step: 10,
     labels: [0, 50, 100],
-    points: marks.map((at, index) => ({ at, label: index ? undefined : `${at}` })),
+    points: [{ at: base, label: `${base}` }, ...(second ? [{ at: second, label }] : [])],
   });
   return {
     isMore,
@@ -64,16 +64,16 @@ function gaps({ random }: Recipe) {
     line,
     right: isFar ? far : near,
     other: isFar ? near : far,
-    opposite: base - way * random.int(3, 5),
+    opposite: base - way * random.int(4, 6),
   };
 }
 
 const sayTheGap = skill('say-the-gap', (recipe) => {
   const { isMore, isFar, base, right, line } = gaps(recipe);
-  const prompt = t`${right}比${base}怎么样？ | How does ${right} compare with ${base}?`;
+  const prompt = t`和${base}比，${right}怎么样？ | How does ${right} compare with ${base}?`;
   return {
     prompt,
-    figure: line(base, right),
+    figure: line(right),
     answer: oneOf(
       [wording(true, true), wording(true, false), wording(false, false), wording(false, true)],
       wording(isMore, isFar),
@@ -109,7 +109,7 @@ const ringToss = story('ring-toss', (recipe) => {
       t`套圈比赛，${first}得${base}分，${second}比${first}${wording(isMore, isFar)}。 | At ring toss, ${first} scores ${base}. ${second} scores ${wording(isMore, isFar)}.`,
       ask,
     ),
-    figure: line(base),
+    figure: line(),
     answer: oneOf(options, right),
     traps: [trap(anyGapIsLarge, other), trap(stepsWrongWay, opposite)],
     steps: [
@@ -127,7 +127,7 @@ const ringToss = story('ring-toss', (recipe) => {
         pointer: lit(t`在数线上找找剩下的两个数。 | Find the other numbers on the line.`, 'point:0'),
       },
     ],
-    solvedFigure: line(base, right),
+    solvedFigure: line(right),
     explanation: t`${right}比${base}${wording(isMore, isFar)}，${other}比${base}${wording(isMore, !isFar)}。 | ${right} is ${wording(isMore, isFar)} than ${base}, while ${other} is ${wording(isMore, !isFar)}.`,
     explainBack: NEAR_OR_FAR,
   };
@@ -136,14 +136,14 @@ const ringToss = story('ring-toss', (recipe) => {
 const whereIsIt = quantitySense('where-is-it', (recipe) => {
   const { isMore, isFar, base, right, other, opposite, line } = gaps(recipe);
   return {
-    scene: t`给数线上的另一个点配上数。 | Give the other point on the line a number.`,
-    figure: line(base, right),
+    scene: t`估一估问号表示的数。 | Estimate the number at the question mark.`,
+    figure: line(right, '?'),
     right,
     wrong: [trap(anyGapIsLarge, other), trap(stepsWrongWay, opposite)],
-    writes: t`另一个点是${right} | The other point is ${right}`,
+    writes: t`问号表示${right} | The question mark is at ${right}`,
     steps: [
       {
-        ask: t`它比${base}怎么样？ | How does it compare with ${base}?`,
+        ask: t`和${base}比，它怎么样？ | How does it compare with ${base}?`,
         answer: choice(wording(isMore, isFar), trap(anyGapIsLarge, wording(isMore, !isFar)), wording(!isMore, isFar)),
         nudge: t`越往右，数越大。 | Numbers grow towards the right.`,
         pointer: lit(t`它在${base}的哪一边？离得远吗？ | Which side of ${base} is it on? Is it far?`, 'point:1'),

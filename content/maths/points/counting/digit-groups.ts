@@ -15,7 +15,6 @@ import type { Bilingual, Recipe, Sketch, StepSketch, Working } from '@/content/m
 import type { Piece } from '@/content/maths/kit/text';
 import { digitCount, placesOf } from '@/content/maths/written/digits';
 import type { ExplainBack } from '@/shared/item';
-import { chineseNumeral } from '@/shared/speech';
 import { miscountsZeros, readsEveryZero, swapsPlaces } from './misconceptions';
 import { lookalikes, nameChoice } from './number-names';
 import { placeChart } from './pictures';
@@ -57,7 +56,7 @@ function topGroupStep(whole: number, pointer: StepSketch['pointer']): StepSketch
 }
 
 export function readingLarge(whole: number): Working {
-  const zeros = chineseNumeral(whole).split('零').length - 1;
+  const zeros = inWords(whole).zh.split('零').length - 1;
   return {
     answer: nameChoice(whole),
     steps: [
@@ -79,7 +78,7 @@ export function readingLarge(whole: number): Working {
         pointer: t`把每种读法写成数，和原数对一对。 | Write each option in digits, and compare.`,
       },
     ],
-    explanation: t`先分级：${grouped(whole)}。每级末尾的0不读，其他连续的0只读一个，读作${inWords(whole)}。 | Grouped in fours it is ${grouped(whole)}, read “${chineseNumeral(whole)}”. In English it is ${inWords(whole)}.`,
+    explanation: t`先分级：${grouped(whole)}。每级末尾的0不读，其他连续的0只读一个，读作${inWords(whole)}。 | Grouped in fours it is ${grouped(whole)}, read “${inWords(whole).zh}”. In English it is ${inWords(whole)}.`,
   };
 }
 
@@ -95,7 +94,7 @@ function writingLarge(whole: number): Working {
     steps: [
       topGroupStep(
         whole,
-        t`找到“${countingUnit(topGroupPlace(whole))}”字，看它前面的部分。 | In Chinese it is “${chineseNumeral(whole)}”. Look before the “${countingUnit(topGroupPlace(whole)).zh}”.`,
+        t`找到“${countingUnit(topGroupPlace(whole))}”字，看它前面的部分。 | In Chinese it is “${inWords(whole).zh}”. Look before the “${countingUnit(topGroupPlace(whole)).zh}”.`,
       ),
       {
         ask: t`${top}的后面还要写几位？ | How many more digits must follow the ${top}?`,

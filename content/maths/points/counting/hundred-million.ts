@@ -85,13 +85,13 @@ function experiment({ random, focus }: Recipe) {
       pointer: t`每一份是${count(size, small)}。 | Each lot is ${count(size, small)}.`,
     },
   ];
-  const table = (all: number): Figure => ({
+  const table = (all: number, asked = small): Figure => ({
     kind: 'table',
     headings: 'top',
     rows: [
-      [t`数量 | Number`, unitWord(small)],
-      [sample, size],
-      [all, '?'],
+      [t`数量 | Number`, t`大约 | About`, t`单位 | Unit`],
+      [sample, size, unitWord(small)],
+      [all, '?', unitWord(asked)],
     ],
   });
   return {
@@ -127,7 +127,7 @@ function wholeWay(recipe: Recipe) {
   const result = inSmall / rate;
   const many = t`1亿${item.measure}${item} | a hundred million ${item}`;
   const working = {
-    figure: table(HUNDRED_MILLION),
+    figure: table(HUNDRED_MILLION, large),
     steps: [
       ...scaleTo(HUNDRED_MILLION),
       {
@@ -184,7 +184,8 @@ const LANDMARKS: { unit: Unit; size: number; name: Bilingual }[] = [
 const besideALandmark = newType('realLifeData', 'beside-a-landmark', (recipe) => {
   const { working, fact, many, large, result } = wholeWay(recipe);
   const { size, name } = recipe.random.pick(LANDMARKS.filter(({ unit }) => unit === large));
-  const ask = t`${many}能超过它吗？ | Would ${many} beat that?`;
+  const together = recipe.focus === 'paper' ? t`摞起来 | stack up to` : t`合起来 | come to`;
+  const ask = t`${many}${together}，能超过它吗？ | Would ${many} ${together} more than that?`;
   return {
     ...working,
     prompt: sentences(fact, t`${name}约是${count(size, large)}。 | ${name} is about ${count(size, large)}.`, ask),

@@ -1,4 +1,4 @@
-import { explainMethod, findError } from '@/content/maths/frames';
+import { explainFigure, findError } from '@/content/maths/frames';
 import {
   allFor,
   amount,
@@ -60,7 +60,7 @@ function readThermometer({ random, level }: Recipe): Sketch {
   };
 }
 
-const CITIES = [t`北京 | Beijing`, t`沈阳 | Shenyang`, t`兰州 | Lanzhou`, t`太原 | Taiyuan`, t`银川 | Yinchuan`];
+const CITIES = [t`北京 | Beijing`, t`大连 | Dalian`, t`兰州 | Lanzhou`, t`太原 | Taiyuan`, t`银川 | Yinchuan`];
 
 const coldestCity = story('coldest-city', ({ random, level }) => {
   const [cities, depths] = [random.sample(CITIES, 3), random.sample(runOf(1, 1, level(9, 14, 16)), 3)];
@@ -175,7 +175,7 @@ const robotWalk = story('robot-walk', ({ random, level }) => {
   };
 });
 
-const whySmaller = explainMethod('why-smaller', ({ random }) => {
+const whySmaller = explainFigure('why-smaller', ({ random }) => {
   const [near, far] = pairWhere(random, [1, 4], [2, 5], (a, b) => a < b);
   return {
     scene: t`${far}比${near}大，−${far}却比−${near}小。 | ${far} is more than ${near}, yet −${far} is less than −${near}.`,

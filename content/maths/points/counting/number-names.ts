@@ -19,7 +19,7 @@ import {
 import type { Recipe, Sketch } from '@/content/maths/kit';
 import { faceValue } from '@/content/maths/misconceptions';
 import { digitCount, placesOf } from '@/content/maths/written/digits';
-import { englishOrdinal } from '@/shared/speech';
+import { chineseNumeral, englishOrdinal } from '@/shared/speech';
 import { bundleAsOne, miscountsZeros, swapsPlaces } from './misconceptions';
 import { beadsOf, placeChart } from './pictures';
 import { composed, highestPlaceStep, inWords, madeOf } from './place-value';
@@ -105,12 +105,9 @@ export const twinDigits = (length: number, most = 9) =>
     const [digit, place] = [random.int(1, most), random.int(0, length - 1)];
     const whole = Number(`${digit}`.repeat(length));
     const names = placesOf(whole).reverse().map(placeName);
-    const which =
-      length === 2
-        ? t`${place ? '左' : '右'}边那个${digit} | the ${digit} on the ${place ? 'left' : 'right'}`
-        : t`左起第${length - place}个${digit} | the ${englishOrdinal(length - place)} ${digit} from the left`;
+    const which = t`第${chineseNumeral(length - place)}个“${digit}” | the ${englishOrdinal(length - place)} ${digit}`;
     return {
-      scene: t`看看${whole}这个数。 | Look at the number ${whole}.`,
+      scene: t`从左往右看${whole}。 | Look at ${whole} from left to right.`,
       figure: beadsOf(whole),
       subject: which,
       right: inPlace(digit, place),

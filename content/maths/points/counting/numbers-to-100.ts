@@ -1,4 +1,4 @@
-import { explainMethod } from '@/content/maths/frames';
+import { explainFigure } from '@/content/maths/frames';
 import { allFor, CHILDREN, faq, lit, onlyFor, t, trap } from '@/content/maths/kit';
 import type { MathsPoint, Recipe } from '@/content/maths/kit';
 import { faceValue } from '@/content/maths/misconceptions';
@@ -14,7 +14,7 @@ const countInSteps = missingCard((recipe) => {
   return runThrough(recipe, recipe.random.int(4, size === 10 ? 7 : 8) * 10, size);
 });
 
-const lastBead = explainMethod('last-bead', ({ random }) => {
+const lastBead = explainFigure('last-bead', ({ random }) => {
   const child = random.pick(CHILDREN);
   return {
     scene: t`${child}只用1颗珠子，就拨出了100。 | ${child} shows 100 with just 1 bead.`,

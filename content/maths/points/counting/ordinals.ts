@@ -1,5 +1,4 @@
 import {
-  ANIMALS,
   choice,
   drawn,
   faq,
@@ -17,16 +16,21 @@ import {
   trap,
 } from '@/content/maths/kit';
 import type { Bilingual, Figure, MathsPoint, Option, Recipe, StepSketch } from '@/content/maths/kit';
+import type { Thing } from '@/shared/figures';
 import { say } from '@/shared/language';
 import { tapNumber } from './first-numbers';
 import { countsFromWrongEnd, placeForAmount } from './misconceptions';
 import { pile } from './pictures';
 import { BACK, FRONT, placeInLine } from './queues';
 
+const SEEN_FACE_ON: Thing[] = ['cat', 'dog', 'panda', 'monkey', 'butterfly', 'teddy'];
+/** In a queue that leads to the right, these would have their backs to the front. */
+const LOOKING_LEFT: Thing[] = ['rabbit', 'chick', 'duck'];
+
 function queue({ random, focus, level }: Recipe) {
   const length = focus === 'to-5' ? random.int(4, 5) : random.int(6, level(7, 8, 9));
-  const animals = random.sample([...ANIMALS, drawn('butterfly')], length);
-  const facesLeft = focus === 'to-5' ? random.chance(level(1, 1, 0.5)) : random.chance();
+  const facesLeft = length > SEEN_FACE_ON.length || random.chance(focus === 'to-5' ? level(1, 1, 0.5) : 0);
+  const animals = random.sample(facesLeft ? [...SEEN_FACE_ON, ...LOOKING_LEFT] : SEEN_FACE_ON, length).map(drawn);
   const place = random.int(2, length - 1);
   const shown = facesLeft ? animals : [...animals].reverse();
   const figure: Figure = {
@@ -79,9 +83,9 @@ const slideQueue = story('slide-queue', (recipe) => {
   const [others, where] = looksAhead
     ? [range(place - 1), t`前面 | in front of`]
     : [range(length).slice(place), t`后面 | behind`];
-  const ask = t`${animal}的${where}有几只动物？ | How many animals are ${where} the ${animal.one}?`;
+  const ask = t`${animal}的${where}有几个小伙伴？ | How many friends are ${where} the ${animal.one}?`;
   return {
-    prompt: sentences(t`排队玩滑梯。 | They queue for the slide.`, ask),
+    prompt: sentences(t`排队玩滑梯。 | Friends queue for the slide.`, ask),
     figure,
     answer: tapNumber(recipe.random, others.length, length),
     traps: [trap(placeForAmount, others.length + 1), trap(countsFromWrongEnd, length - 1 - others.length)],
@@ -90,12 +94,12 @@ const slideQueue = story('slide-queue', (recipe) => {
       {
         ask,
         lights: [part(place - 1)],
-        writes: t`${where}有${others.length}只 | ${others.length} ${where} it`,
+        writes: t`${where}有${others.length}个 | ${others.length} ${where} it`,
         nudge: t`${animal}自己要数吗？ | Do we count the ${animal.one} itself?`,
         pointer: lit(t`只数亮起来的。 | Count only those that are lit.`, ...others.map(part)),
       },
     ],
-    explanation: t`${animal}排第${place}。不数它自己，${where}有${others.length}只。 | The ${animal.one} is ${placeInLine(place)}, with ${others.length} ${where} it.`,
+    explanation: t`${animal}排第${place}。不数它自己，${where}有${others.length}个。 | The ${animal.one} is ${placeInLine(place)}, with ${others.length} ${where} it.`,
   };
 });
 

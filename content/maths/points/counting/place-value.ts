@@ -18,6 +18,7 @@ import {
   noun,
   nth,
   placeName,
+  PLATE,
   range,
   sentences,
   skill,
@@ -31,7 +32,7 @@ import { countsStartNumber, dropsHoldingZero, stopsAfterOneStep, writesAsSpoken 
 import { digitCount, placesOf } from '@/content/maths/written/digits';
 import type { ExplainBack } from '@/shared/item';
 import { say } from '@/shared/language';
-import { chineseNumeral, englishNumeral } from '@/shared/speech';
+import { englishNumeral, writtenChineseNumeral } from '@/shared/speech';
 import { bundleAsOne, stallsAtRoundNumber, swapsPlaces } from './misconceptions';
 import { COUNTING_ALONG, runOf } from './number-order';
 import { beadsOf, blocksOf, placeChart } from './pictures';
@@ -48,7 +49,7 @@ export const filledPlaces = (whole: number) =>
 export const madeOf = (whole: number) =>
   listOf(filledPlaces(whole).map((place) => inPlace(digitAt(whole, place), place)));
 
-export const inWords = (whole: number) => say(chineseNumeral(whole), englishNumeral(whole));
+export const inWords = (whole: number) => say(writtenChineseNumeral(whole), englishNumeral(whole));
 
 /** A number of so many digits, of which `zeros` are 0. */
 export function withZeros(random: Random, length: number, zeros: number): number {
@@ -57,7 +58,7 @@ export function withZeros(random: Random, length: number, zeros: number): number
 }
 
 const placeTraps = (whole: number) => [
-  trap(bundleAsOne, total(digitsOf(whole))),
+  whole < 1000 && trap(bundleAsOne, total(digitsOf(whole))),
   filledPlaces(whole).length > 1 && trap(dropsHoldingZero, `${whole}`.replaceAll('0', '')),
   whole % 10 > 0 && trap(swapsPlaces, digitsOf(whole).join('')),
   whole < 10_000 &&
@@ -149,26 +150,25 @@ export const readBeads = (draw: Draw) =>
     };
   });
 
-const PACKS = [BAG, BOX, CRATE];
-
 export const stockTaking = (draw: Draw) =>
   story('stock-taking', (recipe) => {
     const [whole, child] = [draw(recipe), recipe.random.pick(CHILDREN)];
     const item = recipe.random.pick<Noun | Drawn>(
       whole < 100 ? FOODS : [noun('颗', '珠子', 'bead'), noun('颗', '扣子', 'button'), drawn('balloon')],
     );
+    const packAt = (place: number) => (whole < 100 ? PLATE : nth([BAG, BOX, CRATE], place - 1));
     const packed = filledPlaces(whole).filter((place) => place > 0);
     const packs = (place: number) =>
       place
-        ? count(digitAt(whole, place), nth(PACKS, place - 1))
-        : t`${whole % 10}${item.measure} | ${whole % 10} loose`;
+        ? count(digitAt(whole, place), packAt(place))
+        : t`${whole % 10}${item.measure}零散的 | ${whole % 10} loose ${whole % 10 === 1 ? item.one : item}`;
     const told = recipe.difficulty === 3 ? filledPlaces(whole).reverse() : filledPlaces(whole);
     const steps = packed.map((place) => ({
       ask: t`${packs(place)}是多少${item.measure}？ | How many ${item} are in ${packs(place)}?`,
       answer: digitAt(whole, place) * 10 ** place,
       writes: t`${packs(place)}：${digitAt(whole, place) * 10 ** place}${item.measure} | ${packs(place)}: ${digitAt(whole, place) * 10 ** place}`,
       traps: [trap(bundleAsOne, digitAt(whole, place))],
-      nudge: t`每${nth(PACKS, place - 1).measure}里装了多少？ | How many does each ${nth(PACKS, place - 1).one} hold?`,
+      nudge: t`每${packAt(place).measure}里装了多少？ | How many does each ${packAt(place).one} hold?`,
       pointer: t`想想${inPlace(digitAt(whole, place), place)}是多少。 | Think what number is made by ${inPlace(digitAt(whole, place), place)}.`,
     }));
     return {
@@ -176,7 +176,7 @@ export const stockTaking = (draw: Draw) =>
       prompt: sentences(
         ...packed.map(
           (place) =>
-            t`一${nth(PACKS, place - 1).measure}${item}有${10 ** place}${item.measure}。 | A ${nth(PACKS, place - 1).one} holds ${10 ** place} ${item}.`,
+            t`一${packAt(place).measure}${item}有${10 ** place}${item.measure}。 | A ${packAt(place).one} holds ${10 ** place} ${item}.`,
         ),
         t`${child}数出${listOf(told.map(packs))}，一共多少${item.measure}？ | ${child} counts ${listOf(told.map(packs))}. How many ${item} is that?`,
       ),

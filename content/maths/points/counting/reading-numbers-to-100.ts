@@ -80,7 +80,7 @@ const beadContest = story('bead-contest', ({ random, level }) => {
         pointer: t`${beads}颗用了${tens}颗，还剩几颗？ | You have used ${tens} of the ${beads}. How many are left?`,
       },
     ]),
-    prompt: t`${child}有${beads}颗珠子，要全用上。能拨出的最${extreme}两位数是多少？ | ${child} must use all ${beads} beads. What is the ${extreme} two-digit number ${child.he} can show?`,
+    prompt: t`${child}有${beads}颗珠子，要全用上。能拨出的最${extreme}两位数是多少？ | ${child} has ${beads} beads, and must use every bead. What is the ${extreme} two-digit number ${child.he} can show?`,
     figure: { kind: 'row', figures: [pile('circle', beads), placeChart('??')] },
     solvedFigure: beadsOf(whole),
   };

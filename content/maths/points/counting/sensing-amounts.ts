@@ -170,7 +170,10 @@ function scaled({ random, focus, level }: Recipe) {
 
 const scaleUp = skill('scale-up', (recipe) => {
   const { item, size, unit, fact, parts, all, measured, hundredsStep, explanation } = scaled(recipe);
-  const ask = t`${count(all, item)}大约是${howMany(unit)}？ | About ${howMany(unit)} is ${count(all, item)}?`;
+  const ask =
+    unit === 'minute'
+      ? t`走${count(all, item)}大约要${howMany(unit)}？ | About ${howMany(unit)} do ${count(all, item)} take?`
+      : t`${count(all, item)}大约厚${howMany(unit)}？ | About ${howMany(unit)} thick are ${count(all, item)}?`;
   return {
     prompt: sentences(fact, ask),
     figure: againstKnown('100', parts, `${all}`),

@@ -94,7 +94,7 @@ const inkBlot = newType('guessAndTest', 'ink-blot', (recipe) => {
   const { own, carriedIn, total: tens } = nth(productColumns(top, by), 1);
   const column = { kind: 'column', operator: '×', operands: [top, by] } satisfies Figure;
   return {
-    prompt: t`一滴墨水盖住了竖式里的一个数字，只看得出积是${top * by}。方框里是几？
+    prompt: t`这道竖式的积是${top * by}，有一个数字被墨水盖住了。方框里是几？
       | A blot hides a digit of this working, whose product is ${top * by}. Which digit goes in the box?`,
     figure: { ...column, blanks: [[0, 1]], written: [`${top * by}`] },
     answer: hidden,

@@ -128,7 +128,7 @@ const cutOtherWay = severalMethods('cut-the-other-way', (recipe) => {
   const [each, groups] = factors(recipe);
   const ones = each - 10;
   return {
-    scene: t`这次不拆${groups}，把前面的${each}拆开。 | This time keep the ${groups} whole, and split the first factor, ${each}.`,
+    scene: t`看图，把第一个乘数${each}拆开来算。 | Split the first factor, ${each}, as in the picture.`,
     subject: `${each} × ${groups}`,
     figure: { kind: 'areaModel', columns: [10, ones], rows: [groups] },
     right: `10 × ${groups} + ${ones} × ${groups}`,

@@ -26,6 +26,7 @@ import { barProblem, shareAndMultiple } from '@/content/maths/methods';
 import { stopsAfterOneStep } from '@/content/maths/misconceptions';
 import { addsTheFactors } from './equal-groups';
 import type { Factors } from './product-stories';
+import { differenceForTimes } from './times-as-many';
 
 const amounts = ({ random, level }: Recipe): Factors =>
   pairWhere(random, [level(2, 3, 6), level(5, 8, 9)], [2, level(4, 6, 8)], (share, times) => share !== times);
@@ -34,7 +35,10 @@ const sought = ({ focus }: Recipe) => (focus === 'one-share' ? 'share' : 'multip
 
 function barsFor(recipe: Recipe, few: Bilingual, many: Bilingual) {
   const [share, times] = amounts(recipe);
-  return { share, times, all: share * times, model: shareAndMultiple([few, share], [many, times], sought(recipe)) };
+  const all = share * times;
+  const model = shareAndMultiple([few, share], [many, times], sought(recipe));
+  const asAGap = sought(recipe) === 'share' ? `${all} - ${times}` : `${share} + ${times}`;
+  return { share, times, all, model: { ...model, traps: [...(model.traps ?? []), trap(differenceForTimes, asAGap)] } };
 }
 
 const fromBars = skill('from-bars', (recipe) => {
@@ -212,6 +216,7 @@ export const multipleOfAnAmount: MathsPoint = {
     ],
     weakReason: t`是几倍，就加上几。 | I add on the number of times.`,
   },
+  misconceptions: [addsTheFactors, differenceForTimes],
   generators: [
     onlyFor(ONE_STEP, fromBars),
     onlyFor(ONE_STEP, story('paper-cranes', folding)),

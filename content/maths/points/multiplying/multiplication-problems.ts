@@ -8,7 +8,6 @@ import {
   count,
   drawn,
   faq,
-  FOODS,
   keyIdea,
   lit,
   nth,
@@ -122,8 +121,10 @@ const stall = story('price-list', (recipe) => {
   };
 });
 
+const GIFT_FOODS = [drawn('mooncake'), drawn('peach'), drawn('pear'), drawn('apple')];
+
 const whatIsMissing = missingInformation('what-is-missing', (recipe) => {
-  const [[each, groups], food] = [factors(recipe), recipe.random.pick(FOODS)];
+  const [[each, groups], food] = [factors(recipe), recipe.random.pick(GIFT_FOODS)];
   return {
     scene: t`妈妈买了${groups}盒${food}，每盒同样多。 | Mum buys ${groups} boxes of ${food}, all the same.`,
     subject: t`一共有多少${food.measure} | how many there are in all`,

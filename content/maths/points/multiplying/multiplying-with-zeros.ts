@@ -1,4 +1,4 @@
-import { explainMethod, findError } from '@/content/maths/frames';
+import { explainFigure, findError } from '@/content/maths/frames';
 import {
   allFor,
   CHILDREN,
@@ -135,7 +135,7 @@ const ringToss = story('ring-toss', ({ random, level }) => {
   };
 });
 
-const whyZero = explainMethod('why-zero', ({ random }) => {
+const whyZero = explainFigure('why-zero', ({ random }) => {
   const plates = random.int(3, 7);
   const adding = range(plates)
     .map(() => 0)

@@ -2,13 +2,13 @@ import { drawToShow, findError } from '@/content/maths/frames';
 import { ANIMALS, count, faq, FOODS, keyIdea, lit, skill, story, t, trap, twoOf } from '@/content/maths/kit';
 import type { Drawn, Figure, MathsPoint, Misconception, Recipe, Sketch, Working } from '@/content/maths/kit';
 
-const differenceForTimes: Misconception = {
+export const differenceForTimes: Misconception = {
   id: 'difference-for-times',
   name: t`把“几倍”当成“多几” | Takes “times as many” for “more than”`,
   errorType: 'concept',
-  ask: t`题目问的是多几个，还是有这样的几份？ | Are we asking how many more, or how many sets of that size?`,
-  habit: t`求几倍时算成了相差多少；几倍要看大数里有几个小数。
-    | The difference is found instead. “Times as many” asks how often the smaller amount fits into the larger.`,
+  ask: t`题目说的是多几个，还是有这样的几份？ | Is this about so many more, or so many sets of that size?`,
+  habit: t`把“几倍”当成了相差多少；几倍要看大数里有几个小数。
+    | “Times as many” is taken for a difference. It tells how often the smaller amount fits into the larger.`,
 };
 
 const amounts = ({ random, focus, level }: Recipe): [share: number, times: number] =>

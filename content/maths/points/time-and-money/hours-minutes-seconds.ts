@@ -47,7 +47,13 @@ const convert = skill('convert', (recipe) => {
     recipe.random.int(1, recipe.level(4, 7, 7)) * 5 + recipe.level(0, 0, recipe.random.int(1, 4)),
   ];
   const working = convertUnits([measure(1, large), measure(extra, small)], small);
-  return { ...working, figure: fullTurnStep(recipe).figure, steps: [fullTurnStep(recipe), ...working.steps.slice(1)] };
+  const figures =
+    small === 'second' ? [dial(3, 0, { second: 0 }), dial(3, 1, { second: extra })] : [dial(3, 0), dial(4, extra)];
+  return {
+    ...working,
+    figure: { kind: 'row', between: '→', figures },
+    steps: [{ ...fullTurnStep(recipe), figure: undefined }, ...working.steps.slice(1)],
+  };
 });
 
 const secondHand = skill('second-hand', ({ random, level }) => {

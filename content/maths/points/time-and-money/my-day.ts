@@ -129,10 +129,10 @@ const lostPicture = newType('missingInformation', 'lost-picture', ({ random }) =
     DAY.filter((_, index) => Math.abs(index - at) > 1),
     2,
   );
-  const ask = t`中间漏掉了哪件事？ | What is missing in between?`;
+  const ask = t`中间漏掉了哪件事？ | What happens in between?`;
   return {
     prompt: sentences(
-      t`先${before.doing}，后来${after.doing}。 | First comes ${before.doing}, and later ${after.doing}.`,
+      t`先${before.doing}，后来${after.doing}。 | The clocks show the times for ${before.doing} and ${after.doing}.`,
       ask,
     ),
     figure: { kind: 'row', between: '→', figures: [before, after].map(({ hour }) => dial(hour, 0)) },

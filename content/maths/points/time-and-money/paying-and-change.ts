@@ -63,7 +63,7 @@ const completePayment = skill('complete-payment', ({ random, level }) => {
   const notes = random.shuffle(notesFor(price));
   const [missing, paid] = [nth(notes, 0), notes.slice(1).sort((a, b) => b - a)];
   return {
-    prompt: t`要付${price}元，已经拿出这些。再拿哪一张正好？ | You must pay ${price} yuan, and have put these down. Which piece makes it just right?`,
+    prompt: t`要付${price}元，已经拿出这些。再添上哪个就正好？ | You must pay ${price} yuan, and have put these down. Which note or coin makes it just right?`,
     figure: purse(paid),
     answer: choice(purseOption([missing]), ...[1, 5, 10, 20].map((note) => purseOption([note]))),
     steps: [
@@ -72,13 +72,13 @@ const completePayment = skill('complete-payment', ({ random, level }) => {
         answer: amount(total(paid), 'yuan'),
         sum: paid.join(' + '),
         traps: [trap(countsPieces, 2)],
-        nudge: t`看看每张的面值。 | Read the value of each.`,
-        pointer: lit(t`把这两张合起来。 | Put these together.`, 'piece:0', 'piece:1'),
+        nudge: t`看看它们的面值。 | Read the value of each.`,
+        pointer: lit(t`把它们合起来。 | Put these together.`, 'piece:0', 'piece:1'),
       },
       {
-        ask: t`再拿哪一张？ | Which piece is still needed?`,
+        ask: t`还要添上哪个？ | Which note or coin is still needed?`,
         writes: `${total(paid)} + ${missing} = ${price}`,
-        nudge: t`还差多少？ | How much is missing?`,
+        nudge: t`还差多少？ | How much more is needed?`,
         pointer: t`${total(paid)}添上多少是${price}？ | What goes with ${total(paid)} to make ${price}?`,
       },
     ],
@@ -144,7 +144,7 @@ const payAnotherWay = newType('severalMethods', 'pay-another-way', ({ random }) 
 });
 
 const changeStep = (paid: number, cost: number): StepSketch => ({
-  ask: paid > cost ? t`应该找回多少？ | How much change is due?` : t`还差多少？ | How much is missing?`,
+  ask: paid > cost ? t`应该找回多少？ | How much change is due?` : t`还差多少？ | How much more is needed?`,
   sum: `${Math.max(paid, cost)} - ${Math.min(paid, cost)}`,
   nudge: t`手里的钱和要付的钱，相差多少？ | How far apart are the money and the price?`,
   pointer: t`从${Math.min(paid, cost)}往上数，数到${Math.max(paid, cost)}。 | Count up from ${Math.min(paid, cost)} to ${Math.max(paid, cost)}.`,
@@ -183,7 +183,7 @@ const atTheTill = story('at-the-till', (recipe) => {
     routes: [isShort ? `${dear} + ${cheap} - ${paid}` : `${paid} - ${dear} - ${cheap}`],
     traps: [trap(stopsAfterOneStep, cost)],
     steps: [totalStep, last],
-    explanation: t`两样共${cost}元，和${paid}元相差${gap}元，所以${isShort ? '还差' : '找回'}${gap}元。 | They cost ${cost} yuan. With ${paid} yuan, ${isShort ? 'the amount missing' : 'the change'} is ${gap} yuan.`,
+    explanation: t`两样共${cost}元，和${paid}元相差${gap}元，所以${isShort ? '还差' : '找回'}${gap}元。 | They cost ${cost} yuan. With ${paid} yuan, ${isShort ? 'the amount still needed' : 'the change'} is ${gap} yuan.`,
   };
 });
 

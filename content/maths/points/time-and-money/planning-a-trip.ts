@@ -10,6 +10,7 @@ import {
   lit,
   nth,
   oneOf,
+  range,
   sentences,
   skill,
   story,
@@ -83,7 +84,9 @@ const trainHome = story('train-home', ({ random, level }) => {
     random.int(3, 5) * 10,
   ];
   const [done, ready] = [start + visit, start + visit + road];
-  const [missed, right, later] = [timeText(ready - 15), timeText(ready + 25), timeText(ready + 70)];
+  const gone = random.int(1, 3);
+  const trains = range(4).map((train) => timeText(ready + 25 + (train - gone) * 40));
+  const [missed, right] = [nth(trains, gone - 1), nth(trains, gone)];
   const timeStep = (ask: Bilingual, from: number, minutes: number): StepSketch => ({
     ask,
     answer: clockTime(hourOf(from + minutes), (from + minutes) % HOUR, 24),
@@ -97,8 +100,8 @@ const trainHome = story('train-home', ({ random, level }) => {
       t`${child}一家${timeText(start)}进博物馆，参观${lasting(visit)}，再用${road}分钟赶到站台。 | ${child}'s family enters a museum at ${timeText(start)}, stays ${lasting(visit)}, then needs ${road} minutes to reach the platform.`,
       ask,
     ),
-    figure: { kind: 'cards', groups: [{ label: t`发车时刻 | Trains`, cards: [missed, right, later] }] },
-    answer: oneOf([missed, right, later], right),
+    figure: { kind: 'cards', groups: [{ label: t`发车时刻 | Trains`, cards: trains }] },
+    answer: oneOf(trains, right),
     traps: [trap(leavesOutAPart, missed)],
     steps: [
       timeStep(t`几点参观完？用24时计时法。 | When does the visit end, on the 24-hour clock?`, start, visit),

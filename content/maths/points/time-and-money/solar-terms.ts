@@ -138,10 +138,10 @@ export const predictShadow = newType('readAndApply', 'predict-shadow', ({ random
     t`比${last.shadow}厘米长 | Over ${last.shadow} cm`,
     t`比${last.shadow}厘米短 | Under ${last.shadow} cm`,
   ];
-  const ask = t`到了${next.said}，影长会怎样？ | What will it be in ${next.said}?`;
+  const ask = t`到了${next.said}，影长会怎样？ | How long will it be in ${next.said}?`;
   return {
     prompt: sentences(
-      t`古人用土圭量正午的影子来定节气：影子只在夏至和冬至掉头变化。 | Long ago, people told the seasons by a pole's noon shadow. Its change turns round only at midsummer and midwinter.`,
+      t`古人用土圭量正午的影子来定节气：一年里，影子冬至最长，夏至最短。 | Long ago, people told the seasons by a pole's noon shadow. It is longest at midwinter and shortest at midsummer.`,
       ask,
     ),
     figure: shadowTable(terms.slice(0, 3)),
@@ -151,7 +151,7 @@ export const predictShadow = newType('readAndApply', 'predict-shadow', ({ random
       trendStep(nth(terms, 0), last),
       {
         ask,
-        nudge: t`在这之前，变化会掉头吗？ | Will the change turn round before then?`,
+        nudge: t`这段时间，是离夏至越来越近，还是离冬至越来越近？ | Is the year heading for midsummer, or for midwinter?`,
         pointer: lit(t`顺着这一列往下想。 | Carry on down this column.`, 'column:1'),
       },
     ],

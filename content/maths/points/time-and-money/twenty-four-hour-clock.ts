@@ -1,4 +1,4 @@
-import { explainMethod, findError } from '@/content/maths/frames';
+import { explainFigure, findError } from '@/content/maths/frames';
 import {
   allFor,
   amount,
@@ -105,7 +105,7 @@ const trainTicket = story('train-ticket', (recipe) => {
   };
 });
 
-const sameFace = explainMethod('same-face', ({ random }) => {
+const sameFace = explainFigure('same-face', ({ random }) => {
   const hour = random.int(6, 10);
   return {
     scene: t`${hour}:00和${hour + 12}:00，钟面看起来完全一样。 | A clock looks just the same at ${hour}:00 and at ${hour + 12}:00.`,
