@@ -98,7 +98,7 @@ const parking = skill('parking', ({ random, level }) => {
     base: random.int(4, 6),
     covers: 2,
     rate: random.pick(['1.5', '3.5', '4.5']),
-    used: random.int(4, level(6, 9, 12)),
+    used: random.int(4, level(6, 9, 11)),
     unit: 'hour',
   };
   return {
