@@ -3,10 +3,10 @@ import type { GradeBand } from '@/content/english/source';
 import type { Bilingual } from '@/shared/language';
 import { plainText } from '@/shared/plain-text';
 import { readScript, type Script } from './script';
-import { EVERY_DAY } from './scripts/every-day';
-import { FIRST_FRIENDS } from './scripts/first-friends';
-import { FIRST_OUTINGS } from './scripts/first-outings';
-import { WIDER_WORLD } from './scripts/wider-world';
+import { EVERY_DAY } from './scenes/every-day';
+import { FIRST_FRIENDS } from './scenes/first-friends';
+import { FIRST_OUTINGS } from './scenes/first-outings';
+import { WIDER_WORLD } from './scenes/wider-world';
 
 export interface Scenario extends Script {
   id: string;
