@@ -50,7 +50,7 @@ export type PlaneItem =
   | (Styled & { angle: [Point, Point, Point] })
   | (Styled & { mirror: [Point, Point] })
   /** A dot, or a thing standing there. */
-  | (Styled & { point: Point; thing?: Thing })
+  | (Styled & { point: Point; thing?: Thing; small?: boolean })
   /** Shaded unit squares, each by its bottom-left corner. */
   | (Styled & { cells: Point[] })
   /** Only its label. */
@@ -90,6 +90,8 @@ export interface MapFigure {
   kind: 'map';
   /** Up to 3 rows of 4; null is an empty crossing. */
   places: (Place | null)[][];
+  /** Roads also run from corner to corner. */
+  diagonals?: boolean;
 }
 
 /** Direction and distance from a centre. Parts: compass, scale, place:N, angle:N. */

@@ -11,7 +11,8 @@ export function amount(given: Value, counted?: Counted): NumberAnswer {
   const value = show(given);
   if (!counted) return { kind: 'number', value };
   if (typeof counted === 'string') return { kind: 'number', value, unit: counted };
-  return { kind: 'number', value, counter: say(counted.measure, value === '1' ? counted.one : counted.en) };
+  // The counter stands beside the empty answer box, where a singular would give away an answer of 1.
+  return { kind: 'number', value, counter: say(counted.measure, counted.en) };
 }
 
 /** For a question that asks for one form, such as lowest terms. */

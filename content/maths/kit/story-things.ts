@@ -37,7 +37,9 @@ const allDrawn = (...things: Thing[]) => things.map(drawn);
 
 export const BELONGINGS = allDrawn('ball', 'flower', 'pencil', 'balloon', 'book', 'flag', 'lantern', 'star');
 export const FOODS = allDrawn('apple', 'peach', 'pear', 'orange', 'strawberry', 'dumpling', 'biscuit', 'mooncake');
-export const ANIMALS = allDrawn('bird', 'rabbit', 'chick', 'duck', 'cat', 'dog', 'panda', 'monkey');
+/** For picking one out of a picture by its name, where "the bird" could be the chick or the duck. */
+export const DISTINCT_ANIMALS = allDrawn('rabbit', 'chick', 'duck', 'cat', 'dog', 'panda', 'monkey');
+export const ANIMALS = [drawn('bird'), ...DISTINCT_ANIMALS];
 
 /** Things that come packed, with how many such a pack can hold. */
 const PACKS: { item: Noun; pack: Noun; least: number; most: number }[] = [

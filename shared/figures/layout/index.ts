@@ -9,6 +9,7 @@ import {
   clamp,
   DOWN,
   fitted,
+  fittedAlike,
   heightOf,
   inRow,
   label,
@@ -56,12 +57,18 @@ const row: Layout<RowFigure> = ({ figures, labels, between: sign }, sheet) => {
     return centred(ORIGIN, fitted(byKind(LAYOUTS, member, room), room));
   };
   // Each takes a share of the width by how much it would take alone.
-  const alone = figures.map((member, index) => drawIn(member, index, Math.min(1, 1.4 / figures.length)));
-  const wanted = sum(alone.map(({ box }) => widthOf(box)));
-  const members =
-    wanted <= width
+  const inShares = () => {
+    const alone = figures.map((member, index) => drawIn(member, index, Math.min(1, 1.4 / figures.length)));
+    const wanted = sum(alone.map(({ box }) => widthOf(box)));
+    return wanted <= width
       ? alone
       : figures.map((member, index) => drawIn(member, index, widthOf(boxOf(alone[index])) / wanted));
+  };
+  // Models are compared by eye, so their cubes must be of one size.
+  const fullSize = (member: Local<Figure>) => byKind(LAYOUTS, member, { ...sheet, width: Infinity, height: Infinity });
+  const members = figures.every(({ kind }) => kind === 'cubes')
+    ? fittedAlike(figures.map(fullSize), { width, height })
+    : inShares();
 
   const foot: Point = [0, boxOf(members).bottom];
   const columns = members.map((member, index) =>

@@ -62,7 +62,7 @@ export const northArrow = (language: Language) =>
     polygon([ORIGIN, [8, 28], [0, 21]], { ...solid('red'), fill: ['red', 'light'] }),
   ]);
 
-export const map: Layout<MapFigure> = ({ places }, sheet) => {
+export const map: Layout<MapFigure> = ({ places, diagonals }, sheet) => {
   const columns = Math.max(...places.map((row) => row.length));
   const across = clamp((sheet.width - 26) / columns, 64, 110);
   const down = clamp((sheet.height + 10) / places.length, 54, 76);
@@ -84,6 +84,12 @@ export const map: Layout<MapFigure> = ({ places }, sheet) => {
   const roads = [
     ...places.map((_, row) => [crossing(row, 0), crossing(row, columns - 1)]),
     ...range(columns).map((column) => [crossing(0, column), crossing(places.length - 1, column)]),
+    ...range(diagonals ? places.length - 1 : 0).flatMap((row) =>
+      range(columns - 1).flatMap((column) => [
+        [crossing(row, column), crossing(row + 1, column + 1)],
+        [crossing(row + 1, column), crossing(row, column + 1)],
+      ]),
+    ),
   ];
   const town = [
     lines(roads, { stroke: ['grey', 'soft'], width: 12 }),
@@ -120,10 +126,11 @@ function directions({ centre, places, scale }: Local<BearingsFigure>, unit: numb
     const segment: Segment = [ORIGIN, end];
     const ticks = range(Math.ceil(place.distance))
       .slice(1)
-      .map((step) => [-3, 3].map((side) => polar(side, direction + 90, polar(step * unit, direction))));
+      .map((step) => polar(step * unit, direction))
+      .map((tick): Segment => [polar(-3, direction + 90, tick), polar(3, direction + 90, tick)]);
     const turn = place.from ? wrap(place.bearing - COMPASS[place.from].bearing + 180, 360) - 180 : 0;
     return {
-      segment,
+      edges: [segment, ...ticks],
       angle: turn
         ? angleMark(ORIGIN, direction + Math.min(0, turn), Math.abs(turn), `${Math.abs(turn)}°`, `angle:${index}`, tint)
         : undefined,
@@ -148,14 +155,14 @@ function directions({ centre, places, scale }: Local<BearingsFigure>, unit: numb
         ...routes.map(({ names }) => names),
         [4, 16].flatMap((gap) => cornersRound(label(centre, 15), gap)),
       ],
-      [...axes, ...routes].map(({ segment }) => segment),
+      [...axes.map(({ segment }) => segment), ...routes.flatMap(({ edges }) => edges)],
       axes.map(({ name }) => boxOf(name)),
     ),
   ];
   const key =
     scale &&
     spot('scale', inStack([label(scale, TEXT.small), line([[0, -5], ...across(0, 0, unit), [unit, -5]], INK)], 2));
-  return inRow([chart, key], 4, 1);
+  return inRow([chart, key], 20, 1);
 }
 
 export const bearings: Layout<BearingsFigure> = (figure, sheet) => {

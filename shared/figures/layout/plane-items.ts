@@ -81,6 +81,16 @@ function filled(item: Item, outline: (style: Style) => Drawing, { isRuled }: Plo
 export const around = (point: Point, first: number, words: Drawing, gap = 6) =>
   [0, 45, -45, 90, -90, 135, -135, 180].map((turn) => beside(point, heading(first + turn), words, gap));
 
+/** Square on where there is room, since a label on the slant can seem to name the next point along. */
+function byPoint(point: Point, size: number, middle: Point, words: Drawing) {
+  const [upright, level] = [point[1] < middle[1] - 1 ? 90 : -90, point[0] < middle[0] ? 180 : 0];
+  return [
+    ...[upright, -upright].map((way) => beside(point, heading(way), words, size / 2 + 1.5)),
+    ...[level, level + 180].map((way) => beside(point, heading(way), words, size / 2 + 2.5)),
+    ...around(point, upright, words, size / Math.SQRT2 + 2.5),
+  ];
+}
+
 const within = (point: Point, words: Drawing) => [centred(point, words), ...around(point, 90, words)];
 
 /** Along a line: first on the side that `degrees` points to, then on the other. */
@@ -244,20 +254,13 @@ export function plot(item: Item, plotter: Plotter): Plotted {
     return { body, lights, labels: [within(centreOf(boxOf(body)), wordsOf(item))] };
   }
   const point = place(item.point);
-  const size = item.thing ? clamp(unit, 22, 34) : 8;
+  const size = item.thing ? clamp(unit, 22, 34) * (item.small ? 0.6 : 1) : 8;
   return {
     body: item.thing
       ? spot(namesOf(item), at(point, picture(item.thing, size, item.tint)), 1)
       : dot(point, inkOf(item), 4),
     lights: !item.thing && traced(namesOf(item), (style) => circle(point, 6, style)),
-    labels: [
-      around(
-        point,
-        distance(point, middle) < 1 ? -90 : Math.round(angleTo(middle, point) / 45) * 45,
-        wordsOf(item, inkOf(item)),
-        size / 2 + 1,
-      ),
-    ],
+    labels: [byPoint(point, size, middle, wordsOf(item, inkOf(item)))],
   };
 }
 

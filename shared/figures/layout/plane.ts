@@ -74,6 +74,6 @@ export const plane: Layout<PlaneFigure> = ({ items, grid, axes, compass, caption
       ),
     ];
     const note = caption && paragraph(caption, sheet.width, TEXT.small, 'muted');
-    return inStack([inRow([drawing, compass && northArrow(sheet.language)], 10, 0), note], 7);
+    return inStack([inRow([drawing, compass && northArrow(sheet.language)], 24, 0), note], 7);
   });
 };

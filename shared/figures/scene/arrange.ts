@@ -1,6 +1,6 @@
 import { range, type Point } from '@/shared/figures/common';
 import { at, boxOf, type Drawing } from './drawing';
-import { along, centreOf, endToEnd, heightOf, ORIGIN, widthOf, type Size } from './geometry';
+import { along, centreOf, endToEnd, heightOf, ORIGIN, UP, widthOf, type Size } from './geometry';
 
 /** Where things line up across a row or a stack: 0 at the top or left, 1 at the bottom or right, or by their origins. */
 type Alignment = number | 'origin';
@@ -46,6 +46,14 @@ export function scaleToFit(drawing: Drawing, { width, height }: Size): number {
 
 export const fitted = (drawing: Drawing, room: Size, largest = 1) =>
   at(ORIGIN, drawing, Math.min(largest, scaleToFit(drawing, room)));
+
+/** Drawings shrunk by one factor to stand side by side in the room, each about the origin with their feet level. */
+export function fittedAlike(drawings: Drawing[], room: Size) {
+  const together = inRow(drawings, 0, 1);
+  const scale = Math.min(1, scaleToFit(together, room));
+  const foot: Point = [0, (heightOf(boxOf(together)) * scale) / 2];
+  return drawings.map((drawing) => beside(foot, UP, at(ORIGIN, drawing, scale), 0));
+}
 
 /** A later option must be this much larger on the page to be chosen over an earlier one. */
 const WORTH_CHANGING = 1.15;

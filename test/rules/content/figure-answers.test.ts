@@ -14,6 +14,15 @@ function problemsOf(path) {
 const sidesOf = (corners) => corners.map((corner, index) => [corner, corners[(index + 1) % corners.length]]);
 const areaOf = (corners) => Math.abs(sum(sidesOf(corners).map(([[x1, y1], [x2, y2]]) => x1 * y2 - x2 * y1))) / 2;
 
+it('the word beside the answer box is the same whether or not the answer is 1', () => {
+  const counters = problemsOf('mobius-strip/faces-and-edges').map(({ answer }) => answer.counter.en);
+  expect(new Set(counters)).toEqual(new Set(['faces', 'edges']));
+});
+
+it('a step that doubles a face is never the volume as well', () => {
+  expect(problemsOf('surface-area/which-faces').flatMap(({ figure }) => figure.size)).not.toContain(2);
+});
+
 describe('a shape as it is drawn', () => {
   it.each([
     'area-and-units/count-squares',

@@ -74,13 +74,13 @@ const sprinkler = story('sprinkler', ({ random, level }) => {
     prompt: sentences(
       isGoat
         ? t`一只羊拴在草地的木桩上，最远能吃到离木桩${reach}米的草。它能吃到多少平方米的草？ | A goat tied to a post can reach grass up to ${reach} m away. What area can it graze?`
-        : t`草坪上的旋转喷头最远能喷${reach}米。它能浇到多少平方米？ | A turning sprinkler throws water up to ${reach} m. What area of lawn does it water?`,
+        : t`草坪上的旋转喷头最远能喷${reach}米。它转一圈能浇到多少平方米？ | A sprinkler turns all the way round, and throws water up to ${reach} m. What area of lawn does it water?`,
       TAKE_PI,
     ),
     figure: plane(
       shape(oblong(4, 2.4, [-2, -1.2]), { tint: 'green' }),
       stroke([0, 0], [1, 0], { ends: 'ray', label: `${reach} m`, name: 'radius' }),
-      { circle: [0, 0], radius: 1, arc: [-10, -100], arrow: true },
+      { circle: [0, 0], radius: 1, arc: [-10, -320], arrow: true },
     ),
     answer: amount(timesPi(reach ** 2), 'm2'),
     traps: [trap(perimeterForArea, timesPi(reach * 2))],

@@ -27,7 +27,7 @@ const PAIRS = [
 const unitSquare = (long: UnitId) =>
   plane(
     shape(oblong(10, 10), { sides: [`1 ${long}`, `1 ${long}`] }),
-    shape(oblong(1, 1), { tint: 'green', name: 'small' }),
+    shape(oblong(1, 1, [1, 1]), { tint: 'green', name: 'small' }),
   );
 
 const convert = skill('convert', ({ random, level }) => {
@@ -45,7 +45,7 @@ const tileTheFloor = story('tile-the-floor', ({ random, level }) => {
     random.pick(CHILDREN),
     random.int(4, 6),
     random.int(2, 3),
-    level(4, 4, random.pick([4, 5])),
+    level(4, 4, random.pick([2, 4])),
   ];
   const area = length * width * 100;
   return {

@@ -9,7 +9,7 @@ import { guessesUnit } from '@/content/maths/points/measures/sensible-units';
 const HECTARE = plane(sized(100, 100, 'm', { tint: 'green', label: t`1公顷 | 1 hectare` }));
 const SQUARE_KILOMETRE = plane(
   sized(1000, 1000, 'm', { label: '1 km²' }),
-  shape(oblong(100, 100), { tint: 'green', name: 'hectare' }),
+  shape(oblong(100, 100, [100, 100]), { tint: 'green', name: 'hectare' }),
 );
 
 const convert = skill('convert', ({ random, level }) => {

@@ -135,14 +135,9 @@ const missingWidth: Writer = (recipe) => {
     figure: plane(shape(oblong(length, width), { sides: [`${length} cm`, '?'] })),
     answer: amount(width, 'cm'),
     routes: [`${perimeter} ÷ 2 - ${length}`, `(${perimeter} - ${length} × 2) ÷ 2`],
-    traps: [
-      trap(
-        missesHiddenSides,
-        perimeter - length,
-        t`周长里有几条长、几条宽？ | How many lengths and widths are in the perimeter?`,
-      ),
-      trap(stopsAfterOneStep, width * 2),
-    ],
+    traps: [perimeter - length, perimeter - length * 2].map((left) =>
+      trap(missesHiddenSides, left, t`周长里有几条长、几条宽？ | How many lengths and widths are in the perimeter?`),
+    ),
     steps: [
       halfWayRound(perimeter, 'cm'),
       {
@@ -237,7 +232,7 @@ const photoWall = choosePlan('photo-wall', ({ random }) => {
   const photos = random.pick([12, 18, 24]);
   const layouts = random.shuffle([1, 2, 3]);
   return {
-    prompt: t`把${photos}张边长1分米的正方形照片拼成长方形，四周贴花边。下面哪种拼法最省花边？ | ${photos} square photos, each 1 dm across, are joined into a rectangle with a border round it. Which of these layouts needs least border?`,
+    prompt: t`把${photos}张边长1分米的正方形照片拼成长方形，四周贴花边。下面哪种拼法最省花边？ | You join ${photos} square photos, each 1 dm across, into a rectangle with a border round it. Which of these layouts needs least border?`,
     figure: plane(sized(1, 1, 'dm')),
     plans: layouts.map((rows) => ({
       name: t`拼成${rows}行 | ${rows} row(s)`,

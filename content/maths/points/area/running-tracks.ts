@@ -28,7 +28,8 @@ export const oneLap: Writer = ({ random, level }) => {
     ),
     figure: plane(
       shape(bend(straight, across / 2), { tint: 'green' }),
-      stroke([straight, -across / 2], [straight, across / 2], { dashed: true, label: `${across} m` }),
+      stroke([straight, -across / 2], [straight, across / 2], { dashed: true }),
+      span([straight + across * 0.62, -across / 2], [straight + across * 0.62, across / 2], `${across} m`, 'across'),
       span([0, -across * 0.62], [straight, -across * 0.62], `${straight} m`),
     ),
     answer: amount(calc(sum), 'm'),

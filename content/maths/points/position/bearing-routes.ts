@@ -67,7 +67,7 @@ export const sailHome = story('sail-home', (recipe) => {
   const { first, second, figure } = voyage(recipe);
   const child = recipe.random.pick(CHILDREN);
   return {
-    prompt: t`${child}坐游船从码头P经小岛Q到了R（虚线是南北方向）。原路返回，两段各朝什么方向？ | ${child} takes a boat from pier P past island Q to R. The dashed lines run north and south. What are the directions for the same way back?`,
+    prompt: t`${child}坐游船从码头P经小岛Q到了R（虚线是南北方向）。原路返回，两段各朝什么方向？ | ${child} takes a boat from pier P past island Q to R. The dashed lines run north and south. What are the directions back along the same route?`,
     figure,
     answer: amongHeadings(reversed(first), (heading) => both(reversed(second), heading)),
     steps: [

@@ -80,6 +80,7 @@ function townWalk(random: Random, ways: number[]) {
   );
   const figure: Figure = {
     kind: 'map',
+    diagonals: ways.some((way) => CORNER_WAYS.includes(wrap(way, 8))),
     places: [2, 1, 0].map((y) =>
       places.slice(y * 3, y * 3 + 3).map(({ label, thing }) => ({ label: capital(label), thing })),
     ),
@@ -204,7 +205,7 @@ export const wayBack =
     const said = (a: number, b: number) =>
       t`先向${wayName(a)}，再向${wayName(b)} | First ${wayName(a)}, then ${wayName(b)}`;
     return {
-      prompt: t`${child}从${start}经过${via}到了${end}。原路返回，该怎么走？ | ${child} went from the ${start} to the ${end} by way of the ${via}. What is the same way back?`,
+      prompt: t`${child}从${start}经过${via}到了${end}。原路返回，该怎么走？ | ${child} went from the ${start} to the ${end} by way of the ${via}. How does ${child.he} go back along the same roads?`,
       figure,
       answer: choice(
         said(second + 4, first + 4),

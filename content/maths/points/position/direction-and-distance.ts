@@ -95,7 +95,7 @@ const rescue = story('rescue', ({ random }) => {
     prompt: t`灯塔收到求救信号：渔船在灯塔${headingName(heading)}方向${each * 4}千米处。是图中哪一艘？ | A boat calls for help. It is ${each * 4} km from the lighthouse, ${headingName(heading)}. Which boat is it?`,
     figure: {
       kind: 'bearings',
-      centre: t`灯塔 | Light`,
+      centre: t`灯塔 | Lighthouse`,
       places: boats
         .map((boat, index) => ({ ...boat, label: nth(letters, index) }))
         .sort((a, b) => a.label.localeCompare(b.label)),

@@ -58,7 +58,7 @@ export const blockGrandpa = story('block-grandpa', (recipe) => {
   const [{ lie, at }, child, open] = [fivePlaces(recipe), recipe.random.pick(CHILDREN), recipe.random.pick([0, 5])];
   return {
     ...completing(lie, at(open), t`红 | red`, 'red', at(5 - open)),
-    prompt: t`${child}执蓝棋和爷爷下五子棋。红棋快连成五颗了，${child.he}必须下在哪里才能挡住？ | ${child} is Blue in a game of five-in-a-row. Grandpa's red stones are about to make five. Where must ${child.he} play to block them?`,
+    prompt: t`${child}执蓝棋和爷爷下五子棋。红棋快连成五颗了，${child}必须下在哪里才能挡住？ | ${child} is Blue in a game of five-in-a-row. Grandpa's red stones are about to make five. Where must ${child} play to block them?`,
     figure: numberedGrid(...stones([1, 2, 3, 4].map(at), 'red'), ...stones([at(5 - open), ...pts`1,5 7,1`], 'blue')),
     explanation: t`红棋的一头已经被挡住，另一头${pairOf(at(open))}还空着，要下在那里。 | One end of the red line is already blocked. The other end, ${pairOf(at(open))}, is the place to play.`,
   };

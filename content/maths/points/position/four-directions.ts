@@ -1,6 +1,6 @@
 import { findError } from '@/content/maths/frames';
 import { disc, note, plane, standing, stroke, toward } from '@/content/maths/geometry';
-import { capital, faq, keyIdea, lit, onlyFor, sentences, skill, story, t, trap } from '@/content/maths/kit';
+import { capital, faq, keyIdea, lit, onlyFor, range, sentences, skill, story, t, trap } from '@/content/maths/kit';
 import type { MathsPoint, Misconception, Working, Writer } from '@/content/maths/kit';
 import type { PlaneItem } from '@/shared/figures';
 import { amongWays, followRoute, looksFromWrongPlace, MAIN_WAYS, meetMe, wayBack, wayName, whichWay } from './compass';
@@ -19,7 +19,7 @@ const SIDES = [
   { turn: 6, name: t`左面 | on your left` },
 ];
 
-function facing(way: number, side: (typeof SIDES)[number], ahead: PlaneItem): Working {
+function facing(way: number, side: (typeof SIDES)[number], ...ahead: PlaneItem[]): Working {
   return {
     figure: plane(
       standing([0, 0], 'child'),
@@ -63,10 +63,15 @@ const turnRound: Writer = ({ random, level }) => {
   };
 };
 
+const SUN = [
+  disc([0, 2.9], 0.4, { tint: 'red' }),
+  ...range(8).map((ray) => stroke(toward(ray * 45, 0.55, [0, 2.9]), toward(ray * 45, 0.72, [0, 2.9]), { tint: 'red' })),
+];
+
 const byTheSun = story('by-the-sun', ({ random }) => {
   const [isMorning, side] = [random.chance(), random.pick(SIDES)];
   const way = isMorning ? 2 : 6;
-  const working = facing(way, side, disc([0, 2.7], 0.5, { tint: 'red' }));
+  const working = facing(way, side, ...SUN);
   return {
     ...working,
     prompt: sentences(

@@ -31,9 +31,9 @@ import {
   whether,
 } from '@/content/maths/kit';
 import type { MathsPoint, Writer } from '@/content/maths/kit';
-import { countsStartNumber, stopsAfterOneStep } from '@/content/maths/misconceptions';
+import { stopsAfterOneStep } from '@/content/maths/misconceptions';
 import type { Point } from '@/shared/figures';
-import { copiesInsteadOfMirroring } from './movements';
+import { copiesInsteadOfMirroring, countsLinesForSquares } from './movements';
 
 const SHAPES = [
   { name: t`长方形 | rectangle`, outline: oblong(6, 4, [-3, -2]), axes: [0, 90] },
@@ -171,7 +171,7 @@ const matchingPoint: Writer = ({ random, level }) => {
     answer: oneOf(['E', 'F', 'G'].map(pointOption), pointOption(nth(letters, 0))),
     traps: [
       trap(
-        countsStartNumber,
+        countsLinesForSquares,
         pointOption(nth(letters, 1)),
         t`你数的是格子，还是把对称轴这条线也数上了？ | Did you count squares, or did you count the dashed line too?`,
       ),
@@ -270,7 +270,7 @@ export const lineSymmetry: MathsPoint = {
     ],
     weakReason: t`把左边照原样搬到右边就行。 | I just copy the left side over to the right.`,
   },
-  misconceptions: [copiesInsteadOfMirroring],
+  misconceptions: [countsLinesForSquares, copiesInsteadOfMirroring],
   generators: [
     onlyFor(['axes'], countAxes),
     onlyFor(['axes'], inkBlot),

@@ -1,4 +1,4 @@
-import { dot, ghost, moved, onGrid, pts, shape } from '@/content/maths/geometry';
+import { dot, ghost, moved, onGrid, shape } from '@/content/maths/geometry';
 import { choice, lit, nth, t, trap, whether } from '@/content/maths/kit';
 import type { Bilingual, Misconception, StepSketch, Working } from '@/content/maths/kit';
 import type { Point } from '@/shared/figures';
@@ -21,6 +21,14 @@ export const countsGapBetweenShapes: Misconception = {
   habit: t`数的是两个图形之间的空格；要数同一个点移动了几格。 | The empty squares between the shapes are counted. What counts is how far a single point moves.`,
 };
 
+export const countsLinesForSquares: Misconception = {
+  id: 'counts-lines-for-squares',
+  name: t`数格子时把起点也数上 | Counts the starting line as a square`,
+  errorType: 'method',
+  ask: t`还没有走的时候，能开始数吗？ | Should you start counting before you have moved?`,
+  habit: t`数的是格线，连起点也算上，结果少走一格；要数走过的格子。 | Grid lines are counted, the first included, so the point falls a square short. It is the squares crossed that count.`,
+};
+
 export const swapsClockwise: Misconception = {
   id: 'swaps-clockwise',
   name: t`顺时针、逆时针弄反 | Swaps clockwise and anticlockwise`,
@@ -37,9 +45,6 @@ export const turningWay = (isClockwise: boolean) => ({
   answer: whether(isClockwise, CLOCKWISE, ANTICLOCKWISE),
   traps: [CLOCKWISE, ANTICLOCKWISE].map((way) => trap(swapsClockwise, way)),
 });
-
-/** A flag whose pole stands on the origin. No turn or flip leaves it looking the same. */
-export const FLAG = pts`0,0 0,3 2,2 0,2`;
 
 /** A move along one of the grid's directions. */
 export function slideOf([across, up]: Point): Bilingual {

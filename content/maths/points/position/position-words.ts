@@ -1,10 +1,11 @@
 import { findError } from '@/content/maths/frames';
 import {
-  ANIMALS,
   BELONGINGS,
   capital,
   CHILDREN,
   choice,
+  DISTINCT_ANIMALS,
+  drawn,
   faq,
   keyIdea,
   listOf,
@@ -92,7 +93,7 @@ function lineUp({ random, level, focus }: Recipe) {
     focus === 'left-right' ? [LEFT, RIGHT] : random.chance() ? [ABOVE, BELOW] : [AHEAD, BEHIND],
   );
   const isShelf = [side, opposite].includes(ABOVE);
-  const things = random.sample(isShelf ? BELONGINGS : ANIMALS, isShelf ? 4 : level(4, 5, 5));
+  const things = random.sample(isShelf ? BELONGINGS : DISTINCT_ANIMALS, isShelf ? 4 : level(4, 5, 5));
   const ends: [Bilingual, Bilingual] | undefined = [side, opposite].includes(AHEAD)
     ? [t`前 | Front`, t`后 | Back`]
     : undefined;
@@ -186,7 +187,7 @@ const riddle = newType('readAndApply', 'riddle', (recipe) => {
 
 function cupboard({ random, level }: Recipe) {
   const across = level(3, 4, 5);
-  const things = random.sample([...BELONGINGS, ...ANIMALS], across * 3);
+  const things = random.sample([...BELONGINGS, ...DISTINCT_ANIMALS, drawn('car')], across * 3);
   const [row, column] = pairWhere(random, [0, 2], [1, across - 1], (down, along) => down !== along);
   const figure: Figure = { kind: 'queue', items: things.map(({ thing }) => thing), perRow: across, look: 'shelf' };
   const at = (down: number, along: number) => nth(things, down * across + along);

@@ -230,7 +230,7 @@ const jigsawGame = story('jigsaw-game', (recipe) => {
   const [{ across, isClockwise, figure, turning }, child] = [displaced(recipe), recipe.random.pick(CHILDREN)];
   const presses = isClockwise ? 1 : 3;
   return {
-    prompt: t`${child}玩拼图，只有两个键：“绕红点顺时针转90°”和“右移1格”。把蓝块放进虚线框，最少按几次？ | ${child}'s puzzle has two buttons: "turn 90° clockwise about the dot" and "move 1 square right". What is the fewest presses to put the blue piece in the dashed space?`,
+    prompt: t`${child}玩拼图，只有两个键：“绕红点顺时针转90°”和“右移1格”。把蓝块放进虚线框，最少按几次？ | ${child}'s puzzle has two buttons: "turn 90° clockwise about the dot" and "move 1 square right". What is the smallest number of presses that puts the blue piece in the dashed space?`,
     figure,
     answer: presses + across,
     traps: [trap(swapsClockwise, 4 - presses + across)],

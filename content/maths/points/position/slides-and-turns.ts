@@ -1,6 +1,8 @@
 import { findError } from '@/content/maths/frames';
 import {
+  BRIGHT_TINTS,
   centredOn,
+  dot,
   ghost,
   moved,
   note,
@@ -20,7 +22,6 @@ import {
   lit,
   oneOf,
   onlyFor,
-  range,
   skill,
   story,
   t,
@@ -29,7 +30,10 @@ import {
 } from '@/content/maths/kit';
 import type { MathsPoint, Misconception, Writer } from '@/content/maths/kit';
 import type { ExplainBack } from '@/shared/item';
-import { countsGapBetweenShapes, describingSlide, FLAG, swapsClockwise, turningWay } from './movements';
+import { countsGapBetweenShapes, describingSlide, swapsClockwise, turningWay } from './movements';
+
+/** A flag whose pole stands on the origin. No turn or flip leaves it looking the same. */
+const FLAG = pts`0,0 0,3 2,2 0,2`;
 
 const turnAsSlide: Misconception = {
   id: 'turn-as-slide',
@@ -127,7 +131,8 @@ const pinwheel: Writer = ({ random, level }) => {
   return {
     prompt: t`风车按箭头的方向转。这是顺时针，还是逆时针？ | The pinwheel turns the way the arrow shows. Is that clockwise or anticlockwise?`,
     figure: plane(
-      range(4).map((blade) => shape(turned(FLAG, blade * 90))),
+      BRIGHT_TINTS.map((tint, blade) => shape(turned(pts`0,0 0,3 1.5,1.5`, blade * 90), { tint })),
+      dot([0, 0]),
       { circle: [0, 0], radius: 3.7, arc: [middle - reach, middle + reach], arrow: true, tint: 'red', name: 'arrow' },
     ),
     ...turningWay(isClockwise),

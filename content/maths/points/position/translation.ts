@@ -33,10 +33,10 @@ import {
   unitWord,
 } from '@/content/maths/kit';
 import type { MathsPoint, Misconception, Recipe, Working, Writer } from '@/content/maths/kit';
-import { countsStartNumber, perimeterForArea, stopsAfterOneStep } from '@/content/maths/misconceptions';
+import { perimeterForArea, stopsAfterOneStep } from '@/content/maths/misconceptions';
 import type { Point } from '@/shared/figures';
 import type { ExplainBack } from '@/shared/item';
-import { countsGapBetweenShapes, describingSlide, slideOf, twoSlides } from './movements';
+import { countsGapBetweenShapes, countsLinesForSquares, describingSlide, slideOf, twoSlides } from './movements';
 
 const measuresWholeReach: Misconception = {
   id: 'measures-whole-reach',
@@ -76,11 +76,7 @@ const steerBoat = story('steer-boat', ({ random, focus }) => {
     answer: oneOf(['E', 'F', 'G'].map(pointOption), pointOption(nth(letters, 0))),
     traps: [
       trap(countsGapBetweenShapes, pointOption(nth(letters, 1))),
-      trap(
-        countsStartNumber,
-        pointOption(nth(letters, 2)),
-        t`还没有走的时候，能数1吗？ | Should you count 1 before you have moved?`,
-      ),
+      trap(countsLinesForSquares, pointOption(nth(letters, 2))),
     ],
     steps: [
       {
@@ -221,7 +217,7 @@ export const translation: MathsPoint = {
     ],
     weakReason: t`数两个图形中间空了几格。 | I counted the empty squares between the shapes.`,
   },
-  misconceptions: [measuresWholeReach, countsGapBetweenShapes],
+  misconceptions: [countsLinesForSquares, measuresWholeReach, countsGapBetweenShapes],
   generators: [
     onlyFor(['describing', 'two-moves'], skill('describe', describe)),
     onlyFor(['describing', 'two-moves'], steerBoat),

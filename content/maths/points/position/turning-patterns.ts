@@ -49,7 +49,7 @@ export const classBadge: Writer = ({ random, level }) => {
     random.pick(PETALS),
   ];
   return {
-    prompt: t`${child}设计班徽，每绕中心转${360 / petals}°画一片花瓣，已经画了2片。画满一圈还要几片？ | ${child} is designing a class badge, with a petal every ${360 / petals}° round the centre. 2 are drawn. How many more complete it?`,
+    prompt: t`${child}设计班徽，每绕中心转${360 / petals}°画一片花瓣，已经画了2片。画满一圈还要几片？ | ${child} is designing a class badge, with a petal every ${360 / petals}° round the centre. So far, 2 petals are drawn. How many more complete it?`,
     figure: rosette(petal, petals, 2),
     answer: petals - 2,
     routes: [`360 ÷ ${360 / petals} - 2`],

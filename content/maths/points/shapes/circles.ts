@@ -84,7 +84,7 @@ const setCompasses: Writer = ({ random, level }) => {
   const [across, child, thing] = [
     random.int(3, 8) * 2 + level(0, 0, 1),
     random.pick(CHILDREN),
-    random.pick([t`杯垫 | coaster`, t`钟面 | clock face`, t`奖牌 | medal`]),
+    random.pick([t`杯垫 | coaster`, t`钟面 | clock face`, t`转盘 | spinner`]),
   ];
   return {
     prompt: t`${child}要画一个直径${across}厘米的圆做${thing}。圆规两脚间的距离应是多少厘米？ | ${child} needs a circle ${across} cm across for a ${thing}. How many centimetres apart should the compass points be?`,
@@ -289,7 +289,7 @@ export const circles: MathsPoint = {
     ask: t`你用到了圆的什么特点？ | Which fact about circles did you use?`,
     keyIdeas: [
       keyIdea(
-        t`圆心到圆上处处一样远，直径经过圆心，是半径的2倍。 | The centre is equally far from all the edge, and a diameter through it is twice the radius.`,
+        t`圆心到圆上处处一样远，直径经过圆心，是半径的2倍。 | The centre is equally far from every point of the circle, and a diameter through it is twice the radius.`,
         '圆心, 半径, 直径, 一样远, 相等, centre, radius, diameter, equally',
         t`从圆心到圆上的距离有什么特点？ | What is special about the distance from the centre to the edge?`,
       ),

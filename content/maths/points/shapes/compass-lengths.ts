@@ -1,3 +1,4 @@
+import { toward } from '@/content/maths/geometry';
 import {
   amount,
   CHILDREN,
@@ -127,10 +128,8 @@ const ribbon = story('ribbon', ({ random, level }) => {
 
 const straightenPath = newType('handsOn', 'straighten-path', ({ random, level }) => {
   const lengths = range(3).map(() => random.int(level(2, 3, 4), level(4, 5, 6)));
-  const corner = (index: number): Point => {
-    const walked = lengths.slice(0, index);
-    return [total(walked) * 0.8, 4 + total(walked.map((length, leg) => length * (leg % 2 ? -0.6 : 0.6)))];
-  };
+  const corner = (index: number) =>
+    lengths.slice(0, index).reduce<Point>((from, length, leg) => toward(35 - leg * 35, length, from), [0, 4]);
   const legs = lengths.map((length, index): PlaneItem => ({
     line: [corner(index), corner(index + 1)],
     label: `${length} cm`,
@@ -139,7 +138,7 @@ const straightenPath = newType('handsOn', 'straighten-path', ({ random, level })
   const sum = lengths.join(' + ');
   return {
     prompt: t`蚂蚁爬过一条折线。用圆规把这三段依次搬到射线上，得到OP。OP长多少厘米？
-      | An ant walks a zigzag. Its three parts are copied end to end with compasses to make OP. How long is OP?`,
+      | An ant walks along a bent line. Its three parts are copied end to end with compasses to make OP. How long is OP?`,
     figure: { kind: 'plane', items: [...legs, ...markedOff(lengths)] },
     answer: amount(total(lengths), 'cm'),
     traps: [trap(stopsAfterOneStep, total(lengths.slice(0, 2)))],
@@ -159,7 +158,7 @@ const straightenPath = newType('handsOn', 'straighten-path', ({ random, level })
         ask: t`三段都搬完了，OP长多少厘米？ | All the parts are copied. How long is OP?`,
         sum,
         nudge: t`搬的时候，每段的长度变了吗？ | Did any part change length when it was copied?`,
-        pointer: lit(t`OP就是把折线拉直以后的样子。 | OP is the zigzag pulled straight.`, 'OP'),
+        pointer: lit(t`OP就是把折线拉直以后的样子。 | OP is the bent line pulled straight.`, 'OP'),
       },
     ],
     explanation: t`圆规搬动线段，长度不变。OP长${sum} = ${total(lengths)}（厘米）。 | Compasses carry a length without changing it, so OP is ${sum} = ${total(lengths)} cm.`,

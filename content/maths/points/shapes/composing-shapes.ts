@@ -95,7 +95,7 @@ const foldAndCut = story('fold-and-cut', ({ random, level }) => {
   const sheets = [oblong(4, 4), oblong(2, 4, [5.5, 0]), oblong(2, 2, [9, 0]), oblong(1, 2, [12.5, 0])];
   const creases = [foldLine([2, 0], [2, 4]), foldLine([5.5, 2], [7.5, 2]), foldLine([10, 0], [10, 2])];
   return {
-    prompt: t`${child}把彩纸对折${folds}次，打开后沿折痕剪开。能剪出几张小卡片？ | ${child} folds a sheet in half ${folds} times, opens it and cuts along the creases. How many cards does that make?`,
+    prompt: t`${child}把彩纸对折${folds}次，打开后沿折痕剪开。能剪出几张小卡片？ | ${child} folds a sheet in half ${folds === 2 ? 'twice' : `${folds} times`}, opens it and cuts along the creases. How many cards does that make?`,
     figure: plane(
       sheets.slice(0, folds + 1).map((sheet) => shape(sheet, { tint })),
       creases.slice(0, folds),
@@ -125,7 +125,7 @@ const foldAndCut = story('fold-and-cut', ({ random, level }) => {
 const part = (kind: Flat, outline: Point[], tint: Tint) => shape(outline, { name: kind, tint });
 const PICTURES = [
   {
-    name: t`小火车 | train`,
+    name: t`火车图 | train picture`,
     draw: (size: number) => [
       part('triangle', pts`-0.2,0 -0.2,1.4 -1.6,0`, 'red'),
       part('triangle', pts`0.8,1.4 1.3,2.4 0.3,2.4`, 'green'),
@@ -136,7 +136,7 @@ const PICTURES = [
     ],
   },
   {
-    name: t`小树林 | wood`,
+    name: t`树林图 | picture of trees`,
     draw: (size: number) => [
       disc([-1.2, 4], 0.7, { tint: 'red' }),
       ...range(size).flatMap((tree) => [

@@ -61,7 +61,7 @@ export const pushTogether = skill('push-together', (recipe) => {
   const pieces = upright.map((piece) => turned(piece, turn));
   const { name, sides, clue } = FLATS[whole];
   return {
-    prompt: t`把这几块推到一起，不转动。拼成的是什么图形？ | Push these pieces together without turning them. What shape do they make?`,
+    prompt: t`把这几块推到一起，不转动。拼成的图形叫什么？选最合适的名字。 | Push these pieces together without turning them. What is the best name for the new shape?`,
     figure: plane(coloured(pieces.map((piece) => moved(piece, along([0, 0], middleOf(piece), 0.45))))),
     ...namingFlat(STRAIGHT_FLATS.slice(0, recipe.focus === 'joining' ? 3 : 4), whole),
     steps: [

@@ -45,7 +45,7 @@ const readDistance = skill('read-distance', ({ random, level }) => {
   const lengths = [0, near, far].map((foot) => Math.round(Math.hypot(height, foot)));
   const named = letters.map((letter, index) => `P${letter} = ${nth(lengths, index)} cm`).sort();
   return {
-    prompt: t`${listOf(named)}。点P到蓝色直线的距离是多少厘米？ | ${listOf(named)}. What is the distance from P to the blue line?`,
+    prompt: t`${named.join('，')}。点P到蓝色直线的距离是多少厘米？ | ${listOf(named)}. What is the distance from P to the blue line?`,
     figure: plane(
       stroke(at(-near - 5), at(far + 5), { tint: 'blue' }),
       [-near, far].map((foot) => stroke(at(0, height), at(foot))),

@@ -2,6 +2,7 @@ import {
   adding,
   disc,
   lettered,
+  note,
   plane,
   pointOption,
   shape,
@@ -27,6 +28,7 @@ export const markThePoint: Writer = ({ random, level }) => {
     range(17).map((tick) =>
       stroke(rim(tick * 10 + 10, tick % 3 === 2 ? 4.1 : 4.6), rim(tick * 10 + 10), { tint: 'blue' }),
     ),
+    [-4.1, 4.1].map((x) => note([x, 0.45], '0')),
     stroke([0, 0], rim(0, 6.5), { name: 'arm' }),
     lettered([0, 0], 'O'),
     lettered(rim(0, 6.5), 'M'),

@@ -64,7 +64,7 @@ const solid =
 const prism = (tint: Tint) =>
   plane([pts`0,1 1.5,0 1.5,2 0,3`, pts`1.5,0 4,1 4,3 1.5,2`, pts`0,3 1.5,2 4,3`].map((face) => shape(face, { tint })));
 const BLOCKS: Block[] = [
-  { name: t`长方体 | cuboid`, base: 'rectangle', draw: solid('cuboid', [7, 3, 2]) },
+  { name: t`长方体 | cuboid`, base: 'rectangle', draw: solid('cuboid', [8, 4.5, 1.5]) },
   { name: t`正方体 | cube`, base: 'square', draw: solid('cube') },
   { name: t`三角积木 | wedge block`, base: 'triangle', draw: prism },
   { name: t`圆柱 | cylinder`, base: 'circle', draw: solid('cylinder') },

@@ -83,7 +83,7 @@ const stickers = story('stickers', (recipe) => {
   );
   return {
     ...countingFlats(kind, found),
-    prompt: t`${child}想用${FLATS[kind].name}贴纸做贺卡。这里有几个${FLATS[kind].name}？ | ${child} wants ${FLATS[kind].name} stickers for a card. How many are there?`,
+    prompt: t`${child}在挑贴纸做贺卡。这里有几个${FLATS[kind].name}？ | ${child} wants ${FLATS[kind].name} stickers for a card. How many are there?`,
     figure: plane(
       sheet.map(({ drawn, turn }, index) =>
         flatAt(drawn, [(index % perRow) * 3.2, index < perRow ? 3.2 : 0], turn, {

@@ -1,4 +1,5 @@
 import { explainMethod } from '@/content/maths/frames';
+import { disc, dot, plane, pts, shape, toward, turned } from '@/content/maths/geometry';
 import {
   amount,
   CHILDREN,
@@ -91,6 +92,15 @@ const anglesInShape = skill('angles-in-shape', (recipe) => ({
   prompt: t`数一数，这个图形里有几个角？ | How many angles are inside this shape?`,
 }));
 
+const SCISSORS = plane(
+  [160, 200].flatMap((way) => [
+    shape(turned(pts`-2,0 0,-0.3 5,0 0,0.3`, way), { tint: 'grey' }),
+    disc(toward(way, -2.7), 0.8, { tint: 'red' }),
+    disc(toward(way, -2.7), 0.5, { tint: 'white' }),
+  ]),
+  dot([0, 0]),
+);
+
 const whoDrewAngle = story('who-drew-angle', ({ random }) => {
   const tip: Point = [random.int(1, 4), 4];
   const drawing = (label: Bilingual, second: Point[], curved?: boolean) => {
@@ -111,7 +121,7 @@ const whoDrewAngle = story('who-drew-angle', ({ random }) => {
   const child = random.pick(CHILDREN);
   return {
     prompt: t`${child}照着张开的剪刀画角，画了三次。哪一次画的是角？ | ${child} tries three times to draw the angle of some open scissors. Which drawing is an angle?`,
-    figure: { kind: 'angle', degrees: 40, start: 160 },
+    figure: SCISSORS,
     answer: choice(
       drawing(t`两条直的线连在一点 | Two straight lines that meet`, [[0, 0], tip]),
       drawing(t`两条直的线没有连上 | Two straight lines with a gap`, [[0, 1.2], tip]),
@@ -124,6 +134,7 @@ const whoDrewAngle = story('who-drew-angle', ({ random }) => {
     steps: [
       {
         ask: t`剪刀张开就像图里这样。尖尖的地方叫顶点，从顶点伸出几条边？ | Open scissors look like this. The sharp point is the vertex. How many arms start there?`,
+        figure: { kind: 'angle', degrees: 40, start: 160 },
         answer: 2,
         lights: ['vertex'],
         writes: t`角：1个顶点，2条直的边 | An angle: 1 vertex, 2 straight arms`,

@@ -40,7 +40,7 @@ function loop(isTwisted: boolean): PlaneFigure {
     return [x, depth * 0.42 + up];
   };
   const nearness = (step: number) => -Math.abs(step + 0.5 - PATCHES / 2);
-  const showsOutside = (step: number) => (isTwisted ? (step >= 5 && step < 11) || step >= 15 : step >= 5 && step < 15);
+  const showsOutside = (step: number) => (isTwisted ? (step >= 5 && step < 9) || step >= 15 : step >= 5 && step < 15);
   return plane(
     range(PATCHES)
       .sort((a, b) => nearness(a) - nearness(b))
@@ -100,7 +100,7 @@ const antsWalk = story('ants-walk', ({ random, level }) => {
   const [isTwisted, length] = [random.chance(0.75), random.int(level(20, 25, 36), level(30, 40, 59))];
   const laps = isTwisted ? 2 : 1;
   return {
-    prompt: t`纸条长${length}厘米，${made(isTwisted)}（接头不计）。蚂蚁沿中线一直爬，回到同一面的出发点，至少爬多少厘米？ | A strip ${length} cm long is ${made(isTwisted)}, with no overlap. An ant walks along the middle until it is back at its start, on the same face. How far does it walk?`,
+    prompt: t`纸条长${length}厘米，${made(isTwisted)}（接头不计）。蚂蚁沿中线一直爬，回到同一面的出发点，至少爬多少厘米？ | A strip ${length} cm long is ${made(isTwisted)}. The ends do not overlap. An ant walks along the middle until it is back at its start, on the same face. How far does it walk?`,
     figure: loop(isTwisted),
     answer: amount(length * laps, 'cm'),
     traps: [trap(ignoresTheTwist, length * (3 - laps))],

@@ -40,7 +40,7 @@ const crossing: Writer = ({ random, level }) => {
     prompt: t`直线a和直线b互相垂直吗？ | Are lines a and b perpendicular?`,
     figure,
     answer: whether(isSquare),
-    traps: [trap(perpendicularMeansUpright, t`不是 | No`)],
+    traps: [tilt !== 0 && trap(perpendicularMeansUpright, t`不是 | No`)],
     steps: [
       {
         ask: t`三角尺的一条直角边贴着a。另一条直角边和b怎么样？ | One edge of the set square lies on a. How does its other edge sit against b?`,

@@ -17,7 +17,8 @@ export const perpendicularMeansUpright: Misconception = {
 export function linesToBase(random: Random, height: number, tilt: number) {
   const lean = Math.tan(((tilt || 30) * Math.PI) / 180);
   const top = turnedPoint([0, height], tilt);
-  const feet = turned(pts`0,0 ${-height * lean},0 ${height * lean},0`, tilt);
+  // The third line falls on either side, so that the perpendicular is not always the middle one.
+  const feet = turned(pts`0,0 ${-height * lean},0 ${height * lean * random.pick([1, -0.55])},0`, tilt);
   const numbers = random.shuffle([1, 2, 3]);
   const right = numberedOption(nth(numbers, 0));
   return {

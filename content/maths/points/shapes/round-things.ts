@@ -125,7 +125,7 @@ export const bumpyWheel = explainFigure('bumpy-wheel', ({ random }) => {
       dot([0, 0]),
       dot([5, 0]),
     ),
-    right: t`圆心到圆上各点一样远 | A circle's centre is equally far from all its edge`,
+    right: t`圆心到圆上各点一样远 | Every point of a circle is equally far from its centre`,
     wrong: [
       t`圆形的车轮比较轻 | A round wheel is lighter`,
       t`没有尖角就行，椭圆也一样 | Any shape without corners would do, even an oval`,

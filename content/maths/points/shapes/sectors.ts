@@ -110,7 +110,7 @@ export const drawSector = drawToShow('draw-sector', ({ random }) => {
   const arc = range(13).map((step) => toward(from + (opening * step) / 12, 3));
   const shaded = (label: Bilingual, outline: Point[]) => ({
     label,
-    figure: plane(disc([0, 0], 3, { tint: 'grey' }), shape(outline), dot([0, 0])),
+    figure: plane(disc([0, 0], 3, { tint: 'white' }), shape(outline), dot([0, 0])),
   });
   return {
     subject: t`扇形（涂色部分） | a shaded sector`,

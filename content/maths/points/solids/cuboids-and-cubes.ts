@@ -29,7 +29,7 @@ import { neighbourAsOpposite } from './view-misconceptions';
 
 const missesHiddenEdges: Misconception = {
   id: 'misses-hidden-edges',
-  name: t`漏算看不见的棱 | Leaves out some of the edges`,
+  name: t`漏算了一些棱 | Leaves out some of the edges`,
   errorType: 'concept',
   ask: t`和这条棱方向相同的，还有哪几条？ | Which other edges run the same way as this one?`,
   habit: t`只算了标出的或看得见的棱；长、宽、高各有4条。 | Only the marked or visible edges are counted. There are 4 each of the length, width and height.`,
@@ -73,7 +73,7 @@ const edgeTotal: Writer = (recipe) => {
 
 const lanternFrame = story('lantern-frame', (recipe) => {
   const [child, [long, wide, high]] = [recipe.random.pick(CHILDREN), anyEdges(recipe)];
-  const [length, width, height] = [long * 5, wide * 5, high * 5];
+  const [length, width, height] = [Math.max(wide, high) * 5, Math.min(wide, high) * 5, long * 5];
   const set = length + width + height;
   return {
     prompt: t`${child}用${set * 4}厘米竹条正好扎成这个长方体灯笼框架（接头不计）。它高多少厘米？ | ${child} uses exactly ${set * 4} cm of cane for the edges of this cuboid lantern. How tall is it?`,

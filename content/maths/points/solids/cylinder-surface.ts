@@ -147,7 +147,7 @@ const sheetMetal: Writer = ({ random }) => {
   return {
     ...withEnds(radius, height, ends, 'dm'),
     prompt: sentences(
-      t`用铁皮做一个这样的${name}，至少要多少平方分米？ | How much sheet metal is needed to make ${name}, of this size?`,
+      t`照图中的尺寸做一个${name}，至少要多少平方分米铁皮？ | These are the measurements of ${name}. How much sheet metal is needed to make it?`,
       TAKE_PI,
     ),
   };

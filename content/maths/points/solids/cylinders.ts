@@ -1,5 +1,5 @@
 import { explainFigure, findError } from '@/content/maths/frames';
-import { plane, shape, sized } from '@/content/maths/geometry';
+import { plane, shape, sized, span, stroke } from '@/content/maths/geometry';
 import {
   amount,
   calc,
@@ -8,6 +8,7 @@ import {
   faq,
   keyIdea,
   lit,
+  nth,
   onlyFor,
   sentences,
   skill,
@@ -23,12 +24,26 @@ import { roundSolid } from './measured-solids';
 import { spinTheFlag, spunEdgeAsDiameter } from './spinning';
 import { oval } from './toy-blocks';
 
+function tiedBox(radius: number, height: number) {
+  const rim = (degrees: number, level: number) => nth(oval([0, level], radius, degrees), 0);
+  return plane(
+    shape([...oval([0, 0], radius, 180, 360), ...oval([0, height], radius, 360, 180)]),
+    shape(oval([0, height], radius).slice(1), { name: 'base' }),
+    [225, 315].flatMap((near) => [
+      stroke(rim(near - 180, height), rim(near, height), { tint: 'red', name: 'radius' }),
+      stroke(rim(near, height), rim(near, 0), { tint: 'red', name: 'height' }),
+    ]),
+    span([-radius, -radius * 0.45], [radius, -radius * 0.45], `${radius * 2} cm`),
+    span([radius * 1.2, 0], [radius * 1.2, height], `${height} cm`),
+  );
+}
+
 const cakeRibbon = skill('cake-ribbon', ({ random, level }) => {
   const [radius, height] = [random.pick(level([10], [10, 15], [12, 14, 16])), random.int(11, 18)];
   const sum = `${radius * 2} × 4 + ${height} × 4`;
   return {
-    prompt: t`用彩带十字形捆扎这个圆柱形盒子，彩带经过上下底面的圆心。不算打结，要多少厘米？ | Ribbon is tied round this round box in a cross, through the centres of its top and bottom. Without the bow, how long is it?`,
-    figure: roundSolid('cylinder', radius, height, 'cm', 'diameter'),
+    prompt: t`用彩带十字形捆扎这个圆柱形盒子，彩带经过上下底面的圆心。不算打结，要多少厘米？ | Ribbon is tied round this cake box in a cross, through the centres of its top and bottom. Without the bow, how long is it?`,
+    figure: tiedBox(radius, height),
     answer: amount(calc(sum), 'cm'),
     routes: [sum],
     traps: [trap(stopsAfterOneStep, radius * 4 + height * 2)],

@@ -115,7 +115,7 @@ const fallenPeaches = story('fallen-peaches', (recipe) => {
     spots.filter((x) => x > wall + reach).length,
   ];
   return {
-    prompt: t`红墙外的地上落了4个桃子（紫点）。猴子爬到杆顶，能看到几个？ | 4 peaches (the purple dots) lie beyond the red wall. How many can the monkey see from the top of the pole?`,
+    prompt: t`红墙外的地上落了4个桃子（紫点）。猴子爬到杆顶，能看到几个？ | There are 4 peaches (the purple dots) beyond the red wall. How many can the monkey see from the top of the pole?`,
     figure: adding(figure, peaches),
     solvedFigure: adding(solvedFigure, peaches),
     answer: seen,

@@ -232,12 +232,12 @@ function fewestOrMost({ random, level }: Recipe, wantsMost: boolean): Working {
 
 const fewestCubes: Writer = (recipe) => ({
   ...fewestOrMost(recipe, false),
-  prompt: t`要摆出符合这两个图形的物体，最少用几个小正方体？ | What is the fewest cubes that can give both of these views?`,
+  prompt: t`要摆出符合这两个图形的物体，最少用几个小正方体？ | What is the smallest number of cubes that can give both of these views?`,
 });
 
 const mostCrates = story('most-crates', (recipe) => ({
   ...fewestOrMost(recipe, true),
-  prompt: t`仓库的摄像头从前面和上面拍到一堆正方体货箱。这堆货箱最多有几个？ | Cameras show a pile of cube-shaped crates from the front and from above. What is the most crates there can be?`,
+  prompt: t`仓库的摄像头从前面和上面拍到一堆正方体货箱。这堆货箱最多有几个？ | Cameras show a pile of cube-shaped crates from the front and from above. At most, how many crates are there?`,
 }));
 
 export const rebuildingFromViews: MathsPoint = {

@@ -140,7 +140,12 @@ const slicingTofu: Writer = ({ random, level }) => {
   };
 };
 
-const ROLLS = { left: t`左 | left`, right: t`右 | right`, front: t`前 | forwards`, back: t`后 | backwards` };
+const ROLLS = {
+  left: t`左 | left`,
+  right: t`右 | right`,
+  front: t`前（朝着你） | towards you`,
+  back: t`后（远离你） | away from you`,
+};
 const WAYS: Roll[] = ['left', 'back', 'right', 'front'];
 const SEVENS = t`骰子相对两面的数加起来是7。 | Opposite faces of this dice add up to 7.`;
 
@@ -212,7 +217,7 @@ const boardGame = story('board-game', ({ random, level }) => {
     steps: [
       whichRises('left'),
       {
-        ask: t`翻满一圈又回到原样。翻${rolls}次，相当于最少翻几次？ | A full round of tips brings it back to the start. What is the fewest tips that does the same as ${rolls}?`,
+        ask: t`翻满一圈又回到原样。翻${rolls}次，相当于最少翻几次？ | A full round of tips brings it back to the start. What is the smallest number of tips that does the same as ${rolls}?`,
         answer: extra,
         writes: t`相当于翻${extra}次 | The same as ${extra} tip(s)`,
         nudge: t`朝同一个方向翻几次是一圈？ | How many tips in the same direction make a full round?`,

@@ -85,7 +85,7 @@ export const paperSaved = skill('paper-saved', (recipe) => {
   const [size, boxes] = [flatBox(recipe), recipe.level(2, 3, 4)];
   const [face, hidden] = [size[0] * size[1], (boxes - 1) * 2];
   return {
-    prompt: t`把${boxes}个这样的盒子上下叠成一摞。表面积比分开时一共少了多少平方厘米？ | ${boxes} boxes like this are piled on top of each other. How much less surface is there than when they are apart?`,
+    prompt: t`把${boxes}个这样的盒子上下叠成一摞。表面积比分开时一共少了多少平方厘米？ | You pile ${boxes} boxes like this on top of each other. How much less surface is there than when they are apart?`,
     figure: cuboidOf(size, 'cm'),
     answer: amount(face * hidden, 'cm2'),
     traps: [
@@ -157,7 +157,7 @@ export const packFour = choosePlan('pack-four', ({ random }) => {
   const size: Edges = [10, random.int(5, 8), random.int(2, 4)];
   const [length, width, height] = size;
   return {
-    prompt: t`把4包这样的纸巾包成一大包。下面两种包法，哪种省包装纸？ | 4 packs of tissues like this are wrapped together. Which of these two ways uses less paper?`,
+    prompt: t`把4包这样的纸巾包成一大包。下面两种包法，哪种省包装纸？ | You wrap 4 packs of tissues like this together. Which of these two ways uses less paper?`,
     figure: cuboidOf(size, 'cm'),
     plans: [
       {

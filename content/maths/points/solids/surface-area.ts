@@ -85,7 +85,11 @@ const beanbags = story('beanbags', ({ random, level }) => {
 });
 
 const whichFaces = meaningOfStep('which-faces', (recipe) => {
-  const size = anyEdges(recipe);
+  // With an edge of 2, doubling a face would also give the volume.
+  const size = recipe.random.until(
+    () => anyEdges(recipe),
+    (edges) => !edges.includes(2),
+  );
   const [length, width, height] = size;
   const pairs = [
     [t`上、下两个面 | The top and bottom`, length, width],

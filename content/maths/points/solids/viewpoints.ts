@@ -1,8 +1,8 @@
 import { findError } from '@/content/maths/frames';
 import { becoming, oblong, plane, pts, shape, standing } from '@/content/maths/geometry';
 import {
-  ANIMALS,
   choice,
+  DISTINCT_ANIMALS,
   drawn,
   faq,
   keyIdea,
@@ -93,13 +93,7 @@ const STANDS: { spot: Point; where: Bilingual; sees: Bilingual; view: PlaneFigur
 ];
 
 const toyHouse = story('toy-house', ({ random, focus }) => {
-  const watchers = [
-    ...random.sample(
-      ANIMALS.filter(({ thing }) => thing !== 'bird'),
-      2,
-    ),
-    drawn('bird'),
-  ];
+  const watchers = [...random.sample(DISTINCT_ANIMALS, 2), drawn('bird')];
   const at = random.int(0, 2);
   const [{ sees, view }, watcher] = [nth(STANDS, at), nth(watchers, at)];
   const scene = plane(
@@ -160,7 +154,7 @@ function tableTop(random: Random) {
   const [small, boxSide, watchers] = [
     random.pick([drawn('apple'), drawn('cup'), drawn('pear')]),
     random.pick([1, -1]),
-    random.sample(ANIMALS, 3),
+    random.sample(DISTINCT_ANIMALS, 3),
   ];
   const near: Thing[] = boxSide < 0 ? ['box', small.thing] : [small.thing, 'box'];
   const sights = [near, [...near].reverse(), near.filter((thing) => thing === 'box')].map(
@@ -172,7 +166,7 @@ function tableTop(random: Random) {
   const figure = plane(
     shape(oblong(4.4, 2, [-2.2, -1]), { tint: 'grey' }),
     standing([boxSide, 0], 'box'),
-    standing([-boxSide, 0], small.thing),
+    { point: [-boxSide, 0], thing: small.thing, small: true },
     pts`0,-2 0,2 ${boxSide * 3.3},0`.map((spot, index) => standing(spot, nth(watchers, index).thing)),
   );
   const at = random.pick([0, 1, 1, 2]);

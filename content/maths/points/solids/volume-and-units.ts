@@ -135,7 +135,6 @@ const suitableUnit: Writer = ({ random }) => {
   const { unit, like } = nth(UNITS, rank);
   return {
     prompt: t`${object}的体积大约是多少？ | About what is the volume of ${object}?`,
-    figure: { kind: 'solid', solid: 'cube', labels: { length: t`棱长是1 | Edge: 1 unit` } },
     answer: oneOf(
       UNITS.map((other) => count(value, other.unit)),
       count(value, unit),
@@ -153,6 +152,7 @@ const suitableUnit: Writer = ({ random }) => {
       },
       {
         ask: t`那个东西接近哪个体积单位？选出答案。 | Which unit of volume is that close to? Choose the volume.`,
+        figure: { kind: 'solid', solid: 'cube', labels: { length: t`棱长是1 | Edge: 1 unit` } },
         nudge: t`把它看成正方体，棱长大约是多少？ | Seen as a cube, about how long is its edge?`,
         pointer: lit(t`这条棱是1厘米、1分米，还是1米？ | Would this edge be 1 cm, 1 dm or 1 m?`, 'length'),
       },
