@@ -35,7 +35,7 @@ const twoPrices = skill('two-prices', ({ random, level }) => {
         trap(
           ignoresDecimalPlace,
           signBetween(b, a),
-          t`先看小数点左边，各有几元？ | Look before the points first. How many whole yuan has each?`,
+          t`先看小数点左边，各有几元？ | Look before the points first. How many whole yuan are in each?`,
         ),
     ],
     steps: [

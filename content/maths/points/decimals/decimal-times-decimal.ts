@@ -69,7 +69,7 @@ const painting = story('painting', (recipe) => {
   return {
     ...byArea([length, width]),
     prompt: t`在边长1米的正方形展板上，贴一幅长${length}米、宽${width}米的画。画的面积是多少平方米？
-      | A painting ${length} m long and ${width} m wide is put on a square board of side 1 m. What is its area in square metres?`,
+      | A painting ${length} m long and ${width} m wide is put on a square board of side 1 m. What is the painting’s area in square metres?`,
   };
 });
 

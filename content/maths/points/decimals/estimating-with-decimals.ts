@@ -59,8 +59,8 @@ const bound = skill('bound', (recipe) => {
   const [rounded, other] = isHigh ? [list.high, list.low] : [list.low, list.high];
   return {
     prompt: isHigh
-      ? t`把每个单价都往大估成最近的整元数。这样估，总价不会超过多少元？ | Round every price up to the next whole yuan. What total can the bill not go over?`
-      : t`把每个单价的零头都去掉，估成整元数。这样估，总价至少是多少元？ | Round every price down to whole yuan. What total must the bill at least reach?`,
+      ? t`把每个单价都往大估成最近的整元数。这样估，总价不会超过多少元？ | Round every price up to the next whole yuan. By this estimate, what is the most that the bill can be?`
+      : t`把每个单价的零头都去掉，估成整元数。这样估，总价至少是多少元？ | Round every price down to whole yuan. By this estimate, what is the least that the bill can be?`,
     figure: list.figure,
     ...solvedBy([rounded], 'yuan'),
     traps: [trap(roundsWrongWay, calc(other))],

@@ -177,7 +177,7 @@ const chocolate = story('chocolate', ({ random, level }) => {
         ask: t`没涂满的那一条，涂色部分是它的几分之几？ | What fraction of the partly shaded bar is shaded?`,
         answer: `${pieces}/10`,
         writes: t`10份中的${pieces}份：${pieces}/10 | ${pieces} of 10 parts: ${pieces}/10`,
-        nudge: t`一共分成几块？涂了几块？ | How many pieces has it, and how many are shaded?`,
+        nudge: t`一共分成几块？涂了几块？ | How many pieces does it have, and how many are shaded?`,
         pointer: lit(t`只数这一条里涂色的。 | Count the shaded pieces in this bar only.`, `shape:${bars}`),
       },
       {

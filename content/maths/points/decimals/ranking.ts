@@ -47,13 +47,11 @@ const extremeStep = (values: string[], isLargest: boolean): StepSketch => {
   };
 };
 
-/** Three different values from `draw`. */
+/** Three different values from `draw`, never already in rising order. */
 export const threeOf = (random: Random, draw: (index: number) => string) =>
-  random.shuffle(
-    random.until(
-      () => range(3).map(draw),
-      (values) => new Set(values.map(Number)).size === 3,
-    ),
+  random.until(
+    () => random.shuffle(range(3).map(draw)),
+    (values) => new Set(values.map(Number)).size === 3 && values.join() !== rising(values).join(),
   );
 
 export const putInOrder = (values: string[], prompt: Bilingual): Sketch => ({

@@ -113,7 +113,7 @@ function rewrite({ random, level }: Recipe): Sketch {
     ...working,
     ...solvedBy([`${whole} ÷ ${10 ** unit.zeros}`]),
     explanation: found,
-    prompt: t`把${whole}改写成用“${unit.name}”作单位的数，是多少${unit.name}？ | Write ${whole} in ${unit.name}. How many is it?`,
+    prompt: t`把${whole}改写成用“${unit.name}”作单位的数，是多少${unit.name}？ | How many ${unit.name} is ${whole}? Give a decimal.`,
   };
 }
 

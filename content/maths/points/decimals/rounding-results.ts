@@ -19,7 +19,7 @@ import { giving, over, portionBar } from '@/content/maths/methods';
 import { ignoresLeftovers } from '@/content/maths/misconceptions';
 import { valueOf } from '@/shared/arithmetic';
 import { decimalPlaces } from '@/shared/figures/column';
-import { decimalBetween, FRUITS, priceList } from './decimal-numbers';
+import { decimalBetween, FRUITS } from './decimal-numbers';
 import { keeping, thenRound } from './keeping-places';
 
 const roundsUpPartOfThing: Misconception = {
@@ -61,7 +61,13 @@ const weighing = story('weighing', ({ random }) => {
   const [[price, mass], fruit] = [factors(random, 2), random.pick(FRUITS)];
   return {
     ...roundedProduct(price, mass, 2, 'yuan'),
-    figure: priceList([fruit, price]),
+    figure: {
+      kind: 'table',
+      rows: [
+        [t`商品 | Item`, t`每千克/元 | Yuan a kilogram`],
+        [fruit, price],
+      ],
+    },
     prompt: t`妈妈买了${mass}千克${fruit}。扫码付款只能付到“分”，四舍五入后应付多少元？
       | Mum buys ${mass} kg of ${fruit}. The till rounds to the nearest fen. How many yuan does she pay?`,
   };

@@ -137,7 +137,7 @@ const couriers = choosePlan('couriers', ({ random, level }) => {
       kind: 'table',
       headings: 'both',
       rows: [
-        [t`运费/元 | Yuan`, t`首1千克 | First kg`, t`续每千克 | Extra kg`],
+        [t`运费/元 | Yuan`, t`1千克以内 | First kg`, t`每多1千克 | Each extra kg`],
         ...firms.map(({ name, base, rate }) => [name, base, rate]),
       ],
     },
@@ -162,7 +162,7 @@ function waterTariff({ random, level }: Recipe) {
   const figure: Figure = {
     kind: 'table',
     rows: [
-      [t`月用水量/吨 | Tonnes a month`, t`每吨/元 | Yuan each`],
+      [t`月用水量/吨 | Tonnes a month`, t`每吨/元 | Yuan a tonne`],
       [t`${first}及以内 | Up to ${first}`, low],
       [t`超过${first}到${second} | Over ${first}, to ${second}`, middle],
       [t`超过${second} | Over ${second}`, high],

@@ -65,7 +65,7 @@ export const firstProduct = (numbers: (recipe: Recipe) => [all: number, by: numb
     const product = digit * by;
     const handedOut = (books: number) => t`已经分掉${books}本 | ${books} books handed out so far`;
     return {
-      scene: t`把${all}本书平均分给${by}个班，看竖式里第一次乘得的数。 | ${all} books are shared between ${by} classes. Look at the first product in the working.`,
+      scene: t`把${all}本书平均分给${by}个班，看竖式里第一次乘得的数。 | ${all} books are shared equally between ${by} classes. Look at the first product in the working.`,
       figure: { kind: 'division', dividend: all, divisor: by, filled: 1 },
       subject: t`乘积${product} | the product ${product}`,
       right: handedOut(product * unit),

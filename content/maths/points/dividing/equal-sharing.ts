@@ -92,7 +92,7 @@ const makeItFair = story('make-it-fair', ({ random, level }) => {
     traps: [trap(givesAllTheExtra, gift * 2)],
     steps: [
       {
-        ask: t`${rich}比${poor}多几${food.measure}？ | How many more has ${rich} than ${poor}?`,
+        ask: t`${rich}比${poor}多几${food.measure}？ | How many more does ${rich} have than ${poor}?`,
         answer: amount(gift * 2, food),
         sum: `${many} - ${few}`,
         nudge: t`上下一个对一个。 | Match the rows up.`,

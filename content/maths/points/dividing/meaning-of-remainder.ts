@@ -1,4 +1,5 @@
 import { findError } from '@/content/maths/frames';
+import { oblong, plane, regular, shape } from '@/content/maths/geometry';
 import {
   allOf,
   amount,
@@ -23,7 +24,6 @@ import {
 import type { MathsPoint, Recipe, Sketch, StepSketch } from '@/content/maths/kit';
 import { remainderTooBig } from '@/content/maths/misconceptions';
 import { pile } from '@/content/maths/points/counting/pictures';
-import type { Point } from '@/shared/figures';
 import { swapsQuotientAndRemainder } from './misconceptions';
 import { toShare, unevenFact } from './sharing-tales';
 
@@ -112,6 +112,18 @@ const fullSetStep = (by: number): StepSketch => ({
   pointer: t`把剩下的根数和每份的根数比一比。 | Compare what is left with the size of a set.`,
 });
 
+/** Each set lies in a single row, since sticks laid end to end would look like one. */
+const setsOfSticks = (sets: number, each: number) =>
+  plane(
+    range(sets).flatMap((set) => {
+      const [left, foot] = [(set % 2) * (each + 2), -Math.floor(set / 2) * 5];
+      return [
+        shape(oblong(each + 1, 4, [left - 1, foot]), { tint: 'grey', dashed: true }),
+        ...range(each).map((at) => shape(oblong(0.3, 3, [left + at - 0.15, foot + 0.5]), { tint: 'orange' })),
+      ];
+    }),
+  );
+
 const largestRemainder = skill('largest-remainder', ({ random, level }) => {
   const [by, sets] = [random.int(3, level(6, 8, 8)), random.int(2, 4)];
   const seeksTotal = random.chance(level(0, 0.3, 1));
@@ -120,10 +132,10 @@ const largestRemainder = skill('largest-remainder', ({ random, level }) => {
     prompt: sentences(
       t`一些小棒，每${by}根一份，分了${sets}份，剩下的不够一份。 | Some sticks make ${sets} sets of ${by}, and the rest are too few for a set.`,
       seeksTotal
-        ? t`这些小棒最多有几根？ | What is the most sticks there can be in all?`
+        ? t`这些小棒最多有几根？ | At most how many sticks are there in all?`
         : t`最多剩几根？ | What is the most that can be left?`,
     ),
-    figure: { kind: 'groups', groups: sets, each: by, thing: 'stick' },
+    figure: setsOfSticks(sets, by),
     answer: amount(seeksTotal ? most : by - 1, drawn('stick')),
     routes: [seeksTotal ? `${by} × (${sets} + 1) - 1` : `${by} - 1`],
     traps: [trap(remainderTooBig, seeksTotal ? most + 1 : by)],
@@ -159,18 +171,7 @@ const stickShapes = story('stick-shapes', ({ random, level }) => {
   return {
     prompt: t`${child}用小棒摆${nth(SHAPES, sides - 3)}，每个用${sides}根。摆到不能再摆，还有剩余。可能剩几根？全写出来。
       | ${child} makes ${nth(SHAPES, sides - 3)} from ${sides} sticks each, until no more can be made. Some sticks are left. List how many there could be.`,
-    figure: {
-      kind: 'plane',
-      items: [
-        {
-          polygon: range(sides).map((at): Point => [
-            Math.sin(((2 * at + 1) * Math.PI) / sides),
-            -Math.cos(((2 * at + 1) * Math.PI) / sides),
-          ]),
-          tint: 'orange',
-        },
-      ],
-    },
+    figure: plane(shape(regular(sides), { tint: 'orange' })),
     answer: allOf(possible),
     traps: [trap(remainderTooBig, [...possible, sides].join(','))],
     steps: [

@@ -57,7 +57,7 @@ function missingPart(recipe: Recipe): Sketch {
   return {
     prompt: t`${line}，□里是多少？ | What goes in the box in ${line}?`,
     answer: calc(sum),
-    traps: [trap(sameOperationNotInverse, calc(slip))],
+    traps: [Number.isInteger(Number(calc(slip))) && trap(sameOperationNotInverse, calc(slip))],
     steps: [
       {
         ask: t`□在这个算式里叫什么？ | Which part of the calculation is the box?`,

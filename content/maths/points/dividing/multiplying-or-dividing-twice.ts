@@ -1,4 +1,5 @@
 import { meaningOfStep } from '@/content/maths/frames';
+import { oblong, plane, shape } from '@/content/maths/geometry';
 import {
   amount,
   BOX,
@@ -12,6 +13,7 @@ import {
   keyIdea,
   noun,
   PUPIL,
+  range,
   ROW,
   sentences,
   skill,
@@ -34,11 +36,28 @@ interface Nest {
 const NESTS: Nest[] = [
   { outer: noun('个', '书架', 'bookcase'), middle: noun('层', '', 'shelf', 'shelves'), item: drawn('book') },
   { outer: noun('个', '纸箱', 'crate'), middle: BOX, item: noun('支', '彩笔', 'crayon') },
-  { outer: noun('个', '方阵', 'squad'), middle: ROW, item: PUPIL },
+  { outer: noun('个', '体操队', 'team'), middle: ROW, item: PUPIL },
   { outer: noun('块', '菜地', 'plot'), middle: ROW, item: noun('棵', '白菜', 'cabbage') },
 ];
 
 const every = (holder: Noun) => t`每${holder.measure}${holder} | each ${holder.one}`;
+
+const holds = (holder: Noun, item: Noun) =>
+  t`${every(holder)}有${howMany(item)}？ | ${howMany(item)} does ${every(holder)} have?`;
+
+const spreadEvenly = (all: number, item: Noun, holder: Noun) =>
+  t`一共有${count(all, item)}，${every(holder)}同样多。 | There are ${count(all, item)} in all, and ${every(holder)} has the same number.`;
+
+/** A block for each outer holder, cut into a strip for each of its rows, shelves or boxes. */
+function stacks(outers: number, middles: number, middle: Noun): Figure {
+  const across = outers > 4 ? Math.ceil(outers / 2) : outers;
+  const strips = range(outers).flatMap((block) =>
+    range(middles).map((strip) =>
+      shape(oblong(4, 3 / middles, [(block % across) * 5, (strip * 3) / middles - Math.floor(block / across) * 4])),
+    ),
+  );
+  return { ...plane(strips), caption: t`每一条表示一${middle.measure}${middle} | Each strip is a ${middle.one}` };
+}
 
 function packing({ random, focus, level }: Recipe) {
   const [outers, middles, each] = random.until(
@@ -51,8 +70,7 @@ function packing({ random, focus, level }: Recipe) {
       new Set([a, b, c, a * b]).size === 4 && a * b * c < 1000 && (focus !== 'two-digit-divisors' || a * b > 10),
   );
   const nest = random.pick(NESTS);
-  const figure: Figure | undefined =
-    outers <= 8 ? { kind: 'groups', groups: outers, each: middles, thing: 'square' } : undefined;
+  const figure = outers <= 8 ? stacks(outers, middles, nest.middle) : undefined;
   const layout = t`有${count(outers, nest.outer)}，${every(nest.outer)}有${count(middles, nest.middle)}。 | There are ${count(outers, nest.outer)}, each with ${count(middles, nest.middle)}.`;
   const allMiddles: StepSketch = {
     ask: t`一共有${howMany(nest.middle)}？ | ${howMany(nest.middle)} are there in all?`,
@@ -92,10 +110,7 @@ function findTotal(recipe: Recipe): Sketch {
 function findEach(recipe: Recipe): Sketch {
   const { outer, middle, item, outers, middles, each, all, figure, layout } = packing(recipe);
   return {
-    prompt: sentences(
-      layout,
-      t`一共有${count(all, item)}，${every(middle)}同样多。${every(middle)}有${howMany(item)}？ | ${count(all, item)} are spread equally over them. How many has ${every(middle)}?`,
-    ),
+    prompt: sentences(layout, spreadEvenly(all, item, middle), holds(middle, item)),
     figure,
     answer: amount(each, item),
     routes: [`${all} ÷ ${outers} ÷ ${middles}`, `${all} ÷ (${outers} × ${middles})`],
@@ -106,14 +121,14 @@ function findEach(recipe: Recipe): Sketch {
     ],
     steps: [
       {
-        ask: t`先分大的。${every(outer)}有${howMany(item)}？ | Start with the big groups. ${howMany(item)} has ${every(outer)}?`,
+        ask: sentences(t`先分大的。 | Start with the big groups.`, holds(outer, item)),
         answer: amount(all / outers, item),
         sum: `${all} ÷ ${outers}`,
         nudge: t`总数先被分成了几大份？ | Into how many big shares is the total split first?`,
         pointer: t`把${all}平均分成${outers}份。 | Share ${all} into ${outers} equal parts.`,
       },
       {
-        ask: t`${every(middle)}有${howMany(item)}？ | ${howMany(item)} has ${every(middle)}?`,
+        ask: holds(middle, item),
         sum: `${all / outers} ÷ ${middles}`,
         nudge: t`现在要分的，是总数还是其中一大份？ | Are you now sharing the whole total, or a big share of it?`,
         pointer: t`把${all / outers}再平均分成${middles}份。 | Share ${all / outers} into ${middles} equal parts.`,
@@ -191,7 +206,7 @@ const firstStep = meaningOfStep('first-step', (recipe) => {
       layout,
       multiplies
         ? t`${every(middle)}有${count(each, item)}。 | ${every(middle)} has ${count(each, item)}.`
-        : t`一共有${count(all, item)}，${every(middle)}同样多。 | ${count(all, item)} are spread equally over them.`,
+        : spreadEvenly(all, item, middle),
     ),
     figure,
     subject: way.sum,

@@ -176,7 +176,7 @@ function factorise({ random, level }: Recipe): Sketch {
   const [factors, least] = [primeFactors(whole), leastFactor(whole)];
   const product = factors.join(' × ');
   return {
-    prompt: t`把${whole}分解质因数，哪个是对的？ | Which shows ${whole} as a product of prime factors?`,
+    prompt: t`把${whole}分解质因数，结果是什么？ | What is ${whole} as a product of prime factors?`,
     answer: choice(
       product,
       trap(stopsFactorising, `${least} × ${whole / least}`),

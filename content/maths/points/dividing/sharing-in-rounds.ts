@@ -19,7 +19,7 @@ function inRounds({ random, level }: Recipe) {
     headings: 'both',
     rows: [
       ['', ...children],
-      ...rounds.map((given, at) => [t`第${at + 1}次 | Go ${at + 1}`, ...children.map(() => given)]),
+      ...rounds.map((given, at) => [t`第${at + 1}次 | Round ${at + 1}`, ...children.map(() => given)]),
     ],
   });
   return { people, first, second, all: people * (first + second), record };
@@ -29,24 +29,24 @@ export const finishRecord = skill('finish-record', (recipe) => {
   const { people, first, second, all, record } = inRounds(recipe);
   const [used, stick] = [people * first, drawn('stick')];
   return {
-    prompt: t`${people}人平均分${all}根小棒，两次正好分完。每人一共分到几根？ | ${people} children share ${all} sticks equally, in two goes. How many does each get in all?`,
+    prompt: t`${people}人平均分${all}根小棒，两次正好分完。每人一共分到几根？ | ${people} children share ${all} sticks equally, in two rounds. How many does each get in all?`,
     figure: record(first, '?'),
     answer: amount(first + second, stick),
     routes: [`${all} ÷ ${people}`],
     traps: [trap(stopsAfterOneStep, second)],
     steps: [
       {
-        ask: t`第一次分完，还剩几根？ | How many sticks are left after the first go?`,
+        ask: t`第一次分完，还剩几根？ | How many sticks are left after the first round?`,
         answer: amount(all - used, stick),
         sum: `${all} - ${used}`,
         traps: [trap(takesAwayOnce, all - first)],
-        nudge: t`第一次一共分掉了几根？ | How many were handed out in the first go?`,
+        nudge: t`第一次一共分掉了几根？ | How many were handed out in the first round?`,
         pointer: lit(t`把这一行加起来，再从${all}里去掉。 | Add up this row, and take it from ${all}.`, 'row:1'),
       },
       {
-        ask: t`第二次每人分几根？ | How many does each get in the second go?`,
+        ask: t`第二次每人分几根？ | How many does each get in the second round?`,
         answer: amount(second, stick),
-        writes: t`第二次每人${second}根 | Second go: ${second} each`,
+        writes: t`第二次每人${second}根 | Second round: ${second} each`,
         nudge: t`剩下的也要分得同样多。 | What is left must be shared equally too.`,
         pointer: t`把${all - used}根轮流分给${people}人。 | Deal ${all - used} sticks round ${people} children.`,
       },
@@ -54,12 +54,12 @@ export const finishRecord = skill('finish-record', (recipe) => {
         ask: t`每人一共分到几根？ | How many does each get in all?`,
         figure: record(first, second),
         sum: `${first} + ${second}`,
-        nudge: t`每一次分到的都要算上。 | Every go counts.`,
+        nudge: t`每一次分到的都要算上。 | Every round counts.`,
         pointer: lit(t`竖着看一个人的记录。 | Read down a child's column.`, 'column:1'),
       },
     ],
     explanation: t`第一次分掉${used}根，剩下${all - used}根，每人再分${second}根，一共${first + second}根。
-      | The first go uses ${used}. The other ${all - used} give each child ${second} more, making ${first + second}.`,
+      | The first round uses ${used}. The other ${all - used} give each child ${second} more, making ${first + second}.`,
   };
 });
 
@@ -78,7 +78,7 @@ export const bagOfSweets = story('bag-of-sweets', (recipe) => {
         ask: t`每人一共分到几颗？ | How many did each child get?`,
         answer: amount(each, sweet),
         sum: `${first} + ${second}`,
-        nudge: t`一个人分到了几次？ | How many goes did each child have?`,
+        nudge: t`一个人分到了几次？ | How many rounds did each child have?`,
         pointer: lit(t`把名字下面的数合起来。 | Put together the numbers under a name.`, 'column:1'),
       },
       {
@@ -99,21 +99,21 @@ export const whyStillFair = explainMethod('why-still-fair', (recipe) => {
   return {
     scene: t`分${all}颗糖，每人先拿${first}颗，再拿${second}颗。这样也是平均分。 | To share ${all} sweets, each child takes ${first}, then ${second}. That is still equal sharing.`,
     figure: record(first, second),
-    right: t`每一次，大家都拿得同样多 | In each go, everybody takes the same`,
+    right: t`每一次，大家都拿得同样多 | In each round, everybody takes the same`,
     wrong: [
       trap(anySplitIsFair, t`只要分完了，就是平均分 | It is equal whenever none are left`),
-      t`只要分两次，就是平均分 | It is equal whenever there are two goes`,
+      t`只要分两次，就是平均分 | It is equal whenever there are two rounds`,
     ],
     steps: [
       {
         ask: t`最后一个人一共拿了几颗？ | How many does the last child take in all?`,
         answer: first + second,
         sum: `${first} + ${second}`,
-        nudge: t`这个人拿了几次？ | How many goes did that child have?`,
+        nudge: t`这个人拿了几次？ | How many rounds did that child have?`,
         pointer: t`看表格最右边的一列。 | Look down the column on the right.`,
       },
     ],
     pointer: lit(t`横着看，一行里的数有什么特点？ | Read across. What do you notice in a row?`, 'row:1'),
-    explanation: t`每次拿几颗都可以，只要大家拿得同样多。最后每人都是${first + second}颗。 | A go can be any size, so long as everybody takes the same. They all end up with ${first + second}.`,
+    explanation: t`每次拿几颗都可以，只要大家拿得同样多。最后每人都是${first + second}颗。 | A round can be any size, so long as everybody takes the same. They all end up with ${first + second}.`,
   };
 });

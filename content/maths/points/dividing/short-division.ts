@@ -58,7 +58,7 @@ const untieBundles = newType('handsOn', 'untie-bundles', (recipe) => {
         pointer: lit(t`拆开的要和原来单根的合在一起。 | They join the sticks that were already loose.`, 'tens'),
       },
       {
-        ask: t`把这些也分完，每人一共分到多少根？ | Share those too. How many has each child in all?`,
+        ask: t`把这些也分完，每人一共分到多少根？ | Share those too. How many does each child have in all?`,
         sum: `${all} ÷ ${by}`,
         nudge: t`每人又分到几根？先前的整捆呢？ | How many more does each get? And the bundles from before?`,
         pointer: t`把${tens * 10}和${rest} ÷ ${by}的商合起来。 | Put ${tens * 10} together with the result of ${rest} ÷ ${by}.`,

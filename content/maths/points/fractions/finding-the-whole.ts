@@ -77,25 +77,25 @@ const times = ({ random, level }: Recipe) =>
     ),
   );
 
-const jobBar = (a: number, b: number): Figure => ({
-  kind: 'barModel',
-  bars: [
-    {
-      segments: [
-        { size: b, label: t`甲 | A` },
-        { size: a, label: t`乙 | B` },
-        { size: a * b - a - b, dashed: true },
-      ],
-      total: t`全部工作 | the whole job`,
-    },
-  ],
-});
+function jobBars(a: number, b: number, unit: 'day' | 'hour'): Figure {
+  const done = (size: number) => [
+    { size, label: count(1, unit) },
+    { size: a * b - size, dashed: true },
+  ];
+  return {
+    kind: 'barModel',
+    bars: [
+      { label: t`甲 | A`, segments: done(b) },
+      { label: t`乙 | B`, segments: done(a), total: t`全部工作 | the whole job` },
+    ],
+  };
+}
 
 function together(a: number, b: number, unit: 'day' | 'hour'): Working {
   const rate = fraction(a + b, a * b);
   const period = count(1, unit);
   return {
-    figure: jobBar(a, b),
+    figure: jobBars(a, b, unit),
     ...solvedBy([`1 ÷ (1/${a} + 1/${b})`], unit),
     explainBack: TOGETHER_BACK,
     traps: [trap(addsWorkingDays, a + b), trap(addsWorkingDays, (a + b) / 2), trap(stopsAfterOneStep, rate)],
@@ -114,7 +114,7 @@ function together(a: number, b: number, unit: 'day' | 'hour'): Working {
         pointer: lit(
           t`把两段合起来，先通分。 | Join the pieces, using a common denominator.`,
           'segment:0,0',
-          'segment:0,1',
+          'segment:1,0',
         ),
       },
       {
@@ -153,7 +153,7 @@ const sumOfRates = meaningOfStep('sum-of-rates', (recipe) => {
     scene: t`修一条路，甲队单独修要${a}天，乙队要${b}天。求合修的天数，列式是1 ÷ (1/${a} + 1/${b})。
       | Team A can build a road in ${a} days, and team B in ${b}. Together they take 1 ÷ (1/${a} + 1/${b}) days.`,
     subject: `1/${a} + 1/${b}`,
-    figure: jobBar(a, b),
+    figure: jobBars(a, b, 'day'),
     right: t`两队一天共修全长的几分之几 | The fraction of the road both build in a day`,
     wrong: [
       trap(addsWorkingDays, t`两队一共要用的天数 | The days both teams need`),
@@ -163,7 +163,7 @@ const sumOfRates = meaningOfStep('sum-of-rates', (recipe) => {
     pointer: lit(
       t`题里给出路有多长了吗？亮起来的两段是什么？ | Are we told the road’s length? What are the lit pieces?`,
       'segment:0,0',
-      'segment:0,1',
+      'segment:1,0',
     ),
     explanation: t`全长看作1，甲每天修1/${a}，乙每天修1/${b}，合起来就是两队一天共修全长的几分之几。
       | With the road as 1, A builds 1/${a} a day and B builds 1/${b}. Their sum is the fraction both build in a day.`,

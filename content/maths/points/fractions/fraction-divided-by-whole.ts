@@ -21,7 +21,7 @@ const leftovers = story('leftovers', (recipe) => {
   return wordProblem(workOut(`${part.text} ÷ ${shares}`), {
     prompt: recipe.random.pick([
       t`一个蛋糕还剩${part.text}，平均分给${shares}个人。每人分到整个蛋糕的几分之几？ | ${part.text} of a cake is left, and ${shares} people share it equally. What fraction of the whole cake does each get?`,
-      t`黑板报还有${part.text}没画，${shares}名同学平均分着画。每人画整块黑板的几分之几？ | ${part.text} of a wall display is still blank, and ${shares} pupils share the work equally. What fraction of the whole display does each fill?`,
+      t`出黑板报，插图占整块黑板的${part.text}，${shares}名同学平均分着画。每人画整块黑板的几分之几？ | Pictures take up ${part.text} of a wall display, and ${shares} pupils share the painting equally. What fraction of the whole display does each paint?`,
     ]),
     figure: fractionBars(part),
     traps: [trap(wrongBaseForChange, `1 ÷ ${shares}`), trap(choosesWrongOperation, `${shares} ÷ ${part.text}`)],

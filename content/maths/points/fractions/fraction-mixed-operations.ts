@@ -52,7 +52,11 @@ function inOrderOfOperations(recipe: Recipe): Sketch {
 
 function shortcut(recipe: Recipe): Shortcut {
   const { random } = recipe;
-  const [a, b] = unlikePair(recipe);
+  // A half is its own partner in making 1, which would give the same product twice.
+  const [a, b] = random.until(
+    () => unlikePair(recipe),
+    ([, smaller]) => smaller.bottom > 2,
+  );
   return random.pick([
     multiplyOut(a.text, eitherSign(random), b.text, lcm(a.bottom, b.bottom) * random.int(1, 3)),
     factorOut(b.text, '+', fraction(b.bottom - b.top, b.bottom), a.text),

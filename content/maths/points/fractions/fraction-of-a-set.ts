@@ -134,8 +134,8 @@ const picnic = story('picnic', (recipe) => {
   const child = recipe.random.pick(CHILDREN);
   return {
     ...working,
-    prompt: t`秋游时，${child}带了${count(all, food)}，把其中的${text}分给了同学。还剩多少${food.measure}？
-      | ${child} takes ${count(all, food)} on the class outing and gives ${text} of them away. How many are left?`,
+    prompt: t`秋游时，班里准备了${count(all, food)}，${child}把其中的${text}分给了同学。还剩多少${food.measure}？
+      | The class takes ${count(all, food)} on an outing, and ${child} hands out ${text} of them. How many are left?`,
     answer: amount(all - taken, food),
     routes: [`${all} - ${all} ÷ ${parts} × ${shaded}`, `${all} ÷ ${parts} × ${parts - shaded}`],
     traps: [trap(partsAsThings, all - shaded), trap(stopsAfterOneStep, taken)],

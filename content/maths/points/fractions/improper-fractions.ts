@@ -62,7 +62,7 @@ function named({ top, bottom, text, wholes, figure }: ReturnType<typeof improper
         writes: t`每块是1/${bottom} | Each piece is 1/${bottom}`,
         nudge: t`圆的个数多了，每块的大小会变吗？ | Do more circles change the size of a piece?`,
         pointer: lit(
-          t`只看一个圆，它被平均分成了几块？ | Look at a single circle. How many equal pieces has it?`,
+          t`只看一个圆，它被平均分成了几块？ | Look at a single circle. How many equal pieces does it have?`,
           'shape:0',
         ),
       },
@@ -160,7 +160,7 @@ const placeOnLine = newType('handsOn', 'place-on-line', ({ random, level }) => {
   const top = whole * bottom - back;
   return {
     prompt: t`比${whole}少${back}个1/${bottom}的数是多少？在数线上找到它。
-      | Which number is ${back} lot(s) of 1/${bottom} less than ${whole}? Find it on the number line.`,
+      | Which number is ${back}/${bottom} less than ${whole}? Find it on the number line.`,
     figure: fractionLine(bottom, whole),
     answer: `${top}/${bottom}`,
     routes: [`${whole} - ${back}/${bottom}`],

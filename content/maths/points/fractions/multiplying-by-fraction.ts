@@ -93,7 +93,10 @@ function decimalProductSketch(recipe: Recipe): Sketch {
 }
 
 const hike = story('hike', (recipe) => {
-  const [size, { text }, working] = ofDecimal(recipe, 'km');
+  const [size, { text }, working] = recipe.random.until(
+    () => ofDecimal(recipe, 'km'),
+    ([length]) => Number(length) > 1.5,
+  );
   const child = recipe.random.pick(CHILDREN);
   return {
     ...working,
@@ -159,13 +162,13 @@ const chain = skill('chain', (recipe) => {
 function library(recipe: Recipe): Sketch {
   const { size, a, b, working } = twiceOver(
     recipe,
-    [t`故事书 | stories`, t`漫画书 | comics`, t`诗集 | poetry`],
+    [t`故事书 | storybooks`, t`漫画书 | comics`, t`诗集 | poetry books`],
     noun('本', '', 'book'),
   );
   return {
     ...working,
     prompt: t`图书室有${size}本故事书，漫画书的本数是故事书的${a}，诗集的本数是漫画书的${b}。诗集有多少本？
-      | A library has ${size} books of stories. It has ${a} as many comics as stories, and ${b} as many poetry books as comics. How many poetry books has it?`,
+      | A library has ${size} storybooks. It has ${a} as many comics as storybooks, and ${b} as many poetry books as comics. How many poetry books does it have?`,
   };
 }
 
@@ -202,7 +205,7 @@ const readGrid = newType('drawToShow', 'read-grid', ({ random, level }) => {
         writes: t`再取它的${b.text} | Then ${b.text} of that`,
         nudge: t`现在把涂色部分看作单位“1”。 | Now the shaded part is the whole.`,
         pointer: lit(
-          t`涂色部分有几列？斜线占几列？ | How many columns has the shading, and how many are striped?`,
+          t`涂色部分有几列？斜线占几列？ | How many columns does the shading have, and how many are striped?`,
           'striped',
         ),
       },

@@ -1,5 +1,5 @@
 import { meaningOfStep } from '@/content/maths/frames';
-import { calc, keyIdea, lcm, lit, noun, PAGE, PERSON, range, sentences, t } from '@/content/maths/kit';
+import { calc, capital, keyIdea, lcm, lit, noun, PAGE, range, sentences, t } from '@/content/maths/kit';
 import type { Bilingual, Random, Recipe, Value } from '@/content/maths/kit';
 import { baseStep, changedBy, eitherSign, portionOf } from '@/content/maths/methods';
 import type { Exercise, Measured, Portion, Sought } from '@/content/maths/methods';
@@ -27,14 +27,14 @@ const PART_TALES: (Tale & { link: (rate: string) => Bilingual })[] = [
       other: (size) => t`她正好读了${size}页。 | That is ${size} pages.`,
     },
     asks: {
-      base: t`这本书有多少页？ | How many pages has the book?`,
+      base: t`这本书有多少页？ | How many pages does the book have?`,
       other: t`她读了多少页？ | How many pages has she read?`,
     },
   },
   {
     base: t`全年级人数 | the year group`,
     other: t`会游泳的人数 | the swimmers`,
-    counted: PERSON,
+    counted: noun('人', '', 'pupil'),
     sizes: [100, 300],
     link: (rate) => t`会游泳的同学占全年级的${rate}。 | In a year group, ${rate} of the pupils can swim.`,
     gives: {
@@ -194,24 +194,25 @@ export const meaningInChange = (pick: (recipe: Recipe) => Portion) =>
     const [tale, sign, portion] = [random.pick(CHANGE_TALES), eitherSign(random), pick(recipe)];
     const size = baseSize(random, tale, portion);
     const { base, other } = tale;
+    const share = portion.text.endsWith('%') ? t`百分之几 | percentage` : t`几分之几 | fraction`;
     const meanings = [
-      { subject: `${size} × ${portion.text}`, right: t`两个量相差多少 | the difference between the amounts` },
+      {
+        subject: `${size} × ${portion.text}`,
+        right: t`${other}与${base}相差多少 | the difference between ${other} and ${base}`,
+      },
       {
         subject: `1 ${sign} ${portion.text}`,
-        right: t`${other}相当于单位“1”的多少 | ${other} as a share of the whole`,
+        right: t`${other}是${base}的${share} | ${other} as a ${share} of ${base}`,
       },
-      { subject: `${size} × (1 ${sign} ${portion.text})`, right: t`${other}是多少 | the figure for ${other}` },
+      { subject: `${size} × (1 ${sign} ${portion.text})`, right: t`${other}是多少 | ${other} in all` },
     ];
     const asked = random.pick(meanings);
     return {
-      ...asked,
-      scene: sentences(
-        tale.link(portion.text, sign === '+'),
-        tale.gives.base(size),
-        t`有同学写出了${asked.subject}。 | A pupil writes ${asked.subject}.`,
-      ),
+      subject: asked.subject,
+      right: capital(asked.right),
+      scene: sentences(tale.link(portion.text, sign === '+'), tale.gives.base(size)),
       figure: changedBy({ ...tale, portion, size }, sign, 'other').figure,
-      wrong: meanings.map(({ right }) => right),
+      wrong: meanings.map(({ right }) => capital(right)),
       steps: [baseStep(portion.text, base, other)],
       pointer: lit(
         t`亮起来的是${portion.text}。算式说的是哪一段？是数量还是关系？

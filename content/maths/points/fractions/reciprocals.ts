@@ -119,7 +119,7 @@ const whyReciprocal = explainMethod('why-reciprocal', (recipe) => {
     scene: aboutZero
       ? t`${text}的倒数是${flipped}，1的倒数还是1，0却没有倒数。 | The reciprocal of ${text} is ${flipped}, and 1 is its own reciprocal. Yet 0 has none.`
       : t`${text}和${flipped}互为倒数。 | ${text} and ${flipped} are reciprocals.`,
-    right: aboutZero ? t`0乘任何数都得不到1 | Nothing times 0 makes 1` : t`它们的乘积是1 | Their product is 1`,
+    right: aboutZero ? t`0乘任何数都得不到1 | No number times 0 makes 1` : t`它们的乘积是1 | Their product is 1`,
     wrong: aboutZero
       ? [
           t`整数都没有倒数 | Whole numbers have no reciprocals`,

@@ -19,7 +19,7 @@ const fairShare = story('fair-share', (recipe) => {
   const child = recipe.random.pick(CHILDREN);
   return {
     prompt: t`${child}和${parts - 1}个好朋友平均分${whole}。每人分到${the}的几分之几？
-      | ${child} and ${parts - 1} friend(s) share ${whole} equally. What fraction of ${the} does each get?`,
+      | ${child} and ${parts === 2 ? 'a friend' : `${parts - 1} friends`} share ${whole} equally. What fraction of ${the} does each get?`,
     figure: shapesOf({ shape, parts: 1, shaded: 0 }),
     answer: inForm('fraction', `1/${parts}`),
     traps: namingTraps(1, parts),

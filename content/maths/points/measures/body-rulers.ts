@@ -88,7 +88,7 @@ const countStrips = skill('count-strips', ({ random, level }) => {
     prompt: t`用绿纸条量，木板有${few}张那么长。全用紫纸条量，要几张？ | The plank is ${few} green strips long. How many purple strips long is it?`,
     figure: plane(
       laidUnits(few, 12, 0, 'green', 'green'),
-      shape(oblong(12, 1.5, [0, 1.1]), { tint: 'grey' }),
+      shape(oblong(12, 1.5, [0, 1.1]), { tint: 'grey', label: t`木板 | Plank` }),
       laidUnits(each, 12 / few, -1.1, 'purple', 'purple'),
     ),
     answer: few * each,

@@ -1,6 +1,7 @@
 import { oblong, plane, pts, shape, span, stroke } from '@/content/maths/geometry';
 import {
   amount,
+  capital,
   CHILDREN,
   choice,
   count,
@@ -83,14 +84,14 @@ const makeAMetre = skill('make-a-metre', ({ random, level }) => {
 
 const metreStick = story('metre-stick', ({ random, focus }) => {
   const child = random.pick(CHILDREN);
-  const name = random.pick([t`黑板 | blackboard`, t`长绳 | long rope`, t`花坛 | flower bed`]);
+  const name = random.pick([t`黑板 | blackboard`, t`地毯 | carpet`, t`花坛 | flower bed`]);
   const [whole, extra] = [random.int(2, 4), focus === 'unit' ? 0 : random.int(3, 8) * 10];
   const length = whole * 4 + extra / 25;
   const right = extra ? t`${whole}米${extra}厘米 | ${whole} m ${extra} cm` : count(whole, 'm');
   return {
     prompt: t`${child}用米尺量${name}，每个绿条是一把米尺。${name}有多长？ | ${child} measures a ${name}. Each green bar is a metre stick. How long is the ${name}?`,
     figure: plane(
-      shape(oblong(length, 1.6, [0, 1.2]), { tint: 'grey' }),
+      shape(oblong(length, 1.6, [0, 1.2]), { tint: 'grey', label: capital(name) }),
       laidUnits(whole, whole * 4, 0, 'sticks', 'green'),
       extra > 0 && span([whole * 4, 0], [length, 0], count(extra, 'cm')),
     ),
@@ -132,11 +133,11 @@ const taller = story('taller', ({ random, level }) => {
         {
           label: t`${child} | ${child}`,
           segments: [
-            { size: 100, label: '1 m' },
-            { size: over, label: `${over} cm`, tint: 'green' },
+            { size: 100, label: count(1, 'm') },
+            { size: over, label: count(over, 'cm'), tint: 'green' },
           ],
         },
-        { label: t`弟弟 | Brother`, segments: [{ size: 100 - under, label: `${100 - under} cm` }] },
+        { label: t`弟弟 | Brother`, segments: [{ size: 100 - under, label: count(100 - under, 'cm') }] },
       ],
     },
     answer: amount(over + under, 'cm'),

@@ -104,7 +104,7 @@ const cutTape = story('cut-tape', (recipe) => {
   };
   return {
     prompt: t`${child}做手工，从${count(whole, large)}长的纸条上剪下${count(cut, small)}。还剩${howMany(small)}？
-      | ${child} is making a craft, and cuts ${count(cut, small)} from ${count(whole, large)} of paper tape. ${howMany(small)} are left?`,
+      | In craft class, ${child} cuts ${count(cut, small)} from ${count(whole, large)} of paper tape. ${howMany(small)} are left?`,
     figure,
     answer: amount(left, small),
     routes: [`${whole} × 10 - ${cut}`],

@@ -40,7 +40,7 @@ const ERAS = [
 const CHI_TABLE: Figure = {
   kind: 'table',
   rows: [
-    [t`时代 | Age`, t`1尺约（厘米） | 1 chi (about, cm)`],
+    [t`时代 | Period`, t`1尺约（厘米） | 1 chi (about, cm)`],
     ...ERAS.map(({ era, chi }) => [era, chi]),
     [t`今天 | Today`, 33],
   ],

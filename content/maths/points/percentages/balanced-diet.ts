@@ -75,7 +75,7 @@ const judgeBreakfast = newType('realLifeData', 'judge-breakfast', (recipe) => {
   return {
     ...judged(shareOfEnergy(shares, day, 0), breakfast, { least: 25, most: 30 }),
     prompt: t`建议早餐的能量占全天的25%到30%。表里这一天，早餐的占比怎么样？
-      | Breakfast should give 25% to 30% of a day’s energy. How is the breakfast in this table?`,
+      | Breakfast should give 25% to 30% of a day’s energy. How does the breakfast in this table compare?`,
   };
 });
 
@@ -204,7 +204,7 @@ const canteen = story('canteen', (recipe) => {
     ...judged(shareOfEnergy(shares, all, 1), fat, FAT),
     prompt: sentences(
       FAT_ADVICE,
-      t`学校食堂今天的午餐如表，脂肪的占比怎么样？ | How is the fat in today’s school lunch?`,
+      t`学校食堂今天的午餐如表，脂肪的占比怎么样？ | How does the fat in today’s school lunch compare?`,
     ),
   };
 });
@@ -240,7 +240,7 @@ const readWrapper = newType('readAndApply', 'read-wrapper', ({ random }) => {
     prompt: sentences(
       t`每克脂肪提供${FAT.perGram}千卡。 | A gram of fat gives ${FAT.perGram} kcal.`,
       FAT_ADVICE,
-      t`这份盒饭的脂肪占比怎么样？ | How is the fat in this boxed meal?`,
+      t`这份盒饭的脂肪占比怎么样？ | How does the fat in this boxed meal compare?`,
     ),
   };
 });

@@ -65,15 +65,16 @@ const salePrice = skill('sale-price', (recipe) => {
 const whichDiscount = skill('which-discount', (recipe) => {
   const { price, rate, paid } = offer(recipe);
   const saved = price - paid;
+  const option = (share: number) => t`${discount(share)} | ${share}%`;
   return {
     prompt: t`一件商品原价${price}元，现在便宜了${saved}元。它是怎样打折的？
-      | An item marked ${price} yuan now costs ${saved} yuan less. How is it being sold?`,
+      | An item marked ${price} yuan now costs ${saved} yuan less. What percentage of the full price do you pay?`,
     figure: portionBar(over(100 - rate, 100), `${price}`, t`便宜${saved} | ${saved} off`),
     answer: choice(
-      discount(rate),
-      rate <= 90 && trap(paidForSaved, discount(100 - rate)),
-      discount(rate - 10),
-      discount(rate - 5),
+      option(rate),
+      rate <= 90 && trap(paidForSaved, option(100 - rate)),
+      option(rate - 10),
+      option(rate - 5),
     ),
     steps: [
       {

@@ -53,7 +53,7 @@ export const steamIt = story('steam-it', ({ random }) => {
   });
   return {
     prompt: t`晚餐共${all}千卡，其中${fat}千卡来自脂肪。爸爸把炸鱼改成蒸鱼，少了${saved}千卡脂肪，别的不变。现在脂肪供能占百分之几？
-      | Dinner has ${all} kcal, with ${fat} from fat. Dad steams the fish instead of frying it, which cuts just ${saved} kcal of fat. What percentage is from fat now?`,
+      | Dinner has ${all} kcal, with ${fat} from fat. Dad steams the fish instead of frying it, which removes ${saved} kcal of fat. Nothing else changes. What percentage is from fat now?`,
     figure: portionBar(over(fat, all), `${all}`, t`脂肪${fat} | fat ${fat}`),
     ...solvedBy([`(${fat} - ${saved}) ÷ (${all} - ${saved})`], undefined, 'percent'),
     traps: [trap(wrongBaseForChange, `${+((left * 100) / all).toFixed(1)}%`)],

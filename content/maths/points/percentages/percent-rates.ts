@@ -103,7 +103,7 @@ const bestShot = newType('realLifeData', 'best-shot', ({ random }) => {
   const rateFor = (child: Bilingual) => t`${child}的命中率是多少？ | What percentage does ${child} score?`;
   return {
     prompt: t`班里要选一名投篮更准的同学去比赛。根据记录，选谁合适？
-      | The class needs its more accurate shooter for a match. Going by the record, who should play?`,
+      | The class wants the more accurate player for a basketball match. Going by the record, who should play?`,
     figure: {
       kind: 'table',
       headings: 'both',

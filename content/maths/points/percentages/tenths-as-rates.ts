@@ -5,8 +5,12 @@ import { percentDividedByTen, stopsAfterOneStep } from '@/content/maths/misconce
 import { chineseNumeral } from '@/shared/speech';
 import { shareStep } from './rates';
 
-const inTenths = (rate: number) =>
-  t`${chineseNumeral(Math.floor(rate / 10))}成${rate % 10 ? chineseNumeral(rate % 10) : ''} | ${rate / 10} tenth(s)`;
+function inTenths(rate: number) {
+  const tenths = Math.floor(rate / 10);
+  return rate % 10
+    ? t`${chineseNumeral(tenths)}成五 | ${tenths} and a half tenths`
+    : t`${chineseNumeral(tenths)}成 | ${tenths} tenth(s)`;
+}
 
 const drawRate = ({ random, level }: Recipe) =>
   random.pick(level([10, 20, 30, 40], [15, 20, 25, 30], [15, 25, 35, 45]));
