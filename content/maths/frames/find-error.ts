@@ -1,79 +1,88 @@
-import { CHILDREN, choice, newType, sentences, t } from '@/content/maths/kit';
-import type { Bilingual, Figure, Recipe, Sketch, Writer } from '@/content/maths/kit';
-import { trapsOf } from '@/content/maths/kit/finish';
-import { settle } from '@/content/maths/kit/settle';
+import { becoming } from '@/content/maths/geometry/drawings';
+import { CHILDREN, newType, nth, oneOf, sentences, t } from '@/content/maths/kit';
+import type { Bilingual, Figure, Sketch, Writer } from '@/content/maths/kit';
 import { inBoth, isPresent } from '@/content/maths/kit/text';
-import { wrongOperation } from '@/content/maths/misconceptions';
 import type { Answer } from '@/shared/answer';
+import { columnWorking, decimalPlaces } from '@/shared/figures/column';
 import { inLanguage } from '@/shared/language';
 import { choiceLetter, showAnswer } from '@/shared/marking';
+import { plainWordsFor } from './slip-words';
+import { slipsOf } from './slips';
 
-const SPARE_OPTIONS = [t`没有错，做对了 | There is no mistake`, t`抄错了题里的数 | Copies a number wrongly`];
+const NO_MISTAKE = t`没有错，做对了 | Makes no mistake`;
+const PICTURED = t`箭头指的那幅图 | the picture after the arrow`;
+const FULL_STOP = t`。 | .`;
+const SENTENCE_END = /[。？！.?!]([”)）]| ?[(（].*[)）])?$/;
 
-/** No child answers a story with 950/7 trees, or gives a whole measure as a fraction. */
-function isBelievable(given: string, answer: Answer): boolean {
-  if (answer.kind !== 'number' || /\D/.test(answer.value)) return true;
-  return answer.counter ? !/[./]/.test(given) : !(answer.unit && given.includes('/'));
+function asKeyedIn(answer: Answer): string {
+  if (answer.kind === 'choice') return choiceLetter(answer.correct);
+  return answer.kind === 'number' ? answer.value : showAnswer(answer, 'zh');
 }
 
-function slipsOf(write: Writer, recipe: Recipe) {
-  const sketch = write(recipe);
-  const sketches = trapsOf(sketch);
-  const { answer, traps } = settle(sketch.answer, sketches, recipe.random);
-  const slips = traps.flatMap((sprung) => {
-    const source = sketches.find(({ misconception }) => misconception.id === sprung.misconceptionId);
-    // A child who is learning to add may not have met the times sign that a plus could be misread as.
-    const isAhead =
-      source?.misconception === wrongOperation && sprung.parting?.en.includes('×') && !/[×÷]/.test(sketch.prompt.en);
-    const isUsable = source && !sprung.isAmbiguous && !isAhead && isBelievable(sprung.given, answer);
-    return isUsable ? { ...sprung, cause: source.misconception, isOwn: source.rank === 0 } : [];
-  });
-  return { sketch, answer, slips };
-}
+const optionAt = (letter: string, answer: Answer) =>
+  answer.kind === 'choice' ? answer.options.find((_, index) => choiceLetter(index) === letter) : undefined;
 
 const asWritten = (given: string, answer: Answer) =>
   inBoth((language) => {
-    if (answer.kind === 'number' && !given.includes('…')) return showAnswer({ ...answer, value: given }, language);
-    const option = answer.kind === 'choice' && answer.options.find((_, index) => choiceLetter(index) === given);
+    const [quotient, remainder] = given.split('……').map(Number);
+    if (quotient !== undefined && remainder) return showAnswer({ kind: 'remainder', quotient, remainder }, language);
+    if (answer.kind === 'number') return showAnswer({ ...answer, value: given }, language);
+    if (answer.kind === 'comparison') return `“${given}”`;
+    const option = optionAt(given, answer);
+    if (option?.figure) return PICTURED[language];
     return option ? `“${inLanguage(option.label, language)}”` : given;
   });
 
-const asSentence = (prompt: Bilingual) => (/[。？！]$/.test(prompt.zh) ? prompt : t`${prompt}。 | ${prompt}.`);
+const asSentence = (prompt: Bilingual) =>
+  inBoth((language) => prompt[language] + (SENTENCE_END.test(prompt[language]) ? '' : FULL_STOP[language]));
 
-function withWrongResult({ figure, solvedFigure }: Sketch, given: string): Figure | undefined {
+function withResult({ figure, solvedFigure }: Sketch, given: string, answer: Answer): Figure | undefined {
+  const picked = optionAt(given, answer)?.figure;
+  if (figure && picked) return becoming(figure, picked);
   const shown = solvedFigure?.kind === 'row' ? solvedFigure.figures.at(-1) : solvedFigure;
-  return shown?.kind === 'column' ? { ...shown, filled: undefined, written: [given] } : figure;
+  if (shown?.kind !== 'column' || shown.zerosAside) return figure;
+  // A result stands alone under the line only when it needs no partial products, and its point lines up.
+  const { rows, decimals } = columnWorking(shown);
+  const linesUp = shown.operator === '×' || decimalPlaces(given) === decimals;
+  return rows.length === 1 && linesUp ? { ...shown, filled: undefined, written: [given] } : figure;
 }
 
-/** Another child answers one of the writer's problems and falls into one of its traps. Which? */
+/** Another child answers one of the writer's problems. Is it right, and if not, which of its traps was it? */
 export const findError = (id: string, write: Writer) =>
   newType('findError', id, (recipe) => {
     const { random } = recipe;
     const { sketch, answer, slips } = random.until(
-      () => slipsOf(write, recipe),
+      () => slipsOf(write(recipe), random),
       (drawn) => drawn.slips.length > 0,
     );
-    // The writer's own traps are about the lesson's idea; the rest are slips in its arithmetic.
-    const own = slips.filter(({ isOwn }) => isOwn);
-    const { cause, given, parting = cause.habit } = random.pick(own.length > 0 ? own : slips);
-    const child = random.pick(CHILDREN);
-    const wrong = asWritten(given, answer);
-    const ask = t`帮${child.him}检查一下，你发现了什么？ | Check ${child.his} work. What do you find?`;
+    // The work is sometimes right, or the pupil would learn to find fault without checking.
+    const slip = random.chance(1 / (slips.length + 2)) ? undefined : nth(slips, 0);
+    const given = slip?.given ?? asKeyedIn(answer);
+    const found = slip ? plainWordsFor(slip.cause) : NO_MISTAKE;
+    const child = random.pick(CHILDREN.filter(({ zh }) => !sketch.prompt.zh.includes(zh)));
+    const written = asWritten(given, answer);
+    const figure = withResult(sketch, given, answer);
+    const ask = t`${child}的答案是${written}。帮${child.him}检查一下，你发现了什么？
+      | ${child}’s answer is ${written}. Check ${child.his} work. What does ${child.he} do?`;
+    const verdict = slip
+      ? (slip.parting ?? t`${child}错在这里：${found}。 | This is ${child}’s slip: “${found}”.`)
+      : t`${child}做对了。 | ${child} is right.`;
     return {
-      prompt: sentences(asSentence(sketch.prompt), t`${child}的答案是${wrong}。 | ${child} answers ${wrong}.`, ask),
-      figure: withWrongResult(sketch, given),
-      answer: choice(cause.name, ...random.shuffle(slips).map((slip) => slip.cause.name), ...SPARE_OPTIONS),
+      prompt: sentences(asSentence(sketch.prompt), ask),
+      figure,
+      answer: oneOf([...random.shuffle(slips).map(({ cause }) => plainWordsFor(cause)), NO_MISTAKE], found),
       steps: [
         ...sketch.steps.filter(isPresent).map((step) => ({ ...step, answer: step.answer ?? sketch.answer })),
         {
-          ask: sentences(t`${child}得到的是${wrong}。 | ${child} got ${wrong}.`, ask),
-          nudge: t`把你的答案和${child.his}比一比，从哪里开始不一样？ | Compare your working with ${child.his} answer. Where do they part?`,
-          pointer: t`照每个选项说的做法试一试，哪种会得到${wrong}？ | Try doing what each option says. Which gives ${wrong}?`,
+          ask,
+          figure: figure === sketch.figure ? undefined : figure,
+          nudge: t`把你的答案和${child.his}比一比，一样吗？ | Compare your answer with ${child}’s. Are they the same?`,
+          pointer: t`照每个选项说的试一试，哪种会得到${written}？ | Try what each option says. Which gives ${written}?`,
         },
       ],
       solvedFigure: sketch.solvedFigure,
       explanation: sentences(
-        inBoth((language) => parting[language].replace(/孩子|[Tt]he child/g, child[language])),
+        inBoth((language) => verdict[language].replace(/孩子|[Tt]he child/g, child[language])),
         sketch.explanation,
       ),
     };

@@ -19,7 +19,7 @@ function optionOf(option: Option): ChoiceOption {
 const textOf = (option: Option) => inLanguage(optionOf(option).label, 'zh');
 
 /** Equal numbers are one option however they are written, and so are equal figures. */
-function keyOf(option: Option): string {
+export function keyOf(option: Option): string {
   const { figure } = optionOf(option);
   if (figure) return JSON.stringify(figure);
   const text = textOf(option);

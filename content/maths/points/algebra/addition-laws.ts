@@ -35,7 +35,7 @@ const thereAndBack = story('there-and-back', (recipe) => {
   const [[a, b], child] = [pair(recipe), recipe.random.pick(CHILDREN)];
   return {
     prompt: t`${child}从家走${a}米到书店，再走${b}米到学校。放学沿原路回家，要走多少米？
-      | ${child} walks ${a} m from home to the bookshop, then ${b} m to school. How many metres is the same way home?`,
+      | ${child} walks ${a} m from home to the bookshop, then ${b} m to school. How many metres is the walk home along the same road?`,
     figure: {
       kind: 'barModel',
       bars: [

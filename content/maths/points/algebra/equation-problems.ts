@@ -179,7 +179,7 @@ const fromBothEnds = skill('from-both-ends', (recipe) => {
   return {
     ...working,
     prompt: t`两队同时从两端修一条${known}米的路，每天分别修${fast}米和${slow}米。列方程求几天修完。
-      | Teams start together at opposite ends of a road ${known} m long, laying ${fast} m and ${slow} m a day. Use an equation to find how many days they take.`,
+      | Two teams start on the same day at opposite ends of a road ${known} m long, laying ${fast} m and ${slow} m a day. Use an equation to find how many days they take.`,
   };
 });
 
@@ -208,7 +208,7 @@ const readTerm = meaningOfStep('read-term', (recipe) => {
   return {
     scene: sentences(
       scene,
-      t`可以列出方程${fast}x + ${slow}x = ${known}。 | We can write ${fast}x + ${slow}x = ${known}.`,
+      t`设x分钟后相遇，可以列出方程${fast}x + ${slow}x = ${known}。 | If they meet after x minutes, we can write ${fast}x + ${slow}x = ${known}.`,
     ),
     subject: `${slow}x`,
     figure: working.figure,

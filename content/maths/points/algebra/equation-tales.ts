@@ -97,8 +97,8 @@ function ages({ random }: Recipe): EquationTale {
       ],
     },
     relations: [
-      t`孩子年龄的${times}倍 - ${short} = 爷爷年龄 | ${times} × child’s age - ${short} = Grandpa’s age`,
-      t`孩子年龄的${times}倍 + ${short} = 爷爷年龄 | ${times} × child’s age + ${short} = Grandpa’s age`,
+      t`${child}年龄的${times}倍 - ${short} = 爷爷年龄 | ${times} × ${child}’s age - ${short} = Grandpa’s age`,
+      t`${child}年龄的${times}倍 + ${short} = 爷爷年龄 | ${times} × ${child}’s age + ${short} = Grandpa’s age`,
     ],
   };
 }

@@ -59,7 +59,7 @@ const testSolution = newType('guessAndTest', 'test-solution', (recipe) => {
       ask,
     ),
     figure: balanceOf(chain) ?? onBoard(equation),
-    answer: whether(guess === chain.x, t`猜对了 | A good guess`, t`没猜对 | A wrong guess`),
+    answer: whether(guess === chain.x, t`猜对了 | Yes, it is`, t`没猜对 | No, it is not`),
     steps: [
       {
         ask: t`把x换成${guess}，左边得多少？ | Put ${guess} in place of x. What does the left side give?`,

@@ -150,8 +150,8 @@ function approach({ random, level }: Recipe, onFoot: boolean) {
   };
   const [a, b] = twoOf(random, CHILDREN);
   const scene = onFoot
-    ? t`${a}和${b}同时从家出发，相向而行，每分钟分别走${first}米和${second}米，${time}分钟后相遇。 | ${a} and ${b} leave their homes together and walk towards each other, at ${first} m and ${second} m a minute. They meet after ${time} minutes.`
-    : t`两车同时从两地相对开出，速度是${first}千米/时和${second}千米/时，${time}小时后相遇。 | Cars leave two towns at the same time and drive towards each other at ${first} km/h and ${second} km/h. They meet after ${time} hours.`;
+    ? t`${a}和${b}同时从家出发，相向而行，每分钟分别走${first}米和${second}米，${time}分钟后相遇。 | ${a} and ${b} leave their homes at the same time and walk towards each other, at ${first} m and ${second} m a minute. They meet after ${time} minutes.`
+    : t`两车同时从两地相对开出，速度是${first}千米/时和${second}千米/时，${time}小时后相遇。 | Two cars leave different towns at the same time and drive towards each other at ${first} km/h and ${second} km/h. They meet after ${time} hours.`;
   return { first, second, time, closing, working, scene };
 }
 

@@ -16,7 +16,7 @@ import {
 import type { MathsPoint, Recipe, Sketch, StepSketch } from '@/content/maths/kit';
 import { stopsAfterOneStep } from '@/content/maths/misconceptions';
 import { findHidden, meaningOfFirstStep } from './two-step-questions';
-import { wrongOrder } from './two-step-sums';
+import { temptingSum, wrongOrder } from './two-step-sums';
 import {
   busStop,
   change,
@@ -85,7 +85,7 @@ const writeCalculation = skill('write-calculation', (recipe) => {
   return {
     prompt: sentences(prompt, t`选出正确的算式。 | Choose the right calculation.`),
     figure,
-    answer: choice(sum.text, trap(sum.slip, sum.otherOrder), trap(stopsAfterOneStep, sum.first)),
+    answer: choice(sum.text, temptingSum(sum), trap(stopsAfterOneStep, sum.first)),
     steps: [
       plan(tale),
       findHidden(tale),
@@ -111,7 +111,7 @@ const anotherWay = severalMethods('another-way', (recipe) => {
     subject: otherWay,
     figure,
     right: sum.text,
-    wrong: [trap(sum.slip, sum.otherOrder), trap(stopsAfterOneStep, sum.first)],
+    wrong: [temptingSum(sum), trap(stopsAfterOneStep, sum.first)],
     steps: [plan(tale), findHidden(tale)],
     pointer: t`怎样写，才能让${sum.first}先算，再接着算下一步？ | How do you write it so that ${sum.first} comes first, with the next step after it?`,
     explanation: t`也可以先求${hidden}，列式是${sum.text}。两种思路都得${sum.result}。

@@ -1,8 +1,8 @@
 import { findError, meaningOfStep } from '@/content/maths/frames';
-import { amount, capital, choice, lit, sentences, skill, story, t, trap } from '@/content/maths/kit';
+import { amount, capital, choice, lit, sentences, skill, story, t } from '@/content/maths/kit';
 import type { Recipe, Sketch, StepSketch } from '@/content/maths/kit';
 import { workOut } from '@/content/maths/methods';
-import { wrongOrder } from './two-step-sums';
+import { temptingSum, wrongOrder } from './two-step-sums';
 import type { Tale, Teller } from './two-step-tales';
 
 export const findHidden = ({ sum, hidden }: Tale): StepSketch => ({
@@ -56,7 +56,7 @@ export function orderQuestions(tell: Teller) {
     const working = workOut(sum.text);
     const chooseSum: StepSketch = {
       ask: t`哪个算式讲的是这件事？ | Which calculation tells this story?`,
-      answer: choice(sum.text, trap(sum.slip, sum.otherOrder)),
+      answer: choice(sum.text, temptingSum(sum)),
       nudge: t`这件事里，要先求出什么？ | What must you find first in this story?`,
       pointer: lit(
         t`要先求${hidden}。哪个算式会先算它？ | You need ${hidden} first. Which calculation starts with that?`,

@@ -1,5 +1,10 @@
 import { calc, t, trap } from '@/content/maths/kit';
-import { grabsRoundPair, ignoresBrackets, strictlyLeftToRight } from '@/content/maths/misconceptions';
+import {
+  choosesWrongOperation,
+  grabsRoundPair,
+  ignoresBrackets,
+  strictlyLeftToRight,
+} from '@/content/maths/misconceptions';
 
 type Sign = '+' | '-' | '×' | '÷';
 
@@ -51,3 +56,7 @@ export function wrongOrder({ slip, otherOrder }: TwoStepSum) {
   const misordered = calc(otherOrder);
   return /^\d+$/.test(misordered) && trap(slip, misordered);
 }
+
+/** A wrong calculation to offer beside the right one. 6 × (4 ÷ 3) will not do, as it equals 6 × 4 ÷ 3. */
+export const temptingSum = ({ text, result, slip, otherOrder }: TwoStepSum) =>
+  calc(otherOrder) === result ? trap(choosesWrongOperation, text.replace('÷', '×')) : trap(slip, otherOrder);

@@ -157,7 +157,7 @@ export const sharedStickers: Teller = (recipe) => {
   const child = recipe.random.pick(CHILDREN);
   return {
     prompt: t`${child}有${owned}张贴纸。老师又把${share * friends}张平均分给${child.his}小组，小组共${friends}人。${child}现在有多少张？
-      | ${child} has ${owned} stickers. The ${friends} children in ${child.his} group then share ${share * friends} more equally. How many has ${child} now?`,
+      | ${child} has ${owned} stickers. The ${friends} children in ${child.his} group, ${child} included, then share ${share * friends} more equally. How many has ${child} now?`,
     figure: {
       kind: 'barModel',
       bars: [

@@ -79,7 +79,7 @@ const museum = story('museum', (recipe) => {
     ...related(parts, findsWhole, noun('张', '票', 'ticket')),
     prompt: findsWhole
       ? t`科技馆今天的门票卖出${sold}张后，还剩${left}张。原来有多少张？ | The science museum has sold ${sold} of today’s tickets, and ${left} are left. How many were there at first?`
-      : t`科技馆今天一共卖出${sold + left}张门票，其中上午卖出${sold}张，其余是下午卖的。下午卖出多少张？ | The science museum sells ${sold + left} tickets today: ${sold} in the morning and the rest in the afternoon. How many is the rest?`,
+      : t`科技馆今天一共卖出${sold + left}张门票，其中上午卖出${sold}张，其余是下午卖的。下午卖出多少张？ | The science museum sells ${sold + left} tickets today: ${sold} in the morning and the rest in the afternoon. How many does it sell in the afternoon?`,
   };
 });
 
@@ -89,7 +89,13 @@ const bookDrive = story('book-drive', (recipe) => {
   const working = related([first, first + more, third], true, BOOK);
   return {
     ...working,
-    figure: { kind: 'table', rows: [KINDS, [first, '?', third]] },
+    figure: {
+      kind: 'table',
+      rows: [
+        [...KINDS, t`合计 | all`],
+        [first, '', third, '?'],
+      ],
+    },
     routes: [`${first} + (${first} + ${more}) + ${third}`],
     traps: [
       trap(

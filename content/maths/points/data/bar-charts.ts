@@ -50,7 +50,7 @@ const ageBands =
   ({ random, level }) => {
     const step = level(2, 5, 10);
     const shown = charted(
-      AGES.map((age) => t`${age}~${age + 19} | ${age}~${age + 19}`),
+      AGES.map((age) => t`${age}～${age + 19} | ${age}–${age + 19}`),
       distinct(random, 4, step, step * 8, step),
       step,
     );
@@ -89,7 +89,7 @@ const drawTheBar = newType('drawToShow', 'draw-the-bar', (recipe) => {
     ),
     prompt: sentences(
       t`“${topic}”统计图还没画完。选${nth(names, gap)}的有${value}人。
-        | This chart of ${topic} is unfinished. ${value} people chose ${nth(names, gap)}.`,
+        | This chart of each pupil’s ${topic} is unfinished. ${value} people chose ${nth(names, gap)}.`,
       ask,
     ),
     figure: {
@@ -97,6 +97,7 @@ const drawTheBar = newType('drawToShow', 'draw-the-bar', (recipe) => {
       categories: names,
       series: [{ values: values.map((each, at) => (at === gap ? null : each)) }],
       step,
+      unit: t`人 | people`,
     },
     solvedFigure: charted(names, values, step).figure,
   };
@@ -128,8 +129,8 @@ const chooseScale = quantitySense('choose-the-scale', (recipe) => {
   const [shown, most] = [charted(names, values, step), Math.max(...values)];
   const scale = (people: number) => t`一格代表${people}人 | A square for every ${people}`;
   return {
-    scene: t`要把这张表画成条形统计图，方格纸只有10格高。一格代表几人好？
-      | This table is to become a bar chart, on paper 10 squares high. How many people should a square stand for?`,
+    scene: t`要把这张表画成条形统计图，方格纸只有10格高，先要定好一格代表几人。
+      | This table is to become a bar chart, on paper 10 squares high. It needs a scale.`,
     figure: tableOf(['', ...names], [t`人数 | Votes`, ...values]),
     right: scale(step),
     wrong: [

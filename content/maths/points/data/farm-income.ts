@@ -7,7 +7,7 @@ import { inStages, tableOf, type Stage } from './reckoning';
 
 const takingsForProfit: Misconception = {
   id: 'takings-for-profit',
-  name: t`把收入当成利润 | Takes the takings for the profit`,
+  name: t`把收入当成利润 | Mistakes the sales for the profit`,
   errorType: 'concept',
   ask: t`卖得的钱，全都是赚到的吗？ | Is all the money from selling really earned?`,
   habit: t`求纯收入时，没有减去种子、肥料等成本。 | In finding the profit, costs such as seed and fertiliser are not subtracted.`,
@@ -153,7 +153,7 @@ const twoCrops =
 const bestCrop = choosePlan('best-crop', (recipe) => {
   const { crops, figure } = cropsOf(recipe);
   return {
-    prompt: t`学校的劳动基地想让纯收入最高，应该种哪一种？ | The school garden wants the most profit. Which should it grow?`,
+    prompt: t`学校的劳动基地想让纯收入最高，应该种哪一种？ | The school garden wants the most profit. Which plan is best?`,
     figure,
     plans: crops.map((crop, at) => ({ ...profitStage(crop, at), name: t`种${crop.name} | Growing ${crop.name}` })),
     counted: 'yuan',

@@ -28,7 +28,7 @@ const leavesOutTheBoundary: Misconception = {
   habit: t`分段统计时，没有把正好等于起点的数据算进这一段。 | A value exactly equal to the start of a band is left out of that band.`,
 };
 
-const band = (from: number) => `${from}~${from + 9}`;
+const band = (from: number) => t`${from}～${from + 9} | ${from}–${from + 9}`;
 
 function counting({ random, level }: Recipe, from: number, to: number, ask: Bilingual): Working {
   const values = random.shuffle([

@@ -41,7 +41,7 @@ function busRoute({ random, level }: Recipe) {
     ride,
     stage,
     all: walk + wait + ride,
-    figure: tableOf(['', t`步行 | Walk`, t`等车 | Wait`, t`乘车 | Bus`], [t`分钟 | Min`, walk, wait, ride]),
+    figure: tableOf(['', t`步行 | Walk`, t`等车 | Wait`, t`乘车 | Bus`], [t`分钟 | Minutes`, walk, wait, ride]),
   };
 }
 
@@ -265,7 +265,7 @@ const taxiOrMetro = story('taxi-or-metro', ({ random, level }) => {
       ask,
     ),
     figure: tableOf(
-      ['', t`分钟 | Min`, t`费用 | Fare`],
+      ['', t`分钟 | Minutes`, t`费用 | Fare`],
       [t`地铁 | Metro`, minutes + random.int(5, 12), t`每人${fare}元 | ¥${fare} each`],
       [t`出租车 | Taxi`, minutes, t`每车${taxi}元 | ¥${taxi} a car`],
     ),

@@ -4,16 +4,13 @@ import {
   capital,
   CHILDREN,
   choice,
-  drawn,
   faq,
   intWhere,
   keyIdea,
   newType,
-  noun,
   nth,
   oneOf,
   pairWhere,
-  range,
   sentences,
   skill,
   story,
@@ -21,19 +18,8 @@ import {
   trap,
   twoOf,
 } from '@/content/maths/kit';
-import type {
-  Bilingual,
-  Figure,
-  MathsPoint,
-  Misconception,
-  Noun,
-  Random,
-  Recipe,
-  Sketch,
-  StepSketch,
-  Writer,
-} from '@/content/maths/kit';
-import type { Tint } from '@/shared/figures';
+import type { MathsPoint, Misconception, Recipe, Sketch, Writer } from '@/content/maths/kit';
+import { BAG_GAME, bagOf, COLOURS, countingStep, SPINNER_GAME, type Game } from './chance-games';
 import { inStages, stageStep, tableOf } from './reckoning';
 
 const likelyMeansCertain: Misconception = {
@@ -41,8 +27,17 @@ const likelyMeansCertain: Misconception = {
   name: t`把“可能性大”当成“一定” | Takes likely for certain`,
   errorType: 'concept',
   ask: t`少的那种，是不是也有机会出现？ | Does the rarer kind still have a chance?`,
-  habit: t`把可能性大的当成一定发生，把可能性小的当成不可能。
-    | What is likely is taken as certain, and what is unlikely as impossible.`,
+  habit: t`把可能性大的当成一定发生；只要还有别的结果，就不是“一定”。
+    | What is likely is taken as certain. It is not, so long as anything else can happen.`,
+};
+
+const unlikelyMeansImpossible: Misconception = {
+  id: 'unlikely-means-impossible',
+  name: t`把“可能性小”当成“不可能” | Takes unlikely for impossible`,
+  errorType: 'concept',
+  ask: likelyMeansCertain.ask,
+  habit: t`把可能性小的当成不会发生；哪怕只有一个，也有机会出现。
+    | What is unlikely is taken as impossible. Even a single ball has a chance of being drawn.`,
 };
 
 const outcomesAllEqual: Misconception = {
@@ -53,50 +48,6 @@ const outcomesAllEqual: Misconception = {
   habit: t`只看有几种结果，不看每种结果所占的数量。
     | The child counts the kinds of outcome, and ignores how many ways each can happen.`,
 };
-
-const COLOURS: { tint: Tint; name: Bilingual }[] = [
-  { tint: 'red', name: t`红 | red` },
-  { tint: 'blue', name: t`蓝 | blue` },
-  { tint: 'green', name: t`绿 | green` },
-];
-
-type Colour = (typeof COLOURS)[number];
-
-const bagOf = (...balls: [Colour, number][]): Figure => ({
-  kind: 'bag',
-  balls: balls.filter(([, size]) => size > 0).map(([{ tint }, size]) => ({ tint, count: size })),
-});
-
-const spinnerOf = (random: Random, ...parts: [Colour, number][]): Figure => ({
-  kind: 'spinner',
-  slices: random.shuffle(parts.flatMap(([{ tint }, size]) => range(size).map(() => ({ size: 1, tint })))),
-});
-
-/** Balls in a bag, or the equal parts of a spinner. */
-interface Game {
-  scene: Bilingual;
-  pieces: Noun;
-  draw: (random: Random, ...parts: [Colour, number][]) => Figure;
-}
-
-const BAG_GAME: Game = {
-  scene: t`球只有颜色不同。摇匀后，闭眼摸一个。 | The balls differ only in colour. You shake the bag and take a ball without looking.`,
-  pieces: drawn('ball'),
-  draw: (_, ...parts) => bagOf(...parts),
-};
-const SPINNER_GAME: Game = {
-  scene: t`游园会上的转盘，每一格同样大。转一次。 | A spinner at the school fair has equal parts. You spin it once.`,
-  pieces: noun('格', '', 'part'),
-  draw: spinnerOf,
-};
-
-const countingStep = ({ pieces }: Game, { name }: Colour, size: number, isIt = true): StepSketch => ({
-  ask: t`${isIt ? '' : '不是'}${name}色的有几${pieces.measure}？ | How many ${pieces} are ${isIt ? '' : 'not'} ${name}?`,
-  answer: size,
-  writes: t`${isIt ? '' : '不是'}${name}色：${size} | ${isIt ? 'Those that are' : 'Not'} ${name}: ${size}`,
-  nudge: t`每一${pieces.measure}的机会都相同。 | Each ${pieces.one} has the same chance.`,
-  pointer: t`看图，按颜色挨个数一数。 | Look at the picture, and count by colour.`,
-});
 
 const howSure =
   (game: Game): Writer =>
@@ -117,7 +68,10 @@ const howSure =
       prompt: sentences(game.scene, ask),
       figure: game.draw(random, [wanted, size], [other, all - size]),
       answer: oneOf([certain, possible, impossible], verdict),
-      traps: [verdict === possible && trap(likelyMeansCertain, size === 1 ? impossible : certain)],
+      traps: [
+        verdict === possible &&
+          (size === 1 ? trap(unlikelyMeansImpossible, impossible) : trap(likelyMeansCertain, certain)),
+      ],
       steps: [
         countingStep(game, wanted, size),
         countingStep(game, wanted, all - size, false),
@@ -193,7 +147,7 @@ const makeItFair = newType('openEnded', 'make-it-fair', ({ random, level }) => {
     ),
     prompt: sentences(
       t`两队摸球决定谁先开球，一队选${many.name}色，一队选${few.name}色。
-        | Teams draw a ball to see who kicks off. They have chosen ${many.name} and ${few.name}.`,
+        | Two teams draw a ball to see who kicks off. One has chosen ${many.name}, and the other ${few.name}.`,
       ask,
     ),
     figure: bagOf([many, larger], [few, smaller]),
@@ -317,7 +271,7 @@ export const likelihood: MathsPoint = {
     ],
     weakReason: t`我想要哪种颜色，就会出现哪种。 | The colour I wish for will come up.`,
   },
-  misconceptions: [likelyMeansCertain, outcomesAllEqual],
+  misconceptions: [likelyMeansCertain, unlikelyMeansImpossible, outcomesAllEqual],
   generators: [
     ...allFor(
       ['certain'],

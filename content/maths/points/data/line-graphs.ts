@@ -79,17 +79,22 @@ function garlic({ random }: Recipe): Shown {
 
 const recordFor = (recipe: Recipe) =>
   recipe.focus === 'growth'
-    ? { shown: garlic(recipe), scene: t`这是一棵蒜苗的生长记录。 | This is the record of a garlic shoot.` }
+    ? {
+        shown: garlic(recipe),
+        scene: t`这是一棵蒜苗的生长记录。 | The graph shows the height of a garlic shoot.`,
+        gain: t`长高了多少 | How much does it grow`,
+      }
     : {
         shown: temperatures(recipe),
         scene: t`这是校园气象站一天的气温记录。 | The school weather station recorded a day's temperatures.`,
+        gain: t`气温升高了多少 | How much does the temperature rise`,
       };
 
 const rise = skill('rise', (recipe) => {
-  const [{ shown, scene }, from] = [recordFor(recipe), recipe.random.int(0, 1)];
+  const [{ shown, scene, gain }, from] = [recordFor(recipe), recipe.random.int(0, 1)];
   const to = from + recipe.random.int(1, 2);
-  const ask = t`从${nth(shown.names, from)}到${nth(shown.names, to)}，增加了多少？
-    | How much is the rise from ${nth(shown.names, from)} to ${nth(shown.names, to)}?`;
+  const ask = t`从${nth(shown.names, from)}到${nth(shown.names, to)}，${gain}？
+    | ${gain} from ${nth(shown.names, from)} to ${nth(shown.names, to)}?`;
   return { ...readAndCombine(shown, [from, to], '-', ask), prompt: sentences(scene, ask) };
 });
 
@@ -214,7 +219,7 @@ const gap = onOneDay('-', (day) => t`${day}两人相差多少下？ | How far ap
 const relay = onOneDay(
   '+',
   (day) =>
-    t`${day}的成绩要合起来算小组分，一共多少下？ | Their scores on ${day} are joined as a team score. What is it?`,
+    t`${day}的成绩要合起来算小组分，一共多少下？ | Their scores on ${day} are added to make a team score. What is it?`,
 );
 
 const whoToPick = newType('realLifeData', 'who-to-pick', (recipe) => {

@@ -155,7 +155,10 @@ const unequalTeams = story('unequal-teams', ({ random, level }) => {
   const [names, ask] = [teams.map(({ name }) => name), t`哪个队的整体水平高？ | Which team is better on the whole?`];
   const best = nth(names, Number(second > first));
   return {
-    prompt: sentences(t`两个队比赛踢毽子，人数不同。 | Teams of different sizes kick shuttlecocks.`, ask),
+    prompt: sentences(
+      t`两个队比赛踢毽子，人数不同。 | Two teams of different sizes have a shuttlecock-kicking contest.`,
+      ask,
+    ),
     figure: tableOf(
       ['', t`人数 | Players`, t`总个数 | Kicks`],
       ...teams.map(({ name, size, each }) => [name, size, size * each]),

@@ -131,7 +131,7 @@ const twoSlices = story('school-gate', (recipe) => {
 
 const howManyPupils = skill('how-many', (recipe) => {
   const { at, pie, name, share, pupils } = travel(recipe);
-  const [sum, ask] = [`${pupils} × ${share}%`, t`“${name}”有多少人？ | How many pupils is “${name}”?`];
+  const [sum, ask] = [`${pupils} × ${share}%`, t`“${name}”有多少人？ | How many pupils come under “${name}”?`];
   return {
     ...inStages(
       sum,

@@ -146,7 +146,7 @@ const usedTwice = story('used-twice', ({ random, level }) => {
     ),
     figure: tableOf(
       ['', t`洗菜 | Kitchen`, t`洗衣 | Laundry`, t`冲厕 | Toilet`],
-      [t`吨 | t`, washing, laundry, random.int(32, 40) / 10],
+      [t`吨 | Tonnes`, washing, laundry, random.int(32, 40) / 10],
     ),
   };
 });

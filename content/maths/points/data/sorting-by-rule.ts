@@ -106,7 +106,7 @@ const whoJoins = newType('openEnded', 'who-can-join', ({ random }) => {
   const [shuffled, ask] = [random.shuffle(kind.things), t`还有谁可以和它们放在一起？ | What else could go with them?`];
   const [joiner, names] = [drawn(nth(shuffled, 0)), KINDS.map(({ name }) => capital(name))];
   return {
-    prompt: sentences(t`图里的是同一类。 | These are all of a kind.`, ask),
+    prompt: sentences(t`图里的是同一类。 | These belong together.`, ask),
     figure: { kind: 'queue', items: shuffled.slice(1) },
     answer: choice(
       capital(joiner),

@@ -92,8 +92,8 @@ const totalStays = newType('guessAndTest', 'does-the-total-change', ({ random, l
   const [sum, ask] = [sizes(after).join(' + '), t`两堆合起来是几个？ | How many are in both piles together?`];
   return {
     prompt: sentences(
-      t`按${ruleName(before)}分，两堆是${listOf(sizes(before))}个。猜一猜，改按${ruleName(after)}分呢？
-        | Sorted by ${ruleName(before)}, the piles hold ${listOf(sizes(before))}. Now predict for sorting by ${ruleName(after)}.`,
+      t`按${ruleName(before)}分，两堆是${sizes(before).join('个和')}个。现在改按${ruleName(after)}分，先猜一猜。
+        | Sorted by ${ruleName(before)}, the piles hold ${listOf(sizes(before))}. Now they are sorted by ${ruleName(after)}. Guess first.`,
       ask,
     ),
     figure: laidOut(cards),

@@ -152,7 +152,7 @@ const whatItYields = skill('what-it-yields', ({ random, level }) => {
       [readingStep(shown, at)],
     ),
     prompt: sentences(
-      t`表里是一家工厂用每吨废品制成的新材料。 | The table shows the new material that a plant gets from each tonne of waste.`,
+      t`表里是一家工厂用每吨废品制成的新材料。 | The table shows the new material that a factory gets from each tonne of waste.`,
       ask,
     ),
     figure: shown.figure,

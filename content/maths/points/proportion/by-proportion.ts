@@ -3,7 +3,7 @@ import type { Bilingual, Counted, Misconception, StepSketch, Working } from '@/c
 import { solvedBy } from '@/content/maths/methods';
 import { stopsAfterOneStep } from '@/content/maths/misconceptions';
 import { setUpProportion, type Terms } from './cross-products';
-import { addsInsteadOfScaling, twoRows } from './ratios';
+import { keepsDifference, twoRows } from './ratios';
 import { VARIATIONS } from './variation';
 
 export const wrongVariation: Misconception = {
@@ -58,7 +58,7 @@ export function inversely({ names, fixed, counted }: Pairing, a: number, b: numb
         answer: choice(
           `${c}x = ${a} × ${b}`,
           trap(wrongVariation, `${a} : ${b} = ${c} : x`),
-          trap(addsInsteadOfScaling, `${c} + x = ${a} + ${b}`),
+          trap(keepsDifference, `${c} + x = ${a} + ${b}`),
         ),
         nudge: t`等号两边都要表示${fixed}。 | Both sides must stand for ${fixed}.`,
         pointer: lit(

@@ -1,7 +1,7 @@
 import { amount, calc, choice, nth, show, t, trap } from '@/content/maths/kit';
 import type { Counted, Misconception, Value, Working } from '@/content/maths/kit';
 import { onBoard, stepsOf } from '@/content/maths/methods';
-import { addsInsteadOfScaling, reversesRatio } from './ratios';
+import { keepsDifference, reversesRatio } from './ratios';
 
 export const multipliesWrongTerms: Misconception = {
   id: 'multiplies-wrong-terms',
@@ -77,6 +77,6 @@ export function setUpProportion(terms: Terms, counted: Counted): Working {
   return {
     ...working,
     steps: [choosing, ...stepsOf(working)],
-    traps: [trap(addsInsteadOfScaling, calc(`${show(c)} + ${show(b)} - ${show(a)}`)), ...(working.traps ?? [])],
+    traps: [trap(keepsDifference, calc(`${show(c)} + ${show(b)} - ${show(a)}`)), ...(working.traps ?? [])],
   };
 }

@@ -16,7 +16,7 @@ import {
 } from '@/content/maths/kit';
 import type { Figure, MathsPoint, Recipe, StepSketch } from '@/content/maths/kit';
 import { solvedBy } from '@/content/maths/methods';
-import { addsInsteadOfScaling } from './ratios';
+import { keepsDifference } from './ratios';
 import { classify, trendForProportion } from './variation';
 
 const OFFERED = ['direct', 'neither'] as const;
@@ -102,7 +102,7 @@ const readGraph = skill('read-graph', (recipe) => {
       | The graph shows a cyclist’s distance and time. At this rate, how many kilometres are ridden in ${hours} hours?`,
     figure,
     ...solvedBy([`${speed} × ${hours}`], 'km'),
-    traps: [trap(addsInsteadOfScaling, speed + hours - 1)],
+    traps: [trap(keepsDifference, speed + hours - 1)],
     steps: [
       reading,
       {
@@ -153,7 +153,7 @@ const onTheLine = newType('guessAndTest', 'on-the-line', (recipe) => {
     figure,
     answer: choice(
       point(speed * hours),
-      trap(addsInsteadOfScaling, point(speed * 4 + hours - 4)),
+      trap(keepsDifference, point(speed * 4 + hours - 4)),
       point(speed * (hours + 1)),
     ),
     steps: [
@@ -205,7 +205,7 @@ export const directProportion: MathsPoint = {
     ],
     weakReason: t`都在变大，就成正比例。 | If both go up, they are in proportion.`,
   },
-  misconceptions: [trendForProportion, addsInsteadOfScaling],
+  misconceptions: [trendForProportion, keepsDifference],
   generators: [
     ...allFor(['recognising'], readTable, printing, growingUp),
     ...allFor(['graph'], readGraph, roundTheLake, onTheLine),

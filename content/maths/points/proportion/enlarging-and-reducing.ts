@@ -28,7 +28,7 @@ import type {
 import { giving, solvedBy } from '@/content/maths/methods';
 import type { Point } from '@/shared/figures/common';
 import type { PlaneItem } from '@/shared/figures/plane';
-import { addsInsteadOfScaling, rectangleAt, reversesRatio } from './ratios';
+import { keepsDifference, rectangleAt, reversesRatio } from './ratios';
 
 const areaScalesLikeLength: Misconception = {
   id: 'area-scales-like-length',
@@ -60,10 +60,7 @@ function newLength(from: number, times: number, grows: boolean, counted: Counted
   ];
   return {
     ...solvedBy([sum], counted),
-    traps: [
-      trap(addsInsteadOfScaling, grows ? from + times : from - times),
-      !grows && trap(reversesRatio, from * times),
-    ],
+    traps: [trap(keepsDifference, grows ? from + times : from - times), !grows && trap(reversesRatio, from * times)],
     steps: [
       {
         ask: t`按${scale}画，各边会怎样变？ | What does drawing at ${scale} do to the sides?`,
@@ -71,7 +68,7 @@ function newLength(from: number, times: number, grows: boolean, counted: Counted
           grows ? longer : shorter,
           trap(reversesRatio, grows ? shorter : longer),
           trap(
-            addsInsteadOfScaling,
+            keepsDifference,
             t`每条边都${grows ? '加' : '减'}${times} | Every side ${grows ? 'gains' : 'loses'} ${times}`,
           ),
         ),
@@ -136,7 +133,7 @@ const pickEnlargement = drawToShow('pick-enlargement', ({ random }) => {
     subject: t`它按2:1放大后的样子 | this shape enlarged at 2:1`,
     figure: squares(length, width),
     right: option(length * 2, width * 2),
-    wrong: [option(length * 2, width), trap(addsInsteadOfScaling, option(length + 2, width + 2))],
+    wrong: [option(length * 2, width), trap(keepsDifference, option(length + 2, width + 2))],
     steps: [
       {
         ask: t`放大后，竖着的边应该是几格？ | How many squares tall should the enlargement be?`,
@@ -257,7 +254,7 @@ export const enlargingAndReducing: MathsPoint = {
     ],
     weakReason: t`每条边都加上同样的长度。 | The same length is added to every side.`,
   },
-  misconceptions: [areaScalesLikeLength, addsInsteadOfScaling, reversesRatio],
+  misconceptions: [areaScalesLikeLength, keepsDifference, reversesRatio],
   generators: [
     ...allFor(['lengths'], redraw, paperCut, pickEnlargement),
     ...allFor(['areas'], areaAfter, vegetablePlot, howManyCopies),

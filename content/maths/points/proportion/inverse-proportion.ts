@@ -1,6 +1,6 @@
 import { CHILDREN, faq, newType, ROW, skill, story, t, trap, type MathsPoint } from '@/content/maths/kit';
 import { giving, solvedBy } from '@/content/maths/methods';
-import { addsInsteadOfScaling } from './ratios';
+import { keepsDifference } from './ratios';
 import { classify, trendForProportion, VARIATION_BACK, type Varying } from './variation';
 
 const sorted = (varying: Varying) => classify(varying, ['direct', 'inverse', 'neither']);
@@ -52,7 +52,7 @@ const sameArea = newType('handsOn', 'same-area', ({ random }) => {
     ...solvedBy([`${length} × ${width} ÷ ${next}`], ROW),
     traps: [
       trap(
-        addsInsteadOfScaling,
+        keepsDifference,
         width + length - next,
         t`这样拼，方块的总数还一样吗？ | Would that use the same number of tiles?`,
       ),
@@ -91,7 +91,7 @@ export const inverseProportion: MathsPoint = {
   competencies: ['modelAwareness', 'reasoning'],
   prerequisites: ['direct-proportion'],
   keyTerms: ['反比例', '成什么比例', 'inverse proportion'],
-  misconceptions: [trendForProportion, addsInsteadOfScaling],
+  misconceptions: [trendForProportion, keepsDifference],
   bigIdea: t`一个量扩大到几倍，另一个就缩小到几分之一，乘积始终不变，它们就成反比例。
     | When multiplying an amount divides another by the same number, their product stays fixed: they are in inverse proportion.`,
   commonQuestions: [

@@ -19,7 +19,7 @@ import {
 import type { Bilingual, MathsPoint, Recipe, StepSketch } from '@/content/maths/kit';
 import { giving, onBoard } from '@/content/maths/methods';
 import { multipliesWrongTerms, solveProportion } from './cross-products';
-import { addsInsteadOfScaling, rectangleAt, reversesRatio, simplestTerms, twoRows } from './ratios';
+import { keepsDifference, rectangleAt, reversesRatio, simplestTerms, twoRows } from './ratios';
 
 function equalRatios(recipe: Recipe) {
   const [[a, b], [first, second]] = [simplestTerms(recipe, 2), twoOf(recipe.random, [2, 3, 4, 5])];
@@ -46,11 +46,7 @@ const findPartner = skill('find-partner', (recipe) => {
   const prompt = t`哪个比能和${a} : ${b}组成比例？ | Which ratio makes a proportion with ${a} : ${b}?`;
   return {
     prompt,
-    answer: choice(
-      `${c} : ${d}`,
-      trap(reversesRatio, `${d} : ${c}`),
-      trap(addsInsteadOfScaling, `${a + 3} : ${b + 3}`),
-    ),
+    answer: choice(`${c} : ${d}`, trap(reversesRatio, `${d} : ${c}`), trap(keepsDifference, `${a + 3} : ${b + 3}`)),
     steps: [
       valueStep(a, b),
       {
@@ -82,11 +78,11 @@ const stretchedPhoto = story('stretched-photo', (recipe) => {
   const { width, length, wide, fair, squashed } = photos(recipe);
   const [long, child] = [recipe.random.pick([fair, squashed]), recipe.random.pick(CHILDREN)];
   const [kept, changed] = [t`能，没有变形 | Yes: the shape is kept`, t`不能，变形了 | No: it is distorted`];
-  const ask = t`两张照片宽与长的比，能组成比例吗？ | Do their ratios of width to length make a proportion?`;
+  const ask = t`两张照片宽与长的比，能组成比例吗？ | Do the photos’ ratios of width to length make a proportion?`;
   return {
     prompt: sentences(t`${child}把一张照片拉大了，尺寸如图。 | ${child} stretches a photo, as shown.`, ask),
     answer: whether(long === fair, kept, changed),
-    traps: [trap(addsInsteadOfScaling, kept)],
+    traps: [trap(keepsDifference, kept)],
     figure: {
       kind: 'plane',
       items: [
@@ -120,7 +116,7 @@ const whyDistorted = explainMethod('why-distorted', (recipe) => {
     },
     right: t`宽与长的比值变了 | The ratio of width to length has changed`,
     wrong: [
-      trap(addsInsteadOfScaling, t`长与宽的差变了 | The difference between the sides has changed`),
+      trap(keepsDifference, t`长与宽的差变了 | The difference between the sides has changed`),
       t`只要变大，形状就会变 | Making it bigger always changes the shape`,
     ],
     steps: [valueStep(width, length), valueStep(wide, squashed)],
@@ -261,7 +257,7 @@ export const meaningOfProportion: MathsPoint = {
     ],
     weakReason: t`前项和后项的差一样就行。 | Their terms must differ by the same amount.`,
   },
-  misconceptions: [reversesRatio, addsInsteadOfScaling, multipliesWrongTerms],
+  misconceptions: [reversesRatio, keepsDifference, multipliesWrongTerms],
   generators: [
     ...allFor(['meaning'], findPartner, stretchedPhoto, whyDistorted),
     ...allFor(['cross-products'], otherInner, samePrice, buildOne),

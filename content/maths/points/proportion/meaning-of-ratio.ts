@@ -26,7 +26,7 @@ import type { Bilingual, MathsPoint, Random, Recipe, Sketch, Value, Working } fr
 import { giving, onBoard, over, portionBar, solvedBy } from '@/content/maths/methods';
 import { ratioTermAsTotal } from '@/content/maths/misconceptions';
 import { tidy } from '@/shared/figures/common';
-import { addsInsteadOfScaling, rectangleAt, reversesRatio, simplestTerms } from './ratios';
+import { keepsDifference, rectangleAt, reversesRatio, simplestTerms } from './ratios';
 
 function ratioOf(random: Random, [first, second]: [Bilingual, Bilingual], [a, b]: [number, number], whole: Bilingual) {
   const toWhole = random.chance(0.5);
@@ -165,7 +165,7 @@ const threeWays = connectIdeas('three-ways', (recipe) => {
     figure: onBoard(`${a} : ${b}`, `${a} ÷ ${b}`, `${a}/${b}`),
     right: t`都表示一个数是另一个的几倍或几分之几 | Each tells how many times, or what part, a number is of another`,
     wrong: [
-      trap(addsInsteadOfScaling, t`都表示两个数相差多少 | Each tells how far apart the numbers are`),
+      trap(keepsDifference, t`都表示两个数相差多少 | Each tells how far apart the numbers are`),
       trap(reversesRatio, t`两个数都可以交换位置 | In each, the numbers may be swapped`),
     ],
     steps: [
@@ -213,15 +213,11 @@ const onStage = story('on-stage', ({ random }) => {
       | ${child} hosts a show on a stage ${width} m wide, standing so that the ratio of the longer part to the whole is ${GOLDEN}. How many metres is the longer part?`,
     figure: portionBar(over(618, 1000), count(width, 'm'), '?'),
     ...solvedBy([sum], 'm'),
-    traps: [trap(addsInsteadOfScaling, width - GOLDEN)],
+    traps: [trap(keepsDifference, width - GOLDEN)],
     steps: [
       {
         ask: t`知道比值和后项，怎样求前项？ | You know the value and the second term. How do you find the first?`,
-        answer: choice(
-          sum,
-          trap(reversesRatio, `${width} ÷ ${GOLDEN}`),
-          trap(addsInsteadOfScaling, `${width} - ${GOLDEN}`),
-        ),
+        answer: choice(sum, trap(reversesRatio, `${width} ÷ ${GOLDEN}`), trap(keepsDifference, `${width} - ${GOLDEN}`)),
         nudge: t`比值说明较长一段是全宽的多少？ | What does the value say about the longer part and the whole?`,
         pointer: lit(t`想：□ ÷ ${width} = ${GOLDEN}。 | Think of □ ÷ ${width} = ${GOLDEN}.`, 'segment:0,0'),
       },
@@ -312,7 +308,7 @@ export const meaningOfRatio: MathsPoint = {
     ],
     weakReason: t`小的数总是写在前面。 | The smaller number always comes first.`,
   },
-  misconceptions: [reversesRatio, addsInsteadOfScaling],
+  misconceptions: [reversesRatio, keepsDifference],
   generators: [
     ...allFor(['meaning'], skill('from-picture', fromPicture), mixingPaint, findError('check-a-friend', fromPicture)),
     ...allFor(['value'], findValue, slide, threeWays),

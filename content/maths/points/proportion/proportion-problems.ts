@@ -22,7 +22,7 @@ import { tidy } from '@/shared/figures/common';
 import type { PlaneItem } from '@/shared/figures/plane';
 import { directly, inversely, wrongVariation, type Pairing } from './by-proportion';
 import { multipliesWrongTerms } from './cross-products';
-import { addsInsteadOfScaling, reversesRatio, twoRows } from './ratios';
+import { keepsDifference, reversesRatio, twoRows } from './ratios';
 import { VARIATION_BACK } from './variation';
 
 function steadyDrive({ random, level }: Recipe): Sketch {
@@ -196,8 +196,8 @@ const onePedal = story('one-pedal', (recipe) => {
   ];
   return {
     prompt: t`${child}的自行车，前齿轮${front}齿，后齿轮${rear}齿，车轮周长${round}米。脚蹬一圈，车前进多少米？
-      | ${child}’s bicycle has ${front} teeth in front, ${rear} behind, and wheels ${round} m round. How many metres does a turn of the pedals take it?`,
-    figure: twoRows([GEARS.names[0], front, rear], [GEARS.names[1], 1, '?']),
+      | On ${child}’s bicycle, the front gear has ${front} teeth and the rear gear ${rear}. Each wheel is ${round} m round. How many metres does it go for one turn of the pedals?`,
+    figure: twoRows([GEARS.names[0], front, rear], [GEARS.names[1], 1, '']),
     ...solvedBy([`${round} × ${front} ÷ ${rear}`], 'm'),
     traps: [trap(stopsAfterOneStep, round), trap(wrongVariation, calc(`${round} × ${rear} ÷ ${front}`))],
     steps: [
@@ -226,15 +226,15 @@ const bestGear = choosePlan('best-gear', ({ random }) => {
     [40, 16],
     [36, 24],
     [42, 12],
-  ] as const).map(([front, rear], index) => ({ front, rear, name: index ? t`乙挡 | Gear B` : t`甲挡 | Gear A` }));
+  ] as const).map(([front, rear], index) => ({ front, rear, name: index ? t`乙挡 | Setting B` : t`甲挡 | Setting A` }));
   return {
     prompt: t`同一辆变速自行车有这两个挡位。蹬一圈，哪个挡走得更远？
-      | A bicycle has these gears. Which goes farther for a turn of the pedals?`,
+      | The table gives the teeth on a bicycle’s gears in two settings. Which goes farther for a turn of the pedals?`,
     figure: {
       kind: 'table',
       headings: 'both',
       rows: [
-        ['', t`前齿数 | Front teeth`, t`后齿数 | Rear teeth`],
+        ['', t`前齿数 | Front gear`, t`后齿数 | Rear gear`],
         ...settings.map(({ name, front, rear }) => [name, front, rear]),
       ],
     },
@@ -258,7 +258,7 @@ export const proportionProblems: MathsPoint = {
   prerequisites: ['solving-proportions', 'direct-proportion'],
   focuses: ['direct', 'inverse', 'shadows', 'gears'],
   keyTerms: ['用比例解', '用比例知识', '影长', '齿轮', 'use proportion'],
-  misconceptions: [wrongVariation, addsInsteadOfScaling, reversesRatio, multipliesWrongTerms],
+  misconceptions: [wrongVariation, keepsDifference, reversesRatio, multipliesWrongTerms],
   bigIdea: t`先找不变的量。比值不变，就列两个相等的比；乘积不变，就列两个相等的积。
     | First find what is fixed. If it is a quotient, write equal ratios. If it is a product, write equal products.`,
   commonQuestions: [

@@ -10,8 +10,8 @@ export const reversesRatio: Misconception = {
   habit: t`没有按顺序写比；先说的量是前项，后说的量是后项。 | The order is not kept. The amount named first is the first term.`,
 };
 
-export const addsInsteadOfScaling: Misconception = {
-  id: 'adds-instead-of-scaling',
+export const keepsDifference: Misconception = {
+  id: 'keeps-difference-not-ratio',
   name: t`把倍数关系当成相差关系 | Keeps the difference, not the ratio`,
   errorType: 'concept',
   ask: t`要保持不变的，是相差多少，还是几倍的关系？ | What must stay the same: the difference, or how many times as much?`,

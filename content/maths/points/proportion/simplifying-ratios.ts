@@ -23,7 +23,7 @@ import { giving, onBoard, solvedBy } from '@/content/maths/methods';
 import { ignoresUnits, stopsAfterOneStep } from '@/content/maths/misconceptions';
 import { fractionPair } from '@/content/maths/points/fractions/proper-fractions';
 import { tidy } from '@/shared/figures/common';
-import { addsInsteadOfScaling, partsBars, reversesRatio, simplestTerms } from './ratios';
+import { keepsDifference, partsBars, reversesRatio, simplestTerms } from './ratios';
 
 /** From whole terms to the simplest, after any steps that made them whole. */
 function reduced(first: number, second: number, leadUp?: StepSketch): Working {
@@ -115,7 +115,7 @@ const sameTaste = newType('guessAndTest', 'same-taste', ({ random }) => {
       [t`水 | water`, water],
     ]),
     ...solvedBy([`${water} × ${times} - ${water}`]),
-    traps: [trap(addsInsteadOfScaling, added), trap(stopsAfterOneStep, water * times)],
+    traps: [trap(keepsDifference, added), trap(stopsAfterOneStep, water * times)],
     steps: [
       {
         ask: t`现在的蜂蜜是原来的几倍？ | How many times as much honey is there now?`,
@@ -173,7 +173,7 @@ export const simplifyingRatios: MathsPoint = {
     ],
     weakReason: t`因为两项减去了同一个数。 | Because the same number was taken from each term.`,
   },
-  misconceptions: [reversesRatio, addsInsteadOfScaling],
+  misconceptions: [reversesRatio, keepsDifference],
   generators: [
     skill('simplify', simplify),
     story('mixed-units', mixedUnits),

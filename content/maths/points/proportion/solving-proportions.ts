@@ -1,9 +1,22 @@
 import { findError, severalMethods } from '@/content/maths/frames';
-import { CHILDREN, faq, fraction, keyIdea, lit, noun, show, skill, story, t, trap } from '@/content/maths/kit';
+import {
+  CHILDREN,
+  faq,
+  fraction,
+  keyIdea,
+  lit,
+  noun,
+  sentences,
+  show,
+  skill,
+  story,
+  t,
+  trap,
+} from '@/content/maths/kit';
 import type { MathsPoint, Recipe, Sketch } from '@/content/maths/kit';
 import { giving } from '@/content/maths/methods';
 import { multipliesWrongTerms, proportionWith, setUpProportion, solveProportion, type Terms } from './cross-products';
-import { addsInsteadOfScaling, reversesRatio, simplestTerms, twoRows } from './ratios';
+import { keepsDifference, reversesRatio, simplestTerms, twoRows } from './ratios';
 
 function solve(recipe: Recipe): Sketch {
   const { random, level } = recipe;
@@ -50,13 +63,14 @@ const swapping = story('swapping', (recipe) => {
 const byScaling = severalMethods('by-scaling', (recipe) => {
   const { stars, stickers, times, figure, prompt } = swap(recipe);
   const many = stars * times;
+  const proportion = `${stars} : ${stickers} = ${many} : x`;
   return {
-    scene: prompt,
-    subject: t`这道题的x | x`,
+    scene: sentences(prompt, t`可以解比例${proportion}。 | You could solve ${proportion}.`),
+    subject: 'x',
     figure,
     right: `${stickers} × (${many} ÷ ${stars})`,
     wrong: [
-      trap(addsInsteadOfScaling, `${stickers} + (${many} - ${stars})`),
+      trap(keepsDifference, `${stickers} + (${many} - ${stars})`),
       trap(multipliesWrongTerms, `${many} × ${stars} ÷ ${stickers}`),
     ],
     steps: [
@@ -87,7 +101,7 @@ export const solvingProportions: MathsPoint = {
   competencies: ['calculation', 'symbolAwareness'],
   prerequisites: ['meaning-of-proportion'],
   keyTerms: ['解比例', 'solve the proportion'],
-  misconceptions: [multipliesWrongTerms, addsInsteadOfScaling, reversesRatio],
+  misconceptions: [multipliesWrongTerms, keepsDifference, reversesRatio],
   bigIdea: t`用“外项的积等于内项的积”，把比例变成方程，就能求出未知的那一项。
     | The outer and inner products are equal. That turns a proportion into an equation, which gives the missing term.`,
   commonQuestions: [

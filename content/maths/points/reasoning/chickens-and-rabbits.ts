@@ -54,6 +54,8 @@ interface Mix {
   heavy: Noun;
   /** What each kind has so many of. */
   part: Counted;
+  /** Over the table's column of totals. */
+  heading: Bilingual;
   each: [light: number, heavy: number];
   tell: (all: number, parts: number) => Bilingual;
 }
@@ -62,6 +64,7 @@ const CAGE: Mix = {
   light: noun('只', '鸡', 'chicken'),
   heavy: noun('只', '兔', 'rabbit'),
   part: noun('条', '腿', 'leg'),
+  heading: t`腿数 | Legs`,
   each: [2, 4],
   tell: (all, parts) =>
     t`笼子里有鸡和兔，共${all}个头、${parts}条腿。 | A pen of chickens and rabbits has ${all} heads and ${parts} legs.`,
@@ -72,6 +75,7 @@ const MIXES: Mix[] = [
     light: noun('辆', '自行车', 'bicycle'),
     heavy: noun('辆', '三轮车', 'tricycle'),
     part: noun('个', '轮子', 'wheel'),
+    heading: t`轮子数 | Wheels`,
     each: [2, 3],
     tell: (all, parts) =>
       t`车棚里有自行车和三轮车共${all}辆，一共${parts}个轮子。 | A shed holds ${all} bicycles and tricycles, with ${parts} wheels in all.`,
@@ -80,6 +84,7 @@ const MIXES: Mix[] = [
     light: noun('条', '小船', 'small boat'),
     heavy: noun('条', '大船', 'big boat'),
     part: PERSON,
+    heading: t`人数 | People`,
     each: [4, 6],
     tell: (all, parts) =>
       t`${parts}人正好坐满${all}条船。大船坐6人，小船坐4人。 | ${parts} people just fill ${all} boats. A big boat takes 6, and a small boat 4.`,
@@ -88,6 +93,7 @@ const MIXES: Mix[] = [
     light: noun('张', '五元纸币', 'five'),
     heavy: noun('张', '十元纸币', 'ten'),
     part: 'yuan',
+    heading: t`钱数 | Yuan`,
     each: [5, 10],
     tell: (all, parts) =>
       t`储蓄罐里有5元和10元的纸币共${all}张，合计${parts}元。 | A money box has ${all} notes, all of 5 or 10 yuan, worth ${parts} yuan together.`,
@@ -103,7 +109,7 @@ function puzzle({ random, level, focus }: Recipe, mix: Mix) {
     kind: 'table',
     headings: 'top',
     rows: [
-      [capital(mix.light), capital(mix.heavy), t`合计 | Total`],
+      [capital(mix.light), capital(mix.heavy), mix.heading],
       ...tries.map((heavy) => [all - heavy, heavy, partsWith(heavy)]),
     ],
   });
@@ -163,14 +169,14 @@ function solve(recipe: Recipe, mix: Mix): Sketch {
       ? [
           swapStep(given),
           {
-            ask: t`表格的下一行，合计是多少？ | What is the total in the next row of the table?`,
+            ask: t`表格的下一行，${mix.heading}是多少？ | What is the total in the next row of the table?`,
             answer: least + gain * 2,
             sum: `${least + gain} + ${gain}`,
             nudge: t`下一行又换了几${light.measure}？ | How many more are swapped in the next row?`,
             pointer: lit(t`看这一列每次怎样变。 | See how this column changes.`, 'column:2'),
           },
           {
-            ask: sentences(t`接着试，直到合计是${parts}。 | Go on until the total is ${parts}.`, ask),
+            ask: sentences(t`接着试，直到${mix.heading}是${parts}。 | Go on until the total is ${parts}.`, ask),
             writes: listOf([count(all - heavies, light), count(heavies, heavy)]),
             nudge: t`离${parts}还差多少？要再换几次？ | How far off is ${parts}? How many more swaps will that take?`,
             pointer: t`从${least}起每次加${gain}，数数加了几次。 | From ${least}, keep adding ${gain} and count the swaps.`,

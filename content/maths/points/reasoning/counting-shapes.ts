@@ -117,7 +117,7 @@ const oneMorePoint = newType('guessAndTest', 'one-more-point', (recipe) => {
   const points = Math.max(4, endsOf(recipe));
   const before = ((points - 1) * (points - 2)) / 2;
   return {
-    prompt: t`直线上有${points - 1}个点时，共有${before}条线段。再添一个点${letter(points - 1)}，共有多少条？ | ${points - 1} points on a line make ${before} segments. Add another point, ${letter(points - 1)}. How many are there now?`,
+    prompt: t`直线上有${points - 1}个点时，共有${before}条线段。再添一个点${letter(points - 1)}，共有多少条？ | ${points - 1} points on a line make ${before} segments. Add another point, ${letter(points - 1)}. How many segments are there now?`,
     figure: marked(points),
     answer: before + points - 1,
     routes: [countdown(points)],
@@ -132,7 +132,7 @@ const oneMorePoint = newType('guessAndTest', 'one-more-point', (recipe) => {
         pointer: lit(t`它能和原来的哪些点相连？ | Which of the old points can it join?`, letter(points - 1)),
       },
       {
-        ask: t`现在共有多少条？ | How many are there now?`,
+        ask: t`现在共有多少条？ | How many segments are there now?`,
         sum: `${before} + ${points - 1}`,
         nudge: t`原来的线段还在吗？ | Are the old segments still there?`,
         pointer: t`把新的添上，再从头数一遍来验证。 | Add the new to the old, then count afresh to check.`,

@@ -120,7 +120,7 @@ const lightMooncake = story('light-mooncake', ({ random, level }) => {
 
 const mostItems = newType('guessAndTest', 'most-items', ({ random }) => {
   const times = random.int(3, 4);
-  const prompt = t`有1个较轻的次品。称${times}次，最多能从多少个里保证找到它？ | There is 1 light item. From how many, at most, are ${times} weighings sure to find it?`;
+  const prompt = t`有1个较轻的次品。称${times}次，最多能从多少个里保证找到它？ | In a pile of items, 1 is lighter. You must be sure to find it in ${times} weighings. How many items can the pile have at most?`;
   return {
     prompt,
     figure: {

@@ -49,8 +49,8 @@ function eventOf(sign: Event['sign'], by: number, { measure }: Noun): Event {
   const words: Record<Event['sign'], [Bilingual, Bilingual]> = {
     '+': [t`又摘${by} | Pick ${by}`, t`又摘了${by}${measure} | ${by} more are picked`],
     '-': [t`送走${by} | Give ${by}`, t`送给奶奶${by}${measure} | ${by} are given to Grandma`],
-    '×': [t`共${by}篮 | ${by} baskets`, t`一共摘了这样的${by}篮 | ${by} such baskets are picked in all`],
-    '÷': [t`${by}人分 | ${by} share`, t`平均分给${by}个朋友 | they are shared between ${by} friends`],
+    '×': [t`共${by}篮 | ${by} baskets`, t`一共摘了这样的${by}篮 | ${by} baskets like it are filled in all`],
+    '÷': [t`${by}人分 | ${by} friends`, t`平均分给${by}个朋友 | ${by} friends share the fruit equally`],
   };
   return { sign, by, caption: words[sign][0], told: words[sign][1] };
 }

@@ -40,7 +40,7 @@ function record(minutes: number): Figure {
     headings: 'left',
     rows: [
       [t`分钟 | Minutes`, ...shown],
-      [t`知道的人 | Who knows`, ...shown.map((minute) => 2 ** minute)],
+      [t`知道的人 | People who know`, ...shown.map((minute) => 2 ** minute)],
     ],
   };
 }
@@ -70,7 +70,7 @@ function howManyTold({ random, level }: Recipe): Sketch {
   return {
     prompt: sentences(
       RULES,
-      t`${minutes}分钟最多能通知多少人？ | What is the most that can be told in ${minutes} minutes?`,
+      t`${minutes}分钟最多能通知多少人？ | At most, how many people can be told in ${minutes} minutes?`,
     ),
     figure: record(2),
     answer: amount(2 ** minutes - 1, PERSON),

@@ -1,0 +1,58 @@
+import type { Bilingual, Misconception, Random, Sketch } from '@/content/maths/kit';
+import { trapsOf } from '@/content/maths/kit/finish';
+import { keyOf, settle } from '@/content/maths/kit/settle';
+import { wrongOperation } from '@/content/maths/misconceptions';
+import type { Answer } from '@/shared/answer';
+import { lookAlike } from './slip-words';
+
+const MOST_CAUSES = 3;
+const SUM_TO_WORK_OUT = /^[^=]*[\d)] [+−×÷] [\d([][^=]*$/;
+
+interface Slip {
+  cause: Misconception;
+  given: string;
+  parting?: Bilingual;
+  /** The writer's own traps are about the lesson's idea; a shared method brings others. */
+  isOwn: boolean;
+  /** It comes of miscalculating the sum behind the question. */
+  isArithmetic: boolean;
+}
+
+/** A child's wrong answer is still of the kind asked for: never 950/7 trees, or a decimal for a fraction or remainder. */
+function isBelievable(given: string, answer: Answer, prompt: string): boolean {
+  if (answer.kind === 'remainder') return given.includes('…') || given === String(answer.quotient);
+  if (answer.kind !== 'number') return true;
+  if (answer.form && answer.form !== 'decimal' && answer.form !== 'percent') return given.includes('/');
+  if (/\D/.test(answer.value)) return true;
+  if (answer.counter) return !/[./]/.test(given);
+  return !given.includes('/') || (prompt.includes('/') && !answer.unit);
+}
+
+/** A slip in arithmetic can be traced only when the sum is there to see. */
+function canBeTraced({ cause, parting, isArithmetic }: Slip, prompt: string): boolean {
+  // A child who is learning to add may not have met the times sign that a plus could be misread as.
+  const isAhead = cause === wrongOperation && parting?.en.includes('×') && !/[×÷]/.test(prompt);
+  return !isAhead && (!isArithmetic || SUM_TO_WORK_OUT.test(prompt));
+}
+
+/** A few slips that this very question invites. Only the first of them can account for the first's wrong answer. */
+export function slipsOf(sketch: Sketch, random: Random) {
+  const [sketches, prompt] = [trapsOf(sketch), sketch.prompt.en];
+  const { answer, traps } = settle(sketch.answer, sketches, random);
+  const usable = traps.flatMap(({ misconceptionId, given, parting, isAmbiguous }) => {
+    const source = sketches.find(({ misconception }) => misconception.id === misconceptionId);
+    if (!source || isAmbiguous || !isBelievable(given, answer, prompt)) return [];
+    const isOwn = source.rank === 0;
+    const isArithmetic = !isOwn && !sketch.traps?.includes(source);
+    const slip = { cause: source.misconception, given, parting, isOwn, isArithmetic };
+    return canBeTraced(slip, prompt) ? slip : [];
+  });
+  const accountsFor = ({ cause }: Slip, other: Slip) =>
+    lookAlike(cause, other.cause) ||
+    sketches.some(({ misconception, given }) => misconception === cause && keyOf(given) === keyOf(other.given));
+  const slips = random
+    .shuffle(usable)
+    .sort((a, b) => Number(b.isOwn) - Number(a.isOwn))
+    .reduce<Slip[]>((kept, slip) => (kept.some((other) => accountsFor(slip, other)) ? kept : [...kept, slip]), []);
+  return { sketch, answer, slips: slips.slice(0, MOST_CAUSES) };
+}
