@@ -65,3 +65,15 @@ describe('a shape as it is drawn', () => {
     }
   });
 });
+
+it('decimals to be put in order are not dealt in that order', () => {
+  for (const { figure } of problemsOf('comparing-decimals/three-decimals')) {
+    const cards = figure.groups[0].cards.map(Number);
+    expect(cards).not.toEqual([...cards].sort((a, b) => a - b));
+  }
+});
+
+it('a quick way with fractions never adds a product to itself', () => {
+  for (const { prompt } of problemsOf('fraction-mixed-operations/quick-way'))
+    expect(prompt.en).not.toMatch(/(\S+ × \S+) \+ \1/);
+});
