@@ -59,6 +59,8 @@ export interface DialFigure extends Graduated {
   kind: 'dial';
   /** What lies in the pan. */
   thing?: Thing;
+  /** Ten small things lie piled in the pan. */
+  heap?: boolean;
 }
 
 /** Parts: level, scale, zero. */

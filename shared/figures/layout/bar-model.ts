@@ -32,7 +32,7 @@ import {
 import { nthTint, type Layout } from './sheet';
 
 export const barModel: Layout<BarModelFigure> = ({ bars, total }, sheet) => {
-  const names = bars.map((bar) => bar.label && paragraph(bar.label, 72, TEXT.small + 1));
+  const names = bars.map((bar) => bar.label && paragraph(bar.label, 76, TEXT.small + 1));
   const margins = widthOf(boxOf(names)) + 8 + (total ? widthOf(boxOf(label(total))) + 20 : 0);
   const length = clamp(sheet.width - margins, 110, 400);
   const scale = length / Math.max(...bars.map(({ segments }) => sum(segments.map(({ size }) => size))));

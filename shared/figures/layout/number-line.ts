@@ -94,15 +94,15 @@ export const numberLine: Layout<NumberLineFigure> = (figure, sheet) => {
     };
   });
   const flags = points.map((point, index) => {
+    const size = clamp(length / points.length, 16, 34);
     const flag = inStack(
-      [
-        point.label && label(point.label, TEXT.normal, ['red', 'ink']),
-        point.thing && picture(point.thing, clamp(length / points.length, 16, 34)),
-      ],
+      [point.label && label(point.label, TEXT.normal, ['red', 'ink']), point.thing && picture(point.thing, size)],
       2,
     );
+    // A flag stands on its pole, which is at the left of its picture.
+    const offset = point.thing === 'flag' ? (size * 11) / 32 : 0;
     return [10, 30, 50].map((lift) => [
-      spot(`point:${index}`, beside([x(point.at), 0], UP, flag, lift)),
+      spot(`point:${index}`, beside([x(point.at) + offset, 0], UP, flag, lift)),
       lift > 10 && flag.length > 0 && occupying(NOWHERE, line(upright(x(point.at), 3 - lift, -8), FAINT)),
     ]);
   });

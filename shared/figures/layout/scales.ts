@@ -67,7 +67,7 @@ const pan = (half: number) => polygon(arcPoints(ORIGIN, half, 180, 360, 11 / hal
 const DIAL = 68;
 
 export const dial: Layout<DialFigure> = (figure, sheet) => {
-  const { max, value, unit, thing } = figure;
+  const { max, value, unit, thing, heap } = figure;
   // The scale stops short of a full turn, so that its two ends are told apart.
   const angle = (share: number) => clockwise(share * (5 / 6));
   const marks = graduations(figure);
@@ -77,6 +77,12 @@ export const dial: Layout<DialFigure> = (figure, sheet) => {
   const scale = [
     rect(boxRound([0, -DIAL - 9], 22, 12), METAL),
     thing && at([0, -DIAL - 36], picture(thing, 36)),
+    heap &&
+      [4, 3, 2, 1].map((inLayer, layer) =>
+        range(inLayer).map((index) =>
+          circle([(index - (inLayer - 1) / 2) * 10, -DIAL - 26 - layer * 8.5], 4.5, solid('blue')),
+        ),
+      ),
     at([0, -DIAL - 21], pan(56)),
     rect(boxRound(ORIGIN, DIAL * 2 + 20, DIAL * 2 + 12), solid('green'), 30),
     traced('scale', (style) => circle(ORIGIN, DIAL, style), { fill: 'raised' }),

@@ -83,6 +83,9 @@ export const clock: Layout<ClockFigure> = (figure, sheet) => {
       ),
     lines(ticks(60, FACE - 5), { stroke: 'muted', width: 1 }),
     lines(ticks(12, FACE - 7), INK),
+    // The hand stops short of the numerals, so between them a hairline carries it on to its mark.
+    minute % 5 !== 0 &&
+      line([ORIGIN, polar(FACE - 1, clockwise(turns.minute))], { stroke: ['blue', 'ink'], width: 1.2 }),
     range(12).map((index) =>
       at(polar(FACE - 18, clockwise((index + 1) / 12)), spot(`number:${index + 1}`, label(index + 1, 17), 2)),
     ),
