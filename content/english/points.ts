@@ -15,6 +15,12 @@ export const topicPointId = (topic: string) => (topic in TOPICS ? `english-words
 
 export const rulePointId = (rule: string) => (rule in GRAMMAR ? `english-grammar-${rule}` : SKILL_POINTS.phonics);
 
+/** What a point mostly tests. Listening and phonics count as vocabulary: they ask which word it was. */
+export function areaOfPoint(pointId: string) {
+  if (pointId === SKILL_POINTS.spelling) return 'spelling';
+  return pointId.startsWith('english-grammar') ? 'grammar' : 'vocabulary';
+}
+
 const point = (id: string, name: Bilingual, grade: Grade): KnowledgePoint => ({ id, subject: 'english', grade, name });
 
 export const englishPoints: KnowledgePoint[] = [

@@ -1,3 +1,5 @@
+import { findKnowledgePoint } from '@/content/catalogue';
+import { areaOfPoint } from '@/content/english/points';
 import { findMisconception } from '@/content/maths/misconceptions/catalogue';
 import type { Answer } from '@/shared/answer';
 import type { ErrorType } from '@/shared/enums';
@@ -18,6 +20,12 @@ export function likelyErrorType(answer: Answer, given: string): ErrorType {
   return isBadlyWritten ? 'notation' : (USUAL_ERRORS[answer.kind] ?? 'concept');
 }
 
+function errorTypeOn({ knowledgePointId, type, answer }: Item, given: string): ErrorType {
+  if (findKnowledgePoint(knowledgePointId)?.subject !== 'english') return likelyErrorType(answer, given);
+  // Word order is grammar even in a phonics lesson.
+  return type === 'reorder' ? 'grammar' : areaOfPoint(knowledgePointId);
+}
+
 /** Names the cause of an answer that was not right. A misconception is named only when no other gives that answer. */
 export function mistakeOn(item: Item, given: string | null): Mistake {
   if (!given) return { item, given, errorType: 'unanswered' };
@@ -27,6 +35,6 @@ export function mistakeOn(item: Item, given: string | null): Mistake {
     item,
     given,
     misconceptionId: misconception?.id,
-    errorType: misconception?.errorType ?? likelyErrorType(item.answer, given),
+    errorType: misconception?.errorType ?? errorTypeOn(item, given),
   };
 }

@@ -1,4 +1,4 @@
-import { SKILL_POINTS } from '@/content/english/points';
+import { areaOfPoint } from '@/content/english/points';
 import type { Competency } from '@/content/maths/knowledge-point';
 import { findMathsPoint } from '@/content/maths/points';
 import type { DiagnosedQuestion, Diagnosis } from '@/shared/diagnosis';
@@ -22,13 +22,15 @@ const COMPETENCIES: Record<Competency, Bilingual> = {
 
 const MOST_ABILITIES = 4;
 
-const SPELLING = say('拼写', 'Spelling');
-const VOCABULARY = say('词汇', 'Vocabulary');
-const GRAMMAR = say('语法', 'Grammar');
+const ENGLISH_AREAS = {
+  spelling: say('拼写', 'Spelling'),
+  vocabulary: say('词汇', 'Vocabulary'),
+  grammar: say('语法', 'Grammar'),
+};
 
 const abilitiesFor = (pointId: string): Bilingual[] =>
   findMathsPoint(pointId)?.competencies.map((competency) => COMPETENCIES[competency]) ?? [
-    pointId === SKILL_POINTS.spelling ? SPELLING : pointId.startsWith('english-grammar') ? GRAMMAR : VOCABULARY,
+    ENGLISH_AREAS[areaOfPoint(pointId)],
   ];
 
 /** Those that this paper tested most, the strongest first. */
