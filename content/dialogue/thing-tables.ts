@@ -56,7 +56,7 @@ export const THING_TABLES = {
   job: `doctor/s 医生; teacher/s 老师; nurse/s 护士; driver/s 司机; farmer/s 农民; cook/s 厨师; scientist/s 科学家; writer/s 作家;
     painter/s 画家; artist/s 艺术家; police officer/s 警察; policeman/policemen 警察; firefighter/s 消防员; pilot/s 飞行员;
     singer/s 歌手; dancer/s 舞蹈家; astronaut/s 航天员 宇航员; engineer/s 工程师; football player/s 足球运动员; vet/s 兽医`,
-  size: 'big 大; small 小; little 小; long 长; short 短小 矮 短; tall 高; thin 瘦; fat 胖; strong 强壮',
+  size: 'big 大; small 小; little 小; long 长; short 矮 短; tall 高; thin 瘦; fat 胖; strong 强壮',
   character: 'kind 善良; funny 有趣; nice 友善; friendly 友好; clever 聪明; helpful 热心; quiet 安静; cute 可爱',
   reading: 'science 科学; history 历史; story/stories 故事; space 太空; animal/s 动物; adventure/s 冒险; comic/s 漫画',
 };

@@ -50,7 +50,7 @@ What's the weather like then? | 那时天气怎么样？ | It's [hot]. | 天气�
 What can you do in that season? | 那个季节你可以做什么？ | I can [swim]. | 我可以游泳。 # Say what you do then | 说说那时做什么
 What do you wear then? | 那时你穿什么？ | I wear [shorts]. | 我穿短裤。
 Now ask me about my favourite season! | 现在问问我最喜欢的季节吧！ | {What/which} is your favourite {season}? | 你最喜欢哪个季节？ | Winter! I love snow. | 冬天！我喜欢雪。 # Ask Sam's season | 问问萨姆喜欢的季节
-Can you make a snowman? | 你会堆雪人吗？ | @can | Let's make a big one! | 我们堆个大的吧！ | I can help you. | 我可以教你。
+Can you make a snowman? | 你会堆雪人吗？ | @can | Let's make a big one! | 我们堆个大的吧！ | I can help you. | 我可以帮你。
 What colour are the flowers in spring? | 春天的花是什么颜色的？ | They are [pink]. | 是粉色的。
 What fruit do you eat in autumn? | 秋天你吃什么水果？ | I eat [pears]. | 我吃梨。
 Do you like ice cream in summer? | 夏天你喜欢吃冰激凌吗？ | @do | Me too! | 我也是！ | Cold water is good too. | 凉水也不错。
@@ -59,15 +59,15 @@ Here comes my bus. Goodbye! | 我的车来了。再见！ | @bye | See you in yo
   'my-day': `
 Amy | school reporter | 校园小记者 | Tell Amy about your day | 向埃米讲讲你的一天 | alarm-clock
 Hello! I'm Amy, from the school radio. | 你好！我是校园广播站的埃米。 | @hello
-When do you get up? | 你几点起床？ | I get up at [seven]. | 我七点起床。 | At ~. I see! | ~点。知道啦！ # Say when you get up | 说出几点起床
+When do you get up? | 你几点起床？ | I get up at [seven]. | 我七点起床。 | ~! I see! | ~点。知道啦！ # Say when you get up | 说出几点起床
 What do you have for breakfast? | 你早饭吃什么？ | I have [eggs]. | 我吃鸡蛋。
 Do you walk to school? | 你走路上学吗？ | @do | Walking is good for you. | 走路对身体好。 | I see. I go by bus. | 这样啊。我坐公交车。
-When do you have lunch? | 你几点吃午饭？ | I have lunch at [twelve]. | 我十二点吃午饭。 | At ~. Me too! | ~点。我也是！
+When do you have lunch? | 你几点吃午饭？ | I have lunch at [twelve]. | 我十二点吃午饭。 | ~! Me too! | ~点。我也是！
 What do you do in the afternoon? | 你下午做什么？ | I [play football]. | 我踢足球。 # Say what you do | 说说下午做什么
 When do I go home? Ask me! | 我几点回家呢？问问我吧！ | {When/what time} do you go {home}? | 你几点回家？ | I go home at four. | 我四点回家。 # Ask about Amy's day | 问问埃米的一天
 What do you like for dinner? | 你晚饭喜欢吃什么？ | I like [rice]. | 我喜欢米饭。
 Do you watch TV every day? | 你每天看电视吗？ | No, I don't. | 不是。 | I watch a little too. | 我也看一会儿。 | That's good for your eyes. | 这对眼睛好。
-When do you go to bed? | 你几点睡觉？ | I go to bed at [nine]. | 我九点睡觉。 | At ~. Sleep well! | ~点。睡个好觉！
+When do you go to bed? | 你几点睡觉？ | I go to bed at [nine]. | 我九点睡觉。 | ~! Sleep well! | ~点。睡个好觉！
 You talk very well! | 你说得真好！ | @thanks
 That's all for today. Goodbye! | 今天就到这里。再见！ | @bye | What a great day you have! | 你的一天真精彩！`,
   'helping-at-home': `
@@ -132,7 +132,7 @@ Good morning! It's time for school. | 早上好！该上学了。 | @hello
 How do you go to school? | 你怎么去上学？ | I go to school [by bus]. | 我坐公交车上学。 # Say how you travel | 说说你怎么上学
 Who goes with you? | 谁和你一起去？ | I go with my [mum]. | 我和妈妈一起去。
 How do I go to school? Ask me! | 我怎么上学呢？问问我吧！ | {How} do you {go/get/come} to school? | 你怎么去上学？ | I walk with my grandpa. | 我和爷爷走路去。 # Ask how Ben travels | 问问本怎么上学
-When do you get to school? | 你几点到校？ | I get there at [eight]. | 我八点到。 | At ~. Me too! | ~点。我也是！
+When do you get to school? | 你几点到校？ | I get there at [eight]. | 我八点到。 | ~! Me too! | ~点。我也是！
 Can you ride a bike? | 你会骑自行车吗？ | @can | Cool! Let's ride in the park one day. | 真酷！改天去公园骑吧。 | That's OK. Walking is good too. | 没关系，走路也很好。
 The light is red! What do we do? | 红灯亮了！我们该怎么做？ | We {stop/wait} here. | 我们停下来。 | Right! | 对！ # Say a road rule | 说出一条交通规则
 What colour says go? | 什么颜色表示可以走？ | {Green} says go. | 绿色表示可以走。 | Yes! Let's go. | 对！我们走吧。

@@ -47,14 +47,14 @@ Ms Wang | teacher | 老师 | Get the classroom ready | 帮老师准备上课 | s
 Good morning! | 早上好！ | @hello # Greet the teacher | 向老师问好
 How are you? | 你好吗？ | @fine
 Can you help me? | 你能帮帮我吗？ | @can | Thank you! | 谢谢你！ | That's OK. We can do it together. | 没关系，我们一起做。
-It's hot. What can you open, the door or the window? | 好热。你能打开门还是窗户？ | I can open the [window]. | 我可以打开窗户。 | ~. Thank you! | ~。谢谢！
+It's hot. What can you open, the door or the window? | 好热。你可以打开什么，门还是窗户？ | I can open the [window]. | 我可以打开窗户。 | ~. Thank you! | ~。谢谢！
 Look at my desk. What can you see? | 看我的桌子。你能看到什么？ | I can see [a book]. | 我能看到一本书。 # Name a school thing | 说出一样文具
 Count the chairs, please. How many? | 请数一数椅子。有几把？ | There are [ten]. | 有十把。
 Can I have a pencil, please? | 请给我一支铅笔好吗？ | @here | Thank you! | 谢谢！
 You can't see the crayons. Ask me where! | 你找不到蜡笔。问问我在哪儿！ | {Where} are the {crayons/crayon}? | 蜡笔在哪儿？ | They're in the box. | 在盒子里。 # Ask where things are | 问东西在哪儿
 What colour crayon do you want? | 你想要什么颜色的蜡笔？ | I want [green]. | 我想要绿色。 | ~. Here you are. | ~。给你。
 Are you tired? | 你累了吗？ | @am | Sit down, please. | 请坐下吧。 | You are so strong! | 你真有劲儿！
-The classroom looks nice. This book is for you! | 教室真整洁。这本书送给你！ | @thanks
+The classroom looks nice. This book is for you! | 教室真漂亮。这本书送给你！ | @thanks
 Go and play now. Goodbye! | 去玩吧。再见！ | @bye | See you, my little helper! | 再见，我的小帮手！`,
   'art-class': `
 Lucy | classmate | 同学 | Colour a picture together | 一起给画涂颜色 | artist-palette

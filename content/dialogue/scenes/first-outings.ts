@@ -1,7 +1,7 @@
 /** Out and about, in the words of grade 1. */
 export const FIRST_OUTINGS = {
   'at-the-zoo': `
-Sam | zoo keeper | 饲养员 | Meet the zoo animals | 认识动物园的动物 | panda
+Sam | zookeeper | 饲养员 | Meet the zoo animals | 认识动物园的动物 | panda
 Hello! Welcome to the zoo! | 你好！欢迎来到动物园！ | @hello
 What animals do you like? | 你喜欢什么动物？ | I like [pandas]. | 我喜欢熊猫。 | ~! My favourite too! | ~！我也最喜欢！ # Name an animal you like | 说出喜欢的动物
 Look in the tree! What's that? | 看树上！那是什么？ | It's [a monkey]. | 是一只猴子。 | ~! It's looking at you. | ~！它正看着你呢。
@@ -23,7 +23,7 @@ Help me count the ducks. How many? | 帮我数数鸭子。有几只？ | There a
 Do you like pigs? | 你喜欢猪吗？ | @do | This little pig likes you too! | 这只小猪也喜欢你！ | OK, let's go on. | 好，我们往前走。
 I have a box here. Ask me what's in it! | 我这儿有个盒子。问问我里面是什么！ | {What} is in the {box}? | 盒子里是什么？ | Five eggs! | 五个鸡蛋！ # Ask what is in the box | 问盒子里有什么
 Here is my horse. What colour is it? | 这是我的马。它是什么颜色的？ | It's [brown]. | 是棕色的。
-Do you want to sit on the horse? | 你想骑到马上吗？ | @please | Up you go! | 上去喽！ | OK. You can say hello to it. | 好，你可以跟它打个招呼。
+Do you want to sit on the horse? | 你想骑一骑马吗？ | @please | Up you go! | 上去喽！ | OK. You can say hello to it. | 好，你可以跟它打个招呼。
 I have apples and pears. What do you like? | 我有苹果和梨。你喜欢什么？ | I like [pears]. | 我喜欢梨。
 Here is a big bag for you. | 这一大袋送给你。 | @thanks
 Are you tired? | 你累了吗？ | @am | Sit under the tree. | 在树下坐坐吧。 | You are so strong! | 你真有劲儿！
@@ -60,7 +60,7 @@ The party is over. Goodbye! | 聚会结束了。再见！ | @bye | What a happy 
 Tom | team captain | 队长 | Join the sports club | 加入运动社团 | soccer-ball
 Hi! I'm Tom. Welcome to our club! | 嗨！我是汤姆。欢迎来到我们社团！ | @hello
 Football, basketball or ping-pong? What do you like? | 足球、篮球、乒乓球，你喜欢什么？ | I like [football]. | 我喜欢足球。 | ~! Me too. | ~！我也是。 # Name a sport you like | 说出喜欢的运动
-Are you good at it? | 你玩得好吗？ | @am | You can help me! | 你可以教教我！ | That's OK. I can help you. | 没关系，我可以教你。
+Are you good at it? | 你玩得好吗？ | @am | You can help me! | 你可以帮帮我！ | That's OK. I can help you. | 没关系，我可以帮你。
 I can swim and dance. What can you do? | 我会游泳和跳舞。你会什么？ | I can [swim]. | 我会游泳。 # Say what you can do | 说说你会什么
 Can I play basketball? Ask me! | 我会打篮球吗？问问我吧！ | {Can you} {play} basketball? | 你会打篮球吗？ | Yes, I can! | 是的，我会！ # Ask what Tom can do | 问问汤姆会什么
 Do you have a ball? | 你有球吗？ | @do | Good! | 太好了！ | You can have my ball. | 你可以用我的球。

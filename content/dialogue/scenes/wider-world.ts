@@ -15,7 +15,7 @@ Where will you have your picnic? | 你们去哪儿野餐？ | We will go to the 
 Take this banana too. It's a gift! | 这根香蕉也拿着，送给你！ | @thanks
 Come again soon. Goodbye! | 欢迎再来。再见！ | @bye | Enjoy your picnic! | 祝你野餐愉快！`,
   'at-the-restaurant': `
-Lucy | waiter | 服务员 | Order your own dinner | 自己点一顿晚餐 | fork-and-knife-with-plate
+Lucy | waitress | 服务员 | Order your own dinner | 自己点一顿晚餐 | fork-and-knife-with-plate
 Good evening! Welcome! | 晚上好！欢迎光临！ | @hello
 A table for how many? | 请问几位？ | A table for [three], please. | 三位。 | ~. This way, please. | ~位。这边请。
 I have the menu here. Ask me for it! | 菜单在我这儿。向我要吧！ | Can I see the {menu}, please? | 可以看看菜单吗？ | Of course. Here you are. | 当然，给你。
@@ -64,7 +64,7 @@ When did it start? | 什么时候开始的？ | It started {yesterday/today/ago/
 Do you feel hot? | 你觉得发热吗？ | @do | Let me check. Just a little. | 我量一下。只有一点。 | That's good. | 那就好。
 Can you open your mouth, please? | 请张开嘴好吗？ | @can | Thank you. It's a little red. | 谢谢。有一点红。 | Don't worry. We can do it later. | 别担心，等会儿再看。
 What did you have for breakfast? | 你早饭吃了什么？ | I had [bread]. | 我吃了面包。 | ~. I see. | ~。知道了。
-When do you go to bed? | 你几点睡觉？ | I go to bed at [nine]. | 我九点睡觉。 | At ~. Sleep is important. | ~点。睡眠很重要。
+When do you go to bed? | 你几点睡觉？ | I go to bed at [nine]. | 我九点睡觉。 | ~! Sleep is important. | ~点。睡眠很重要。
 It's not a big problem. Ask me what to do! | 问题不大。问问我该怎么做吧！ | {What} {should/can/do} I do? | 我该怎么做？ | Drink warm water and have a good rest. | 多喝温水，好好休息。 # Ask for advice | 请医生给建议
 Can you stay at home tomorrow? | 你明天能待在家里吗？ | @can | Good. Keep warm. | 好。注意保暖。 | Then please don't run or swim. | 那就别跑步或游泳。
 Who can look after you? | 谁可以照顾你？ | My [grandma] can. | 我奶奶可以。
@@ -73,7 +73,7 @@ You can go home now. Goodbye! | 你可以回家了。再见！ | @bye | When you
   'at-the-library': `
 Miss Li | librarian | 图书管理员 | Borrow a good book | 借一本好书 | books
 Good afternoon. Welcome to the library. | 下午好。欢迎来到图书馆。 | @hello
-Is it your first time here? | 你是第一次来吗？ | @is | Here is your new card. | 这是你的新借书卡。 | Welcome back! | 欢迎再来！
+Is it your first time here? | 你是第一次来吗？ | @is | Here is your new card. | 这是你的新借书卡。 | Welcome back! | 欢迎回来！
 Space, history or animals? What do you like reading about? | 太空、历史还是动物？你喜欢读什么？ | I like books about [space]. | 我喜欢关于太空的书。 | ~! We have lots of those books. | ~！这类书我们有很多。 # Say what you like to read | 说出爱读什么书
 Can't find them? Ask me where they are! | 找不到吗？问问我在哪儿！ | {Where} are the {books/book}? | 那些书在哪儿？ | On the shelf by the window. | 在窗边的书架上。
 Do you want to take this one home? Ask me! | 想把这本带回家吗？问问我吧！ | Can I {borrow/take/have} {this/it/a book} book? | 我可以借这本书吗？ | Of course you can. | 当然可以。 # Ask to borrow a book | 开口借书

@@ -163,7 +163,7 @@ export const fltrp3b: BookSource = {
       patterns: [
         {
           rule: 'it-is',
-          fill: "It's half [past/after/to] six. | 现在六点半。",
+          fill: "It's half [past/at/to] six. | 现在六点半。",
           reorder: 'It is time for dinner. | 该吃晚饭了。',
         },
         {
@@ -204,7 +204,7 @@ export const fltrp3b: BookSource = {
         },
         {
           rule: 'articles',
-          fill: 'I play [the/an/some] piano on Friday. | 我星期五弹钢琴。',
+          fill: 'I play [the/an/to] piano on Friday. | 我星期五弹钢琴。',
           reorder: 'That is a good idea. | 那是个好主意。',
         },
       ],

@@ -210,7 +210,7 @@ export const fltrp4a: BookSource = {
         "It's in the city centre. | 它在[市中心/地下/图书馆里]。",
         'I can go on my own. | 我可以[自己去/明天去/直走]。',
         "How can I get to the hospital? | 我怎样才能到医院？ | [Go straight on./Tomorrow./It's a wheel.]",
-        'Today I go to the museum. Tomorrow I go to the cinema. | 我今天去博物馆，明天去电影院。 | Where do I go tomorrow? | 我明天去哪里？ | [cinema/museum/supermarket]',
+        "Today I'm going to the museum. Tomorrow I'm going to the cinema. | 我今天去博物馆，明天去电影院。 | Where am I going tomorrow? | 我明天去哪里？ | [cinema/museum/supermarket]",
       ],
       speaking: [
         'Where is the library? | 图书馆在哪里？',

@@ -139,7 +139,7 @@ export const fltrp5b: BookSource = {
         'We must protect the paintings. | 我们必须[保护/选择/卖掉]这些画。',
         'His daughter solved it quickly. | 他的[女儿/表弟/父母]很快解决了问题。',
         "What did you see in the museum? | 你在博物馆看见了什么？ | [An ancient icebox./In February./It's expensive.]",
-        'The pot is two thousand years old. The lamp is new. | 这个罐子有两千年了，这盏灯是新的。 | Which is ancient? | 哪一个是古代的？ | [pot/lamp/mirror]',
+        'The pot is two thousand years old. The lamp is new. | 这个罐子有两千年的历史，这盏灯是新的。 | Which is ancient? | 哪一个是古代的？ | [pot/lamp/mirror]',
       ],
       speaking: [
         'This pillow is really hard. | 这个枕头真硬。',

@@ -67,7 +67,7 @@ export const fltrp6a: BookSource = {
         'Give me a reason. | 给我一个[理由/事实/观点]。',
         'The elephant is [grey/brown/pink]. | 这头大象是灰色的。',
         "What's your opinion? | 你的观点是什么？ | [I think it's useful./It's a grey line./Yes, it is.]",
-        'Tom says pandas eat bamboo. Amy says pandas are cute. | 汤姆说大熊猫吃竹子，埃米说大熊猫很可爱。 | Who tells a fact? | 谁说的是事实？ | [Tom/Amy/Ben]',
+        'Tom says pandas eat bamboo. Amy says pandas are cute. | 汤姆说大熊猫吃竹子，埃米说大熊猫很可爱。 | Who gives a fact? | 谁说的是事实？ | [Tom/Amy/Ben]',
       ],
       speaking: [
         'In my opinion, reading is fun. | 在我看来，阅读很有趣。',

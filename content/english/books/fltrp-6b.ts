@@ -36,7 +36,7 @@ export const fltrp6b: BookSource = {
       speaking: [
         'Can I have a cola, please? | 请给我一杯可乐好吗？',
         'It looks yummy. | 它看起来很好吃。',
-        'Here are five dollars. | 给你五美元。',
+        'Here is five dollars. | 给你五美元。',
         'Enjoy your lunch! | 祝你午餐愉快！',
       ],
     },
@@ -82,7 +82,7 @@ export const fltrp6b: BookSource = {
       patterns: [
         {
           rule: 'continuous',
-          fill: 'The sun is [shining/shine/shines]. | 阳光正照耀着。',
+          fill: 'The sun is [shining/shine/shines]. | 现在阳光灿烂。',
           reorder: 'The birds are flying away. | 鸟儿正在飞走。',
         },
         {

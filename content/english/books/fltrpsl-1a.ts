@@ -313,7 +313,7 @@ export const fltrpsl1a: BookSource = {
         'I like his [car/kite/ball]. | 我喜欢他的小汽车。',
         'Hello, Grandpa! | [爷爷/奶奶/爸爸]，你好！',
         'My sister is five. My brother is nine. | 我妹妹五岁，哥哥九岁。 | How old is my sister? | 妹妹几岁？ | [five/nine/four]',
-        'His car is blue. Her car is red. | 他的车是蓝色的，她的车是红色的。 | What colour is her car? | 女士的车是什么颜色的？ | [red/blue/black]',
+        'His car is blue. Her car is red. | 他的车是蓝色的，她的车是红色的。 | What colour is her car? | 她的车是什么颜色的？ | [red/blue/black]',
       ],
       speaking: [
         'This is my sister. | 这是我的姐姐。',

@@ -126,7 +126,7 @@ export const fltrpsl1b: BookSource = {
         'This is my [foot/hand/nose]. | 这是我的脚。',
         'Point to your [leg/eye/ear]. | 指一指你的腿。',
         'Touch your mouth, not your nose. | 摸摸嘴巴，不是鼻子。 | What do you touch? | 要摸哪里？ | [mouth/nose/ear]',
-        'My eyes are big. My hands are small. | 我的眼睛大，手小。 | What are small? | 什么是小的？ | [hands/eyes/ears]',
+        'My eyes are big. My hands are small. | 我的眼睛大，手小。 | What is small? | 什么是小的？ | [hands/eyes/ears]',
       ],
       speaking: [
         'This is my head. | 这是我的头。',

@@ -262,7 +262,7 @@ export const fltrpsl2a: BookSource = {
         'This is my [drum/piano/book]. | 这是我的鼓。',
         'Lily plays the [piano/drum/ball]. | 莉莉弹钢琴。',
         'I read at the weekend. | 我周末[看书/看电视/听音乐]。',
-        'Listen to the [music/bird/drum]. | 听这段音乐。',
+        'Listen to the [music/bird/train]. | 听这段音乐。',
         "What do you do at the weekend? | 你周末做什么？ | [I read books./By bus./It's a drum.]",
         "Ben doesn't play the piano. He plays the drums. | 本不弹钢琴，他打鼓。 | What does Ben play? | 本演奏什么？ | [drums/piano/football]",
       ],

@@ -17,7 +17,7 @@ export const fltrpsl2b: BookSource = {
         {
           rule: 'it-is',
           fill: "[It's/I'm/He's] windy today. | 今天有风。",
-          reorder: 'It is sunny {now}. | 现在是晴天。',
+          reorder: 'It is sunny {now}. = It is now sunny. | 现在是晴天。',
         },
         {
           rule: 'commands',
@@ -297,7 +297,7 @@ export const fltrpsl2b: BookSource = {
         'Dad works in a [factory/hospital/school]. | 爸爸在工厂工作。',
         "I'm lost. | 我[迷路/迟到/生病]了。",
         "Where is the factory? | 工厂在哪里？ | [Go straight on./It's sunny./At seven.]",
-        "Don't turn right. Turn left. | 不要向右转，向左转。 | Where do you go? | 应该怎么走？ | [turn left/turn right/go straight on]",
+        "Don't turn right. Turn left. | 不要向右转，向左转。 | What do you do? | 应该怎么走？ | [turn left/turn right/go straight on]",
       ],
       speaking: [
         'Excuse me, where is the park? | 请问，公园在哪里？',
@@ -330,7 +330,7 @@ export const fltrpsl2b: BookSource = {
         'The ball is [in front of/behind/on] the box. | 球在盒子前面。',
         'My cousin is at the [supermarket/cinema/station]. | 我表哥在超市。',
         "Where does your cousin live? | 你表姐住在哪里？ | [Next to the park./By taxi./She's nine.]",
-        'The taxi is in front of the cinema, not the school. | 出租车在电影院前面，不在学校前面。 | Where is the taxi? | 出租车在哪里的前面？ | [cinema/school/supermarket]',
+        'The taxi is in front of the cinema, not the school. | 出租车在电影院前面，不在学校前面。 | What is the taxi in front of? | 出租车在什么前面？ | [cinema/school/supermarket]',
       ],
       speaking: [
         'This way, please. | 请走这边。',

@@ -54,7 +54,7 @@ export const pep3a: BookSource = {
         {
           rule: 'this-that',
           fill: '[This/These/They] is my grandma. | 这是我的奶奶。',
-          reorder: 'This is my baby brother. | 这是我刚出生的小弟弟。',
+          reorder: 'This is my baby brother. | 这是我的小弟弟。',
         },
         {
           rule: 'yes-no',

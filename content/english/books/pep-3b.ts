@@ -178,7 +178,7 @@ export const pep3b: BookSource = {
         {
           rule: 'place',
           fill: 'The ball is [under/on/in] the shelf. | 球在架子下面。',
-          reorder: 'The doll is {in the box}. | 玩具娃娃在盒子里。',
+          reorder: 'The doll is in the box. = In the box is the doll. | 玩具娃娃在盒子里。',
         },
         {
           rule: 'question-words',

@@ -57,7 +57,7 @@ export const pep5b: BookSource = {
         {
           rule: 'place',
           fill: 'The cinema is [between/behind/next] the park and the station. | 电影院在公园和车站之间。',
-          reorder: 'The station is {behind the hospital}. | 车站在医院后面。',
+          reorder: 'The station is behind the hospital. = Behind the hospital is the station. | 车站在医院后面。',
         },
         {
           rule: 'directions',
@@ -175,7 +175,7 @@ export const pep5b: BookSource = {
       patterns: [
         {
           rule: 'transport',
-          fill: 'I go to school [on/by/in] foot. | 我步行去上学。',
+          fill: 'I go to school [on/at/in] foot. | 我步行去上学。',
           reorder: 'We go to Hainan by ship. = We go by ship to Hainan. | 我们坐轮船去海南。',
         },
         {

@@ -119,7 +119,7 @@ export const pep6a: BookSource = {
         'Drink another glass of water. | [再喝一杯水/少喝一杯水/再喝一杯牛奶]。',
         'You may cry when you are unhappy. | [不开心的时候可以哭/生病的时候要休息/不开心的时候别熬夜]。',
         "I feel ill. My head hurts. | 我不舒服。我头疼。 | [You should see a doctor./You should stay up./That's exciting.]",
-        'Tom had a fever yesterday. Today he is better, but he still coughs. | 汤姆昨天发烧了。今天他好些了，但还在咳嗽。 | What does Tom have today? | 汤姆今天有什么症状？ | [a cough/a fever/a runny nose]',
+        'Tom had a fever yesterday. Today he is better, but he is still coughing. | 汤姆昨天发烧了。今天他好些了，但还在咳嗽。 | What does Tom have today? | 汤姆今天有什么症状？ | [a cough/a fever/a runny nose]',
       ],
       speaking: [
         'Get well soon! | 祝你早日康复！',

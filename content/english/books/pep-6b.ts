@@ -42,7 +42,7 @@ export const pep6b: BookSource = {
       ],
       speaking: [
         'My feet are bigger than yours. | 我的脚比你的大。',
-        'My sister is two years younger. | 我的妹妹小两岁。',
+        'My sister is two years younger. | 我妹妹比我小两岁。',
         'Reading makes us smarter. | 阅读让我们更聪明。',
         'Do you have a smaller size? | 你们有小一点儿的尺码吗？',
       ],

@@ -137,7 +137,7 @@ export const pepsl1a: BookSource = {
         {
           rule: 'question-words',
           fill: 'What [colour/red/many] is it? | 它是什么颜色的？',
-          reorder: 'What colour is this? | 这是什么颜色？',
+          reorder: 'What colour is this? = What is this colour? | 这是什么颜色？',
         },
         {
           rule: 'describing',

@@ -92,7 +92,7 @@ export const pepsl1b: BookSource = {
         'This is my [bear/car/ball]. | 这是我的玩具熊。',
         'I like the [train/plane/doll]. | 我喜欢这列火车。',
         'Where is my [ball/doll/car]? | 我的球在哪里？',
-        'Not the train. The car, please. | 不要火车，请给我小汽车。 | What can I have? | 我要什么？ | [car/train/plane]',
+        'Not the train. The car, please. | 不要火车，请给我小汽车。 | What can I have? | 我能拿到什么？ | [car/train/plane]',
         'I have a doll. You have a ball. | 我有玩具娃娃，你有球。 | What do I have? | 我有什么？ | [doll/ball/train]',
       ],
       speaking: [

@@ -20,7 +20,7 @@ export const pepsl2b: BookSource = {
           reorder: 'Can you ride a bike? | 你会骑自行车吗？',
         },
         {
-          rule: 'negatives',
+          rule: 'can',
           fill: "I [can't/can/am] fly a kite. | 我不会放风筝。",
           reorder: "He can't play football. | 他不会踢足球。",
         },

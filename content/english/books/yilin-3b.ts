@@ -275,7 +275,7 @@ export const yilin3b: BookSource = {
         'The little bear is [brown/black/white]. | 这只小熊是棕色的。',
         'My pen is [green/pink/black]. | 我的钢笔是绿色的。',
         "It's black and white. | 它是[黑白/红白/黑黄]相间的。",
-        "Can I have the red pencil? | 可以给我那支红铅笔吗？ | [Sure./How come?/It's orange.]",
+        "Can I have the red pencil? | 可以给我那支红铅笔吗？ | [Sure./I'm nine./It's a bear.]",
         'Blue and yellow make green. | 蓝色加黄色变成绿色。 | What colour do they make? | 调出了什么颜色？ | [green/pink/brown]',
       ],
       speaking: [

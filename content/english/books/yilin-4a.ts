@@ -24,7 +24,7 @@ export const yilin4a: BookSource = {
         },
         {
           rule: 'phrases',
-          fill: 'She is good [at/in/on] English. | 她擅长英语。',
+          fill: 'She is good [at/of/on] English. | 她擅长英语。',
           reorder: 'We learn about Chinese culture. | 我们学习中国文化。',
         },
       ],
@@ -84,7 +84,7 @@ export const yilin4a: BookSource = {
       pages: [25, 32],
       topic: 'time',
       scenario: 'weekend-plans',
-      words: `week; Monday; Tuesday; Wednesday; Thursday; Friday; Saturday; Sunday; when; every; at; up; early;
+      words: `week; Monday; Tuesday; Wednesday; Thursday; Friday; Saturday; Sunday; when; every; at; up#awake; early;
         today; cinema; after school; dancing; lesson; walk#dog; dog; tomorrow; free`,
       patterns: [
         {
@@ -128,7 +128,7 @@ export const yilin4a: BookSource = {
         },
         {
           rule: 'adverbs',
-          fill: 'He plays football [well/good/great]. | 他足球踢得好。',
+          fill: 'He plays football [well/good/nice]. | 他足球踢得好。',
           reorder: 'You swim so well! | 你游得真好！',
         },
       ],
@@ -264,7 +264,7 @@ export const yilin4a: BookSource = {
         {
           rule: 'question-words',
           fill: '[Whose/Who/Why] coat is this? | 这是谁的外套？',
-          reorder: 'Whose trousers are these? | 这是谁的裤子？',
+          reorder: 'Whose trousers are these? = Whose are these trousers? | 这是谁的裤子？',
         },
         {
           rule: 'joining',
@@ -277,7 +277,7 @@ export const yilin4a: BookSource = {
         'Your [skirt/shirt/cap] looks nice. | 你的裙子看起来很漂亮。',
         "These [sunglasses/shorts/trousers] are Dad's. | 这副太阳镜是爸爸的。",
         'The girl in [red/green/white] is Lucy. | 穿红衣服的女孩是露西。',
-        "Why do you wear a coat? | 你为什么穿外套？ | [Because it's cold./It's Amy's./It looks nice.]",
+        "Why do you wear a coat? | 你为什么穿外套？ | [Because it's cold./It's Amy's./Yes, I do.]",
         "The dress is Lily's. The skirt is Amy's. | 连衣裙是莉莉的，短裙是埃米的。 | Whose skirt is it? | 短裙是谁的？ | [Amy's/Lily's/Lucy's]",
       ],
       speaking: [

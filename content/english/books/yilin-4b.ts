@@ -53,7 +53,7 @@ export const yilin4b: BookSource = {
       patterns: [
         {
           rule: 'ordinals',
-          fill: 'The library is on the [second/two/first] floor. | 图书馆在二楼。',
+          fill: 'The library is on the [second/two/third] floor. | 图书馆在二楼。',
           reorder: 'Our classroom is on the third floor. | 我们的教室在三楼。',
         },
         {
@@ -65,7 +65,7 @@ export const yilin4b: BookSource = {
       listening: [
         'There is a [piano/computer/swing] in this room. | 这个房间里有一架钢琴。',
         "Let's play on the [swing/piano/computer]. | 我们去荡秋千吧。",
-        "It's on the first floor. | 它在[一楼/二楼/三楼]。",
+        "It's on the first floor. | 它在[一楼/三楼/四楼]。",
         'This is our playground. | 这是我们的[操场/电脑室/图书馆]。',
         "Thank you for your help. | 谢谢你的帮助。 | [You're welcome./Have a look./It's a swing.]",
         'Where is the computer room? | 电脑室在哪里？ | [On the second floor./There are twenty./Yes, there is.]',
@@ -137,7 +137,7 @@ export const yilin4b: BookSource = {
         'Dad is tired. | 爸爸[累/饿/渴]了。',
         'Let me take your [bag/coat/umbrella]. | 我来帮你拿包吧。',
         'I can set the table. | 我会[摆餐具/擦窗户/扫地]。',
-        "What's the matter? | 怎么了？ | [I'm ill./It's my bag./Here you are.]",
+        "What's the matter? | 怎么了？ | [I'm ill./Yes, I am./Here you are.]",
         "I'm not hungry. I'm thirsty. | 我不饿，我渴了。 | What do I need? | 我需要什么？ | [water/bread/bag]",
       ],
       speaking: [
@@ -173,7 +173,7 @@ export const yilin4b: BookSource = {
         'The [noodles/sandwiches/grapes] are delicious. | 面条很好吃。',
         'Here is the menu. | 这是[菜单/火锅/春卷]。',
         'Can I have a [takeaway box/hot dog/sandwich]? | 可以给我一个打包盒吗？',
-        "Anything else? | 还要别的吗？ | [No, thank you./It's delicious./Next time.]",
+        "Anything else? | 还要别的吗？ | [No, thank you./It's a menu./I'm nine.]",
         'Mum would like tea. Dad would like juice. | 妈妈想喝茶，爸爸想喝果汁。 | What would Dad like? | 爸爸想喝什么？ | [juice/tea/water]',
       ],
       speaking: [

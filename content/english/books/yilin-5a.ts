@@ -170,7 +170,7 @@ export const yilin5a: BookSource = {
         'I often [play the piano/go swimming/fly a kite]. | 我经常弹钢琴。',
         'We chat on the internet. | 我们[在网上聊天/在家看电视/在公园野餐]。',
         'I play Chinese chess with Grandpa. | 我和爷爷一起[下象棋/弹钢琴/种花]。',
-        'I always water the [plants/trees/flowers]. | 我总是给植物浇水。',
+        'I always water the plants. | 我[总是/有时/从不]给植物浇水。',
         "How do you spend your weekends? | 你怎样过周末？ | [I usually watch TV./I live in Shanghai./It's wonderful.]",
         'On Saturday I visit Grandma. On Sunday I have a picnic. | 星期六我去看奶奶，星期日我去野餐。 | When is the picnic? | 哪天去野餐？ | [Sunday/Saturday/Friday]',
       ],

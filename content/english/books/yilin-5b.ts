@@ -53,7 +53,7 @@ export const yilin5b: BookSource = {
       patterns: [
         {
           rule: 'transport',
-          fill: 'I come to school [on/by/in] foot. | 我步行来上学。',
+          fill: 'I come to school [on/at/in] foot. | 我步行来上学。',
           reorder: 'She comes to school by metro. = She comes by metro to school. | 她坐地铁来上学。',
         },
         {

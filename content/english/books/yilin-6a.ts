@@ -265,7 +265,7 @@ export const yilin6a: BookSource = {
         {
           rule: 'past-regular',
           fill: 'In the past, people [used/use/using] cash. | 过去，人们用现金。',
-          reorder: 'Technology changed our life. | 科技改变了我们的生活。',
+          reorder: 'Technology changed our lives. | 科技改变了我们的生活。',
         },
         {
           rule: 'present-simple',

@@ -128,7 +128,7 @@ export const yilin6b: BookSource = {
         {
           rule: 'adverbs',
           fill: 'How can we cross the road [safely/safe/safety]? | 我们怎样才能安全地过马路？',
-          reorder: 'Ride your bike safely. | 安全地骑车。',
+          reorder: 'Ride your bike {safely}. | 安全地骑车。',
         },
       ],
       listening: [
@@ -212,7 +212,7 @@ export const yilin6b: BookSource = {
       speaking: [
         'Welcome to our country! | 欢迎来到我们的国家！',
         'Kangaroos can jump very far. | 袋鼠能跳得很远。',
-        'I am a sport lover. | 我是一个体育爱好者。',
+        'I am a sports lover. | 我是一个体育爱好者。',
         'I want to see the London Eye. | 我想去看伦敦眼。',
       ],
     },

@@ -59,7 +59,7 @@ export const firstGrammar: CourseSource = {
         'I see an [elephant/orange/eraser]. | 我看见一头大象。',
         'Here is a [cake/banana/pear]. | 这里有一个蛋糕。',
         'This is an [egg/ear/eye]. | 这是一个鸡蛋。',
-        'The elephant has a banana. | 大象有一根香蕉。 | What is for the elephant? | 大象有什么？ | [banana/apple/cake]',
+        'The elephant has a banana. | 大象有一根香蕉。 | What is for the elephant? | 给大象的是什么？ | [banana/apple/cake]',
         'An apple for you, and a cake for me. | 苹果给你，蛋糕给我。 | What is for me? | 给我的是什么？ | [cake/apple/egg]',
       ],
       speaking: [

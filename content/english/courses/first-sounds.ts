@@ -100,7 +100,7 @@ export const firstSounds: CourseSource = {
         'I like [noodles/milk/monkeys]. | 我喜欢面条。',
         'Point to your [mouth/nose/ear]. | 指一指你的嘴巴。',
         'She is a [nurse/monkey/cat]. | 她是一名护士。',
-        'The monkey has milk, not noodles. | 猴子有牛奶，没有面条。 | What is for the monkey? | 猴子有什么？ | [milk/noodles/moon]',
+        'The monkey has milk, not noodles. | 猴子有牛奶，没有面条。 | What is for the monkey? | 给猴子的是什么？ | [milk/noodles/moon]',
         'One moon and nine monkeys. | 一个月亮和九只猴子。 | How many monkeys? | 有几只猴子？ | [nine/one/five]',
       ],
       speaking: [

@@ -60,7 +60,7 @@ export const firstTalk: CourseSource = {
         'Can I have a [pear/banana/ball], please? | 请给我一个梨好吗？',
         'Sure! Here is the [car/doll/box]. | 当然！给你小汽车。',
         "Thank you, Lily! | 莉莉，谢谢你！ | [You're welcome./Please./Good night.]",
-        'The ball, please, not the doll. | 请给我球，不是娃娃。 | What is for me? | 我要的是什么？ | [ball/doll/kite]',
+        'The ball, please, not the doll. | 请给我球，不是娃娃。 | What is for me? | 给我的是什么？ | [ball/doll/kite]',
       ],
       speaking: [
         'Yes, please. | 好的，麻烦你了。',
@@ -92,7 +92,7 @@ export const firstTalk: CourseSource = {
         'Sorry, this is your [pen/bag/book]. | 对不起，这是你的钢笔。',
         'Excuse me, is this your [ruler/eraser/crayon]? | 请问，这是你的尺子吗？',
         'Wait for the [dog/cat/car]! | 等等小狗！',
-        "I'm sorry, Sam. | 萨姆，对不起。 | [That's OK./Thank you./Good morning.]",
+        "I'm sorry, Sam. | 萨姆，对不起。 | [That's OK./I'm six./Good morning.]",
         "Sorry, it's not your chair. It's your desk. | 对不起，那不是你的椅子，是你的课桌。 | What is it? | 那是什么？ | [desk/chair/door]",
       ],
       speaking: [
@@ -183,7 +183,7 @@ export const firstTalk: CourseSource = {
         'The [kite/ball/car] is fun. | 风筝真好玩。',
         'The [monkey/cat/dog] can jump. | 猴子会跳。',
         "Let's count to [five/ten/three] together. | 我们一起数到五吧。",
-        "Let's play, Lucy! | 露西，我们一起玩吧！ | [OK!/Sorry, I'm late./It's yummy.]",
+        "Let's play, Lucy! | 露西，我们一起玩吧！ | [OK!/I'm six./It's yummy.]",
         'The dog runs. The cat jumps. | 狗在跑，猫在跳。 | What jumps? | 谁在跳？ | [cat/dog/bird]',
       ],
       speaking: [

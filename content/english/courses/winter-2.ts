@@ -26,7 +26,7 @@ export const winter2: CourseSource = {
         {
           rule: 'present-simple',
           fill: 'She [wears/wear/wearing] a scarf. | 她戴着围巾。',
-          reorder: 'I wear my gloves. | 我戴上手套。',
+          reorder: 'I wear my gloves. | 我戴着手套。',
         },
       ],
       listening: [

@@ -162,10 +162,10 @@ export const winter4: CourseSource = {
         },
       ],
       listening: [
-        'I wear a new [sweater/dress/cap] today. | 我今天穿了一件新毛衣。',
+        'I am wearing a new [sweater/dress/cap] today. | 我今天穿了一件新毛衣。',
         'The [yellow/green/red] coat is mine. | 那件黄外套是我的。',
         'Whose [gloves/socks/shoes] are these? | 这是谁的手套？',
-        'Grandma makes me a [scarf/sweater/skirt]. | 奶奶给我织围巾。',
+        'Grandma is making me a [scarf/sweater/skirt]. | 奶奶正在给我织围巾。',
         "Is this coat Amy's? | 这件外套是埃米的吗？ | [No, it's mine./No, I'm not./It's cold.]",
         "Ben's scarf is blue. Mine is white. | 本的围巾是蓝色的，我的是白色的。 | What colour is my scarf? | 我的围巾是什么颜色的？ | [white/blue/red]",
       ],

@@ -132,7 +132,7 @@ export const winter6: CourseSource = {
         'I saw a [planet/star/satellite] last night. | 我昨晚看见了一颗行星。',
         'Dad bought a [telescope/microscope/camera]. | 爸爸买了一架望远镜。',
         'The sky was dark. | 天空很[暗/亮/蓝]。',
-        'There are [eight/nine/seven] planets. | 有八颗行星。',
+        'The sun has [eight/nine/seven] planets. | 太阳有八颗行星。',
         'It goes around the earth and is bright at night. | 它绕着地球转，夜里很亮。 | What is it? | 它是什么？ | [moon/sun/cloud]',
         'What did you see in the sky? | 你在天上看见了什么？ | [A bright star./With a telescope./At nine.]',
       ],

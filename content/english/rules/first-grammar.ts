@@ -117,8 +117,8 @@ export const FIRST_GRAMMAR = {
     name: say('how many、how old 等问句', 'How many, how old, how much'),
     frame: 'How many / old / much …?',
     tip: say(
-      'how many 问数量，how old 问年龄，how much 问价钱，how long 问多长，how often 问多久一次。',
-      'How many asks for a number, how old an age, how much a price, how long a length and how often how many times.',
+      'how many 问数量，how old 问年龄，how much 问价钱或不可数的量，how long 问多长，how often 问多久一次。',
+      'How many asks for a number, how old an age, how much a price or an amount, how long a length and how often how many times.',
     ),
   },
   'yes-no': {

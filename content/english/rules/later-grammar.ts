@@ -18,8 +18,8 @@ export const LATER_GRAMMAR = {
     name: say('时间介词', 'at, on and in for time'),
     frame: 'at six / on Monday / in May',
     tip: say(
-      '几点用 at，某一天用 on，月份、季节和上午、下午、晚上用 in。',
-      'Use at for a clock time, on for a day, and in for a month, a season or a part of the day.',
+      '几点用 at，某一天用 on，月份、季节和上午、下午、晚上用 in；“在夜里”是 at night。',
+      'Use at for a clock time, on for a day, and in for a month, a season or a part of the day. But say at night.',
     ),
   },
   'present-simple': {
@@ -99,8 +99,8 @@ export const LATER_GRAMMAR = {
     name: say('频度副词', 'Saying how often'),
     frame: 'always / usually / often / never',
     tip: say(
-      'always 总是，usually 通常，often 经常，sometimes 有时，never 从不，一般放在行为动词前面。',
-      'Always, usually, often, sometimes and never mostly come before the main verb.',
+      'always 总是，usually 通常，often 经常，sometimes 有时，never 从不，一般放在行为动词前面，am、is、are 后面。',
+      'Always, usually, often, sometimes and never mostly come before the main verb, but after am, is or are.',
     ),
   },
   should: {
@@ -136,7 +136,7 @@ export const LATER_GRAMMAR = {
     frame: "I will … / It won't …",
     tip: say(
       "will 加动词原形，表示将要发生的事；否定用 won't。",
-      "Will and a plain verb say what is to come. Its opposite is won't.",
+      "Will and a plain verb say what is to come. To say no, use won't.",
     ),
   },
   'going-to': {

@@ -15,7 +15,7 @@ across | 从一边到另一边；穿过，越过
 act | 演出；扮演
 active | 积极的；活跃的
 activity | 活动
-add | 补充说；增加
+add | 增加；补充说
 adventure | 历险（经历）；奇遇
 advice | 建议
 afraid | 担心；害怕 | fearful-face
@@ -102,7 +102,7 @@ basket | 篮子 | basket
 basketball | 篮球运动；篮球 | basketball
 bathroom | 浴室，卫生间 | bathtub
 be | 是（am, is, are）
-be bad for | 有害的
+be bad for | 对……有害
 be born | 出生，诞生
 be careful | 当心，小心
 be good at | 擅长
@@ -139,7 +139,7 @@ Big Ben | 大本钟
 bigger | 更大的
 bike | 自行车 | bicycle
 bird | 鸟 | bird
-bird feeder | 鸟食罐
+bird feeder | 喂鸟器
 birthday | 生日 | birthday-cake
 biscuit | 饼干 | cookie
 bite | 咬
@@ -166,7 +166,7 @@ bowl | 碗 | bowl
 box | 盒，箱 | package
 boy | 男孩 | boy
 bread | 面包 | bread
-break | 弄坏；使骨折
+break | 弄坏；使骨折；休息
 breakfast | 早餐，早饭
 bridge | 桥，桥梁 | bridge
 bright | 聪明的；明亮的

@@ -9,7 +9,7 @@ camera | 照相机 | camera
 camp | 野营；营地 | camping
 can | 能，会；可以
 can#tin | 金属罐 | canned-food
-Can I help you? | 你要买什么？
+Can I help you? | 需要帮忙吗？你要买什么？
 can't | 不能，不会
 Canada | 加拿大
 cancer | 癌（症）
@@ -20,7 +20,7 @@ car | 汽车，轿车 | automobile
 card | 贺卡；卡片 | greeting-card
 cardboard | 硬纸板，卡纸板
 care about | 关心，关怀
-care home | 护理院
+care home | 养老院，护理院
 careful | 小心的
 carefully | 小心地，仔细地
 carrot | 胡萝卜 | carrot
@@ -28,7 +28,7 @@ carry | 搬，提；运送
 cash | 现金 | yen-banknote
 cashier | 收银员
 cat | 猫 | cat
-catch | 抓，抓住
+catch | 抓住；接住
 cave | 洞穴，山洞，岩洞；窑洞
 celebrate | 庆祝
 celebration | 庆祝；庆祝活动
@@ -61,7 +61,7 @@ chocolate | 巧克力 | chocolate-bar
 choice | 选择；选择权
 choose | 挑选，选择
 chopstick | （常用复数）筷子 | chopsticks
-chore | 家庭杂务
+chore | 家务活
 Christmas | 圣诞节
 Christmas tree | 圣诞树 | christmas-tree
 chug | （汽车、火车等）突突地缓慢前进
@@ -91,7 +91,7 @@ clothes | 衣服
 cloud | 云 | cloud
 cloudy | 多云的，阴天的 | sun-behind-large-cloud
 clown | 小丑 | clown-face
-club | 俱乐部
+club | 俱乐部；社团
 coat | 外套 | coat
 coconut | 椰子 | coconut
 coin | 硬币 | coin
@@ -106,9 +106,9 @@ come back | 回来
 come in | 进来
 come on | 快点，加油
 come true | 实现
-common | 共同的
+common | 常见的；共同的
 community | 社区
-complete | 使完整
+complete | 完成；使完整
 computer | 计算机 | laptop
 Confucius | 孔子
 cook | 做饭，烹饪 | cooking
@@ -141,7 +141,7 @@ cycling | 骑自行车运动 | person-biking
 dad | 爸爸 | man
 daddy | 爸爸 | man
 dance | 跳舞；舞蹈 | woman-dancing
-dancer | 舞蹈家 | woman-dancing
+dancer | 舞蹈演员，舞蹈家 | woman-dancing
 dancing | 跳舞，舞蹈 | woman-dancing
 danger | 危险
 dangerous | 有危险的；不安全的
@@ -172,9 +172,9 @@ difficulty | 难题，难事
 dig | 挖，掘
 dining hall | 餐厅
 dining room | 餐厅
-dinner | 正餐，主餐
+dinner | 晚餐；正餐
 dinosaur | 恐龙 | sauropod
-direct | 指路
+direct | 指挥（交通）；指路
 dirty | 脏的
 discuss | 讨论；商量
 dish | 盘子，碟子 | plate

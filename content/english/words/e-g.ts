@@ -90,7 +90,7 @@ fight | 打仗，打架
 film | 电影 | clapper-board
 finally | 最后
 find | 找到
-find out | 发现
+find out | 查明，发现
 fine | 健康的，很好的
 fine#weather | 晴朗的
 finish | 完成
@@ -104,7 +104,7 @@ fish#verb | 钓鱼 | fishing-pole
 fish and chips | 炸鱼薯条
 fit | 合适，合身
 five | 五 | number-5
-five-stones | 五石游戏
+five-stones | 抓石子游戏
 fixed | 修理（fix 的过去式）
 flash | 闪光灯
 flat | 平的
@@ -176,9 +176,9 @@ girl | 女孩 | girl
 give | 给
 give up | 放弃
 gladly | 高兴地；快乐地
-glass | 玻璃
+glass | 玻璃；玻璃杯
 glove | 手套 | gloves
-glue | 黏合，粘贴
+glue | 胶水；粘贴
 go | 去；走
 go#start | 开始；移动
 go away | 走了，离开
@@ -190,7 +190,7 @@ go cycling | 去骑自行车 | person-biking
 go hiking | 徒步旅行
 go home | 回家
 go into | 走进，走入
-go plogging | 去拾荒慢跑
+go plogging | 去边慢跑边捡垃圾
 go shopping | 去购物 | shopping-bags
 go skating | 去滑冰 | ice-skate
 go straight on | 直着走 | up-arrow
@@ -216,9 +216,9 @@ goodbye | 再见
 goods | 商品
 got | （get 的过去式）得到，收到
 grandfather | （外）祖父 | old-man
-grandma | 奶奶；姥姥（祖母） | old-woman
+grandma | 奶奶；姥姥 | old-woman
 grandmother | （外）祖母 | old-woman
-grandpa | 爷爷；姥爷（祖父） | old-man
+grandpa | 爷爷；姥爷 | old-man
 grandparent | （外）祖父，（外）祖母
 grape | 葡萄 | grapes
 grass | 草；草坪 | grass

@@ -53,7 +53,7 @@ help | 帮助
 help#cry | 救命
 Help! | 救命啊！
 helper | 帮手；助手
-helpful | 乐于助人的
+helpful | 有帮助的；乐于助人的
 her | 她的；她
 here | 这里；在这里
 Here I am! | 我在这里！
@@ -87,7 +87,7 @@ horn | 角
 horse | 马 | horse
 horseback | 马背
 hospital | 医院 | hospital
-hot | 热的 | hot-face
+hot | 热的；烫的 | hot-face
 hot dog | 热狗 | hot-dog
 hot pot | 火锅
 hotel | 旅馆 | hotel
@@ -183,7 +183,7 @@ kid | 小孩 | child
 kill | 弄死，杀死
 kilogram | 千克；公斤
 kilometre | 千米；公里
-kind | 友好的
+kind | 友好的，善良的
 kitchen | 厨房
 kite | 风筝 | kite
 knife | 刀 | kitchen-knife

@@ -12,12 +12,12 @@ last#final | 最后的
 last#verb | 持续
 last night | 昨夜
 late | 迟到的；晚的
-later | 后来，以后
+later | 过一会儿；后来
 laugh | 笑 | grinning-squinting-face
 laughed | 笑（laugh 的过去式）
 leaf | 叶，叶子 | leaf-fluttering-in-wind
 learn | 学习
-learn about | 学习
+learn about | 了解，学习
 leave | 离开
 leave ... behind | 留下，丢下
 left | 向左；左边 | left-arrow
@@ -31,10 +31,10 @@ letter#alphabet | 字母 | input-latin-letters
 librarian | 图书馆管理员；图书馆馆长
 library | 图书馆
 licked | 舔（lick 的过去式）
-lie | 谎言，谎话
+lie | 说谎；谎言
 life | 生活
 light | 灯；光 | light-bulb
-light#verb | 照亮
+light#verb | 照亮；点燃
 like | 喜欢
 like#as | 像；例如
 line | 线；队伍
@@ -60,16 +60,16 @@ look#seem | 看上去
 look after | 照顾
 look at | 看
 look for | 找，寻找
-look like | 看来好像
+look like | 看起来像
 look out for | 当心，提防
 look out of | 朝……外看
 look up | 查阅
-lose | 失去
+lose | 失去；输
 lost | 迷路的
 lost and found | 失物招领
 lot | 许多
 lots of | 大量，许多
-lotus | 莲属植物 | lotus
+lotus | 莲，荷花 | lotus
 loud | 大声的；吵闹的
 loudly | 大声地
 love | 喜爱；爱
@@ -78,7 +78,7 @@ lover | 爱好者
 lower | 更低的
 luck | 好运，幸运
 lucky | 幸运的
-lunar month | 农历，阴历
+lunar month | 农历的月份
 lunch | 午餐
 lunchtime | 午餐时间
 magazine | 杂志
@@ -157,7 +157,7 @@ Mount Taishan | 泰山
 mountain | 高山 | mountain
 mouse | 老鼠 | mouse
 mouth | 嘴 | mouth
-move | 移动
+move | 移动；搬家
 movement | 运动，动作
 Mr | 先生
 Mrs | 太太，夫人

@@ -11,7 +11,7 @@ office | 办公室，办公楼
 office worker | 公司职员 | office-worker
 often | 经常，时常
 oh | 噢
-oil | 植物油，动物油
+oil | 油，食用油
 OK | 行，可以
 old | 老的；旧的；……岁
 older | 更年长的
@@ -55,7 +55,7 @@ paint | 画画 | artist-palette
 painter | 画家 | artist
 painting | 画，绘画作品 | framed-picture
 pair | 一双，一对；一条
-palace | 王宫
+palace | 宫殿，王宫
 panda | 大熊猫 | panda
 paper | 纸 | page-facing-up
 paper-cutting | 剪纸
@@ -107,7 +107,7 @@ plane | 飞机 | airplane
 planet | 行星 | ringed-planet
 planned | （plan 的过去式）计划
 plant | 植物；种植 | potted-plant
-plastic | 塑料的
+plastic | 塑料；塑料的
 plate | 盘子 | plate
 plateau | 高原
 play | 玩；打（球），踢（球）
@@ -135,7 +135,7 @@ pond | 水池，池塘
 poor | 贫穷的
 poster | 海报，招贴画
 postman | 邮递员
-pot | 陶制容器 | amphora
+pot | 罐子，陶罐 | amphora
 potato | 马铃薯，土豆 | potato
 pour ... into | 把……倒入
 power | 电力；能量
@@ -166,7 +166,7 @@ quick | 迅速的；快的
 quickly | 快速地
 quiet | 安静的
 quietly | 小声地，安静地
-quite | 非常，十分
+quite | 相当，十分
 rabbit | 兔子 | rabbit
 race | 赛跑
 radio | 收音机；电台节目 | radio
@@ -190,7 +190,7 @@ red | 红色；红色的 | colour-red
 red packet | 红包 | red-envelope
 red panda | 小熊猫
 reduce | 减少
-remember | 纪念；记住
+remember | 记住；纪念
 repair | 修理，修补
 report | 报道
 resource | 资源

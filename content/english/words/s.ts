@@ -16,7 +16,7 @@ save ... for a rainy day | 未雨绸缪
 save up | 攒钱
 saving | 存钱
 saw | 看见（see 的过去式）
-say | 说
+say | 说；念
 scare | 惊吓
 scared | 害怕的，恐惧的 | fearful-face
 scarf | 围巾 | scarf
@@ -69,7 +69,7 @@ shorts | 短裤 | shorts
 should | 应该
 shout | 大声说
 show | 给……看；表示
-show#noun | 演出；节目
+show#noun | 演出；节目；展览
 show ... around | 带……参观
 shower | 淋浴 | shower
 sick | 生病的，有病的 | face-with-thermometer
@@ -114,7 +114,7 @@ snake | 蛇 | snake
 snow | 雪 | snowflake
 snowman | 雪人 | snowman-without-snow
 snowstorm | 雪暴，暴风雪
-snowy | 多雪的 | snowflake
+snowy | 下雪的；多雪的 | snowflake
 so | 这么，那么
 sock | 短袜 | socks
 socks | 短袜（复数） | socks

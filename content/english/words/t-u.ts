@@ -47,7 +47,7 @@ the Earth | 地球 | globe-showing-asia-australia
 the high jump | 跳高（运动）
 the next day | 第二天
 the Red Army | 红军
-the words | 歌词
+the words | 台词；歌词
 their | 他们的
 them | 他们；她们；它们
 then | 然后；那么；那时
@@ -159,13 +159,14 @@ underground | 地铁 | metro
 underground#below | 在地下
 understand | 懂；理解
 unhappy | 伤心的，不开心的 | frowning-face
-uniform | 制服
+uniform | 制服；校服
 unplug | 拔掉……的电源插头
 up | 向上 | up-arrow
-urgh | 呃，吓
+up#awake | 起床
+urgh | 呃（表示厌烦）
 us | 我们
 USA | 美国
 use | 用，使用
 useful | 有用的，有益的
-usually | 通常地
+usually | 通常
 `;

@@ -2,7 +2,7 @@ export const WORDS_V_TO_Z = `
 vegetable | 蔬菜 | leafy-green
 very | 很，非常
 very much | 非常
-video | 录像
+video | 视频；录像
 view | 景色；视野
 village | 村庄；村镇
 virus | 病毒 | microbe
@@ -11,7 +11,7 @@ visitor | 游客
 voice | 意见，呼声；嗓音
 volleyball | 排球（运动） | volleyball
 volunteer | 志愿者
-vote | 选票
+vote | 投票；选票
 wait | 等待
 wake | 醒；醒来（过去式 woke）
 wake ... up | 吵醒，叫醒
@@ -83,7 +83,7 @@ will | 将，将要
 win | 获胜，赢
 wind | 风 | wind
 window | 窗，窗户 | window
-windy | 多风的 | wind
+windy | 有风的；多风的 | wind
 winner | 获胜者，获胜的人
 winter | 冬天
 wish | 愿望；祝愿
