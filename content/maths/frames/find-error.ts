@@ -10,7 +10,7 @@ import { plainWordsFor } from './slip-words';
 import { slipsOf } from './slips';
 
 const NO_MISTAKE = t`没有错，做对了 | Makes no mistake`;
-const PICTURED = t`箭头指的那幅图 | the picture after the arrow`;
+const PICTURED = t`最右边的那幅图 | the picture on the far right`;
 const FULL_STOP = t`。 | .`;
 const SENTENCE_END = /[。？！.?!]([”)）]| ?[(（].*[)）])?$/;
 
