@@ -182,7 +182,7 @@ const tooLight = newType('handsOn', 'too-light', ({ random }) => {
   return {
     prompt: t`${count(1, light)}太轻，秤的指针几乎不动。${count(10, light)}一起称，结果如图。每${light.measure}大约重几克？
       | A single ${light.one} hardly moves the pointer. The scales show 10 of them together. About how many grams is each?`,
-    figure: { kind: 'dial', max: 100, step: 20, divisions: 2, value: each * 10, unit: 'g' },
+    figure: { kind: 'dial', max: 100, step: 20, divisions: 2, value: each * 10, unit: 'g', heap: true },
     answer: amount(each, 'g'),
     routes: [`${each * 10} ÷ 10`],
     traps: [trap(stopsAfterOneStep, each * 10)],
