@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { spokenMaths } from '@/shared/speech';
+import { spokenMaths, writtenChineseNumeral } from '@/shared/speech';
 
 it.each([
   ['2/5 ÷ 4', '五分之二除以四', 'two fifths divided by four'],
@@ -34,4 +34,12 @@ it.each([
   ['en', 'Good try - count in 5s.', 'Good try - count in fives.'],
 ])('keeps the words around the maths in %s: %s', (language, written, said) => {
   expect(spokenMaths(written, language)).toBe(said);
+});
+
+it.each([
+  [12, '十二'],
+  [2006, '二千零六'],
+  [22_110, '二万二千一百一十'],
+])('writes %i out as the textbooks do', (whole, written) => {
+  expect(writtenChineseNumeral(whole)).toBe(written);
 });
