@@ -117,9 +117,9 @@ function writeCode(scheme: Scheme, opening: Bilingual): Sketch {
     fields.filter(({ digits }) => digits.startsWith('0')),
     0,
   );
-  const facts = listOf(fields.map(({ name, value }) => t`${name}是${value} | the ${name} is ${value}`));
+  const facts = fields.map(({ name, value }) => t`${name}是${value}， | The ${name} is ${value}.`);
   return {
-    prompt: sentences(opening, ruleOf(scheme), t`${facts}，${title}是什么？ | ${facts}. What is the ${title}?`),
+    prompt: sentences(opening, ruleOf(scheme), ...facts, t`${title}是什么？ | What is the ${title}?`),
     figure: inParts(fields, true),
     answer: { kind: 'code', digits: codeOf(fields) },
     traps: [trap(dropsPaddingZero, fields.map(({ value }) => value).join(''))],
