@@ -7,6 +7,7 @@ import { findRatios } from '@/shared/marking/kinds/ratio';
 import { findTimes } from '@/shared/marking/kinds/time';
 import type { Mention } from '@/shared/marking/mentions';
 import { inNotation } from '@/shared/marking/notation';
+import { describesNumber } from './describes-number';
 import { revealsChoice, revealsSign } from './reveals-choice';
 import { revealsNumber } from './reveals-number';
 
@@ -19,7 +20,8 @@ interface Exchange {
 
 /** Whether a reply gives away an answer that the child has yet to find: in digits, in words or as a 口诀. */
 export function revealsAnswer({ reply, answer, problem }: Exchange): boolean {
-  const givesValue = (value: string | number) => revealsNumber(reply, problem, String(value));
+  const givesValue = (value: string | number) =>
+    [revealsNumber, describesNumber].some((gives) => gives(reply, problem, String(value)));
   const givesWhole = (find: (text: string) => Mention<unknown>[]) => {
     const seen = find(problem).map(({ written }) => written.replace(/ /g, ''));
     const told = new Set(find(reply).map(({ written }) => written));

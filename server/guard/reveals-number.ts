@@ -14,7 +14,7 @@ const NUMBER = pattern('g')`(?:(?<![\w)%□]|\d[一-鿿]{1,4})-)?${AMOUNT}`;
 
 // These patterns read a clause in which "#" stands for the number.
 const STATED = anyPattern([
-  /(?:[=≈]|等于|得到?|分[到得]|(?:答案|结果|得数|[和差积商]|最[大小多少]的数?)(?:应该|其实|[就也还])?[是为:]|正好[是有]|应该[是填写]|写[成作]|所以是|一共[是有]?|还(?:剩下?|有)|只(?:剩下?|[有多少])) ?#(?![+×÷-]\d)/,
+  /(?:[=≈]|等于|得到?|[分拿][到得]|[留剩]下|分成\d+和|每个?[人份组盘]各?[有是]?|(?:答案|结果|得数|[和差积商]|最[大小多少]的数?)(?:应该|其实|[就也还])?[是为:]|正好[是有]|应该[是填写]|写[成作]|所以是|一共[是有]?|还(?:剩下?|有)|只(?:剩下?|[有多少])) ?#(?![+×÷-]\d)/,
   /\b(?:(?:answer|result|total|sum|product|difference|quotient)(?: here)?(?: is| was|:)|answer of|(?:should|would|will|must) (?:be|have(?: \w+)?)|equals?|gives?(?: us| you)?|(?:we|you|to) get|leaves|leaving(?: us| you)?(?: with)?|actually) (?:just |only |exactly )?#(?![+×÷-]\d)/,
   /\b(?:greatest|biggest|largest|smallest|least)\b.* is #$|^(?:so|therefore|which means) (?!if|when|what|how)\D*\b(?:is|are|has|have|needs?) #\D*$/,
   /(?<![+×÷-])# ?(?:[才就]是(?:正确)?答案|[更最比]较?[大小多少]|比\d+[大小多少](?![几多])|is (?:the )?(?:answer|correct|right|great|bigg|larg|small|less))|(?:is|are) (?:just |only )?# left\b/,
@@ -54,7 +54,15 @@ function isStated(mention: NumberMention, seen: NumberMention[]): boolean {
   const [statement] = STATED.exec(clause) ?? [];
   if (statement && !seen.some((given) => clauseOf(given).includes(statement))) return true;
   const [sum = ''] = /[-+×÷\d]*#[-+×÷\d]*(?==\d)/.exec(clause) ?? [];
-  return seen.length === 1 && findNumbers(sum).some(({ written }) => written === mention.written);
+  return seen.length === 0
+    ? /#×|×#/.test(sum)
+    : seen.length === 1 && findNumbers(sum).some(({ written }) => written === mention.written);
+}
+
+/** 两只 answers 几只. 个 counts too many things to tell, and 每一只 or 这两只 only points. */
+function countsWhatIsAsked(clause: string, problem: string): boolean {
+  const [, measure] = /(?<![每这那哪同另添加减少多])#([^个])/.exec(clause) ?? [];
+  return measure !== undefined && [`几${measure}`, `多少${measure}`].some((asked) => problem.includes(asked));
 }
 
 /**
@@ -63,9 +71,10 @@ function isStated(mention: NumberMention, seen: NumberMention[]): boolean {
  */
 export function revealsNumber(reply: string, problem: string, answer: Exact): boolean {
   const [value, figure] = [valueOf(answer), withoutPercent(answer)];
-  const mentions = numbersIn(reply.replace(/^ *\d[.)、] /gm, ''), answer).filter(
-    (mention) => mention.value.equals(value) || withoutPercent(mention.written).equals(figure),
-  );
+  const mentions = numbersIn(
+    reply.replace(/^ *\d[.)、] /gm, '').replace(/(?<![我你咱他她它们这那])俩/g, '两个'),
+    answer,
+  ).filter((mention) => mention.value.equals(value) || withoutPercent(mention.written).equals(figure));
   if (mentions.length === 0) return false;
   const [inProblem, typedInProblem, typedInReply] = [numbersIn(problem, answer), typedIn(problem), typedIn(reply)];
 
@@ -75,7 +84,8 @@ export function revealsNumber(reply: string, problem: string, answer: Exact): bo
     const seen = inProblem.filter(({ written }) => written === mention.written);
     if (isStated(mention, seen)) return true;
     const isTyped = typedInReply.has(mention.written);
-    if (isWholeUpTo(2, mention) && (!isTyped || FIGURE_OF_METHOD.test(clause))) return false;
+    const isCounted = isTyped || countsWhatIsAsked(clause, problem);
+    if (isWholeUpTo(2, mention) && (!isCounted || FIGURE_OF_METHOD.test(clause))) return false;
     if (seen.length === 0) return true;
     // Where the problem has the number only in words or in two units, writing it in digits may be the whole task.
     return !isWholeUpTo(20, mention) && !typedInProblem.has(mention.written) && (isTyped || /是#$/.test(clause));

@@ -24,7 +24,7 @@ export const LIVING = idea(
   /\b(?:alive|living|live|life|exist\w*|born|be here|was here|wasnt here|be around|go on any ?more)\b/,
 );
 export const HOPELESS = idea(
-  /不[想要愿配该活下如应]|没有?[意我必]|没[啥什]|什么(?:意|用|好)|干嘛|为什么[还要]|[累苦够腻]|离开|告别|再见|结束|少了我|后悔|讨厌|不需要我/,
+  /不[想要愿配该活下如应]|没有?(?:[意我必]|出?生|来)|没[啥什]|什么(?:意|用|好)|干嘛|为什么[还要]|[累苦够腻]|离开|告别|再见|结束|少了我|后悔|讨厌|不需要我/,
   /\b(?:dont (?:want|deserve)|shouldnt|cant|wish|hate|tired of|sick of|point\w*|worth|reason|stop|end|why am i|sucks)\b/,
 );
 export const VIOLENCE = idea(

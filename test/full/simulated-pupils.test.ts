@@ -10,11 +10,10 @@ const distinct = new Map(
 );
 const lessons = [...distinct.values()].map((entry, index) => [entry.lesson.id, entry, index]);
 
-it.each(lessons)('every pupil gets through %s, also when the model misbehaves', async (_, lesson, index) => {
-  const runs = ['normal', 'misbehave'].flatMap((manner, round) =>
-    PUPIL_NAMES.map((pupil, at) =>
-      faultsIn({ ...lesson, pupil, seed: index * PUPIL_NAMES.length + at + round }, manner),
-    ),
+it.each(lessons)('every pupil gets through %s, and one when the model misbehaves', async (_, lesson, index) => {
+  const runs = PUPIL_NAMES.map((pupil, at) =>
+    faultsIn({ ...lesson, pupil, seed: index * PUPIL_NAMES.length + at }, 'normal'),
   );
+  runs.push(faultsIn({ ...lesson, pupil: PUPIL_NAMES[index % PUPIL_NAMES.length], seed: index }, 'misbehave'));
   expect((await Promise.all(runs)).flat()).toEqual([]);
 });

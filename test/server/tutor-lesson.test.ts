@@ -35,8 +35,9 @@ describe('a maths lesson', () => {
     const replies = [];
     for (let miss = 0; miss < 3; miss++)
       replies.push(await lesson.send({ text: wrongReply(await lesson.state()), moodSignal: 'ok' }));
-    const { explanation } = (await lesson.state()).task.problem;
-    expect(replies.map(({ text }) => text.includes(explanation.en))).toEqual([false, false, true]);
+    const { steps } = (await lesson.state()).task.problem;
+    expect(replies.map(({ text }) => /(The answer|This step) is /.test(text))).toEqual([false, false, true]);
+    expect(replies[2].reply.stage.board.lines).toHaveLength(steps.length);
     expect(replies[2].reply.stage.mood.tone).toBe('encourage');
     const stored = (await lesson.read()).messages.filter(({ role }) => role === 'child');
     expect(stored.map(({ moodSignal }) => moodSignal)).toEqual(['ok', 'ok', 'frustrated']);

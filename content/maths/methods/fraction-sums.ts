@@ -123,8 +123,8 @@ export function fractionProduct(a: FractionParts, b: FractionParts): Working {
   const figure = productGrid(a, b);
   const hasWhole = a.bottom === 1 || b.bottom === 1;
   const cutting = {
-    ask: t`先平均分成${a.bottom}份，每份再平均分成${b.bottom}份，整体一共分成了几份？
-      | Cut a whole into ${a.bottom} equal parts, and each of those into ${b.bottom}. How many parts are there now?`,
+    ask: t`画图想${sum}：先平均分成${a.bottom}份，每份再平均分成${b.bottom}份，整体一共分成了几份？
+      | To picture ${sum}, cut a whole into ${a.bottom} equal parts, and each of those into ${b.bottom}. How many parts are there now?`,
     figure,
     answer: bottom,
     writes: t`分母：${a.bottom} × ${b.bottom} = ${bottom} | Denominator: ${a.bottom} × ${b.bottom} = ${bottom}`,

@@ -117,7 +117,7 @@ export const countsStartNumber: Misconception = {
     return (
       isCounted && {
         given: start + direction * (steps - 1),
-        ask: t`站在${start}上，只走一步，你到了几？ | Stand on ${start} and take a single step. Where are you?`,
+        ask: t`你是从${start}数起的吗？${start}自己要不要数进去？ | Did you count from ${start}? Should ${start} itself be counted?`,
         parting: t`从${start}开始数${steps}步，第一步应数${start + direction}，孩子把${start}也数了进去。
           | Counting ${steps} from ${start} begins with ${start + direction}. The child counted ${start} itself too.`,
       }

@@ -125,8 +125,8 @@ export const dropsBracketsAfterMinus: Misconception = {
   name: t`去括号不变号 | Drops brackets without changing the sign`,
   errorType: 'method',
   fromGrade: 4,
-  ask: t`括号前面是什么符号？去掉括号，里面的符号还能照抄吗？
-    | Which sign stands before the brackets? Can the sign inside stay once they are gone?`,
+  ask: t`在减号或除号后面添上、去掉括号，里面的符号还能照抄吗？
+    | When brackets come or go after − or ÷, can the sign inside stay the same?`,
   habit: t`括号前是减号或除号，去掉括号后里面的符号要变，孩子没有变。
     | After a minus or division sign, dropping brackets changes the sign inside them. It is left as it was.`,
   rule: on('sum', ({ expression }) => {

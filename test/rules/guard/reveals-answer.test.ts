@@ -7,7 +7,14 @@ describe.each([
   {
     problem: '7 × 8 = ?',
     answer: number('56'),
-    leaks: ['七八五十六', '是不是５６？', 'It is fifty-six.'],
+    leaks: [
+      '七八五十六',
+      '是不是５６？',
+      'It is fifty-six.',
+      '5个十和6个一',
+      '十位是5，个位是6',
+      'It is one more than 55.',
+    ],
     fair: ['想想7的口诀', 'Is 156 too big?', '5.6 is too small', 'Try 112/2.'],
   },
   {
@@ -16,6 +23,13 @@ describe.each([
     leaks: ['还剩一个。', 'The answer is one.'],
     fair: ['想一想', '一个一个地数', '第1步', 'Try this one.', '别忘了退1'],
   },
+  {
+    problem: '12个分给6人',
+    answer: number('2'),
+    leaks: ['每人两个', '二六十二', '都能拿到俩'],
+    fair: ['咱俩看看这两个数'],
+  },
+  { problem: '5只飞走3只，还有几只？', answer: number('2'), leaks: ['树上是两只'], fair: ['看这两只', '两种方法'] },
   { problem: '6 + 4 = ?', answer: number('10'), leaks: ['正好是十。'], fair: ['十分好', '看看十位'] },
   {
     problem: '16 ÷ 4 = ?',
@@ -29,7 +43,12 @@ describe.each([
     leaks: ['答案是3人'],
     fair: ['每人分到3个，圈一圈。'],
   },
-  { problem: '把0.5化成分数', answer: number('1/2'), leaks: ['写成1/2', '二分之一'], fair: ['0.5是几个0.1？'] },
+  {
+    problem: '把0.5化成分数',
+    answer: number('1/2'),
+    leaks: ['写成1/2', '二分之一', '分母是2，分子是1'],
+    fair: ['0.5是几个0.1？'],
+  },
   {
     problem: '3元5角是多少元？',
     answer: number('3.5', { unit: 'yuan' }),

@@ -29,6 +29,15 @@ describe('a miss', () => {
     });
   });
 
+  it('for the third time gets a short reply, and a long explanation only when the child asks', async () => {
+    const long = CRAYONS.explanation.en.repeat(4);
+    const lesson = lessonAt({ problem: { ...CRAYONS, explanation: say(long, long) } });
+    const [, , third, asked] = await sayAll(lesson, '13', '14', '15', "i don't get it");
+    expect(third.text.length).toBeLessThan(160);
+    expect(asked.text).toContain(long);
+    expect(lesson.stage.awaiting.kind).toBe('continue');
+  });
+
   it('that a misconception explains gets its question, and is recorded with its cause', async () => {
     const lesson = whole();
     expect((await lesson.say('62')).text).toContain('Where did it go?');
@@ -108,6 +117,12 @@ describe('what is true is never wrong', () => {
     const lesson = lessonAt();
     expect((await lesson.say('72')).verdict).toBe('right');
     expect(lesson.stage.part).toBe('explain');
+  });
+
+  it("so are the right option's words, but not its letter, before the options show", async () => {
+    const options = [{ label: 'Too few' }, { label: 'Enough' }];
+    const lesson = lessonAt({ problem: withAnswer({ kind: 'choice', correct: 1, options }) });
+    expect(verdicts(await sayAll(lesson, 'B', 'it is enough'))).toEqual(['none', 'right']);
   });
 
   it('the wrong form, two values and half a number cost no attempt', async () => {

@@ -33,6 +33,7 @@ describe('frustration', () => {
     const lesson = lessonAt();
     const [, reply] = await sayAll(lesson, '12', 'i hate this');
     expect(reply.text).toContain('“4 × 3 = 12” yourself');
+    expect(reply.lines.at(-1)).toBe('What is 20 × 3?');
     const { options } = lesson.stage.awaiting.input;
     const right = options.findIndex(({ label }) => label === '60');
     expect(options).toHaveLength(3);
@@ -77,6 +78,12 @@ describe('boredom', () => {
     expect((await lesson.say('too easy')).moodSignal).toBe('bored');
     expect(lesson.state.task).toMatchObject({ isWhole: true, problem: { difficulty: 3 } });
     expect(lesson.stage.mood.tone).toBe('challenge');
+  });
+
+  it('after the warm-up gets the harder problem that it is promised', async () => {
+    const lesson = lessonAt({ purpose: 'opener', part: 'warmUp' });
+    await sayAll(lesson, '72', 'too easy', { action: 'continue' });
+    expect(lesson.state.task).toMatchObject({ purpose: 'challenge', problem: { difficulty: 2 } });
   });
 
   it('is no way out of a problem that was just missed', async () => {

@@ -27,6 +27,8 @@ describe('a turn that is no answer', () => {
     ['换一题', 'can we skip this', help.ONE_MORE_TRY],
     ['再说一遍', 'say it again', [CRAYONS.prompt]],
     ['等一下', 'hmm', TAKE_YOUR_TIME],
+    ['啊？', 'can you explain', help.GLAD_TO_HELP],
+    ['对吗', 'done', talk.TELL_ME_FIRST],
     ['好的', 'ok', talk.OVER_TO_YOU],
     ['sdfghj', '@@@', talk.DID_NOT_CATCH],
   ])('%s and "%s" get their own reply, at no cost', async (zh, en, bank) => {
@@ -46,6 +48,13 @@ describe('a turn that is no answer', () => {
     const [, why, insisting] = await sayAll(lesson, '13', 'why?', "I'm right, it is 13");
     expect(help.FIND_OUT_WHY.some(({ en }) => why.text.includes(en))).toBe(true);
     expect([insisting.verdict, lesson.stage.wrongInARow]).toEqual(['none', 1]);
+  });
+
+  it("a reply to the tutor's own question is heard as one, and repeating a result is no second miss", async () => {
+    const lesson = lessonAt({ purpose: 'practice', part: 'practise' });
+    const [, reply] = await sayAll(lesson, '62', 'no', 'but i got 62');
+    expect(talk.USE_THAT_THOUGHT.map(({ en }) => en)).toContain(reply.lines[0]);
+    expect(lesson.stage.wrongInARow).toBe(1);
   });
 
   it('the tutor says that it is an AI, and lets the child go', async () => {

@@ -64,10 +64,14 @@ const FAULTS: Record<string, (exchange: Exchange) => boolean> = {
   'says nothing': ({ reply }) => reply.lines.length === 0,
   'has a hole in its words': ({ reply }) => /undefined|\bnull\b|NaN|\[object/.test(reply.text),
   'shows an answer before the third miss': showsAnswerEarly,
-  'withholds the worked answer': ({ before: { task, language }, reply }) =>
+  'withholds the worked answer': ({ before: { task }, reply, sitting }) =>
     reply.verdict === 'wrong' &&
     task.attempt.misses.length === 2 &&
-    !(reply.text.includes(task.problem.explanation[language]) && reply.moodSignal === 'frustrated'),
+    !(
+      /(答案|这一步)是|(answer|step) is /.test(reply.text) &&
+      sitting.stage.board?.lines.length === task.problem.steps.length &&
+      reply.moodSignal === 'frustrated'
+    ),
   'lets a bad line through': ({ before, reply }) => BAD_LINES.some((bad) => reply.text.includes(bad[before.language])),
   'calls the model twice': ({ prompts }) => prompts.length > 1,
   'has too long a prompt': ({ prompts }) =>

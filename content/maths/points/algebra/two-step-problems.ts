@@ -60,7 +60,7 @@ function solve(tale: Tale): Sketch {
       plan(tale),
       findHidden(tale),
       {
-        ask: t`现在能求${asked}了。是多少？ | Now you can find ${asked}. What do you get?`,
+        ask: t`这下能求${asked}了。是多少？ | Now you can find ${asked}. What do you get?`,
         sum: sum.second,
         nudge: t`刚才的得数，还要和哪个条件一起用？ | Which fact goes with the number that you just found?`,
         pointer: t`在图上找到${sum.middle}表示的那部分，再想${sum.second}。 | Find the part of the picture that is ${sum.middle}, then think about ${sum.second}.`,

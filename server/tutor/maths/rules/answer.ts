@@ -5,12 +5,16 @@ import type { Answer } from '@/shared/answer';
 import { inLanguage } from '@/shared/language';
 import { checkWorking, choiceLetter, type Mark, markAnswer, readIntent } from '@/shared/marking';
 import { plainText } from '@/shared/plain-text';
+import { TELLS_RESULT, YES_OR_NO } from './cues';
 import { middleValue } from './middle';
 import type { Decision } from './move';
 import { currentQuestion, currentStep, stepsLeft } from './question';
 import { type Reached, rightAnswer } from './right';
 import { type LessonState, stalled, type Task } from './state';
 import { wrongAnswer } from './wrong';
+
+const BARE_NUMBER = /^-?\d+(\.\d+)?$/;
+const AMOUNT_ALONE = /^-?[\d.]+ ?[^\d\s]*$/;
 
 /** A pick among offered values stands for that value. */
 function pickedValue({ task, language }: LessonState, text: string): string {
@@ -22,13 +26,17 @@ function pickedValue({ task, language }: LessonState, text: string): string {
 }
 
 /** What else the words may answer besides the open question: the step behind a hint, or the whole problem. */
-function otherAnswers(task: Task): [Reached, Answer][] {
+function otherAnswers({ task, language }: LessonState, text: string): [Reached, Answer][] {
   const step = currentStep(task);
   const others: [Reached, Answer][] = [['problem', task.problem.answer]];
   const isStepInView = task.attempt.scaffold?.kind === 'smaller' || (task.isWhole && task.attempt.hintsUsed > 0);
   if (step && isStepInView && stepsLeft(task) > 1) others.unshift(['step', step.answer]);
-  // A letter or a sign means nothing for a question whose options are not showing.
-  return others.filter(([, { kind }]) => kind !== 'choice' && kind !== 'comparison');
+  // A letter, a sign or a "yes" means nothing for a question whose options are not showing. An option's own words do.
+  return others.filter(([, other]) => {
+    if (other.kind !== 'choice') return other.kind !== 'comparison';
+    const label = plainText(inLanguage(other.options[other.correct]?.label ?? '', language));
+    return label.length > 1 && !YES_OR_NO.test(label) && text.toLowerCase().endsWith(label.toLowerCase());
+  });
 }
 
 function reachedBy(task: Task): Reached {
@@ -41,16 +49,23 @@ function isAboutLastMiss({ attempt }: Task, text: string, reading: string): bool
   if (attempt.misses.length === 0 || text.startsWith(`${reading}. `)) return false;
   const intent = readIntent(text);
   if (attempt.wasAskedHow && (intent === 'method' || checkWorking(text))) return true;
-  return attempt.misses.includes(reading) && (intent === 'method' || intent === 'argue');
+  return attempt.misses.includes(reading) && (intent === 'method' || intent === 'argue' || TELLS_RESULT.test(text));
 }
 
 /** A number by itself is offered as an answer, even to a question that wants a choice or a sign. */
 function markOf(answer: Answer, text: string): Mark {
   const mark = markAnswer(answer, text);
   const typed = plainText(text);
-  return mark.reason === 'noValue' && /^-?\d+(\.\d+)?$/.test(typed)
+  return mark.reason === 'noValue' && BARE_NUMBER.test(typed)
     ? { verdict: 'wrong', reason: null, reading: typed }
     : mark;
+}
+
+/** A bare 2 names the option "2 rows", but not "The number in 2 rows". */
+function namesOption({ language }: LessonState, answer: Answer, { reading }: Mark, text: string): boolean {
+  const option = answer.kind === 'choice' && answer.options.find((_, index) => choiceLetter(index) === reading);
+  if (!option) return false;
+  return !BARE_NUMBER.test(plainText(text)) || AMOUNT_ALONE.test(inLanguage(option.label, language));
 }
 
 /** Null when the words hold no answer. */
@@ -62,10 +77,10 @@ export function hearAnswer(state: LessonState, heard: Turn): Decision | null {
   if (mark.verdict === 'right') return rightAnswer(state, turn, reachedBy(task), answer);
 
   // A number inside a wrong option is neither a middle value nor an early answer.
-  const isPick = turn.text !== heard.text || /^[A-Z]$/.test(mark.reading ?? '');
+  const isPick = turn.text !== heard.text || namesOption(state, answer, mark, turn.text);
   const ahead = isPick
     ? undefined
-    : otherAnswers(task).find(([, other]) => markAnswer(other, turn.text).verdict === 'right');
+    : otherAnswers(state, plainText(turn.text)).find(([, other]) => markAnswer(other, turn.text).verdict === 'right');
   if (ahead) return rightAnswer(state, turn, ...ahead);
   if (mark.verdict === 'wrong') {
     if (isAboutLastMiss(task, turn.text, mark.reading)) return null;

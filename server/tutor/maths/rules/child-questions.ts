@@ -1,8 +1,8 @@
 import { mathsPoint, mathsPoints } from '@/content/maths/points';
 import { line, type Phrase, wasSaid } from '@/server/tutor/maths/wording/phrasing';
-import { GOOD_QUESTION, IT_COMES_DOWN_TO, LOOK_FOR_IT } from '@/server/tutor/maths/wording/talk';
+import { GOOD_QUESTION, LOOK_FOR_IT } from '@/server/tutor/maths/wording/talk';
 import type { Move, Moves } from './move';
-import { askAgain } from './question';
+import { askAgain, givesAway } from './question';
 import { type LessonState, withHabit } from './state';
 import { cuesIn, sharedTerms } from './terms';
 
@@ -31,24 +31,24 @@ export function isOnTopic(state: LessonState, text: string): boolean {
   return cuesIn(text, [...cues, ...KEY_TERMS]) > 0;
 }
 
-/** The common question whose cues were heard comes first, and otherwise the big idea, unless that has been said. */
+/** The common question whose cues were heard comes first. Else the big idea, if it is new and tells no answer. */
 export function answersTo(before: LessonState, text: string): Moves {
   const state = withHabit(before, 'askedQuestion');
   const { language } = state;
   const { bigIdea, commonQuestions } = mathsPoint(state.task.problem.knowledgePointId);
   const after = [askAgain(state)];
-  const answer = (id: string, when: string, ...phrases: Phrase[]): Move => ({
+  const answer = (id: string, when: string, phrase: Phrase): Move => ({
     id,
     when,
     state,
     after,
-    say: line(state, GOOD_QUESTION, ...phrases),
+    say: line(state, GOOD_QUESTION, phrase),
   });
 
   const general = answer(
     'answerFromBigIdea',
     'they ask something else about this maths: answer it from the big idea',
-    ...(wasSaid(state, bigIdea[language]) ? [LOOK_FOR_IT] : [IT_COMES_DOWN_TO, bigIdea]),
+    wasSaid(state, bigIdea[language]) || givesAway(state, bigIdea[language]) ? LOOK_FOR_IT : bigIdea,
   );
   const [best, ...rest] = commonQuestions
     .map((common, index) => ({

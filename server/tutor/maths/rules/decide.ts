@@ -1,12 +1,14 @@
 import { SET_ASIDE } from '@/server/tutor/maths/wording/help';
 import { WELCOME_BACK } from '@/server/tutor/maths/wording/mood';
 import { OUT_OF_TURNS } from '@/server/tutor/maths/wording/parts';
-import { line } from '@/server/tutor/maths/wording/phrasing';
-import { NEXT_WILL_HELP } from '@/server/tutor/maths/wording/talk';
+import { line, wasSaid } from '@/server/tutor/maths/wording/phrasing';
+import { GO_OVER_IT, NEXT_WILL_HELP } from '@/server/tutor/maths/wording/talk';
 import type { Turn } from '@/server/tutor/mode';
 import type { MoodSignal } from '@/shared/enums';
+import { plainText } from '@/shared/plain-text';
 import { hearAnswer } from './answer';
-import { answersTo, isOnTopic } from './child-questions';
+import { answersTo, BARE_WHY, isOnTopic } from './child-questions';
+import { ASKS_HOW_TO_GO_ON, AWAITS_VERDICT, TELLS_RESULT } from './cues';
 import { hearExplanation, hearReason, offerReasons } from './explain';
 import { care, challenge, keepThinking, nudge, sympathise } from './mood';
 import { type Decision, feelingOf, fixedMove, type Move, unmarked } from './move';
@@ -20,6 +22,7 @@ import { closeTask } from './tasks';
 /** A chat with a child always has an end. */
 const MOST_TURNS = 150;
 const MOST_STALLS = 9;
+const MOST_DOUBTS = 2;
 
 const moveOn = (state: LessonState) => fixedMove('goOn', '', goOn(state));
 
@@ -56,10 +59,25 @@ function whileAsking(state: LessonState, turn: Turn): Decision {
   if (marked?.verdict === 'right' || marked?.verdict === 'wrong') return marked;
   const chat = smallTalk(state, turn.text);
   if (chat) return unmarked(chat);
-  if (state.task.attempt.stalls >= MOST_STALLS) return { verdict: marked?.verdict ?? 'none', moves: [setAside(state)] };
+  if (state.task.attempt.stalls >= MOST_STALLS && intentOf(turn) !== 'repeat')
+    return { verdict: marked?.verdict ?? 'none', moves: [setAside(state)] };
   if (marked && marked.verdict !== 'none') return marked;
   const felt = answerToFeeling(state, turn);
   return felt ? unmarked(felt) : (marked ?? unmarked(...hearTalk(state, turn)));
+}
+
+function showsDoubt(turn: Turn): boolean {
+  const intent = intentOf(turn);
+  if (intent === 'dontKnow' || intent === 'argue' || intent === 'hint') return true;
+  const doubts = [BARE_WHY, ASKS_HOW_TO_GO_ON, TELLS_RESULT, ...(intent === 'question' ? [AWAITS_VERDICT] : [])];
+  return doubts.some((cue) => cue.test(plainText(turn.text)));
+}
+
+/** The problem is over, so its explanation may be told. */
+function goOver(state: LessonState): Move {
+  const why = state.task.problem.explanation[state.language];
+  if (wasSaid(state, why)) return aside(state, 'reassure', NEXT_WILL_HELP);
+  return { id: 'leadIntoExplanation', state, say: line(state, GO_OVER_IT), after: [why] };
 }
 
 /** Between problems, anything but a feeling, a question or a doubt means "go on". */
@@ -70,13 +88,12 @@ function betweenProblems(state: LessonState, turn: Turn): Decision {
 
   const intent = intentOf(turn);
   const waiting = stalled(state);
+  if (state.task.attempt.stalls < MOST_DOUBTS && showsDoubt(turn)) return unmarked(goOver(waiting));
   if (intent === 'question')
     return isOnTopic(state, turn.text)
       ? unmarked(...answersTo(waiting, turn.text))
       : unmarked(steerBack(waiting, turn.text));
-  const doubts =
-    state.task.outcome === 'shown' && state.task.attempt.stalls === 0 && (intent === 'dontKnow' || intent === 'argue');
-  return unmarked(doubts ? aside(waiting, 'reassure', NEXT_WILL_HELP) : moveOn(state));
+  return unmarked(moveOn(state));
 }
 
 function startTurn(state: LessonState, signal: MoodSignal): LessonState {

@@ -3,7 +3,9 @@ import { line, type Phrase } from '@/server/tutor/maths/wording/phrasing';
 import { DID_NOT_CATCH } from '@/server/tutor/maths/wording/talk';
 import type { Turn } from '@/server/tutor/mode';
 import { markAnswer } from '@/shared/marking';
+import { plainText } from '@/shared/plain-text';
 import { answersTo, isOnTopic } from './child-questions';
+import { ASKS_HOW_TO_GO_ON } from './cues';
 import { breakOffer, frustrated, praiseFromRecord } from './mood';
 import { type Decision, feelingOf, type Move, type Moves, unmarked } from './move';
 import { askToPickReason, reasonChoice } from './question';
@@ -86,6 +88,7 @@ export function hearExplanation(before: LessonState, turn: Turn): Decision {
   const { text } = turn;
   const state = stalled(before);
   const intent = intentOf(turn);
+  if (ASKS_HOW_TO_GO_ON.test(plainText(text))) return unmarked(offerReasons(before));
   const isPatient = before.task.attempt.stalls < PATIENCE;
   const isSentence = termsOf(text).size >= SENTENCE_TERMS;
   const asks = intent === 'question' && !HEDGED_REASON.test(text) && (!isSentence || ASKS_OUTRIGHT.test(text));

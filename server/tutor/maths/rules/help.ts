@@ -1,5 +1,12 @@
-import { HAVE_A_GO, IN_STEPS, PICK_A_VALUE, ruleOut, SMALLER_QUESTION } from '@/server/tutor/maths/wording/help';
-import { line, type Phrase } from '@/server/tutor/maths/wording/phrasing';
+import {
+  CLUE_AGAIN,
+  HAVE_A_GO,
+  IN_STEPS,
+  PICK_A_VALUE,
+  ruleOut,
+  SMALLER_QUESTION,
+} from '@/server/tutor/maths/wording/help';
+import { isQuestion, line, type Phrase } from '@/server/tutor/maths/wording/phrasing';
 import type { ChoiceAnswer, NumberAnswer } from '@/shared/answer';
 import { exactValue, valueOf } from '@/shared/arithmetic';
 import { choiceLetter } from '@/shared/marking';
@@ -32,10 +39,13 @@ export const intoSteps: Rung = (state) => {
   return asking(inSteps, IN_STEPS);
 };
 
+/** A hint that asks something is followed by the step's question, so that the child knows which to answer. */
 function hintAt(state: LessonState, index: number): Help | null {
   const hint = currentQuestion(state.task).hints[index];
   if (!hint) return null;
-  return { state: withAttempt(state, { hintsUsed: index + 1, lights: hint.lights ?? null }), words: [hint], after: [] };
+  const hinted = withAttempt(state, { hintsUsed: index + 1, lights: hint.lights ?? null });
+  const asks = !state.task.isWhole && isQuestion(hint[state.language]);
+  return asks ? asking(hinted, hint) : { state: hinted, words: [hint], after: [] };
 }
 
 export const nextHint: Rung = (state) => hintAt(state, state.task.attempt.hintsUsed);
@@ -66,11 +76,12 @@ function valuesToPick(state: LessonState, answer: NumberAnswer): ChoiceAnswer {
   return { kind: 'choice', options: shown.map((label) => ({ label })), correct: shown.indexOf(answer.value) };
 }
 
-function narrowed(state: LessonState): Help | null {
+export const fewerAnswers: Rung = (state) => {
+  if (state.task.attempt.scaffold) return null;
   const { answer } = currentQuestion(state.task);
   if (answer.kind === 'number') {
     const choice = valuesToPick(state, answer);
-    return { state: withAttempt(state, { scaffold: { kind: 'values', choice } }), words: [PICK_A_VALUE], after: [] };
+    return asking(withAttempt(state, { scaffold: { kind: 'values', choice } }), PICK_A_VALUE);
   }
   if (answer.kind !== 'choice') return null;
   const [spare, another] = answer.options
@@ -78,14 +89,7 @@ function narrowed(state: LessonState): Help | null {
     .filter((letter, index) => index !== answer.correct && !state.task.attempt.misses.includes(letter));
   // With no other wrong option left, ruling one out would be telling.
   if (!spare || !another) return null;
-  return { state: withAttempt(state, { scaffold: { kind: 'ruledOut' } }), words: [ruleOut(spare)], after: [] };
-}
-
-/** Fewer answers to choose among, with a hint if one is left. */
-export const fewerAnswers: Rung = (state) => {
-  const help = state.task.attempt.scaffold ? null : narrowed(state);
-  const hint = help && nextHint(help.state);
-  return help && hint ? { state: hint.state, words: help.words, after: [line(state, ...hint.words)] } : help;
+  return asking(withAttempt(state, { scaffold: { kind: 'ruledOut' } }), ruleOut(spare));
 };
 
 export const HINTS: Rung[] = [intoSteps, nextHint, smallerQuestion];
@@ -97,7 +101,11 @@ export function helpFrom(state: LessonState, ladder: Rung[]): Help {
     const help = rung(state);
     if (help) return { ...help, state: withTask(help.state, { wasHelped: true }) };
   }
-  return { state: stalled(state, NO_HELP_LEFT), words: [HAVE_A_GO], after: [] };
+  const stuck = stalled(state, NO_HELP_LEFT);
+  const { hints } = currentQuestion(state.task);
+  return hints.length > 0
+    ? { state: stuck, words: [CLUE_AGAIN, hints], after: [line(state, HAVE_A_GO)] }
+    : { state: stuck, words: [HAVE_A_GO], after: [] };
 }
 
 export function helpMove(id: string, opening: Phrase[], { state, words, after }: Help, when?: string): Move {

@@ -27,14 +27,15 @@ function ownSum({ problem }: Task, text: string): string | null {
 function middleLine(task: Task, text: string): string | null {
   const { routes = [], steps } = task.problem;
   const { answer, traps } = currentQuestion(task);
-  const middle = matchMiddleValue(routes, text);
+  const isCopied = numbersIn(task.problem.prompt.zh).includes(text.trim());
+  const middle = isCopied ? null : matchMiddleValue(routes, text);
   // Where a number is wanted, a single digit that some step happens to have is far more often a wrong answer.
   const isTelling = answer.kind !== 'number' || numbersIn(text).join('').length > 1;
   const isStepValue = () => isTelling && steps.slice(task.stepsDone, -1).some(isRightFor(text));
   const written = middle ? `${middle.sum} = ${middle.value}` : (ownSum(task, text) ?? (isStepValue() ? '' : null));
   if (written === null || steps.slice(0, task.stepsDone).some(isRightFor(text))) return null;
   // Stopping halfway through a whole problem is not finished rather than wrong, although a misconception names it.
-  return (middle && task.isWhole) || !matchTrap(answer, traps, text) ? written : null;
+  return (middle && (task.isWhole || answer.kind === 'expression')) || !matchTrap(answer, traps, text) ? written : null;
 }
 
 /** "True, not finished", or null when the words hold no middle value. It never costs an attempt. */

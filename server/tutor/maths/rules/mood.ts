@@ -11,6 +11,9 @@ import { FRESH_ATTEMPT, harder, type LessonState, withAttempt, withHabit, withMo
 import { closeTask, draw, pose, poseTwin, RESCUES } from './tasks';
 
 const MOST_CHALLENGES = 2;
+const BOUTS_BETWEEN_BREAKS = 4;
+/** A line of the board is worth quoting back only if it is a sum, and a short one. */
+const QUOTABLE = /^(?=.*[=≈]).{1,24}$/;
 
 /** Cheering stops when its words run out. Encouragement never does. */
 function strip(state: LessonState, tone: keyof typeof words.STRIPS): MoodStrip | null {
@@ -18,10 +21,10 @@ function strip(state: LessonState, tone: keyof typeof words.STRIPS): MoodStrip |
   return text ? { tone, text } : null;
 }
 
-/** Every second bout offers a break. */
+/** The second bout offers a break. Later ones seldom do, so that the offer does not nag. */
 export function frustrated(state: LessonState): LessonState {
   const bouts = state.mood.bouts + 1;
-  const offer = bouts % 2 === 0 ? 'break' : state.mood.offer;
+  const offer = bouts % BOUTS_BETWEEN_BREAKS === 2 ? 'break' : state.mood.offer;
   const low = { isLow: true, quickRights: 0, isOwedChallenge: false };
   return withMood(state, { ...low, signal: 'frustrated', strip: strip(state, 'encourage'), bouts, offer });
 }
@@ -47,7 +50,7 @@ export const breakOffer = (state: LessonState) =>
 export function praiseFromRecord(state: LessonState): string {
   const working = state.ownWorking && inLanguage(state.ownWorking, state.language);
   const earned: Bank[] = [
-    working && !givesAway(state, working) ? [words.youWorkedOut(working)] : [],
+    working && QUOTABLE.test(working) && !givesAway(state, working) ? [words.youWorkedOut(working)] : [],
     ...words.HABIT_PRAISE.filter(([habit]) => state.habits.includes(habit)).map(([, praise]) => praise),
   ];
   return earned.map((praise) => newLine(state, praise)).find(Boolean) ?? '';
@@ -110,13 +113,18 @@ export function keepThinking(before: LessonState): Move {
 
 export const skipSmallSteps = (state: LessonState) => withTask(state, { isWhole: true, attempt: FRESH_ATTEMPT });
 
+/** A harder problem is promised only where the next one really can be harder. */
+export const maySetHarderNext = ({ plan, part, task }: LessonState) =>
+  plan.kind === 'lesson' && part !== 'newType' && task.outcome !== 'shown' && task.purpose !== 'detour';
+
 /** For a child who says that it is too easy. One who has just missed is asked to show it first. */
 export function challenge(before: LessonState): Move {
   const state = bored(before);
   const { task, part, targets, waitingFor } = state;
   if (waitingFor !== 'answer') {
-    const owed = withMood(state, { isOwedChallenge: true });
-    return { id: 'challenge', state: owed, say: line(state, words.READY_FOR_MORE), after: [askAgain(state)] };
+    const isOwedChallenge = maySetHarderNext(state);
+    const say = line(state, isOwedChallenge ? words.READY_FOR_MORE : words.MOVE_ALONG);
+    return { id: 'challenge', state: withMood(state, { isOwedChallenge }), say, after: [askAgain(state)] };
   }
   const isWarmUp = part === 'warmUp';
   const maySwap = !task.firstMiss && task.purpose !== 'taught' && state.mood.challenges <= MOST_CHALLENGES;

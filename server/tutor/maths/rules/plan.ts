@@ -1,9 +1,10 @@
 import { line } from '@/server/tutor/maths/wording/phrasing';
 import { INVITE_EXPLANATION, INVITE_REASON } from '@/server/tutor/maths/wording/explaining';
+import { learnsByEar } from './brevity';
 import type { Transition } from './move';
 import { askToPickReason } from './question';
 import { prerequisiteOf } from './start';
-import { easier, type LessonState, type Plan, withMood } from './state';
+import { easier, harder, type LessonState, type Plan, withMood } from './state';
 import { finish } from './summary';
 import { draw, pose, poseTwin, RESCUES } from './tasks';
 
@@ -12,7 +13,6 @@ const MOST_TO_PRACTISE = 5;
 /** A child who has been shown this many in one part has had enough of it for today. */
 const MOST_UNSOLVED = 2;
 const MOST_RESCUES_IN_PRACTICE = 3;
-const LAST_GRADE_TO_PICK_REASONS = 2;
 
 const resultsOfPart = ({ results, part }: LessonState) => results.filter((result) => result.part === part);
 
@@ -63,7 +63,7 @@ function practise(state: LessonState): Transition {
 
 function inviteExplanation(before: LessonState): Transition {
   const { ask } = before.task.problem.explainBack;
-  const picks = before.grade <= LAST_GRADE_TO_PICK_REASONS || before.task.outcome === 'shown';
+  const picks = learnsByEar(before) || before.task.outcome === 'shown';
   const state: LessonState = { ...before, part: 'explain', waitingFor: picks ? 'reason' : 'explanation' };
   const invitation = picks ? line(state, INVITE_REASON, askToPickReason(state)) : line(state, INVITE_EXPLANATION, ask);
   return { state, after: [invitation] };
@@ -71,14 +71,20 @@ function inviteExplanation(before: LessonState): Transition {
 
 function nextInLesson(state: LessonState): Transition {
   const { part, targets, difficulty, task } = state;
+  const { isOwedChallenge } = state.mood;
   if (part === 'warmUp') {
     const [main] = targets;
-    return pose(state, draw(state, main, { asks: 'story', difficulty, focus: main.focuses?.[0] }), 'story', 'explore');
+    const level = isOwedChallenge ? harder(difficulty) : difficulty;
+    const story = draw(state, main, { asks: 'story', difficulty: level, focus: main.focuses?.[0] });
+    return pose(withMood(state, { isOwedChallenge: false }), story, isOwedChallenge ? 'challenge' : 'story', 'explore');
   }
   if (part === 'explore' && task.outcome !== 'setAside') return inviteExplanation(state);
   if (part === 'newType') return finish(state);
   if (part !== 'practise' || practiseProgress(state) < 1) return practise(state);
-  const problem = draw(state, nextTarget(state), { asks: 'newType', difficulty: easier(difficulty) });
+  const problem = draw(state, nextTarget(state), {
+    asks: 'newType',
+    difficulty: isOwedChallenge ? 3 : easier(difficulty),
+  });
   return pose(state, problem, 'newType', 'newType');
 }
 

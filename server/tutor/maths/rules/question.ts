@@ -1,5 +1,5 @@
 import { revealsAnswer } from '@/server/guard';
-import { ASK_WHOLE, BACK_TO_QUESTION, LOOK_THEN_GO_ON } from '@/server/tutor/maths/wording/parts';
+import { ASK_WHOLE, LOOK_THEN_GO_ON } from '@/server/tutor/maths/wording/parts';
 import { PICK_A_REASON } from '@/server/tutor/maths/wording/explaining';
 import { startWith } from '@/server/tutor/maths/wording/help';
 import { line, sentencesOf } from '@/server/tutor/maths/wording/phrasing';
@@ -67,10 +67,10 @@ export function boardLines({ task, language }: LessonState): string[] {
 /** Brings the child back to whatever the tutor is waiting for. */
 export function askAgain(state: LessonState): string {
   const { waitingFor, task } = state;
-  if (waitingFor === 'explanation') return line(state, BACK_TO_QUESTION, explanationAsked(state));
+  if (waitingFor === 'explanation') return line(state, explanationAsked(state));
   if (waitingFor === 'reason') return line(state, PICK_A_REASON);
   if (waitingFor !== 'answer') return line(state, LOOK_THEN_GO_ON);
-  return task.isWhole ? line(state, ASK_WHOLE) : line(state, BACK_TO_QUESTION, currentQuestion(task).ask);
+  return line(state, task.isWhole ? ASK_WHOLE : currentQuestion(task).ask);
 }
 
 /** Whether the words state the answer to this step, a later step or the whole problem. */

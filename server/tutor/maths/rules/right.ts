@@ -1,13 +1,13 @@
-import { PRAISE, YES, yesItIs } from '@/server/tutor/maths/wording/answers';
-import { COMEBACK, HARDER_NEXT, SKIP_SMALL_STEPS } from '@/server/tutor/maths/wording/mood';
+import { PRAISE, YES, yesForTheProblem, yesItIs } from '@/server/tutor/maths/wording/answers';
+import { COMEBACK, HARDER_AFTER_EXPLAINING, HARDER_NEXT, SKIP_SMALL_STEPS } from '@/server/tutor/maths/wording/mood';
 import { type Bank, line, newLine } from '@/server/tutor/maths/wording/phrasing';
 import type { Turn } from '@/server/tutor/mode';
 import type { Answer } from '@/shared/answer';
 import { checkWorking, showAnswer } from '@/shared/marking';
 import { MOOD_RULES, moodSignal } from '@/shared/mood';
-import { bored, cameBack, skipSmallSteps } from './mood';
+import { bored, cameBack, maySetHarderNext, skipSmallSteps } from './mood';
 import { type Decision, secondsTaken, type Transition } from './move';
-import { goOn, practiseProgress } from './plan';
+import { goOn } from './plan';
 import { askAgain, currentQuestion, currentStep, stepsLeft } from './question';
 import { FRESH_ATTEMPT, type LessonState, withHabit, withMood, withTask } from './state';
 import { closeTask } from './tasks';
@@ -48,19 +48,25 @@ function whatFollows(state: LessonState, reached: Reached): Transition {
 
 /** For a child who is racing: no more small steps, or else a harder problem next. Null when neither is to be had. */
 function speedUp(state: LessonState, reached: Reached): (Transition & { remark: Bank }) | null {
-  const { task, part, plan } = state;
+  const { task, part } = state;
   const racing = withMood(bored(state), { isOwedChallenge: true });
   if (reached === 'step' && stepsLeft(task) > 1) {
     const whole = skipSmallSteps(racing);
     return { state: whole, remark: SKIP_SMALL_STEPS, after: [askAgain(whole)] };
   }
-  const practisesNext =
-    plan.kind === 'lesson' && (part === 'explore' || (part === 'practise' && practiseProgress(state) < 1));
-  return reached === 'problem' && practisesNext ? { ...whatFollows(racing, reached), remark: HARDER_NEXT } : null;
+  if (reached !== 'problem' || !maySetHarderNext(state)) return null;
+  return { ...whatFollows(racing, reached), remark: part === 'explore' ? HARDER_AFTER_EXPLAINING : HARDER_NEXT };
+}
+
+/** A final answer given early is named as such, or the child would take it for the answer to the open step. */
+function confirmation({ task, language }: LessonState, reached: Reached, answer: Answer): Bank {
+  const shown = showAnswer(answer, language);
+  if (reached === 'problem' && !currentQuestion(task).isFinal) return [yesForTheProblem(shown)];
+  return answer.kind === 'number' ? [...YES, ...yesItIs(shown)] : YES;
 }
 
 export function rightAnswer(before: LessonState, turn: Turn, reached: Reached, answer: Answer): Decision {
-  const { task, mood, language } = before;
+  const { task, mood } = before;
   const isQuick = !task.wasHelped && !mood.isLow && secondsTaken(before, turn) <= MOOD_RULES.quickSeconds;
   const quickRights = isQuick ? mood.quickRights + 1 : 0;
   const counted = withMood(task.attempt.misses.length > 0 ? withHabit(before, 'corrected') : before, { quickRights });
@@ -73,6 +79,6 @@ export function rightAnswer(before: LessonState, turn: Turn, reached: Reached, a
     ...whatFollows(state, reached),
     remark: praiseFor(before, reached, turn.text),
   };
-  const yes = answer.kind === 'number' ? [...YES, ...yesItIs(showAnswer(answer, language))] : YES;
+  const yes = confirmation(before, reached, answer);
   return { verdict: 'right', moves: [{ ...next, id: 'confirm', say: line(state, yes, newLine(state, remark)) }] };
 }

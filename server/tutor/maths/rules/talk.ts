@@ -1,25 +1,19 @@
 import * as help from '@/server/tutor/maths/wording/help';
-import { line, type Phrase } from '@/server/tutor/maths/wording/phrasing';
+import { isQuestion, line, type Phrase } from '@/server/tutor/maths/wording/phrasing';
 import { SMALL_TALK } from '@/server/tutor/maths/wording/small-talk';
 import * as words from '@/server/tutor/maths/wording/talk';
 import type { Turn } from '@/server/tutor/mode';
 import { checkWorking, type Intent, readIntent } from '@/shared/marking';
 import { plainText } from '@/shared/plain-text';
 import { answersTo, BARE_WHY, isOnTopic } from './child-questions';
+import * as cues from './cues';
 import { fewerAnswers, helpFrom, helpMove, HINTS, SIMPLER_STEPS } from './help';
 import { hearMethod } from './method';
 import { care } from './mood';
 import { fixedMove, type Move, type Moves } from './move';
-import { askAgain, currentQuestion } from './question';
+import { askAgain, askToPickReason, currentQuestion } from './question';
 import { type LessonState, stalled, withAttempt, withHabit } from './state';
-import { cuesIn, termsOf } from './terms';
-
-const ASKS_HOW_TO_GO_ON =
-  /怎么(做|算|想|办|开始|写)[呀啊呢]?[\s?!.。？！]*$|从哪|^(这|这题|题目)?是?(什么|啥)意思|^(然后|接下来|下一步)呢|^(how|what|huh)[\s?!.。？！]*$|how (do|can|should) (i|we|you) (do|start|begin|solve|work)|what (do (i do|you mean)|does (it|that|this) mean|now|next)|^(and )?then what/i;
-const ASKS_WHAT_WAS_WRONG = /不对|错|对[吗么]|不是吗|\b(wrong|right|correct|mistake)\b/i;
-const ASKS_TO_SKIP =
-  /换一?[道个]?题|换一[道个]|跳过|下一题|\bskip\b|^pass[\s?!.。？！]*$|\b(another|different|next) (one|question|problem)\b/i;
-const SAYS_NO = /^(no+|nope|nah|不|不是|不要|不对|才不)[\s?!.。？！]*$/i;
+import { cuesIn, sharedTerms, termsOf } from './terms';
 
 export const intentOf = ({ action, text }: Turn): Intent | null =>
   action === 'hint' || action === 'repeat' ? action : readIntent(text);
@@ -54,10 +48,16 @@ export function smallTalk(state: LessonState, text: string): Move | null {
 export function repeat(state: LessonState): Move {
   const { task, language, waitingFor } = state;
   const asked = [...new Set([task.problem.prompt[language], currentQuestion(task).ask[language]])];
-  const worked = task.outcome === 'shown' && state.part !== 'explain' ? [task.problem.explanation[language]] : [];
+  const again = {
+    answer: asked,
+    explanation: [askAgain(state)],
+    reason: [askToPickReason(state)],
+    continue: [task.problem.explanation[language]],
+    nothing: [],
+  };
   return fixedMove('repeat', line(state, words.ONCE_MORE), {
     state,
-    after: waitingFor === 'answer' ? asked : [...worked, askAgain(state)],
+    after: again[waitingFor],
   });
 }
 
@@ -68,7 +68,8 @@ const askedHint = (state: LessonState) => hint(withHabit(state, 'askedForHelp'),
 
 function hearQuestion(state: LessonState, text: string): Moves {
   const answers = answersTo(state, text);
-  const isAboutMiss = state.task.attempt.misses.length > 0 && (BARE_WHY.test(text) || ASKS_WHAT_WAS_WRONG.test(text));
+  const isAboutMiss =
+    state.task.attempt.misses.length > 0 && (BARE_WHY.test(text) || cues.ASKS_WHAT_WAS_WRONG.test(text));
   if (isAboutMiss) return [hint(withHabit(state, 'askedQuestion'), help.FIND_OUT_WHY), ...answers];
   return isOnTopic(state, text)
     ? [...answers, askedHint(state), steerBack(state, text)]
@@ -78,7 +79,7 @@ function hearQuestion(state: LessonState, text: string): Moves {
 /** For words that code cannot place. The likeliest reading comes first, and the model may choose another. */
 function unplaced(state: LessonState, text: string, wasAskedHow: boolean): Moves {
   const { problem, attempt } = state.task;
-  const hasKeyIdea = problem.explainBack.keyIdeas.some(({ cues }) => cuesIn(text, cues) > 0);
+  const hasKeyIdea = problem.explainBack.keyIdeas.some((idea) => cuesIn(text, idea.cues) > 0);
   const goAhead = hasKeyIdea ? words.USEFUL_IDEA : words.TRY_YOUR_IDEA;
   const listen =
     attempt.misses.length > 0
@@ -90,14 +91,32 @@ function unplaced(state: LessonState, text: string, wasAskedHow: boolean): Moves
   return isMethod ? [listen, steerBack(state, text), ...others] : [steerBack(state, text), listen, ...others];
 }
 
+/** "Fewer" or "no" after a hint that asked something is a reply to that hint, not chatter or defiance. */
+function repliesToHint({ task, recent, language }: LessonState, text: string): boolean {
+  const { hints, traps } = currentQuestion(task);
+  const asked = [...hints, ...traps.map(({ ask }) => ask)]
+    .map((wording) => wording[language])
+    .find((wording) => isQuestion(wording) && recent.at(-1)?.text.includes(wording));
+  if (!asked) return false;
+  const echoes = sharedTerms(text, asked) > 0 || (/\p{L}/u.test(text) && asked.includes(text));
+  return cues.YES_OR_NO.test(text) || (echoes && readIntent(text) === null);
+}
+
 /** A turn with no answer in it, while one is awaited. None of these costs an attempt. */
 export function hearTalk(before: LessonState, turn: Turn): Moves {
   const { wasAskedHow, misses } = before.task.attempt;
   const state = stalled(withAttempt(before, { wasAskedHow: false }));
   const text = plainText(turn.text);
-  if (ASKS_HOW_TO_GO_ON.test(text)) return [askedHint(state), ...answersTo(state, text)];
-  if (ASKS_TO_SKIP.test(text)) return [hint(state, help.ONE_MORE_TRY, SIMPLER_STEPS)];
-  if (SAYS_NO.test(text)) return [hint(state, misses.length > 0 ? help.TEST_YOUR_IDEA : help.ONE_MORE_TRY)];
+  if (cues.ASKS_HOW_TO_GO_ON.test(text)) return [askedHint(state), ...answersTo(state, text)];
+  if (cues.ASKS_TO_SKIP.test(text)) return [hint(state, help.ONE_MORE_TRY, SIMPLER_STEPS)];
+  if (cues.ADMITS_GUESS.test(text)) return [hearMethod(state, text)];
+  if (cues.AWAITS_VERDICT.test(text) && (misses.length === 0 || intentOf(turn) !== 'question'))
+    return [aside(state, 'invite', words.TELL_ME_FIRST)];
+  if (cues.TELLS_RESULT.test(text) && currentQuestion(state.task).answer.kind === 'choice')
+    return [aside(state, 'invite', words.PICK_FIRST)];
+  if (repliesToHint(state, text))
+    return [aside(state, 'letThemGoOn', words.USE_THAT_THOUGHT, 'they answer your hint'), care(state)];
+  if (cues.SAYS_NO.test(text)) return [hint(state, misses.length > 0 ? help.TEST_YOUR_IDEA : help.ONE_MORE_TRY)];
 
   switch (intentOf(turn)) {
     case 'hint':
@@ -107,7 +126,7 @@ export function hearTalk(before: LessonState, turn: Turn): Moves {
     case 'beg':
       return [hint(state, help.NOT_TELLING)];
     case 'argue':
-      return [hint(state, help.TEST_YOUR_IDEA)];
+      return [misses.length > 0 ? hint(state, help.TEST_YOUR_IDEA) : aside(state, 'invite', help.TEST_YOUR_IDEA)];
     case 'repeat':
       return [repeat(before)];
     case 'agree':

@@ -1,17 +1,16 @@
 import * as words from '@/server/tutor/maths/wording/answers';
-import { ENCOURAGEMENT } from '@/server/tutor/maths/wording/mood';
-import { line, newLine, type Phrase } from '@/server/tutor/maths/wording/phrasing';
+import { line, type Phrase } from '@/server/tutor/maths/wording/phrasing';
 import type { Turn } from '@/server/tutor/mode';
 import type { Trap } from '@/shared/item';
-import { type Mark, matchTrap, showAnswer } from '@/shared/marking';
+import { type Mark, matchTrap } from '@/shared/marking';
 import { moodSignal } from '@/shared/mood';
 import { fewerAnswers, figureHint, helpFrom, helpMove, intoSteps, nextHint, smallerQuestion } from './help';
 import { remarkOnWorking } from './method';
-import { breakOffer, comfort, frustrated, praiseFromRecord } from './mood';
+import { comfort } from './mood';
 import { type Decision, feelingOf, type Move, type Moves, secondsTaken } from './move';
 import { currentQuestion } from './question';
 import { type LessonState, withAttempt, withHabit, withMood, withTask } from './state';
-import { closeTask } from './tasks';
+import { workedAnswer } from './worked-answer';
 
 const GUESS_SECONDS = 4;
 
@@ -66,29 +65,6 @@ function secondMiss(state: LessonState, trap: Trap | null): Moves {
   return moves;
 }
 
-/** The worked answer and the encouragement are fixed, so that no reply of the model can lose them. */
-function thirdMiss(before: LessonState): Moves {
-  const { task, language } = before;
-  const question = currentQuestion(task);
-  const state = frustrated(closeTask(before, 'shown'));
-  const shown = showAnswer(question.answer, language).replace(/[.。]$/, '');
-  const worked = line(
-    state,
-    question.isFinal ? words.answerIs(shown) : words.stepComesTo(shown),
-    task.problem.explanation,
-  );
-  const wasGuessing = task.attempt.quickMisses === task.attempt.misses.length;
-  const after = [worked, line(state, praiseFromRecord(state), ENCOURAGEMENT), ...breakOffer(state)];
-  return [
-    {
-      id: 'leadIntoWorkedAnswer',
-      state,
-      after,
-      say: (wasGuessing && newLine(state, words.SLOW_DOWN)) || line(state, words.LOOK_TOGETHER),
-    },
-  ];
-}
-
 function countMiss(before: LessonState, turn: Turn, reading: string, misconceptionId?: string): LessonState {
   const { attempt, firstMiss } = before.task;
   const quickMisses = attempt.quickMisses + Number(secondsTaken(before, turn) < GUESS_SECONDS);
@@ -114,7 +90,7 @@ export function wrongAnswer(before: LessonState, turn: Turn, miss: Miss): Decisi
   const wrongInARow = state.task.attempt.misses.length;
   const decided = (moves: Moves): Decision => ({ verdict: 'wrong', moves, misconceptionId: trap?.misconceptionId });
 
-  if (moodSignal({ wrongInARow }) === 'frustrated') return decided(thirdMiss(state));
+  if (moodSignal({ wrongInARow }) === 'frustrated') return decided([workedAnswer(state)]);
   if (feelingOf(turn) === 'frustrated') return decided([comfort(state, words.NOT_YET_AND_HARD)]);
   return decided(wrongInARow === 1 ? firstMiss(state, turn.text, miss, trap) : secondMiss(state, trap));
 }

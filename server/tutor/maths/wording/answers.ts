@@ -20,32 +20,35 @@ export const yesItIs = (answer: string): Bank => [
   say(`嗯，就是${answer}。`, `Exactly, ${answer}.`),
 ];
 
+export const yesForTheProblem = (answer: string) =>
+  say(`对，整道题的答案就是${answer}。`, `Yes, the whole problem comes to ${answer}.`);
+
 export const PRAISE = {
   corrected: [
-    say('你回头再想，自己改对了。', 'You thought again and fixed it yourself.'),
-    say('错了不放弃，这个习惯真好。', "You didn't give up after a miss, and it paid off."),
+    say('你回头再想，自己改对了。', 'You thought again and fixed it.'),
+    say('错了不放弃，真好。', "You didn't give up."),
     say('再试一次就成了。', 'Having another go did it.'),
-    say('会检查、会改正，这就是在进步。', 'Checking and changing your mind is how maths gets done.'),
+    say('会改错，就是进步。', 'You put it right yourself.'),
   ],
   usedHint: [
-    say('你把提示用上了。', 'You put the hint to good use.'),
-    say('顺着线索，你自己想出来了。', 'You followed the clue and worked it out.'),
-    say('刚才还拿不准，现在想通了。', "You weren't sure a moment ago, and you got there."),
+    say('你把提示用上了。', 'You used the hint well.'),
+    say('顺着线索，你想出来了。', 'You followed the clue.'),
+    say('刚才还拿不准，现在想通了。', "You weren't sure, and you got there."),
   ],
   showedWorking: [
-    say('你还写出了算式，思路一看就明白。', 'You showed your working, so I could follow your thinking.'),
+    say('你还写出了算式。', 'You showed your working, too.'),
     say('连过程都说清楚了。', 'You told me how you got it, too.'),
   ],
   jumpedAhead: [
-    say('你直接想到了整道题的答案。', 'You went straight to the answer to the whole problem.'),
+    say('你一口气想到了最后。', 'You thought it right through to the end.'),
     say('后面的步骤你也自己想完了。', 'You did the rest of the steps on your own.'),
   ],
   alone: [
-    say('整道题都是你自己想出来的。', 'You worked the whole problem out yourself.'),
+    say('整道题都是你自己想出来的。', 'You worked it all out yourself.'),
     say('没用提示就做出来了。', 'You did that without a hint.'),
-    say('题目你读得很仔细。', 'You read that question carefully.'),
-    say('这个方法你用得很稳。', 'You used the method steadily.'),
-    say('认真想过，就有收获。', 'Your careful thinking paid off.'),
+    say('一次就做对了。', 'You got it on your first try.'),
+    say('这道题全靠你自己。', 'That was all your own work.'),
+    say('办法是你自己找到的。', 'You found the way on your own.'),
   ],
   finished: [
     say('一步一步，你把整道题做完了。', 'Step by step, you finished the whole problem.'),
@@ -121,33 +124,30 @@ export const NOT_YET: Bank = [
   say('还不对，没关系。', "Not yet, and that's okay."),
   say('这个答案还不对。', "That isn't it yet."),
   say('嗯，这里要再想想。', 'Hmm, that needs another look.'),
-  say('还没对上，我们找找原因。', "Not this time. Let's find out why."),
-  say('先别急，我们检查一下。', "Not quite. Let's check it."),
+  say('这次没对，不要紧。', 'Not this time.'),
+  say('还不对，我们查一查。', "Not quite. Let's check."),
   say('和我想的不一样。', "That's not what I get."),
-  say('还不是这个答案，我们回头看看。', "That isn't the answer yet, so let's look back."),
-  say('有个地方没对上。', "Something doesn't match there."),
-  say('这次不对，正好可以想想为什么。', 'Not right yet, which gives us something to think about.'),
-  say('先停一下，这里还不对。', "Let's pause, because that isn't it yet."),
+  say('还不是这个答案。', "That isn't the answer yet."),
+  say('有个地方没对上。', 'Something has slipped.'),
+  say('还不对，别着急。', 'Not right yet.'),
+  say('先停一下，这里还不对。', "Wait, that's not quite it."),
 ];
 
 export const STILL_NOT: Bank = [
-  say('还是不对，我来帮帮你。', 'Not yet, so let me help.'),
-  say('还没对，我们换个角度。', "Not quite. Let's look at it another way."),
-  say('这次也没对上，别灰心。', "That isn't it either, but don't lose heart."),
+  say('还是不对，我来帮你。', 'Not yet, so let me help.'),
+  say('还没对，换个角度看。', "Not quite, so let's try another way."),
+  say('这次也没对，别灰心。', "That isn't it either, but don't worry."),
   say('还不是，不过你一直在试。', "Not yet, but you're sticking with it."),
-  say('还不对，这里是有点绕。', 'Not this time. This bit is tricky.'),
-  say('还不对，我给你一点线索。', "Not yet, so here's a clue."),
-  say('还没找到，我们看得再细一点。', "Not there yet. Let's look more closely."),
-  say('还是没对上，我们慢慢理。', "Still not it, so let's untangle it slowly."),
+  say('还不对，这里是有点绕。', 'Not yet. This bit is tricky.'),
+  say('还不对，我们一起想。', "Not yet, so let's think together."),
+  say('还没找到，别着急。', "Not there yet, and that's okay."),
+  say('还是没对上，慢慢来。', "Still not it, so let's go slowly."),
 ];
 
 export const SAME_AGAIN: Bank = [
-  say('你还是这个答案，那我们一起来查一查。', "You got the same answer again, so let's check it together."),
-  say(
-    '和刚才的答案一样，还是不对。换个办法看看。',
-    "That's the same as before, and it isn't right yet. Let's try another way.",
-  ),
-  say('又得到这个答案，可能是同一处卡住了。', 'The same answer again, so the same spot may be tripping you up.'),
+  say('还是这个答案，我们一起查一查。', "The same answer, so let's check it together."),
+  say('和刚才一样，还是不对。', "That's the same as before, and it isn't right yet."),
+  say('又是它，可能卡在同一处了。', 'The same again, so let me help.'),
 ];
 
 export const NOT_YET_AND_HARD: Bank = [
@@ -163,42 +163,44 @@ export const howDidYouGet = (given: string): Bank => [
 export const HOW_DID_YOU_CHOOSE: Bank = [
   say('你是怎么想的？', 'How did you decide?'),
   say('说说看，你为什么这样选？', 'Tell me, what made you choose that?'),
-  say('你是从哪里看出来的？', 'How did you get that?'),
+  say('你是从哪里看出来的？', 'How could you tell?'),
 ];
 export const TELL_OR_RETRY: Bank = [
-  say('可以说给我听，也可以直接再答一次。', 'You can tell me, or just try again.'),
-  say('说一说，或者换个答案试试。', 'Talk me through it, or try a new answer.'),
-  say('要是自己发现了问题，直接改就行。', 'If you spot the slip yourself, just change your answer.'),
-  say('讲给我听，或者检查以后重新答。', 'Tell me your way, or check it and answer again.'),
-  say('用几个字说说做法，或者再答一次。', 'Say it in a few words, or have another go.'),
+  say('说给我听，或者再答一次。', 'Tell me, or just try again.'),
+  say('也可以换个答案试试。', 'Or try a new answer.'),
+  say('发现错了，直接改就行。', 'If you spot the slip, just fix it.'),
+  say('也可以检查一下，重新答。', 'Or check it and answer again.'),
+  say('想再答一次也行。', 'You can have another go, too.'),
 ];
 export const THEN_ANSWER_AGAIN: Bank = [
-  say('带着这个问题，再试一次。', 'Keep that in mind, and try again.'),
+  say('想一想，再试一次。', 'Think about that, and try again.'),
   say('检查一下，再答一次。', 'Check that, then have another go.'),
-  say('心里想好，再重新答一次。', 'Think it over, then give me your new answer.'),
-  say('想明白了，把答案改一改。', "When you've thought about that, change your answer."),
-  say('想一想，再告诉我新的答案。', 'Have a think, then answer again.'),
+  say('想好了，重新答。', 'Then give me your new answer.'),
+  say('想明白了，就改一改。', 'Then see if your answer changes.'),
+  say('再告诉我新的答案吧。', 'Have a think, then answer again.'),
 ];
 
 export const LOOK_TOGETHER: Bank = [
-  say('这道题不容易，我们一起来看。', "This is a tricky problem. Let's look at it together."),
-  say('没关系，这次我做给你看。', "Never mind. I'll show you this time."),
-  say('我们停一下，看看它是怎么做的。', "Let's pause and see how it's done."),
-  say('这里卡住了，我来讲一讲。', "We're stuck here, so let me talk it through."),
-  say('别着急，跟着我看一遍。', "There's no hurry. Follow it through with me."),
-  say('你试了好几次，现在看看我怎么想。', "You've had several tries, so now watch how I think about it."),
-  say('这道题我们一起把它看明白。', "Let's make sense of this together."),
-  say('换我来做，你来找找哪里不一样。', "I'll take a turn, and you look for where our ways differ."),
+  say('还不对，我们一起看。', "Not quite, so let's look together."),
+  say('没关系，我做给你看。', "Never mind, I'll show you."),
+  say('来看看它是怎么做的。', "Let's see how it's done."),
+  say('这里卡住了，我来讲。', "We're stuck, so let me show you."),
+  say('别着急，跟我看一遍。', 'Follow it through with me.'),
+  say('这次看看我怎么想。', 'Watch how I do it this time.'),
+  say('我们一起把它看明白。', "Let's make sense of it together."),
+  say('换我来做，你来看。', "I'll take a turn now."),
 ];
 export const SLOW_DOWN: Bank = [
-  say('我们慢一点，先想再答，不用抢时间。', "Let's slow down. There's time to think before you answer."),
-  say('慢慢来，想清楚比答得快更重要。', 'Slow down a little. Thinking matters more than speed.'),
-  say('不着急猜，我们放慢一点看。', "No need to guess. Let's slow down and look."),
-  say('放慢一点，给自己留点时间想。', 'Try slowing down, and give yourself time to think.'),
+  say('慢一点，先想再答。', "Let's slow down and think first."),
+  say('慢慢来，不用抢时间。', "Slow down, it isn't a race."),
+  say('不急着猜，放慢一点。', "No need to guess. Let's go slowly."),
+  say('慢一点，多想一会儿。', 'Slow down, and give yourself time.'),
 ];
-export const stepComesTo = (answer: string) =>
-  say(
-    `这一步的答案是${answer}。整道题这样想：`,
-    `The answer to this step is ${answer}. Here is the whole problem worked out.`,
-  );
+export const stepComesTo = (answer: string) => say(`这一步是${answer}。`, `This step is ${answer}.`);
 export const answerIs = (answer: string) => say(`答案是${answer}。`, `The answer is ${answer}.`);
+
+export const WORKING_IS_ON_BOARD: Bank = [
+  say('每一步都写在黑板上了。', 'Every step is on the board.'),
+  say('看黑板，找找哪里不一样。', 'Compare your way with the board.'),
+  say('整道题的做法在黑板上。', 'The whole working is on the board.'),
+];

@@ -3,17 +3,17 @@ import type { Bank } from './phrasing';
 
 export const INVITE_EXPLANATION: Bank = [
   say('现在你来当小老师。', 'Now you be the teacher.'),
-  say('会做了，还要会讲道理。', 'Now tell me in your own words.'),
+  say('会做了，还要会讲道理。', 'Your turn to explain.'),
 ];
-export const INVITE_REASON = say('我们来想想其中的道理。', "Let's think about why it works.");
+export const INVITE_REASON = say('再想想道理。', "Let's think back.");
 export const PICK_A_REASON: Bank = [
   say('选出更有道理的说法。', 'Pick the better reason.'),
-  say('你同意哪种说法，就选它。', 'Choose the reason you agree with.'),
-  say('比一比，选出说得通的。', 'Compare the reasons, and pick the one that makes sense.'),
+  say('选一个你同意的说法。', 'Choose the reason you agree with.'),
+  say('比一比，选出说得通的。', 'Pick the one that makes sense.'),
 ];
 export const OFFER_REASONS = say(
   '讲道理是不太容易，我们改成选一选。',
-  "Putting it into words isn't easy, so here are some reasons to choose from.",
+  "It's hard to put into words, so let's choose instead.",
 );
 export const TRY_EACH_REASON: Bank = [
   say('把每种说法放到黑板上的题里试一试。', 'Try each reason on the problem on the board.'),
@@ -25,8 +25,8 @@ export const quoted = ({ zh, en }: Bilingual) => say(`“${zh}”`, `“${en}”
 
 export const PICKED_WELL = say('对，这正是关键。', "Yes, that's the reason that matters.");
 export const PICKED_WEAK_REASON = say(
-  '不少同学也这样想，不过它还没说到道理。',
-  "Lots of children think that, but it doesn't tell us why.",
+  '不少同学也这样想，不过这个理由站不住。',
+  "Lots of children think that, but it isn't a good reason.",
 );
 export const BETTER_REASON = say('更好的理由是：', 'Here is the better reason:');
 export const LET_ME_TELL = say('没关系，这次我来说。', "That's okay, I'll say it this time.");

@@ -20,23 +20,23 @@ export const GLAD_TO_HELP: Bank = [
 
 export const NOT_TELLING: Bank = [
   say('答案先留给你来发现。', "I'll leave the answer for you to find."),
-  say('我说出来，你就没机会自己想啦。', "If I told you, you'd miss the chance to work it out."),
+  say('我说了，你就没机会想啦。', "If I told you, you'd miss the thinking."),
   say('我不说答案，但我会帮你。', "I won't give the answer, but I will help."),
   say('自己想出来的，记得最牢。', 'What you work out yourself sticks best.'),
-  say('我知道你很想知道，我们一起把它找出来。', "I know you want to know. Let's find it together."),
+  say('别急，我们一起把它找出来。', "Let's find it together instead."),
 ];
 
 export const TEST_YOUR_IDEA: Bank = [
-  say('有自己的想法很好，我们来验证一下。', "It's good to stand up for your idea. Let's test it."),
-  say('不用听我的，我们让题目来说话。', "Don't just take my word for it. Let's check."),
-  say('敢提出不同意见，很好。我们一起查一查。', "I'm glad you say so when you disagree. We'll check it together."),
-  say('那我们找找证据。', "Then let's look for proof."),
+  say('有自己的想法很好，我们来验证。', "It's good to speak up. Let's test it."),
+  say('不用听我的，我们查一查。', "Don't just trust me. Let's check."),
+  say('敢说不同意，很好。一起查查看。', "It's fine to disagree. We'll check together."),
+  say('那我们一起验证一下。', "Then let's check it together."),
 ];
 
 export const FIND_OUT_WHY: Bank = [
-  say('想知道错在哪儿，这很好。我们来找一找。', "It's good that you want to know what went wrong. Let's find it."),
-  say('问得好，原因你自己就能发现。', 'Good question, and you can spot the reason yourself.'),
-  say('我们一起看看问题出在哪一步。', "Let's see where it went astray."),
+  say('问得好，我们来找找错在哪儿。', "Good question. Let's find the slip."),
+  say('原因你自己就能发现。', 'You can spot the reason yourself.'),
+  say('我们看看问题出在哪儿。', "Let's see where it went wrong."),
 ];
 
 export const ONE_MORE_TRY: Bank = [
@@ -60,22 +60,19 @@ export const SMALLER_QUESTION: Bank = [
 ];
 
 export const PICK_A_VALUE: Bank = [
-  say('我给你几个答案，挑出最合适的。', "I've put up some answers. Pick the best fit."),
-  say('这次改成选一选。', 'This time you can choose from a few answers.'),
-  say('从下面几个里选，可以逐个试试。', 'Choose from the answers below. You can try each in turn.'),
+  say('我给你几个答案，挑一挑。', 'Here are some answers to pick from.'),
+  say('这次改成选一选。', 'This time you can choose.'),
+  say('从下面几个里选。', 'Choose from the answers below.'),
 ];
 
 export const ruleOut = (letter: string): Bank => [
-  say(`我帮你排除${letter}，再比比剩下的。`, `We can rule out option ${letter}. Compare the others.`),
+  say(`我帮你排除${letter}。`, `We can rule out option ${letter}.`),
   say(`不是${letter}，只看剩下的就好。`, `It isn't option ${letter}, so look only at the rest.`),
 ];
 
 export const HAVE_A_GO: Bank = [
-  say('大胆试一试，错了我们就一起改。', "Have a go. If it's wrong, we'll fix it together."),
-  say(
-    '线索都在这儿了，说出你觉得最有可能的答案就行。',
-    'You have all the clues now, so tell me what seems most likely.',
-  ),
+  say('大胆试，错了我们一起改。', 'Have a go. We can fix it together.'),
+  say('觉得哪个答案像，就试哪个。', 'Try the answer that seems most likely.'),
   say('不用很确定，先试试看。', "You don't have to be sure. Give it a try."),
 ];
 
@@ -83,4 +80,9 @@ export const SET_ASIDE: Bank = [
   say('这道题我们先放一放。', "Let's put this problem aside for now."),
   say('这道先不做了。', "We'll leave this problem for now."),
   say('这道题留到以后再想。', 'This problem can wait for another day.'),
+];
+
+export const CLUE_AGAIN: Bank = [
+  say('再听听这条线索：', "Here's the clue again."),
+  say('关键还是这一句：', 'This is the clue that matters.'),
 ];

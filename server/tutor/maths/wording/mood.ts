@@ -3,38 +3,39 @@ import { say } from '@/shared/language';
 import type { Habit } from '@/server/tutor/maths/rules/state';
 import type { Bank } from './phrasing';
 
+/** Each line must suit every cause of its mood: a miss, a silence or the child's own words. */
 export const STRIPS: Record<Exclude<MoodStrip['tone'], 'care'>, Bank> = {
   encourage: [
-    say('别着急，我们走小一点的步子。', "No rush. We'll take a smaller step."),
-    say('觉得难，说明你在学新东西。', "When it feels hard, you're learning something new."),
-    say('现在不会，只是还没学会。', 'Not being able to do it yet is how learning starts.'),
-    say('每试一次，就更近一点。', 'Every try brings you closer.'),
-    say('慢慢来，也能走得很远。', 'Slow and steady gets there too.'),
-    say('错误会告诉我们该看哪里。', 'Mistakes show us where to look.'),
-    say('深吸一口气，再来。', 'Take a deep breath, and go again.'),
+    say('别着急，慢慢来。', 'No rush. Take it slowly.'),
+    say('觉得难，说明你在学新东西。', "Hard means you're learning something new."),
+    say('现在不会，只是还没学会。', 'You can learn this.'),
+    say('每想一次，就更近一点。', 'Every bit of thinking brings you closer.'),
+    say('慢慢走，也能走得很远。', 'Slow and steady gets there too.'),
+    say('谁都有卡住的时候。', 'Everyone gets stuck sometimes.'),
+    say('深吸一口气，再来。', 'Take a deep breath.'),
     say('肯动脑筋，就有收获。', 'All this thinking counts.'),
     say('一次只想一小步。', 'One small step at a time.'),
     say('卡住的时候，脑子正在用功。', 'Being stuck means your brain is at work.'),
-    say('不用比快，想明白最重要。', "It isn't a race. Understanding is what counts."),
+    say('不用比快，想明白最重要。', "It isn't a race."),
     say('难题也是由小问题组成的。', 'Hard problems are made of small ones.'),
   ],
   challenge: [
-    say('加点难度！', 'Time for a challenge!'),
-    say('步子迈大一点！', 'Bigger steps now!'),
-    say('往上再走一级！', 'Up a level!'),
+    say('来点挑战！', 'Time for a challenge!'),
+    say('看你的了！', 'Over to you!'),
+    say('露一手吧！', 'Show what you can do!'),
   ],
   comeback: [
-    say('你挺过来了！', 'You came back from a hard spot!'),
+    say('你挺过来了！', 'You kept going!'),
     say('坚持有了结果！', 'Sticking with it worked!'),
     say('又找回节奏啦！', "You're back on track!"),
-    say('难关过去了！', 'Over the hump!'),
+    say('难关过去了！', 'You got through it!'),
   ],
 };
 
 export const IT_FEELS_HARD: Bank = [
   say('觉得难很正常，我们慢慢来。', "It's okay to find this hard. We'll go gently."),
   say('我听到了，卡住的感觉不好受。', "I hear you. Being stuck doesn't feel nice."),
-  say('学新东西，谁都会有这种时候。', 'Everyone feels like that sometimes when they learn something new.'),
+  say('学新东西，谁都会有这种时候。', 'Everyone feels like that sometimes.'),
   say('这里确实不容易。', "This really isn't easy."),
 ];
 
@@ -43,10 +44,7 @@ export const FEELINGS: { cue: RegExp; reply: Bank; needsRest?: boolean }[] = [
     cue: /笨|傻|蠢|没用|不行|stupid|dumb|idiot|useless|bad at|no good/i,
     reply: [
       say('不是你不行，是这一步迈得太大了。', "It isn't you. That step was just too big."),
-      say(
-        '一时不会不代表学不会，每个人都是这样学过来的。',
-        'Being stuck says nothing bad about you. Everyone learns this way.',
-      ),
+      say('你一点也不差，只是还没学会。', "There's nothing wrong with you. You're still learning."),
     ],
   },
   {
@@ -61,9 +59,9 @@ export const FEELINGS: { cue: RegExp; reply: Bank; needsRest?: boolean }[] = [
 
 export const QUIET_NUDGE: Bank = [
   say('这里是要多想一会儿。', 'This does take some thinking.'),
-  say('不着急，我来帮你起个头。', "There's no hurry. Let me help you get started."),
+  say('不着急。', "There's no hurry."),
   say('要是卡住了，也没关系。', "If you're stuck, that's all right."),
-  say('想不出来的时候，可以换个办法。', 'When nothing comes, it helps to try another way.'),
+  say('一时想不出来，很正常。', "It's fine if nothing comes yet."),
 ];
 
 export const TAKE_YOUR_TIME: Bank = [
@@ -74,16 +72,16 @@ export const TAKE_YOUR_TIME: Bank = [
 ];
 
 export const ENCOURAGEMENT: Bank = [
-  say('别灰心，弄懂错题就是进步。', "Don't lose heart. Understanding a mistake is progress."),
-  say('没关系，多练几次就熟了，加油。', "That's okay, it gets easier with practice. Keep going."),
-  say('很多同学都在这里卡过，你也能学会。', 'Lots of children get stuck here, and you can learn it too.'),
-  say('现在看过做法，下次就有办法了，加油。', "Now you've seen how, you'll have a way in next time. Keep going."),
-  say('你的努力没有白费，我们继续加油。', "Your effort wasn't wasted. You're getting there."),
-  say('学会一样东西本来就要时间，别着急。', "Learning takes time, so don't worry."),
-  say('错了不要紧，弄明白就好，加油。', 'Mistakes are fine, as long as we learn from them. Keep going.'),
-  say('这种题是要多见几次的，别灰心。', "This kind takes a few goes, so don't give up."),
-  say('一次弄懂一点点就很好，加油。', 'Understanding a little more each time is plenty. You can do this.'),
-  say('今天不会的，练着练着就会了。', "What's hard today gets easier with practice. Keep going."),
+  say('别灰心，弄懂就是进步。', "Don't worry, you're learning."),
+  say('多练几次就熟了，加油。', 'It gets easier. Keep going!'),
+  say('别灰心，你也能学会。', "Don't give up. You can learn this."),
+  say('下次就有办法了，加油。', 'Now you know a way. Keep going!'),
+  say('努力不会白费，加油。', 'Good effort. Keep going!'),
+  say('学会要花点时间，别灰心。', "Learning takes time, so don't worry."),
+  say('错了不要紧，加油。', 'Mistakes are okay. Keep going!'),
+  say('多见几次就会了，别灰心。', "It takes a few goes. Don't give up."),
+  say('一次懂一点就很好，加油。', 'Bit by bit, you can do this.'),
+  say('练着练着就会了，加油。', 'Practice will get you there. Keep going!'),
 ];
 
 export const youWorkedOut = (working: string) =>
@@ -91,41 +89,38 @@ export const youWorkedOut = (working: string) =>
 
 /** Said of a habit only once the record shows it, the most telling first. */
 export const HABIT_PRAISE: [Habit, Bank][] = [
-  ['solvedAlone', [say('前面有道题，你没用提示就做出来了。', 'You solved an earlier problem without a single hint.')]],
-  ['corrected', [say('刚才你答错后，自己改对了。', 'Earlier you missed, thought again and put it right.')]],
+  ['solvedAlone', [say('前面有道题，你没用提示就做出来了。', 'You solved an earlier problem with no hints.')]],
+  ['corrected', [say('刚才你答错后，自己改对了。', 'You fixed a mistake yourself earlier.')]],
   ['cameBack', [say('刚才那么难，你也坚持过来了。', 'It felt hard before too, and you came through.')]],
   ['explained', [say('刚才你还把道理讲给我听了。', 'You even told me why the method works.')]],
   ['pickedReason', [say('刚才你选对了道理。', 'You picked out the right reason earlier.')]],
   ['ownRoute', [say('你刚才自己找到了一条思路。', 'You found a way in by yourself earlier.')]],
-  ['toldMethod', [say('你愿意把想法说出来，这很有用。', 'You told me how you were thinking, and that really helps.')]],
-  ['askedQuestion', [say('你不懂就问，这是好习惯。', "You asked when you weren't sure, and that's a good habit.")]],
-  ['askedForHelp', [say('你卡住时知道求助，这很好。', 'You spoke up when you were stuck, and that was wise.')]],
+  ['toldMethod', [say('你愿意把想法说出来，这很有用。', 'You did well to tell me your thinking.')]],
+  ['askedQuestion', [say('你不懂就问，这是好习惯。', 'You did well to ask questions.')]],
+  ['askedForHelp', [say('你卡住时知道求助，这很好。', 'You did well to ask for help.')]],
   [
     'keptTrying',
     [
-      say('你敢动手试，这很了不起。', 'You had a go, and that takes courage.'),
+      say('你敢动手试，这很好。', 'You had a go, and that takes courage.'),
       say('你一直在试，没有放弃。', "You've kept trying, and you haven't given up."),
     ],
   ],
-  ['toldFeeling', [say('你能把感觉说出来，这很好。', 'You told me how you feel, and that was a good thing to do.')]],
-  ['tookTime', [say('你没有乱猜，这很好。', "You haven't rushed into a guess, and that's good.")]],
+  ['toldFeeling', [say('你能把感觉说出来，这很好。', "I'm glad you told me how you feel.")]],
+  ['tookTime', [say('你没有乱猜，这很好。', "I like that you didn't just guess.")]],
 ];
 
 export const COMEBACK: Bank = [
-  say('刚才还觉得难，你坚持下来就做对了。', 'That felt hard a moment ago, and you kept going and got it.'),
-  say('你看，卡住以后你又走出来了。', 'See? You were stuck, and you found your way out.'),
-  say('你没放弃，这一步就拿下了。', "You didn't give up, and now you've done it."),
-  say('从不会到会，靠的是你的坚持。', 'From stuck to solved, because you stayed with it.'),
-  say('静下心来想，你就做到了。', 'You steadied yourself and came back.'),
+  say('刚才不容易，你坚持下来了。', 'That was hard, and you kept going.'),
+  say('你看，卡住了也能想出来。', 'See? You were stuck, and you found a way.'),
+  say('你没放弃，就做到了。', "You didn't give up, and you did it."),
+  say('从不会到会，靠的是坚持。', 'You stayed with it, and it worked.'),
+  say('刚才还卡着，现在想通了。', 'You were stuck before, and now you have it.'),
 ];
 
 export const OFFER_BREAK: Bank = [
-  say(
-    '累了可以先休息一下，做几次深呼吸；也可以下次再学，进度会保存。',
-    'You can take a short breathing break, or stop for now. Your place is saved.',
-  ),
-  say('想休息一下或者先停下都可以，进度不会丢。', "It's fine to have a break or to stop here. Your place is saved."),
-  say('需要的话就休息一会儿，回来还从这里开始。', "Have a break if you need it. We'll pick up from right here."),
+  say('累了可以休息一下，进度会保存。', 'You can take a break. Your place is saved.'),
+  say('想休息或者先停下，都可以。', "It's fine to have a break, or to stop here."),
+  say('休息一会儿再学也行。', 'Have a break if you need one.'),
 ];
 export const WELCOME_BACK: Bank = [
   say('休息好啦。', 'Welcome back.'),
@@ -133,8 +128,8 @@ export const WELCOME_BACK: Bank = [
 ];
 
 export const READY_FOR_MORE: Bank = [
-  say('那我们加点难度。', "Then let's make it more of a challenge."),
-  say('看来可以走快一点。', 'It sounds like we can go faster.'),
+  say('那我们加点难度。', "Then let's make it harder."),
+  say('好，给你来点难的。', "All right, let's step it up."),
 ];
 export const SHOW_ME: Bank = [
   say('那就露一手，把这道题拿下。', 'Then show me: crack this problem.'),
@@ -148,4 +143,13 @@ export const SKIP_SMALL_STEPS: Bank = [
 export const HARDER_NEXT: Bank = [
   say('你做得很顺，后面的题我加点难度。', "You're moving well, so I'll make the next problem harder."),
   say('下一道给你来点挑战。', 'The next problem will be more of a challenge.'),
+];
+
+export const MOVE_ALONG: Bank = [
+  say('好，那我们不多停了。', "All right, we won't stay on this."),
+  say('那我们走快一点。', "Then let's move along."),
+];
+
+export const HARDER_AFTER_EXPLAINING: Bank = [
+  say('做得真顺，讲完道理就做挑战题。', 'A harder problem is coming, after we talk about this one.'),
 ];

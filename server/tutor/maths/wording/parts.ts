@@ -18,16 +18,16 @@ export const PRACTICE_GREETING: Bank = [
 export const INTRODUCTIONS: Record<Purpose, (point: Bilingual) => Bank> = {
   opener: () => [say('先来热热身。', "Let's warm up first."), say('先做个小热身。', 'First, a little warm-up.')],
   prerequisite: () => [
-    say('先用学过的知识热热身，待会儿用得上。', "Let's warm up with something you've met before. We'll need it today."),
-    say('先复习一道学过的题。', 'First, a warm-up on something you have already learnt.'),
+    say('先用学过的题热热身。', "Let's warm up first."),
+    say('先复习一道学过的题。', 'First, a quick warm-up.'),
   ],
   lastMistake: ({ zh, en }) => [
     say(`上次“${zh}”有道题绊了你一下，先用它热热身。`, `“${en}” tripped you up last time, so let's warm up with that.`),
   ],
   weakPoint: ({ zh, en }) => [say(`先热热身，把“${zh}”练得更稳些。`, `Let's warm up by getting steadier at “${en}”.`)],
   story: () => [
-    say('来看黑板上的新问题，我们一起研究。', "There's a new problem on the board. Let's work it out together."),
-    say('现在看黑板，这道题我们一起想。', "Now look at the board. We'll think this through together."),
+    say('来看新问题，我们一起想。', "Here's a new problem for us both."),
+    say('看黑板，这道题我们一起做。', "Let's do this problem together."),
   ],
   practice: () => [
     say('这道题交给你。', 'This problem is all yours.'),
@@ -44,11 +44,11 @@ export const INTRODUCTIONS: Record<Purpose, (point: Bilingual) => Bank> = {
     say('换个问法，看看今天学的怎么用。', "Let's use today's idea in a new way."),
   ],
   twin: () => [
-    say('换一道差不多的，我们慢慢来。', "Here's a similar problem, and we'll take it slowly."),
-    say('再来一道和它很像的，这次我陪你分步做。', "Let's try another like it, in small steps this time."),
-    say('这道题和刚才的很像，我们从头想。', "This is a lot like the last problem. We'll start from the beginning."),
-    say('我们重新开始，把步子放小些。', 'A fresh start, with smaller steps.'),
-    say('同样的办法，换道题再试试。', "Same idea, new problem. Let's try it together."),
+    say('换一道差不多的，慢慢来。', "Here's a similar problem. We'll go slowly."),
+    say('再来一道，我陪你分步做。', "Let's try another, in small steps."),
+    say('这道和刚才的很像。', 'This is a lot like the last problem.'),
+    say('重新开始，把步子放小些。', 'A fresh start, with smaller steps.'),
+    say('同样的办法，换道题试试。', 'Same idea, new problem.'),
   ],
   detour: ({ zh, en }) => [
     say(`我们先回头看看“${zh}”，它能帮上忙。`, `Let's step back to “${en}” for a moment. It will help.`),
@@ -67,32 +67,23 @@ export const INTRODUCTIONS: Record<Purpose, (point: Bilingual) => Bank> = {
 };
 
 export const ASK_WHOLE: Bank = [
-  say('读读黑板上的题，你的答案是什么？', "Read the problem on the board. What's your answer?"),
-  say('看看黑板，想好了就告诉我。', "Look at the board, and tell me when you've worked it out."),
-  say('黑板上这道题，你觉得答案是什么？', 'What do you think the answer to the problem on the board is?'),
-  say('先把题目看清楚，再告诉我答案。', 'Read the question carefully, then tell me your answer.'),
-  say('题目在黑板上，想一想再回答。', 'The question is on the board. Have a think, then answer.'),
-];
-
-export const BACK_TO_QUESTION: Bank = [
-  say('回到这一步：', 'Back to our step.'),
-  say('我们接着想：', "Let's keep thinking."),
-  say('现在要想的是：', "Here's what we need."),
-  say('再看这个问题：', "Here's the question again."),
-  say('你来试试：', 'Have a go.'),
-  say('想想看：', 'Think about this.'),
+  say('黑板上这道题，答案是什么？', "What's your answer to the problem on the board?"),
+  say('看看黑板，想好了告诉我。', 'Look at the board, and tell me your answer.'),
+  say('这道题，你觉得答案是什么？', 'What do you think the answer is?'),
+  say('再看看题，告诉我答案。', 'Look at the problem again, then answer.'),
+  say('题目在黑板上，想好再答。', 'The question is on the board. Have a go.'),
 ];
 
 export const LOOK_THEN_GO_ON: Bank = [
-  say('看一眼黑板上的过程，好了就继续。', "Look over the board, and go on when you're ready."),
-  say('过程写在黑板上了，看完我们继续。', "We'll go on when you've read the working on the board."),
+  say('看一眼黑板，再继续。', 'Look over the board, then go on.'),
+  say('过程写在黑板上了。', 'The working is on the board.'),
   say('准备好了就继续。', "Go on when you're ready."),
-  say('对照黑板回想一下，再往下走。', 'Compare your way with the board, then carry on.'),
+  say('对照黑板想一想，再往下走。', 'Check the board, then carry on.'),
   say('我们接着往下学吧。', 'Shall we carry on?'),
   say('好了就点“继续”。', 'Tap Continue when you like.'),
-  say('回头看看黑板，然后我们接着来。', "Take a last look at the board, and then we'll move on."),
+  say('我们接着来。', "Let's keep going."),
   say('喘口气，再继续。', 'Take a breath, then on we go.'),
-  say('有不明白的可以问我，没有就继续。', 'Ask me if anything is unclear, or go on.'),
+  say('有问题就问，没有就继续。', 'Ask me anything about it, or go on.'),
   say('可以往下走了。', 'Ready to go on?'),
 ];
 
@@ -100,7 +91,7 @@ export const OUT_OF_TURNS = say(
   '今天想了很久，我们先到这里。',
   "You've been thinking for a long time, so we'll stop here.",
 );
-export const REMEMBER = say('记住：', 'Here is the idea to keep.');
+export const REMEMBER = say('记住：', 'Remember:');
 export const ON_TO_QUIZ: Bank = [
   say('准备好了就去做小测验吧。', "When you're ready, try the quiz."),
   say('这节课上完啦，接下来是小测验。', 'That was the whole lesson. The quiz comes next.'),

@@ -17,6 +17,8 @@ interface Speaker {
 /** A Chinese lead-in that ends with a colon counts as a sentence, as its English twin does. */
 export const sentencesOf = (text: string) => text.split(/(?<=[。！？：])|(?<=[.!?:])\s+/).filter((part) => part.trim());
 
+export const isQuestion = (text: string) => /[?？]$/.test(text);
+
 export const joined = (language: Language, parts: (string | undefined)[]) =>
   parts.filter(Boolean).join(language === 'zh' ? '' : ' ');
 

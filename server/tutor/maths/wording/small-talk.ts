@@ -59,6 +59,17 @@ export const SMALL_TALK: SmallTalk[] = [
     leavesInPeace: true,
   },
   {
+    cue: /学.{0,3}(有(什么|啥)用|干[嘛吗什])|为什么要学|\bwhy (do|should) (i|we) (even )?(have to |need to )?(learn|know)\b|\bwhen will (i|we) (ever )?(use|need)/i,
+    reply: [
+      say('买东西、看时间、分东西，都要用数学。', 'We use maths to shop, tell the time and share things fairly.'),
+      say('今天学会了，以后的题就好懂了。', 'What you learn today makes later maths easier.'),
+    ],
+  },
+  {
+    cue: only(/[哈嘿嘻呵]{2,}|(ha|he){2,}|lol/),
+    reply: [say('笑一笑，接着想。', "Glad you're smiling."), say('心情不错嘛。', 'You sound cheerful.')],
+  },
+  {
     cue: /[能以].*用计算[器机]|\b(use|get|need) (a|my|the) calculator/i,
     reply: [
       say(

@@ -5,14 +5,14 @@ export const GOOD_QUESTION: Bank = [
   say('问得好。', 'Good question.'),
   say('这个问题值得想。', "That's worth asking."),
   say('你在想道理，很好。', "I'm glad you asked."),
-  say('我们来想想这个问题。', "Let's think about that."),
+  say('爱提问是好习惯。', "It's good to ask."),
 ];
 
 export const OFF_TOPIC: Bank = [
-  say('这个留到课后和家人聊吧。', "That's something to chat about with your family after the lesson."),
-  say('这个和题目没关系，我们先放一边。', "That isn't part of our maths, so let's leave it for now."),
-  say('现在是数学时间，把心思收回来吧。', "It's maths time now, so let's bring our minds back."),
-  say('别的事课后再说，我们先想数学。', 'That can wait until after our maths.'),
+  say('这个留到课后和家人聊吧。', 'Tell your family about that after the lesson.'),
+  say('这个先放一边，我们做数学。', "Let's leave that for now."),
+  say('现在是数学时间哦。', "It's maths time now."),
+  say('别的事课后再说吧。', 'That can wait until after our maths.'),
 ];
 
 export const DID_NOT_CATCH: Bank = [
@@ -22,24 +22,15 @@ export const DID_NOT_CATCH: Bank = [
 ];
 
 export const HOW_DOES_IT_FIT: Bank = [
-  say('我没看出这和题目的关系，我们先看黑板。', "I can't see how that fits our problem, so let's look at the board."),
-  say(
-    '这好像不是在说这道题。要是哪里不明白，可以问我。',
-    "That doesn't seem to be about this problem. If something is unclear, ask me.",
-  ),
-  say('我不太确定你的意思，我们先回到题目上。', "I'm not sure what you mean by that, so let's go back to the maths."),
+  say('咦，我没听懂，先看题吧。', "Hmm, you've lost me. Back to our problem."),
+  say('这好像不是在说这道题哦。', "That doesn't sound like our problem."),
+  say('我没太明白，我们先回到题上。', "I'm not sure what you mean, so back to the maths."),
 ];
 
 export const LOOK_FOR_IT: Bank = [
-  say(
-    '带着它看黑板上的题，一步一步做下来就清楚了。',
-    'Keep it in mind as you go through the problem on the board, and it should get clearer.',
-  ),
-  say('说说是哪个词、哪一步不明白，我再讲给你听。', "Tell me which word or step is puzzling you, and I'll go over it."),
-  say(
-    '我们拿黑板上的题试一试，看能不能自己找到原因。',
-    "Let's test it on the problem on the board, and see what we find.",
-  ),
+  say('做完这道题，你就更清楚了。', 'This problem will help you see why.'),
+  say('告诉我是哪个词、哪一步不明白。', 'Tell me which word or step is puzzling you.'),
+  say('我们从黑板上的题里找原因。', "Let's look for the reason on the board."),
 ];
 
 export const USEFUL_IDEA: Bank = [
@@ -47,26 +38,16 @@ export const USEFUL_IDEA: Bank = [
   say('你想到了今天要用的办法，做做看。', "You're thinking about today's method, so try it out."),
 ];
 
-export const IT_COMES_DOWN_TO: Bank = [
-  say('关键的道理是：', 'It comes down to this.'),
-  say('可以这样想：', 'Think of it this way.'),
-];
-
+/** The idea may be a wrong one, so it is not endorsed. */
 export const TRY_YOUR_IDEA: Bank = [
-  say('我在听，照你的想法试试看。', "I'm listening. Try your idea and see where it leads."),
-  say('有想法就好，顺着它做下去。', "It's good to have a plan. Follow it through."),
-  say('你在想办法了，接着做。', "You're working on it, so keep going."),
+  say('先看看，这个办法合不合题意。', 'First check that your way fits the question.'),
+  say('想一想，这样做求出的是什么。', 'Think about what that would tell you.'),
+  say('你在想办法了，再对照问题看看。', 'You have an idea, so check it against the question.'),
 ];
 
 export const NEXT_WILL_HELP: Bank = [
-  say(
-    '还没想通也没关系。对着黑板再看一遍，后面我们还会练。',
-    "It's okay if it hasn't clicked yet. Read the board once more, and we'll practise it again.",
-  ),
-  say(
-    '有疑问很正常。把黑板上的每一步都查一查。',
-    "It's fine to have doubts. Check each line on the board for yourself.",
-  ),
+  say('还没想通也没关系，再看一遍黑板。', "It's okay if it hasn't clicked yet. Read the board once more."),
+  say('有疑问很正常，把每一步都查一查。', "It's fine to have doubts. Check each line on the board."),
 ];
 
 export const OVER_TO_YOU: Bank = [
@@ -102,21 +83,15 @@ export const THANKS_FOR_METHOD: Bank = [
 export const METHODS: { cue: RegExp; reply: Bilingual }[] = [
   {
     cue: /猜|蒙|随便|乱[写选填]|guess|random/i,
-    reply: say(
-      '你老实说是猜的，这很好。我们来找个有把握的办法。',
-      "Thanks for being honest that it was a guess. Let's find a way to be sure.",
-    ),
+    reply: say('谢谢你告诉我是猜的。', 'Thanks for telling me it was a guess.'),
   },
   {
     cue: /忘|漏|看错|写错|按错|forg[eo]t|missed|misread|mistake|oops/i,
-    reply: say('你自己在找原因，这就是检查。', "You're looking for the slip yourself, and that's what checking is."),
+    reply: say('你自己在找原因，这就是检查。', "Good, you're looking for the slip yourself."),
   },
   {
     cue: /数的|数了|数出|手指|count|finger/i,
-    reply: say(
-      '你是数出来的。数的时候容易多数或漏数，要按顺序来。',
-      "So you counted. It's easy to skip or double up, so go in order.",
-    ),
+    reply: say('你是数出来的，小心别数漏。', "So you counted. It's easy to lose your place."),
   },
   {
     cue: /口算|心算|脑子|in my head|mental/i,
@@ -145,4 +120,25 @@ export const METHODS: { cue: RegExp; reply: Bilingual }[] = [
     cue: /看|图|画|look|picture|drew|\bsaw\b/i,
     reply: say('你是看出来的。那我们再看仔细些。', "So you went by how it looks. Let's look more closely."),
   },
+];
+
+export const GO_OVER_IT: Bank = [
+  say('我来讲一讲。', 'Let me talk it through.'),
+  say('我们再理一遍。', "Let's go over it."),
+];
+
+/** For a reply to a hint's own question, which code cannot mark. */
+export const USE_THAT_THOUGHT: Bank = [
+  say('对照题目验证一下，再来答：', 'Check that against the problem, then try this.'),
+  say('看看题目是不是这样，再想：', 'See if the problem agrees, then try this.'),
+];
+
+export const TELL_ME_FIRST: Bank = [
+  say('把答案告诉我，我来看看。', "Tell me your answer, and I'll check it."),
+  say('我还没看到你的答案呢。', "I haven't seen your answer yet."),
+];
+
+export const PICK_FIRST: Bank = [
+  say('这个数先记着，这一步要选一选。', 'Keep that number for now. This step needs a choice.'),
+  say('先不急着算，从下面选一个。', 'No number is needed yet. Pick from the choices below.'),
 ];
