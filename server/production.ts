@@ -17,7 +17,7 @@ export async function productionParts(settings: Settings): Promise<BackendParts>
   const obtainFiles = () => (files = files?.catch(() => makersFiles(settings)) ?? makersFiles(settings));
   // Lessons need not wait for a download, or stop for a failed one: each paper asks again.
   if (settings.PAPER_WORKERS > 0)
-    obtainFiles().catch((err: unknown) => log.error({ err }, 'The files of OCR_MODEL cannot be had'));
+    obtainFiles().catch((err: unknown) => log.error({ err }, 'Papers cannot be checked without the OCR model'));
 
   return {
     settings,

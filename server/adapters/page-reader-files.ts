@@ -5,6 +5,7 @@ import path from 'node:path';
 import { downloadFile } from '@huggingface/hub';
 import { parse } from 'yaml';
 import { z } from 'zod';
+import { failureMessage } from '@/server/process';
 
 export const PageReaderSettings = z.object({
   /** One of the makers' models, without its "_det_onnx" or "_rec_onnx" ending: "PP-OCRv6_small". */
@@ -27,18 +28,27 @@ const MAKERS_ACCOUNT = 'PaddlePaddle';
 
 const RecogniserConfig = z.object({ PostProcess: z.object({ character_dict: z.array(z.string()) }) });
 
+async function download(repo: string, fileName: string, hubUrl?: string): Promise<Uint8Array> {
+  const content = await downloadFile({ repo, path: fileName, hubUrl, xet: false });
+  if (!content) throw new Error(`${repo} has no such file`);
+  return new Uint8Array(await content.arrayBuffer());
+}
+
 async function obtain(settings: PageReaderSettings, part: 'det' | 'rec', fileName: string): Promise<string> {
   const folder = `${settings.OCR_MODEL}_${part}_onnx`;
   const file = path.resolve(settings.OCR_MODEL_DIR, folder, fileName);
   if (existsSync(file)) return file;
 
-  const repo = `${MAKERS_ACCOUNT}/${folder}`;
-  const content = await downloadFile({ repo, path: fileName, hubUrl: settings.OCR_HUB_URL, xet: false });
-  if (!content) throw new Error(`${repo} has no ${fileName}`);
+  const content = await download(`${MAKERS_ACCOUNT}/${folder}`, fileName, settings.OCR_HUB_URL).catch(
+    (error: unknown) => {
+      const advice = 'Check OCR_MODEL, set OCR_HUB_URL to a mirror, or put the file there.';
+      throw new Error(`${file} is missing, and its download failed (${failureMessage(error)}). ${advice}`);
+    },
+  );
   // Renaming is atomic, so a crash or a second worker never sees half a file.
   const unfinished = `${file}.${randomUUID()}`;
   await mkdir(path.dirname(file), { recursive: true });
-  await writeFile(unfinished, new Uint8Array(await content.arrayBuffer()));
+  await writeFile(unfinished, content);
   await rename(unfinished, file);
   return file;
 }

@@ -4,17 +4,20 @@ import { DatabaseError, Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '@/server/settings';
 import { SECOND } from '@/server/time';
+import { onceEach } from './once-each';
 
 /** The pool, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
-const queriesOn = (client: Pool | PoolClient): Database => drizzle({ client, casing: 'snake_case' });
+export const CONNECTING_TIME = 10 * SECOND;
+
+const queriesOn = onceEach((client: Pool | PoolClient): Database => drizzle({ client, casing: 'snake_case' }));
 
 export function connectDatabase(settings: Settings, log: Logger): { db: Database; pool: Pool } {
   const pool = new Pool({
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,
-    connectionTimeoutMillis: 10 * SECOND,
+    connectionTimeoutMillis: CONNECTING_TIME,
     keepAlive: true,
   });
   // A dropped connection is an "error" event, which ends the process unless both the client and the pool listen.

@@ -1,0 +1,9 @@
+/** Building a query costs Drizzle more than running it costs PostgreSQL, so the busiest are built once for each pool. */
+export function onceEach<Source extends object, Made>(make: (source: Source) => Made) {
+  const known = new WeakMap<Source, Made>();
+  return (source: Source): Made => {
+    const made = known.get(source) ?? make(source);
+    known.set(source, made);
+    return made;
+  };
+}
