@@ -9,6 +9,9 @@ export interface UploadedPhoto {
   turn?: PageTurn;
 }
 
+// No photo is worked on twice, so a cache would only hold memory.
+sharp.cache(false);
+
 const PHOTO_TYPES: unknown[] = ['jpg', 'png', 'apng'];
 /** Fine enough that a second compression costs the reader no faint pencil or thin red pen. */
 const STORED_JPEG = { quality: 95, chromaSubsampling: '4:4:4' };

@@ -14,10 +14,9 @@ import {
 import { TutorSession } from '@/shared/contracts/tutor';
 import { LIMITS } from '@/shared/limits';
 import { applyCorrection, leaveOutQuestion } from './corrections';
-import { photoToShow } from './photos';
 import { practisePaper, teachQuestion, worksheetItems } from './practice';
 import { listPapers, ownedPaper } from './queries';
-import { deletePaper, fromFileStore, retryPaper, storePaper } from './store';
+import { deletePaper, readPhoto, retryPaper, storePaper } from './store';
 import { toPaper } from './views';
 
 const QuestionParams = IdParams.extend({ questionId: z.string().max(16) });
@@ -80,11 +79,8 @@ export const paperRoutes = [
     query: PhotoQuery,
     async handler({ caller, params, query }, services) {
       const { upload } = await ownedPaper(services, caller, params.id);
-      const stored = await fromFileStore(
-        services,
-        services.files.getBytes(found(upload.imagePaths[params.page - 1], 'page')),
-      );
-      return { bytes: await photoToShow(stored, query.turn ?? 0), contentType: 'image/jpeg' };
+      const path = found(upload.imagePaths[params.page - 1], 'page');
+      return { bytes: await readPhoto(services, path, query.turn), contentType: 'image/jpeg' };
     },
   }),
   route({

@@ -8,7 +8,8 @@ import { enqueue, PAPER_QUEUE } from '@/server/jobs';
 import { withdrawMistakes } from '@/server/mistakes/withdraw';
 import type { Services } from '@/server/services';
 import { DAY } from '@/server/time';
-import { cleanPhoto, type UploadedPhoto } from './photos';
+import type { PageTurn } from '@/shared/paper';
+import { cleanPhoto, photoToShow, type UploadedPhoto } from './photos';
 import { deleteUpload, insertUpload, requeue, type OwnedPaper } from './queries';
 import { sittingOf } from './save-report';
 
@@ -19,6 +20,9 @@ export interface PaperJob {
 }
 
 const folderOf = ({ id, childId }: Pick<PaperUpload, 'id' | 'childId'>) => `${childFolder(childId)}/papers/${id}`;
+
+/** Beside each photo lies a lighter copy for the report, which would take too long to make each time it is shown. */
+const lightCopyOf = (path: string) => path.replace(/\.jpg$/, '.light.jpg');
 
 const dailyPapers = ({ settings }: Services, { account }: Learner) => ({
   name: 'papers',
@@ -47,7 +51,10 @@ export async function storePaper(services: Services, child: Learner, uploaded: U
 
   await rateLimits.spend(dailyPapers(services, child));
   try {
-    for (const [path, bytes] of photos) await fromFileStore(services, files.put(path, bytes));
+    for (const [path, bytes] of photos) {
+      await fromFileStore(services, files.put(path, bytes));
+      await fromFileStore(services, files.put(lightCopyOf(path), await photoToShow(bytes, 0)));
+    }
     return await db.transaction(async (transaction) => {
       const upload = await insertUpload({ db: transaction, clock }, { ...paper, imagePaths: [...photos.keys()] });
       await queueJob({ jobs, db: transaction }, upload);
@@ -57,6 +64,11 @@ export async function storePaper(services: Services, child: Learner, uploaded: U
     await Promise.allSettled([files.deleteAll(folderOf(paper)), rateLimits.refund(dailyPapers(services, child))]);
     throw error;
   }
+}
+
+export async function readPhoto(services: Services, path: string, turn: PageTurn = 0): Promise<Uint8Array> {
+  const photo = await fromFileStore(services, services.files.getBytes(lightCopyOf(path)));
+  return turn === 0 ? photo : photoToShow(photo, turn);
 }
 
 /** A paper that has not failed is left as it is, so a second tap does no harm. */

@@ -19,6 +19,8 @@ const storedFilesOf = ({ id }) =>
     (file) => file.includes(id) && file.endsWith('.jpg'),
   );
 
+const storedPhotosOf = (child) => storedFilesOf(child).filter((file) => !file.includes('light'));
+
 afterEach(() => vi.restoreAllMocks());
 
 test('a sideways photo is read and shown upright, even if the reading process is killed on the way', async () => {
@@ -73,7 +75,7 @@ test('a photo is stored upright and without its location, and a transparent one 
   await paperOnce(parent, body.id);
 
   const [upright, turned, white] = await Promise.all(
-    storedFilesOf(child)
+    storedPhotosOf(child)
       .sort()
       .map(async (file) => sharp(await server.services.files.getBytes(file))),
   );
@@ -109,7 +111,7 @@ test('with the file store down, an upload leaves nothing behind and a deletion t
   expect(outcome(await parent.delete(`/papers/${id}`))).toBe('503 unavailable');
 
   expect((await parent.get(`/children/${child.id}/papers`)).body).toMatchObject([{ id, result: { right: 1 } }]);
-  expect(storedFilesOf(child)).toHaveLength(1);
+  expect(storedPhotosOf(child)).toHaveLength(1);
 });
 
 test('a file store that fails the worker is our fault, never an unreadable photo', async () => {
@@ -125,7 +127,7 @@ test('no paper is stored without its job, and none past the day’s limit', asyn
   for (let count = 0; count < 4; count++) await checkedPaper(parent, child.id, [PAGE]);
   expect(outcome(await sendPaper(parent, child.id, [small]))).toBe('429 tooManyRequests');
   expect((await parent.get(`/children/${child.id}/papers`)).body).toHaveLength(4);
-  expect(storedFilesOf(child)).toHaveLength(4);
+  expect(storedPhotosOf(child)).toHaveLength(4);
 });
 
 // Last, since it leaves the one worker stuck.

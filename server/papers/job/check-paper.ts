@@ -18,7 +18,7 @@ export async function checkPaper(
   reader: PaperReader,
   upload: PaperUpload,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<PaperUpload | undefined> {
   const { grade, imagePaths } = upload;
   const read: ReadPage[] = [];
   for (const path of imagePaths) {
@@ -28,7 +28,7 @@ export async function checkPaper(
   }
 
   const { pages, questions: marked, failure } = collate(read);
-  if (failure) return void (await advance(db, upload, 'failed', failure));
+  if (failure) return advance(db, upload, 'failed', failure);
 
   const ownItems = recogniseItems(marked, await printedItems(db, upload.childId));
   const diagnosed = [];
@@ -39,7 +39,9 @@ export async function checkPaper(
     await setImmediate();
   }
   const questions = await withPickedPoints(model, diagnosed, grade, AbortSignal.timeout(PICKING_TIME));
-  await db.transaction(async (transaction) => {
-    if (await advance(transaction, upload, 'done')) await saveReport(transaction, upload, { pages, questions });
+  return db.transaction(async (transaction) => {
+    const done = await advance(transaction, upload, 'done');
+    if (done) await saveReport(transaction, upload, { pages, questions });
+    return done;
   });
 }

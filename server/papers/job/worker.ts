@@ -23,14 +23,19 @@ async function runJob(
   const { db, clock, log } = services;
   const upload = await advance(db, { id: job.data.paperId, queuedAt: new Date(job.data.queuedAt) }, 'analysing');
   if (!upload) return;
-  const timeLeft = upload.queuedAt.getTime() + LIMITS.paperSeconds * SECOND - clock.now().getTime();
-  const deadline = AbortSignal.timeout(Math.max(0, timeLeft));
-  await checkPaper(services, reader, upload, AbortSignal.any([stopping, deadline])).catch(async (err: unknown) => {
-    if (deadline.aborted || isTimeout(err)) return advance(db, upload, 'failed', 'timeout');
-    if (job.retryCount < job.retryLimit) throw err;
-    log.error({ err }, 'A paper could not be checked');
-    return advance(db, upload, 'failed', 'unavailable');
-  });
+  const waitedMs = clock.now().getTime() - upload.queuedAt.getTime();
+  const deadline = AbortSignal.timeout(Math.max(0, LIMITS.paperSeconds * SECOND - waitedMs));
+  const start = performance.now();
+  const ended = await checkPaper(services, reader, upload, AbortSignal.any([stopping, deadline])).catch(
+    async (err: unknown) => {
+      if (deadline.aborted || isTimeout(err)) return advance(db, upload, 'failed', 'timeout');
+      if (job.retryCount < job.retryLimit) throw err;
+      log.error({ err }, 'A paper could not be checked');
+      return advance(db, upload, 'failed', 'unavailable');
+    },
+  );
+  const times = { waitedMs, ms: Math.round(performance.now() - start) };
+  log.info({ ...times, pages: upload.imagePaths.length, outcome: ended?.errorCode ?? ended?.status }, 'Paper checked');
 }
 
 async function takeJob(services: Services, reader: PaperReader, stopping: AbortSignal): Promise<boolean> {
