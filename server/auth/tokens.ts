@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { and, eq, gt, lte, ne } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import { accounts, authTokens, type AccountRow } from '@/drizzle/schema/accounts';
 import type { Database } from '@/server/database/connection';
+import { onceEach } from '@/server/database/once-each';
 import { plainHash } from '@/server/hashing';
 import { ApiError } from '@/server/http/api-error';
 import type { Services } from '@/server/services';
@@ -34,22 +35,29 @@ export async function issueToken(
   return { token, accountId };
 }
 
+const callerByToken = onceEach((db: Database) =>
+  db
+    .select({ account: accounts, token: authTokens })
+    .from(authTokens)
+    .innerJoin(accounts, eq(accounts.id, authTokens.accountId))
+    .where(
+      and(eq(authTokens.tokenHash, sql.placeholder('tokenHash')), gt(authTokens.expiresAt, sql.placeholder('now'))),
+    )
+    .prepare('caller_by_token'),
+);
+
 export async function authenticate({ db, clock }: Services, authorization = ''): Promise<Caller> {
   const bearer = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
   if (!bearer) throw new ApiError('signedOut', 'Sign in first.');
   const now = clock.now();
-  const isThisToken = eq(authTokens.tokenHash, plainHash(bearer));
-  const [caller] = await db
-    .select({ account: accounts, token: authTokens })
-    .from(authTokens)
-    .innerJoin(accounts, eq(accounts.id, authTokens.accountId))
-    .where(and(isThisToken, gt(authTokens.expiresAt, now)));
+  const tokenHash = plainHash(bearer);
+  const [caller] = await callerByToken(db).execute({ tokenHash, now });
   if (!caller) throw new ApiError('signedOut', 'Sign in again.');
   if (caller.token.expiresAt < shifted(now, TOKEN_LIFE - DAY)) {
     await db
       .update(authTokens)
       .set({ expiresAt: shifted(now, TOKEN_LIFE) })
-      .where(isThisToken);
+      .where(eq(authTokens.tokenHash, tokenHash));
   }
   return caller;
 }

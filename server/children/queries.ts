@@ -1,11 +1,22 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { childProfiles, type ChildRow } from '@/drizzle/schema/children';
 import type { Caller } from '@/server/auth/tokens';
 import type { Database } from '@/server/database/connection';
+import { onceEach } from '@/server/database/once-each';
 import { found } from '@/server/http/api-error';
 
 /** A child with the account that holds their subscription, limits and time zone. */
 export type Learner = ChildRow & Pick<Caller, 'account'>;
+
+const childOfAccount = onceEach((db: Database) =>
+  db
+    .select()
+    .from(childProfiles)
+    .where(
+      and(eq(childProfiles.id, sql.placeholder('childId')), eq(childProfiles.accountId, sql.placeholder('accountId'))),
+    )
+    .prepare('child_of_account'),
+);
 
 /** The ownership check: another family's child answers 404, like one who does not exist. */
 export async function ownedChild(
@@ -13,10 +24,7 @@ export async function ownedChild(
   { account }: Pick<Caller, 'account'>,
   childId: string,
 ): Promise<Learner> {
-  const [child] = await db
-    .select()
-    .from(childProfiles)
-    .where(and(eq(childProfiles.id, childId), eq(childProfiles.accountId, account.id)));
+  const [child] = await childOfAccount(db).execute({ childId, accountId: account.id });
   return { ...found(child, 'record'), account };
 }
 

@@ -3,18 +3,24 @@ import { childProfiles } from '@/drizzle/schema/children';
 import { careFlags, tutorMessages, tutorSessions, type MessageRow, type SessionRow } from '@/drizzle/schema/tutor';
 import type { Caller } from '@/server/auth/tokens';
 import type { Database } from '@/server/database/connection';
+import { onceEach } from '@/server/database/once-each';
 import { found } from '@/server/http/api-error';
 
 export type OwnedSession = Awaited<ReturnType<typeof ownedSession>>;
 
-/** Another family's session answers 404, like one that does not exist. */
-export async function ownedSession(db: Database, { account }: Pick<Caller, 'account'>, sessionId: string) {
+const sessionOfAccount = onceEach((db: Database) => {
   const { language, nickname, accountId } = childProfiles;
-  const [owned] = await db
+  return db
     .select({ session: tutorSessions, child: { language, nickname, accountId } })
     .from(tutorSessions)
     .innerJoin(childProfiles, eq(childProfiles.id, tutorSessions.childId))
-    .where(and(eq(tutorSessions.id, sessionId), eq(accountId, account.id)));
+    .where(and(eq(tutorSessions.id, sql.placeholder('sessionId')), eq(accountId, sql.placeholder('accountId'))))
+    .prepare('session_of_account');
+});
+
+/** Another family's session answers 404, like one that does not exist. */
+export async function ownedSession(db: Database, { account }: Pick<Caller, 'account'>, sessionId: string) {
+  const [owned] = await sessionOfAccount(db).execute({ sessionId, accountId: account.id });
   return found(owned, 'session');
 }
 
