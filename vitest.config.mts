@@ -20,7 +20,13 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'full', include: ['test/full/**/*.test.ts'], testTimeout: 900_000, hookTimeout: 120_000 },
+        test: {
+          name: 'full',
+          include: ['test/full/**/*.test.ts'],
+          globalSetup: 'test/full/setup.ts',
+          testTimeout: 900_000,
+          hookTimeout: 120_000,
+        },
       },
     ],
   },

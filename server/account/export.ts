@@ -23,7 +23,8 @@ async function ownershipLinks(db: Database): Promise<Link[]> {
 }
 
 /** For each table, the condition that picks the family's rows, by its shortest chain of links to the account. */
-function familyConditions(links: Link[], accountId: string): Map<string, SQL> {
+export async function familyConditions(db: Database, accountId: string): Promise<Map<string, SQL>> {
+  const links = await ownershipLinks(db);
   const conditions = new Map([['accounts', sql`id = ${accountId}`]]);
   // A Map's iterator also visits what is added on the way, which makes this a breadth-first walk.
   for (const [name, isOwned] of conditions) {
@@ -43,7 +44,7 @@ const withoutHashes = (row: object) =>
 
 async function familyTables(db: Database, accountId: string): Promise<FamilyExport['tables']> {
   const tables: FamilyExport['tables'] = {};
-  for (const [table, isOwned] of familyConditions(await ownershipLinks(db), accountId)) {
+  for (const [table, isOwned] of await familyConditions(db, accountId)) {
     const { rows } = await db.execute<{ record: object }>(
       sql`select to_json(stored) as record from ${sql.identifier(table)} stored where ${isOwned}`,
     );

@@ -1,35 +1,21 @@
-import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { readFile } from 'node:fs/promises';
+import express from 'express';
 import sharp from 'sharp';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { stringify } from 'yaml';
-import { packagedReaderFiles } from '@/dev/page-reader';
+import { expect, onTestFinished, test } from 'vitest';
 import { samplePhoto } from '@/dev/papers/samples';
+import { serveLocally } from '@/dev/stand-ins/stand-in';
 import { SECOND } from '@/server/time';
 import { startBuiltServer } from '@/test/support/built-server';
 import { newFamily } from '@/test/support/families';
 import { serverForTests } from '@/test/support/harness';
 import { paperOnce, sendPaper } from '@/test/support/papers';
+import { sendTurn } from '@/test/support/tutor/client';
+import { openCrayons } from '@/test/support/tutor/sessions';
 
 const server = serverForTests({ PAPER_WORKERS: '0' });
-let folder;
-
-// Laid out as the makers' files are, so that nothing is downloaded.
-beforeAll(async () => {
-  const { detectorPath, recogniserPath, dictionary } = packagedReaderFiles();
-  folder = await mkdtemp(path.join(tmpdir(), 'thinkling-ocr-'));
-  await cp(detectorPath, `${folder}/packaged_det_onnx/inference.onnx`);
-  await cp(recogniserPath, `${folder}/packaged_rec_onnx/inference.onnx`);
-  await writeFile(
-    `${folder}/packaged_rec_onnx/inference.yml`,
-    stringify({ PostProcess: { character_dict: dictionary } }),
-  );
-});
-afterAll(() => rm(folder, { recursive: true }));
 
 async function startWorker() {
-  const worker = await startBuiltServer(server, { OCR_MODEL: 'packaged', OCR_MODEL_DIR: folder }, 'worker');
+  const worker = await startBuiltServer(server, {}, 'worker');
   onTestFinished(() => worker.kill());
   return worker;
 }
@@ -60,4 +46,17 @@ test('a paper whose worker is killed times out, and another worker checks it on 
   await parent.post(`/papers/${id}/retry`).expect(200);
   const { report } = await paperOnce(parent, id);
   expect(report.questions).toContainEqual(expect.objectContaining({ text: '36+27=', mark: 'wrong' }));
+});
+
+test('a server that cannot fetch its OCR model says what to do, and still serves lessons', async () => {
+  const hub = await serveLocally(express());
+  onTestFinished(hub.close);
+  const api = await startBuiltServer(server, { PAPER_WORKERS: '1', OCR_MODEL: 'absent', OCR_HUB_URL: hub.url });
+  onTestFinished(() => api.kill());
+  const { parent, child, session } = await openCrayons(server);
+
+  const { id } = (await sendPaper(parent, child.id, [await readFile(samplePhoto('carries'))])).body;
+  expect(await paperOnce(parent, id)).toMatchObject({ status: 'failed', errorCode: 'unavailable' });
+  expect(api.logs.join()).toMatch(/absent_\w+\/inference.\w+ is missing.*OCR_HUB_URL/);
+  expect((await sendTurn(api.url, parent.token, session.id, '12')).types).toEqual(['verdict', 'reply']);
 });

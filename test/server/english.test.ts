@@ -7,10 +7,9 @@ import { showAnswer } from '@/shared/marking';
 import { outcome } from '@/test/support/client';
 import { newFamily } from '@/test/support/families';
 import { serverForTests } from '@/test/support/harness';
+import { readAloud } from '@/test/support/speech';
 
 const server = serverForTests();
-
-const RECORDING = Buffer.concat([Buffer.from('RIFF\0\0\0\0WAVEfmt '), Buffer.alloc(200, 7)]);
 
 async function firstUnit() {
   const { parent, child } = await newFamily(server);
@@ -33,11 +32,7 @@ async function firstUnit() {
     scores: () => server.services.db.select().from(speakingScores).where(eq(speakingScores.childId, child.id)),
     say(itemId, text) {
       server.clock.advance(5000);
-      server.standIns.transcriber.hearNext({ text });
-      return parent
-        .post('/speech/transcribe')
-        .field({ childId: child.id, itemId })
-        .attach('audio', RECORDING, 'speech.wav');
+      return readAloud(server, { parent, child }, itemId, text);
     },
   };
 }

@@ -1,5 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { createDevServer } from '@/dev/create-dev-server';
+import { startMailServer } from '@/dev/stand-ins/mail';
 import { sendCode } from '@/server/auth/codes';
 import { apiClient, atOnce, outcome } from '@/test/support/client';
 import { newParent } from '@/test/support/families';
@@ -65,4 +66,12 @@ test('a server with no SMS gateway offers e-mail only', async () => {
 test('a code is never sent unencrypted unless the operator allows it', async () => {
   const guest = await secondProcess({ ...server.standIns.mail.settings, SMTP_REQUIRE_TLS: '', LOG_LEVEL: 'silent' });
   expect(outcome(await askForCode('zhao@example.com', guest))).toBe('503 deliveryFailed');
+});
+
+test('a mail server that is down costs no allowance', async () => {
+  const mail = await startMailServer(() => {});
+  await mail.close();
+  const guest = await secondProcess({ ...mail.settings, LOG_LEVEL: 'silent' });
+  expect(outcome(await askForCode('sun@example.com', guest))).toBe('503 deliveryFailed');
+  expect(outcome(await askForCode('sun@example.com'))).toBe('204');
 });

@@ -15,11 +15,16 @@ export function sendPaper(api: Client, childId: string, photos: Buffer[]) {
   return request;
 }
 
-export async function paperOnce(api: Client, id: string, statuses: PaperStatus[] = ['done', 'failed']): Promise<Paper> {
+export async function paperOnce(
+  api: Client,
+  id: string,
+  statuses: PaperStatus[] = ['done', 'failed'],
+  pauseMs = 50,
+): Promise<Paper> {
   for (;;) {
     const { body } = await api.get(`/papers/${id}`).expect(200);
     if (statuses.includes(body.status)) return body;
-    await sleep(50);
+    await sleep(pauseMs);
   }
 }
 
