@@ -43,7 +43,7 @@ export function MissionCard({ scene, isTyping }: { scene: DialogueScene; isTypin
   const { mission, picture, goals, turns } = scene;
   if ((isShort || isTyping) && turns > 0) {
     return (
-      <HeroCard subject="english" className="mx-4 flex-row items-center gap-1 !py-2.5">
+      <HeroCard subject="english" className="mx-4 mb-1 flex-row items-center gap-1 !py-2.5">
         <Text variant="tag" color="onFill" className="flex-1">
           {goals.find(({ isReached }) => !isReached)?.text ?? t('dialogue.allReached')}
         </Text>
@@ -54,7 +54,7 @@ export function MissionCard({ scene, isTyping }: { scene: DialogueScene; isTypin
     );
   }
   return (
-    <HeroCard subject="english" className="mx-4 flex-row items-center gap-2 !py-3">
+    <HeroCard subject="english" className="mx-4 mb-1 flex-row items-center gap-2 !py-3">
       <View className="flex-1 gap-1">
         <Text variant="label" color="onFill">
           {mission}

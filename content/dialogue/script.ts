@@ -8,7 +8,7 @@ export interface Beat {
   line: Bilingual;
   answer: Bilingual;
   starter: string;
-  expects: 'thing' | 'yesOrNo' | 'question' | 'courtesy' | 'phrase';
+  expects: 'thing' | 'yesOrNo' | 'question' | 'courtesy' | 'name' | 'phrase';
   /** The place in the answer where any thing of the same kind may stand. */
   slot?: Mention & { before: string; written: string; after: string };
   cues: RegExp[];
@@ -35,6 +35,7 @@ const COURTESIES: Record<string, string> = {
 
 const STOCK_ANSWERS: Record<string, string> = {
   ...COURTESIES,
+  name: 'My name is Lily. | 我叫莉莉。',
   do: 'Yes, I do. | 是的。',
   can: 'Yes, I can. | 是的，我可以。',
   am: 'Yes, I am. | 是的。',
@@ -60,12 +61,14 @@ function slotIn(answer: string): Beat['slot'] {
 }
 
 function firstHalf(sentence: string): string {
+  if (/^(?:Yes|No),/.test(sentence)) return 'Yes, … / No, …';
   const words = sentence.split(' ');
   return `${words.slice(0, Math.ceil(words.length / 2)).join(' ')} …`;
 }
 
 function expectation(source: string, answer: string): Beat['expects'] {
   if (Object.keys(COURTESIES).some((name) => source.includes(`@${name}`))) return 'courtesy';
+  if (source.includes('@name')) return 'name';
   if (SLOT.test(answer)) return 'thing';
   if (!answer.includes('{')) return 'yesOrNo';
   return answer.endsWith('?') ? 'question' : 'phrase';

@@ -14,10 +14,10 @@ export const THING_TABLES = {
   food: `rice 米饭; noodles 面条 面; egg/s 鸡蛋; chicken 鸡肉; fish 鱼; vegetable/s 蔬菜; bread 面包; meat 肉; beef 牛肉; soup 汤;
     cake 蛋糕; ice cream 冰激凌 冰淇淋; dumpling/s 饺子; jiaozi 饺子; sandwich/es 三明治; hamburger/s 汉堡; salad 沙拉;
     pizza 比萨 披萨; tomato/es 西红柿; potato/es 土豆; carrot/s 胡萝卜; sweets 糖果; chocolate 巧克力; chips 薯条; tofu 豆腐;
-    hot dog/s 热狗; seafood 海鲜`,
+    hot dog/s 热狗; seafood 海鲜; hotpot 火锅; hot pot 火锅; porridge 粥; baozi 包子; cookie/s 饼干`,
   drink: 'milk 牛奶; juice 果汁; water 水; tea 茶; cola 可乐; orange juice 橙汁; apple juice 苹果汁; milk tea 奶茶',
   toy: `ball/s 球; doll/s 娃娃; kite/s 风筝; car/s 小汽车 车; plane/s 飞机; train/s 火车; robot/s 机器人; bear/s 玩具熊 熊;
-    boat/s 小船 船; balloon/s 气球; puzzle/s 拼图`,
+    boat/s 小船 船; balloon/s 气球; puzzle/s 拼图; blocks 积木; Lego 乐高`,
   stationery: `pencil/s 铅笔; pen/s 钢笔; ruler/s 尺子; book/s 书; eraser/s 橡皮; rubber/s 橡皮; crayon/s 蜡笔; bag/s 包;
     schoolbag/s 书包; pencil case/s 铅笔盒 文具盒`,
   clothes: `T-shirt/s T恤; shirt/s 衬衫; dress/es 连衣裙; skirt/s 裙子; coat/s 外套; jacket/s 夹克; sweater/s 毛衣; hat/s 帽子;
@@ -37,7 +37,7 @@ export const THING_TABLES = {
     play football/playing football 踢足球 踢球; play basketball/playing basketball 打篮球; ride a bike/riding a bike 骑车;
     listen to music/listening to music 听音乐; play the piano/playing the piano 弹钢琴; take photos/taking photos 拍照;
     make a snowman/making a snowman 堆雪人; do my homework/doing my homework 做作业 写作业; go shopping/shopping 购物;
-    climb/climbing 爬山; play chess/playing chess 下棋`,
+    do homework/doing homework 做作业; climb/climbing 爬山; play chess/playing chess 下棋`,
   chore: `cook/cooking 做饭; tidy/tidying 整理 收拾; clean/cleaning 打扫; sweep/sweeping 扫地; wash/washing 洗;
     make the bed/making the bed 铺床; water the flowers/watering the flowers 浇花; wash the dishes/washing the dishes 洗碗`,
   subject: 'Chinese 语文; English 英语; maths 数学; math 数学; music 音乐; science 科学; art 美术; PE 体育',

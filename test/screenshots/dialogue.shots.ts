@@ -1,4 +1,4 @@
-import { button, holdMicrophone, shown } from '@/test/browser/support/actions';
+import { button, holdMicrophone, passParentGate, shown } from '@/test/browser/support/actions';
 import { typeTurns } from '@/test/browser/support/dialogue';
 import { modelAnswers } from '@/test/support/tutor/dialogue';
 import { expect, test } from './fixtures';
@@ -9,6 +9,7 @@ test('A spoken dialogue', async ({ page, context, t, shot, shotsOfWaiting, signI
   await shotsOfWaiting('dialogue-list', '/app/dialogues', '**/children/*/scenarios');
   await page.goto('/app/dialogues');
   await expect(button(page, t('dialogue.start'))).toBeVisible();
+  await page.waitForLoadState('networkidle');
   await shot('dialogue-list');
 
   await page.goto('/app/dialogues/at-the-shop');
@@ -28,6 +29,12 @@ test('A spoken dialogue', async ({ page, context, t, shot, shotsOfWaiting, signI
 
 test('A typed dialogue that rests and is finished early', async ({ page, t, shot, signIn }) => {
   const { api } = await signIn();
+  const [{ id: childId }] = (await api.get('/children')).body;
+  const { body: session } = await api.post('/tutor/sessions', {
+    childId,
+    mode: 'englishDialogue',
+    scenario: 'at-the-zoo',
+  });
   await page.context().grantPermissions([]);
   await page.goto('/app/dialogues/at-the-zoo');
   await expect(shown(page, t('answer.problems.denied'))).toBeVisible();
@@ -42,4 +49,9 @@ test('A typed dialogue that rests and is finished early', async ({ page, t, shot
   await button(page, t('dialogue.finishNow')).click();
   await expect(shown(page, t('dialogue.summary.begun'))).toBeVisible();
   await shot('dialogue-finished-early');
+
+  await page.goto(`/app/parent/conversations/${session.id}`);
+  await passParentGate(page, t);
+  await expect(shown(page, '我喜欢长颈鹿')).toBeVisible();
+  await shot('dialogue-transcript');
 });

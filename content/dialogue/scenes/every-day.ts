@@ -1,7 +1,7 @@
 /** Everyday life, in the words of grade 2. */
 export const EVERY_DAY = {
   'my-best-friend': `
-Lucy | classmate | 同学 | Tell Lucy about a friend | 向露西介绍好朋友 | people-hugging
+Lucy | classmate | 同学 | Tell Lucy about a friend | 向露西介绍好朋友 | handshake
 Hi! I'm Lucy. Let's talk about friends. | 嗨！我是露西。我们聊聊朋友吧。 | @hello
 Is your best friend a boy or a girl? | 你最好的朋友是男孩还是女孩？ | My friend is a {girl/boy}. | 我的朋友是女孩。
 Is your friend tall or short? | 你的朋友个子高还是矮？ | My friend is [tall]. | 我的朋友很高。 # Say how your friend looks | 说说朋友的样子

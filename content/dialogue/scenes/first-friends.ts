@@ -1,9 +1,9 @@
 /** At school and at home, in the words of grade 1. */
 export const FIRST_FRIENDS = {
   'new-friend': `
-Amy | new classmate | 新同学 | Make a new friend | 交一个新朋友 | waving-hand
+Amy | new classmate | 新同学 | Get to know Amy | 和新同学埃米交朋友 | waving-hand
 Hello! I'm Amy. I'm new here. | 你好！我是埃米，我是新来的。 | @hello # Say hello | 打个招呼
-You can be Ben or Lily. What's your name? | 你可以扮演本或莉莉。你叫什么名字？ | My {name/I'm/I am/Ben/Lily} is Lily. | 我叫莉莉。 | What a nice name! | 真好听的名字！ # Say a name | 介绍自己
+You can be Ben or Lily. What's your name? | 你可以扮演本或莉莉。你叫什么名字？ | @name | What a nice name! | 真好听的名字！ # Say a name | 介绍自己
 How are you? | 你好吗？ | @fine
 How old are you? | 你几岁了？ | I'm [seven]. | 我七岁。
 How old am I? Ask me! | 我几岁呢？问问我吧！ | {How old} are you? | 你几岁了？ | I'm eight. | 我八岁。 # Ask Amy's age | 问问埃米几岁

@@ -94,7 +94,7 @@ export function advance(state: DialogueState, heard: Heard, reaction?: Bilingual
   const line: Line = {
     text: wording(state, next, heard, reaction),
     heard: isInEnglish(heard) ? heard.said : undefined,
-    wasAnswer: heard.kind === 'answer',
+    isPrivate: currentBeat(state).expects === 'name',
     praise: praiseFor(state, heard, newGoal),
     advice: heard.advice ?? (heard.kind === 'chinese' ? englishFor(state, heard.said) : undefined),
   };

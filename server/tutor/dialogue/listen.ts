@@ -2,10 +2,11 @@ import { wordsAbove } from '@/content/dialogue/levels';
 import type { Beat } from '@/content/dialogue/script';
 import { thingIn } from '@/content/dialogue/things';
 import { wordsIn } from '@/content/english/markup';
+import { NAMES } from '@/content/english/names';
 import { isUnsafe } from '@/server/guard';
 import { GRADES } from '@/shared/enums';
 import { readMood } from '@/shared/mood';
-import { plainText } from '@/shared/plain-text';
+import { anyPhrase, pattern, plainText } from '@/shared/plain-text';
 import { fixOf } from './slips';
 import { beatsOf, currentBeat, type Advice, type DialogueState, type TurnKind } from './state';
 
@@ -17,9 +18,11 @@ export interface Heard {
   advice?: Advice;
 }
 
+const TOP_GRADE = Math.max(...GRADES);
+const NAMING = pattern('i')`\b(?:my name(?: is|'s) \S|call me \S)|(?:^|'m |am )${anyPhrase(NAMES)}\b`;
 const NEGATIVE = /\b(?:no|nope|not|never)\b|n't\b/i;
 const POSITIVE =
-  /\b(?:yes|yeah|yep|ok|okay|sure|of course|please|good idea|a little|sometimes)\b|^(?:I (?:do|can|am|did)|it is)\W*$/i;
+  /\b(?:yes|yeah|yep|ok|okay|sure|of course|good idea|a little|sometimes)\b|^(?:I (?:do|can|am|did)|it is|please)\W*$/i;
 const FRIENDLY_NO = /\bno problem\b|\bwhy not\b/gi;
 const LOST =
   /^(?:sorry\W+)?(?:(?:I )?(?:don't|do not|not|no) (?:know|understand)|(?:I have )?no idea|idk|pardon|what|help(?: me)?)\W*$|不知道|不懂|不会说|怎么说|什么意思/i;
@@ -45,6 +48,11 @@ function repeatsQuestion({ line }: Beat, text: string): boolean {
   return !isQuestion(text) && wordsIn(text.toLowerCase()).includes(lastWord);
 }
 
+function givesName(text: string): boolean {
+  const [, introduced] = /\bI(?:'m| am) (\w+)/i.exec(text) ?? /^([A-Z][a-z]+)(?: [A-Z][a-z]+)?\W*$/.exec(text) ?? [];
+  return NAMING.test(text) || wordsAbove(TOP_GRADE, introduced ?? '').length > 0;
+}
+
 function answers(beat: Beat, text: string): boolean {
   switch (beat.expects) {
     case 'thing':
@@ -53,6 +61,8 @@ function answers(beat: Beat, text: string): boolean {
       );
     case 'yesOrNo':
       return saysNo(text) || POSITIVE.test(text.replace(FRIENDLY_NO, 'yes')) || repeatsQuestion(beat, text);
+    case 'name':
+      return givesName(text);
     case 'question':
       return isQuestion(text) && beat.cues.slice(0, wordsIn(text).length > 3 ? undefined : 1).every(hasCue(text));
     default:
@@ -73,7 +83,7 @@ function answersUnasked(state: DialogueState, beat: Beat, place: number, text: s
 
 function isEnglish(text: string): boolean {
   const words = wordsIn(text).filter(({ length }) => length > 1);
-  const unknown = wordsAbove(Math.max(...GRADES), words.join(' '));
+  const unknown = wordsAbove(TOP_GRADE, words.join(' '));
   return thingIn(text) !== undefined || (words.length > 0 && unknown.length * 2 <= words.length);
 }
 

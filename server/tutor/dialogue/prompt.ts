@@ -54,7 +54,10 @@ export function promptFor(state: DialogueState, heard: Heard, nickname: string):
     recent: state.lines
       .slice(-RECENT_LINES)
       .flatMap((line) =>
-        [line.heard ? `child: ${withoutIdentity(line.heard, nickname)}` : [], `you: ${line.text.en}`].flat(),
+        [
+          line.heard && !line.isPrivate ? `child: ${withoutIdentity(line.heard, nickname)}` : [],
+          `you: ${line.text.en}`,
+        ].flat(),
       ),
     child: withoutIdentity(heard.said, nickname),
     draft: react(state, heard),

@@ -79,6 +79,7 @@ function reactionToAside(state: DialogueState, text: string): Bilingual {
   if (/^(?:can|may) I\b/i.test(text)) return say('当然！', 'Sure!');
   if (isQuestion(text)) return say('抱歉，我不知道。', "Sorry, I don't know.");
   if (saysNo(text)) return currentBeat(state).reactionToNo ?? OH_OK;
+  if (/^(?:ok|okay|yes)\W*$/i.test(text)) return say('好的。', 'OK.');
   if (/\bthank/i.test(text)) return WELCOME;
   if (/^(?:hello|hi)\b/i.test(text)) return say('你好！', 'Hello!');
   return echoing(say('~？知道啦。', '~? I see.'), text);

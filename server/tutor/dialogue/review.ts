@@ -5,8 +5,8 @@ import { unfitReason } from '@/server/guard';
 import { say } from '@/shared/language';
 import type { Heard } from './listen';
 import type { ModelReply } from './prompt';
-import { beatsOf, goalsOf, scenarioOf, type Advice, type DialogueState } from './state';
-import { answerNaming, IN_ENGLISH } from './translate';
+import { goalsOf, scenarioOf, type Advice, type DialogueState } from './state';
+import { IN_ENGLISH, isKnownRight } from './translate';
 
 const LONGEST_LINE = 120;
 const SHORTEST_SENTENCE = 3;
@@ -27,17 +27,9 @@ function isGrammarChange(said: string, better: string): boolean {
   return changed.every((word) => GRAMMAR_WORD.test(word)) || isFormOf(one, other) || isFormOf(other, one);
 }
 
-function isKnownRight(state: DialogueState, said: string): boolean {
-  const bare = (text = '') =>
-    lowerWords(text)
-      .filter((word) => word !== 'please')
-      .join(' ');
-  const right = beatsOf(state).flatMap((beat) => [beat.answer.en, answerNaming(beat, said)]);
-  return wordsIn(said).length < SHORTEST_SENTENCE || right.map(bare).includes(bare(said));
-}
-
 function checkedFix(state: DialogueState, { said }: Heard, { fix }: ModelReply): Advice | undefined {
-  if (!fix || !said.includes(fix.quote) || isKnownRight(state, said)) return undefined;
+  if (!fix || !said.includes(fix.quote) || wordsIn(said).length < SHORTEST_SENTENCE || isKnownRight(state, said))
+    return undefined;
   const sentence = said.replace(fix.quote, () => fix.better);
   return isGrammarChange(said, sentence) && !unfitReason(sentence, 'en')
     ? { tip: TRY_THIS, said, sentence }

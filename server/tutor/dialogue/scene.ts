@@ -2,6 +2,7 @@ import { wordsIn } from '@/content/english/markup';
 import type { DialogueScene, DialogueSummary, LineNotes, Suggestion } from '@/shared/contracts/dialogue';
 import { say, type Language } from '@/shared/language';
 import { currentBeat, goalsOf, scenarioOf, type Advice, type DialogueState, type Line } from './state';
+import { isKnownRight } from './translate';
 
 const MOST_BEST_LINES = 3;
 const MOST_TO_PRACTISE = 4;
@@ -31,7 +32,7 @@ function verdictOn(state: DialogueState, inEnglish: number) {
     return say('下次点“帮帮我”，跟着说一句英语试试。', 'Next time, tap Help and try one line in English.');
   const times = inEnglish === 1 ? 'once' : `${inEnglish} times`;
   return say(
-    `你用英语和${partner}说了${inEnglish}次话，${missed ? `下次试试：${missed.zh}。` : '三个目标全部完成。'}`,
+    `你用英语和${partner}聊了${inEnglish}句。${missed ? `下次试试：${missed.zh}。` : '三个目标全部完成。'}`,
     `You spoke to ${partner} in English ${times}${missed ? `. Next time: ${missed.en}.` : ' and reached every goal.'}`,
   );
 }
@@ -39,7 +40,8 @@ function verdictOn(state: DialogueState, inEnglish: number) {
 export function summarise(state: DialogueState, language: Language): DialogueSummary {
   const { lines, turns } = state;
   const spoken = lines.flatMap(({ heard }) => heard ?? []);
-  const unmended = lines.flatMap(({ heard, wasAnswer, advice }) => (heard && wasAnswer && !advice ? heard : []));
+  // A line without a fix may still hold a slip that no rule knows.
+  const faultless = spoken.filter((said) => isKnownRight(state, said));
   const forMissedGoals = goalsOf(state).flatMap(({ beat, text, isReached }) =>
     isReached ? [] : { tip: text, said: null, sentence: beat.answer.en },
   );
@@ -49,7 +51,7 @@ export function summarise(state: DialogueState, language: Language): DialogueSum
     turns,
     wordCount: new Set(wordsIn(spoken.join(' ').toLowerCase())).size,
     goals: goalList(state, language),
-    bestLines: [...new Set(unmended)].sort((a, b) => wordsIn(b).length - wordsIn(a).length).slice(0, MOST_BEST_LINES),
+    bestLines: [...new Set(faultless)].sort((a, b) => wordsIn(b).length - wordsIn(a).length).slice(0, MOST_BEST_LINES),
     toPractise: advice
       .filter(({ sentence }, index) => index === advice.findIndex((first) => first.sentence === sentence))
       .slice(0, MOST_TO_PRACTISE)

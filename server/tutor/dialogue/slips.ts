@@ -116,6 +116,16 @@ const SLIPS: Slip[] = [
     mend: (noun) => (/^[a-z]/.test(noun) ? plural(noun) : noun),
     tip: say('喜欢一类东西，要用复数。', 'When you like them all, use the plural.'),
   },
+  {
+    shape: shape`(?<=${START}I )have(?= ${MANY} years old${END})`,
+    mend: () => 'am',
+    tip: say('说年龄用 am，不用 have。', 'Tell your age with am.'),
+  },
+  {
+    shape: shape`(?<=\b(?:go|going|went) to )(?:zoo|supermarket|library|museum|bookshop)(?=${END})`,
+    mend: (place) => `the ${place}`,
+    tip: say('这个地点前面要加 the。', 'This place needs the.'),
+  },
 ];
 
 /** The sentence with its first slip mended, or undefined when no rule is sure of one. */

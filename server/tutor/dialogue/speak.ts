@@ -6,7 +6,7 @@ import type { Heard } from './listen';
 import { INSTRUCTIONS, ModelReply, promptFor } from './prompt';
 import { joined, react } from './react';
 import { faultIn, withModelsHearing } from './review';
-import type { DialogueState } from './state';
+import { currentBeat, type DialogueState } from './state';
 
 interface Spoken {
   next: DialogueState;
@@ -28,7 +28,8 @@ export async function speak(
   nickname: string,
   ask: AskModel,
 ): Promise<Spoken | null> {
-  if (!isInEnglish(heard) && heard.kind !== 'chinese') return { next: advance(state, heard) };
+  const isForModel = (isInEnglish(heard) || heard.kind === 'chinese') && currentBeat(state).expects !== 'name';
+  if (!isForModel) return { next: advance(state, heard) };
   const result = await ask({ ...REQUEST, input: promptFor(state, heard, nickname) });
   if (result.kind === 'down') return null;
   if (result.kind === 'unasked') return { next: advance(state, heard) };

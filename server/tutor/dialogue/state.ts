@@ -15,9 +15,10 @@ export interface Advice {
 /** One of the partner's messages, with what was made of the child's turn before it. */
 export interface Line {
   text: Bilingual;
-  /** The child's words, when they were English and fit to show the model again. */
+  /** The child's words, when they were English. */
   heard?: string;
-  wasAnswer?: boolean;
+  /** The words answered a question about the child's name, so the model never sees them. */
+  isPrivate?: boolean;
   praise?: Bilingual;
   advice?: Advice;
 }

@@ -1,5 +1,6 @@
 import type { Beat } from '@/content/dialogue/script';
 import { thingInChinese, withArticle, type Thing } from '@/content/dialogue/things';
+import { wordsIn } from '@/content/english/markup';
 import { say } from '@/shared/language';
 import { beatsOf, currentBeat, type Advice, type DialogueState } from './state';
 
@@ -42,11 +43,19 @@ function formFor({ thing: model, form, written }: NonNullable<Beat['slot']>, thi
 }
 
 /** The beat's answer, about the thing that the child named in either language. */
-export function answerNaming({ slot }: Beat, said: string): string | undefined {
+function answerNaming({ slot }: Beat, said: string): string | undefined {
   const thing = slot && thingInChinese(said, slot.thing.kind);
   if (!thing) return undefined;
   const takesCount = !/(?:some|my|the) $/i.test(slot.before);
   return `${slot.before}${formFor(slot, thing, takesCount ? said : '')}${slot.after}`;
+}
+
+/** Whether the words are one of the script's answers, about whatever thing. */
+export function isKnownRight(state: DialogueState, said: string): boolean {
+  const bare = (text = '') => wordsIn(text.toLowerCase().replace(/\bplease\b/g, '')).join(' ');
+  return beatsOf(state).some((beat) =>
+    [beat.answer.en, answerNaming(beat, said)].some((right) => right && bare(right) === bare(said)),
+  );
 }
 
 function asAnswer(beat: Beat, said: string): string | undefined {

@@ -17,7 +17,9 @@ describe.each(scenarios)('$id', ({ id, title, grades, picture, beats }) => {
 
   test('a pupil who says the model answers reaches three goals in 12 turns, and is never corrected', () => {
     const { state, text } = played(id, ...modelAnswers(id));
-    expect(state.lines.slice(1).filter((line) => !line.wasAnswer || line.advice || /~/.test(line.text.en))).toEqual([]);
+    expect(state.lines.slice(1).filter((line) => line.advice || /~/.test(line.text.en))).toEqual([]);
+    const kinds = beats.map((_, turn) => played(id, ...modelAnswers(id).slice(0, turn + 1)).state.lastKind);
+    expect(kinds).toEqual(Array(12).fill('answer'));
     expect([state.turns, state.ahead.length, state.reached.length, text.en]).toEqual([12, 0, 3, closing]);
   });
 

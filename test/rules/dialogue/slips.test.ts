@@ -24,6 +24,8 @@ test.each([
   ['Yesterday I go to the park.', 'Yesterday I went to the park.', 'went'],
   ['I go to Beijing last year.', 'I went to Beijing last year.', 'went'],
   ['I want to be doctor.', 'I want to be a doctor.', 'a'],
+  ['I have nine years old.', 'I am nine years old.', 'am'],
+  ['I want to go to zoo.', 'I want to go to the zoo.', 'the'],
   ['I like panda.', 'I like pandas.', 'pandas'],
   ['He have two dog.', 'He have two dogs.', 'dogs'],
 ])('%s gets one fix', (said, mended, underlined) => {

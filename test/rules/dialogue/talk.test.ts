@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { listen } from '@/server/tutor/dialogue/listen';
+import { summarise } from '@/server/tutor/dialogue/scene';
 import { speak } from '@/server/tutor/dialogue/speak';
 import { currentBeat } from '@/server/tutor/dialogue/state';
 import { played } from '@/test/support/tutor/dialogue';
@@ -37,6 +38,16 @@ test('a goal needs its own words', () => {
   for (const words of ["I don't want apples", 'I want a tiger', '我想要苹果', 'Do you like apples?']) {
     expect(inShop(words).state.reached).toEqual([0]);
   }
+});
+
+test('a name counts however it is given, and a feeling is not a name', () => {
+  const reached = (words: string) => played('new-friend', 'Hi', words).state.reached.length;
+  expect(['Mia', "i'm xiaoming", 'ben', 'My name is 朵朵', "I'm good", 'Yes'].map(reached)).toEqual([2, 2, 2, 2, 1, 1]);
+});
+
+test('the best lines hold no slip, even one that no rule knows', () => {
+  const { state } = inShop('I want pears.', 'Yes, me want try it one');
+  expect(summarise(state, 'en').bestLines).toEqual(['I want pears.']);
 });
 
 test('a first silence costs no turn, and a second does', () => {
