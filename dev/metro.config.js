@@ -1,7 +1,3 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
 
-const config = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
-
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
+module.exports = require('../metro.base')(__dirname, { watchFolders: [path.dirname(__dirname)] });

@@ -1,4 +1,4 @@
-import { diffChars } from 'diff';
+import { diffChars } from 'diff/lib/diff/character.js';
 import { plainText } from '@/shared/plain-text';
 
 interface SpellingMark {

@@ -14,7 +14,7 @@ const HIDDEN_UNITS = 64;
 const PASSES = 40;
 const FIRST_RATE = 0.02;
 const DECAY = 3e-5;
-/** Weights are stored as whole numbers of this many to the unit. */
+/** Weights are stored as signed bytes, this many to the unit. */
 const SCALE = 24;
 
 const random = seededRandom(1);
@@ -71,6 +71,9 @@ const cases: (Example & { writer: number })[] = readFileSync(file, 'utf8')
 // Every fifth writer is left out, for `npm run eval -- digits` to measure on.
 const training = cases.filter(({ writer }) => writer % 5 !== 0);
 const { hidden, output } = train(training);
-const packed = (layer: Layer) => layer.map((weights) => [...weights].map((weight) => Math.round(weight * SCALE)));
+const packed = (layer: Layer) =>
+  layer.map((weights) =>
+    Buffer.from(Int8Array.from(weights, (weight) => Math.round(weight * SCALE)).buffer).toString('base64'),
+  );
 const writers = [...new Set(training.map(({ writer }) => writer))].sort((a, b) => a - b);
 writeFileSync(OUTPUT, `${JSON.stringify({ writers, scale: SCALE, hidden: packed(hidden), output: packed(output) })}\n`);

@@ -4,8 +4,9 @@ import weights from './weights.generated.json';
 
 // The weights are learnt by scripts/digits/train.ts from E. Alpaydin and F. Alimoglu, "Pen-Based Recognition of
 // Handwritten Digits", UCI Machine Learning Repository, CC BY 4.0.
-const unpacked = (layer: number[][]) =>
-  layer.map((unit) => Float32Array.from(unit, (weight) => weight / weights.scale));
+const signedBytes = (base64: string) => Int8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
+const unpacked = (layer: string[]) =>
+  layer.map((unit) => Float32Array.from(signedBytes(unit), (weight) => weight / weights.scale));
 const NETWORK = { hidden: unpacked(weights.hidden), output: unpacked(weights.output) };
 
 const SURE = 0.95;

@@ -1,26 +1,14 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 import { TRANSLATIONS } from '@/lib/translations';
 import type { Language } from '@/shared/language';
 import { forkServer } from '@/test/support/fork-server';
 import { remoteFamily, type Family, type FamilyOptions } from '@/test/support/remote-family';
 import { WEB_FOLDER } from './export-app';
+import { rememberSignIn } from './remember-sign-in';
 
 /** Chromium reports every refused or dropped request, and tests make those on purpose. */
 const NETWORK_NOISE = /Failed to load resource/;
-
-/** Leaves in the browser what the app saves on signing in and choosing a child, once, so that a sign-out holds. */
-function rememberSignIn(page: Page, saved: Family['signIn']) {
-  return page.addInitScript(({ token, accountId, childId }) => {
-    if (location.protocol !== 'http:' || sessionStorage.getItem(token)) return;
-    sessionStorage.setItem(token, 'remembered');
-    localStorage.setItem('thinkling.token', token);
-    localStorage.setItem(
-      'thinkling.session',
-      JSON.stringify({ accountId: JSON.stringify(accountId), childId: JSON.stringify(childId) }),
-    );
-  }, saved);
-}
 
 interface Fixtures {
   language: Language;

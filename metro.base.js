@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** The bundler's settings for an entry point's folder. */
+module.exports = (folder, overrides) => {
+  const config = { ...getDefaultConfig(folder), ...overrides };
+  // Expo's own import transform wraps every export in a getter, which swells a phone's bytecode.
+  config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+    transform: { experimentalImportSupport: platform === 'web', inlineRequires: false },
+  });
+  return withNativeWind(config, { input: './global.css', inlineRem: 16 });
+};
