@@ -6,10 +6,11 @@ import sharp from 'sharp';
 import { PALETTES } from '@/constants/theme';
 import type { Figure } from '@/shared/figures';
 import { figureFaults, SMALLEST } from '@/shared/figures/faults';
-import { chunks, wrappedLines } from '@/shared/figures/scene';
+import { wrappedLines } from '@/shared/figures/scene';
 import { element, escaped, figureSvg } from '@/shared/figures/svg';
 import type { Difficulty, Problem } from '@/shared/item';
 import type { Language } from '@/shared/language';
+import { chunks } from '@/shared/lists';
 
 const USAGE = `Usage: npm run figures -- POINT[/GENERATOR]… | FILE.ts [--all] [--seed N] [--en] [--dark] [--small] [--out PNG]
 Draws each generator's easiest and hardest problem; --all adds the figures of steps, hints and choices.

@@ -4,6 +4,9 @@ export type Subject = (typeof SUBJECTS)[number];
 export const GRADES = [1, 2, 3, 4, 5, 6] as const;
 export type Grade = (typeof GRADES)[number];
 
+/** Before this grade, a division that is not exact leaves a remainder. */
+export const FIRST_GRADE_WITH_DECIMAL_QUOTIENTS = 5;
+
 export const TERMS = ['autumn', 'spring'] as const;
 export type Term = (typeof TERMS)[number];
 

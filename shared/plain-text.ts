@@ -28,6 +28,8 @@ export function plainText(text: string): string {
   );
 }
 
+export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
 const escapePattern = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
 /** The source of a pattern that matches any one of the phrases, the longest first. */

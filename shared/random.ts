@@ -9,6 +9,8 @@ export interface Random {
   until<T>(draw: () => T, isAcceptable: (value: T) => boolean): T;
 }
 
+export const MAX_SEED = 2 ** 31;
+
 const MAX_DRAWS = 5000;
 
 /** The same seed always gives the same draws (the mulberry32 generator). */

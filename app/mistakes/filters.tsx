@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { dotted } from '@/lib/dotted';
 import type { MistakeFilter, MistakePage } from '@/shared/contracts/mistakes';
 import type { Subject } from '@/shared/enums';
+import { sum } from '@/shared/numbers';
 import type { Narrowing } from './use-mistake-book';
 
 interface FiltersProps {
@@ -18,7 +19,7 @@ interface FiltersProps {
 
 export function Filters({ filter, points, onChange, onSubject }: FiltersProps) {
   const { t } = useTranslation();
-  const all = { id: undefined, name: t('mistakes.all'), count: points.reduce((sum, { count }) => sum + count, 0) };
+  const all = { id: undefined, name: t('mistakes.all'), count: sum(points.map(({ count }) => count)) };
   return (
     <View className="gap-1">
       <SubjectFilter value={filter.subject} onChange={onSubject} />

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { MathsText } from '@/components/ui/maths-text';
+import { useWidth } from '@/hooks/use-size';
 import type { ReportQuestion } from '@/shared/contracts/papers';
 import { spacedSum } from '@/shared/spaced-sum';
 import { useReport } from './use-report';
-import { useWidth } from './use-width';
 
 const TALLEST = 150;
 /** In points. Enlarged further, a photo only blurs. */

@@ -7,12 +7,12 @@ import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tinted';
+import { useWidth } from '@/hooks/use-size';
 import type { ReportQuestion } from '@/shared/contracts/papers';
 import { PAPER_MARKS } from '@/shared/paper';
 import { BADGE_SIZE, MarkBadge } from './mark-badge';
 import { PhotoMark } from './photo-mark';
 import { useReport } from './use-report';
-import { useWidth } from './use-width';
 import { useZoom } from './use-zoom';
 
 function Legend({ questions }: { questions: ReportQuestion[] }): ReactNode {

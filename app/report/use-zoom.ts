@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { TouchAreaProps } from '@/components/touch/touches';
-import { clamp } from '@/shared/figures/scene';
+import { clamp } from '@/shared/numbers';
 
 const MOST_ZOOM = 4;
 const STEP = 2;

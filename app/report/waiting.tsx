@@ -6,9 +6,10 @@ import { ProgressBar } from '@/components/ui/progress';
 import { Text } from '@/components/ui/text';
 import { Callout } from '@/components/ui/tinted';
 import { useCycle } from '@/hooks/use-cycle';
-import { useHeight } from '@/hooks/use-height';
+import { useHeight } from '@/hooks/use-size';
 import { useIsOnline } from '@/hooks/use-store';
 import type { Paper } from '@/shared/contracts/papers';
+import { clamp } from '@/shared/numbers';
 import { usePhotos } from './use-photos';
 
 const STEPS = ['uploading', 'queued', 'analysing', 'done'] as const;
@@ -51,7 +52,7 @@ export function Waiting({ paper }: { paper: Paper }) {
       </View>
       <Card className="gap-2">
         <ProgressBar
-          segments={STEPS.map((_, index) => reached + 0.5 - index).map((share) => Math.min(1, Math.max(0, share)))}
+          segments={STEPS.map((_, index) => clamp(reached + 0.5 - index, 0, 1))}
           label={t(`papers.steps.${status}`)}
         />
         <View className="flex-row gap-1">

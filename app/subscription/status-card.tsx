@@ -3,16 +3,12 @@ import { View } from 'react-native';
 import { Teacher } from '@/components/teacher/teacher';
 import { HeroCard } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useLanguage } from '@/hooks/use-store';
+import { dateText } from '@/lib/day-text';
 import type { Subscription } from '@/shared/contracts/billing';
-
-const DATE_LOCALES = { en: 'en-GB', zh: 'zh-CN' };
 
 export function StatusCard({ status, expiresAt }: Subscription) {
   const { t } = useTranslation();
-  const locale = DATE_LOCALES[useLanguage()];
-  const date =
-    expiresAt && new Date(expiresAt).toLocaleDateString(locale, { year: 'numeric', month: 'long', day: 'numeric' });
+  const date = expiresAt && dateText(expiresAt);
   return (
     <HeroCard className="min-h-32 justify-center gap-1">
       <View className="absolute bottom-0 right-0">

@@ -1,5 +1,6 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
+import { useWidth } from '@/hooks/use-size';
 import { describeFigure, isHandsOn, type Figure } from '@/shared/figures';
 import { figureScene, type View as Room } from '@/shared/figures/layout';
 import type { Language } from '@/shared/language';
@@ -30,14 +31,11 @@ interface FigureViewProps {
 
 /** A figure, as large as its container's width and `maxHeight` allow. */
 export const FigureView = memo(function FigureView({ figure, lights, language, maxHeight, onAnswer }: FigureViewProps) {
-  const [width, setWidth] = useState(0);
+  const [exactWidth, measure] = useWidth();
+  const width = Math.floor(exactWidth);
   const room = useMemo(() => ({ width, height: maxHeight, language, lights }), [width, maxHeight, language, lights]);
   return (
-    <View
-      className="w-full web:select-none"
-      // A screen that is covered by another measures zero on the web; what the child has made must outlast that.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(Math.floor(layout.width))}
-    >
+    <View className="w-full web:select-none" onLayout={measure}>
       {width > 0 &&
         (onAnswer && isHandsOn(figure) ? (
           <HandsOnFigure key={JSON.stringify(figure)} figure={figure} room={room} onAnswer={onAnswer} />

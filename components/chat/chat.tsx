@@ -2,8 +2,8 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
-import { useHeight } from '@/hooks/use-height';
 import { useOnceFor } from '@/hooks/use-once-for';
+import { useHeight } from '@/hooks/use-size';
 import type { TutorMessage } from '@/shared/contracts/tutor';
 
 /** Only the end of a long conversation is drawn, until the rest is asked for. */

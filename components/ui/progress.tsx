@@ -2,9 +2,10 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { TONES, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { clamp, mean } from '@/shared/numbers';
 import { Text, type TextVariant } from './text';
 
-const percent = (share: number) => Math.round(Math.min(1, Math.max(0, share)) * 100);
+const percent = (share: number) => Math.round(clamp(share, 0, 1) * 100);
 
 interface ProgressBarProps {
   /** How full each segment is, from 0 to 1. A plain bar has one. */
@@ -15,7 +16,6 @@ interface ProgressBarProps {
 
 export function ProgressBar({ segments, label, tone = 'primary' }: ProgressBarProps) {
   const backgroundColor = useColors()[TONES[tone].solid];
-  const overall = segments.reduce((sum, share) => sum + share, 0) / (segments.length || 1);
   return (
     <View
       accessible
@@ -23,7 +23,7 @@ export function ProgressBar({ segments, label, tone = 'primary' }: ProgressBarPr
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={percent(overall)}
+      aria-valuenow={percent(mean(segments))}
       className="flex-row gap-1"
     >
       {segments.map((share, index) => (

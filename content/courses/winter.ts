@@ -3,8 +3,8 @@ import { editionOf } from '@/content/editions';
 import { books } from '@/content/editions/books';
 import { buildUnits } from '@/content/editions/build-units';
 import { pages, taughtIn, unit, type Book, type Row } from '@/content/editions/table';
-import { range } from '@/shared/figures/common';
 import { say } from '@/shared/language';
+import { range } from '@/shared/lists';
 
 const DAYS = 10;
 const DAYS_A_WEEK = 5;

@@ -1,5 +1,5 @@
 import type { Difficulty, Item, Problem } from '@/shared/item';
-import type { Random } from '@/shared/random';
+import { MAX_SEED, type Random } from '@/shared/random';
 import { generateProblem, isNewType, suitsFocus } from './generate';
 import type { Generator, MathsPoint } from './knowledge-point';
 
@@ -26,7 +26,6 @@ export interface QuizWish extends Pick<Wish, 'random' | 'seen'> {
   focuses?: Record<string, string[]>;
 }
 
-const MAX_SEED = 2 ** 31;
 const TRIES_PER_WISH = 16;
 
 function doesAsk(generator: Generator, asks?: Asks): boolean {

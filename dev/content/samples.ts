@@ -1,8 +1,8 @@
 import { generateProblem } from '@/content/maths/generate';
 import type { Generator, MathsPoint } from '@/content/maths/knowledge-point';
 import type { Figure } from '@/shared/figures';
-import { range } from '@/shared/figures/common';
 import type { Difficulty, Problem } from '@/shared/item';
+import { range } from '@/shared/lists';
 
 export const DIFFICULTIES: Difficulty[] = [1, 2, 3];
 

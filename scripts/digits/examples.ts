@@ -1,7 +1,7 @@
 import type { Ink } from '@/shared/digits';
 import { NO_DIGIT } from '@/shared/digits/network';
-import { range } from '@/shared/figures/common';
 import { boxHolding, heightOf } from '@/shared/figures/scene/geometry';
+import { range } from '@/shared/lists';
 import type { Random } from '@/shared/random';
 import { fromSketch, inLine, unsteady } from './handwriting';
 

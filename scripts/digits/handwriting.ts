@@ -1,6 +1,7 @@
 import type { Ink } from '@/shared/digits';
-import { range, type Point } from '@/shared/figures/common';
+import type { Point } from '@/shared/figures/common';
 import { between, boxHolding, heightOf, neighbours, widthOf } from '@/shared/figures/scene/geometry';
+import { range } from '@/shared/lists';
 import type { Random } from '@/shared/random';
 
 export const within = (random: Random, low: number, high: number) => low + ((high - low) * random.int(0, 1e6)) / 1e6;

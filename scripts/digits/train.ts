@@ -4,7 +4,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { FEATURE_COUNT, featuresOf } from '@/shared/digits/features';
 import { classify, NO_DIGIT, type Layer, type Network } from '@/shared/digits/network';
-import { range } from '@/shared/figures/common';
+import { range } from '@/shared/lists';
 import { seededRandom } from '@/shared/random';
 import { examplesFrom, type Example } from './examples';
 import { within } from './handwriting';

@@ -4,9 +4,10 @@ import type { Database } from '@/server/database/connection';
 import { sittingsNewestFirst } from '@/server/evidence/standings';
 import { shifted } from '@/server/time';
 import type { Breakthrough } from '@/shared/contracts/dashboard';
+import { groupsOf } from '@/shared/lists';
 import { standingFrom, weakestFirst, type Tally } from '@/shared/mastery';
 import type { WeekFinding } from './queries';
-import { groupsOf, tallyOf } from './tallies';
+import { tallyOf } from './tallies';
 import type { Span } from './week';
 
 /** It counts if it began the week unmastered, or was weak within it. Being shaky while first learning is ordinary. */

@@ -2,9 +2,10 @@ import type { Learner } from '@/server/children/queries';
 import type { Database } from '@/server/database/connection';
 import type { Store } from '@/server/services';
 import type { Dashboard } from '@/shared/contracts/dashboard';
+import { sum } from '@/shared/numbers';
 import { readBreakthroughs } from './breakthroughs';
 import { conversationsIn, countCompleted, findingsIn, minutesByDay, quizzesIn } from './queries';
-import { percentRight, sumOf } from './tallies';
+import { percentRight } from './tallies';
 import { questionForTonight } from './tonight';
 import { readWeakPoints } from './weak-points';
 import { chooseWeek, dateText, isWithin, weekFrom, type Span, type Week } from './week';
@@ -21,8 +22,8 @@ async function readMinutes(db: Database, childId: string, { monday, span }: Week
   return {
     dayStarts,
     days: fortnight.map((day, index) => ({ date: dateText(day), minutes: counts[index] ?? 0 })).slice(WEEK_DAYS),
-    minutes: sumOf(counts.slice(WEEK_DAYS)),
-    minutesWeekBefore: sumOf(counts.slice(0, WEEK_DAYS)),
+    minutes: sum(counts.slice(WEEK_DAYS)),
+    minutesWeekBefore: sum(counts.slice(0, WEEK_DAYS)),
   };
 }
 

@@ -6,8 +6,8 @@ import type { Store } from '@/server/services';
 import type { EvidencedPoint } from '@/shared/contracts/dashboard';
 import type { Language } from '@/shared/language';
 import { LIMITS } from '@/shared/limits';
+import { groupsOf } from '@/shared/lists';
 import { openedLessonIds, problemsOf, type EvidenceRow } from './queries';
-import { groupsOf } from './tallies';
 import { lastMomentOf, localTime, type Span } from './week';
 
 function commonestMisconception(problems: EvidenceRow[], language: Language): EvidencedPoint['misconception'] {

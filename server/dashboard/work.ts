@@ -1,9 +1,10 @@
 import { findLesson } from '@/content/catalogue';
 import type { Learner } from '@/server/children/queries';
 import type { HardMoment, Work } from '@/shared/contracts/dashboard';
+import { groupsOf } from '@/shared/lists';
 import { boutsIn } from './frustration';
 import type { PastConversation, TakenQuiz, WeekFinding } from './queries';
-import { groupsOf, tallyOf } from './tallies';
+import { tallyOf } from './tallies';
 import { isWithin, localTime, type Span } from './week';
 
 /** An English item's id starts with its lesson's. */

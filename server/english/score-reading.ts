@@ -1,7 +1,7 @@
 import type { Heard } from '@/server/adapters/transcriber';
 import type { WordMark } from '@/shared/contracts/speech';
-import { sum } from '@/shared/figures/common';
 import { englishWords } from '@/shared/marking';
+import { sum } from '@/shared/numbers';
 import { loadLikeness, type Likeness } from './sounds';
 
 interface ReadingScore {

@@ -11,7 +11,8 @@ import { withinBook } from '@/server/tutor/maths/pupil';
 import type { MistakeEntry, MistakeFilter, MistakePage } from '@/shared/contracts/mistakes';
 import type { Item } from '@/shared/item';
 import { markAnswer } from '@/shared/marking';
-import { seededRandom } from '@/shared/random';
+import { sum } from '@/shared/numbers';
+import { MAX_SEED, seededRandom } from '@/shared/random';
 import { countByPoint, PAGE_SIZE, pageOfMistakes, updateMistake } from './queries';
 import { afterRetry, daysToReview } from './schedule';
 
@@ -32,9 +33,8 @@ export async function readMistakeBook(
   filter: MistakeFilter,
 ): Promise<MistakePage> {
   const [rows, points] = await Promise.all([pageOfMistakes(db, child.id, filter), countByPoint(db, child.id, filter)]);
-  const total = points
-    .filter(({ id }) => id === (filter.knowledgePointId ?? id))
-    .reduce((sum, { count }) => sum + count, 0);
+  const chosen = points.filter(({ id }) => id === (filter.knowledgePointId ?? id));
+  const total = sum(chosen.map(({ count }) => count));
   return {
     entries: rows.map((row) => toEntry(row, child, clock.now())),
     pageCount: Math.ceil(total / PAGE_SIZE),
@@ -63,7 +63,7 @@ export async function retryMistake(
 export function drawSimilar(child: Learner, { item, knowledgePointId, misconceptionId }: MistakeRow): Item {
   const { focuses } = withinBook(child, { knowledgePointId });
   const unitIds = lessonsOf(courseOf(child, child.englishEditionId)).map(({ id }) => id);
-  const random = seededRandom(randomInt(2 ** 31));
+  const random = seededRandom(randomInt(MAX_SEED));
   return found(
     similarItem(item, { random, focuses, unitIds, misconceptionId: misconceptionId ?? undefined }),
     'similar question',

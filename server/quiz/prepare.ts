@@ -6,6 +6,7 @@ import { requireUnlocked } from '@/server/courses/lessons';
 import { seenProblemIds } from '@/server/evidence/queries';
 import type { Store } from '@/server/services';
 import type { Quiz } from '@/shared/contracts/quiz';
+import { MAX_SEED } from '@/shared/random';
 import { insertQuiz, openQuiz } from './queries';
 
 async function freshQuiz(
@@ -13,7 +14,7 @@ async function freshQuiz(
   childId: string,
   { lesson, course }: PlacedLesson,
 ): Promise<QuizAttempt> {
-  const items = quizItems(lesson, randomInt(2 ** 31), await seenProblemIds(db, childId, lesson.knowledgePointIds));
+  const items = quizItems(lesson, randomInt(MAX_SEED), await seenProblemIds(db, childId, lesson.knowledgePointIds));
   return insertQuiz(db, {
     childId,
     lessonId: lesson.id,

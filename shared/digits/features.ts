@@ -3,13 +3,13 @@ import {
   between,
   boxHolding,
   centreOf,
-  clamp,
   distance,
   heightOf,
   neighbours,
   widthOf,
   wrap,
 } from '@/shared/figures/scene/geometry';
+import { clamp } from '@/shared/numbers';
 
 /** Strokes in the order written, with y growing downward, at any size and place. */
 export type Ink = Point[][];

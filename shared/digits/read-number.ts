@@ -1,5 +1,6 @@
 import type { Point } from '@/shared/figures/common';
-import { boxHolding, centreOf, clamp, heightOf, widthOf, type Box } from '@/shared/figures/scene/geometry';
+import { boxHolding, centreOf, heightOf, widthOf, type Box } from '@/shared/figures/scene/geometry';
+import { clamp } from '@/shared/numbers';
 import type { Ink } from './features';
 import { readDigit } from './read-digit';
 

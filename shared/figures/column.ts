@@ -1,4 +1,5 @@
-import { range, sum } from './common';
+import { range } from '@/shared/lists';
+import { decimalPlaces, digitAt, digitCount, sum } from '@/shared/numbers';
 
 /** 竖式. Parts: place:N (the Nth column from the right), operand:N, partial:N, result, carries. */
 export interface ColumnFigure {
@@ -35,10 +36,7 @@ export interface ColumnWorking {
   decimals: number;
 }
 
-export const decimalPlaces = (text: string) => text.split('.')[1]?.length ?? 0;
 const withoutPoint = (text: string) => Number(text.replace('.', ''));
-const digitAt = (value: number, place: number) => Math.floor(value / 10 ** place) % 10;
-const lengthOf = (value: number) => String(value).length;
 
 /** Works from right to left; a column that comes to less than zero borrows. */
 function workRow(length: number, columnValue: (place: number) => number, shift = 0): ColumnDigit[] {
@@ -53,22 +51,22 @@ function workRow(length: number, columnValue: (place: number) => number, shift =
 
 function additionRow(terms: number[], decimals: number): ColumnDigit[] {
   const columnValue = (place: number) => sum(terms.map((term) => Math.sign(term) * digitAt(Math.abs(term), place)));
-  return workRow(Math.max(lengthOf(sum(terms)), decimals + 1), columnValue);
+  return workRow(Math.max(digitCount(sum(terms)), decimals + 1), columnValue);
 }
 
 function productRows(top: number, bottom: number, decimals: number): ColumnDigit[][] {
   const timesRow = (factor: number, length: number, shift: number) =>
     workRow(length, (place) => digitAt(top, place) * factor, shift);
-  const shifts = range(lengthOf(bottom)).filter((place) => digitAt(bottom, place) > 0);
+  const shifts = range(digitCount(bottom)).filter((place) => digitAt(bottom, place) > 0);
   if (shifts.length <= 1) {
     const [zeros = 0] = shifts;
-    const length = Math.max(lengthOf(top * bottom), decimals + 1) - zeros;
+    const length = Math.max(digitCount(top * bottom), decimals + 1) - zeros;
     return [[...workRow(zeros, () => 0), ...timesRow(digitAt(bottom, zeros), length, zeros)]];
   }
   const partials = shifts.map((shift) => ({ shift, factor: digitAt(bottom, shift) }));
   const products = partials.map(({ shift, factor }) => top * factor * 10 ** shift);
   return [
-    ...partials.map(({ shift, factor }) => timesRow(factor, lengthOf(top * factor), shift)),
+    ...partials.map(({ shift, factor }) => timesRow(factor, digitCount(top * factor), shift)),
     additionRow(products, decimals),
   ];
 }

@@ -1,5 +1,7 @@
 import type { Wording } from '@/shared/language';
-import { range, tidy, type Thing, type Tint } from './common';
+import { range } from '@/shared/lists';
+import { tidy } from '@/shared/numbers';
+import type { Thing, Tint } from './common';
 
 /** "?" is an empty box. A tally is drawn as 正 in Chinese and as gates of five in English. */
 export type TableCell = Wording | number | { tally: number } | { thing: Thing; tint?: Tint };

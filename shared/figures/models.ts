@@ -1,5 +1,7 @@
 import type { Wording } from '@/shared/language';
-import { range, tidy, type Thing, type Tint } from './common';
+import { range } from '@/shared/lists';
+import { tidy } from '@/shared/numbers';
+import type { Thing, Tint } from './common';
 
 /** Parts: point:N, jump:N, tick:N (counted from the left). */
 export interface NumberLineFigure {

@@ -1,5 +1,5 @@
 import { say, type Bilingual } from '@/shared/language';
-import { sum } from './common';
+import { sum } from '@/shared/numbers';
 
 export const BLOCK_PLACES = ['thousands', 'hundreds', 'tens', 'ones'] as const;
 export type BlockPlace = (typeof BLOCK_PLACES)[number];

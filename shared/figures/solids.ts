@@ -1,5 +1,6 @@
 import type { Wording } from '@/shared/language';
-import { range, type Point, type Tint } from './common';
+import { range } from '@/shared/lists';
+import type { Point, Tint } from './common';
 
 export type Side = 'front' | 'back' | 'left' | 'right' | 'top';
 export const BOX_FACES = ['front', 'back', 'left', 'right', 'top', 'bottom'] as const;

@@ -8,6 +8,7 @@ import type { PatternSource } from '@/content/english/source';
 import type { Pattern } from '@/shared/english';
 import type { Item } from '@/shared/item';
 import { say, type Bilingual } from '@/shared/language';
+import { capitalised } from '@/shared/plain-text';
 import { instructed, itemBase, mixedChoice, randomFor } from './item';
 
 const explained = (sentence: string, tip: Bilingual) => say(`${sentence}\n${tip.zh}`, `${sentence}\n${tip.en}`);
@@ -41,7 +42,7 @@ function reorderItem(unit: EnglishUnit, { rule, reorder }: PatternSource): Item 
   const { zh, en } = plainSentence(marked);
   const orders = [...new Set(ordersOf(withoutOpeningCapitals(marked.en)).map((words) => words.join(' ')))];
   const [written = '', ...others] = orders;
-  const asSentence = (order: string) => order.charAt(0).toUpperCase() + order.slice(1) + en.slice(-1);
+  const asSentence = (order: string) => capitalised(order) + en.slice(-1);
   const random = randomFor(en);
   const tiles = random.until(
     () => random.shuffle(written.split(' ')),

@@ -3,7 +3,7 @@ import type { WrittenQuestion } from '@/content/maths/written/question';
 import { readQuestion } from '@/content/maths/written/read-question';
 import { knownValue, simpleSum } from '@/content/maths/written/sums';
 import { parseExpression } from '@/shared/arithmetic';
-import type { ErrorType } from '@/shared/enums';
+import { FIRST_GRADE_WITH_DECIMAL_QUOTIENTS, type ErrorType } from '@/shared/enums';
 import type { Bilingual } from '@/shared/language';
 import { markAnswer } from '@/shared/marking';
 import { inNotation } from '@/shared/marking/notation';
@@ -26,7 +26,6 @@ export interface Classification {
   parting: Bilingual | null;
 }
 
-const FIRST_GRADE_WITH_DECIMAL_QUOTIENTS = 5;
 const AMOUNTS = pattern('g')`-?${AMOUNT}`;
 
 /** One number, a quotient with its remainder, or a sign, without units or working. */

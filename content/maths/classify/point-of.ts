@@ -2,7 +2,7 @@ import { mathsPoints } from '@/content/maths/points';
 import type { Measure, Side, WrittenQuestion } from '@/content/maths/written/question';
 import { isFractional, isStrong, partsOf } from '@/content/maths/written/sums';
 import { literalsOf, operationsOf, type Equation, type NumberLiteral } from '@/shared/arithmetic';
-import { sum as total } from '@/shared/figures/common';
+import { sum as total } from '@/shared/numbers';
 import { plainText } from '@/shared/plain-text';
 import { UNITS, type UnitId } from '@/shared/units';
 import { firstThatHolds, type Placing } from './placing';

@@ -1,7 +1,7 @@
 import type { AskedForm } from '@/content/maths/written/question';
 import { isFractional, isPowerOfTen, isStrong, partsOf, simpleSum, type SimpleSum } from '@/content/maths/written/sums';
 import { literalsOf, operationsOf, type Expression } from '@/shared/arithmetic';
-import { decimalPlaces } from '@/shared/figures/column';
+import { decimalPlaces } from '@/shared/numbers';
 import { firstThatHolds, type Placing } from './placing';
 import { additionPoint, productPoint, quotientPoint, subtractionPoint } from './whole-number-points';
 

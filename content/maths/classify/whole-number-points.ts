@@ -1,6 +1,5 @@
 import {
   borrowsAt,
-  digitAt,
   digitsOf,
   placesOf,
   productColumns,
@@ -8,6 +7,7 @@ import {
   withoutEndZeros,
 } from '@/content/maths/written/digits';
 import type { Column } from '@/content/maths/written/digits';
+import { digitAt } from '@/shared/numbers';
 import { firstThatHolds, type Placing } from './placing';
 
 const carries = (columns: Column[]) => columns.filter(({ carriedOut }) => carriedOut > 0).length;

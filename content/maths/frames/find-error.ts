@@ -3,9 +3,10 @@ import { CHILDREN, newType, nth, oneOf, sentences, t } from '@/content/maths/kit
 import type { Bilingual, Figure, Sketch, Writer } from '@/content/maths/kit';
 import { inBoth, isPresent } from '@/content/maths/kit/text';
 import type { Answer } from '@/shared/answer';
-import { columnWorking, decimalPlaces } from '@/shared/figures/column';
+import { columnWorking } from '@/shared/figures/column';
 import { inLanguage } from '@/shared/language';
 import { choiceLetter, showAnswer } from '@/shared/marking';
+import { decimalPlaces } from '@/shared/numbers';
 import { plainWordsFor } from './slip-words';
 import { slipsOf } from './slips';
 

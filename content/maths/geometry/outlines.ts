@@ -1,5 +1,7 @@
-import { range, tidy, type Point } from '@/shared/figures/common';
+import type { Point } from '@/shared/figures/common';
 import { along, boxHolding, centreOf, ORIGIN, radians } from '@/shared/figures/scene/geometry';
+import { range } from '@/shared/lists';
+import { tidy } from '@/shared/numbers';
 
 // In a plane figure y grows upward, and angles are degrees anticlockwise from east.
 

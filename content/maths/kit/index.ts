@@ -1,9 +1,10 @@
 export type { MathsPoint, Recipe } from '@/content/maths/knowledge-point';
 export type { Misconception } from '@/content/maths/misconceptions/misconception';
-export { countingUnit, digitAt, digitsOf, inPlace, placeName } from '@/content/maths/written/digits';
+export { countingUnit, digitsOf, inPlace, placeName } from '@/content/maths/written/digits';
 export type { Figure } from '@/shared/figures';
-export { range, sum as total } from '@/shared/figures/common';
 export type { Bilingual } from '@/shared/language';
+export { range } from '@/shared/lists';
+export { digitAt, sum as total } from '@/shared/numbers';
 export type { Random } from '@/shared/random';
 export * from './answers';
 export * from './nouns';

@@ -2,6 +2,7 @@ import type { Answer, ChoiceOption } from '@/shared/answer';
 import { valueOf } from '@/shared/arithmetic';
 import type { Trap } from '@/shared/item';
 import { inLanguage } from '@/shared/language';
+import { groupsOf } from '@/shared/lists';
 import { choiceLetter, markAnswer } from '@/shared/marking';
 import type { Random } from '@/shared/random';
 import { amount } from './answers';
@@ -26,19 +27,10 @@ export function keyOf(option: Option): string {
   return NUMBER.test(text) && /\D/.test(text) ? valueOf(text).toFraction() : text;
 }
 
-function groupedBy<T>(entries: T[], key: (entry: T) => string): [T, ...T[]][] {
-  const groups = new Map<string, [T, ...T[]]>();
-  for (const entry of entries) {
-    const name = key(entry);
-    if (!groups.get(name)?.push(entry)) groups.set(name, [entry]);
-  }
-  return [...groups.values()];
-}
-
 /** One trap for each wrong answer. `enter` gives it as a child would, or null when it is no wrong answer here. */
 function siftTraps(sketches: TrapSketch[], enter: (given: Option) => string | null): Trap[] {
   const likeliestFirst = [...sketches].sort((a, b) => a.rank - b.rank);
-  return groupedBy(likeliestFirst, ({ given }) => keyOf(given)).flatMap(([first, ...rivals]) => {
+  return groupsOf(likeliestFirst, ({ given }) => keyOf(given)).flatMap(([first, ...rivals]) => {
     const { misconception, ask = misconception.ask, parting, rank } = first;
     const given = enter(first.given);
     const isAmbiguous = rivals.some((rival) => rival.rank === rank && rival.misconception !== misconception);
@@ -61,7 +53,7 @@ export interface Settled {
 }
 
 function settleChoice(sketch: ChoiceSketch, traps: TrapSketch[], random: Random): Settled {
-  const distinct = groupedBy(sketch.options, keyOf).map(([first]) => first);
+  const distinct = groupsOf(sketch.options, keyOf).map(([first]) => first);
   const options = sketch.keepsOrder ? sketch.options : random.shuffle(distinct.slice(0, MAX_OPTIONS));
   const keys = options.map(keyOf);
   const correct = keys.indexOf(keyOf(sketch.right));

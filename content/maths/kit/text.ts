@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
-import { tidy } from '@/shared/figures/common';
 import { inLanguage, say, type Bilingual, type Language, type Wording } from '@/shared/language';
+import { tidy } from '@/shared/numbers';
+import { capitalised } from '@/shared/plain-text';
 
 export type Value = number | string | Fraction;
 export type Piece = Value | Bilingual;
@@ -18,8 +19,6 @@ const pieceIn = (piece: Piece, language: Language) => (isValue(piece) ? show(pie
 export const inBoth = (write: (language: Language) => string): Bilingual => say(write('zh'), write('en'));
 
 export const withMinusSigns = (text: string) => text.replace(/ - /g, ' − ');
-
-const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 export const capital = (wording: Wording) => say(inLanguage(wording, 'zh'), capitalised(inLanguage(wording, 'en')));
 

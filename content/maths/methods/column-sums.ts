@@ -14,8 +14,8 @@ import {
 } from '@/content/maths/kit';
 import type { Bilingual, Figure, StepSketch, Value, Working } from '@/content/maths/kit';
 import { borrowsWithoutPaying, carriesWrongDigit, losesCarry, smallerFromLarger } from '@/content/maths/misconceptions';
-import { borrowsAt, digitCount, sumColumns } from '@/content/maths/written/digits';
-import { decimalPlaces } from '@/shared/figures/column';
+import { borrowsAt, sumColumns } from '@/content/maths/written/digits';
+import { decimalPlaces, digitCount } from '@/shared/numbers';
 import { columnBlocks } from './column-blocks';
 import { beside, type PlusOrMinus } from './signs';
 

@@ -18,8 +18,8 @@ import { totalIn, unitPair, writtenMeasures } from '@/content/maths/written/meas
 import type { Measure, Side } from '@/content/maths/written/question';
 import { isDecimalOrWhole, knownValue, parsed, partsOf, writtenLike } from '@/content/maths/written/sums';
 import { formatExpression, formatValue, literalsOf, type Expression, type NumberLiteral } from '@/shared/arithmetic';
-import { decimalPlaces } from '@/shared/figures/column';
 import { placedDigits } from '@/shared/figures/place-value';
+import { decimalPlaces } from '@/shared/numbers';
 import { commonDenominatorSteps, fractionBars } from './fraction-sums';
 import type { Exercise } from './present';
 import { exchangeSum, rateStep } from './units';

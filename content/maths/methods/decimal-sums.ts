@@ -1,6 +1,6 @@
 import { calc, lit, t, trap, whether, type Figure, type Working } from '@/content/maths/kit';
 import { movesOnePointOnly, movesPointWrongly, wrongPlacesInProduct } from '@/content/maths/misconceptions';
-import { decimalPlaces } from '@/shared/figures/column';
+import { decimalPlaces } from '@/shared/numbers';
 import { longDivision } from './long-division';
 import { ledUpTo } from './present';
 import { onBoard, SAID } from './signs';

@@ -11,7 +11,8 @@ import {
   type Working,
 } from '@/content/maths/kit';
 import { secondRowNotShifted } from '@/content/maths/misconceptions';
-import { digitCount, endZeros, withoutEndZeros } from '@/content/maths/written/digits';
+import { endZeros, withoutEndZeros } from '@/content/maths/written/digits';
+import { digitCount } from '@/shared/numbers';
 
 const longerFirst = (a: number, b: number): [number, number] =>
   digitCount(withoutEndZeros(b)) > digitCount(withoutEndZeros(a)) ? [b, a] : [a, b];

@@ -4,7 +4,7 @@ import { slipsOn } from '@/content/maths/misconceptions/predict';
 import type { AskedForm } from '@/content/maths/written/question';
 import { isFractional, parsedNumber, partsOf } from '@/content/maths/written/sums';
 import type { NumberLiteral } from '@/shared/arithmetic';
-import { decimalPlaces } from '@/shared/figures/column';
+import { decimalPlaces } from '@/shared/numbers';
 import type { Exercise } from './present';
 
 /** The question that opens the way, and the hints for finishing from there. */

@@ -1,5 +1,6 @@
 import { t } from '@/content/maths/kit/text';
-import { carryThrough, digitAt, digitCount, joinColumns, sumColumns } from '@/content/maths/written/digits';
+import { carryThrough, joinColumns, sumColumns } from '@/content/maths/written/digits';
+import { digitAt, digitCount } from '@/shared/numbers';
 import type { Misconception } from './misconception';
 import { lostCarries, onDigits, onWhole } from './rules';
 

@@ -1,8 +1,8 @@
 import { t } from '@/content/maths/kit/text';
 import { decimalDigits, isDecimalOrWhole, isPowerOfTen } from '@/content/maths/written/sums';
 import { formatValue, type NumberLiteral } from '@/shared/arithmetic';
-import { decimalPlaces } from '@/shared/figures/column';
-import { range } from '@/shared/figures/common';
+import { range } from '@/shared/lists';
+import { decimalPlaces } from '@/shared/numbers';
 import type { Misconception } from './misconception';
 import { on, onComparing, onDecimals, onPair } from './rules';
 

@@ -1,5 +1,6 @@
 import { t } from '@/content/maths/kit/text';
-import { digitAt, digitCount, digitsOf, endZeros, joinColumns, withoutEndZeros } from '@/content/maths/written/digits';
+import { digitsOf, endZeros, joinColumns, withoutEndZeros } from '@/content/maths/written/digits';
+import { digitAt, digitCount } from '@/shared/numbers';
 import type { Misconception } from './misconception';
 import { onDigits, onWhole, withoutInnerZeros } from './rules';
 

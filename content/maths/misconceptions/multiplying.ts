@@ -1,6 +1,5 @@
 import { t } from '@/content/maths/kit/text';
 import {
-  digitAt,
   digitsOf,
   endZeros,
   joinColumns,
@@ -8,6 +7,7 @@ import {
   productColumns,
   withoutEndZeros,
 } from '@/content/maths/written/digits';
+import { digitAt } from '@/shared/numbers';
 import type { Misconception, Slips } from './misconception';
 import { either, lostCarries, onDigits, onWhole } from './rules';
 

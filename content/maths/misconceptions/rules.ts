@@ -4,7 +4,7 @@ import { carryThrough, joinColumns, type Column } from '@/content/maths/written/
 import type { WrittenQuestion } from '@/content/maths/written/question';
 import { decimalDigits, isDecimalOrWhole, partsOf, simpleSum, type FractionParts } from '@/content/maths/written/sums';
 import { exactValue, formatValue, valueOf, type NumberLiteral, type Operator } from '@/shared/arithmetic';
-import { decimalPlaces } from '@/shared/figures/column';
+import { decimalPlaces } from '@/shared/numbers';
 import type { Rule, Slip, Slips } from './misconception';
 
 type Operators = Operator | Operator[];

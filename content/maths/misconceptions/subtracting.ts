@@ -1,5 +1,6 @@
 import { t } from '@/content/maths/kit/text';
-import { borrowsAt, digitAt, joinColumns, placesOf } from '@/content/maths/written/digits';
+import { borrowsAt, joinColumns, placesOf } from '@/content/maths/written/digits';
+import { digitAt } from '@/shared/numbers';
 import type { Misconception } from './misconception';
 import { onDigits } from './rules';
 

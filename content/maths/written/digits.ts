@@ -1,11 +1,8 @@
 import { say, type Bilingual } from '@/shared/language';
+import { range } from '@/shared/lists';
+import { digitAt, digitCount } from '@/shared/numbers';
 
-/** Places count from the right: 0 is the ones, 1 the tens. */
-export const digitAt = (whole: number, place: number) => Math.floor(whole / 10 ** place) % 10;
-
-export const digitCount = (whole: number) => String(whole).length;
-
-export const placesOf = (whole: number) => Array.from({ length: digitCount(whole) }, (_, place) => place);
+export const placesOf = (whole: number) => range(digitCount(whole));
 
 /** The ones come first. */
 export const digitsOf = (whole: number) => placesOf(whole).map((place) => digitAt(whole, place));

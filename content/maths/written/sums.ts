@@ -7,7 +7,7 @@ import {
   type NumberLiteral,
   type Operator,
 } from '@/shared/arithmetic';
-import { decimalPlaces } from '@/shared/figures/column';
+import { decimalPlaces } from '@/shared/numbers';
 
 /** These three are for maths that is known to be well formed, where anything else is a fault. */
 export function parsed(text: string): Expression {

@@ -2,7 +2,7 @@ import { spell } from '@/server/papers/reading/decode';
 import { around, heightOf, middleX, middleY, type Box } from '@/server/papers/reading/geometry';
 import type { Glyph } from '@/server/papers/reading/glyphs';
 import type { Line } from '@/server/papers/reading/lines';
-import { median } from '@/server/papers/reading/statistics';
+import { median } from '@/shared/numbers';
 import type { QuestionForm } from '@/shared/paper';
 
 /** A place for an answer, with what was found in it. */

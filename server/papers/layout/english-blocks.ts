@@ -1,7 +1,7 @@
 import { joint } from '@/server/papers/reading/fractions';
 import { around, byMiddle, middleY } from '@/server/papers/reading/geometry';
 import { lineOf, type Line } from '@/server/papers/reading/lines';
-import { highest } from '@/server/papers/reading/statistics';
+import { highest } from '@/shared/lists';
 import { matching, sizeOf } from './draft';
 import { dropBetween } from './neighbours';
 

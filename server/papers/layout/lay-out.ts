@@ -1,7 +1,7 @@
 import { around } from '@/server/papers/reading/geometry';
 import { confidenceOf, type Glyph } from '@/server/papers/reading/glyphs';
 import type { Line } from '@/server/papers/reading/lines';
-import { mean } from '@/server/papers/reading/statistics';
+import { mean } from '@/shared/numbers';
 import { choice, trueOrFalse } from './choice';
 import { columnSum, longDivision } from './column';
 import { comparison } from './comparison';

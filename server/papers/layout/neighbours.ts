@@ -1,6 +1,7 @@
 import { grow, middleX, middleY, overlapX } from '@/server/papers/reading/geometry';
 import type { Line } from '@/server/papers/reading/lines';
-import { highest, mean } from '@/server/papers/reading/statistics';
+import { highest } from '@/shared/lists';
+import { mean } from '@/shared/numbers';
 import { sizeOf } from './draft';
 
 function heightAt({ glyphs }: Line, x: number): number {

@@ -1,5 +1,5 @@
 import { around, byMiddle, byTop, heightOf, middleX, widthOf, type Box } from '@/server/papers/reading/geometry';
-import { median } from '@/server/papers/reading/statistics';
+import { median } from '@/shared/numbers';
 import { sizeOf, type Draft } from './draft';
 
 /** In heights of its writing. */

@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 import type { Answer } from '@/shared/answer';
 import { exactValue, formatDecimal, solveEquation } from '@/shared/arithmetic';
+import { FIRST_GRADE_WITH_DECIMAL_QUOTIENTS } from '@/shared/enums';
 import { choiceAnswer, numberAnswer, OPERATORS } from './answers';
 import { compareSides, hasUnitsThroughout, holds, ratesIn, withoutUnits } from './quantities';
 
@@ -13,7 +14,6 @@ export interface Asked {
 
 export type KeyFinder = (asked: Asked) => Answer[] | null;
 
-const FIRST_GRADE_WITH_DECIMAL_QUOTIENTS = 5;
 const LARGEST_TRIED = 200;
 
 const solve = (equation: string) =>

@@ -2,8 +2,8 @@ import { distance } from 'fastest-levenshtein';
 import sharp from 'sharp';
 import { z } from 'zod';
 import type { LanguageModel } from '@/server/adapters/language-model';
-import { highest } from '@/server/papers/reading/statistics';
 import { LIMITS } from '@/shared/limits';
+import { highest } from '@/shared/lists';
 import {
   ANSWER_SEPARATOR,
   BLANK,

@@ -1,5 +1,6 @@
 import { FAINTEST_CHANCE, type Frame } from '@/server/adapters/page-reader';
-import { highest, sum } from './statistics';
+import { highest } from '@/shared/lists';
+import { sum } from '@/shared/numbers';
 
 /** Which character each of the recogniser's characters counts as. All others are ruled out. */
 export type Alphabet = ReadonlyMap<string, string>;

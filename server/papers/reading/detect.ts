@@ -1,8 +1,8 @@
 import { DETECTOR_STRIDE, type GreyImage, type PageReader } from '@/server/adapters/page-reader';
+import { mean, sum } from '@/shared/numbers';
 import { findBlobs } from './blobs';
 import type { Point } from './geometry';
 import { resize } from './image';
-import { mean, sum } from './statistics';
 
 /** A line of text at any angle. */
 export interface TextArea {

@@ -1,4 +1,5 @@
 import { FRACTION_BAR } from '@/server/adapters/page-reader-glyphs';
+import { highest } from '@/shared/lists';
 import {
   around,
   byMiddle,
@@ -12,7 +13,6 @@ import {
   type Box,
 } from './geometry';
 import { confidenceOf, type Glyph } from './glyphs';
-import { highest } from './statistics';
 
 /** One glyph, or all those of a stacked fraction in the order in which they are read. */
 export type Cluster = Glyph[];

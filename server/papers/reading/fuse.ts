@@ -1,8 +1,8 @@
 import { WORD_GLYPH } from '@/server/adapters/page-reader-glyphs';
+import { highest } from '@/shared/lists';
 import { ALPHABETS } from './alphabets';
 import { heightOf, middleX } from './geometry';
 import { confidenceOf, type Glyph } from './glyphs';
-import { highest } from './statistics';
 
 /** A glyph that only one reader saw stays if that reader is this sure. */
 const SURE_ALONE = { spotter: 0.55, spottedSpeck: 0.85, recogniser: 0.8 };

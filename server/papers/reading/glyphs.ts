@@ -1,9 +1,10 @@
 import type { Frame, GreyImage, PageReader } from '@/server/adapters/page-reader';
 import { GLYPH_CELL, GLYPH_CLASSES, GLYPH_MEASURES, GLYPH_SIZE } from '@/server/adapters/page-reader-glyphs';
+import { highest } from '@/shared/lists';
+import { sum } from '@/shared/numbers';
 import { boxAt, grow, heightOf, overlapX, overlapY, widthOf, type Box } from './geometry';
 import { crop, resize } from './image';
 import { darkestIn } from './ink';
-import { highest, sum } from './statistics';
 
 /** One character at its place on the sheet. */
 export interface Glyph extends Box {

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import type { GreyImage } from '@/server/adapters/page-reader';
 import { LIMITS } from '@/shared/limits';
+import { clamp } from '@/shared/numbers';
 import { heightOf, widthOf, type Box, type Point } from './geometry';
-import { clamp } from './statistics';
 
 export interface Photo {
   grey: GreyImage;

@@ -1,7 +1,7 @@
 import type { GreyImage } from '@/server/adapters/page-reader';
+import { clamp } from '@/shared/numbers';
 import type { Box } from './geometry';
 import { resize, type Photo } from './image';
-import { clamp } from './statistics';
 
 /** Black ink under warm light is a little redder than its paper too. */
 const REDNESS_OF_BLACK = 8;

@@ -1,4 +1,6 @@
 import { WORD_GLYPH } from '@/server/adapters/page-reader-glyphs';
+import { highest } from '@/shared/lists';
+import { mean, sum } from '@/shared/numbers';
 import { spell } from './decode';
 import { joint, stackFractions, type Cluster } from './fractions';
 import {
@@ -16,7 +18,6 @@ import {
 import { confidenceOf, isLikely, SAME_PEN, type Glyph } from './glyphs';
 import { withRecogniser } from './recognise';
 import type { Sheet } from './sheet';
-import { highest, mean, sum } from './statistics';
 
 /** Glyphs that follow each other closely. Each character of `text` is the glyph at the same index. */
 export interface Line extends Box {

@@ -1,8 +1,8 @@
 import { STRIP_HEIGHT, type Frame } from '@/server/adapters/page-reader';
+import { clamp } from '@/shared/numbers';
 import { heightOf, widthOf, type Box } from './geometry';
 import { cutOut } from './image';
 import type { Sheet } from './sheet';
-import { clamp } from './statistics';
 
 const PAPER_SHADE = 225;
 const PRINT_DARKNESS = 190;

@@ -1,8 +1,9 @@
 import { STRIP_HEIGHT, type GreyImage, type PageReader } from '@/server/adapters/page-reader';
+import { highest } from '@/shared/lists';
+import { median, sum } from '@/shared/numbers';
 import { decode } from './decode';
 import type { TextArea } from './detect';
 import { cutOut, turnedAbout } from './image';
-import { highest, median, sum } from './statistics';
 
 const SAMPLED_LINES = 4;
 /** The middle of a long line tells as much as the whole. */

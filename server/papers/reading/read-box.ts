@@ -1,12 +1,12 @@
 import type { Frame } from '@/server/adapters/page-reader';
 import { WORD_GLYPH } from '@/server/adapters/page-reader-glyphs';
+import { mean, median } from '@/shared/numbers';
 import { decode } from './decode';
 import { grow, heightOf, middleX, stretchOf, widthOf, type Box } from './geometry';
 import type { Glyph } from './glyphs';
 import { darkestIn } from './ink';
 import { look } from './look';
 import type { Sheet } from './sheet';
-import { mean, median } from './statistics';
 
 const CHINESE = /\p{sc=Han}/u;
 const WORTH_POOLING = 0.002;

@@ -1,4 +1,5 @@
 import { WORD_GLYPH } from '@/server/adapters/page-reader-glyphs';
+import { sum } from '@/shared/numbers';
 import { spell } from './decode';
 import type { Cluster } from './fractions';
 import { fuse } from './fuse';
@@ -17,7 +18,6 @@ import {
 import { confidenceOf, type Glyph } from './glyphs';
 import { readBox } from './read-box';
 import type { Sheet } from './sheet';
-import { sum } from './statistics';
 
 /** What only the recogniser can read: Chinese, English words, units and the ends of sentences. */
 const WORDS = /\p{sc=Han}+|[A-Za-z' ]*[a-wyz]{2}[A-Za-z' ]*|[mgtL](?![a-z\d])|[。;?!“”"°《》∠①-⑳]/gu;

@@ -1,9 +1,10 @@
 import type { GreyImage } from '@/server/adapters/page-reader';
+import { highest } from '@/shared/lists';
+import { median, sum } from '@/shared/numbers';
 import { boxAt, grow, heightOf, holdsMiddleOf, middleX, middleY } from './geometry';
 import { confidenceOf, isLikely, type Glyph } from './glyphs';
 import { darkestIn, shadesIn } from './ink';
 import { findRings, type Ring } from './rings';
-import { highest, median, sum } from './statistics';
 
 const SIGNS = [...'<=>+-×÷'];
 /** The share of a ring's radius that is clear of its line. */

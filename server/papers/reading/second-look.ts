@@ -1,11 +1,12 @@
 import type { Frame } from '@/server/adapters/page-reader';
 import { GLYPH_SIZE } from '@/server/adapters/page-reader-glyphs';
+import { highest } from '@/shared/lists';
+import { clamp, mean, median } from '@/shared/numbers';
 import { decode, logChance, restrict, spell, type Alphabet } from './decode';
 import { around, byMiddle, grow, heightOf, holdsMiddleOf, middleX, middleY, type Box } from './geometry';
 import { SAME_PEN, spotWithin, type Glyph } from './glyphs';
 import { look } from './look';
 import type { Sheet } from './sheet';
-import { clamp, highest, mean, median } from './statistics';
 
 /** What two independent readers, each with several views, make of one stretch of writing. */
 export interface Reading {

@@ -1,11 +1,11 @@
 import type { GreyImage, PageReader } from '@/server/adapters/page-reader';
+import { mean, median, sum } from '@/shared/numbers';
 import type { TextArea } from './detect';
 import { grow, heightOf, widthOf, type Box } from './geometry';
 import type { Glyph } from './glyphs';
 import { decodePhoto } from './image';
 import { placesIn, separateRed, shadesIn } from './ink';
 import { spotPage } from './spot-page';
-import { mean, median, sum } from './statistics';
 import { straighten, type StraightPhoto } from './straighten';
 
 /** A page made ready to read. Its picture and all its boxes share one grid of pixels. */

@@ -1,9 +1,10 @@
 import type { GreyImage, PageReader } from '@/server/adapters/page-reader';
 import { GLYPH_SIZE } from '@/server/adapters/page-reader-glyphs';
+import { highest } from '@/shared/lists';
+import { median } from '@/shared/numbers';
 import { boxAt, grow, heightOf, holdsMiddleOf, middleX, middleY, type Box } from './geometry';
 import { confidenceOf, spotGlyphs, spotWithin, type Glyph } from './glyphs';
 import { withRings } from './ringed-signs';
-import { highest, median } from './statistics';
 
 /** Keeps memory and time in bounds on a dense double page. */
 const SPOTTING_PIXELS = 3_500_000;

@@ -1,10 +1,10 @@
 import type { GreyImage, PageReader } from '@/server/adapters/page-reader';
+import { clamp, median } from '@/shared/numbers';
 import { PAGE_TURNS, type PageBox, type PageTurn } from '@/shared/paper';
 import { detectText, type TextArea } from './detect';
 import { around, boxAt, grow, heightOf, middleX, middleY, turned, widthOf, type Box } from './geometry';
 import { cutOut, LONGEST_SIDE, placed, resize, turnedAbout, type Photo } from './image';
 import { readingDirection } from './orientation';
-import { clamp, median } from './statistics';
 
 /** The written part of a photo, turned level and scaled so that lines have much the same height on every page. */
 export interface StraightPhoto extends Photo {

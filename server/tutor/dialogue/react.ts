@@ -1,6 +1,7 @@
 import type { Beat } from '@/content/dialogue/script';
 import { thingIn, thingsOf, withArticle, type Mention } from '@/content/dialogue/things';
 import { say, type Bilingual } from '@/shared/language';
+import { capitalised } from '@/shared/plain-text';
 import { affirmed, isQuestion, saysNo, type Heard } from './listen';
 import { currentBeat, scenarioOf, type DialogueState } from './state';
 
@@ -54,7 +55,7 @@ function echoing(template: Bilingual, text: string, kind?: string): Bilingual {
   const mention = thingIn(affirmed(text), kind);
   if (!mention || (mention.thing.kind === 'number' && (!kind || TIME_OR_LONG_NUMBER.test(text)))) return I_SEE;
   const { zh, en } = echoOf(mention, text);
-  return say(template.zh.replace('~', zh), template.en.replace('~', en.charAt(0).toUpperCase() + en.slice(1)));
+  return say(template.zh.replace('~', zh), template.en.replace('~', capitalised(en)));
 }
 
 function reactionTo({ turns }: DialogueState, beat: Beat, text: string): Bilingual | undefined {

@@ -5,10 +5,10 @@ import { lessonsOf } from '@/server/courses/course-state';
 import { seenProblemIds } from '@/server/evidence/queries';
 import { standingsOf } from '@/server/evidence/standings';
 import type { Store } from '@/server/services';
+import { MAX_SEED } from '@/shared/random';
 import type { Pupil } from './rules/start';
 import type { Target } from './rules/state';
 
-const MAX_SEED = 2 ** 31;
 /** They are stored with the session, and the latest are the ones that a child would recognise. */
 const PROBLEMS_TO_AVOID = 30;
 

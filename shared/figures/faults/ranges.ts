@@ -1,5 +1,4 @@
 import type { Figure } from '@/shared/figures';
-import { sum, tidy } from '@/shared/figures/common';
 import { chartLevels } from '@/shared/figures/data';
 import { extentOf } from '@/shared/figures/layout/plane-items';
 import { lastDayShown } from '@/shared/figures/measures';
@@ -7,6 +6,7 @@ import { gridOf, tickStep, type FractionShape } from '@/shared/figures/models';
 import { BLOCK_PLACES, blockCounts, placesShown } from '@/shared/figures/place-value';
 import { cubesOf, showsEveryStack } from '@/shared/figures/solids';
 import { inLanguage } from '@/shared/language';
+import { sum, tidy } from '@/shared/numbers';
 
 type Finding = string | false | undefined;
 

@@ -1,6 +1,7 @@
 import type { Figure } from '@/shared/figures';
-import { range, type Point } from '@/shared/figures/common';
+import type { Point } from '@/shared/figures/common';
 import { between, centreOf, distance, neighbours, ORIGIN, type Target } from '@/shared/figures/scene';
+import { range } from '@/shared/lists';
 
 /** One touch so far: every point since the finger came down, and what it could choose at that moment. */
 interface Touch {

@@ -1,4 +1,3 @@
-import { range } from '@/shared/figures/common';
 import {
   shadings,
   tickStep,
@@ -8,7 +7,8 @@ import {
   type HundredGridFigure,
   type NumberLineFigure,
 } from '@/shared/figures/models';
-import { clamp } from '@/shared/figures/scene';
+import { range } from '@/shared/lists';
+import { clamp } from '@/shared/numbers';
 import { nearest, type Activity } from './activity';
 
 export function pinning(figure: NumberLineFigure): Activity {

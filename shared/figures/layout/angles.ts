@@ -1,4 +1,4 @@
-import { range, type Point, type Tint } from '@/shared/figures/common';
+import type { Point, Tint } from '@/shared/figures/common';
 import type { AngleFigure } from '@/shared/figures/plane';
 import {
   across,
@@ -8,7 +8,6 @@ import {
   beside,
   boxOf,
   circle,
-  clamp,
   FAINT,
   heading,
   heightOf,
@@ -33,6 +32,8 @@ import {
   type Segment,
   type Style,
 } from '@/shared/figures/scene';
+import { range } from '@/shared/lists';
+import { clamp } from '@/shared/numbers';
 import type { Layout } from './sheet';
 
 /** The arc or square in an angle that opens anticlockwise from `start`, and where its label may stand. */

@@ -1,4 +1,4 @@
-import { cellParts, sum } from '@/shared/figures/common';
+import { cellParts } from '@/shared/figures/common';
 import type { AreaModelFigure, BarModelFigure } from '@/shared/figures/models';
 import {
   at,
@@ -7,7 +7,6 @@ import {
   boxOf,
   brace,
   centreOf,
-  clamp,
   endToEnd,
   entry,
   fitted,
@@ -29,6 +28,7 @@ import {
   washed,
   widthOf,
 } from '@/shared/figures/scene';
+import { clamp, sum } from '@/shared/numbers';
 import { nthTint, type Layout } from './sheet';
 
 export const barModel: Layout<BarModelFigure> = ({ bars, total }, sheet) => {

@@ -1,4 +1,4 @@
-import { range, type Tint } from '@/shared/figures/common';
+import type { Tint } from '@/shared/figures/common';
 import {
   BLOCK_NAMES,
   blockCounts,
@@ -20,7 +20,6 @@ import {
   CARD,
   centred,
   centreOf,
-  chunks,
   FAINT,
   fitted,
   gridLines,
@@ -43,6 +42,7 @@ import {
   widthOf,
   type Drawing,
 } from '@/shared/figures/scene';
+import { chunks, range } from '@/shared/lists';
 import { ruledBox } from './oblique';
 import type { Layout } from './sheet';
 import { tabulated } from './tables';

@@ -1,4 +1,4 @@
-import { sum, type Point } from '@/shared/figures/common';
+import type { Point } from '@/shared/figures/common';
 import { chartLevels, type BagFigure, type ChartFigure, type PieFigure } from '@/shared/figures/data';
 import {
   across,
@@ -9,9 +9,7 @@ import {
   boxOf,
   boxRound,
   CARD,
-  chunks,
   circle,
-  clamp,
   clockwise,
   curve,
   DOWN,
@@ -52,6 +50,8 @@ import {
   type Style,
 } from '@/shared/figures/scene';
 import { TINT_NAMES } from '@/shared/figures/things';
+import { chunks } from '@/shared/lists';
+import { clamp, sum } from '@/shared/numbers';
 import { copies } from './picture';
 import { around } from './plane-items';
 import { nthTint, type Layout } from './sheet';

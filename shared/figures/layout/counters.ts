@@ -1,4 +1,4 @@
-import { range, sum, type Tint } from '@/shared/figures/common';
+import type { Tint } from '@/shared/figures/common';
 import type { ArrayFigure, BondFigure, TenFramesFigure } from '@/shared/figures/counting';
 import {
   at,
@@ -33,6 +33,8 @@ import {
   widthOf,
   type Drawing,
 } from '@/shared/figures/scene';
+import { range } from '@/shared/lists';
+import { sum } from '@/shared/numbers';
 import { picture } from './picture';
 import { nthTint, type Layout } from './sheet';
 

@@ -1,4 +1,4 @@
-import { cellParts, range, type Point, type Tint } from '@/shared/figures/common';
+import { cellParts, type Point, type Tint } from '@/shared/figures/common';
 import {
   along,
   at,
@@ -8,7 +8,6 @@ import {
   boxHolding,
   boxOf,
   centreOf,
-  clamp,
   curve,
   FAINT,
   fitted,
@@ -41,6 +40,8 @@ import {
   type CubesFigure,
   type SquaresFigure,
 } from '@/shared/figures/solids';
+import { range } from '@/shared/lists';
+import { clamp } from '@/shared/numbers';
 import { boxFaces, FACE_TONES, FACES, viewer } from './oblique';
 import type { Layout } from './sheet';
 

@@ -1,4 +1,4 @@
-import { sum, type Point, type Tint } from '@/shared/figures/common';
+import type { Point, Tint } from '@/shared/figures/common';
 import type { CardsFigure, LinksFigure, VennFigure } from '@/shared/figures/diagrams';
 import {
   at,
@@ -6,8 +6,6 @@ import {
   boxOf,
   boxRound,
   centred,
-  chunks,
-  clamp,
   dot,
   DOWN,
   emptyBox,
@@ -38,6 +36,8 @@ import {
   type Drawing,
   type Style,
 } from '@/shared/figures/scene';
+import { chunks } from '@/shared/lists';
+import { clamp, sum } from '@/shared/numbers';
 import { picture } from './picture';
 import { nthTint, type Layout } from './sheet';
 

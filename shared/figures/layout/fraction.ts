@@ -1,4 +1,4 @@
-import { range, sum, type Point } from '@/shared/figures/common';
+import type { Point } from '@/shared/figures/common';
 import type { Local } from '@/shared/figures/local';
 import {
   gridOf,
@@ -16,7 +16,6 @@ import {
   boxRound,
   centred,
   centreOf,
-  clamp,
   clockwise,
   DOWN,
   endToEnd,
@@ -47,6 +46,8 @@ import {
   type Paint,
   type Style,
 } from '@/shared/figures/scene';
+import { range } from '@/shared/lists';
+import { clamp, sum } from '@/shared/numbers';
 import { copies, heap, heapWidth, picture, takesTint } from './picture';
 import type { Layout } from './sheet';
 

@@ -1,12 +1,11 @@
 import type { Figure, RowFigure } from '@/shared/figures';
-import { sum, type Point } from '@/shared/figures/common';
+import type { Point } from '@/shared/figures/common';
 import { byKind, localised, type ByKind, type Local } from '@/shared/figures/local';
 import {
   at,
   beside,
   boxOf,
   centred,
-  clamp,
   DOWN,
   fitted,
   fittedAlike,
@@ -22,6 +21,7 @@ import {
   type Size,
 } from '@/shared/figures/scene';
 import { flatten, type Flattened } from '@/shared/figures/scene/flatten';
+import { clamp, sum } from '@/shared/numbers';
 import { angle } from './angles';
 import { areaModel, barModel } from './bar-model';
 import { blocks } from './blocks';

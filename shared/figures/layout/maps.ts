@@ -1,4 +1,4 @@
-import { range, type Point } from '@/shared/figures/common';
+import type { Point } from '@/shared/figures/common';
 import type { Local } from '@/shared/figures/local';
 import type { BearingsFigure, MapFigure } from '@/shared/figures/plane';
 import {
@@ -11,7 +11,6 @@ import {
   CARD,
   centred,
   circle,
-  clamp,
   dot,
   grown,
   heading,
@@ -43,6 +42,8 @@ import {
   type Segment,
 } from '@/shared/figures/scene';
 import { say, type Language } from '@/shared/language';
+import { range } from '@/shared/lists';
+import { clamp } from '@/shared/numbers';
 import { angleMark } from './angles';
 import { picture } from './picture';
 import { around } from './plane-items';

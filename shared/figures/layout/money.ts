@@ -1,4 +1,4 @@
-import { range, type Tint } from '@/shared/figures/common';
+import type { Tint } from '@/shared/figures/common';
 import { faceValue, type MoneyFigure } from '@/shared/figures/measures';
 import {
   boxRound,
@@ -21,6 +21,7 @@ import {
   type Style,
 } from '@/shared/figures/scene';
 import type { Language } from '@/shared/language';
+import { range } from '@/shared/lists';
 import type { Layout } from './sheet';
 
 /** The colours of the real notes. Anything smaller is a coin. */

@@ -1,4 +1,3 @@
-import { tidy } from '@/shared/figures/common';
 import { tickStep, tickText, tickValues, type NumberLineFigure } from '@/shared/figures/models';
 import {
   across,
@@ -9,7 +8,6 @@ import {
   boxOf,
   centred,
   circle,
-  clamp,
   dot,
   DOWN,
   FAINT,
@@ -37,6 +35,7 @@ import {
   type Drawing,
   type Paint,
 } from '@/shared/figures/scene';
+import { clamp, tidy } from '@/shared/numbers';
 import { picture } from './picture';
 import type { Layout } from './sheet';
 

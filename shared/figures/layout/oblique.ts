@@ -1,4 +1,4 @@
-import { range, type Point, type Tint } from '@/shared/figures/common';
+import type { Point, Tint } from '@/shared/figures/common';
 import {
   across,
   along,
@@ -23,6 +23,7 @@ import {
   type Segment,
 } from '@/shared/figures/scene';
 import { DEPTH, type Side } from '@/shared/figures/solids';
+import { range } from '@/shared/lists';
 
 // Solids are drawn as textbooks draw them: the front face true to shape, and depth running up and to the side.
 

@@ -1,4 +1,4 @@
-import { range, type Thing, type Tint } from '@/shared/figures/common';
+import type { Thing, Tint } from '@/shared/figures/common';
 import {
   at,
   boxAt,
@@ -15,6 +15,7 @@ import {
   type Style,
   type Tone,
 } from '@/shared/figures/scene';
+import { range } from '@/shared/lists';
 import emoji from './emoji.generated.json';
 
 /** A path in a square of 32. Its fill is a colour, or a tone of the thing's tint. */

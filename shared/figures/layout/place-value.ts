@@ -1,10 +1,8 @@
-import { range } from '@/shared/figures/common';
 import { placedDigits, placeHeading, type PlaceValueFigure } from '@/shared/figures/place-value';
 import {
   at,
   boxAt,
   boxOf,
-  clamp,
   dot,
   ellipse,
   entry,
@@ -21,6 +19,8 @@ import {
   upright,
   wrap,
 } from '@/shared/figures/scene';
+import { range } from '@/shared/lists';
+import { clamp } from '@/shared/numbers';
 import { nthTint, type Layout } from './sheet';
 
 const BEAD = 11;

@@ -1,4 +1,4 @@
-import { sum, tidy, type Point } from '@/shared/figures/common';
+import type { Point } from '@/shared/figures/common';
 import type { Local } from '@/shared/figures/local';
 import type { CircleItem, LineItem, PlaneItem, PolygonItem } from '@/shared/figures/plane';
 import {
@@ -15,7 +15,6 @@ import {
   centred,
   centreOf,
   circle,
-  clamp,
   curve,
   distance,
   dot,
@@ -39,6 +38,7 @@ import {
   type Segment,
   type Style,
 } from '@/shared/figures/scene';
+import { clamp, sum, tidy } from '@/shared/numbers';
 import { angleMark } from './angles';
 import { picture } from './picture';
 

@@ -1,4 +1,4 @@
-import { range, type Point } from '@/shared/figures/common';
+import type { Point } from '@/shared/figures/common';
 import type { PlaneFigure } from '@/shared/figures/plane';
 import {
   beside,
@@ -25,6 +25,7 @@ import {
   widthOf,
   type Drawing,
 } from '@/shared/figures/scene';
+import { range } from '@/shared/lists';
 import { northArrow } from './maps';
 import { extentOf, plot } from './plane-items';
 import type { Layout } from './sheet';

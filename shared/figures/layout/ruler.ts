@@ -1,11 +1,10 @@
-import { range, type Point } from '@/shared/figures/common';
+import type { Point } from '@/shared/figures/common';
 import type { RulerFigure } from '@/shared/figures/measures';
 import {
   across,
   at,
   beside,
   boxAt,
-  clamp,
   dot,
   INK,
   label,
@@ -25,6 +24,8 @@ import {
   type Drawing,
   type Style,
 } from '@/shared/figures/scene';
+import { range } from '@/shared/lists';
+import { clamp } from '@/shared/numbers';
 import type { Layout } from './sheet';
 
 const MIDDLE = -19;

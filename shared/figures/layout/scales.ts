@@ -1,4 +1,3 @@
-import { range, tidy } from '@/shared/figures/common';
 import type { Local } from '@/shared/figures/local';
 import type { BalanceFigure, DialFigure, GaugeFigure, Graduated, Load } from '@/shared/figures/measures';
 import {
@@ -11,9 +10,7 @@ import {
   boxOf,
   boxRound,
   CARD,
-  chunks,
   circle,
-  clamp,
   clockwise,
   curve,
   dot,
@@ -47,6 +44,8 @@ import {
   type Drawing,
   type Style,
 } from '@/shared/figures/scene';
+import { chunks, range } from '@/shared/lists';
+import { clamp, tidy } from '@/shared/numbers';
 import { copies, picture } from './picture';
 import type { Layout } from './sheet';
 

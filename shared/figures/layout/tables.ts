@@ -1,4 +1,4 @@
-import { range, type Point } from '@/shared/figures/common';
+import type { Point } from '@/shared/figures/common';
 import type { PictogramFigure, TableCell, TableFigure } from '@/shared/figures/data';
 import type { Local } from '@/shared/figures/local';
 import {
@@ -10,8 +10,6 @@ import {
   boxRound,
   centred,
   centreOf,
-  chunks,
-  clamp,
   endToEnd,
   entry,
   FAINT,
@@ -39,6 +37,8 @@ import {
   type Drawing,
 } from '@/shared/figures/scene';
 import type { Language } from '@/shared/language';
+import { chunks, range } from '@/shared/lists';
+import { clamp } from '@/shared/numbers';
 import { copies, picture } from './picture';
 import type { Layout } from './sheet';
 

@@ -1,4 +1,3 @@
-import { range } from '@/shared/figures/common';
 import type { GroupsFigure, QueueFigure, QueueItem, ThingGroup, ThingsFigure } from '@/shared/figures/counting';
 import type { Local } from '@/shared/figures/local';
 import {
@@ -10,7 +9,6 @@ import {
   brace,
   CARD,
   centred,
-  chunks,
   dot,
   DOWN,
   ellipse,
@@ -37,6 +35,7 @@ import {
   widthOf,
   type Drawing,
 } from '@/shared/figures/scene';
+import { chunks, range } from '@/shared/lists';
 import { copies, heap, heapWidth, picture } from './picture';
 import type { Layout } from './sheet';
 

@@ -1,4 +1,4 @@
-import { range, type Point } from '@/shared/figures/common';
+import type { Point } from '@/shared/figures/common';
 import {
   handTurns,
   lastDayShown,
@@ -45,6 +45,7 @@ import {
   type Paint,
   type Style,
 } from '@/shared/figures/scene';
+import { range } from '@/shared/lists';
 import type { Layout } from './sheet';
 
 const FACE = 82;

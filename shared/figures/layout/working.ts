@@ -1,5 +1,5 @@
-import { columnCount, columnWorking, decimalPlaces, type ColumnFigure } from '@/shared/figures/column';
-import { range, type Point } from '@/shared/figures/common';
+import { columnCount, columnWorking, type ColumnFigure } from '@/shared/figures/column';
+import type { Point } from '@/shared/figures/common';
 import type { ShortDivisionFigure } from '@/shared/figures/diagrams';
 import { divisionSteps, type DivisionFigure } from '@/shared/figures/division';
 import {
@@ -29,6 +29,8 @@ import {
   type Paint,
   type Style,
 } from '@/shared/figures/scene';
+import { range } from '@/shared/lists';
+import { decimalPlaces } from '@/shared/numbers';
 import type { Layout } from './sheet';
 
 const PITCH = 31;

@@ -1,4 +1,5 @@
-import { range, type Point } from '@/shared/figures/common';
+import type { Point } from '@/shared/figures/common';
+import { chunks, range } from '@/shared/lists';
 import { at, boxOf, type Drawing } from './drawing';
 import { along, centreOf, endToEnd, heightOf, ORIGIN, UP, widthOf, type Size } from './geometry';
 
@@ -18,9 +19,6 @@ export const inStack = (items: Drawing[], gap: number, align: Alignment = 0.5) =
   endToEnd(measured(items), ({ box }) => heightOf(box), gap).map(({ item, start }) =>
     at([offset(item.box.left, item.box.right, align), start - item.box.top], item),
   );
-
-export const chunks = <Item>(items: Item[], size: number) =>
-  range(Math.ceil(items.length / size)).map((index) => items.slice(index * size, (index + 1) * size));
 
 /** Rows of so many, filled from the top left. */
 export const inRows = (items: Drawing[], perRow: number, gap: number, align = 0) =>

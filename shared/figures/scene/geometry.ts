@@ -20,8 +20,6 @@ export const DOWN: Point = [0, 1];
 export const LEFT: Point = [-1, 0];
 export const RIGHT: Point = [1, 0];
 
-export const clamp = (value: number, low: number, high: number) => Math.min(high, Math.max(low, value));
-
 export const along = ([x, y]: Point, [dx, dy]: Point, times = 1): Point => [x + dx * times, y + dy * times];
 
 export const between = (from: Point, to: Point, share = 0.5) => along(from, along(to, from, -1), share);

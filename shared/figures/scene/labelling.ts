@@ -1,4 +1,5 @@
-import { sum, type Point } from '@/shared/figures/common';
+import type { Point } from '@/shared/figures/common';
+import { sum } from '@/shared/numbers';
 import { boxOf, type Drawing } from './drawing';
 import { boxHolding, overlap, padded, type Box } from './geometry';
 

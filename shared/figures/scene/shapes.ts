@@ -1,4 +1,5 @@
-import { range, type Point, type Tint } from '@/shared/figures/common';
+import type { Point, Tint } from '@/shared/figures/common';
+import { range } from '@/shared/lists';
 import type { Shape, Style } from './drawing';
 import { between, boxHolding, boxRound, heightOf, neighbours, polar, widthOf, type Box } from './geometry';
 

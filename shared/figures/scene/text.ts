@@ -1,4 +1,4 @@
-import { sum } from '@/shared/figures/common';
+import { sum } from '@/shared/numbers';
 import { FRACTION } from '@/shared/written-fraction';
 import { centred, inRow, inStack } from './arrange';
 import { at, boxOf, occupying, type Drawing } from './drawing';

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { cubeModel } from '@/content/maths/points/solids/cube-models';
-import { range } from '@/shared/figures/common';
 import { figureScene } from '@/shared/figures/layout';
 import { showsEveryStack, viewOf } from '@/shared/figures/solids';
+import { range } from '@/shared/lists';
 import { seededRandom } from '@/shared/random';
 
 const models = ([1, 2, 3] as const).flatMap((difficulty) =>

@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { generateProblem } from '@/content/maths/generate';
 import { mathsPoint } from '@/content/maths/points';
 import { printedOn } from '@/content/maths/points/solids/rolling';
-import { range, sum } from '@/shared/figures/common';
+import { range } from '@/shared/lists';
+import { sum } from '@/shared/numbers';
 
 function problemsOf(path) {
   const [pointId, generatorId] = path.split('/');

@@ -2,7 +2,7 @@ import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { CLIP_FOLDER, clipName, spokenTexts } from '@/content/english/audio';
-import { sum } from '@/shared/figures/common';
+import { sum } from '@/shared/numbers';
 
 const recorded = new Set(readdirSync(CLIP_FOLDER));
 

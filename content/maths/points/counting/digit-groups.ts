@@ -13,8 +13,9 @@ import {
 } from '@/content/maths/kit';
 import type { Bilingual, Recipe, Sketch, StepSketch, Working } from '@/content/maths/kit';
 import type { Piece } from '@/content/maths/kit/text';
-import { digitCount, placesOf } from '@/content/maths/written/digits';
+import { placesOf } from '@/content/maths/written/digits';
 import type { ExplainBack } from '@/shared/item';
+import { digitCount } from '@/shared/numbers';
 import { miscountsZeros, readsEveryZero, swapsPlaces } from './misconceptions';
 import { lookalikes, nameChoice } from './number-names';
 import { placeChart } from './pictures';

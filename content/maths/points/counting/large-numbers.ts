@@ -23,7 +23,7 @@ import {
 } from '@/content/maths/kit';
 import type { MathsPoint, Noun, Recipe, Sketch } from '@/content/maths/kit';
 import { dropsHoldingZero, faceValue } from '@/content/maths/misconceptions';
-import { digitCount } from '@/content/maths/written/digits';
+import { digitCount } from '@/shared/numbers';
 import {
   IN_GROUPS,
   inTheNews,

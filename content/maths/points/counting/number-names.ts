@@ -18,7 +18,8 @@ import {
 } from '@/content/maths/kit';
 import type { Recipe, Sketch } from '@/content/maths/kit';
 import { faceValue } from '@/content/maths/misconceptions';
-import { digitCount, placesOf } from '@/content/maths/written/digits';
+import { placesOf } from '@/content/maths/written/digits';
+import { digitCount } from '@/shared/numbers';
 import { chineseNumeral, englishOrdinal } from '@/shared/speech';
 import { bundleAsOne, miscountsZeros, swapsPlaces } from './misconceptions';
 import { beadsOf, placeChart } from './pictures';

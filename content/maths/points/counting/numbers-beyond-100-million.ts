@@ -16,7 +16,8 @@ import {
   trap,
 } from '@/content/maths/kit';
 import type { MathsPoint, Recipe } from '@/content/maths/kit';
-import { digitCount, placesOf } from '@/content/maths/written/digits';
+import { placesOf } from '@/content/maths/written/digits';
+import { digitCount } from '@/shared/numbers';
 import { IN_GROUPS, sayLarge, takeDownNews, TEN_OF_THE_LAST, writeLarge } from './digit-groups';
 import { bundleAsOne, miscountsZeros, readsEveryZero, swapsPlaces } from './misconceptions';
 import { beadsOf, placeChart } from './pictures';

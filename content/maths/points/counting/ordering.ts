@@ -16,8 +16,8 @@ import {
 } from '@/content/maths/kit';
 import type { Bilingual, Random, Recipe, Sketch, Working } from '@/content/maths/kit';
 import { compare } from '@/content/maths/methods';
-import { digitCount } from '@/content/maths/written/digits';
 import type { ExplainBack } from '@/shared/item';
+import { digitCount } from '@/shared/numbers';
 import { comparesWrongPlace, flipsSign, stepsWrongWay } from './misconceptions';
 import { placeChart } from './pictures';
 import { withZeros } from './place-value';

@@ -29,9 +29,10 @@ import {
 } from '@/content/maths/kit';
 import type { Drawn, Figure, Noun, Random, Recipe, StepSketch, Working } from '@/content/maths/kit';
 import { countsStartNumber, dropsHoldingZero, stopsAfterOneStep, writesAsSpoken } from '@/content/maths/misconceptions';
-import { digitCount, placesOf } from '@/content/maths/written/digits';
+import { placesOf } from '@/content/maths/written/digits';
 import type { ExplainBack } from '@/shared/item';
 import { say } from '@/shared/language';
+import { digitCount } from '@/shared/numbers';
 import { englishNumeral, writtenChineseNumeral } from '@/shared/speech';
 import { bundleAsOne, stallsAtRoundNumber, swapsPlaces } from './misconceptions';
 import { COUNTING_ALONG, runOf } from './number-order';

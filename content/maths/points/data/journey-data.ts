@@ -1,22 +1,9 @@
 import { choosePlan, findError } from '@/content/maths/frames';
-import {
-  allFor,
-  CHILDREN,
-  choice,
-  count,
-  faq,
-  keyIdea,
-  newType,
-  sentences,
-  skill,
-  story,
-  t,
-  trap,
-} from '@/content/maths/kit';
+import { allFor, CHILDREN, count, faq, keyIdea, sentences, skill, story, t, trap } from '@/content/maths/kit';
 import type { MathsPoint, Misconception, Recipe, Sketch } from '@/content/maths/kit';
-import { stopsAfterOneStep } from '@/content/maths/misconceptions';
-import { checksOneCondition, inStages, placeOfLeast, placeOfMost, tableOf, type Stage } from './reckoning';
-import { readAndCombine, readingStep, SCHOOL_DAYS, type Shown } from './surveys';
+import { byBike, byBus } from './journey-emissions';
+import { neverLate, spread, usualTime } from './journey-times';
+import { inStages, tableOf, type Stage } from './reckoning';
 
 const forgetsTheWait: Misconception = {
   id: 'forgets-the-wait',
@@ -104,106 +91,6 @@ function inTimeForTheFilm(recipe: Recipe): Sketch {
   };
 }
 
-function timings({ random, level }: Recipe) {
-  const usual = random.int(14, level(18, 25, 32));
-  const [least, most] = [usual - random.int(1, 3), usual + random.int(4, 8)];
-  const values = random.shuffle([usual, usual, usual, least, most]);
-  const shown: Shown = {
-    names: SCHOOL_DAYS,
-    values,
-    counted: 'minute',
-    figure: { kind: 'table', rows: [SCHOOL_DAYS, values] },
-    parts: (at) => [`column:${at}`],
-    howToRead: t`把五天的数挨个比一比。 | Compare the days in turn.`,
-  };
-  const slowest = {
-    ...readingStep(shown, placeOfMost(values)),
-    ask: t`最慢的一天用了多少分钟？ | How many minutes did the slowest day take?`,
-  };
-  return {
-    usual,
-    most,
-    shown,
-    slowest,
-    scene: t`这是一周里每天上学路上用的分钟数。 | These are the minutes taken to get to school on each day of a week.`,
-  };
-}
-
-const spread = skill('spread', (recipe) => {
-  const [{ shown, scene }, ask] = [
-    timings(recipe),
-    t`最慢和最快相差几分钟？ | How many minutes separate the slowest from the quickest?`,
-  ];
-  return {
-    ...readAndCombine(shown, [placeOfMost(shown.values), placeOfLeast(shown.values)], '-', ask),
-    prompt: sentences(scene, ask),
-  };
-});
-
-const neverLate = story('never-late', (recipe) => {
-  const [{ most, shown, slowest, scene, usual }, spare] = [timings(recipe), recipe.random.pick([5, 10])];
-  const [sum, ask] = [
-    `${most} + ${spare}`,
-    t`要在上课前多少分钟出门？ | How many minutes before class should you leave?`,
-  ];
-  return {
-    ...inStages(
-      sum,
-      t`按最慢的一天来打算，才有把握。 | Planning for the slowest day is the safe way.`,
-      [
-        {
-          ask,
-          sum,
-          counted: 'minute',
-          traps: [
-            trap(stopsAfterOneStep, most),
-            trap(
-              checksOneCondition,
-              usual + spare,
-              t`遇上最慢的那一天，还来得及吗？ | Would that be enough on the slowest day?`,
-            ),
-          ],
-          nudge: t`除了路上的时间，还要留出什么？ | What must you allow besides the journey?`,
-        },
-      ],
-      [slowest],
-    ),
-    prompt: sentences(
-      scene,
-      t`就算遇上其中最慢的情况，也想提前${spare}分钟到。 | You want to be ${spare} minutes early even on a day like the slowest.`,
-      ask,
-    ),
-    figure: shown.figure,
-  };
-});
-
-const usualTime = newType('realLifeData', 'usual-time', (recipe) => {
-  const [{ usual, most, shown, slowest, scene }, ask] = [
-    timings(recipe),
-    t`下周上学要多久？哪种说法最合理？ | What is the most sensible thing to say about next week?`,
-  ];
-  return {
-    prompt: sentences(scene, ask),
-    figure: shown.figure,
-    answer: choice(
-      t`通常${usual}分钟左右，有时更久 | Usually about ${usual} minutes, sometimes longer`,
-      t`每天一定正好${usual}分钟 | Exactly ${usual} minutes every day`,
-      t`通常要${most}分钟以上 | Usually over ${most} minutes`,
-      t`每天不同，完全没法估计 | It varies, so nothing can be said`,
-    ),
-    steps: [
-      slowest,
-      {
-        ask,
-        nudge: t`这样慢的日子多不多？ | Are such slow days common?`,
-        pointer: t`哪个数出现得最多？每天都是它吗？ | Which number comes up most? Is it the same every day?`,
-      },
-    ],
-    explanation: t`五天里有三天是${usual}分钟，最慢是${most}分钟。数据有波动，但能看出通常的情况。
-      | Most days took ${usual} minutes, and the slowest took ${most}. The times vary, but they show what is usual.`,
-  };
-});
-
 const forecastError = skill('forecast-and-real', (recipe) => {
   const { stage, all, figure } = busRoute(recipe);
   const [forecast, ask] = [
@@ -289,81 +176,6 @@ const quickerRoute = choosePlan('quicker-route', (recipe) => {
     })),
     counted: 'minute',
     best: 'least',
-  };
-});
-
-const [CAR_GRAMS, BUS_GRAMS] = [180, 40];
-
-const EMISSIONS = tableOf(
-  ['', t`小汽车 | Car`, t`公交 | Bus`, t`骑车 | Bike`],
-  [t`克 | Grams`, CAR_GRAMS, BUS_GRAMS, 0],
-);
-
-const PER_KILOMETRE = t`表里是每人每千米大约排放的二氧化碳。
-  | The table shows roughly the carbon dioxide per person for each kilometre.`;
-
-function byBus({ random, level }: Recipe): Sketch {
-  const distance = random.int(3, level(9, 15, 25));
-  const ask = t`${distance}千米的路，把小汽车换成公交，少排放多少克？
-    | Over ${distance} km, how many grams does the bus save against the car?`;
-  return {
-    ...inStages(
-      `${CAR_GRAMS} × ${distance} - ${BUS_GRAMS} × ${distance}`,
-      t`先求每千米少排多少，再乘路程。 | Find the saving for a kilometre, then multiply by the distance.`,
-      [
-        {
-          ask: t`每千米少排放多少克？ | How many grams are saved on each kilometre?`,
-          sum: `${CAR_GRAMS} - ${BUS_GRAMS}`,
-          counted: 'g',
-          lights: ['column:1', 'column:2'],
-          nudge: t`公交也有排放，只是少一些。 | The bus gives off some too, only less.`,
-        },
-        {
-          ask,
-          sum: `${CAR_GRAMS - BUS_GRAMS} × ${distance}`,
-          counted: 'g',
-          nudge: t`每一千米都省下这么多。 | Every kilometre saves that much.`,
-        },
-      ],
-    ),
-    prompt: sentences(PER_KILOMETRE, ask),
-    figure: EMISSIONS,
-  };
-}
-
-const byBike = story('cycling-to-work', ({ random, level }) => {
-  const [distance, days, ask] = [
-    random.int(2, level(4, 6, 8)),
-    random.int(2, 5),
-    t`一共少排放多少克？ | How many grams does that save?`,
-  ];
-  return {
-    ...inStages(
-      `${CAR_GRAMS} × ${distance} × 2 × ${days}`,
-      t`骑车没有排放，省下的就是开车的全部排放。 | Cycling gives off none, so all the car's emissions are saved.`,
-      [
-        {
-          ask: t`这几天一共骑了多少千米？ | How many kilometres does he cycle in all?`,
-          sum: `${distance} × 2 × ${days}`,
-          counted: 'km',
-          nudge: t`每天要走几趟？ | How many trips does he make each day?`,
-        },
-        {
-          ask,
-          sum: `${CAR_GRAMS} × ${distance * 2 * days}`,
-          counted: 'g',
-          lights: ['column:1'],
-          nudge: t`这些路要是开车，会排放多少？ | What would driving that far give off?`,
-        },
-      ],
-    ),
-    prompt: sentences(
-      PER_KILOMETRE,
-      t`爸爸上班单程${distance}千米，有${days}天不开车，骑车往返。
-        | Dad works ${distance} km away. On ${days} days he cycles there and back instead of driving.`,
-      ask,
-    ),
-    figure: EMISSIONS,
   };
 });
 

@@ -3,8 +3,8 @@ import { calc, count, goodsAt, keyIdea, lit, oneOf, sentences, story, t, trap } 
 import type { Recipe, Writer } from '@/content/maths/kit';
 import { calculate, columnSum, eitherSign, wordProblem, type PlusOrMinus } from '@/content/maths/methods';
 import { linesDecimalsUpOnRight } from '@/content/maths/misconceptions';
-import { tidy } from '@/shared/figures/common';
 import type { ExplainBack } from '@/shared/item';
+import { tidy } from '@/shared/numbers';
 import { IN_COLUMNS, priceList } from './decimal-numbers';
 
 /** What the points on adding and subtracting decimals share. The larger number comes first. */

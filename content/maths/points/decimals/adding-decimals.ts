@@ -4,7 +4,7 @@ import type { MathsPoint, Recipe, Sketch } from '@/content/maths/kit';
 import { calculate, pairUp, takeTogether, wordProblem, workOut, type Shortcut } from '@/content/maths/methods';
 import { dropsBracketsAfterMinus, stopsAfterOneStep } from '@/content/maths/misconceptions';
 import { anotherWay, quickStory, quickWay } from '@/content/maths/points/algebra/quick-ways';
-import { tidy } from '@/shared/figures/common';
+import { tidy } from '@/shared/numbers';
 import { inColumns, LINING_UP_BACK, stationery, whyLineUp, type DecimalPair } from './adding-and-taking';
 import { decimalBetween, priceList } from './decimal-numbers';
 

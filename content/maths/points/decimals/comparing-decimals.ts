@@ -15,8 +15,8 @@ import {
 } from '@/content/maths/kit';
 import type { MathsPoint, Misconception, Recipe, Sketch } from '@/content/maths/kit';
 import { compare, giving } from '@/content/maths/methods';
-import { decimalPlaces } from '@/shared/figures/column';
 import type { ExplainBack } from '@/shared/item';
+import { decimalPlaces } from '@/shared/numbers';
 import { decimalBetween, priceList } from './decimal-numbers';
 import { ignoresDecimalPlace } from './decimal-places';
 import { longestTimeWins, putInOrder, RANKING_BACK, smudgedDigit, sportsDay, threeOf } from './ranking';

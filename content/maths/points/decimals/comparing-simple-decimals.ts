@@ -1,6 +1,6 @@
 import { count, faq, nth, oneOf, signBetween, skill, story, t, trap, unitWord } from '@/content/maths/kit';
 import type { MathsPoint } from '@/content/maths/kit';
-import { tidy } from '@/shared/figures/common';
+import { tidy } from '@/shared/numbers';
 import { decimalBetween } from './decimal-numbers';
 import { ignoresDecimalPlace } from './decimal-places';
 import { longestTimeWins, putInOrder, RANKING_BACK, smudgedDigit, sportsDay, threeOf } from './ranking';

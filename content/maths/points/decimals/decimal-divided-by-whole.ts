@@ -3,7 +3,7 @@ import { calc, faq, inPlace, keyIdea, lit, onlyFor, pairWhere, show, skill, stor
 import type { MathsPoint, Recipe, Sketch } from '@/content/maths/kit';
 import { calculate, decimalQuotient, giving, over, portionBar, wordProblem } from '@/content/maths/methods';
 import { choosesWrongOperation, misplacesQuotientPoint } from '@/content/maths/misconceptions';
-import { decimalPlaces } from '@/shared/figures/column';
+import { decimalPlaces } from '@/shared/numbers';
 import { decimalBetween, IN_COLUMNS, placeThePoint } from './decimal-numbers';
 
 function numbers({ random, level, focus }: Recipe): [dividend: string, divisor: number] {

@@ -32,7 +32,7 @@ import {
 import type { Shortcut } from '@/content/maths/methods';
 import { choosesWrongOperation, ignoresBrackets, stopsAfterOneStep } from '@/content/maths/misconceptions';
 import { anotherWay, quickStory, quickWay } from '@/content/maths/points/algebra/quick-ways';
-import { tidy } from '@/shared/figures/common';
+import { tidy } from '@/shared/numbers';
 import { decimalBetween, FRUITS, priceList } from './decimal-numbers';
 
 function ordered({ random, level, focus }: Recipe): Sketch {

@@ -3,8 +3,8 @@ import { calc, intWhere, show, t, trap } from '@/content/maths/kit';
 import type { Bilingual, Figure, Random, Recipe, Value } from '@/content/maths/kit';
 import { giving, onBoard } from '@/content/maths/methods';
 import { misplacesQuotientPoint, wrongPlacesInProduct } from '@/content/maths/misconceptions';
-import { tidy } from '@/shared/figures/common';
 import type { NumberLineFigure } from '@/shared/figures/models';
+import { tidy } from '@/shared/numbers';
 
 /** With exactly so many places, the last of them not 0. */
 export function decimalBetween(random: Random, least: number, most: number, places = 1): string {

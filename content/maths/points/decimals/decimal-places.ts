@@ -1,7 +1,7 @@
 import { lit, show, t, trap, type Misconception, type Sketch, type StepSketch } from '@/content/maths/kit';
 import { solvedBy } from '@/content/maths/methods';
 import { countsStartNumber } from '@/content/maths/misconceptions';
-import { tidy } from '@/shared/figures/common';
+import { tidy } from '@/shared/numbers';
 import { tenSteps } from './decimal-numbers';
 
 export const ignoresDecimalPlace: Misconception = {

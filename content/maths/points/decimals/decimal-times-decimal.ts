@@ -5,7 +5,7 @@ import { calculate, decimalProduct, giving, solvedBy, wordProblem, type Telling 
 import { wrongPlacesInProduct } from '@/content/maths/misconceptions';
 import { shapesOf } from '@/content/maths/points/fractions/shaded-parts';
 import { sizeOfResult, timesAlwaysGrows } from '@/content/maths/points/fractions/size-of-result';
-import { tidy } from '@/shared/figures/common';
+import { tidy } from '@/shared/numbers';
 import { decimalBetween, FRUITS, placeThePoint } from './decimal-numbers';
 
 function factors({ random, level, focus }: Recipe): [string, string] {

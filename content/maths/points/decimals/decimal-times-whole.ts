@@ -17,7 +17,7 @@ import {
 } from '@/content/maths/kit';
 import type { Counted, MathsPoint, Recipe, Sketch, Working } from '@/content/maths/kit';
 import { calculate, decimalProduct, giving, over, portionBar, solvedBy, wordProblem } from '@/content/maths/methods';
-import { decimalPlaces } from '@/shared/figures/column';
+import { decimalPlaces } from '@/shared/numbers';
 import { decimalBetween, IN_COLUMNS, placeThePoint } from './decimal-numbers';
 
 const small = ({ random, level }: Recipe): [string, number] => [

@@ -20,7 +20,7 @@ import type { Bilingual, MathsPoint, Recipe } from '@/content/maths/kit';
 import { convertUnits, giving, measure, rateStep } from '@/content/maths/methods';
 import { wrongUnitRate } from '@/content/maths/misconceptions';
 import { writtenMeasures } from '@/content/maths/written/measures';
-import { tidy } from '@/shared/figures/common';
+import { tidy } from '@/shared/numbers';
 import type { UnitId } from '@/shared/units';
 import { decimalBetween } from './decimal-numbers';
 

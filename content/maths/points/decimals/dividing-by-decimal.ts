@@ -4,8 +4,7 @@ import type { MathsPoint, Recipe } from '@/content/maths/kit';
 import { calculate, decimalQuotient, onBoard, wordProblem } from '@/content/maths/methods';
 import { choosesWrongOperation, movesOnePointOnly } from '@/content/maths/misconceptions';
 import { sizeOfResult, timesAlwaysGrows } from '@/content/maths/points/fractions/size-of-result';
-import { decimalPlaces } from '@/shared/figures/column';
-import { tidy } from '@/shared/figures/common';
+import { decimalPlaces, tidy } from '@/shared/numbers';
 import { decimalBetween, IN_COLUMNS } from './decimal-numbers';
 
 const suitsFocus = (focus: string | undefined, dividend: string, divisor: string) =>

@@ -2,7 +2,7 @@ import { estimateAndDecide } from '@/content/maths/frames';
 import { calc, CHILDREN, choice, faq, keyIdea, lit, skill, story, t, trap, whether } from '@/content/maths/kit';
 import type { Figure, MathsPoint, Misconception, Recipe, StepSketch } from '@/content/maths/kit';
 import { giving, solvedBy } from '@/content/maths/methods';
-import { tidy } from '@/shared/figures/common';
+import { tidy } from '@/shared/numbers';
 import { decimalBetween } from './decimal-numbers';
 
 const roundsWrongWay: Misconception = {

@@ -17,7 +17,7 @@ import {
 import type { Figure, MathsPoint, Recipe, Sketch, StepSketch } from '@/content/maths/kit';
 import { solvedBy } from '@/content/maths/methods';
 import { cutsInsteadOfRounding, movesPointWrongly } from '@/content/maths/misconceptions';
-import { tidy } from '@/shared/figures/common';
+import { tidy } from '@/shared/numbers';
 import { decimalBetween } from './decimal-numbers';
 import { keeping, roundedTo, thenRound } from './keeping-places';
 

@@ -18,7 +18,7 @@ import type { Counted, MathsPoint, Misconception, Random, Recipe, Sketch, Workin
 import { giving, over, portionBar } from '@/content/maths/methods';
 import { ignoresLeftovers } from '@/content/maths/misconceptions';
 import { valueOf } from '@/shared/arithmetic';
-import { decimalPlaces } from '@/shared/figures/column';
+import { decimalPlaces } from '@/shared/numbers';
 import { decimalBetween, FRUITS } from './decimal-numbers';
 import { keeping, thenRound } from './keeping-places';
 

@@ -3,7 +3,7 @@ import { calc, digitAt, faq, lit, newType, onlyFor, pairWhere, show, skill, stor
 import type { MathsPoint } from '@/content/maths/kit';
 import { barProblem, partsAndWhole, solvedBy } from '@/content/maths/methods';
 import { noCarryOverPoint } from '@/content/maths/misconceptions';
-import { tidy } from '@/shared/figures/common';
+import { tidy } from '@/shared/numbers';
 import { inColumns, LINING_UP_BACK, stationery, whyLineUp, type DecimalPair } from './adding-and-taking';
 
 const pair: DecimalPair = ({ random, level, focus }, sign) => {

@@ -3,7 +3,8 @@ import { digitAt, digitsOf, inPlace, lit, nth, oneOf, placeName, skill, story, t
 import type { Misconception, Recipe, Sketch, StepSketch, Working } from '@/content/maths/kit';
 import { calculate, longDivision, onBoard, stepsOf } from '@/content/maths/methods';
 import { faceValue } from '@/content/maths/misconceptions';
-import { digitCount, placesOf } from '@/content/maths/written/digits';
+import { placesOf } from '@/content/maths/written/digits';
+import { digitCount } from '@/shared/numbers';
 import { divisionStory } from './sharing-tales';
 
 export const misplacesQuotient: Misconception = {

@@ -17,7 +17,7 @@ import {
 import type { Figure, MathsPoint, Recipe, StepSketch, Working } from '@/content/maths/kit';
 import { giving, percent, portionBar, solvedBy } from '@/content/maths/methods';
 import { stopsAfterOneStep } from '@/content/maths/misconceptions';
-import { tidy } from '@/shared/figures/common';
+import { tidy } from '@/shared/numbers';
 import { FAT, FAT_ADVICE, judged, shareOfEnergy } from './energy-shares';
 import { cutBack, pickSwap, steamIt } from './improving-meals';
 import { percentStep, shareStep } from './rates';

@@ -25,7 +25,7 @@ import {
 import type { Bilingual, MathsPoint, Random, Recipe, Sketch, Value, Working } from '@/content/maths/kit';
 import { giving, onBoard, over, portionBar, solvedBy } from '@/content/maths/methods';
 import { ratioTermAsTotal } from '@/content/maths/misconceptions';
-import { tidy } from '@/shared/figures/common';
+import { tidy } from '@/shared/numbers';
 import { keepsDifference, rectangleAt, reversesRatio, simplestTerms } from './ratios';
 
 function ratioOf(random: Random, [first, second]: [Bilingual, Bilingual], [a, b]: [number, number], whole: Bilingual) {

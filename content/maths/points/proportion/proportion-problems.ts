@@ -18,8 +18,8 @@ import {
 import type { MathsPoint, Recipe, Sketch } from '@/content/maths/kit';
 import { giving, solvedBy, stepsOf } from '@/content/maths/methods';
 import { stopsAfterOneStep } from '@/content/maths/misconceptions';
-import { tidy } from '@/shared/figures/common';
 import type { PlaneItem } from '@/shared/figures/plane';
+import { tidy } from '@/shared/numbers';
 import { directly, inversely, wrongVariation, type Pairing } from './by-proportion';
 import { multipliesWrongTerms } from './cross-products';
 import { keepsDifference, reversesRatio, twoRows } from './ratios';

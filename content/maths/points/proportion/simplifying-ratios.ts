@@ -22,7 +22,7 @@ import { isPresent } from '@/content/maths/kit/text';
 import { giving, onBoard, solvedBy } from '@/content/maths/methods';
 import { ignoresUnits, stopsAfterOneStep } from '@/content/maths/misconceptions';
 import { fractionPair } from '@/content/maths/points/fractions/proper-fractions';
-import { tidy } from '@/shared/figures/common';
+import { tidy } from '@/shared/numbers';
 import { keepsDifference, partsBars, reversesRatio, simplestTerms } from './ratios';
 
 /** From whole terms to the simplest, after any steps that made them whole. */

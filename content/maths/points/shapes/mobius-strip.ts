@@ -20,6 +20,7 @@ import {
 import type { MathsPoint, Misconception, StepSketch } from '@/content/maths/kit';
 import type { Point } from '@/shared/figures';
 import type { PlaneFigure } from '@/shared/figures/plane';
+import { clamp } from '@/shared/numbers';
 
 const ignoresTheTwist: Misconception = {
   id: 'ignores-the-twist',
@@ -34,7 +35,7 @@ const PATCHES = 20;
 /** A loop of paper seen from a little above, in patches painted from back to front. The twist is at the front. */
 function loop(isTwisted: boolean): PlaneFigure {
   const edge = (step: number, side: number): Point => {
-    const twist = isTwisted ? Math.min(180, Math.max(0, (step - PATCHES / 2) * 22.5 + 90)) : 0;
+    const twist = isTwisted ? clamp((step - PATCHES / 2) * 22.5 + 90, 0, 180) : 0;
     const [up, out] = toward(twist, side * 0.7);
     const [x, depth] = toward(90 + (360 * step) / PATCHES, 4 + out);
     return [x, depth * 0.42 + up];
