@@ -1,6 +1,7 @@
-import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { activeMinutes } from '@/drizzle/schema/children';
 import type { Database } from '@/server/database/connection';
+import { onceEach } from '@/server/database/once-each';
 import type { Store } from '@/server/services';
 import { MINUTE, shifted } from '@/server/time';
 
@@ -9,19 +10,23 @@ const THINKING_TIME = 3 * MINUTE;
 
 const minuteOf = (time: Date) => shifted(time, -(time.getTime() % MINUTE));
 
-async function fillMinutes(db: Database, childId: string, first: Date | SQL, last: Date): Promise<void> {
-  await db
+const fillMinutes = (db: Database, childId: string | Placeholder, first: Date | SQL, last: Date | Placeholder) =>
+  db
     .insert(activeMinutes)
     .select(sql`select ${childId}::uuid, generate_series(${first}::timestamptz, ${last}::timestamptz, '1 minute')`)
     .onConflictDoNothing();
-}
+
+const fillSinceLastActive = onceEach((db: Database) => {
+  const [childId, since, now] = [sql.placeholder('childId'), sql.placeholder('since'), sql.placeholder('now')];
+  const isRecent = and(eq(activeMinutes.childId, childId), gte(activeMinutes.minute, since));
+  const lastActive = sql`(select max(${activeMinutes.minute}) from ${activeMinutes} where ${isRecent})`;
+  return fillMinutes(db, childId, sql`least(${lastActive}, ${now})`, now).prepare('fill_since_last_active');
+});
 
 /** Call it when the child does something, never when a timer does. */
-export function recordActivity({ db, clock }: Store, childId: string): Promise<void> {
+export async function recordActivity({ db, clock }: Store, childId: string): Promise<void> {
   const now = minuteOf(clock.now());
-  const isRecent = and(eq(activeMinutes.childId, childId), gte(activeMinutes.minute, shifted(now, -THINKING_TIME)));
-  const lastActive = sql`(select max(${activeMinutes.minute}) from ${activeMinutes} where ${isRecent})`;
-  return fillMinutes(db, childId, sql`least(${lastActive}, ${now})`, now);
+  await fillSinceLastActive(db).execute({ childId, now, since: shifted(now, -THINKING_TIME) });
 }
 
 /** For work that the server hears of afterwards, such as a quiz. */

@@ -13,8 +13,10 @@ export interface UploadedPhoto {
 sharp.cache(false);
 
 const PHOTO_TYPES: unknown[] = ['jpg', 'png', 'apng'];
+/** Optimised coding holds a whole picture in memory, and changes no pixel. */
+const STREAMED = { optimiseCoding: false };
 /** Fine enough that a second compression costs the reader no faint pencil or thin red pen. */
-const STORED_JPEG = { quality: 95, chromaSubsampling: '4:4:4' };
+const STORED_JPEG = { ...STREAMED, quality: 95, chromaSubsampling: '4:4:4' };
 
 /** Checks a photo, and gives it as an upright JPEG that holds nothing but its pixels: no place, time or camera. */
 export async function cleanPhoto({ bytes, turn = 0 }: UploadedPhoto, page: number): Promise<Buffer> {
@@ -37,7 +39,7 @@ export async function cleanPhoto({ bytes, turn = 0 }: UploadedPhoto, page: numbe
     .catch(refuseAsBroken);
 }
 
-export const photoToShow = (stored: Uint8Array, turn: PageTurn) => sharp(stored).rotate(turn).jpeg().toBuffer();
+export const photoToShow = (stored: Uint8Array, turn: PageTurn) => sharp(stored).rotate(turn).jpeg(STREAMED).toBuffer();
 
 export async function aspectRatioOf(stored: Uint8Array, turn: PageTurn): Promise<number> {
   const { width, height } = await sharp(stored).metadata();
