@@ -16,7 +16,13 @@ export function PaperRow({ paper: { id, result, errorCode, createdAt, pageCount 
   if (!result) {
     return (
       <ListRow
-        leading={errorCode ? <IconTile icon="priority-high" tone="warning" /> : <IconTile icon="hourglass-top" tone="primary" />}
+        leading={
+          errorCode ? (
+            <IconTile icon="priority-high" tone="warning" />
+          ) : (
+            <IconTile icon="hourglass-top" tone="primary" />
+          )
+        }
         title={errorCode ? t(`papers.failed.${errorCode}.short`) : t('papers.steps.analysing')}
         detail={dotted(dayText(createdAt), pages)}
         onPress={onPress}
@@ -27,7 +33,10 @@ export function PaperRow({ paper: { id, result, errorCode, createdAt, pageCount 
   return (
     <ListRow
       leading={<IconTile icon="description" tone={SUBJECT_TONES[subject]} />}
-      title={dotted(t(`common.subject.${subject}`), total > 0 ? t('papers.score', { right, total }) : t('papers.needsHelp'))}
+      title={dotted(
+        t(`common.subject.${subject}`),
+        total > 0 ? t('papers.score', { right, total }) : t('papers.needsHelp'),
+      )}
       detail={dotted(dayText(createdAt), weakestPoint ? t('papers.toPractise', { point: weakestPoint }) : pages)}
       onPress={onPress}
     />

@@ -1,6 +1,6 @@
 import tokens from './tokens.json';
 
-export const { colors: PALETTES, type: TYPE_SCALE, radii: RADII } = tokens;
+export const { colors: PALETTES, type: TYPE_SCALE } = tokens;
 
 export type Scheme = keyof typeof PALETTES;
 export type Palette = (typeof PALETTES)[Scheme];

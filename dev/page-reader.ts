@@ -12,7 +12,10 @@ export const packagedReaderFiles = (): ReaderFiles => ({
 });
 
 /** The makers' files for the model that the settings name, or else the packaged copy, with a line that says so. */
-export async function devReaderFiles(environment: Environment = process.env, say = console.error): Promise<ReaderFiles> {
+export async function devReaderFiles(
+  environment: Environment = process.env,
+  say = console.error,
+): Promise<ReaderFiles> {
   const copyBecause = (reason: string) => {
     const files = packagedReaderFiles();
     say(`Reading papers with ${files.name}: ${reason}`);

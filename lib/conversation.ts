@@ -5,14 +5,13 @@ export type Pause = { code: string };
 
 const RESTING: Pause = { code: 'resting' };
 
-export interface Conversation {
+interface Conversation {
   /** `unfinishedTurn` is the turn on its way, or the one to send again after a pause. */
   session: TutorSession;
   pause: Pause | null;
 }
 
-export type ConversationEvent =
-  TurnEvent | { type: 'sent'; turn: ChildTurn; at: string } | { type: 'failed'; pause: Pause };
+type ConversationEvent = TurnEvent | { type: 'sent'; turn: ChildTurn; at: string } | { type: 'failed'; pause: Pause };
 
 export const startConversation = (session: TutorSession): Conversation => ({
   session,

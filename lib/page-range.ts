@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-export interface Pages {
+interface Pages {
   pageStart: number | null;
   pageEnd: number | null;
 }

@@ -11,7 +11,8 @@ export const papers = defineStrings({
     camera: 'Camera',
     gallery: 'Gallery',
     cameraDenied: 'The camera is switched off',
-    cameraDeniedDetail: 'Thinkling needs the camera to photograph your paper. Ask a grown-up to allow it in the settings, or choose a photo from the gallery.',
+    cameraDeniedDetail:
+      'Thinkling needs the camera to photograph your paper. Ask a grown-up to allow it in the settings, or choose a photo from the gallery.',
     openSettings: 'Open settings',
     tips: { flat: 'Flat, with good light', whole: 'The whole page', single: 'One page in each photo' },
     samples: 'No paper at hand? Try a sample',
@@ -25,7 +26,8 @@ export const papers = defineStrings({
     remove: 'Remove page {{number}}',
     addPage: 'Add a page',
     check: 'Check my paper',
-    consent: 'Checking sends these photos to Thinkling, where AI reads them. They are kept until you delete the report.',
+    consent:
+      'Checking sends these photos to Thinkling, where AI reads them. They are kept until you delete the report.',
     uploading: 'Uploading… {{percent}}%',
     refused: {
       tooManyPages: `A paper can have up to ${LIMITS.paperPages} pages. Check the rest as another paper.`,
@@ -98,10 +100,18 @@ export const papers = defineStrings({
     waitingOffline: '需要联网。连上网络后，报告就会出现。',
     newPhoto: '重新拍一张',
     failed: {
-      unreadable: { short: '照片看不清', title: '这张照片看不清', text: '我没有找到题目。请把试卷放平，在光线好的地方把整页拍清楚。' },
+      unreadable: {
+        short: '照片看不清',
+        title: '这张照片看不清',
+        text: '我没有找到题目。请把试卷放平，在光线好的地方把整页拍清楚。',
+      },
       unanswered: { short: '还没有作答', title: '试卷上还没有答案', text: '先自己做一做，做完再拍给我，我来批改。' },
       timeout: { short: '分析超时', title: '这次分析用时太久了', text: '照片已经保存好了，不用重新上传。' },
-      unavailable: { short: '还没批改', title: '批改暂时出了点问题', text: '是我们这边的问题，不是照片没拍好。照片已保存，请稍后再试。' },
+      unavailable: {
+        short: '还没批改',
+        title: '批改暂时出了点问题',
+        text: '是我们这边的问题，不是照片没拍好。照片已保存，请稍后再试。',
+      },
     },
   },
 });

@@ -30,7 +30,7 @@ interface ServerParts extends BackendParts {
   webFolder?: string;
 }
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   services: Services;
   /** Takes no new requests, and lets those under way finish. */

@@ -4,7 +4,7 @@ import { markAnswer } from './marking';
 
 const PASS_PERCENT = 60;
 
-export interface QuizScore extends QuizResult {
+interface QuizScore extends QuizResult {
   /** Whether each item was right. */
   marks: boolean[];
 }

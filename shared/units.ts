@@ -1,7 +1,7 @@
 import type Fraction from 'fraction.js';
 import type { Language } from './language';
 
-export interface Unit {
+interface Unit {
   zh: string;
   singular: string;
   plural: string;

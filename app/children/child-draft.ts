@@ -12,7 +12,7 @@ export interface ChildDraft {
   publishers: Partial<Record<Subject, string>>;
 }
 
-export type DraftDetails = Omit<ChildDetails, 'language'>;
+type DraftDetails = Omit<ChildDetails, 'language'>;
 
 /** The spring term runs from February to July. */
 export const termOn = (date: Date): Term => (date.getMonth() >= 1 && date.getMonth() <= 6 ? 'spring' : 'autumn');

@@ -19,12 +19,16 @@ export function EarlierPapers() {
         {(papers) =>
           papers.length > 0 ? (
             <Card className="gap-3">
-              {papers.map((paper) => <PaperRow key={paper.id} paper={paper} />)}
+              {papers.map((paper) => (
+                <PaperRow key={paper.id} paper={paper} />
+              ))}
             </Card>
           ) : (
             <Card className="flex-row items-center gap-3">
               <IconTile icon="folder-open" tone="neutral" />
-              <Text color="muted" className="flex-1">{t('papers.noneYet')}</Text>
+              <Text color="muted" className="flex-1">
+                {t('papers.noneYet')}
+              </Text>
             </Card>
           )
         }

@@ -14,14 +14,28 @@ export function Invitation({ openCamera, openGallery }: PaperCheck) {
     <HeroCard className="gap-4">
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-1">
-          <Text variant="heading" color="onFill">{t('papers.invite')}</Text>
+          <Text variant="heading" color="onFill">
+            {t('papers.invite')}
+          </Text>
           <Text color="onFill">{t('papers.inviteDetail')}</Text>
         </View>
         {!isNarrow && <MarkedSheet />}
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <Button variant="onMaths" icon="photo-camera" label={t('papers.camera')} onPress={openCamera} className="grow" />
-        <Button variant="onMaths" icon="photo-library" label={t('papers.gallery')} onPress={openGallery} className="grow" />
+        <Button
+          variant="onMaths"
+          icon="photo-camera"
+          label={t('papers.camera')}
+          onPress={openCamera}
+          className="grow"
+        />
+        <Button
+          variant="onMaths"
+          icon="photo-library"
+          label={t('papers.gallery')}
+          onPress={openGallery}
+          className="grow"
+        />
       </View>
     </HeroCard>
   );

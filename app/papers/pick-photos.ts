@@ -1,15 +1,24 @@
-import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import type { Photo } from '@/lib/photos/photo';
 import { preparePhoto } from '@/lib/photos/prepare';
 import { LIMITS } from '@/shared/limits';
 
-export type Refusal = 'cameraDenied' | 'noCamera' | 'tooManyPages' | 'tooLarge' | 'notAPhoto' | 'brokenPhoto' | 'tooManyPixels';
+export type Refusal =
+  'cameraDenied' | 'noCamera' | 'tooManyPages' | 'tooLarge' | 'notAPhoto' | 'brokenPhoto' | 'tooManyPixels';
 
 const PHOTO_TYPES = ['image/jpeg', 'image/png'];
 
 export async function fromCamera(): Promise<Photo[] | Refusal> {
   if (!(await requestCameraPermissionsAsync()).granted) return 'cameraDenied';
-  return launchCameraAsync().then(({ assets }) => assets ?? [], () => 'noCamera');
+  return launchCameraAsync().then(
+    ({ assets }) => assets ?? [],
+    () => 'noCamera',
+  );
 }
 
 /** The system's picker needs no permission. A browser's throws on a file that is no picture. */

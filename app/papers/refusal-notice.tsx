@@ -15,7 +15,9 @@ export function RefusalNotice({ refusal }: { refusal: Refusal }) {
         <Tinted tone="warning" role="alert" className="gap-2 rounded-card p-3.5">
           <View className="flex-row items-center gap-2">
             <Icon name="no-photography" color="warningInk" />
-            <Text variant="label" className="flex-1">{t('papers.cameraDenied')}</Text>
+            <Text variant="label" className="flex-1">
+              {t('papers.cameraDenied')}
+            </Text>
           </View>
           <Text>{t('papers.cameraDeniedDetail')}</Text>
           <Button icon="settings" label={t('papers.openSettings')} onPress={openSettings} />

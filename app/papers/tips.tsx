@@ -17,7 +17,9 @@ export function Tips() {
       {TIPS.map(([tip, icon]) => (
         <View key={tip} className="flex-1 items-center gap-1">
           <Icon name={icon} color="primaryInk" />
-          <Text variant="caption" className="text-center">{t(`papers.tips.${tip}`)}</Text>
+          <Text variant="caption" className="text-center">
+            {t(`papers.tips.${tip}`)}
+          </Text>
         </View>
       ))}
     </Card>

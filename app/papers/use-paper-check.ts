@@ -10,7 +10,7 @@ import type { Photo } from '@/lib/photos/photo';
 import { LIMITS } from '@/shared/limits';
 import { fromCamera, fromGallery, fromInterruptedPicker, readyToSend, type Refusal } from './pick-photos';
 
-export interface Page extends Photo {
+interface Page extends Photo {
   /** Degrees clockwise. The server turns the photo itself. */
   turn: number;
 }
@@ -19,7 +19,8 @@ async function formOf(childId: string, pages: Page[]): Promise<FormData> {
   const form = new FormData();
   form.append('childId', childId);
   form.append('turns', pages.map(({ turn }) => turn).join());
-  for (const { uri, mimeType: type = '' } of pages) await attachFile(form, 'images', { uri, type, name: type.replace('/', '.') });
+  for (const { uri, mimeType: type = '' } of pages)
+    await attachFile(form, 'images', { uri, type, name: type.replace('/', '.') });
   return form;
 }
 
@@ -74,7 +75,8 @@ export function usePaperCheck() {
     sentShare,
     openCamera: () => add(fromCamera()),
     openGallery: () => add(fromGallery(LIMITS.paperPages - pages.length)),
-    turn: (turned: Page) => setPages(pages.map((page) => (page === turned ? { ...page, turn: (page.turn + 90) % 360 } : page))),
+    turn: (turned: Page) =>
+      setPages(pages.map((page) => (page === turned ? { ...page, turn: (page.turn + 90) % 360 } : page))),
     remove(removed: Page) {
       setPages(pages.filter((page) => page !== removed));
       setRefusal(null);

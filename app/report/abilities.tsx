@@ -25,10 +25,18 @@ export function Abilities({ report: { subject, abilities, remarks } }: { report:
         {abilities.map((ability) => (
           <View key={ability.name} className="gap-1.5">
             <View className="flex-row items-center gap-2">
-              <Text variant="label" className="flex-1">{ability.name}</Text>
-              <Text variant="caption" color="muted">{countText(ability)}</Text>
+              <Text variant="label" className="flex-1">
+                {ability.name}
+              </Text>
+              <Text variant="caption" color="muted">
+                {countText(ability)}
+              </Text>
             </View>
-            <ProgressBar segments={[ability.right / ability.total]} tone={SUBJECT_TONES[subject]} label={ability.name} />
+            <ProgressBar
+              segments={[ability.right / ability.total]}
+              tone={SUBJECT_TONES[subject]}
+              label={ability.name}
+            />
           </View>
         ))}
         {abilities.length > 0 && <View className="mt-1 h-px bg-border" />}

@@ -25,7 +25,11 @@ export function AllQuestions() {
       />
       {isOpen &&
         report.questions.map((question) => (
-          <Tappable key={question.id} onPress={() => show(question)} className="flex-row items-center gap-3 border-t border-border pt-2">
+          <Tappable
+            key={question.id}
+            onPress={() => show(question)}
+            className="flex-row items-center gap-3 border-t border-border pt-2"
+          >
             <View role="img" aria-label={t(`report.marks.${question.mark}`)}>
               <MarkBadge mark={question.mark} />
             </View>

@@ -26,7 +26,9 @@ function HelpCard({ title, detail, question, children }: HelpCardProps) {
       <View className="flex-row items-center gap-3">
         <TeacherBadge size="small" expression="thinking" />
         <View className="flex-1">
-          <Text variant="label" role="heading" aria-level={2}>{title}</Text>
+          <Text variant="label" role="heading" aria-level={2}>
+            {title}
+          </Text>
           <Text>{detail}</Text>
         </View>
       </View>
@@ -49,12 +51,20 @@ export function HelpCards() {
   return (
     <>
       {unread[0] && (
-        <HelpCard title={t('report.helpRead', { count: unread.length })} detail={t('report.whatWasWritten')} question={unread[0]}>
+        <HelpCard
+          title={t('report.helpRead', { count: unread.length })}
+          detail={t('report.whatWasWritten')}
+          question={unread[0]}
+        >
           <Button icon="dialpad" label={t('report.typeIt')} onPress={() => show(unread[0])} />
         </HelpCard>
       )}
       {unmarked[0] && (
-        <HelpCard title={t('report.helpMark', { count: unmarked.length })} detail={t('report.isItRight')} question={unmarked[0]}>
+        <HelpCard
+          title={t('report.helpMark', { count: unmarked.length })}
+          detail={t('report.isItRight')}
+          question={unmarked[0]}
+        >
           {!shown && <ErrorCallout error={changeError} />}
           <TickButtons question={unmarked[0]} />
         </HelpCard>

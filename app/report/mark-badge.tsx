@@ -16,7 +16,10 @@ export const BADGE_SIZE = 24;
 export function MarkBadge({ mark }: { mark: PaperMark }) {
   const { icon, fill } = MARK_LOOKS[mark];
   return (
-    <View className="items-center justify-center rounded-full" style={{ width: BADGE_SIZE, height: BADGE_SIZE, backgroundColor: PALETTES.light[fill] }}>
+    <View
+      className="items-center justify-center rounded-full"
+      style={{ width: BADGE_SIZE, height: BADGE_SIZE, backgroundColor: PALETTES.light[fill] }}
+    >
       <Icon name={icon} size="small" color="onFill" />
     </View>
   );

@@ -21,7 +21,13 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
   return (
     <Screen header={<Header title={t('papers.title')} detail={paper && paperDetail(paper)} />}>
       <QueryView query={query} skeleton={['card', 'hero', 'card', 'row']}>
-        {(unfinished) => (unfinished.errorCode ? <Failed paper={unfinished} errorCode={unfinished.errorCode} /> : <Waiting paper={unfinished} />)}
+        {(unfinished) =>
+          unfinished.errorCode ? (
+            <Failed paper={unfinished} errorCode={unfinished.errorCode} />
+          ) : (
+            <Waiting paper={unfinished} />
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -26,7 +26,9 @@ function Headline({ subject, right, total, headline }: DiagnosisReport) {
     <HeroCard subject={subject} className="flex-row items-center gap-3.5">
       {total > 0 && <ProgressRing size="medium" tone="onFill" share={right / total} text={`${right}/${total}`} />}
       <View className="flex-1 gap-0.5">
-        <Text variant="label" color="onFill">{headline.title}</Text>
+        <Text variant="label" color="onFill">
+          {headline.title}
+        </Text>
         <Text color="onFill">{headline.detail}</Text>
       </View>
     </HeroCard>
@@ -50,7 +52,9 @@ export function Report({ paper, report }: { paper: Paper; report: DiagnosisRepor
             <Button
               variant={report.subject}
               icon="track-changes"
-              label={t(report.mastery.some(({ right, total }) => right < total) ? 'report.practise' : 'report.practiseMore')}
+              label={t(
+                report.mastery.some(({ right, total }) => right < total) ? 'report.practise' : 'report.practiseMore',
+              )}
               busy={isOpeningPractice}
               onPress={practise}
             />
@@ -58,9 +62,13 @@ export function Report({ paper, report }: { paper: Paper; report: DiagnosisRepor
         }
       >
         <Headline {...report} />
-        {leftOutTexts(report).map((text) => <Callout key={text} tone="warning" text={text} />)}
+        {leftOutTexts(report).map((text) => (
+          <Callout key={text} tone="warning" text={text} />
+        ))}
         <MarkedPhotos />
-        <Text variant="caption" color="muted" className="-mt-1 text-center">{t('report.aiNotice')}</Text>
+        <Text variant="caption" color="muted" className="-mt-1 text-center">
+          {t('report.aiNotice')}
+        </Text>
         <HelpCards />
         {report.mastery.length > 0 && <KnowledgePoints mastery={report.mastery} />}
         {report.errorGroups.length > 0 && <ErrorGroups groups={report.errorGroups} />}

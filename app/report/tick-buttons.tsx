@@ -12,7 +12,13 @@ export function TickButtons({ question }: { question: ReportQuestion }) {
   return (
     <View role="radiogroup" aria-label={t('report.isItRight')} className="flex-row flex-wrap gap-2">
       {(['right', 'wrong'] as const).map((mark) => (
-        <OptionTile key={mark} selected={question.mark === mark} disabled={isChanging} onPress={() => change(question, { mark })} className="min-h-14 grow flex-row gap-2">
+        <OptionTile
+          key={mark}
+          selected={question.mark === mark}
+          disabled={isChanging}
+          onPress={() => change(question, { mark })}
+          className="min-h-14 grow flex-row gap-2"
+        >
           <MarkBadge mark={mark} />
           <Text variant="label">{t(`report.tick.${mark}`)}</Text>
         </OptionTile>

@@ -8,7 +8,11 @@ const TIMEOUT_MS = 60_000;
 
 /** As a data address, a child's paper stays out of the phone's image cache, and a browser can show it without a cookie. */
 async function fetchPhoto(path: string): Promise<string> {
-  const { data } = await axios.get<Blob>(apiUrl(path), { headers: authHeaders(), responseType: 'blob', timeout: TIMEOUT_MS });
+  const { data } = await axios.get<Blob>(apiUrl(path), {
+    headers: authHeaders(),
+    responseType: 'blob',
+    timeout: TIMEOUT_MS,
+  });
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(String(reader.result));

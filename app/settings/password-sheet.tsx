@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
+import { NewPasswordField } from '@/components/new-password-field';
 import { useSetPasswordMutation } from '@/lib/api/auth';
 import { showToast } from '@/lib/toast';
 import type { ParentProof } from '@/shared/contracts/family';
@@ -26,18 +25,7 @@ export function PasswordSheet({ title, onClose }: { title: string; onClose: () =
       onProof={save}
       onClose={onClose}
     >
-      <TextField
-        label={t('signIn.newPassword')}
-        value={password}
-        onChangeText={setPassword}
-        maxLength={LIMITS.passwordMaxLength}
-        autoComplete="new-password"
-        autoCapitalize="none"
-        secureTextEntry
-      />
-      <Text variant="caption" color="muted">
-        {t('signIn.passwordRule', { length: LIMITS.passwordMinLength })}
-      </Text>
+      <NewPasswordField value={password} onChangeText={setPassword} />
     </ProofSheet>
   );
 }

@@ -5,7 +5,7 @@ import { useColors } from '@/hooks/use-colors';
 
 export type TextVariant = keyof typeof TYPE_SCALE;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
 }

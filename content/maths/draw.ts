@@ -20,7 +20,7 @@ export interface Wish {
   misconceptionId?: string;
 }
 
-export interface QuizWish extends Pick<Wish, 'random' | 'seen'> {
+interface QuizWish extends Pick<Wish, 'random' | 'seen'> {
   size: number;
   /** By the point's id, as a lesson holds them. */
   focuses?: Record<string, string[]>;

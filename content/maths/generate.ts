@@ -3,7 +3,7 @@ import type { Difficulty, Problem } from '@/shared/item';
 import { seededRandom } from '@/shared/random';
 import type { Generator, MathsPoint, ProblemDraft } from './knowledge-point';
 
-export interface ProblemRequest {
+interface ProblemRequest {
   seed: number;
   difficulty: Difficulty;
   /** Drawn from the point's focuses when left out. */

@@ -41,7 +41,7 @@ export const checkCues = (text: Bilingual, cues: string[]): Fault[] =>
     ),
   );
 
-export const checkExplainBack = ({ keyIdeas }: ExplainBack): Fault[] => [
+const checkExplainBack = ({ keyIdeas }: ExplainBack): Fault[] => [
   ...faultIf(keyIdeas.length < 1 || keyIdeas.length > 3, 'Explaining back needs one to three key ideas'),
   ...keyIdeas.flatMap(({ idea, cues }) => checkCues(idea, cues)),
 ];

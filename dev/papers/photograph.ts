@@ -3,7 +3,7 @@ import type { Random } from '@/shared/random';
 import { between, wobble } from './chance';
 import type { DrawnSheet } from './sheet';
 
-export interface Shot {
+interface Shot {
   /** In degrees. */
   tilt: number;
   /** In pixels, from 0.3. */

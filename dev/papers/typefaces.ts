@@ -43,7 +43,7 @@ function typeface(open: () => ReturnType<typeof openSync>): Typeface {
   };
 }
 
-export const packagedFace = (name: string, subset = 'latin', style = 'normal') =>
+const packagedFace = (name: string, subset = 'latin', style = 'normal') =>
   typeface(() => openSync(path.resolve(`node_modules/@fontsource/${name}/files/${name}-${subset}-400-${style}.woff2`)));
 
 /** An installed font, by its fontconfig pattern. */

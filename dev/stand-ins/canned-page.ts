@@ -7,8 +7,19 @@ export function cannedPage(lines: string[], grade?: number): MarkedPage {
     const [text = '', written = ''] = line.split('|');
     const box = { x: 0.1, y: (index + 1) / (lines.length + 2), width: 0.6, height: 0.7 / (lines.length + 2) };
     const form = text.endsWith('=') ? 'line' : 'word';
-    const read = { text, form, answer: written.replace(/\?$/, ''), working: [], box, answerBox: box } satisfies Partial<MarkedQuestion>;
-    return { ...read, ...markQuestion(read, grade), ...(written.endsWith('?') && { mark: 'unsure', doubt: 'reading' }) };
+    const read = {
+      text,
+      form,
+      answer: written.replace(/\?$/, ''),
+      working: [],
+      box,
+      answerBox: box,
+    } satisfies Partial<MarkedQuestion>;
+    return {
+      ...read,
+      ...markQuestion(read, grade),
+      ...(written.endsWith('?') && { mark: 'unsure', doubt: 'reading' }),
+    };
   });
   return { turn: 0, questions, lines: [] };
 }

@@ -4,7 +4,7 @@ import type { Plan, PlanId, Subscription } from '@/shared/contracts/billing';
 import { api, type ApiRequest } from './base';
 import type { ApiError } from './errors';
 
-export interface Offer {
+interface Offer {
   plans: Plan[];
   subscription: Subscription;
   takesCode: boolean;

@@ -10,7 +10,8 @@ export async function preparePhoto({ uri, mimeType }: Photo): Promise<Photo> {
   const context = ImageManipulator.manipulate(uri);
   // The picker may give a photo's sides as they were before its turn, or not at all.
   const { width, height } = await context.renderAsync();
-  if (Math.max(width, height) > LIMITS.pageSide) context.resize({ [width > height ? 'width' : 'height']: LIMITS.pageSide });
+  if (Math.max(width, height) > LIMITS.pageSide)
+    context.resize({ [width > height ? 'width' : 'height']: LIMITS.pageSide });
   // As a JPEG, a PNG's transparent parts would turn black.
   const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
   const saved = await (await context.renderAsync()).saveAsync({ format, compress: QUALITY });

@@ -26,7 +26,7 @@ export function fromSketch(sketch: string, random: Random, looseness: number): I
 }
 
 /** The same writing with its top left corner at a point, and its longer side this long. */
-export function placed(ink: Ink, [left, top]: Point, size: number): Ink {
+function placed(ink: Ink, [left, top]: Point, size: number): Ink {
   const box = boxHolding(ink.flat());
   const scale = size / Math.max(widthOf(box), heightOf(box));
   return ink.map((stroke) => stroke.map(([x, y]) => [left + (x - box.left) * scale, top + (y - box.top) * scale]));

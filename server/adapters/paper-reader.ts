@@ -22,14 +22,18 @@ export interface ReadingRequest extends PageToRead {
 
 export type ReadingReply = { page: MarkedPage } | { error: Error };
 
-export interface ReaderParts {
+interface ReaderParts {
   /** Forks server/papers/job/reading-process.ts. */
   start(options: ForkOptions): ChildProcess;
   obtainFiles(): Promise<ReaderFiles>;
   model: LanguageModelSettings;
 }
 
-async function exchange(child: ChildProcess, request: Promise<ReadingRequest>, until: AbortSignal): Promise<MarkedPage> {
+async function exchange(
+  child: ChildProcess,
+  request: Promise<ReadingRequest>,
+  until: AbortSignal,
+): Promise<MarkedPage> {
   const settled = new AbortController();
   const signal = AbortSignal.any([until, settled.signal]);
   try {

@@ -9,8 +9,7 @@ export interface Span {
 
 export const dateText = (time: DateTime) => time.toFormat('yyyy-MM-dd');
 
-export const onFamilyClock = (time: Date, { account }: Learner) =>
-  DateTime.fromJSDate(time, { zone: account.timeZone });
+const onFamilyClock = (time: Date, { account }: Learner) => DateTime.fromJSDate(time, { zone: account.timeZone });
 
 export const localTime = (time: Date, child: Learner) => onFamilyClock(time, child).toFormat("yyyy-MM-dd'T'HH:mm");
 

@@ -2,5 +2,5 @@ export { agreesWithVerdict } from './agrees-with-verdict';
 export { claimsProgress } from './claims-progress';
 export { revealsAnswer } from './reveals-answer';
 export { statesFalseSum } from './states-false-sum';
-export { unfitReason, type UnfitReason } from './unfit-reason';
+export { unfitReason } from './unfit-reason';
 export { isUnsafe } from './unsafe';

@@ -2,7 +2,7 @@ import type { Language } from '@/shared/language';
 import { anyPattern, plainText } from '@/shared/plain-text';
 import { isUnsafe } from './unsafe';
 
-export type UnfitReason = 'unsafe' | 'link' | 'latex' | 'markup' | 'personalDetails' | 'claimsHuman' | 'wrongLanguage';
+type UnfitReason = 'unsafe' | 'link' | 'latex' | 'markup' | 'personalDetails' | 'claimsHuman' | 'wrongLanguage';
 
 const LINK = /:\/\/|\bwww\.|[a-z\d]\.(?:com|cn|net|org|io|app|edu|gov|ly|tv|cc|xyz)\b|\w@\w+\.\w|扫.{0,4}二维码/;
 

@@ -5,7 +5,11 @@ import type { Database } from '@/server/database/connection';
 import type { Sitting } from '@/server/evidence/queries';
 
 /** Takes a sitting's entries out of the book, except those that are kept. One that was also missed elsewhere passes to that sitting. */
-export async function withdrawMistakes(db: Database, { childId, sourceId }: Sitting, keptItemIds: string[]): Promise<void> {
+export async function withdrawMistakes(
+  db: Database,
+  { childId, sourceId }: Sitting,
+  keptItemIds: string[],
+): Promise<void> {
   const isWithdrawn = and(
     eq(mistakeEntries.childId, childId),
     eq(mistakeEntries.sourceId, sourceId),

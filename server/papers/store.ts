@@ -34,7 +34,7 @@ const dailyPapers = ({ settings }: Services, { account }: Learner) => ({
 const queueJob = (through: Pick<Services, 'jobs' | 'db'>, { id, childId, queuedAt }: PaperUpload) =>
   enqueue<PaperJob>(through, PAPER_QUEUE.name, { childId, paperId: id, queuedAt: queuedAt.toISOString() });
 
-export const fromFileStore = <Result>({ log }: Services, work: Promise<Result>) =>
+const fromFileStore = <Result>({ log }: Services, work: Promise<Result>) =>
   work.catch((err: unknown) => {
     log.error({ err }, 'The file store failed');
     throw new ApiError('unavailable', 'Photos cannot be reached just now. Try again shortly.');

@@ -45,7 +45,12 @@ function practiceTargets(child: Learner, points: Target[]): [Target, ...Target[]
 }
 
 /** Five to eight fresh problems on the points, which come weakest first. */
-export function openPractice(services: Services, child: Learner, points: Target[], seed?: number): Promise<TutorSession> {
+export function openPractice(
+  services: Services,
+  child: Learner,
+  points: Target[],
+  seed?: number,
+): Promise<TutorSession> {
   const targets = practiceTargets(child, points);
   return open(services, child, {
     title: say('针对练习', 'Targeted practice'),

@@ -7,7 +7,7 @@ const MAX_PLACES = 20;
 export const formatFraction = (value: Fraction) => value.toFraction();
 
 /** "1 3/4". */
-export const formatMixed = (value: Fraction) => value.toFraction(true);
+const formatMixed = (value: Fraction) => value.toFraction(true);
 
 /** "1.75", or null when the decimal never ends. */
 export const formatDecimal = (value: Fraction): string | null =>

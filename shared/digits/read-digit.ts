@@ -11,7 +11,7 @@ const NETWORK = { hidden: unpacked(weights.hidden), output: unpacked(weights.out
 
 const SURE = 0.95;
 
-export interface DigitReading {
+interface DigitReading {
   digit: number;
   runnerUp: number;
   /** That the ink is this digit, from 0 to 1. */

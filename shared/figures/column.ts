@@ -17,7 +17,7 @@ export interface ColumnFigure {
   written?: string[];
 }
 
-export interface ColumnDigit {
+interface ColumnDigit {
   /** Columns from the right. */
   place: number;
   digit: number;
@@ -27,7 +27,7 @@ export interface ColumnDigit {
   carry: number;
 }
 
-export interface ColumnWorking {
+interface ColumnWorking {
   /** `shift` is how many columns stay empty on an operand's right, so that the points line up. */
   operands: { text: string; shift: number }[];
   /** Any partial products and then the result, each in writing order. */

@@ -9,8 +9,4 @@ export type { Thing } from './things';
 /** Part names that count from zero: "bar:0", "bar:1". */
 export const numbered = (name: string, count: number) => range(count).map((index) => `${name}:${index}`);
 
-/** The names whose value is set. */
-export const present = (candidates: Record<string, unknown>) =>
-  Object.keys(candidates).filter((name) => candidates[name]);
-
 export const cellParts = (row: number, column: number) => [`row:${row}`, `column:${column}`, `cell:${row},${column}`];

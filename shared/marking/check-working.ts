@@ -7,7 +7,7 @@ import { inNotation } from './notation';
 import { PLACE_VALUE } from './notation/vocabulary';
 import { findStatements, QUANTITY, readSide, type Side, type Statement } from './statements';
 
-export interface Working {
+interface Working {
   sum: string;
   isTrue: boolean;
 }

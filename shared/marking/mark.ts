@@ -20,8 +20,6 @@ export type NoneReason = 'noValue' | 'malformed' | 'rivalValues' | 'question';
 /** A slip that shows without knowing the problem. */
 export type WrongReason = 'wrongUnit' | 'missingRemainder' | 'reversed';
 
-export type MarkReason = FormReason | NoneReason | WrongReason;
-
 /** `reading` is what was heard, in plain notation: "12", "3/4", "5……2", "3:30", "B". */
 export type Mark =
   | { verdict: 'right'; reason: null; reading: string }

@@ -15,7 +15,7 @@ import { hearValue } from './hear-value';
 import { inNotation } from './notation';
 
 /** A true result on the way to the answer. */
-export interface MiddleValue {
+interface MiddleValue {
   sum: string;
   value: string;
 }

@@ -11,7 +11,7 @@ import type { Subject } from '@/shared/enums';
 import { apiClient } from './client';
 import type { TestServer } from './server';
 
-export type Parent = Awaited<ReturnType<typeof newParent>>;
+type Parent = Awaited<ReturnType<typeof newParent>>;
 export type Family = Awaited<ReturnType<typeof newFamily>>;
 
 export async function requestCode(server: TestServer, identifier: string): Promise<string> {

@@ -26,7 +26,7 @@ import {
 import type { Expression, Operator } from '@/shared/arithmetic';
 import { UNITS } from '@/shared/units';
 
-export type Cause = Pick<Prediction, 'misconception' | 'parting'>;
+type Cause = Pick<Prediction, 'misconception' | 'parting'>;
 
 const keyOf = (answer: string) => exactValue(answer)?.toFraction() ?? answer;
 

@@ -8,7 +8,7 @@ import { workOut } from './work-out';
 type Amount = [name: Bilingual, size: number];
 
 /** How the amounts of a story are related: its 线段图, its calculation and the reason for it. */
-export type BarModel = Omit<Telling, 'prompt' | 'counted'> & { sum: string };
+type BarModel = Omit<Telling, 'prompt' | 'counted'> & { sum: string };
 
 const label = (size: number, isSought: boolean) => (isSought ? '?' : show(size));
 const segment = (size: number, isSought = false): BarSegment => ({ size, label: label(size, isSought) });

@@ -6,7 +6,7 @@ import { BLANK } from '@/shared/paper';
 import { filledBlank, matching, type Blank, type Draft } from './draft';
 
 /** A blank, and the stretch of glyphs that it takes up with its brackets. */
-export interface PlacedBlank extends Blank {
+interface PlacedBlank extends Blank {
   start: number;
   end: number;
 }

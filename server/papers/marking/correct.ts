@@ -2,7 +2,7 @@ import type { MarkedQuestion } from '@/shared/paper';
 import { markQuestion } from './mark-question';
 import { asDivisions } from './other-readings';
 
-export interface Correction {
+interface Correction {
   text?: string;
   answer?: string;
   /** The family's tick, from the teacher's marks. It overrules a model or a word list, but not arithmetic. */

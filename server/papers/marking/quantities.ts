@@ -32,7 +32,7 @@ export function withoutUnits(text: string): string {
 export const hasUnitsThroughout = (sides: string[]) =>
   new Set(sides.map((side) => ratesIn(side)?.length === 0)).size === 1;
 
-export const signBetween = (left: Fraction, right: Fraction) => (left.equals(right) ? '=' : left.lt(right) ? '<' : '>');
+const signBetween = (left: Fraction, right: Fraction) => (left.equals(right) ? '=' : left.lt(right) ? '<' : '>');
 
 /** The sign that belongs between two sums or quantities. */
 export function compareSides(left: string, right: string) {

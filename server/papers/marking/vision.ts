@@ -39,7 +39,7 @@ const Copied = z.object({
     .transform(([x, y, right, bottom]) => ({ x, y, width: right - x, height: bottom - y }))
     .refine(({ width, height }) => width > 0 && height > 0),
 });
-export type CopiedQuestion = z.infer<typeof Copied>;
+type CopiedQuestion = z.infer<typeof Copied>;
 
 /** One malformed question does not cost the others. */
 const Reply = z.object({ questions: z.array(Copied.nullable().catch(null)) });

@@ -2,7 +2,7 @@ import type { GreyImage } from '@/server/adapters/page-reader';
 import type { Box } from './geometry';
 
 /** Pixels that touch each other. */
-export interface Blob extends Box {
+interface Blob extends Box {
   /** Their places in the picture, counted row by row. */
   pixels: Int32Array;
 }

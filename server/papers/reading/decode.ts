@@ -5,7 +5,7 @@ import { sum } from '@/shared/numbers';
 /** Which character each of the recogniser's characters counts as. All others are ruled out. */
 export type Alphabet = ReadonlyMap<string, string>;
 
-export interface Decoded {
+interface Decoded {
   character: string;
   confidence: number;
   /** The frame in which it is clearest. */

@@ -11,7 +11,7 @@ export interface Photo {
 }
 
 /** Where each pixel of a new picture comes from: its corner, and one step across and down. */
-export interface Placement {
+interface Placement {
   origin: Point;
   across: Point;
   down: Point;

@@ -9,7 +9,7 @@ import { look } from './look';
 import type { Sheet } from './sheet';
 
 /** What two independent readers, each with several views, make of one stretch of writing. */
-export interface Reading {
+interface Reading {
   best: string;
   /** How much worse than its own favourite each reader finds a text, as the log of a ratio of chances. */
   objections(text: string): { spotter: number; recogniser: number };

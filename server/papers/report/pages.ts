@@ -16,7 +16,8 @@ function isSamePage(one: MarkedPage, other: MarkedPage): boolean {
   return distance(letterPerQuestion(one), letterPerQuestion(other)) <= DIFFERING_SHARE * longer;
 }
 
-const settledOn = ({ questions }: MarkedPage) => questions.filter(({ mark }) => mark === 'right' || mark === 'wrong').length;
+const settledOn = ({ questions }: MarkedPage) =>
+  questions.filter(({ mark }) => mark === 'right' || mark === 'wrong').length;
 const isAnswered = ({ questions }: MarkedPage) => questions.some(({ mark }) => mark !== 'blank');
 
 function stateOf(page: MarkedPage, all: MarkedPage[]): CheckedPage['state'] {
@@ -28,7 +29,11 @@ function stateOf(page: MarkedPage, all: MarkedPage[]): CheckedPage['state'] {
 }
 
 /** Decides which pages count, and gathers their questions. The paper fails only if none does. */
-export function collate(read: ReadPage[]): { pages: CheckedPage[]; questions: PlacedQuestion[]; failure: PaperError | null } {
+export function collate(read: ReadPage[]): {
+  pages: CheckedPage[];
+  questions: PlacedQuestion[];
+  failure: PaperError | null;
+} {
   const pages = read.map((page) => ({ state: stateOf(page, read), turn: page.turn, aspectRatio: page.aspectRatio }));
   const questions = read.flatMap((page, at) =>
     pages[at]?.state === 'read'

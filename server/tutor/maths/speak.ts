@@ -9,7 +9,7 @@ import { decide } from './rules/decide';
 import type { Decision, Move } from './rules/move';
 import { line } from './wording/phrasing';
 
-export interface Spoken {
+interface Spoken {
   move: Move;
   verdict: TurnVerdict;
   messages: string[];

@@ -43,7 +43,7 @@ import { angleMark } from './angles';
 import { picture } from './picture';
 
 /** An item on the page: what is drawn, the lines that labels should avoid, and the positions each label may take. */
-export interface Plotted {
+interface Plotted {
   body: Drawing;
   /** Drawn over every item's body, so that a later shape can't hide a light. */
   lights?: Drawing;
@@ -51,7 +51,7 @@ export interface Plotted {
   labels?: Drawing[][];
 }
 
-export interface Plotter {
+interface Plotter {
   place: (point: Point) => Point;
   unit: number;
   /** The middle of the whole figure, from which labels lean away. */

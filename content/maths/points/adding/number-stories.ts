@@ -65,7 +65,7 @@ const SETTINGS: Record<PlusOrMinus, Setting[]> = {
   ],
 };
 
-export const everyday = (draw: DrawSum, method: Method) =>
+const everyday = (draw: DrawSum, method: Method) =>
   story('everyday', (recipe) => {
     const [a, operator, b] = draw(recipe);
     const {

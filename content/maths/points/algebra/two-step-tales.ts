@@ -212,7 +212,7 @@ export const paperFlowers: Teller = (recipe) => {
   };
 };
 
-export interface TwoWayTale extends Tale {
+interface TwoWayTale extends Tale {
   otherWay: string;
   /** How the other way goes, as a clause. */
   otherPlan: Bilingual;

@@ -58,7 +58,7 @@ export const compareTwo = (draw: (recipe: Recipe) => number[]) =>
     };
   });
 
-export function ranking(numbers: number[], isRising: boolean): Working {
+function ranking(numbers: number[], isRising: boolean): Working {
   const sorted = [...numbers].sort((a, b) => (isRising ? a - b : b - a));
   const [extreme, sign] = isRising ? [t`小 | smallest`, '<'] : [t`大 | largest`, '>'];
   const place = placeName(digitCount(Math.max(...numbers)) - 1);

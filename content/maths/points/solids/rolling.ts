@@ -2,7 +2,7 @@ import { nth } from '@/content/maths/kit';
 import { squaresOf } from '@/shared/figures/solids';
 import type { BoxFace } from '@/shared/figures/solids';
 
-export type Faces = Record<BoxFace, number>;
+type Faces = Record<BoxFace, number>;
 
 export type Roll = 'left' | 'right' | 'front' | 'back';
 const OPPOSITES = { left: 'right', right: 'left', front: 'back', back: 'front' } as const;

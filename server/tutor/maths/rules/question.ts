@@ -8,7 +8,7 @@ import type { Hint, Trap } from '@/shared/item';
 import { type Bilingual, inLanguage } from '@/shared/language';
 import type { LessonState, Task } from './state';
 
-export interface Question {
+interface Question {
   ask: Bilingual;
   answer: Answer;
   traps: Trap[];
