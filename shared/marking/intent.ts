@@ -12,8 +12,8 @@ const BEG = anyPattern([
 ]);
 
 const REPEAT = anyPattern([
-  /[再重]新?(?:说|讲|读|念|放|问)一?[遍次下]|重复|没听(?:清|到|见)|听不(?:清|见)|你(?:刚才|刚刚)?说的?(?:什么|啥)|(?:题目|问题)是(?:什么|啥)/,
-  /\b(?:say|read|ask|play|hear) (?:it |that |this |the question )?(?:again|one more time)|\brepeat\b|\bpardon\b|come again|what did (?:you|u) (?:just )?(?:say|ask)|(?:did ?n'?t|did not|can'?t|could ?n'?t) (?:hear|catch)|what(?:'?s| was| is) the question|^(?:again|one more time)(?: please)?$/,
+  /[再重]新?(?:说|讲|读|念|放|问)一?[遍次下]|重复一[遍次下]|^请?重复$|没听(?:清|到|见)|听不(?:清|见)|你(?:刚才|刚刚)?说的?(?:什么|啥)|(?:题目|问题)是(?:什么|啥)/,
+  /\b(?:say|read|ask|play|hear) (?:it |that |this |the question )?(?:again|one more time)|(?:^|\b(?:please|pls|you|u) )repeat\b|\bpardon\b|come again|what did (?:you|u) (?:just )?(?:say|ask)|(?:did ?n'?t|did not|can'?t|could ?n'?t) (?:hear|catch)|what(?:'?s| was| is) the question|^(?:again|one more time)(?: please)?$/,
 ]);
 
 const HINT = anyPattern([

@@ -108,7 +108,11 @@ describe('explaining', () => {
   }
 
   it('is accepted when it holds every key idea, by cue or by paraphrase', async () => {
-    for (const words of ['I split it and add', 'you multiply tens and ones separately and put the parts together']) {
+    for (const words of [
+      'I split it and add',
+      'I split it, and the parts repeat, so I add',
+      'you multiply tens and ones separately and put the parts together',
+    ]) {
       const lesson = await explaining();
       expect([(await lesson.say(words)).verdict, lesson.stage.awaiting.kind]).toEqual(['right', 'continue']);
     }

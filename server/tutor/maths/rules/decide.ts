@@ -114,6 +114,8 @@ export function decide(before: LessonState, sent: Turn): Decision {
   const pressed = pressedButton(state, turn);
   if (pressed) return unmarked(pressed);
   if (state.waitingFor === 'answer') return whileAsking(state, turn);
+  const picksReason = state.waitingFor === 'reason' && /^[AB]\. /.test(turn.text);
+  if (picksReason) return hearReason(state, turn);
   if (intentOf(turn) === 'repeat') return unmarked(repeat(state));
   if (state.waitingFor === 'continue') return betweenProblems(state, turn);
 

@@ -12,6 +12,8 @@ const ALONE_IN_A_ROW = 2;
 const MOST_TO_PRACTISE = 5;
 /** A child who has been shown this many in one part has had enough of it for today. */
 const MOST_UNSOLVED = 2;
+/** A lesson that has taken this many turns starts no more practice, so that it reaches its end. */
+const TURNS_OF_A_LONG_LESSON = 80;
 const MOST_RESCUES_IN_PRACTICE = 3;
 
 const resultsOfPart = ({ results, part }: LessonState) => results.filter((result) => result.part === part);
@@ -46,6 +48,7 @@ export function practiseProgress(state: LessonState): number {
   const outcomes = resultsOfPart(state).map(({ outcome }) => outcome);
   const unsolved = outcomes.filter((outcome) => outcome === 'shown' || outcome === 'setAside').length;
   if (outcomes.length >= MOST_TO_PRACTISE || unsolved >= MOST_UNSOLVED) return 1;
+  if (outcomes.length > 0 && state.turns >= TURNS_OF_A_LONG_LESSON) return 1;
 
   const run = outcomes.length - 1 - outcomes.findLastIndex((outcome) => outcome !== 'alone');
   // Exploring and the new type cover one point each.
