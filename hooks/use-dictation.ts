@@ -1,8 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { attachFile } from '@/lib/api/attach-file';
 import { useTranscribeMutation } from '@/lib/api/speech';
 import type { Transcription } from '@/shared/contracts/speech';
 import type { Language } from '@/shared/language';
 import { useRecorder, type RecordingProblem } from './use-recorder';
+import { useReadToYoungChild } from './use-voice';
 
 export type DictationProblem = RecordingProblem | 'silence';
 
@@ -15,7 +17,14 @@ interface DictationOptions {
 
 /** Records while the button is held, then has the server transcribe it. */
 export function useDictation({ fields, onHeard, onProblem }: DictationOptions) {
+  const { t } = useTranslation();
+  const readOut = useReadToYoungChild();
   const [transcribe, { isLoading: isTranscribing }] = useTranscribeMutation();
+
+  function report(problem: DictationProblem) {
+    readOut(t(`answer.problems.${problem}`));
+    onProblem(problem);
+  }
 
   async function send(uri: string) {
     const form = new FormData();
@@ -23,10 +32,10 @@ export function useDictation({ fields, onHeard, onProblem }: DictationOptions) {
     await attachFile(form, 'audio', { uri, name: 'speech.m4a', type: 'audio/mp4' });
     const heard = await transcribe(form).unwrap();
     if (heard.transcript) onHeard(heard, uri);
-    else onProblem('silence');
+    else report('silence');
   }
 
-  const recorder = useRecorder({ onRecorded: (uri) => send(uri).catch(() => onProblem('failed')), onProblem });
+  const recorder = useRecorder({ onRecorded: (uri) => send(uri).catch(() => report('failed')), onProblem: report });
   return { ...recorder, isTranscribing };
 }
 

@@ -25,11 +25,14 @@ export function useSpeak() {
   const [makeClip] = useMakeClipMutation();
   useSilenceOnLeaving();
 
-  return (text: string, { language = appLanguage, slow = false } = {}) => {
+  return (
+    text: string,
+    { language = appLanguage, ...options }: Partial<Pick<Utterance, 'language' | 'slow' | 'onEnd'>> = {},
+  ) => {
     const clip = serverHasVoice
       ? makeClip({ text, language }).then(({ data }) => data && apiUrl(data.path))
       : undefined;
-    void speaker.say({ text, language, slow, clip });
+    void speaker.say({ text, language, clip, ...options });
   };
 }
 
@@ -42,12 +45,17 @@ export function usePlayClip() {
 
 export const useIsVoiceOn = () => useAppSelector((state) => state.preferences.voice);
 
+export function useMayNotReadYet() {
+  const child = useContext(ChildContext);
+  return Boolean(child && child.grade <= LAST_GRADE_READ_TO);
+}
+
 /** Reads a text out unasked, but only to a child who may not read yet. */
 export function useReadToYoungChild() {
   const speak = useSpeak();
   const isVoiceOn = useIsVoiceOn();
-  const child = useContext(ChildContext);
+  const mayNotReadYet = useMayNotReadYet();
   return (text: string, language?: Language) => {
-    if (isVoiceOn && child && child.grade <= LAST_GRADE_READ_TO) speak(text, { language });
+    if (isVoiceOn && mayNotReadYet) speak(text, { language });
   };
 }

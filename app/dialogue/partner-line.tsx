@@ -5,6 +5,7 @@ import { TutorBubble } from '@/components/chat/bubbles';
 import { IconButton } from '@/components/ui/icon-button';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
+import { useReadToYoungChild } from '@/hooks/use-voice';
 import type { DialogueFlow } from './use-dialogue';
 
 interface PartnerLineProps extends Pick<DialogueFlow, 'play'> {
@@ -30,6 +31,11 @@ export function PartnerLine({
 }: PartnerLineProps) {
   const { t } = useTranslation();
   const [showsChinese, setShowsChinese] = useState(startsInChinese);
+  const readOut = useReadToYoungChild();
+  function toggleChinese() {
+    if (!showsChinese) readOut(chinese, 'zh');
+    setShowsChinese(!showsChinese);
+  }
   const words = (
     <>
       <Text>{text}</Text>
@@ -66,7 +72,7 @@ export function PartnerLine({
             icon="translate"
             color="englishInk"
             label={t(showsChinese ? 'dialogue.hideChinese' : 'dialogue.showChinese')}
-            onPress={() => setShowsChinese(!showsChinese)}
+            onPress={toggleChinese}
           />
           <IconButton
             icon="outlined-flag"

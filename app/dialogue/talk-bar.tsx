@@ -7,6 +7,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { TextBox } from '@/components/ui/text-field';
 import { Callout, Tinted } from '@/components/ui/tinted';
+import { useOnceFor } from '@/hooks/use-once-for';
+import { useReadToYoungChild } from '@/hooks/use-voice';
 import type { DialogueScene } from '@/shared/contracts/dialogue';
 import { LIMITS } from '@/shared/limits';
 import { Sentence } from './sentence';
@@ -19,6 +21,8 @@ interface TalkBarProps extends Pick<DialogueFlow, 'play'>, Pick<DialogueScene, '
 
 function Help({ talk: { helpShown, setHelpShown }, help, play }: TalkBarProps) {
   const { t } = useTranslation();
+  const readOut = useReadToYoungChild();
+  useOnceFor(helpShown, () => help && helpShown && readOut(help[helpShown], 'en'));
   if (!help || !helpShown) return null;
   return (
     <Tinted tone="english" role="status" aria-live="polite" className="rounded-control px-3 py-1">
@@ -27,7 +31,7 @@ function Help({ talk: { helpShown, setHelpShown }, help, play }: TalkBarProps) {
           <Text variant="label" color="englishInk" className="flex-1">
             {help.starter}
           </Text>
-          <Chip label={t('dialogue.example')} onPress={() => setHelpShown('answer')} />
+          <Chip icon="lightbulb" label={t('dialogue.example')} onPress={() => setHelpShown('answer')} />
         </View>
       ) : (
         <>

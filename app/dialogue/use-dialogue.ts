@@ -3,7 +3,7 @@ import { useCheer } from '@/hooks/use-cheer';
 import { useConversation, type SendTurn } from '@/hooks/use-conversation';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useAppDispatch } from '@/hooks/use-store';
-import { useIsVoiceOn, useSpeak } from '@/hooks/use-voice';
+import { useIsVoiceOn, useMayNotReadYet, useSpeak } from '@/hooks/use-voice';
 import { dialogueApi } from '@/lib/api/dialogue';
 import { speaker } from '@/lib/audio/speaker';
 import { latestReply } from '@/lib/conversation';
@@ -20,10 +20,15 @@ export function useDialogue(opened: TutorSession, reopen: () => void) {
   const isVoiceOn = useIsVoiceOn();
   const play = (text: string, slow = false) => speak(text, { language: 'en', slow });
   const caringWords = scene?.needsCare ? scene.notes.at(-1)?.chinese : undefined;
-  useOnceFor(
-    latest?.id,
-    () => latest && isVoiceOn && (caringWords ? speak(caringWords, { language: 'zh' }) : play(latest.text)),
-  );
+  const mayNotReadYet = useMayNotReadYet();
+  useOnceFor(latest?.id, () => {
+    if (!latest || !isVoiceOn) return;
+    if (caringWords) speak(caringWords, { language: 'zh' });
+    else if (mayNotReadYet && scene && messages.length === 1) {
+      const mission = [scene.mission, ...scene.goals.map(({ text }) => text)].join('\n');
+      speak(mission, { onEnd: () => play(latest.text) });
+    } else play(latest.text);
+  });
 
   const cheer = useCheer();
   const reached = scene?.goals.filter(({ isReached }) => isReached).length;

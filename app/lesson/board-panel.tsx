@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -17,13 +18,16 @@ import type { LessonPart } from '@/shared/enums';
 import { VerdictStamp } from './verdict-stamp';
 
 /** The figure takes the room that the writing leaves, within these heights. Past the least, the board scrolls. */
-const FIGURE_HEIGHTS = { least: 128, leastHandsOn: 190, most: 180, mostEnlarged: 360 };
+const FIGURE_HEIGHTS = { least: 112, leastHandsOn: 190, most: 180, mostEnlarged: 360 };
 const MARGINS = { narrow: 36, wide: 84 };
 
 interface BoardPanelProps {
   board: Board;
   part: LessonPart;
   lastTurn: TutorMessage | undefined;
+  /** The height that the figure is fitted to. */
+  height: number;
+  /** The board grows to this before it cuts off the smallest figure. */
   maxHeight: number;
   /** Set while the child may answer on the figure. `key` changes with the question. */
   handsOn?: { key: string; onAnswer: (text: string) => void };
@@ -35,6 +39,7 @@ export function BoardPanel({
   board,
   part,
   lastTurn,
+  height,
   maxHeight,
   handsOn,
   isScratching,
@@ -42,14 +47,14 @@ export function BoardPanel({
 }: BoardPanelProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { isWide, isShort } = useScreenSize();
+  const { isWide, isNarrow, isShort } = useScreenSize();
   const [promptHeight, measurePrompt] = useHeight();
   const [linesHeight, measureLines] = useHeight();
   const paper = useRef<ScrollView>(null);
   useOnceFor(linesHeight, () => linesHeight > 0 && paper.current?.scrollToEnd());
 
   const isEnlarged = isWide || isScratching;
-  const room = maxHeight - promptHeight - linesHeight - MARGINS[isWide ? 'wide' : 'narrow'];
+  const room = height - promptHeight - linesHeight - MARGINS[isWide ? 'wide' : 'narrow'];
   const figureHeight = Math.max(
     FIGURE_HEIGHTS[handsOn ? 'leastHandsOn' : 'least'],
     Math.min(room, FIGURE_HEIGHTS[isEnlarged || handsOn ? 'mostEnlarged' : 'most']),
@@ -58,8 +63,8 @@ export function BoardPanel({
 
   return (
     <View
-      className={isWide ? 'ml-4 flex-1 pr-4' : 'z-10 mx-4'}
-      style={isEnlarged ? { height: maxHeight } : { maxHeight }}
+      className={isWide ? 'ml-4 flex-1 pr-4' : clsx('z-10', isNarrow ? 'mx-2' : 'mx-4')}
+      style={isEnlarged ? { height } : { maxHeight }}
     >
       <Paper role="region" aria-label={t('lesson.board')} className="shrink grow">
         <ScrollView

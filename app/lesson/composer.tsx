@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AnswerBox } from '@/components/answer/answer-box';
@@ -14,6 +15,9 @@ import { LIMITS } from '@/shared/limits';
 import { ReplyChips } from './reply-chips';
 import { useComposer, type ComposerOptions } from './use-composer';
 
+/** So many keys fit in a row beside the replies. */
+const KEYS_BESIDE_CHIPS = 3;
+
 interface ComposerProps extends ComposerOptions {
   offer: LessonStage['offer'];
   onBreak: () => void;
@@ -21,7 +25,7 @@ interface ComposerProps extends ComposerOptions {
 
 export function Composer(props: ComposerProps) {
   const { t } = useTranslation();
-  const { isShort } = useScreenSize();
+  const { isShort, isNarrow } = useScreenSize();
   const { awaiting, isWaiting, send } = props;
   const {
     answer,
@@ -41,8 +45,14 @@ export function Composer(props: ComposerProps) {
   const mic = dictation && <MicButton dictation={dictation} showsLabel={isExplaining} />;
   const check = { label: t('answer.check'), disabled: !canSubmit, onPress: submit };
 
-  const chipsJoinCheck = isShort && input !== null && input.kind !== 'keypad';
-  const chips = <ReplyChips {...props} isInWords={isInWords} asIcons={chipsJoinCheck} onToggleWords={toggleWords} />;
+  // A short screen gives every row that it can spare to the board, and the whole keypad to a figure that takes the answer.
+  const [wantsKeypad, setWantsKeypad] = useState(false);
+  const canFoldKeypad = isShort && awaiting.kind === 'answer' && awaiting.handsOn;
+  const keys = input?.kind === 'keypad' && (wantsKeypad || !canFoldKeypad) ? input.keys : null;
+  const chipsJoinCheck = isShort && input !== null && !keys;
+  const chipsJoinKeys = isShort && isNarrow && keys !== null && keys.length > 0 && keys.length <= KEYS_BESIDE_CHIPS;
+  const asIcons = chipsJoinCheck || chipsJoinKeys;
+  const chips = <ReplyChips {...props} isInWords={isInWords} asIcons={asIcons} onToggleWords={toggleWords} />;
 
   return (
     <ScrollView
@@ -59,7 +69,7 @@ export function Composer(props: ComposerProps) {
         ) : (
           <Callout tone="warning" icon="mic-off" text={t(`answer.problems.${speechNote}`)} />
         ))}
-      {!chipsJoinCheck && chips}
+      {!asIcons && chips}
       {isInWords && (
         <View className="flex-row gap-1.5">
           <TextBox
@@ -80,24 +90,31 @@ export function Composer(props: ComposerProps) {
       )}
       {isExplaining && mic}
       {input?.kind === 'keypad' && (
-        <>
-          <View className="flex-row gap-1.5">
-            <AnswerBox value={answer} onChange={setAnswer} onSubmit={submit} suffix={input.suffix} />
-            {mic}
-            <Button {...check} />
-          </View>
-          <Keypad keys={input.keys} onEdit={setAnswer} />
-        </>
+        <View className="flex-row gap-1.5">
+          <AnswerBox value={answer} onChange={setAnswer} onSubmit={submit} suffix={input.suffix} />
+          {canFoldKeypad ? (
+            <IconButton
+              icon={keys ? 'keyboard-hide' : 'dialpad'}
+              tone="primary"
+              label={t(keys ? 'answer.hideKeypad' : 'answer.keypad')}
+              onPress={() => setWantsKeypad(!wantsKeypad)}
+            />
+          ) : (
+            mic
+          )}
+          {keys && <Button {...check} />}
+        </View>
       )}
+      {keys && <Keypad keys={keys} onEdit={setAnswer} neighbours={chipsJoinKeys && chips} />}
       {input && input.kind !== 'keypad' && (
-        <>
-          <AnswerEntry input={input} value={answer} onChange={setAnswer} onSubmit={submit} isCompact />
-          <View className="flex-row gap-1">
-            {chipsJoinCheck && chips}
-            {mic}
-            <Button {...check} className="grow" />
-          </View>
-        </>
+        <AnswerEntry input={input} value={answer} onChange={setAnswer} onSubmit={submit} isCompact />
+      )}
+      {input && !keys && (
+        <View className="flex-row gap-1">
+          {chipsJoinCheck && chips}
+          {mic}
+          <Button {...check} className="grow" />
+        </View>
       )}
       {awaiting.kind === 'continue' && !isInWords && (
         <Button

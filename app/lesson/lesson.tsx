@@ -20,8 +20,10 @@ import { Summary } from './summary';
 import type { BoardAnswer } from './use-composer';
 import { useLesson } from './use-lesson';
 
-/** The most that the board takes of the room it shares with the chat. */
+/** What the board takes of the room it shares with the chat. */
 const BOARD_SHARE = { usual: 0.66, scratching: 0.82 };
+/** Enough for two lines of the tutor's question. */
+const LEAST_CHAT_HEIGHT = 76;
 
 type Overlay = { kind: 'report'; message: TutorMessage } | { kind: 'break' | 'scratch' | 'summary' };
 
@@ -52,7 +54,8 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
       board={board}
       part={stage.part}
       lastTurn={lesson.lastTurn}
-      maxHeight={isWide ? pageHeight : sharedHeight * BOARD_SHARE[isScratching ? 'scratching' : 'usual']}
+      maxHeight={Math.max(sharedHeight * BOARD_SHARE.usual, sharedHeight - LEAST_CHAT_HEIGHT)}
+      height={isWide ? pageHeight : sharedHeight * BOARD_SHARE[isScratching ? 'scratching' : 'usual']}
       isScratching={isScratching}
       onToggleScratch={() => setOverlay(isScratching ? undefined : { kind: 'scratch' })}
       handsOn={

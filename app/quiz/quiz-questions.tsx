@@ -57,7 +57,13 @@ export function QuizQuestions({ held }: { held: HeldQuiz }) {
               className="w-14"
             />
           )}
-          <Button variant={subject} label={t(isLast ? 'quiz.submit' : 'quiz.next')} onPress={goOn} className="flex-1" />
+          <Button
+            variant={subject}
+            icon={isLast ? 'check' : 'arrow-forward'}
+            label={t(isLast ? 'quiz.submit' : 'quiz.next')}
+            onPress={goOn}
+            className="flex-1"
+          />
         </View>
       }
     >

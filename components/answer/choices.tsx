@@ -48,13 +48,15 @@ interface ChoicesProps {
 export function Choices({ options, value, onChange, pictureHeight }: ChoicesProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, isShort } = useScreenSize();
   const columns = options.length % 3 === 0 ? 3 : 2;
   const asTiles = options.every(
     ({ figure, picture, label }) =>
       figure ?? picture ?? widthOf(inLanguage(label, language)) <= LONGEST_IN_A_TILE[columns] - (isNarrow ? 4 : 0),
   );
   const widest = Math.max(...options.map(({ label }) => widthOf(inLanguage(label, language))));
+  // Three to a row, all but the shortest would run under the letter.
+  const isTight = asTiles && columns === 3 && isShort && widest > 3;
   return (
     <View
       role="radiogroup"
@@ -79,15 +81,15 @@ export function Choices({ options, value, onChange, pictureHeight }: ChoicesProp
             {option.picture ? (
               <Picture name={option.picture} size={isNarrow ? 'small' : 'medium'} label={label} />
             ) : option.figure ? (
-              <View aria-hidden className="shrink grow justify-center self-stretch px-2">
+              <View aria-hidden className={clsx('shrink grow justify-center self-stretch', isShort ? 'pl-5' : 'px-2')}>
                 <FigureView figure={option.figure} language={language} maxHeight={pictureHeight} />
               </View>
             ) : (
               <MathsText
-                variant={asTiles && widest <= 5 ? 'heading' : 'label'}
+                variant={asTiles && widest <= 5 && !isTight ? 'heading' : 'label'}
                 color={selected ? 'primaryInk' : 'foreground'}
                 centred={asTiles}
-                className={clsx(!asTiles && 'flex-1')}
+                className={clsx(!asTiles && 'flex-1', isTight && 'pt-3')}
               >
                 {label}
               </MathsText>

@@ -6,6 +6,7 @@ import { useOnceFor } from '@/hooks/use-once-for';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import { useLanguage } from '@/hooks/use-store';
 import { useReadToYoungChild, useSpeak } from '@/hooks/use-voice';
+import { spokenChoices } from '@/lib/spoken-choices';
 import { isEnglishItem } from '@/shared/english';
 import type { Item } from '@/shared/item';
 import { EnglishQuestion } from './english-question';
@@ -25,10 +26,11 @@ function MathsQuestion({ item, caption }: ItemQuestionProps) {
   const speak = useSpeak();
   const readOut = useReadToYoungChild();
   const prompt = item.prompt[language];
-  useOnceFor(item.id, () => readOut(prompt));
+  const spoken = [prompt, ...spokenChoices(item.answer, language)].join('\n');
+  useOnceFor(item.id, () => readOut(spoken));
   return (
     <View className="gap-2">
-      <QuestionCaption caption={caption} isNewType={item.isNewType} onRead={() => speak(prompt)} />
+      <QuestionCaption caption={caption} isNewType={item.isNewType} onRead={() => speak(spoken)} />
       <MathsText variant={isShort || prompt.length > LONG_PROMPT[language] ? 'label' : 'heading'}>{prompt}</MathsText>
       {item.figure && (
         <Paper className="mt-1 p-3">

@@ -33,9 +33,11 @@ interface KeypadProps {
   /** The keys needed besides the digits. */
   keys: string[];
   onEdit: (edit: (text: string) => string) => void;
+  /** Buttons that share a row with those keys, under the digits. */
+  neighbours?: ReactNode;
 }
 
-export const Keypad = memo(function Keypad({ keys, onEdit }: KeypadProps) {
+export const Keypad = memo(function Keypad({ keys, onEdit, neighbours }: KeypadProps) {
   const { t } = useTranslation();
   const { isNarrow } = useScreenSize();
   const [isDrawing, setIsDrawing] = useState(false);
@@ -69,30 +71,41 @@ export const Keypad = memo(function Keypad({ keys, onEdit }: KeypadProps) {
     </Key>
   );
 
+  const sharedRow = neighbours && (
+    <View className="flex-row gap-1">
+      {neighbours}
+      {keys.map(characterKey)}
+    </View>
+  );
+  const extras = sharedRow ? [] : keys;
+
   if (isDrawing) {
     return (
-      <View className="flex-row gap-1.5">
-        <View className="flex-1">
-          <DigitPad onDigits={type} onUndo={erase} />
+      <>
+        <View className="flex-row gap-1.5">
+          <View className="flex-1">
+            <DigitPad onDigits={type} onUndo={erase} />
+          </View>
+          <View className="w-12 gap-1.5">
+            {modeKey}
+            {extras
+              .filter((key) => key !== '.')
+              .slice(0, 1)
+              .map(characterKey)}
+          </View>
         </View>
-        <View className="w-12 gap-1.5">
-          {modeKey}
-          {keys
-            .filter((key) => key !== '.')
-            .slice(0, 1)
-            .map(characterKey)}
-        </View>
-      </View>
+        {sharedRow}
+      </>
     );
   }
 
   // Two more keys fit beside the digits, except on the narrowest phones.
-  const fitsBeside = keys.length <= (isNarrow ? 0 : 2);
-  const beside = fitsBeside ? keys : [];
+  const fitsBeside = extras.length <= (isNarrow ? 0 : 2);
+  const beside = fitsBeside ? extras : [];
   const rows = [
     [...[...TOP_DIGITS, ...beside.slice(1)].map(characterKey), eraseKey],
     [...[...BOTTOM_DIGITS, ...beside.slice(0, 1)].map(characterKey), modeKey],
-    ...(fitsBeside ? [] : [keys.slice(0, 6), keys.slice(6)].map((row) => row.map(characterKey))),
+    ...(fitsBeside ? [] : [extras.slice(0, 6), extras.slice(6)].map((row) => row.map(characterKey))),
   ];
   return (
     <View role="group" aria-label={t('answer.keypad')} className={isNarrow ? '-mx-2 gap-1' : 'gap-1.5'}>
@@ -104,6 +117,7 @@ export const Keypad = memo(function Keypad({ keys, onEdit }: KeypadProps) {
             </View>
           ),
       )}
+      {sharedRow}
     </View>
   );
 });

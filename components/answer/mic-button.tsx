@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pulse } from '@/components/ui/motion';
 import { Tappable } from '@/components/ui/tappable';
@@ -38,15 +39,18 @@ export function MicButton({ dictation, showsLabel, isRound }: MicButtonProps) {
           : ['rounded-control', isFilled ? 'bg-primaryFill' : 'bg-primarySoft'],
       )}
     >
-      {isTranscribing ? (
-        <ThinkingDots color={ink} />
-      ) : isRecording ? (
-        <Pulse>
-          <Icon name="graphic-eq" color={ink} size={size} />
-        </Pulse>
-      ) : (
-        <Icon name="mic" color={ink} size={size} />
-      )}
+      {/* A browser never reports the lifting of a finger that came down on an icon which has since been replaced. */}
+      <View className="pointer-events-none">
+        {isTranscribing ? (
+          <ThinkingDots color={ink} />
+        ) : isRecording ? (
+          <Pulse>
+            <Icon name="graphic-eq" color={ink} size={size} />
+          </Pulse>
+        ) : (
+          <Icon name="mic" color={ink} size={size} />
+        )}
+      </View>
       {showsLabel && !isTranscribing && (
         <Text variant="label" color={ink}>
           {t('answer.holdToSpeak')}

@@ -1,9 +1,11 @@
+import { clsx } from 'clsx';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useHeight } from '@/hooks/use-size';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import type { TutorMessage } from '@/shared/contracts/tutor';
 
 /** Only the end of a long conversation is drawn, until the rest is asked for. */
@@ -21,6 +23,7 @@ interface ChatProps {
 
 export function Chat({ messages, renderMessage, children, readsFromStart }: ChatProps) {
   const { t } = useTranslation();
+  const { isNarrow } = useScreenSize();
   const list = useRef<ScrollView>(null);
   const [unfoldedAtLength, setUnfoldedAtLength] = useState<number>();
   const isLookingBack = unfoldedAtLength === messages.length;
@@ -44,7 +47,7 @@ export function Chat({ messages, renderMessage, children, readsFromStart }: Chat
       onContentSizeChange={follow}
       onLayout={follow}
       className="flex-1"
-      contentContainerClassName="gap-2 px-4 py-2.5"
+      contentContainerClassName={clsx('gap-2 py-2.5', isNarrow ? 'px-2' : 'px-4')}
     >
       <View onLayout={measureEarlier} className="gap-2">
         {shown.length < messages.length && (
