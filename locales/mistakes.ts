@@ -45,6 +45,9 @@ export const mistakes = defineStrings({
     askAgain_other: 'I’ll ask you again in {{count}} days.',
     notYet: 'Not yet. Let’s look at how it goes.',
     next: 'Next question',
+    notCounted: 'You’re offline, so this one stays in your book for next time.',
+    onTheWay_one: '{{count}} question from your quiz will be here when you’re back online.',
+    onTheWay_other: '{{count}} questions from your quiz will be here when you’re back online.',
   },
   zh: {
     title: '错题本',
@@ -82,7 +85,10 @@ export const mistakes = defineStrings({
     nowMastered: '这道题已经掌握了。',
     askAgain_one: '明天我再来考考你。',
     askAgain_other: '{{count}} 天后我再来考考你。',
-    notYet: '还差一点，我们一起看看该怎么想。',
+    notYet: '还不对，没关系，我们一起看看该怎么想。',
     next: '下一题',
+    notCounted: '现在没有网络，这道题留到下次再做。',
+    onTheWay_one: '小测里的 {{count}} 道错题，联网后就会出现在这里。',
+    onTheWay_other: '小测里的 {{count}} 道错题，联网后就会出现在这里。',
   },
 });

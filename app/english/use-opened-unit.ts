@@ -3,7 +3,7 @@ import { useOnceFor } from '@/hooks/use-once-for';
 import { useOpen } from '@/hooks/use-open';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useOpenUnitMutation } from '@/lib/api/english';
-import { holdFreshQuiz } from '@/lib/store/quiz-sync';
+import { holdFreshQuiz, sendQuizzes } from '@/lib/store/quiz-sync';
 import { findQuizFor, isUnderWay } from '@/lib/store/quizzes';
 import { useUnit } from './use-unit';
 
@@ -17,6 +17,8 @@ export function useOpenedUnit(lessonId: string) {
 
   useOnceFor(lessonId, async () => {
     if (quiz && isUnderWay(quiz)) return open({ name: 'Quiz', params: { lessonId } }, 'instead');
+    // The quiz that unlocks this unit may still be on the phone.
+    await dispatch(sendQuizzes());
     const { error } = await openUnit({ childId, unitId: lessonId });
     if (!error) await dispatch(holdFreshQuiz({ childId, lessonId }));
   });

@@ -7,14 +7,19 @@ import { ThinkingDots } from '@/components/ui/thinking-dots';
 import { IconTile } from '@/components/ui/tinted';
 import { useChild } from '@/hooks/use-child';
 import { usePractice } from '@/hooks/use-practice';
+import { useAppSelector } from '@/hooks/use-store';
 import { dotted } from '@/lib/dotted';
+import { countUnsentMistakes } from '@/lib/store/quizzes';
 import type { SubjectHome } from '@/shared/contracts/courses';
 import type { Subject } from '@/shared/enums';
 
-export function TodayCard({ subject, weakestPoint, mistakes: { open, due } }: SubjectHome & { subject: Subject }) {
+export function TodayCard({ subject, weakestPoint, mistakes }: SubjectHome & { subject: Subject }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { practise, isOpening } = usePractice(useChild().id);
+  const childId = useChild().id;
+  const { practise, isOpening } = usePractice(childId);
+  const { open } = mistakes;
+  const due = mistakes.due + useAppSelector(({ quizzes }) => countUnsentMistakes(quizzes.held, childId, subject));
   const waiting = open > 0 ? t('home.mistakesWaiting', { count: open }) : t('home.noMistakes');
   return (
     <Section title={t('home.today')}>

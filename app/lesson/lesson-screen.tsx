@@ -9,7 +9,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { useChild } from '@/hooks/use-child';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useOpenedSession } from '@/hooks/use-opened-session';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector, useIsOnline } from '@/hooks/use-store';
 import { isOffline } from '@/lib/api/errors';
 import { holdFreshQuiz } from '@/lib/store/quiz-sync';
 import { findQuizFor, isUnderWay } from '@/lib/store/quizzes';
@@ -46,7 +46,8 @@ export function LessonScreen({
 
   useOnceFor(lessonId, () => quiz && isUnderWay(quiz) && goToQuiz());
   // The quiz comes now, so that it is there even if the connection is gone by the end.
-  useOnceFor(opening.session?.id, () => opening.session && dispatch(holdFreshQuiz({ childId, lessonId })));
+  const canFetchQuiz = useIsOnline() && opening.session !== undefined;
+  useOnceFor(canFetchQuiz, () => canFetchQuiz && dispatch(holdFreshQuiz({ childId, lessonId })));
 
   return (
     <OpenedLesson

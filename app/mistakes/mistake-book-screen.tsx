@@ -8,6 +8,7 @@ import { Header } from '@/components/ui/header';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { Callout } from '@/components/ui/tinted';
 import { useLanguage } from '@/hooks/use-store';
 import { print } from '@/lib/print/print';
 import { worksheet } from '@/lib/print/worksheet';
@@ -21,7 +22,7 @@ import { useMistakeBook } from './use-mistake-book';
 export function MistakeBookScreen({ route, navigation }: ScreenProps<'MistakeBook'>) {
   const { t } = useTranslation();
   const subject = subjectIn(route.params.subject);
-  const { book, filter, narrow, due } = useMistakeBook(subject);
+  const { book, filter, narrow, unsent, due } = useMistakeBook(subject);
   const language = useLanguage();
   const items = book.currentData?.entries.map(({ item }) => item) ?? [];
   const [reviewed, setReviewed] = useState<MistakeEntry[]>();
@@ -61,6 +62,7 @@ export function MistakeBookScreen({ route, navigation }: ScreenProps<'MistakeBoo
           navigation.setParams({ subject: chosen });
         }}
       />
+      {unsent > 0 && <Callout tone="warning" icon="cloud-off" text={t('mistakes.onTheWay', { count: unsent })} />}
       <QueryView query={book} skeleton={['card', 'card', 'card']}>
         {({ entries, pageCount }) => (
           <>

@@ -28,7 +28,7 @@ export function Outcome({ subject, entry, item, given, isRight, rescheduled }: O
   const explanation = item.explanation[useLanguage()];
   const { practise, isOpening } = usePractice(useChild().id);
   const readOut = useReadToYoungChild();
-  const praise = t(rescheduled ? 'mistakes.putRight' : 'mistakes.gotAnother');
+  const praise = t(item === entry.item ? 'mistakes.putRight' : 'mistakes.gotAnother');
   useOnceFor(item.id, () => readOut(isRight ? praise : `${t('mistakes.notYet')}\n${explanation}`));
 
   if (isRight) {

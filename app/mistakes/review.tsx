@@ -60,6 +60,9 @@ export function Review({ subject, entries, onClose }: ReviewProps) {
       footer={
         <>
           <ErrorCallout error={review.error} />
+          {isMarked && !similar && !review.rescheduled && (
+            <Callout tone="warning" icon="cloud-off" text={t('mistakes.notCounted')} />
+          )}
           {actions}
         </>
       }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useCheer } from '@/hooks/use-cheer';
+import { isOffline } from '@/lib/api/errors';
 import { useRetryMistakeMutation, useSimilarItemMutation } from '@/lib/api/mistakes';
 import type { MistakeEntry } from '@/shared/contracts/mistakes';
 import type { Verdict } from '@/shared/enums';
@@ -31,8 +32,10 @@ export function useReview(entries: MistakeEntry[]) {
     attempt(async () => {
       const { verdict } = markAnswer(item.answer, given);
       const counts = !similar && (verdict === 'right' || verdict === 'wrong');
-      const rescheduled = counts ? await retry({ id: entry.id, given }).unwrap() : undefined;
-      setCurrent({ ...current, verdict, rescheduled });
+      const reply = counts ? await retry({ id: entry.id, given }) : undefined;
+      // The phone marks by itself, so a child can go through the book offline; the entry then stays due.
+      if (reply?.error && !isOffline(reply.error)) throw reply.error;
+      setCurrent({ ...current, verdict, rescheduled: reply?.data });
       if (verdict === 'right') void cheer('right');
     });
 

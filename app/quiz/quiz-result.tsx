@@ -19,6 +19,7 @@ import { useOpen } from '@/hooks/use-open';
 import { useAppDispatch, useIsOnline } from '@/hooks/use-store';
 import { useReadToYoungChild } from '@/hooks/use-voice';
 import { deadlineOf, mistakesKept, type HeldQuiz } from '@/lib/store/quizzes';
+import { countQuizOnPhone } from '@/lib/store/saved-progress';
 import { scoreQuiz } from '@/shared/quiz';
 
 export function QuizResult({ held }: { held: HeldQuiz }) {
@@ -38,6 +39,7 @@ export function QuizResult({ held }: { held: HeldQuiz }) {
   const heading = t(score === total ? 'quiz.perfect' : passed ? 'quiz.passed' : 'quiz.notPassed');
 
   useOnceFor(id, () => {
+    dispatch(countQuizOnPhone(held.quiz, stars));
     if (passed) void cheer('finished');
     readOut(heading);
   });

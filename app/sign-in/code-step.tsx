@@ -24,7 +24,7 @@ export function CodeStep({ flow, purpose, sentAt }: Extract<SignInStep, { name: 
 
   return (
     <Screen header={<Header title={t('signIn.codeTitle')} onBack={flow.startOver} />}>
-      <TeacherSays text={t('signIn.codeSent', { identifier: flow.identifier.trim() })} />
+      <TeacherSays text={t('signIn.codeSent', { identifier: flow.identifier.trim().replace(/ /g, '\u00a0') })} />
       <TextField
         label={t('signIn.code')}
         variant="title"

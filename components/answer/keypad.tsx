@@ -14,6 +14,7 @@ const BOTTOM_DIGITS = [...'67890'];
 function Key({ label, onPress, children }: { label: string; onPress: () => void; children: ReactNode }) {
   return (
     <Tappable
+      repeats
       aria-label={label}
       onPress={onPress}
       className="flex-1 items-center justify-center rounded-tile border border-b-[3px] border-border bg-raised"

@@ -52,6 +52,7 @@ export function HandsOnFigure({ figure: start, room, onAnswer }: HandsOnFigurePr
             icon="remove"
             tone="primary"
             label={t('board.less')}
+            repeats
             onPress={() => move(stepped(-1))}
             className={clsx(corner, 'left-0')}
           />
@@ -64,6 +65,7 @@ export function HandsOnFigure({ figure: start, room, onAnswer }: HandsOnFigurePr
             icon="add"
             tone="primary"
             label={t('board.more')}
+            repeats
             onPress={() => move(stepped(1))}
             className={clsx(corner, 'right-0')}
           />
@@ -72,6 +74,7 @@ export function HandsOnFigure({ figure: start, room, onAnswer }: HandsOnFigurePr
             icon="undo"
             tone="primary"
             label={t('board.undo')}
+            repeats
             disabled={!canUndo}
             onPress={undo}
             className={clsx(corner, 'right-0')}

@@ -43,7 +43,7 @@ export function DigitPad(props: DigitPadProps) {
           ))}
         </View>
       )}
-      <IconButton icon="undo" tone="primary" label={t('board.undo')} onPress={undo} />
+      <IconButton icon="undo" tone="primary" label={t('board.undo')} repeats onPress={undo} />
     </View>
   );
 }

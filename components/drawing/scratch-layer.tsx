@@ -23,6 +23,7 @@ export function ScratchLayer() {
           icon="undo"
           tone="primary"
           label={t('board.undo')}
+          repeats
           disabled={sheets.length === 0}
           onPress={() => setSheets(sheets.slice(1))}
         />

@@ -2,9 +2,9 @@ import { clsx } from 'clsx';
 import { TONES, type ColorName, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { Icon, type IconName } from './icon';
-import { Tappable } from './tappable';
+import { Tappable, type TappableProps } from './tappable';
 
-export interface IconButtonProps {
+export interface IconButtonProps extends Pick<TappableProps, 'repeats'> {
   icon: IconName;
   label: string;
   onPress: () => void;
@@ -16,13 +16,23 @@ export interface IconButtonProps {
   className?: string;
 }
 
-export function IconButton({ icon, label, onPress, tone, color = 'foreground', disabled, className }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone,
+  color = 'foreground',
+  disabled,
+  repeats,
+  className,
+}: IconButtonProps) {
   const colors = useColors();
   const ink = tone ? TONES[tone].ink : color;
   return (
     <Tappable
       aria-label={label}
       disabled={disabled}
+      repeats={repeats}
       onPress={() => onPress()}
       className={clsx('items-center justify-center rounded-control', className)}
       style={tone && { backgroundColor: colors[TONES[disabled ? 'neutral' : tone].soft] }}

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './button';
 import { GestureRoot } from '@/components/touch/gesture-root';
 import { IconButton } from './icon-button';
+import { Tappable } from './tappable';
 import { Text } from './text';
 import { ThemeScope } from './theme-scope';
 import { ErrorCallout } from './tinted';
@@ -31,7 +32,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       <GestureRoot>
         <ThemeScope>
           <KeyboardAvoidingView behavior="padding" className="flex-1 items-center justify-end bg-scrim">
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+            <Tappable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
             <View
               className="max-h-[92%] w-full max-w-column rounded-t-sheet bg-background"
               style={{ paddingBottom: bottom }}

@@ -1,14 +1,21 @@
 import { clsx } from 'clsx';
 import { Pressable, type PressableProps } from 'react-native';
+import { tapFilter } from '@/lib/double-tap';
 
-export type TappableProps = PressableProps;
+export interface TappableProps extends PressableProps {
+  /** It is meant to be tapped quickly again and again, as a key is. */
+  repeats?: boolean;
+}
 
-/** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Tappable({ className, ...props }: TappableProps) {
+const counts = tapFilter();
+
+/** Anything that can be tapped: large enough for a thumb, dimmed while pressed, and a double tap counts once. */
+export function Tappable({ className, repeats, onPress, ...props }: TappableProps) {
   return (
     <Pressable
       role="button"
       className={clsx('min-h-12 min-w-12 active:opacity-70 web:select-none', className)}
+      onPress={onPress && ((event) => counts(event.nativeEvent, repeats) && onPress(event))}
       {...props}
     />
   );

@@ -1,10 +1,16 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Sheet } from '@/components/ui/sheet';
 import { useAppSelector } from '@/hooks/use-store';
 import { SignInHelp } from './sign-in-help';
 import { Switches } from './switches';
+
+// Tailwind builds only the classes that the product uses.
+const styles = StyleSheet.create({
+  reach: { position: 'absolute', left: 0, top: '33%', height: 64, width: 16, justifyContent: 'center' },
+  handle: { height: 48, width: 6, borderTopRightRadius: 6, borderBottomRightRadius: 6 },
+});
 
 /** A slim handle in the page's gutter. Before sign-in, the demo family and the last code show without it. */
 export function DevPanel() {
@@ -31,9 +37,9 @@ export function DevPanel() {
         role="button"
         aria-label="Dev panel"
         onPress={() => setIsOpen(true)}
-        className="absolute left-0 top-1/3 h-16 w-4 justify-center"
+        style={styles.reach}
       >
-        <View className="h-12 w-1.5 rounded-r-full bg-warning" />
+        <View className="bg-warning" style={styles.handle} />
       </Pressable>
       {isOpen && (
         <Sheet title="Dev panel" onClose={close}>

@@ -9,7 +9,7 @@ interface ChildCourse {
 const coursePath = ({ childId, courseId }: ChildCourse) =>
   `/children/${childId}/courses/${encodeURIComponent(courseId)}`;
 
-export const { useHomeQuery, useCoursesQuery, useCourseMapQuery, useSetSchoolPlaceMutation } = api.injectEndpoints({
+export const coursesApi = api.injectEndpoints({
   endpoints: (build) => ({
     home: build.query<Home, string>({ query: (childId) => `/children/${childId}/home`, providesTags: ['Progress'] }),
     courses: build.query<CourseCard[], string>({
@@ -23,3 +23,5 @@ export const { useHomeQuery, useCoursesQuery, useCourseMapQuery, useSetSchoolPla
     }),
   }),
 });
+
+export const { useHomeQuery, useCoursesQuery, useCourseMapQuery, useSetSchoolPlaceMutation } = coursesApi;

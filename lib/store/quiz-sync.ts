@@ -1,4 +1,5 @@
 import type { SerializedError } from '@reduxjs/toolkit';
+import { coursesApi } from '@/lib/api/courses';
 import { errorCode, type ApiError } from '@/lib/api/errors';
 import { quizApi } from '@/lib/api/quiz';
 import type { QuizRequest } from '@/shared/contracts/quiz';
@@ -56,6 +57,11 @@ export const holdFreshQuiz =
     // Until the server has an earlier quiz's answers, it gives that same quiz again.
     const unsentBecause = await dispatch(sendQuizzes());
     const { data: quiz, error } = await dispatch(prepareQuiz.initiate(request, { track: false }));
-    if (quiz) dispatch(quizReceived({ accountId, quiz }));
-    return error ?? unsentBecause;
+    if (!quiz) return error;
+    dispatch(quizReceived({ accountId, quiz }));
+    // The result leads to the map, which has to be there offline too.
+    dispatch(
+      coursesApi.util.prefetch('courseMap', { childId: quiz.childId, courseId: quiz.courseId }, { force: true }),
+    );
+    return unsentBecause;
   };

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Quiz, QuizRequest } from '@/shared/contracts/quiz';
+import type { Subject } from '@/shared/enums';
 import { childRemoved, signedOut } from './session';
 
 /** A quiz as the phone holds it, from before it is needed until the server has its answers. */
@@ -28,6 +29,12 @@ export const hasUnsentWork = (held: HeldQuiz) => held.unsent.length > 0 || isUnd
 
 export const findQuizFor = (held: HeldQuiz[], { childId, lessonId }: QuizRequest) =>
   held.find(({ quiz, dismissed }) => !dismissed && quiz.childId === childId && quiz.lessonId === lessonId);
+
+/** How many questions the child has put in the Mistake Book that the server has yet to hear of. */
+export const countUnsentMistakes = (held: HeldQuiz[], childId: string, subject: Subject) =>
+  held
+    .filter(({ quiz, unsent }) => quiz.childId === childId && quiz.subject === subject && unsent.includes('mistakes'))
+    .flatMap(({ mistakeIds }) => mistakeIds).length;
 
 const initialState: { held: HeldQuiz[] } = { held: [] };
 

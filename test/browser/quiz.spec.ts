@@ -11,7 +11,8 @@ async function startFirstQuiz(page, family) {
 async function answer(page, t, items, how: 'right' | 'wrong' = 'right') {
   for (const item of items) {
     await enterAnswer(page, t, item.answer, how);
-    await button(page, /^(Next|Submit)$/).click();
+    // A child's double tap must skip no question.
+    await button(page, /^(Next|Submit)$/).dblclick();
   }
 }
 
@@ -68,9 +69,13 @@ test('acceptance 10: a quiz submitted offline shows its result, and syncs once w
   await expect(shown(page, '4/5')).toBeVisible();
   await button(page, 'Add to Mistake Book').click();
   await expect(shown(page, t('quiz.waitingToSync'))).toBeVisible();
+  await button(page, 'Back to the map').click();
+  await button(page, / · Available/).click();
+  await expect(page.getByRole('heading', { name: 'Needs internet' })).toBeVisible();
   expect(await firstStatus(family)).not.toBe('completed');
 
   await context.setOffline(false);
+  await expect(page.getByRole('log')).toContainText((await family.lessonsOf())[1].title);
   await expect
     .poll(async () => (await family.api.get(`/children/${family.child.id}/home`)).body.maths.mistakes.open)
     .toBe(1);

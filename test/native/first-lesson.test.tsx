@@ -9,7 +9,7 @@ import { speak } from 'expo-speech';
 import { Platform } from 'react-native';
 import { tokenStore } from '@/lib/token-store';
 import { lastCode } from '@/test/support/remote-family';
-import { find, press, see, setUpPhone, type } from './support/app';
+import { find, press, see, setUpPhone, tap, type } from './support/app';
 
 const phone = setUpPhone();
 
@@ -67,7 +67,7 @@ test('a child turns an English card and spells a word with tiles', async () => {
   await press(/^Spelling/);
   for (const letter of 'ear') {
     const tiles = await screen.findByLabelText('Tiles');
-    fireEvent.press(within(tiles).getByRole('button', { name: letter }));
+    tap(within(tiles).getByRole('button', { name: letter }));
   }
   await press('Check');
   await see('That’s right!');
@@ -117,7 +117,7 @@ test('a parent sees the week, shares an export, and leaves no copy of it on sign
 
   await press(family.identifier);
   await see('Sign out on this phone?');
-  fireEvent.press(screen.getByLabelText('Sign out'));
+  tap(screen.getByLabelText('Sign out'));
   await see('Send code');
   expect(shared.exists).toBe(false);
 });

@@ -10,8 +10,12 @@ const PATIENCE = { timeout: 30_000 };
 
 export const see = (text: string | RegExp) => screen.findAllByText(text, {}, PATIENCE);
 export const find = (role: string, name: string | RegExp) => screen.findByRole(role, { name }, PATIENCE);
+let tapCount = 0;
+/** Taps come a second apart, so that no two make a double tap. */
+export const tap = (element) =>
+  fireEvent.press(element, { nativeEvent: { pageX: 0, pageY: 0, timestamp: 1000 * tapCount++ } });
 export const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }, PATIENCE));
+  tap(await screen.findByRole(role, { name, disabled: false }, PATIENCE));
 export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
 

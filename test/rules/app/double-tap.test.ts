@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+import { tapFilter } from '@/lib/double-tap';
+
+const at = (timestamp, more = {}) => ({ pageX: 100, pageY: 700, timestamp, repeats: false, ...more });
+
+test.each([
+  ['a double tap counts once', [at(0), at(150, { pageX: 110 })], [true, false]],
+  ['two slow taps count', [at(0), at(600)], [true, true]],
+  ['quick taps in two places count', [at(0), at(150, { pageY: 500 })], [true, true]],
+  ['a key types 11', [at(0, { repeats: true }), at(100, { repeats: true })], [true, true]],
+  ['a key that comes up under a double tap types nothing', [at(0), at(100, { repeats: true })], [true, false]],
+  [
+    'a browser counts its own clicks',
+    [at(0, { detail: 1 }), at(0, { detail: 2 }), at(0, { detail: 1 }), at(0, { detail: 1 })],
+    [true, false, true, true],
+  ],
+])('%s', (_, taps, counted) => {
+  const counts = tapFilter();
+  expect(taps.map((tap) => counts(tap, tap.repeats))).toEqual(counted);
+});
