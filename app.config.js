@@ -33,6 +33,7 @@ module.exports = ({ projectRoot }) => {
     android: {
       package: 'app.thinkling',
       allowBackup: false,
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
       adaptiveIcon: { foregroundImage: asset('adaptive-icon.png'), backgroundColor: colors.light.primary },
     },
     web: { output: 'single', favicon: path.join(__dirname, 'assets/favicon.png'), themeColor: colors.light.primary },
