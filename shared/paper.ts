@@ -25,6 +25,8 @@ export const QUESTION_FORMS = [
 ] as const;
 export type QuestionForm = (typeof QUESTION_FORMS)[number];
 
+export const FORMS_IN_WORDS: QuestionForm[] = ['choice', 'judge', 'fill', 'word'];
+
 /** Degrees clockwise. */
 export const PAGE_TURNS = [0, 90, 180, 270] as const;
 export type PageTurn = (typeof PAGE_TURNS)[number];
@@ -54,6 +56,8 @@ export interface Marking {
 export interface MarkedQuestion extends Marking {
   /** One line with no question number: "36+27=", "( )×1/2=5", "3分米( )3厘米". */
   text: string;
+  /** A second reading of the question that would change the mark, so that the family must say which is printed. */
+  otherText?: string;
   /** The final written answer: "63", "1 3/4", "5……2", ">", "B", "√", "3;2", or "". A guess while the reading is in doubt. */
   answer: string;
   form: QuestionForm;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TeacherSays } from '@/components/teacher/teacher-says';
 import { Button } from '@/components/ui/button';
+import { Columns } from '@/components/ui/columns';
 import { QueryView } from '@/components/ui/query-view';
 import { StatTile } from '@/components/ui/stat-tile';
 import { useEnterAsChild } from '@/hooks/use-enter-as-child';
@@ -59,18 +60,25 @@ export function ChildWeek({ child, week, onWeek }: ChildWeekProps) {
         {(dashboard) => (
           <Fragment key={child.id + dashboard.week.first}>
             <Totals {...dashboard} />
-            {dashboard.minutes > 0 ? (
-              <MinutesChart {...dashboard} />
-            ) : (
-              <QuietWeek child={child} isCurrent={!dashboard.week.next} />
-            )}
-            {dashboard.tonight && <AskTonight nickname={child.nickname} {...dashboard.tonight} />}
-            <WeakPoints child={child} points={dashboard.weakPoints} />
-            <Breakthroughs {...dashboard} />
-            <QuizTrend {...dashboard} />
-            <HardMoments {...dashboard} />
-            <Reports childId={child.id} />
-            <WorkList {...dashboard} />
+            <Columns
+              first={
+                <>
+                  {dashboard.minutes > 0 ? (
+                    <MinutesChart {...dashboard} />
+                  ) : (
+                    <QuietWeek child={child} isCurrent={!dashboard.week.next} />
+                  )}
+                  {dashboard.tonight && <AskTonight nickname={child.nickname} {...dashboard.tonight} />}
+                  <WeakPoints child={child} points={dashboard.weakPoints} />
+                </>
+              }
+            >
+              <Breakthroughs {...dashboard} />
+              <QuizTrend {...dashboard} />
+              <HardMoments {...dashboard} />
+              <Reports childId={child.id} />
+              <WorkList {...dashboard} />
+            </Columns>
           </Fragment>
         )}
       </QueryView>

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import { CareFlags } from './care-flags';
 import { ChildAndSchool } from './child-and-school';
 import { ChildWeek } from './child-week';
@@ -15,9 +16,11 @@ import { useShownChild } from './use-shown-child';
 
 export function ParentScreen({ navigation, route }: ScreenProps<'Parent'>) {
   const { t } = useTranslation();
+  const { isWide } = useScreenSize();
   const { family, child } = useShownChild(route.params?.childId);
   return (
     <Screen
+      wide={isWide}
       header={
         <Header title={t('children.parentArea')}>
           <IconButton

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { AnswerEntry } from '@/components/answer/answer-entry';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
-import { IconButton } from '@/components/ui/icon-button';
 import { MathsText } from '@/components/ui/maths-text';
 import { OptionGroup } from '@/components/ui/option-tile';
 import { Text } from '@/components/ui/text';
@@ -26,12 +25,16 @@ interface CorrectionFormProps {
 export function CorrectionForm({ question, startsWithText, onSaved }: CorrectionFormProps) {
   const { t } = useTranslation();
   const { change, isChanging, changeError } = useReport();
-  const [text, setText] = useState(question.text);
+  const [text, setText] = useState(question.otherText ? '' : question.text);
   const [answer, setAnswer] = useState(startsWithText ? question.answer : '');
   const [isEditingText, setIsEditingText] = useState(startsWithText);
   const { entry } = question;
   const isReady = text.trim() !== '' && (answer.trim() !== '' || startsWithText);
   const save = (written: string) => change(question, { text, answer: written }, onSaved);
+  const editText = () => {
+    setText(text || question.text);
+    setIsEditingText(true);
+  };
 
   return (
     <>
@@ -45,18 +48,23 @@ export function CorrectionForm({ question, startsWithText, onSaved }: Correction
           autoCorrect={false}
           autoCapitalize="none"
         />
-      ) : (
-        <View className="-my-1 flex-row items-center justify-center">
-          <MathsText variant="label" className="shrink">
-            {spacedSum(text)}
-          </MathsText>
-          <IconButton
-            icon="edit"
-            color="primaryInk"
-            label={t('report.misreadQuestion')}
-            onPress={() => setIsEditingText(true)}
+      ) : question.otherText ? (
+        <>
+          <Text>{t('report.whichQuestion')}</Text>
+          <OptionGroup
+            label={t('report.whichQuestion')}
+            options={[question.otherText, question.text].map((reading) => ({
+              value: reading,
+              label: spacedSum(reading),
+            }))}
+            value={text}
+            onChange={setText}
           />
-        </View>
+        </>
+      ) : (
+        <MathsText variant="label" className="self-center">
+          {spacedSum(text)}
+        </MathsText>
       )}
       {text.split(BLANK).length > 2 && <Text color="muted">{t('report.severalBlanks')}</Text>}
       {Array.isArray(entry) ? (
@@ -74,6 +82,7 @@ export function CorrectionForm({ question, startsWithText, onSaved }: Correction
       <ErrorCallout error={changeError} />
       <Button label={t('common.save')} disabled={!isReady} busy={isChanging} onPress={() => save(answer)} />
       <View className="-my-1 flex-row flex-wrap justify-center gap-x-2">
+        {!isEditingText && <Chip label={t('report.misreadQuestion')} onPress={editText} />}
         <Chip label={t('report.leftBlank')} disabled={!text.trim()} onPress={() => save('')} />
         <Chip label={t('report.notAQuestion')} onPress={() => change(question, null)} />
       </View>

@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { HeroCard } from '@/components/ui/card';
+import { Columns } from '@/components/ui/columns';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { ProgressRing } from '@/components/ui/progress';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { Callout } from '@/components/ui/tinted';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import type { DiagnosisReport, Paper } from '@/shared/contracts/papers';
 import { Abilities } from './abilities';
 import { AllQuestions } from './all-questions';
@@ -37,11 +39,13 @@ function Headline({ subject, right, total, headline }: DiagnosisReport) {
 
 export function Report({ paper, report }: { paper: Paper; report: DiagnosisReport }) {
   const { t } = useTranslation();
+  const { isWide } = useScreenSize();
   const opened = useReportOf(paper, report);
   const { shown, practise, isOpeningPractice, printReport } = opened;
   return (
     <ReportContext value={opened}>
       <Screen
+        wide={isWide}
         header={
           <Header title={t('report.title')} detail={paperDetail(paper)}>
             <IconButton icon="print" tone="primary" label={t('report.print')} onPress={printReport} />
@@ -65,17 +69,24 @@ export function Report({ paper, report }: { paper: Paper; report: DiagnosisRepor
         {leftOutTexts(report).map((text) => (
           <Callout key={text} tone="warning" text={text} />
         ))}
-        <MarkedPhotos />
-        <Text variant="caption" color="muted" className="-mt-1 text-center">
-          {t('report.aiNotice')}
-        </Text>
-        <HelpCards />
-        {report.mastery.length > 0 && <KnowledgePoints mastery={report.mastery} />}
-        {report.errorGroups.length > 0 && <ErrorGroups groups={report.errorGroups} />}
-        {report.total > 0 && <Abilities report={report} />}
-        {(report.canPractise || report.lessons.length > 0) && <NextSteps />}
-        <AllQuestions />
-        <DeletePaper paperId={paper.id} />
+        <Columns
+          first={
+            <>
+              <MarkedPhotos />
+              <Text variant="caption" color="muted" className="-mt-1 text-center">
+                {t('report.aiNotice')}
+              </Text>
+              <HelpCards />
+            </>
+          }
+        >
+          {report.mastery.length > 0 && <KnowledgePoints mastery={report.mastery} />}
+          {report.errorGroups.length > 0 && <ErrorGroups groups={report.errorGroups} />}
+          {report.total > 0 && <Abilities report={report} />}
+          {(report.canPractise || report.lessons.length > 0) && <NextSteps />}
+          <AllQuestions />
+          <DeletePaper paperId={paper.id} />
+        </Columns>
       </Screen>
       {shown && <QuestionSheet question={shown} />}
     </ReportContext>

@@ -17,11 +17,13 @@ export function editionOf({ publisher, grade, term, revision }: Book): Edition {
   return { id, subject: 'maths', grade, term, publisher, name: PUBLISHERS[publisher], revision };
 }
 
+export const volumeName = ({ grade, term }: Pick<Edition, 'grade' | 'term'>) =>
+  say(`${'一二三四五六'.charAt(grade - 1)}年级${VOLUMES[term].zh}`, `Grade ${grade}, ${term}`);
+
 function courseOf(book: Book): Course {
-  const { id, grade, term } = editionOf(book);
-  const title = say(`${'一二三四五六'.charAt(grade - 1)}年级${VOLUMES[term].zh}`, `Grade ${grade}, ${term}`);
+  const { id, grade } = editionOf(book);
   const units = buildUnits(id, book.units);
-  return { id, editionId: id, kind: 'sync', subject: 'maths', grade, title, premium: false, units };
+  return { id, editionId: id, kind: 'sync', subject: 'maths', grade, title: volumeName(book), premium: false, units };
 }
 
 export const mathsEditions = books.map(editionOf);

@@ -90,7 +90,7 @@ export interface MathsPoint {
   commonQuestions: CommonQuestion[];
   /** Used for every problem whose generator writes none of its own. */
   explainBack: ExplainBack;
-  /** Words by which a printed question shows that it tests this point. */
+  /** Words by which a printed question shows that it tests this point. "圆…周长" needs both, anywhere in it. */
   keyTerms?: string[];
   /** Cases that books teach in separate lessons, easiest first: no carrying, carrying, carrying twice. */
   focuses?: string[];

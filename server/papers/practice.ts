@@ -7,11 +7,13 @@ import type { Services } from '@/server/services';
 import { openPractice, openTeaching, problemsToPractise } from '@/server/tutor/practice';
 import type { Item } from '@/shared/item';
 import { LIMITS } from '@/shared/limits';
+import { showAnswer } from '@/shared/marking';
 import { seededRandom } from '@/shared/random';
 import { questionIn } from './corrections';
 import { keepWorksheet, reportOf, type OwnedPaper } from './queries';
 import { targetOn, weakTargets } from './report/lessons';
 import { problemOn } from './report/question-item';
+import { recordsOf } from './report/records';
 
 const ENGLISH_EXERCISES = 8;
 
@@ -37,9 +39,10 @@ export const practisePaper = async (services: Services, paper: OwnedPaper, onlyP
     seedOf(paper),
   );
 
-/** The recommended units' written exercises on the points that were missed. */
+/** The questions that were missed, and then the recommended units' written exercises on the same points. */
 function englishExercises({ mastery, questions, recommendedLessonIds }: ReportRow, seed: number): Item[] {
   const random = seededRandom(seed);
+  const missed = [...recordsOf(questions).mistakes.values()].map(({ item }) => item).slice(0, ENGLISH_EXERCISES / 2);
   const targets = weakTargets(mastery, questions);
   const exercises = recommendedLessonIds
     .flatMap((id) => unitMaterial(id) ?? [])
@@ -47,12 +50,14 @@ function englishExercises({ mastery, questions, recommendedLessonIds }: ReportRo
       ...meanings,
       ...spelling,
       ...patterns.flatMap(({ fill, reorder }) => [fill, reorder]),
-    ]);
-  return targets.flatMap(({ knowledgePointId }) =>
+    ])
+    .filter(({ answer }) => !missed.some((item) => showAnswer(item.answer, 'en') === showAnswer(answer, 'en')));
+  const fresh = targets.flatMap(({ knowledgePointId }) =>
     random
       .shuffle(exercises.filter((item) => item.knowledgePointId === knowledgePointId))
-      .slice(0, ENGLISH_EXERCISES / targets.length),
+      .slice(0, Math.ceil((ENGLISH_EXERCISES - missed.length) / targets.length)),
   );
+  return [...missed, ...fresh].slice(0, ENGLISH_EXERCISES);
 }
 
 export async function worksheetItems(services: Services, paper: OwnedPaper): Promise<Item[]> {

@@ -1,6 +1,6 @@
 import type { LanguageModel } from '@/server/adapters/language-model';
 import type { PageReader } from '@/server/adapters/page-reader';
-import type { MarkedPage, QuestionForm } from '@/shared/paper';
+import { FORMS_IN_WORDS, type MarkedPage } from '@/shared/paper';
 import { isEnglish, layOutEnglish } from './layout/english';
 import { layOut } from './layout/lay-out';
 import { inTurn } from './marking/evidence';
@@ -19,7 +19,6 @@ export interface PageServices {
   grade?: number;
 }
 
-const FORMS_IN_WORDS: QuestionForm[] = ['choice', 'judge', 'fill', 'word'];
 /** A silent model must leave time for all four pages of a paper. */
 const MODEL_DEADLINE_MS = 22_000;
 

@@ -1,4 +1,5 @@
-import { findKnowledgePoint, findLesson } from '@/content/catalogue';
+import { findEdition, findKnowledgePoint, findLesson } from '@/content/catalogue';
+import { volumeName } from '@/content/editions';
 import { findMisconception } from '@/content/maths/misconceptions/catalogue';
 import type { ReportRow } from '@/drizzle/schema/papers';
 import type { Learner } from '@/server/children/queries';
@@ -34,13 +35,14 @@ async function toLessons(store: Store, child: Learner, report: ReportRow): Promi
   return report.recommendedLessonIds
     .flatMap((id) => known(findLesson(id)))
     .map(({ lesson, unit, course }) => {
+      const otherBook = course !== ownBook.course && findEdition(course.id);
       const tested = report.mastery.find(({ knowledgePointId }) => lesson.knowledgePointIds.includes(knowledgePointId));
       return {
         ...lesson,
         unit,
         subject: course.subject,
         title: lesson.title[child.language],
-        bookTitle: course === ownBook.course ? null : course.title[child.language],
+        bookTitle: otherBook ? volumeName(otherBook)[child.language] : null,
         knowledgePointId: tested?.knowledgePointId ?? lesson.knowledgePointIds[0] ?? '',
         isOpen: ownBook.lessons.some((own) => own.lesson === lesson && own.status !== 'locked'),
       };

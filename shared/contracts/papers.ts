@@ -31,6 +31,8 @@ export const ReportQuestion = z.object({
   /** From 1, in the order of the upload. */
   page: z.int(),
   text: z.string(),
+  /** A second reading of the question. The family is asked which is printed. */
+  otherText: z.string().optional(),
   answer: z.string(),
   mark: z.enum(PAPER_MARKS),
   doubt: z.enum(DOUBTS).nullable(),

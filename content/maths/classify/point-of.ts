@@ -1,11 +1,9 @@
-import { mathsPoints } from '@/content/maths/points';
 import type { Measure, Side, WrittenQuestion } from '@/content/maths/written/question';
 import { isFractional, isStrong, partsOf } from '@/content/maths/written/sums';
 import { literalsOf, operationsOf, type Equation, type NumberLiteral } from '@/shared/arithmetic';
-import { sum as total } from '@/shared/numbers';
-import { plainText } from '@/shared/plain-text';
 import { UNITS, type UnitId } from '@/shared/units';
 import { firstThatHolds, type Placing } from './placing';
+import { pointByTerms } from './point-by-terms';
 import { sumPoint } from './sum-points';
 
 const largestOf = (numbers: NumberLiteral[]) => Math.max(...numbers.map(({ value }) => value.valueOf()));
@@ -68,18 +66,6 @@ function equationPoint(text: string, { left, right }: Equation): Placing {
     'multiply-divide-inverses': multiplies,
     'fact-tables:families': largestOf(numbers) <= 20,
   });
-}
-
-/** The point whose key terms cover most of the question. Another publisher may teach a point a year early. */
-function pointByTerms(text: string, grade?: number): Placing | undefined {
-  const matches = mathsPoints
-    .filter((point) => !grade || point.grade <= grade + 1)
-    .map(({ id, keyTerms = [], grade: taughtIn }) => {
-      const found = keyTerms.filter((term) => text.includes(plainText(term).toLowerCase()));
-      return { id, covered: total(found.map(({ length }) => length)), distance: Math.abs(taughtIn - (grade ?? 0)) };
-    })
-    .filter(({ covered }) => covered > 0);
-  return matches.sort((a, b) => b.covered - a.covered || a.distance - b.distance)[0]?.id;
 }
 
 export function pointOf(question: WrittenQuestion, grade?: number): Placing | undefined {

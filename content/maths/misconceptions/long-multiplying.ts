@@ -1,8 +1,10 @@
 import { t } from '@/content/maths/kit/text';
 import { digitsOf, endZeros, joinColumns, withoutEndZeros } from '@/content/maths/written/digits';
 import { digitAt, digitCount } from '@/shared/numbers';
+import { isStrong, knownValue } from '@/content/maths/written/sums';
+import { literalsOf, operationsOf } from '@/shared/arithmetic';
 import type { Misconception } from './misconception';
-import { onDigits, onWhole, withoutInnerZeros } from './rules';
+import { on, onDigits, onWhole, withoutInnerZeros } from './rules';
 
 function unshifted(top: number, bottom: number) {
   if (top < 10 || withoutEndZeros(top) === 1 || withoutEndZeros(bottom) < 10) return undefined;
@@ -77,14 +79,17 @@ export const addsExtraZero: Misconception = {
   errorType: 'calculation',
   ask: t`先估一估，得数应该是几位数？ | Estimate first. How many digits should the answer have?`,
   habit: t`算整十、整百数的乘除法时，得数末尾多写了0。 | With round numbers, one zero too many ends the answer.`,
-  rule: onWhole(['×', '÷'], (a, b, sign) => {
-    const right = sign === '×' ? a * b : a / b;
-    if (endZeros(a) + endZeros(b) === 0 || !Number.isInteger(right)) return undefined;
+  rule: on('sum', ({ expression }) => {
+    const right = +knownValue(expression);
+    const numbers = [right, ...literalsOf(expression).map(({ value }) => +value)];
+    const multiplies = operationsOf(expression).some(({ operator }) => isStrong(operator));
+    if (!multiplies || !numbers.every(Number.isSafeInteger) || !numbers.some((number) => endZeros(number) > 0))
+      return undefined;
     return {
       given: right * 10,
       isRare: true,
-      parting: t`${a} ${sign} ${b} = ${right}，孩子的数字都算对了，只是末尾多了一个0。
-        | ${a} ${sign} ${b} = ${right}. The child's digits are right, with one zero too many at the end.`,
+      parting: t`孩子的数字都算对了，只是比${right}多写了一个0。
+        | The digits are right, but there is one more zero than in ${right}.`,
     };
   }),
 };

@@ -2,6 +2,7 @@ import type Fraction from 'fraction.js';
 import { signBetween } from '@/content/maths/kit/answers';
 import { t } from '@/content/maths/kit/text';
 import { inTwoUnits, rateBetween, totalIn, unitPair } from '@/content/maths/written/measures';
+import type { Measure } from '@/content/maths/written/question';
 import { formatValue } from '@/shared/arithmetic';
 import { UNITS } from '@/shared/units';
 import type { Misconception, Slips } from './misconception';
@@ -113,6 +114,13 @@ export const ignoresUnits: Misconception = {
   }),
 };
 
+/** Two measures to compare, each in one unit of its own. */
+const onUnlikeUnits = (predict: (a: Measure, b: Measure) => Slips) =>
+  on('comparison', ({ left, right }) => {
+    const [a, b, ...others] = [left, right].flatMap((side) => ('measures' in side ? side.measures : []));
+    return a && b && others.length === 0 && a.unit !== b.unit && predict(a, b);
+  });
+
 export const swapsUnitSizes: Misconception = {
   id: 'swaps-unit-sizes',
   name: t`单位的大小记反 | Has the units' sizes the wrong way round`,
@@ -120,9 +128,8 @@ export const swapsUnitSizes: Misconception = {
   ask: t`给两个单位各找一样身边的东西，比一比，哪个单位大？ | Think of something real for each unit. Which unit is bigger?`,
   habit: t`数相同、单位不同时，把小单位当成了大单位。
     | With the same number in different units, the smaller unit is taken for the larger.`,
-  rule: on('comparison', ({ left, right }) => {
-    const [a, b, ...others] = [left, right].flatMap((side) => ('measures' in side ? side.measures : []));
-    if (!a || !b || others.length > 0 || a.unit === b.unit || !a.amount.equals(b.amount)) return undefined;
+  rule: onUnlikeUnits((a, b) => {
+    if (!a.amount.equals(b.amount)) return undefined;
     const { fact } = unitPair(a.unit, b.unit);
     return {
       given: signBetween(UNITS[b.unit].rate, UNITS[a.unit].rate),
@@ -130,6 +137,24 @@ export const swapsUnitSizes: Misconception = {
         | The numbers match, so the bigger unit decides. The child has them the wrong way round: ${fact}.`,
     };
   }),
+};
+
+export const judgesByUnitAlone: Misconception = {
+  id: 'judges-by-unit-alone',
+  name: t`只看单位，不看数 | Looks at the units and not the numbers`,
+  errorType: 'concept',
+  ask: t`化成相同的单位，两边各是多少？ | Put both in the same unit. How much is each?`,
+  habit: t`以为单位大的一定大；应该先化成相同的单位再比。
+    | The bigger unit is taken to win, whatever the numbers. They need the same unit first.`,
+  rule: onUnlikeUnits(
+    (a, b) =>
+      !a.amount.equals(b.amount) && {
+        given: signBetween(UNITS[a.unit].rate, UNITS[b.unit].rate),
+        isRare: true,
+        parting: t`孩子选了单位大的一边，没有用上${unitPair(a.unit, b.unit).fact}。
+      | The side with the bigger unit was picked, without using ${unitPair(a.unit, b.unit).fact}.`,
+      },
+  ),
 };
 
 export const readsRulerEnd: Misconception = {

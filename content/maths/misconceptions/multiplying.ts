@@ -18,7 +18,11 @@ const onColumns = (predict: (top: number, bottom: number) => Slips) =>
 const onOneDigit = (predict: (top: number, digit: number) => Slips) =>
   onColumns((top, bottom) => top > 10 && bottom > 1 && bottom < 10 && predict(top, bottom));
 
-const isTableNumber = (value: number) => Number.isInteger(value) && value >= 2 && value <= 9;
+/** Round numbers are worked with the same facts: 480 ÷ 60 is 48 ÷ 6. */
+const isTableNumber = (value: number) =>
+  Number.isInteger(value) && withoutEndZeros(value) >= 2 && withoutEndZeros(value) <= 9;
+
+const neighbour = (value: number, side: -1 | 1) => value + side * 10 ** endZeros(value);
 
 export const losesProductCarry: Misconception = {
   id: 'loses-product-carry',
@@ -134,16 +138,18 @@ export const neighbouringFact: Misconception = {
       if (!isTableNumber(a) || !isTableNumber(b)) return undefined;
       const slip = (first: number, second: number) => ({
         given: first * second,
-        ask: t`${a} × ${b - 1}是多少？再添几就是${a} × ${b}？ | What is ${a} × ${b - 1}? How much more is ${a} × ${b}?`,
+        isRare: Math.max(a, b) > 9,
+        ask: t`${a} × ${neighbour(b, -1)}是多少？再添几就是${a} × ${b}？ | What is ${a} × ${neighbour(b, -1)}? How much more is ${a} × ${b}?`,
         parting: t`${first * second}是${first} × ${second}的积，而${a} × ${b} = ${a * b}。
           | ${first * second} is the answer to ${first} × ${second}, but ${a} × ${b} = ${a * b}.`,
       });
-      return [slip(a - 1, b), slip(a, b + 1), slip(a, b - 1), slip(a + 1, b)];
+      return [slip(neighbour(a, -1), b), slip(a, neighbour(b, 1)), slip(a, neighbour(b, -1)), slip(neighbour(a, 1), b)];
     }),
     onWhole('÷', (a, b) => {
       if (!isTableNumber(b) || !isTableNumber(a / b)) return undefined;
-      return [a / b - 1, a / b + 1].map((given) => ({
+      return [neighbour(a / b, -1), neighbour(a / b, 1)].map((given) => ({
         given,
+        isRare: Math.max(a / b, b) > 9,
         ask: t`乘回去看看：${given} × ${b}能得到${a}吗？ | Multiply back. Does ${given} × ${b} reach exactly ${a}?`,
         parting: t`${given} × ${b} = ${given * b}，不是${a}，孩子用了相邻的一句口诀。
           | ${given} × ${b} = ${given * b}, not ${a}. The child used the table fact next door.`,

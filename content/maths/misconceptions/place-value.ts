@@ -40,6 +40,27 @@ export const dropsHoldingZero: Misconception = {
   ),
 };
 
+export const digitInWrongPlace: Misconception = {
+  id: 'digit-in-neighbouring-place',
+  name: t`数字写错了数位 | Puts a digit in the place next door`,
+  errorType: 'concept',
+  ask: t`从个位起数一数，每个数字都在自己的数位上吗？ | Count up from the ones. Is every digit in its own place?`,
+  habit: t`0多的数里，把一个数字写到了相邻的数位上；可以先分级，再一位一位地写。
+    | Among many zeros, a digit lands one place off. Marking out the places first prevents it.`,
+  rule: on('numeral', ({ value }) =>
+    digitsOf(value).flatMap((digit, place, digits) =>
+      [place - 1, place + 1]
+        .filter((next) => digit > 0 && digits[next] === 0 && place < digits.length - 1)
+        .map((next) => ({
+          given: value + digit * (10 ** next - 10 ** place),
+          isRare: true,
+          parting: t`${digit}应写在${placeName(place)}上，孩子写到了${placeName(next)}上。
+            | The ${digit} belongs in the ${placeName(place)} place, but was put in the ${placeName(next)} place.`,
+        })),
+    ),
+  ),
+};
+
 export const faceValue: Misconception = {
   id: 'face-value-for-place-value',
   name: t`数位意义不清 | Gives the digit instead of its worth`,

@@ -3,6 +3,7 @@ import { inDigits } from '@/shared/marking/notation';
 import { AMOUNT } from '@/shared/marking/notation/vocabulary';
 import { pattern, plainText } from '@/shared/plain-text';
 import { placeName } from './digits';
+import { numberByPlaces } from './number-by-places';
 import type { AskedForm, WrittenQuestion } from './question';
 import { readMeasures } from './read-measures';
 
@@ -95,7 +96,7 @@ const readRounding: Reader = (text) => {
 const readNumeral: Reader = (text) => {
   const [, first, second] =
     /^(?:write|写出?数?)[ :]*(\D+?)(?: in digits)?[.。]?$|^(\D+?),? ?写作[:□。 ]*$/.exec(text) ?? [];
-  const digits = inDigits(first ?? second ?? '');
+  const digits = String(numberByPlaces(text) ?? inDigits(first ?? second ?? ''));
   return /^\d{1,12}$/.test(digits) && { kind: 'numeral', value: Number(digits) };
 };
 

@@ -1,3 +1,4 @@
+import { exactValue } from '@/shared/arithmetic';
 import type { MarkedQuestion } from '@/shared/paper';
 import { markQuestion } from './mark-question';
 import { asDivisions } from './other-readings';
@@ -22,7 +23,8 @@ export function correctQuestion(question: MarkedQuestion, correction: Correction
   const key = text === question.text ? question.key : undefined;
   const read = {
     ...question,
-    text: text.trim(),
+    text: text !== question.text && exactValue(text) && !text.includes('=') ? `${text.trim()}=` : text.trim(),
+    otherText: undefined,
     answer: answer.trim(),
     working: withAnswer(question, answer.trim()),
     key,

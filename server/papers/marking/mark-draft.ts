@@ -87,7 +87,7 @@ async function markCarefully(sheet: Sheet, draft: Draft, { grade, key }: Setting
   const numbers = draft.lines[0]?.glyphs[0]?.isHandwritten ? GLUED_NUMBERS.written : GLUED_NUMBERS.printed;
   const withoutNumber = numbers.map((number) => question.text.replace(number, ''));
   const possible = rightAs([...withoutNumber, ...otherReadings(draft, OTHER_READING.possible)]);
-  if (possible) return { ...possible, ...IN_DOUBT };
+  if (possible) return { ...possible, ...IN_DOUBT, otherText: question.text.replaceAll(UNREAD, '?') };
   // Primary sums don't go below nought, so the question was misread.
   if (expected.some((answer) => /^[-−]\d/.test(answer))) return { ...question, ...IN_DOUBT };
 

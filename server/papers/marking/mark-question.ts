@@ -9,7 +9,7 @@ import { wordKey } from './word-keys';
 import { firstWrongLine } from './working';
 
 export type ReadQuestion = Pick<MarkedQuestion, 'text' | 'answer' | 'form' | 'subject' | 'working' | 'key'>;
-export type Outcome = Marking & Pick<MarkedQuestion, 'firstWrongLine'>;
+export type Outcome = Marking & Pick<MarkedQuestion, 'firstWrongLine' | 'otherText'>;
 
 const UNIT_STEPS = [10, 60, 100, 1000, 10_000];
 

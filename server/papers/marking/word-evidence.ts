@@ -27,6 +27,10 @@ const looksLike = (seen: string, word: string) =>
       letter === word[at] || LOOK_ALIKES.some((group) => group.includes(letter) && group.includes(word.charAt(at))),
   );
 
+/** A gap between a child's letters is no space, where the answer is one word. */
+const spacedLike = (word: string | undefined, seen: string) =>
+  word?.includes(' ') === false ? seen.replace(/(?<!^(?:an?|the)) /gi, '') : seen;
+
 /** A second look at a handwritten word. It is misspelt only if every view reads it alike, and no slip of the eye explains it. */
 export async function checkWord(sheet: Sheet, blank: Blank): Promise<AnswerEvidence> {
   const seen = spell(blank.glyphs) || (isBare(sheet, blank.room) ? '' : UNREAD);
@@ -48,7 +52,7 @@ export async function checkWord(sheet: Sheet, blank: Blank): Promise<AnswerEvide
       (lettersOf(word) === lettersOf(seen) ||
         behind(word) < (looksLike(agreed, lettersOf(word)) ? BENEFIT_OF_DOUBT.lookAlike : BENEFIT_OF_DOUBT.usual))
         ? word
-        : best,
+        : spacedLike(word, best),
     rulesOutAllBut: (word = '') =>
       readings.every((reading) => reading === agreed) &&
       behind(word) > RULED_OUT &&

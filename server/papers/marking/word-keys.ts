@@ -1,3 +1,4 @@
+import { numberByPlaces, placeValue } from '@/content/maths/written/number-by-places';
 import { exactValue } from '@/shared/arithmetic';
 import { inDigits } from '@/shared/marking/notation';
 import { rewrite, type Rewrite } from '@/shared/plain-text';
@@ -9,12 +10,12 @@ const SUM = String.raw`([\d.+×÷()-]+)`;
 const PLACE = '([十百千]?[万亿]|[一个十百千])';
 const LENGTH = '(千米|分米|厘米|毫米|米|[kdcm]?m)';
 
-const placeValue = (place: string) => (/[一个]/.test(place) ? '1' : inDigits(`一${place}`));
 const digitCount = (word: string) => Number(inDigits(word));
 const wholeValue = (sum: string) => /^\d+$/.exec(exactValue(sum)?.toFraction() ?? '')?.[0];
 
 /** Each turns a textbook phrase into notation. A sentence has a key only if no words at all are left. */
 const REWRITES: [source: string, replacement: Rewrite[1]][] = [
+  ['^一个.*位.*', (text) => `${numberByPlaces(text) ?? text}`.replace(/^\d+$/, '$&=_')],
   ['最大的?([一两二三四五六七八九])位数', (_, count) => '9'.repeat(digitCount(count))],
   ['最小的?([两二三四五六七八九])位数', (_, count) => `${10 ** (digitCount(count) - 1)}`],
   [`^${SUM}的[和差积商]是_位数$`, (_, sum) => `${wholeValue(sum)?.length}=_`],

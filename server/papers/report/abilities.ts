@@ -3,6 +3,7 @@ import type { Competency } from '@/content/maths/knowledge-point';
 import { findMathsPoint } from '@/content/maths/points';
 import type { DiagnosedQuestion, Diagnosis } from '@/shared/diagnosis';
 import { say, type Bilingual } from '@/shared/language';
+import { FORMS_IN_WORDS, type QuestionForm } from '@/shared/paper';
 import { groupedBy, known, shareOf, tallyOf } from './tallies';
 
 /** The Chinese names are the national curriculum's own. */
@@ -28,14 +29,17 @@ const ENGLISH_AREAS = {
   grammar: say('语法', 'Grammar'),
 };
 
-const abilitiesFor = (pointId: string): Bilingual[] =>
-  findMathsPoint(pointId)?.competencies.map((competency) => COMPETENCIES[competency]) ?? [
-    ENGLISH_AREAS[areaOfPoint(pointId)],
-  ];
+/** A point's lessons may build reasoning or the use of pictures, but a bare sum on a paper shows only these. */
+const SHOWN_BY_SUMS: Competency[] = ['calculation', 'numberSense', 'quantitySense', 'symbolAwareness'];
+
+const abilitiesFor = (pointId: string, form: QuestionForm): Bilingual[] =>
+  findMathsPoint(pointId)
+    ?.competencies.filter((competency) => FORMS_IN_WORDS.includes(form) || SHOWN_BY_SUMS.includes(competency))
+    .map((competency) => COMPETENCIES[competency]) ?? [ENGLISH_AREAS[areaOfPoint(pointId)]];
 
 /** Those that this paper tested most, the strongest first. */
 export const abilitiesOf = (questions: DiagnosedQuestion[]): Diagnosis['abilities'] =>
-  groupedBy(questions, ({ knowledgePointId }) => known(knowledgePointId).flatMap(abilitiesFor))
+  groupedBy(questions, ({ knowledgePointId, form }) => known(knowledgePointId).flatMap((id) => abilitiesFor(id, form)))
     .map(([name, asked]) => ({ name, ...tallyOf(asked) }))
     .filter(({ total }) => total > 0)
     .slice(0, MOST_ABILITIES)

@@ -1,30 +1,35 @@
 import { findKnowledgePoint } from '@/content/catalogue';
 import { classify } from '@/content/maths/classify';
 import { itemOf } from '@/content/maths/draw';
+import { sentences } from '@/content/maths/kit';
 import { likelyErrorType } from '@/server/mistakes/cause';
 import { classifyEnglish } from '@/server/papers/marking/classify-english';
 import { correctQuestion } from '@/server/papers/marking/correct';
 import type { DiagnosedQuestion, PlacedQuestion } from '@/shared/diagnosis';
 import type { ErrorType } from '@/shared/enums';
 import { plainItem, problemOn } from './question-item';
+import { wrongSteps } from './wrong-step';
 
 type Fault = Pick<DiagnosedQuestion, 'errorType' | 'misconceptionId' | 'parting'>;
 
 const unexplained = (errorType: ErrorType | null): Fault => ({ errorType, misconceptionId: null, parting: null });
 
-/** The sum and result of the line where the working goes wrong, if that line is a sum of its own: "80-25=65". */
-function wrongSum({ working, firstWrongLine }: PlacedQuestion) {
-  const [sum, result] = working[firstWrongLine ?? -1]?.split('=') ?? [];
-  return sum && result ? [{ text: `${sum}=`, answer: result }] : [];
+function causeIn({ text, answer }: Pick<PlacedQuestion, 'text' | 'answer'>, grade: number): Fault[] {
+  const { errorType, misconception, parting } = classify(text, answer, grade);
+  return misconception ? [{ errorType, misconceptionId: misconception, parting }] : [];
 }
 
 function faultIn(question: PlacedQuestion, grade: number): Fault {
   const { mark, form, answer, expected, firstWrongLine } = question;
   if (mark !== 'wrong') return unexplained(null);
-  const cause = [question, ...wrongSum(question)]
-    .map((written) => classify(written.text, written.answer, grade))
-    .find(({ misconception }) => misconception);
-  if (cause) return { errorType: cause.errorType, misconceptionId: cause.misconception, parting: cause.parting };
+  const steps = wrongSteps(question);
+  const [step] = steps;
+  // Once the working has taken its own way, a misconception that gives the same final answer does so by chance.
+  const suspects = step && firstWrongLine !== 0 ? steps : [question, ...steps];
+  const [cause] = suspects.flatMap((written) => causeIn(written, grade));
+  if (step)
+    return { ...(cause ?? unexplained('calculation')), parting: sentences(step.parting, cause?.parting ?? false) };
+  if (cause) return cause;
   if (firstWrongLine !== null) return unexplained('calculation');
   // No sum in the story is wrong, so the fault lies in which sums were chosen.
   if (form === 'word') return unexplained('method');

@@ -23,12 +23,18 @@ export function targetOn(knowledgePointId: string, questions: DiagnosedQuestion[
   return { knowledgePointId, misconceptionId, isHabit, focuses: focus ? [focus] : undefined };
 }
 
-/** The points on which something was missed, weakest first. */
-export const weakTargets = (mastery: PointLevel[], questions: DiagnosedQuestion[]): Target[] =>
-  mastery
-    .filter(({ right, total }) => right < total)
-    .slice(0, MOST_TARGETS)
+const missesOn = ({ right, total }: PointLevel) => total - right;
+
+/** The points that cost most marks, weakest first. */
+export function weakTargets(mastery: PointLevel[], questions: DiagnosedQuestion[]): Target[] {
+  const costliest = mastery
+    .filter(missesOn)
+    .sort((a, b) => missesOn(b) - missesOn(a))
+    .slice(0, MOST_TARGETS);
+  return mastery
+    .filter((point) => costliest.includes(point))
     .map(({ knowledgePointId }) => targetOn(knowledgePointId, questions));
+}
 
 const termNumber = ({ grade, term }: Edition) => grade * TERMS.length + TERMS.indexOf(term);
 
@@ -41,7 +47,7 @@ function lessonOn({ knowledgePointId, focuses = [] }: Target, lessons: Lesson[])
     focuses.every((focus) => lesson.focuses[knowledgePointId]?.includes(focus) ?? true);
   const hasTheWord = ({ id }: Lesson) => unitMaterial(id)?.words.some(({ text }) => focuses.includes(text));
   const inNearestBook = teaching.filter(({ courseId }) => courseId === teaching[0]?.courseId);
-  return known(inNearestBook.find(hasTheWord) ?? inNearestBook.find(isAboutIt) ?? inNearestBook[0]);
+  return known(teaching.find(hasTheWord) ?? inNearestBook.find(isAboutIt) ?? inNearestBook[0]);
 }
 
 /**

@@ -26,7 +26,7 @@ function quoted({ text, subject, mark, focus }: DiagnosedQuestion): string {
 const strongest = ({ mastery }: Findings) =>
   mastery
     .toSorted((a, b) => b.right - a.right)
-    .find(({ level, right }) => level === 'mastered' && right >= STRENGTH_COUNT);
+    .find(({ level, right, isProvisional }) => level === 'mastered' && !isProvisional && right >= STRENGTH_COUNT);
 
 const mostMissed = (mastery: PointLevel[]) => mastery.toSorted((a, b) => b.total - b.right - (a.total - a.right))[0];
 
@@ -115,9 +115,12 @@ function habit(findings: Findings) {
   );
 }
 
-function plan({ mastery, right, total }: Findings) {
+function plan({ subject, mastery, right, total }: Findings) {
   const weakest = mostMissed(mastery);
   if (weakest && weakest.right < weakest.total) {
+    if (subject === 'english')
+      return t`这一周每天把做错的题读一遍，再遮住答案写一遍。
+        | Each day this week, read aloud the ones you missed, then cover them and write them again.`;
     return t`这一周每天练几道“${nameOf(weakest)}”，边做边说出自己是怎么想的。
       | This week, do a few “${nameOf(weakest)}” questions each day, thinking aloud as you go.`;
   }

@@ -1,5 +1,5 @@
 import type { DiagnosedQuestion, Diagnosis, PointLevel } from '@/shared/diagnosis';
-import { masteryLevel, weakestFirst, type Tally } from '@/shared/mastery';
+import { masteryLevel, type Tally } from '@/shared/mastery';
 
 export const HABIT_COUNT = 2;
 
@@ -30,7 +30,7 @@ export const masteryOf = (questions: DiagnosedQuestion[]): PointLevel[] =>
       return { knowledgePointId, right, total, level: masteryLevel(right, total), isProvisional: atWorst !== atBest };
     })
     .filter(({ total }) => total > 0)
-    .sort((a, b) => shareOf(a) - shareOf(b) || weakestFirst(a, b));
+    .sort((a, b) => shareOf(a) - shareOf(b) || b.total - a.total);
 
 export const errorGroupsOf = (questions: DiagnosedQuestion[]): Diagnosis['errorGroups'] =>
   groupedBy(questions, ({ errorType }) => known(errorType))

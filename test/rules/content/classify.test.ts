@@ -3,6 +3,7 @@ import { classify } from '@/content/maths/classify';
 import { sharedMisconceptions } from '@/content/maths/misconceptions/predict';
 import { checkWords } from '@/dev/content/check-words';
 import { KNOWN_MISTAKES } from './known-mistakes';
+import { WORDED_QUESTIONS } from './worded-questions';
 
 describe('classify', () => {
   it.each(KNOWN_MISTAKES)('%s, answered %s instead of %s, shows %s', (question, wrong, right, misconception) => {
@@ -54,6 +55,7 @@ describe('classify', () => {
     ['2时=( )分', undefined, 'hours-minutes-seconds'],
     ['白兔有12只，黑兔有3只，白兔的只数是黑兔的几倍？', 2, 'times-as-many'],
     ['今天天气真好', 3, null],
+    ...WORDED_QUESTIONS,
   ])('places %s in grade %s under %s', (question, grade, knowledgePointId) => {
     expect(classify(question, '', grade)).toMatchObject({
       knowledgePointId,

@@ -55,6 +55,39 @@ test('the cause of a wrong story is found in the line of working that goes wrong
   expect(diagnoseQuestion(worked, 3).misconceptionId).toContain('carry');
 });
 
+test.each([
+  ['308×25=', ['=(300+8)×25', '=300×25+8×25', '=7500+100', '=7600'], null, '8 × 25 makes 200, not 100.'],
+  ['125×(80+8)=', ['=125×80+125×8', '=10000+10000', '=20000'], 'adds-extra-zero', '125 × 8 makes 1000, not 10000.'],
+  ['6+4×5=', ['=10×5', '=50'], 'strictly-left-to-right', '6 + 4 × 5 makes 26, not 50.'],
+  ['45+6×7=', ['=54+42', '=96'], null, '45 became 54 on the next line.'],
+  ['求操场的周长', ['(80+55)×2', '=135×2', '=260(米)'], 'loses-product-carry', '135 × 2 makes 270, not 260.'],
+])('%s, worked as %j, is explained by its own wrong step', (text, working, misconceptionId, words) => {
+  const [question] = collated([`${text}|${parseInt(working.at(-1).slice(1))}`]).questions;
+  const diagnosed = diagnoseQuestion({ ...question, ...correctQuestion({ ...question, working }, {}) }, 4);
+  expect(diagnosed).toMatchObject({ misconceptionId, parting: { en: expect.stringContaining(words) } });
+});
+
+test('a sum that is retyped without its equals sign gets one', () => {
+  const [misread] = collated(['15+=|20']).questions;
+  expect(correctQuestion(misread, { text: '15+15 ' })).toMatchObject({ text: '15+15=', mark: 'wrong' });
+});
+
+test('a point that an unsure answer could still pull down is not called a strength', () => {
+  expect(reportOn(RIGHT, '16×5=|80', '9+4=|12').headline.title.en).toContain('Your strength');
+  expect(reportOn(RIGHT, '16×5=|80', '9+4=|12', UNSURE).headline.title.en).not.toContain('Your strength');
+});
+
+test('bare sums say nothing of reasoning or of thinking in pictures', () => {
+  const { abilities } = reportOn(LOST_CARRY, '15+15=|20', '308×25=|7700');
+  expect(abilities.map(({ name }) => name.en)).toEqual(['Calculating']);
+});
+
+test('single slips on many points do not crowd a habit out of the lessons', () => {
+  const slips = ['9+4=|12', '7×8=|54', '36+27=|53', '618÷6=|13'];
+  const { recommendedLessonIds } = reportOn(...slips, RIGHT, LOST_CARRY, ANOTHER_LOST_CARRY);
+  expect(recommendedLessonIds).toContain('maths-pep-3a-multiplying-carrying');
+});
+
 test('the remarks rest on the paper’s own questions, in both languages', () => {
   const { headline, abilitySummary } = reportOn('20×4=|80', '300×3=|900', LOST_CARRY, ANOTHER_LOST_CARRY, '6+4×5=|');
   expect(headline.detail).toEqual({

@@ -193,7 +193,7 @@ export const speedTimeDistance: MathsPoint = {
   competencies: ['modelAwareness', 'application'],
   prerequisites: ['column-multiplication', 'short-division'],
   focuses: ['relations', 'meeting'],
-  keyTerms: ['速度', '路程', '千米/时', '米/分', '相向而行', 'speed'],
+  keyTerms: ['速度', '路程', '千米/时', '米/分', '相向而行', '每小时行', '每分钟走', 'speed'],
   bigIdea: t`速度是每分钟或每小时走的路。速度乘时间等于路程。
     | Speed is the distance covered each minute or hour. Speed times time gives the distance.`,
   commonQuestions: [

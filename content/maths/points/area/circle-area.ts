@@ -195,7 +195,7 @@ export const circleArea: MathsPoint = {
   competencies: ['reasoning', 'geometricIntuition', 'application'],
   prerequisites: ['circumference'],
   focuses: ['deriving', 'using'],
-  keyTerms: ['圆的面积', '圆形花坛', '圆形草坪', 'area of a circle'],
+  keyTerms: ['圆的面积', '圆形花坛', '圆形草坪', '圆…半径…面积', '圆…直径…面积', '圆…周长…面积', 'area of a circle'],
   bigIdea: t`把圆剪拼成近似的长方形，长是周长的一半，宽是半径。所以圆的面积是πr²。 | A circle's slices make a near-rectangle, half the circumference long and a radius wide. So its area is πr².`,
   commonQuestions: [
     faq(

@@ -200,7 +200,17 @@ export const circumference: MathsPoint = {
   competencies: ['quantitySense', 'reasoning', 'application'],
   prerequisites: ['circles', 'decimal-times-decimal'],
   focuses: ['formula', 'pi', 'tracks'],
-  keyTerms: ['圆的周长', '圆周率', '车轮', '起跑线', 'circumference'],
+  keyTerms: [
+    '圆的周长',
+    '圆周率',
+    '车轮',
+    '起跑线',
+    '圆…半径…周长',
+    '圆…直径…周长',
+    '圆形…直径…一圈',
+    '圆形…半径…一圈',
+    'circumference',
+  ],
   bigIdea: t`不论圆的大小，周长总是直径的3倍多一点。这个固定的倍数叫圆周率π。 | Whatever its size, a circle is a little over 3 diameters round. That fixed number is called pi, or π.`,
   commonQuestions: [
     faq(

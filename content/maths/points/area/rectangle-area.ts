@@ -199,7 +199,7 @@ export const rectangleArea: MathsPoint = {
   competencies: ['quantitySense', 'reasoning', 'modelAwareness'],
   prerequisites: ['area-and-units'],
   focuses: ['formula', 'problems'],
-  keyTerms: ['长方形的面积', '正方形的面积', '面积是', 'area of a rectangle', 'area of a square'],
+  keyTerms: ['长方形…面积', '正方形…面积', '长方形…平方', '正方形…平方', 'area of a rectangle', 'area of a square'],
   bigIdea: t`长告诉我们每行有几个面积单位，宽告诉我们有几行。长乘宽，就数出了全部。 | The length tells you the squares in a row, and the width tells you the rows. Multiply to count them all.`,
   commonQuestions: [
     faq(

@@ -253,7 +253,17 @@ export const rectanglePerimeter: MathsPoint = {
   competencies: ['quantitySense', 'modelAwareness'],
   prerequisites: ['meaning-of-perimeter'],
   focuses: ['formula', 'missing-side', 'joined-squares'],
-  keyTerms: ['长方形的周长', '正方形的周长', '周长是多少', '篱笆', 'perimeter of a rectangle', 'perimeter of a square'],
+  keyTerms: [
+    '篱笆',
+    '长方形…周长',
+    '正方形…周长',
+    '长方形…一圈',
+    '正方形…一圈',
+    '长方形…四周',
+    '正方形…四周',
+    'perimeter of a rectangle',
+    'perimeter of a square',
+  ],
   bigIdea: t`长方形的一周是两条长和两条宽；正方形的一周是四条相等的边。 | The way round a rectangle is two lengths and two widths. The way round a square is four equal sides.`,
   commonQuestions: [
     faq(

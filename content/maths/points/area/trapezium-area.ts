@@ -124,7 +124,7 @@ export const trapeziumArea: MathsPoint = {
   theme: 'shapesAndMeasuring',
   competencies: ['reasoning', 'modelAwareness'],
   prerequisites: ['triangle-area'],
-  keyTerms: ['梯形的面积', '上底', '下底', '一块梯形', '横截面是梯形', 'trapezium'],
+  keyTerms: ['上底', '下底', '一块梯形', '横截面是梯形', '梯形…面积', 'trapezium'],
   bigIdea: t`两个完全一样的梯形能拼成平行四边形，它的底是上底加下底。梯形的面积是它的一半。 | Two identical trapeziums make a parallelogram whose base is both bases together. Each trapezium is half of it.`,
   commonQuestions: [
     faq(

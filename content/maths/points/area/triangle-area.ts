@@ -123,7 +123,7 @@ export const triangleArea: MathsPoint = {
   theme: 'shapesAndMeasuring',
   competencies: ['reasoning', 'geometricIntuition'],
   prerequisites: ['parallelogram-area'],
-  keyTerms: ['三角形的面积', '三角形的底', '一块三角形', '等底等高', 'area of a triangle'],
+  keyTerms: ['一块三角形', '等底等高', '三角形…面积', '三角形…底…高', 'area of a triangle'],
   bigIdea: t`两个完全一样的三角形能拼成平行四边形。所以三角形的面积是底乘高的一半。 | Two identical triangles make a parallelogram, so a triangle's area is half of base times height.`,
   commonQuestions: [
     faq(

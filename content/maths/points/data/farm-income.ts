@@ -169,7 +169,7 @@ export const farmIncome: MathsPoint = {
   competencies: ['application', 'modelAwareness', 'dataAwareness'],
   prerequisites: ['rectangle-area', 'price-quantity-cost'],
   focuses: ['income', 'plans'],
-  keyTerms: ['纯收入', '产量', '每平方米收', '农田', 'yield'],
+  keyTerms: ['纯收入', '每平方米收', '农田', 'yield'],
   bigIdea: t`产量乘售价是卖得的钱，再减去成本，才是真正赚到的纯收入。
     | Yield times price gives the takings. Only after costs are taken off do you have the profit.`,
   commonQuestions: [

@@ -17,7 +17,7 @@ export const tableOf5: MathsPoint = {
   theme: 'numbersAndOperations',
   competencies: ['calculation', 'numberSense'],
   prerequisites: ['meaning-of-multiplication'],
-  keyTerms: ['5的乘法口诀', '二五', '三五', '四五', '五五', '5 times table'],
+  keyTerms: ['5的乘法口诀', '二五(', '三五(', '四五(', '五五(', '5 times table'],
   bigIdea: t`5个5个地加，就编出了5的口诀。得数的个位总是5或0。
     | Keep adding 5 and you have the 5 times table. Its results always end in 5 or 0.`,
   commonQuestions: [

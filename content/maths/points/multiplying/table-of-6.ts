@@ -17,7 +17,7 @@ export const tableOf6: MathsPoint = {
   theme: 'numbersAndOperations',
   competencies: ['calculation', 'reasoning'],
   prerequisites: ['table-of-5'],
-  keyTerms: ['6的乘法口诀', '二六', '三六', '四六', '五六', '六六', '6 times table'],
+  keyTerms: ['6的乘法口诀', '二六(', '三六(', '四六(', '五六(', '六六(', '6 times table'],
   bigIdea: t`每多一个6，得数就多6。记住一句，就能推出它前后的两句。
     | Every extra lot adds 6. Know a fact, and you can reach the facts on either side of it.`,
   commonQuestions: [

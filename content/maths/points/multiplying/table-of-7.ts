@@ -42,7 +42,7 @@ export const tableOf7: MathsPoint = {
   theme: 'numbersAndOperations',
   competencies: ['calculation', 'application'],
   prerequisites: ['table-of-6'],
-  keyTerms: ['7的乘法口诀', '二七', '三七', '四七', '五七', '六七', '七七', '个星期', '7 times table'],
+  keyTerms: ['7的乘法口诀', '二七(', '三七(', '四七(', '五七(', '六七(', '七七(', '个星期', '7 times table'],
   bigIdea: t`一个星期有7天，一个星期一个星期地加，就是7的口诀。
     | A week has 7 days. Add week after week, and you have the 7 times table.`,
   commonQuestions: [

@@ -37,7 +37,7 @@ export const tableOf8: MathsPoint = {
   theme: 'numbersAndOperations',
   competencies: ['calculation', 'reasoning'],
   prerequisites: ['table-of-7'],
-  keyTerms: ['8的乘法口诀', '二八', '三八', '四八', '五八', '六八', '七八', '八八', '8 times table'],
+  keyTerms: ['8的乘法口诀', '二八(', '三八(', '四八(', '五八(', '六八(', '七八(', '八八(', '8 times table'],
   bigIdea: t`每多一个8，得数就多8。8是两个4，所以4的口诀也能帮忙。
     | Every extra lot adds 8. Since 8 is double 4, the 4 times table can help too.`,
   commonQuestions: [

@@ -45,7 +45,7 @@ export const tableOf9: MathsPoint = {
   theme: 'numbersAndOperations',
   competencies: ['calculation', 'reasoning'],
   prerequisites: ['table-of-8'],
-  keyTerms: ['9的乘法口诀', '二九', '三九', '四九', '五九', '六九', '七九', '八九', '九九', '9 times table'],
+  keyTerms: ['9的乘法口诀', '二九(', '三九(', '四九(', '五九(', '六九(', '七九(', '八九(', '九九(', '9 times table'],
   bigIdea: t`9比10少1，几个9就比几十少几。 | 9 is 1 short of 10, so some nines are that many short of the same number of tens.`,
   commonQuestions: [
     ...TABLE_QUESTIONS,

@@ -31,7 +31,7 @@ export const tables2To4: MathsPoint = {
   competencies: ['calculation', 'numberSense'],
   prerequisites: ['meaning-of-multiplication'],
   focuses: ['two', 'three', 'four'],
-  keyTerms: ['2的乘法口诀', '3的乘法口诀', '4的乘法口诀', '二二', '二三', '二四', '三三', '三四', '四四'],
+  keyTerms: ['2的乘法口诀', '3的乘法口诀', '4的乘法口诀', '二二(', '二三(', '二四(', '三三(', '三四(', '四四('],
   bigIdea: t`是几的口诀，就几个几个地加。相邻的两句，得数正好差一份。
     | A times table counts on in its own number. Neighbouring facts differ by exactly a group.`,
   commonQuestions: [

@@ -222,7 +222,21 @@ export const percentChange: MathsPoint = {
   competencies: ['modelAwareness', 'application', 'reasoning'],
   prerequisites: ['percent-rates', 'percent-of-a-number'],
   focuses: ['rate', 'new-amount', 'original', 'successive'],
-  keyTerms: ['多百分之几', '少百分之几', '增加了百分之几', '增长率', '涨价', '降价', 'percentage increase'],
+  keyTerms: [
+    '多百分之几',
+    '少百分之几',
+    '增加了百分之几',
+    '增长率',
+    '涨价',
+    '降价',
+    '比…增产…%',
+    '比…增加…%',
+    '比…减少…%',
+    '比…节约…%',
+    '比…提高…%',
+    '比…降低…%',
+    'percentage increase',
+  ],
   bigIdea: t`增减的百分率，是相差的量占原来的量的百分之几。每变一次，都要重新找单位“1”。
     | A percentage change measures the difference against the starting amount. Every new change has a new whole.`,
   commonQuestions: [

@@ -62,7 +62,7 @@ export const percentOfANumber: MathsPoint = {
   competencies: ['modelAwareness', 'application'],
   prerequisites: ['meaning-of-percent', 'multiplying-by-fraction'],
   focuses: ['part', 'whole'],
-  keyTerms: ['%是多少', '的百分之几是多少', '% of'],
+  keyTerms: ['%是多少', '的百分之几是多少', '其中…%', '的…%', '% of'],
   bigIdea: t`百分数问题和分数问题一个道理：单位“1”乘百分率，等于对应的量。
     | Percentages work just as fractions do: the whole times the percentage gives the matching amount.`,
   commonQuestions: [

@@ -117,7 +117,7 @@ export const sharingInRatio: MathsPoint = {
   theme: 'quantityRelationships',
   competencies: ['modelAwareness', 'application', 'geometricIntuition'],
   prerequisites: ['meaning-of-ratio'],
-  keyTerms: ['按比分配', '的比分给', '的比分配', '的比配制', 'in the ratio'],
+  keyTerms: ['按比分配', '的比分给', '的比分配', '的比配制', '有多少…的比是', '各…的比是', 'in the ratio'],
   bigIdea: t`把比的各项看成份数。先求总份数和每份是多少，再求各部分。
     | Read the terms of a ratio as numbers of parts. Find how many parts there are and what each is worth, then each share.`,
   commonQuestions: [

@@ -246,7 +246,18 @@ export const angleSums: MathsPoint = {
   competencies: ['reasoning', 'geometricIntuition'],
   prerequisites: ['measuring-angles'],
   focuses: ['triangle', 'polygons'],
-  keyTerms: ['内角和', '底角', '顶角', '第三个角', 'angle sum'],
+  keyTerms: [
+    '内角和',
+    '底角',
+    '顶角',
+    '第三个角',
+    '三角形…内角',
+    '三角形…°',
+    '三角形…多少度',
+    '三角形…另一个…角',
+    '等腰三角形…°',
+    'angle sum',
+  ],
   bigIdea: t`三角形的三个内角总能拼成一个平角。多边形可以分成三角形来想。 | A triangle's three angles always fit together into a straight angle. Any polygon can be split into triangles.`,
   commonQuestions: [
     faq(

@@ -147,7 +147,7 @@ export const flatShapes: MathsPoint = {
   competencies: ['spatialSense', 'geometricIntuition'],
   prerequisites: ['solid-shapes'],
   focuses: ['rectangles-squares', 'triangles-circles', 'parallelograms'],
-  keyTerms: ['平面图形', '个三角形', '个正方形', '个圆', 'flat shape'],
+  keyTerms: ['平面图形', '几个三角形', '几个正方形', '几个圆', ')个三角形', ')个正方形', ')个圆', 'flat shape'],
   bigIdea: t`认图形要看边。颜色变了，方向变了，图形的名字不变。 | Look at the sides to name a shape. Its colour and the way it points do not matter.`,
   commonQuestions: [
     faq(

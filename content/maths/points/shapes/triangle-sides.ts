@@ -153,7 +153,7 @@ export const triangleSides: MathsPoint = {
   competencies: ['reasoning', 'geometricIntuition'],
   prerequisites: ['lines-and-rays'],
   focuses: ['rigid', 'inequality', 'constructing'],
-  keyTerms: ['围成三角形', '第三边', '第三根', '稳定性', 'third side'],
+  keyTerms: ['围成三角形', '第三边', '第三条边', '三角形具有', '第三根', '稳定性', 'third side'],
   bigIdea: t`三角形任意两边的和大于第三边。三条边定了，它的形状就定了。 | Any two sides of a triangle add up to more than the third. Fix the three sides, and its shape is fixed.`,
   commonQuestions: [
     faq(

@@ -111,7 +111,7 @@ export const coneVolume: MathsPoint = {
   theme: 'shapesAndMeasuring',
   competencies: ['spatialSense', 'reasoning', 'application'],
   prerequisites: ['cones', 'cylinder-volume'],
-  keyTerms: ['圆锥的体积', '圆锥形', '圆锥', 'cone'],
+  keyTerms: ['圆锥形', '圆锥', '圆锥…体积', '圆锥…底面…高', '圆锥…等底等高', 'cone'],
   bigIdea: t`圆锥的体积，是和它等底等高的圆柱的三分之一。 | A cone has a third of the volume of the cylinder with the same base and height.`,
   commonQuestions: [
     faq(

@@ -117,7 +117,7 @@ export const cuboidVolume: MathsPoint = {
   theme: 'shapesAndMeasuring',
   competencies: ['spatialSense', 'reasoning', 'modelAwareness'],
   prerequisites: ['volume-and-units'],
-  keyTerms: ['长方体的体积', '正方体的体积', '体积是多少', 'volume of a cuboid', 'volume of a cube'],
+  keyTerms: ['长方体…体积', '正方体…体积', '长方体…立方', '正方体…立方', 'volume of a cuboid', 'volume of a cube'],
   bigIdea: t`长乘宽算出一层有多少个单位正方体，再乘高就是全部。所以体积等于底面积乘高。 | Length times width counts the cubes in a layer, and the height counts the layers. So volume is base area times height.`,
   commonQuestions: [
     faq(

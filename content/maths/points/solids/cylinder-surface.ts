@@ -161,7 +161,16 @@ export const cylinderSurface: MathsPoint = {
   competencies: ['spatialSense', 'application', 'calculation'],
   prerequisites: ['cylinders', 'circle-area'],
   focuses: ['side', 'whole'],
-  keyTerms: ['侧面积', '圆柱的表面积', '通风管', '压路机', '圆柱形水桶', 'curved surface'],
+  keyTerms: [
+    '侧面积',
+    '通风管',
+    '压路机',
+    '圆柱形水桶',
+    '圆柱…表面积',
+    '圆柱…底面…表面积',
+    '圆柱…底面…侧面积',
+    'curved surface',
+  ],
   bigIdea: t`圆柱的侧面展开是长方形，面积是底面周长乘高。再按实际情况加上底面。 | A cylinder's side unrolls into a rectangle: circumference times height. Then add whichever ends it really has.`,
   commonQuestions: [
     faq(

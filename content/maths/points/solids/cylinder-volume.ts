@@ -170,7 +170,7 @@ export const cylinderVolume: MathsPoint = {
   competencies: ['spatialSense', 'reasoning', 'application'],
   prerequisites: ['circle-area', 'cuboid-volume'],
   focuses: ['volume', 'capacity'],
-  keyTerms: ['圆柱的体积', '圆柱形', '圆柱', 'cylinder'],
+  keyTerms: ['圆柱形', '圆柱', '圆柱…底面…体积', '圆柱…高…体积', '圆柱…容积', 'cylinder'],
   bigIdea: t`圆柱像一摞相同的圆片。底面积是一层的大小，乘高就是体积。 | A cylinder is like a pile of identical discs. The base area gives a layer, and multiplying by the height gives the volume.`,
   commonQuestions: [
     faq(

@@ -171,7 +171,7 @@ export const solidShapes: MathsPoint = {
   competencies: ['spatialSense'],
   prerequisites: ['counting-objects'],
   focuses: ['cuboid', 'cube', 'cylinder', 'sphere'],
-  keyTerms: ['立体图形', '个圆柱', '个长方体', '容易滚动', 'solid shape'],
+  keyTerms: ['立体图形', '容易滚动', '几个圆柱', '几个长方体', ')个圆柱', ')个长方体', 'solid shape'],
   bigIdea: t`摸一摸，滚一滚。面是平的还是圆的，能帮我们认出形状。 | Feel it, and try to roll it. Flat and round surfaces tell you which shape it is.`,
   commonQuestions: [
     faq(

@@ -186,7 +186,7 @@ export const surfaceArea: MathsPoint = {
   competencies: ['spatialSense', 'application'],
   prerequisites: ['cuboids-and-cubes', 'rectangle-area'],
   focuses: ['whole', 'open', 'exposed', 'wrapping'],
-  keyTerms: ['表面积', '无盖', '露在外面', '包装纸', 'surface area'],
+  keyTerms: ['表面积', '无盖', '露在外面', '包装纸', '长方体…表面积', '正方体…表面积', 'surface area'],
   bigIdea: t`表面积是外面所有面的面积之和。先想清楚实际有哪几个面，再一对一对地算。 | Surface area is the total area of the outside faces. Decide which faces are really there, then take them in pairs.`,
   commonQuestions: [
     faq(

@@ -12,7 +12,11 @@ export const BARE_WHY =
 
 export const MATHS_TALK =
   /\d|[算题数式图步加减乘除]|答案|等于|单位|[进退借]位|四舍五入|不对|错|这样|\b(maths?|answer|number|sum|step|problem|question|picture|add|plus|minus|subtract|times|multipl|divid|carry|borrow|round|equal|count|wrong|work|mean|method)|\b(do|like) (it|th(is|at))\b/i;
-const KEY_TERMS = mathsPoints.flatMap(({ keyTerms = [] }) => keyTerms).filter((term) => term.length > 1);
+const KEY_TERMS = mathsPoints
+  .flatMap(({ keyTerms = [] }) => keyTerms)
+  // Of a term in parts, the last names the topic: "圆…周长".
+  .map((term) => term.replace(/.*…/, ''))
+  .filter((term) => term.length > 1);
 
 /** All that has been written about the problem on the board. */
 export function topicOf({ task: { problem }, language }: LessonState): string {
