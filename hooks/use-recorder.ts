@@ -36,6 +36,7 @@ export function useRecorder({ onRecorded, onProblem }: RecorderEvents) {
       setIsRecording(true);
       return Date.now();
     } catch {
+      void setAudioMode('playing');
       onProblem('failed');
       return null;
     }

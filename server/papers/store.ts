@@ -76,11 +76,17 @@ export async function retryPaper(services: Services, { child, upload }: OwnedPap
   const { db, jobs, clock, rateLimits } = services;
   if (upload.status !== 'failed') return upload;
   await rateLimits.spend(dailyPapers(services, child));
-  return db.transaction(async (transaction) => {
-    const queued = await requeue({ db: transaction, clock }, upload.id);
-    if (queued) await queueJob({ jobs, db: transaction }, queued);
-    return queued ?? { ...upload, status: 'queued', errorCode: null };
-  });
+  let queued: PaperUpload | undefined;
+  try {
+    queued = await db.transaction(async (transaction) => {
+      const again = await requeue({ db: transaction, clock }, upload.id);
+      if (again) await queueJob({ jobs, db: transaction }, again);
+      return again;
+    });
+  } finally {
+    if (!queued) await rateLimits.refund(dailyPapers(services, child));
+  }
+  return queued ?? { ...upload, status: 'queued', errorCode: null };
 }
 
 /** If the file store is down everything stays, so that the family can try again and no photo is orphaned. */

@@ -1,5 +1,6 @@
 import { button, enterAnswer, passParentGate, shown } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { printed } from './support/papers';
 
 test('acceptance 11: with an expired subscription a premium course leads to Subscription, and renewing keeps progress', async ({
   page,
@@ -29,7 +30,7 @@ test('acceptance 11: with an expired subscription a premium course leads to Subs
   await expect(page.getByRole('button', { name: `${first.title} · Completed` })).toBeVisible();
 });
 
-test('a mistake is retried with its picture and without its answer, and then waits for its next review', async ({
+test('a mistake is printed, is retried with its picture and without its answer, and then waits for its next review', async ({
   page,
   t,
   signIn,
@@ -40,6 +41,11 @@ test('a mistake is retried with its picture and without its answer, and then wai
 
   await page.goto('/');
   await button(page, /^Mistake Book.*1 ready to try again/).click();
+  await button(page, 'Print').click();
+  await expect(printed(page).locator('.question')).toHaveCount(1);
+  await expect(printed(page).locator('.key li')).toHaveCount(1);
+  await expect(printed(page).locator('.key')).toHaveCSS('break-before', 'page');
+
   await button(page, 'Try 1 again').click();
   await expect(shown(page, 'Question 1 of 1')).toBeVisible();
   await expect(page.getByRole('img').first()).toBeVisible();

@@ -36,3 +36,14 @@ test('acceptance 8: after 12 child turns the dialogue ends with a feedback summa
   await expect(summary).toContainText('You said: I eight years old.');
   await expect(page.getByRole('textbox')).toHaveCount(0);
 });
+
+test('with the microphone denied, a dialogue takes typed turns', async ({ page, context, t, signIn }) => {
+  await context.grantPermissions([]);
+  await signIn();
+  await page.goto('/app/dialogues/new-friend');
+
+  await typeTurns(page, t, ['Hello, Amy!']);
+
+  await expect(shown(page, 'Turn 2 of 12')).toBeVisible();
+  await expect(button(page, 'Hold to speak')).toHaveCount(0);
+});

@@ -19,6 +19,7 @@ test('acceptance 1: a new account sets up a grade 3 child, and is tutored within
   await page.getByLabel('Nickname').click();
   await page.keyboard.type('Mia');
   await page.getByRole('radio', { name: 'Grade 3' }).click();
+  await expect(page.getByRole('radio', { name: /2024 revision/, checked: true }).last()).toBeVisible();
   await page.getByRole('checkbox').click();
   await button(page, 'Save and start').click();
 
@@ -69,4 +70,35 @@ test('a parent opens the lessons up to the page that school has reached', async 
 
   await page.getByRole('dialog').getByRole('button', { name: 'Available' }).first().click();
   await expect(page.getByRole('region', { name: 'Board' })).toBeVisible();
+});
+
+test('two children on one phone each find their own place, and a profile can be edited', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  const family = await signIn();
+  await family.addChild({ nickname: 'Leo' });
+  const [first, second] = await family.lessonsOf();
+  await family.completeLesson(first.id, 4, { keepMistakes: true });
+  await page.goto('/');
+  await expect(shown(page, second.title)).toBeVisible();
+  await expect(shown(page, '1 ready to try again')).toBeVisible();
+
+  await button(page, /Switch child/).click();
+  await button(page, /Leo/).click();
+  await expect(shown(page, 'Start your first lesson')).toBeVisible();
+  await expect(shown(page, '1 ready to try again')).toBeHidden();
+
+  await button(page, /Switch child/).click();
+  await button(page, /Mia/).click();
+  await expect(shown(page, second.title)).toBeVisible();
+
+  await page.goto(`/app/parent/children/${family.child.id}`);
+  await passParentGate(page, t);
+  await page.getByRole('radio', { name: 'Grade 6' }).click();
+  await page.getByRole('radio', { name: /^Spring/ }).click();
+  await expect(page.getByRole('radio', { name: t('children.earlierEdition'), checked: true })).toHaveCount(2);
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await family.api.get('/children')).body[0].englishEditionId).toBe('english-pep-6b');
 });

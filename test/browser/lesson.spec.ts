@@ -98,3 +98,20 @@ test('what the microphone heard is shown, and counts only once the child has cor
   await lesson.say('I do not know');
   expect(childMessages(await lesson.read()).map(({ text }) => text)).toEqual(['I do not know']);
 });
+
+test('digits drawn with a finger become the answer', async ({ page, t, signIn }) => {
+  const lesson = await openLesson(page, t, await signIn(), CARRYING_LESSON);
+  await lesson.answerUntil(takesKeypad);
+  await button(page, 'Draw digits').click();
+  const pad = await page.getByLabel(t('board.pad')).boundingBox();
+
+  for (const stroke of ['40,20 80,20 55,80', '120,20 120,80']) {
+    const [start, ...corners] = stroke.split(' ').map((point) => point.split(',').map(Number));
+    await page.mouse.move(pad.x + start[0], pad.y + start[1]);
+    await page.mouse.down();
+    for (const [x, y] of corners) await page.mouse.move(pad.x + x, pad.y + y, { steps: 6 });
+    await page.mouse.up();
+  }
+
+  await expect(page.getByRole('textbox', { name: 'Your answer' })).toHaveValue('71');
+});

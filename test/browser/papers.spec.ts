@@ -102,3 +102,18 @@ test('the family settles what was in doubt, prints the report and a worksheet, a
   await button(page, 'Paper Check').click();
   await expect(shown(page, 'Each paper that you check will be kept here.')).toBeVisible();
 });
+
+test('a fault in reading is not blamed on the photo, and trying again brings the report', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  const { api, child } = await signIn();
+  await page.goto(`/app/papers/${(await checkedPaper(api, child.id, ['fault', 'fault'], 1)).id}`);
+  await expect(shown(page, t('papers.failed.unavailable.title'))).toBeVisible();
+  await expect(shown(page, 'clearer photo')).toBeHidden();
+
+  await api.post('/dev/paper-reader', { pages: [['24×3=|72']] }).expect(204);
+  await button(page, 'Try again').click();
+  await expect(shown(page, '1/1')).toBeVisible();
+});

@@ -1,8 +1,8 @@
 import { button, enterAnswer, shown } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-async function startFirstQuiz(page, family) {
-  const [lesson] = await family.lessonsOf();
+async function startFirstQuiz(page, family, courseId = family.child.mathsEditionId) {
+  const [lesson] = await family.lessonsOf(courseId);
   await page.goto(`/app/lessons/${lesson.id}/quiz`);
   await button(page, 'Start quiz').click();
   return (await family.quizOf(lesson.id)).items;
@@ -15,6 +15,9 @@ async function answer(page, t, items, how: 'right' | 'wrong' = 'right') {
     await button(page, /^(Next|Submit)$/).dblclick();
   }
 }
+
+const placeIsSaved = (page, index) =>
+  expect.poll(() => page.evaluate(() => localStorage.getItem('thinkling.quizzes'))).toContain(`itemIndex\\":${index}`);
 
 const firstStatus = async (family) => (await family.lessonsOf())[0].status;
 
@@ -91,7 +94,7 @@ test('a quiz keeps its place over a restart, and is handed in as it stood if the
   const family = await signIn();
   await page.clock.install();
   await answer(page, t, (await startFirstQuiz(page, family)).slice(0, 3));
-  await expect.poll(() => page.evaluate(() => localStorage.getItem('thinkling.quizzes'))).toContain('itemIndex\\":3');
+  await placeIsSaved(page, 3);
   await page.reload();
   await expect(shown(page, 'Question 4 of 5')).toBeVisible();
 
@@ -102,4 +105,26 @@ test('a quiz keeps its place over a restart, and is handed in as it stood if the
 
   await expect(shown(page, '3/5')).toBeVisible();
   await expect.poll(() => firstStatus(family)).toBe('completed');
+});
+
+test('choices keep their order, and the pick its meaning, on going back and on a reload', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  const family = await signIn();
+  const items = await startFirstQuiz(page, family, family.child.englishEditionId);
+  const place = items.findIndex((item) => item.answer.kind === 'choice');
+  await answer(page, t, items.slice(0, place));
+  await enterAnswer(page, t, items[place].answer);
+  const choices = page.getByRole('radiogroup', { name: 'Choices' });
+  await expect(choices.getByRole('radio', { checked: true })).toBeVisible();
+  const asLeft = await choices.ariaSnapshot();
+
+  const moves = ['Next', t('quiz.previous')];
+  for (const move of place === 0 ? moves : moves.toReversed()) await button(page, move).click();
+  await expect.poll(() => choices.ariaSnapshot()).toBe(asLeft);
+  await placeIsSaved(page, place);
+  await page.reload();
+  await expect.poll(() => choices.ariaSnapshot()).toBe(asLeft);
 });

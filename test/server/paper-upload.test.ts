@@ -130,6 +130,19 @@ test('no paper is stored without its job, and none past the day’s limit', asyn
   expect(storedPhotosOf(child)).toHaveLength(4);
 });
 
+test('a retry that queues nothing costs none of the day’s papers', async () => {
+  const { parent, child } = await newFamily(server);
+  const { id } = await checkedPaper(parent, child.id, ['timeout']);
+  for (let count = 0; count < 3; count++) {
+    vi.spyOn(server.services.jobs, 'send').mockRejectedValueOnce(new Error('No queue'));
+    await parent.post(`/papers/${id}/retry`).expect(500);
+  }
+
+  await parent.post('/dev/paper-reader', { pages: [PAGE] });
+  await parent.post(`/papers/${id}/retry`).expect(200);
+  expect((await paperOnce(parent, id)).status).toBe('done');
+});
+
 // Last, since it leaves the one worker stuck.
 test('a paper times out after 120 s whether its worker has stalled or none has taken it', async () => {
   const { parent, child } = await newFamily(server);
