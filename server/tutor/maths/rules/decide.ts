@@ -98,7 +98,7 @@ function betweenProblems(state: LessonState, turn: Turn): Decision {
 
 function startTurn(state: LessonState, signal: MoodSignal): LessonState {
   const { isLow, strip } = state.mood;
-  const lingering = isLow && strip?.tone === 'encourage' ? strip : null;
+  const lingering = isLow && state.mood.signal === 'frustrated' && strip?.tone === 'encourage' ? strip : null;
   return { ...withMood(state, { signal, offer: null, strip: lingering }), turns: state.turns + 1 };
 }
 

@@ -88,7 +88,8 @@ export function hearExplanation(before: LessonState, turn: Turn): Decision {
   const { text } = turn;
   const state = stalled(before);
   const intent = intentOf(turn);
-  if (ASKS_HOW_TO_GO_ON.test(plainText(text))) return unmarked(offerReasons(before));
+  if (ASKS_HOW_TO_GO_ON.test(plainText(text)) || /^[\d./\s]+$/.test(plainText(text)))
+    return unmarked(offerReasons(before));
   const isPatient = before.task.attempt.stalls < PATIENCE;
   const isSentence = termsOf(text).size >= SENTENCE_TERMS;
   const asks = intent === 'question' && !HEDGED_REASON.test(text) && (!isSentence || ASKS_OUTRIGHT.test(text));

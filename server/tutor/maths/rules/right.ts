@@ -9,7 +9,7 @@ import { bored, cameBack, maySetHarderNext, skipSmallSteps } from './mood';
 import { type Decision, secondsTaken, type Transition } from './move';
 import { goOn } from './plan';
 import { askAgain, currentQuestion, currentStep, stepsLeft } from './question';
-import { FRESH_ATTEMPT, type LessonState, withHabit, withMood, withTask } from './state';
+import { FRESH_ATTEMPT, type LessonState, type Task, withHabit, withMood, withTask } from './state';
 import { closeTask } from './tasks';
 
 /** What the right answer was an answer to. */
@@ -29,9 +29,15 @@ function advance(state: LessonState, reached: Reached): LessonState {
   return task.wasHelped ? closeTask(credited, 'helped') : closeTask(withHabit(credited, 'solvedAlone'), 'alone');
 }
 
+/** Answering a smaller question does not yet put right the answer that was missed. */
+const correctsMiss = ({ attempt, firstMiss }: Task, reached: Reached) =>
+  reached !== 'smaller' &&
+  attempt.misses.length > 0 &&
+  (reached === 'problem' || attempt.misses[0] !== firstMiss?.given);
+
 function praiseFor({ task, mood }: LessonState, reached: Reached, text: string): Bank {
   if (mood.isLow) return COMEBACK;
-  if (task.attempt.misses.length > 0) return PRAISE.corrected;
+  if (correctsMiss(task, reached)) return PRAISE.corrected;
   if (task.attempt.hintsUsed > 0) return PRAISE.usedHint;
   if (checkWorking(text)?.isTrue) return PRAISE.showedWorking;
   if (reached !== 'problem') return [];
@@ -69,7 +75,7 @@ export function rightAnswer(before: LessonState, turn: Turn, reached: Reached, a
   const { task, mood } = before;
   const isQuick = !task.wasHelped && !mood.isLow && secondsTaken(before, turn) <= MOOD_RULES.quickSeconds;
   const quickRights = isQuick ? mood.quickRights + 1 : 0;
-  const counted = withMood(task.attempt.misses.length > 0 ? withHabit(before, 'corrected') : before, { quickRights });
+  const counted = withMood(correctsMiss(task, reached) ? withHabit(before, 'corrected') : before, { quickRights });
   const state = advance(mood.isLow ? cameBack(counted) : counted, reached);
 
   // Quick answers to the small steps of an easier twin are what the tutor hoped for, not boredom.

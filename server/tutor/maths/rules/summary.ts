@@ -4,17 +4,19 @@ import { line } from '@/server/tutor/maths/wording/phrasing';
 import { HIGHLIGHTS, tally } from '@/server/tutor/maths/wording/summary';
 import type { LessonSummary } from '@/shared/contracts/tutor';
 import type { Transition } from './move';
-import { type LessonState, type Outcome, withMood } from './state';
+import { type LessonState, withMood } from './state';
+import { RESCUES } from './tasks';
 
 const MOST_HIGHLIGHTS = 3;
 const MOST_BIG_IDEAS = 3;
 
 export function summarise({ results, habits, targets, standings, language }: LessonState): LessonSummary {
-  const count = (outcome: Outcome) => results.filter((result) => result.outcome === outcome).length;
+  const solved = results.filter(({ outcome }) => outcome === 'alone' || outcome === 'helped');
+  const alone = solved.filter(({ outcome, purpose }) => outcome === 'alone' && !RESCUES.includes(purpose)).length;
   const points = [...new Set(targets.map(({ knowledgePointId }) => knowledgePointId))].map(mathsPoint);
   return {
-    alone: count('alone'),
-    withHelp: count('helped'),
+    alone,
+    withHelp: solved.length - alone,
     highlights: HIGHLIGHTS.filter(([habit]) => habits.includes(habit))
       .slice(0, MOST_HIGHLIGHTS)
       .map(([, highlight]) => highlight[language]),

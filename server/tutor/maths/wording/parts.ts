@@ -93,9 +93,9 @@ export const OUT_OF_TURNS = say(
 );
 export const REMEMBER = say('记住：', 'Remember:');
 export const ON_TO_QUIZ: Bank = [
-  say('准备好了就去做小测验吧。', "When you're ready, try the quiz."),
-  say('这节课上完啦，接下来是小测验。', 'That was the whole lesson. The quiz comes next.'),
-  say('去小测验里试试今天学的吧。', "Go and try today's idea in the quiz."),
+  say('准备好了就去做小测吧。', "When you're ready, try the quiz."),
+  say('这节课上完啦，接下来是小测。', 'That was the whole lesson. The quiz comes next.'),
+  say('去小测里试试今天学的吧。', "Go and try today's idea in the quiz."),
 ];
 export const PRACTICE_OVER: Bank = [
   say('这次练习到这里。', "That's the end of this practice."),
