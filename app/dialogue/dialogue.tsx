@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { PauseNotice } from '@/components/chat/pause-notice';
 import { ReportSheet } from '@/components/chat/report-sheet';
 import { VoiceToggle } from '@/components/chat/voice-toggle';
+import { ChildConfirmSheet } from '@/components/child-confirm-sheet';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Confetti } from '@/components/ui/confetti';
 import { Header } from '@/components/ui/header';
 import { Frame } from '@/components/ui/screen';
-import { ConfirmSheet } from '@/components/ui/sheet';
 import { useGoBack } from '@/hooks/use-go-back';
 import type { TutorMessage, TutorSession } from '@/shared/contracts/tutor';
 import { LIMITS } from '@/shared/limits';
@@ -62,7 +62,7 @@ export function Dialogue({ opened, reopen }: { opened: TutorSession; reopen: () 
       {summary?.goals.every(({ isReached }) => isReached) && !scene.needsCare && <Confetti />}
       {overlay?.kind === 'report' && <ReportSheet sessionId={session.id} message={overlay.message} onClose={close} />}
       {overlay?.kind === 'finish' && !summary && (
-        <ConfirmSheet
+        <ChildConfirmSheet
           title={t('dialogue.finishTitle')}
           text={t('dialogue.finishText')}
           confirm={{ label: t('dialogue.finishNow'), busy: ending.isLoading, onPress: dialogue.finish }}

@@ -36,7 +36,6 @@ export function LineStep({ run, item }: { run: SectionRun; item: SpeakingItem })
     item.id,
     () => isVoiceOn && play(item.line.en, { onEnd: () => run.position === 1 && readOut(instruction) }),
   );
-  useOnceFor(note, () => note && !isTyping && readOut(note));
 
   function keep(score: number) {
     run.save(outcomeOfScore(score));

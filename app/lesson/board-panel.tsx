@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { FigureView } from '@/components/board/figure-view';
+import type { OnAnswer } from '@/components/board/use-hands-on';
 import { ScratchLayer } from '@/components/drawing/scratch-layer';
 import { IconButton } from '@/components/ui/icon-button';
 import { MathsText } from '@/components/ui/maths-text';
@@ -18,7 +19,7 @@ import type { LessonPart } from '@/shared/enums';
 import { VerdictStamp } from './verdict-stamp';
 
 /** The figure takes the room that the writing leaves, within these heights. Past the least, the board scrolls. */
-const FIGURE_HEIGHTS = { least: 112, leastHandsOn: 190, most: 180, mostEnlarged: 360 };
+const FIGURE_HEIGHTS = { least: 112, leastHandsOn: 176, most: 180, mostEnlarged: 360 };
 const MARGINS = { narrow: 36, wide: 84 };
 
 interface BoardPanelProps {
@@ -30,7 +31,7 @@ interface BoardPanelProps {
   /** The board grows to this before it cuts off the smallest figure. */
   maxHeight: number;
   /** Set while the child may answer on the figure. `key` changes with the question. */
-  handsOn?: { key: string; onAnswer: (text: string) => void };
+  handsOn?: { key: string; onAnswer: OnAnswer };
   isScratching: boolean;
   onToggleScratch: () => void;
 }
@@ -51,7 +52,8 @@ export function BoardPanel({
   const [promptHeight, measurePrompt] = useHeight();
   const [linesHeight, measureLines] = useHeight();
   const paper = useRef<ScrollView>(null);
-  useOnceFor(linesHeight, () => linesHeight > 0 && paper.current?.scrollToEnd());
+  const showWorking = () => linesHeight > 0 && paper.current?.scrollToEnd();
+  useOnceFor(linesHeight, showWorking);
 
   const isEnlarged = isWide || isScratching;
   const room = height - promptHeight - linesHeight - MARGINS[isWide ? 'wide' : 'narrow'];
@@ -71,6 +73,7 @@ export function BoardPanel({
           key={board.problemId}
           ref={paper}
           tabIndex={0}
+          onLayout={showWorking}
           scrollEnabled={!isScratching}
           persistentScrollbar
           contentContainerClassName={isWide ? 'grow gap-4 p-6' : 'grow gap-1.5 px-3.5 py-2.5'}

@@ -17,7 +17,7 @@ import { BreathingSheet } from './breathing-sheet';
 import { Composer } from './composer';
 import { LessonChat } from './lesson-chat';
 import { Summary } from './summary';
-import type { BoardAnswer } from './use-composer';
+import { useBoard } from './use-board';
 import { useLesson } from './use-lesson';
 
 /** What the board takes of the room it shares with the chat. */
@@ -32,7 +32,7 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
   const lesson = useLesson(opened, reopen);
   const { isWide } = useScreenSize();
   const [overlay, setOverlay] = useState<Overlay>();
-  const [boardAnswer, setBoardAnswer] = useState<BoardAnswer>();
+  const { board, boardAnswer, handsOn } = useBoard(lesson.session.stage, lesson.lastTurn);
   const [pageHeight, measurePage] = useHeight();
   const [sharedHeight, measureShared] = useHeight();
   const {
@@ -47,7 +47,7 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
   if (!stage) return null;
   if (stage.summary && overlay?.kind === 'summary') return <Summary session={session} summary={stage.summary} />;
 
-  const { awaiting, board } = stage;
+  const { awaiting } = stage;
   const isScratching = overlay?.kind === 'scratch';
   const boardPanel = board && (
     <BoardPanel
@@ -58,11 +58,7 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
       height={isWide ? pageHeight : sharedHeight * BOARD_SHARE[isScratching ? 'scratching' : 'usual']}
       isScratching={isScratching}
       onToggleScratch={() => setOverlay(isScratching ? undefined : { kind: 'scratch' })}
-      handsOn={
-        awaiting?.kind === 'answer' && awaiting.handsOn
-          ? { key: awaiting.key, onAnswer: (text) => setBoardAnswer({ key: awaiting.key, text }) }
-          : undefined
-      }
+      handsOn={handsOn}
     />
   );
 

@@ -7,12 +7,7 @@ import { useLanguage } from '@/hooks/use-store';
 import { useSpeechOptions } from '@/hooks/use-voice';
 import type { Awaiting } from '@/shared/contracts/tutor';
 import { LIMITS } from '@/shared/limits';
-
-/** What the child has set on the figure, and for which question. */
-export interface BoardAnswer {
-  key: string;
-  text: string;
-}
+import type { BoardAnswer } from './use-board';
 
 export interface ComposerOptions {
   awaiting: Awaiting;

@@ -1,8 +1,10 @@
+import { clsx } from 'clsx';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Spring } from '@/components/ui/motion';
 import { Pill } from '@/components/ui/tinted';
+import { useScreenSize } from '@/hooks/use-screen-size';
 
 const SHOWN_MS = 2600;
 
@@ -16,6 +18,7 @@ const LOOKS = {
 /** Springs onto the board's edge as soon as an answer is marked, and leaves before the next one. */
 export function VerdictStamp({ verdict }: { verdict: keyof typeof LOOKS }) {
   const { t } = useTranslation();
+  const { isShort } = useScreenSize();
   const [isShown, setIsShown] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setIsShown(false), SHOWN_MS);
@@ -26,7 +29,8 @@ export function VerdictStamp({ verdict }: { verdict: keyof typeof LOOKS }) {
       <View
         role="status"
         aria-live="polite"
-        className="pointer-events-none absolute -bottom-6 left-0 right-0 items-center"
+        // Under the board of a short screen, it would hide the next question.
+        className={clsx('pointer-events-none absolute left-0 right-0 items-center', isShort ? '-top-7' : '-bottom-6')}
       >
         <Spring>
           <View className="rounded-full border-2 border-background">

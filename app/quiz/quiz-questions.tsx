@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AnswerEntry } from '@/components/answer/answer-entry';
 import { ItemQuestion } from '@/components/answer/item-question';
+import { ChildConfirmSheet } from '@/components/child-confirm-sheet';
 import { Button } from '@/components/ui/button';
 import { ProgressHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Appear } from '@/components/ui/motion';
 import { Screen } from '@/components/ui/screen';
-import { ConfirmSheet } from '@/components/ui/sheet';
 import { SUBJECT_TONES } from '@/constants/theme';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useAppDispatch } from '@/hooks/use-store';
@@ -81,7 +81,7 @@ export function QuizQuestions({ held }: { held: HeldQuiz }) {
         </>
       )}
       {asking === 'leave' && (
-        <ConfirmSheet
+        <ChildConfirmSheet
           title={t('quiz.leaveTitle')}
           text={t('quiz.leaveDetail')}
           confirm={{ label: t('quiz.leave'), onPress: goBack }}
@@ -90,7 +90,7 @@ export function QuizQuestions({ held }: { held: HeldQuiz }) {
         />
       )}
       {asking === 'submit' && (
-        <ConfirmSheet
+        <ChildConfirmSheet
           title={t('quiz.unansweredTitle', { count: unanswered })}
           text={t('quiz.unansweredDetail')}
           confirm={{ label: t('quiz.submitAnyway'), onPress: submit }}

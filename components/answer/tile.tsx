@@ -9,7 +9,7 @@ import type { Point } from '@/shared/figures';
 
 const DRAG_DISTANCE = 10;
 
-export const TILE_BOX = 'min-h-14 min-w-[52px] items-center justify-center rounded-tile border border-b-[3px] px-3';
+export const TILE_BOX = 'min-h-14 min-w-12 items-center justify-center rounded-tile border border-b-[3px] px-3';
 
 interface TileProps {
   text: string;

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import { useReadToYoungChild } from '@/hooks/use-voice';
 import { tileJoint } from '@/lib/tiles';
 import { Tile, TILE_BOX } from './tile';
@@ -16,6 +17,7 @@ interface TilesProps {
 /** Builds a word from letters or a sentence from words, by tapping or dragging. */
 export function Tiles({ tiles, value, onChange }: TilesProps) {
   const { t } = useTranslation();
+  const { isShort, isNarrow } = useScreenSize();
   const readOut = useReadToYoungChild();
   const { order, toggle, drop, keepView } = useTiles(tiles, value, onChange);
 
@@ -39,12 +41,15 @@ export function Tiles({ tiles, value, onChange }: TilesProps) {
   }
 
   return (
-    <View className="gap-4">
+    <View className={isShort ? 'gap-2' : 'gap-4'}>
       <View
         ref={keepView('line')}
         role="group"
         aria-label={t('answer.yours')}
-        className="min-h-20 flex-row flex-wrap content-center items-center justify-center gap-1.5 rounded-control border-2 border-dashed border-english p-2"
+        className={clsx(
+          'flex-row flex-wrap content-center items-center justify-center rounded-control border-2 border-dashed border-english',
+          isShort ? 'min-h-[68px] gap-1 p-1' : 'min-h-20 gap-1.5 p-2',
+        )}
       >
         {order.map(tile)}
         {order.length === 0 && (
@@ -53,7 +58,11 @@ export function Tiles({ tiles, value, onChange }: TilesProps) {
           </Text>
         )}
       </View>
-      <View role="group" aria-label={t('answer.tiles')} className="flex-row flex-wrap justify-center gap-2">
+      <View
+        role="group"
+        aria-label={t('answer.tiles')}
+        className={clsx('flex-row flex-wrap justify-center', isNarrow ? '-mx-2 gap-[3px]' : 'gap-2')}
+      >
         {tiles.map((text, index) =>
           order.includes(index) ? (
             <View key={index} aria-hidden className={clsx(TILE_BOX, 'border-neutralSoft bg-neutralSoft')}>

@@ -6,6 +6,7 @@ import { figureScene, type View as Room } from '@/shared/figures/layout';
 import type { Language } from '@/shared/language';
 import { HandsOnFigure } from './hands-on-figure';
 import { SceneView } from './scene-view';
+import type { OnAnswer } from './use-hands-on';
 
 function StillFigure({ figure, room }: { figure: Figure; room: Room }) {
   const scene = useMemo(() => figureScene(figure, room), [figure, room]);
@@ -25,8 +26,8 @@ interface FigureViewProps {
   lights?: readonly string[];
   language: Language;
   maxHeight: number;
-  /** Lets the child answer on a hands-on figure. It is given the whole answer after every move. */
-  onAnswer?: (text: string) => void;
+  /** Lets the child answer on a hands-on figure. It is called after every move. */
+  onAnswer?: OnAnswer;
 }
 
 /** A figure, as large as its container's width and `maxHeight` allow. */

@@ -12,7 +12,7 @@ import { activityOn } from '@/shared/figures/hands-on';
 import { touchAlong } from '@/shared/figures/hands-on/activity';
 import { figureScene, type View as Room } from '@/shared/figures/layout';
 import { SceneView } from './scene-view';
-import { useHandsOn } from './use-hands-on';
+import { useHandsOn, type OnAnswer } from './use-hands-on';
 
 const BUTTON = 48;
 
@@ -26,7 +26,7 @@ function arrange(figure: Figure, room: Room) {
 interface HandsOnFigureProps {
   figure: Figure;
   room: Room;
-  onAnswer: (text: string) => void;
+  onAnswer: OnAnswer;
 }
 
 export function HandsOnFigure({ figure: start, room, onAnswer }: HandsOnFigureProps) {

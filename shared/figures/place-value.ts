@@ -36,11 +36,12 @@ export function blockCounts(row: BlockRow): BlockCounts {
   return { thousands: Math.floor(row / 1000), hundreds: digit(100), tens: digit(10), ones: digit(1) };
 }
 
+/** The trays' headings. On their own, 十 and 一 look like plus and minus. */
 export const BLOCK_NAMES: Record<BlockPlace, Bilingual> = {
-  thousands: say('千', '1000s'),
-  hundreds: say('百', 'hundreds'),
-  tens: say('十', 'tens'),
-  ones: say('一', 'ones'),
+  thousands: say('千位', '1000s'),
+  hundreds: say('百位', 'hundreds'),
+  tens: say('十位', 'tens'),
+  ones: say('个位', 'ones'),
 };
 
 const blockWorth = (place: BlockPlace) => 10 ** (3 - BLOCK_PLACES.indexOf(place));

@@ -59,7 +59,9 @@ export function spellingItem(unit: EnglishUnit, word: Word): Item | null {
     .filter((part) => /^[A-Za-z][a-z]+$/.test(part))
     .sort((a, b) => b.length - a.length);
   if (!spelling) return null;
-  const blanked = word.text.replace(new RegExp(`\\b${spelling}\\b`), spelling.replace(/\B./g, ' _'));
+  // Grade 1 has yet to learn the alphabet, so it listens for the first letter and copies the rest.
+  const clue = unit.grade === 1 ? `_${spelling.slice(1)}` : spelling.replace(/\B./g, ' _');
+  const blanked = word.text.replace(new RegExp(`\\b${spelling}\\b`), clue);
   const hasTiles = unit.grade <= LAST_GRADE_WITH_TILES;
   return {
     ...itemBase(unit, 'spell', word.key),

@@ -14,12 +14,19 @@ export async function passParentGate(page: Page, t: TFunction) {
   await page.keyboard.press('Enter');
 }
 
+/** With a finger, whose lifting is reported only to the element that it came down on. */
 export async function holdMicrophone(page: Page, t: TFunction, whileHolding = () => page.waitForTimeout(600)) {
-  await button(page, t('answer.holdToSpeak')).hover();
-  await page.mouse.down();
+  const microphone = button(page, t('answer.holdToSpeak'));
+  await microphone.hover();
+  const touchPoints = await microphone.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return [{ x: x + width / 2, y: y + height / 2 }];
+  });
+  const screen = await page.context().newCDPSession(page);
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
   await shown(page, t('answer.listening')).waitFor();
   await whileHolding();
-  await page.mouse.up();
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 async function layTiles(page: Page, t: TFunction, tiles: (string | undefined)[]) {

@@ -77,6 +77,11 @@ describe('the spelling check', () => {
     );
   });
 
+  test('hides only the first letter in grade 1', () => {
+    const isCopied = ({ prompt, answer }) => prompt.zh.includes(`_${answer.accepted[0].slice(1)}`);
+    expect(faults(({ grade, spelling }) => spelling.filter((item) => isCopied(item) !== (grade === 1)))).toEqual([]);
+  });
+
   test('never has one cue for two words of a unit', () => {
     expect(faults(({ spelling }) => repeated(spelling.map(({ prompt }) => prompt.zh)))).toEqual([]);
   });
