@@ -4,6 +4,7 @@ import { useAppActive } from './use-app-active';
 import type { SendTurn } from './use-conversation';
 import { useIsInInterlude } from './use-day';
 import type { Dictation } from './use-dictation';
+import { useIsOnline } from './use-store';
 import { useNowSaying } from './use-voice';
 
 interface IdleNudge {
@@ -14,12 +15,13 @@ interface IdleNudge {
   send: SendTurn;
 }
 
-/** Tells the tutor of a long silence. Time spent listening, speaking or away from the app is not silence. */
+/** Tells the tutor of a long silence. Time spent listening, speaking, offline or away from the app is not silence. */
 export function useIdleNudge({ isHeld, dictation, activity, send }: IdleNudge) {
   const isTutorSpeaking = useNowSaying() !== null;
-  const isHidden = !useAppActive();
+  const isOnline = useIsOnline();
+  const isAway = !useAppActive() || !isOnline;
   const isPaused =
-    useIsInInterlude() || isHeld || isTutorSpeaking || isHidden || dictation.isRecording || dictation.isTranscribing;
+    useIsInInterlude() || isHeld || isTutorSpeaking || isAway || dictation.isRecording || dictation.isTranscribing;
   const fire = useEffectEvent(() => send({ action: 'idle', text: '' }));
   useEffect(() => {
     if (isPaused) return;

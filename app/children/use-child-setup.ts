@@ -6,6 +6,7 @@ import { useEnterAsChild } from '@/hooks/use-enter-as-child';
 import { useAppSelector, useLanguage } from '@/hooks/use-store';
 import { useChangeAccountMutation } from '@/lib/api/auth';
 import { selectChildren, useAddChildMutation, useEditionsQuery } from '@/lib/api/children';
+import { randomUUID } from '@/lib/uuid';
 import { AVATARS } from '@/shared/enums';
 import { detailsOf, termOn, type ChildDraft } from './child-draft';
 
@@ -22,6 +23,7 @@ export function useChildSetup() {
   }));
   const [hasConsent, setHasConsent] = useState(false);
   const [showsErrors, setShowsErrors] = useState(false);
+  const [sendingId] = useState(() => randomUUID());
   const page = useRef<ScrollView>(null);
   const { attempt, isBusy, error } = useAttempt();
   const [addChild] = useAddChildMutation();
@@ -34,7 +36,7 @@ export function useChildSetup() {
     if (!details) return page.current?.scrollTo({ y: 0 });
     if (!hasConsent) return page.current?.scrollToEnd();
     void attempt(async () => {
-      const child = await addChild({ ...details, language, guardianConsent: true }).unwrap();
+      const child = await addChild({ ...details, language, guardianConsent: true, sendingId }).unwrap();
       const [{ timeZone }] = getCalendars();
       if (timeZone && siblings.length === 0) void changeAccount({ timeZone });
       enterAsChild(child.id);

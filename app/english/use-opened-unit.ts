@@ -3,11 +3,12 @@ import { useOnceFor } from '@/hooks/use-once-for';
 import { useOpen } from '@/hooks/use-open';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useOpenUnitMutation } from '@/lib/api/english';
+import { fetchPicturesAhead } from '@/lib/api/pictures';
 import { holdFreshQuiz, sendQuizzes } from '@/lib/store/quiz-sync';
 import { findQuizFor, isUnderWay } from '@/lib/store/quizzes';
 import { useUnit } from './use-unit';
 
-/** Puts the unit in progress, and fetches its quiz now in case the connection is gone by the end. */
+/** Puts the unit in progress, and fetches its quiz and pictures now in case the connection is gone by the end. */
 export function useOpenedUnit(lessonId: string) {
   const dispatch = useAppDispatch();
   const open = useOpen();
@@ -22,5 +23,8 @@ export function useOpenedUnit(lessonId: string) {
     const { error } = await openUnit({ childId, unitId: lessonId });
     if (!error) await dispatch(holdFreshQuiz({ childId, lessonId }));
   });
-  return useUnit(lessonId);
+
+  const unit = useUnit(lessonId);
+  useOnceFor(unit.currentData?.id, () => fetchPicturesAhead(unit.currentData?.material.words ?? []));
+  return unit;
 }

@@ -8,7 +8,6 @@ import { IconTile } from '@/components/ui/tinted';
 import { useChild } from '@/hooks/use-child';
 import { usePractice } from '@/hooks/use-practice';
 import { useAppSelector } from '@/hooks/use-store';
-import { dotted } from '@/lib/dotted';
 import { countUnsentMistakes } from '@/lib/store/quizzes';
 import type { SubjectHome } from '@/shared/contracts/courses';
 import type { Subject } from '@/shared/enums';
@@ -28,7 +27,7 @@ export function TodayCard({ subject, weakestPoint, mistakes }: SubjectHome & { s
           <ListRow
             leading={<IconTile icon="track-changes" tone="error" />}
             title={t('home.practise', weakestPoint)}
-            detail={dotted(t(`home.seenIn.${weakestPoint.source}`), t('common.rightOfTotal', weakestPoint))}
+            detail={t(`home.seenIn.${weakestPoint.source}`)}
             trailing={isOpening ? <ThinkingDots color="primaryInk" /> : undefined}
             onPress={() => practise([{ knowledgePointId: weakestPoint.id }])}
           />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useChild } from '@/hooks/use-child';
 import { useOnceFor } from '@/hooks/use-once-for';
@@ -7,6 +7,7 @@ import { useAppDispatch } from '@/hooks/use-store';
 import { attachFile } from '@/lib/api/attach-file';
 import { paperReceived, useSendPaperMutation } from '@/lib/api/papers';
 import type { Photo } from '@/lib/photos/photo';
+import { randomUUID } from '@/lib/uuid';
 import { LIMITS } from '@/shared/limits';
 import { fromCamera, fromGallery, fromInterruptedPicker, readyToSend, type Refusal } from './pick-photos';
 
@@ -15,9 +16,16 @@ interface Page extends Photo {
   turn: number;
 }
 
-async function formOf(childId: string, pages: Page[]): Promise<FormData> {
+/** Another try with the same pages is the same sending. */
+interface Sending {
+  id: string;
+  pages: Page[];
+}
+
+async function formOf(childId: string, { id, pages }: Sending): Promise<FormData> {
   const form = new FormData();
   form.append('childId', childId);
+  form.append('sendingId', id);
   form.append('turns', pages.map(({ turn }) => turn).join());
   for (const { uri, mimeType: type = '' } of pages)
     await attachFile(form, 'images', { uri, type, name: type.replace('/', '.') });
@@ -33,6 +41,7 @@ export function usePaperCheck() {
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [isPreparing, setIsPreparing] = useState(false);
   const [sentShare, setSentShare] = useState(0);
+  const sending = useRef<Sending>(null);
   const { attempt, isBusy: isSending, error, clearError } = useAttempt();
 
   async function add(picking: Promise<Photo[] | Refusal>) {
@@ -57,7 +66,8 @@ export function usePaperCheck() {
     setPages(chosen);
     setRefusal(null);
     setSentShare(0);
-    const form = await formOf(childId, chosen);
+    if (sending.current?.pages !== chosen) sending.current = { id: randomUUID(), pages: chosen };
+    const form = await formOf(childId, sending.current);
     const paper = await sendPaper({ form, onUploadProgress: ({ progress = 0 }) => setSentShare(progress) }).unwrap();
     dispatch(paperReceived(paper));
     setPages([]);

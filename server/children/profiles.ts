@@ -6,6 +6,7 @@ import { childFolder } from '@/server/adapters/file-store';
 import type { Caller } from '@/server/auth/tokens';
 import { ApiError, found } from '@/server/http/api-error';
 import { deleteJobsOf } from '@/server/jobs';
+import { recordIdFor } from '@/server/sending';
 import type { Services } from '@/server/services';
 import type { ChildChanges, NewChild } from '@/shared/contracts/children';
 import { AVATARS, SUBJECTS } from '@/shared/enums';
@@ -27,20 +28,25 @@ function checkEditions(child: Pick<ChildRow, 'grade' | 'term' | 'mathsEditionId'
   }
 }
 
-export function addChild({ db, clock }: Services, accountId: string, details: NewChild): Promise<ChildRow> {
+export function addChild(
+  { db, clock }: Services,
+  accountId: string,
+  { sendingId, ...details }: NewChild,
+): Promise<ChildRow> {
   checkEditions(details);
   const { avatar = AVATARS[0], language = 'zh' } = details;
-  const now = clock.now();
+  const [id, now] = [recordIdFor(accountId, sendingId), clock.now()];
   return db.transaction(async (transaction) => {
     await lockAccount(transaction, accountId);
     const siblings = await childrenOf(transaction, accountId);
-    if (siblings.length >= LIMITS.childrenPerAccount) {
+    if (siblings.filter((sibling) => sibling.id !== id).length >= LIMITS.childrenPerAccount) {
       throw new ApiError('tooManyChildren', `An account holds at most ${LIMITS.childrenPerAccount} children.`);
     }
     const [child] = await transaction
       .insert(childProfiles)
       .values({
         ...details,
+        id,
         accountId,
         avatar,
         language,
@@ -48,6 +54,7 @@ export function addChild({ db, clock }: Services, accountId: string, details: Ne
         consentedAt: now,
         createdAt: now,
       })
+      .onConflictDoUpdate({ target: childProfiles.id, set: { ...details, avatar, language } })
       .returning();
     return found(child, 'record');
   });

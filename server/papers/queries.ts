@@ -39,9 +39,13 @@ const failOverdue = ({ db, clock }: Store, childId: string) =>
     )
     .returning();
 
+export async function findUpload(db: Database, id: string): Promise<PaperUpload | undefined> {
+  const [upload] = await db.select().from(paperUploads).where(eq(paperUploads.id, id));
+  return upload;
+}
+
 export async function ownedPaper(store: Store, caller: Caller, id: string): Promise<OwnedPaper> {
-  const [row] = await store.db.select().from(paperUploads).where(eq(paperUploads.id, id));
-  const upload = found(row, 'record');
+  const upload = found(await findUpload(store.db, id), 'record');
   const child = await ownedChild(store.db, caller, upload.childId);
   const overdue = upload.status === 'done' ? [] : await failOverdue(store, child.id);
   return { child, upload: overdue.find((each) => each.id === upload.id) ?? upload };

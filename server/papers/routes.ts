@@ -32,7 +32,7 @@ export const paperRoutes = [
     async handler({ caller, body, files }, services) {
       const child = await ownedChild(services.db, caller, body.childId);
       const photos = files.map((bytes, index) => ({ bytes, turn: body.turns?.[index] }));
-      return toPaper(services, { child, upload: await storePaper(services, child, photos) });
+      return toPaper(services, { child, upload: await storePaper(services, child, photos, body.sendingId) });
     },
   }),
   route({

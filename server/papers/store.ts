@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { PaperUpload } from '@/drizzle/schema/papers';
 import { childFolder } from '@/server/adapters/file-store';
 import type { Learner } from '@/server/children/queries';
@@ -6,11 +5,12 @@ import { replaceEvidence } from '@/server/evidence/queries';
 import { ApiError } from '@/server/http/api-error';
 import { enqueue, PAPER_QUEUE } from '@/server/jobs';
 import { withdrawMistakes } from '@/server/mistakes/withdraw';
+import { recordIdFor } from '@/server/sending';
 import type { Services } from '@/server/services';
 import { DAY } from '@/server/time';
 import type { PageTurn } from '@/shared/paper';
 import { cleanPhoto, photoToShow, type UploadedPhoto } from './photos';
-import { deleteUpload, insertUpload, requeue, type OwnedPaper } from './queries';
+import { deleteUpload, findUpload, insertUpload, requeue, type OwnedPaper } from './queries';
 import { sittingOf } from './save-report';
 
 export interface PaperJob {
@@ -41,9 +41,17 @@ const fromFileStore = <Result>({ log }: Services, work: Promise<Result>) =>
   });
 
 /** Either the photos, the row and the job are all stored, or none is. */
-export async function storePaper(services: Services, child: Learner, uploaded: UploadedPhoto[]): Promise<PaperUpload> {
+export async function storePaper(
+  services: Services,
+  child: Learner,
+  uploaded: UploadedPhoto[],
+  sendingId?: string,
+): Promise<PaperUpload> {
   const { db, jobs, files, clock, rateLimits } = services;
-  const paper = { id: randomUUID(), childId: child.id, grade: child.grade };
+  const paper = { id: recordIdFor(child.id, sendingId), childId: child.id, grade: child.grade };
+  const sentBefore = await findUpload(db, paper.id);
+  if (sentBefore) return sentBefore;
+
   const photos = new Map<string, Buffer>();
   for (const [index, photo] of uploaded.entries()) {
     photos.set(`${folderOf(paper)}/${index + 1}.jpg`, await cleanPhoto(photo, index + 1));
@@ -61,7 +69,13 @@ export async function storePaper(services: Services, child: Learner, uploaded: U
       return upload;
     });
   } catch (error) {
-    await Promise.allSettled([files.deleteAll(folderOf(paper)), rateLimits.refund(dailyPapers(services, child))]);
+    // The same paper, sent twice at once, has one folder.
+    const sentMeanwhile = await findUpload(db, paper.id).catch(() => undefined);
+    await Promise.allSettled([
+      sentMeanwhile ?? files.deleteAll(folderOf(paper)),
+      rateLimits.refund(dailyPapers(services, child)),
+    ]);
+    if (sentMeanwhile) return sentMeanwhile;
     throw error;
   }
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { AVATARS, GRADES, TERMS } from '@/shared/enums';
 import { LANGUAGES } from '@/shared/language';
 import { isValidNickname, tidyNickname } from '@/shared/nickname';
+import { SendingId } from './sending';
 
 const ChildDetails = z.object({
   nickname: z.string().overwrite(tidyNickname).refine(isValidNickname, 'A nickname has 1 to 20 characters'),
@@ -17,6 +18,7 @@ export type ChildDetails = z.infer<typeof ChildDetails>;
 /** POST /children */
 export const NewChild = ChildDetails.partial({ avatar: true, language: true }).extend({
   guardianConsent: z.literal(true),
+  sendingId: SendingId,
 });
 export type NewChild = z.infer<typeof NewChild>;
 

@@ -4,6 +4,7 @@ import { ERROR_TYPES, MASTERY_LEVELS, PAPER_ERRORS, PAPER_STATUSES, SUBJECTS } f
 import type { Item } from '@/shared/item';
 import { LIMITS } from '@/shared/limits';
 import { DOUBTS, PAGE_TURNS, PAPER_MARKS } from '@/shared/paper';
+import { SendingId } from './sending';
 
 const tally = { right: z.int(), total: z.int() };
 const Standing = z.object({ level: z.enum(MASTERY_LEVELS), ...tally });
@@ -18,6 +19,7 @@ export const PhotoQuery = z.object({ turn: Turn.optional() });
 /** POST /papers, beside the files in `images`. */
 export const PaperFields = z.object({
   childId: z.uuid(),
+  sendingId: SendingId,
   /** Degrees clockwise for each image, such as "0,90". */
   turns: z
     .string()

@@ -29,6 +29,15 @@ test('a family lists its own children, oldest profile first', async () => {
   expect(children[0].nickname).toBe('小明');
 });
 
+test('a form that is saved again makes one child, with the latest details, in its own family only', async () => {
+  const [parent, other] = [await newParent(server), await newParent(server)];
+  const sendingId = crypto.randomUUID();
+  await newChild(parent, { sendingId, nickname: 'Tim' });
+  await newChild(parent, { sendingId, nickname: 'Tom' });
+  await newChild(other, { sendingId, nickname: 'Ben' });
+  expect((await parent.get('/children')).body).toMatchObject([{ nickname: 'Tom' }]);
+});
+
 test.each([
   { nickname: '   ' },
   { nickname: 'x'.repeat(21) },

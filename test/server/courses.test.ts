@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { courses } from '@/content/catalogue';
+import { homeAfterQuiz, mapAfterQuiz } from '@/lib/after-quiz';
 import { lessonsOf } from '@/server/courses/course-state';
 import { openLesson, saveLessonPosition } from '@/server/courses/lessons';
 import { progressIn } from '@/server/courses/queries';
@@ -152,4 +153,22 @@ test('a course that teaches a weak point comes first after the textbooks, and sa
     { kind: 'sync', weakPoint: null },
     { id: course.id, weakPoint: { id: pointId, right: 1, total: 3, source: 'paper' } },
   ]);
+});
+
+test('the phone foresees what each quiz, and a redo, does to the map and Home', async () => {
+  const progressOn = ({ stars, maths: { textbook, next } }) => ({ stars, textbook, next });
+  for (const [place, right, stars] of [
+    [0, 0, 1],
+    [1, 5, 3],
+    [1, 3, 2],
+    [0, 3, 2],
+    [2, 5, 3],
+  ]) {
+    const { id } = family.lessons[place];
+    const [map, home] = [await mapOf(), await read('home')];
+    await takeQuiz(family, id, right);
+    const foreseen = mapAfterQuiz(map, id, stars);
+    expect(foreseen).toEqual(await mapOf());
+    expect(progressOn(homeAfterQuiz(home, id, map, foreseen))).toEqual(progressOn(await read('home')));
+  }
 });

@@ -39,6 +39,18 @@ test('a sideways photo is read and shown upright, even if the reading process is
   expect(width / height).toBeCloseTo(report.pages[0].aspectRatio);
 });
 
+test('a paper that is sent again, at once or later, is stored and counted once', async () => {
+  const { parent, child } = await newFamily(server);
+  await parent.post('/dev/paper-reader', { pages: [PAGE] });
+  const sendingId = crypto.randomUUID();
+  const send = () => sendPaper(parent, child.id, [small]).field('sendingId', sendingId).expect(200);
+  const replies = [...(await atOnce(3, send)), ...(await atOnce(4, send))];
+
+  expect(new Set(replies.map(({ body }) => body.id)).size).toBe(1);
+  expect(storedPhotosOf(child)).toHaveLength(1);
+  expect((await paperOnce(parent, replies[0].body.id)).status).toBe('done');
+});
+
 test('what is no usable photo is refused with its reason, and nothing is stored', async () => {
   const { parent, child } = await newFamily(server);
   const png = await sharp(photo).resize(300).png().toBuffer();
@@ -147,7 +159,7 @@ test('a retry that queues nothing costs none of the day’s papers', async () =>
 test('a paper times out after 120 s whether its worker has stalled or none has taken it', async () => {
   const { parent, child } = await newFamily(server);
   const stalled = await paperOnce(parent, (await queuedPaper(parent, child.id, ['hang'])).id, ['analysing']);
-  await queuedPaper(parent, child.id, [PAGE]);
+  await sendPaper(parent, child.id, [small]).expect(200);
   const outcomes = async () =>
     (await parent.get(`/children/${child.id}/papers`)).body.map((paper) => paper.errorCode ?? paper.status);
 
