@@ -3,7 +3,8 @@ import { exactValue } from '@/shared/arithmetic';
 import { anyPhrase } from '@/shared/plain-text';
 import { UNIT_NAMES, UNITS, unitsNamed } from '@/shared/units';
 
-const AMOUNT = String.raw`(\d+(?: \d+)?/\d+|[\d.]+|_)`;
+/** Without the look behind, a row of dots would be searched again from each of its dots. */
+const AMOUNT = String.raw`(\d+(?: \d+)?/\d+|(?<![\d.]{2})[\d.]+|_)`;
 const QUANTITY = new RegExp(`${AMOUNT} ?(${anyPhrase(UNIT_NAMES)})(?![a-z])`, 'gi');
 const COMPOUND = new RegExp(`(?:${QUANTITY.source})+`, 'gi');
 const LARGE_NUMBER = new RegExp(`${AMOUNT}([万亿])`, 'g');

@@ -1,8 +1,9 @@
 import { numberByPlaces, placeValue } from '@/content/maths/written/number-by-places';
+import type { Answer } from '@/shared/answer';
 import { exactValue } from '@/shared/arithmetic';
 import { inDigits } from '@/shared/marking/notation';
 import { rewrite, type Rewrite } from '@/shared/plain-text';
-import { sumKey, type KeyFinder } from './sum-keys';
+import { sumKey, type Asked, type KeyFinder } from './sum-keys';
 
 /** "#" in a pattern is a number, a blank, or a sum that an earlier rewrite has bracketed. */
 const TERM = String.raw`(\[(?:[^[\]]|\[[^[\]]*\])*\]|\d+/\d+|[\d.]+%?|_)`;
@@ -59,14 +60,18 @@ const PATTERNS = REWRITES.map(([source, replacement]): Rewrite => [
 
 export const inSigns = (sentence: string) => rewrite(sentence.replace(/[,;。.?]+$/, ''), PATTERNS);
 
-/** The key of a sentence whose clauses each state a sum in words: "12个30的和是_,16的25倍是_". */
-export const wordKey: KeyFinder = ({ text, answers, grade }) => {
-  for (const clauses of [[text], text.split(/(?<=_[^,;。]*)[,;。](?=.*_)/)]) {
-    const sums = clauses.flatMap((clause) => inSigns(clause).split(';'));
-    const keys = sums.map((sum, index) =>
-      sumKey({ text: sum, answers: sums.length > 1 ? answers.slice(index, index + 1) : answers, grade }),
-    );
-    if (keys.every((key) => key !== null)) return keys.flat();
+/** Gives up at the first clause without a key. */
+function clauseKeys(clauses: string[], { answers, grade }: Asked): Answer[] | null {
+  const sums = clauses.flatMap((clause) => inSigns(clause).split(';'));
+  const keys: Answer[] = [];
+  for (const [index, text] of sums.entries()) {
+    const key = sumKey({ text, answers: sums.length > 1 ? answers.slice(index, index + 1) : answers, grade });
+    if (!key) return null;
+    keys.push(...key);
   }
-  return null;
-};
+  return keys;
+}
+
+/** The key of a sentence whose clauses each state a sum in words: "12个30的和是_,16的25倍是_". */
+export const wordKey: KeyFinder = (asked) =>
+  clauseKeys([asked.text], asked) ?? clauseKeys(asked.text.split(/(?<=_[^,;。]*)[,;。](?=.*_)/), asked);
