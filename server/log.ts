@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as standardOutput, pino, type DestinationStream, type Logger } from 'pino';
 import { ZodError } from 'zod';
 import type { Settings } from './settings';
 
@@ -22,6 +22,9 @@ function describeError(error: unknown): object {
   };
 }
 
+/** A write for each line would be a twentieth of a turn's cost. Pino writes what is left when the process exits. */
+const inBatches = () => standardOutput({ sync: false, minLength: 4096, periodicFlush: 200 });
+
 /** Log a failure as `log.error({ err }, 'What failed')`: only then is its own message kept out. */
-export const createLog = (level: Settings['LOG_LEVEL'], destination?: DestinationStream): Logger =>
+export const createLog = (level: Settings['LOG_LEVEL'], destination: DestinationStream = inBatches()): Logger =>
   pino({ level, serializers: { err: describeError } }, destination);

@@ -1,7 +1,6 @@
 import { and, eq, gte, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { activeMinutes } from '@/drizzle/schema/children';
-import type { Database } from '@/server/database/connection';
-import { onceEach } from '@/server/database/once-each';
+import { preparedQuery, type Database } from '@/server/database/connection';
 import type { Store } from '@/server/services';
 import { MINUTE, shifted } from '@/server/time';
 
@@ -16,7 +15,7 @@ const fillMinutes = (db: Database, childId: string | Placeholder, first: Date | 
     .select(sql`select ${childId}::uuid, generate_series(${first}::timestamptz, ${last}::timestamptz, '1 minute')`)
     .onConflictDoNothing();
 
-const fillSinceLastActive = onceEach((db: Database) => {
+const fillSinceLastActive = preparedQuery((db) => {
   const [childId, since, now] = [sql.placeholder('childId'), sql.placeholder('since'), sql.placeholder('now')];
   const isRecent = and(eq(activeMinutes.childId, childId), gte(activeMinutes.minute, since));
   const lastActive = sql`(select max(${activeMinutes.minute}) from ${activeMinutes} where ${isRecent})`;

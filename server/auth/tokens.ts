@@ -1,8 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import { accounts, authTokens, type AccountRow } from '@/drizzle/schema/accounts';
-import type { Database } from '@/server/database/connection';
-import { onceEach } from '@/server/database/once-each';
+import { preparedQuery, type Database } from '@/server/database/connection';
 import { plainHash } from '@/server/hashing';
 import { ApiError } from '@/server/http/api-error';
 import type { Services } from '@/server/services';
@@ -35,7 +34,7 @@ export async function issueToken(
   return { token, accountId };
 }
 
-const callerByToken = onceEach((db: Database) =>
+const callerByToken = preparedQuery((db) =>
   db
     .select({ account: accounts, token: authTokens })
     .from(authTokens)

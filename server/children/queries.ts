@@ -1,14 +1,13 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { childProfiles, type ChildRow } from '@/drizzle/schema/children';
 import type { Caller } from '@/server/auth/tokens';
-import type { Database } from '@/server/database/connection';
-import { onceEach } from '@/server/database/once-each';
+import { preparedQuery, type Database } from '@/server/database/connection';
 import { found } from '@/server/http/api-error';
 
 /** A child with the account that holds their subscription, limits and time zone. */
 export type Learner = ChildRow & Pick<Caller, 'account'>;
 
-const childOfAccount = onceEach((db: Database) =>
+const childOfAccount = preparedQuery((db) =>
   db
     .select()
     .from(childProfiles)

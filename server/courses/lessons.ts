@@ -23,5 +23,11 @@ export async function openLesson(services: Services, child: Learner, lessonId: s
   return placed;
 }
 
-export const saveLessonPosition = ({ db, clock }: Store, childId: string, lessonId: string, lastMessageIndex: number) =>
-  markPosition(db, childId, lessonId, { lastMessageIndex, updatedAt: clock.now() });
+export async function saveLessonPosition(
+  { db, clock }: Store,
+  childId: string,
+  lessonId: string,
+  lastMessageIndex: number,
+) {
+  await markPosition(db).execute({ childId, lessonId, lastMessageIndex, now: clock.now() });
+}

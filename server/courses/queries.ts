@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql, sum } from 'drizzle-orm';
+import { and, eq, inArray, sql, sum, type SQL } from 'drizzle-orm';
 import type { Lesson } from '@/content/course';
 import { lessonProgress, schoolPlaces } from '@/drizzle/schema/courses';
 import type { Database } from '@/server/database/connection';
@@ -39,16 +39,13 @@ export async function markOpened(db: Database, childId: string, lesson: Lesson, 
     .onConflictDoUpdate({ target: ONE_LESSON, set: { updatedAt } });
 }
 
-export async function markPosition(
-  db: Database,
-  childId: string,
-  lessonId: string,
-  position: { lastMessageIndex: number; updatedAt: Date },
-): Promise<void> {
-  await db
+/** Its placeholders are `childId`, `lessonId`, `lastMessageIndex` and `now`, so that it can be part of a prepared query. */
+export function markPosition(db: Database, onlyIf?: SQL) {
+  const { childId, lessonId } = lessonProgress;
+  return db
     .update(lessonProgress)
-    .set(position)
-    .where(and(eq(lessonProgress.childId, childId), eq(lessonProgress.lessonId, lessonId)));
+    .set({ lastMessageIndex: sql`${sql.placeholder('lastMessageIndex')}`, updatedAt: sql`${sql.placeholder('now')}` })
+    .where(and(eq(childId, sql.placeholder('childId')), eq(lessonId, sql.placeholder('lessonId')), onlyIf));
 }
 
 interface Completion {

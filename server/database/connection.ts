@@ -13,6 +13,17 @@ export const CONNECTING_TIME = 10 * SECOND;
 
 const queriesOn = onceEach((client: Pool | PoolClient): Database => drizzle({ client, casing: 'snake_case' }));
 
+const connectionsOfTransactions = new WeakMap<Database, Database>();
+
+/**
+ * Building a query costs Drizzle more than running it costs PostgreSQL, so the busiest are built once for the pool,
+ * and once for each connection that runs them in a transaction.
+ */
+export function preparedQuery<Query>(build: (db: Database) => Query) {
+  const builtFor = onceEach(build);
+  return (db: Database) => builtFor(connectionsOfTransactions.get(db) ?? db);
+}
+
 export function connectDatabase(settings: Settings, log: Logger): { db: Database; pool: Pool } {
   const pool = new Pool({
     connectionString: settings.DATABASE_URL,
@@ -27,8 +38,12 @@ export function connectDatabase(settings: Settings, log: Logger): { db: Database
   // Drizzle's own version never gives the connection back when BEGIN fails, so each outage would shrink the pool.
   db.transaction = async (work, config) => {
     const client = await pool.connect();
-    return queriesOn(client)
-      .transaction(work, config)
+    const connection = queriesOn(client);
+    return connection
+      .transaction((transaction) => {
+        connectionsOfTransactions.set(transaction, connection);
+        return work(transaction);
+      }, config)
       .finally(() => client.release());
   };
   return { pool, db };

@@ -1,4 +1,3 @@
-/** Building a query costs Drizzle more than running it costs PostgreSQL, so the busiest are built once for each pool. */
 export function onceEach<Source extends object, Made>(make: (source: Source) => Made) {
   const known = new WeakMap<Source, Made>();
   return (source: Source): Made => {

@@ -1,14 +1,14 @@
-import { and, desc, eq, gte, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { childProfiles } from '@/drizzle/schema/children';
 import { careFlags, tutorMessages, tutorSessions, type MessageRow, type SessionRow } from '@/drizzle/schema/tutor';
 import type { Caller } from '@/server/auth/tokens';
-import type { Database } from '@/server/database/connection';
-import { onceEach } from '@/server/database/once-each';
+import { markPosition } from '@/server/courses/queries';
+import { preparedQuery, type Database } from '@/server/database/connection';
 import { found } from '@/server/http/api-error';
 
 export type OwnedSession = Awaited<ReturnType<typeof ownedSession>>;
 
-const sessionOfAccount = onceEach((db: Database) => {
+const sessionOfAccount = preparedQuery((db) => {
   const { language, nickname, accountId } = childProfiles;
   return db
     .select({ session: tutorSessions, child: { language, nickname, accountId } })
@@ -51,14 +51,6 @@ export function insertSession(db: Database, values: typeof tutorSessions.$inferI
   });
 }
 
-/** False if the session has moved on or ended since it was read. */
-export async function advanceSession(db: Database, read: SessionRow, change: Partial<SessionRow>): Promise<boolean> {
-  const { id, lastMessageIndex, endedAt } = tutorSessions;
-  const isAsRead = and(eq(id, read.id), eq(lastMessageIndex, read.lastMessageIndex), isNull(endedAt));
-  const { rowCount } = await db.update(tutorSessions).set(change).where(isAsRead);
-  return rowCount === 1;
-}
-
 async function retire(db: Database, which: SQL | undefined, now: Date): Promise<void> {
   const done = { resumeKey: null, endedAt: sql`coalesce(${tutorSessions.endedAt}, ${now})` };
   await db
@@ -73,10 +65,76 @@ export const retireSession = (db: Database, { id }: SessionRow, now: Date) => re
 export const retireLessonSession = (db: Database, childId: string, lessonId: string, now: Date) =>
   retire(db, and(eq(tutorSessions.childId, childId), eq(tutorSessions.lessonId, lessonId)), now);
 
+const MESSAGE_COLUMNS = Object.entries(getTableColumns(tutorMessages));
+
+/** Messages are sent as an array for each column, so that one prepared query serves for any number of them. */
+const byColumn = (messages: Record<string, unknown>[]) =>
+  Object.fromEntries(MESSAGE_COLUMNS.map(([name]) => [`messages.${name}`, messages.map((message) => message[name])]));
+
+function addMessages(db: Database, onlyIf = sql`true`) {
+  const arrays = MESSAGE_COLUMNS.map(
+    ([name, column]) => sql`${sql.placeholder(`messages.${name}`)}::${sql.raw(column.getSQLType())}[]`,
+  );
+  return db
+    .insert(tutorMessages)
+    .select(sql`select * from unnest(${sql.join(arrays, sql`, `)}) where ${onlyIf}`)
+    .onConflictDoNothing();
+}
+
+const messagesInsert = preparedQuery((db) => addMessages(db).prepare('messages_insert'));
+
 /** False if a message with this id, or at this position, is there already. */
 export async function insertMessages(db: Database, messages: MessageRow[]): Promise<boolean> {
-  const { rowCount } = await db.insert(tutorMessages).values(messages).onConflictDoNothing();
+  const { rowCount } = await messagesInsert(db).execute(byColumn(messages));
   return rowCount === messages.length;
+}
+
+const sessionAdvance = preparedQuery((db) => {
+  const { id, lastMessageIndex, endedAt } = tutorSessions;
+  const given = (name: string) => sql`${sql.placeholder(name)}`;
+  const advanced = db.$with('advanced').as(
+    db
+      .update(tutorSessions)
+      .set({
+        state: given('state'),
+        turns: given('turns'),
+        lastMessageIndex: given('lastMessageIndex'),
+        endedAt: given('endedAt'),
+      })
+      .where(and(eq(id, given('id')), eq(lastMessageIndex, given('indexAsRead')), isNull(endedAt)))
+      .returning({ id }),
+  );
+  const hasAdvanced = sql`exists (select from ${advanced})`;
+  return db
+    .with(
+      advanced,
+      db.$with('said').as(addMessages(db, hasAdvanced)),
+      db.$with('placed').as(markPosition(db, hasAdvanced)),
+    )
+    .select()
+    .from(advanced)
+    .prepare('session_advance');
+});
+
+interface Advance extends Pick<SessionRow, 'state' | 'turns' | 'endedAt'> {
+  replies: MessageRow[];
+  now: Date;
+}
+
+/**
+ * Stores the state, the replies and the place in the lesson in one statement, so all or nothing.
+ * False if the session has moved on or ended since it was read.
+ */
+export async function advanceSession(db: Database, read: SessionRow, advance: Advance): Promise<boolean> {
+  const advanced = await sessionAdvance(db).execute({
+    ...read,
+    ...advance,
+    ...byColumn(advance.replies),
+    state: JSON.stringify(advance.state),
+    indexAsRead: read.lastMessageIndex,
+    lastMessageIndex: advance.replies.at(-1)?.position ?? read.lastMessageIndex,
+  });
+  return advanced.length > 0;
 }
 
 export async function remarkMessage(

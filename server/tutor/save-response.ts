@@ -1,13 +1,20 @@
 import { TransactionRollbackError } from 'drizzle-orm';
 import type { MessageRow, SessionRow } from '@/drizzle/schema/tutor';
 import { saveLessonPosition } from '@/server/courses/lessons';
+import type { Database } from '@/server/database/connection';
 import type { Store } from '@/server/services';
 import { tutorRows } from './messages';
 import type { Conversation, Response } from './mode';
-import { advanceSession, flagForParent, insertMessages, remarkMessage } from './queries';
+import { advanceSession, flagForParent, remarkMessage } from './queries';
 
 export async function savePosition(store: Store, { childId, lessonId }: SessionRow, lastMessageIndex: number) {
   if (lessonId) await saveLessonPosition(store, childId, lessonId, lastMessageIndex);
+}
+
+interface Step {
+  replies: MessageRow[];
+  turns: number;
+  alongside?: (store: Store) => Promise<void>;
 }
 
 /** Stores the conversation and whatever else `alongside` writes, all or nothing. Null if another request got there first. */
@@ -15,19 +22,20 @@ export async function saveConversation(
   { db, clock }: Store,
   session: SessionRow,
   next: Conversation,
-  change: Partial<SessionRow> = {},
-  alongside?: (store: Store) => Promise<void>,
+  { alongside, ...step }: Step = { replies: [], turns: session.turns },
 ): Promise<Conversation | null> {
+  async function save(through: Database) {
+    const store = { db: through, clock };
+    const conversation = (await next.record?.(store, session)) ?? next;
+    const now = clock.now();
+    const advance = { ...step, now, state: conversation.state, endedAt: conversation.isOver ? now : null };
+    if (!(await advanceSession(through, session, advance))) throw new TransactionRollbackError();
+    await alongside?.(store);
+    return conversation;
+  }
   try {
-    return await db.transaction(async (transaction) => {
-      const store = { db: transaction, clock };
-      const conversation = (await next.record?.(store, session)) ?? next;
-      const endedAt = conversation.isOver ? clock.now() : undefined;
-      if (!(await advanceSession(transaction, session, { ...change, state: conversation.state, endedAt })))
-        transaction.rollback();
-      await alongside?.(store);
-      return conversation;
-    });
+    // Most turns are one statement, which needs no transaction around it.
+    return await (next.record || alongside ? db.transaction(save) : save(db));
   } catch (error) {
     if (error instanceof TransactionRollbackError) return null;
     throw error;
@@ -36,16 +44,17 @@ export async function saveConversation(
 
 /** Finishes the turn that `message` began. Null if another request has finished it. */
 export async function saveResponse(store: Store, session: SessionRow, message: MessageRow, response: Response) {
-  const { verdict, moodSignal } = response;
+  const { verdict, moodSignal, needsCare } = response;
   const replies = tutorRows(response, { ...message, moodSignal, createdAt: store.clock.now() });
-  const lastMessageIndex = message.position + replies.length;
-  const change = { lastMessageIndex, turns: response.conversation.turns ?? session.turns + 1 };
-  const conversation = await saveConversation(store, session, response.conversation, change, async (inside) => {
-    await insertMessages(inside.db, replies);
-    if (verdict !== message.verdict || moodSignal !== message.moodSignal)
-      await remarkMessage(inside.db, message, { verdict, moodSignal });
-    if (response.needsCare) await flagForParent(inside.db, session.childId, message);
-    await savePosition(inside, session, lastMessageIndex);
+  const isRemarked = verdict !== message.verdict || moodSignal !== message.moodSignal;
+  async function annotate({ db }: Store) {
+    if (isRemarked) await remarkMessage(db, message, { verdict, moodSignal });
+    if (needsCare) await flagForParent(db, session.childId, message);
+  }
+  const conversation = await saveConversation(store, session, response.conversation, {
+    replies,
+    turns: response.conversation.turns ?? session.turns + 1,
+    alongside: isRemarked || needsCare ? annotate : undefined,
   });
   return conversation && { conversation, replies };
 }
