@@ -1,5 +1,5 @@
 import type { Point } from '@/shared/figures/common';
-import { chunks, range } from '@/shared/lists';
+import { chunks } from '@/shared/lists';
 import { at, boxOf, type Drawing } from './drawing';
 import { along, centreOf, endToEnd, heightOf, ORIGIN, UP, widthOf, type Size } from './geometry';
 
