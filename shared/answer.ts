@@ -52,6 +52,7 @@ export type AnswerOf<Kind extends Answer['kind']> = Extract<Answer, { kind: Kind
 export type AnswerInput =
   /** `keys` are the ones needed besides the digits; each is typed as it stands: "/", ".", "……", ",". */
   | { kind: 'keypad'; keys: string[]; suffix: Bilingual | null }
-  | { kind: 'choice'; options: ChoiceOption[] }
+  /** `ruledOut` is the letter of an option that the tutor has taken away. */
+  | { kind: 'choice'; options: ChoiceOption[]; ruledOut?: string }
   | { kind: 'comparison' }
   | { kind: 'words'; tiles: string[] | null };

@@ -42,6 +42,7 @@ export function AnswerEntry({ input, value, onChange, onSubmit, isCompact }: Ans
       return (
         <Choices
           options={input.options}
+          ruledOut={input.ruledOut}
           value={value}
           onChange={pick}
           pictureHeight={isShort ? 52 : isCompact ? 68 : 96}

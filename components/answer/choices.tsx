@@ -37,6 +37,7 @@ function Letter({ index, selected }: { index: number; selected: boolean }) {
 
 interface ChoicesProps {
   options: ChoiceOption[];
+  ruledOut?: string;
   value: string;
   /** `label` is the option's own words, for reading aloud. A picture's would give the answer away. */
   onChange: (value: string, label?: string) => void;
@@ -45,7 +46,7 @@ interface ChoicesProps {
 }
 
 /** Short choices stand side by side as tiles, and longer ones in rows. */
-export function Choices({ options, value, onChange, pictureHeight }: ChoicesProps) {
+export function Choices({ options, ruledOut, value, onChange, pictureHeight }: ChoicesProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { isNarrow, isShort } = useScreenSize();
@@ -66,13 +67,18 @@ export function Choices({ options, value, onChange, pictureHeight }: ChoicesProp
       {options.map((option, index) => {
         const label = inLanguage(option.label, language);
         const selected = isPicked(value, index);
+        const isRuledOut = choiceLetter(index) === ruledOut;
         return (
           <OptionTile
             key={index}
             aria-label={`${choiceLetter(index)}. ${label}`}
             selected={selected}
+            disabled={isRuledOut}
             onPress={() => onChange(choiceText(options, index, language), option.picture ? undefined : label)}
-            className={asTiles ? clsx('grow', columns === 3 ? 'basis-1/4' : 'basis-2/5') : 'flex-row gap-2.5'}
+            className={clsx(
+              asTiles ? ['grow', columns === 3 ? 'basis-1/4' : 'basis-2/5'] : 'flex-row gap-2.5',
+              isRuledOut && 'opacity-30',
+            )}
             style={asTiles && { minHeight: Math.max(56, pictureHeight) }}
           >
             <View className={clsx(asTiles && 'absolute left-1 top-1 z-10')}>

@@ -44,12 +44,11 @@ async function layTiles(page: Page, t: TFunction, tiles: (string | undefined)[])
 /** Enters the right answer, or a wrong one, without going on. */
 export async function enterAnswer(page: Page, t: TFunction, answer: Answer, how: 'right' | 'wrong' = 'right') {
   const miss = how === 'wrong' ? 1 : 0;
-  const pick = (index: number, of: number) =>
-    page
-      .getByRole('radiogroup', { name: t('answer.choices') })
-      .getByRole('radio')
-      .nth((index + miss) % of)
-      .click();
+  const options = page.getByRole('radiogroup', { name: t('answer.choices') }).getByRole('radio');
+  async function pick(right: number, of: number) {
+    const isRuledOut = await options.nth((right + miss) % of).isDisabled();
+    await options.nth((right + miss * (isRuledOut ? 2 : 1)) % of).click();
+  }
   if (answer.kind === 'choice') return pick(answer.correct, answer.options.length);
   if (answer.kind === 'comparison') return pick('<=>'.indexOf(answer.sign), 3);
   if (answer.kind === 'words' && answer.tiles) {

@@ -40,6 +40,14 @@ describe('frustration', () => {
     expect((await lesson.say(choiceText(options, right, 'en'))).verdict).toBe('right');
   });
 
+  it('takes away the very option that it says is ruled out', async () => {
+    const answer = { kind: 'choice', correct: 0, options: ['12', '7', '43'].map((label) => ({ label })) };
+    const [first, ...later] = CRAYONS.steps;
+    const lesson = lessonAt({ problem: { ...CRAYONS, steps: [{ ...first, answer, simpler: undefined }, ...later] } });
+    expect((await lesson.say('i hate this')).text).toContain('option B');
+    expect(lesson.stage.awaiting.input.ruledOut).toBe('B');
+  });
+
   it('does not credit a step that needed a hint', async () => {
     const [, , reply] = await sayAll(lessonAt(), 'hint', '12', 'i hate this');
     expect(reply.text).not.toContain('4 × 3 = 12');

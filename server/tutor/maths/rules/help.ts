@@ -89,7 +89,7 @@ export const fewerAnswers: Rung = (state) => {
     .filter((letter, index) => index !== answer.correct && !state.task.attempt.misses.includes(letter));
   // With no other wrong option left, ruling one out would be telling.
   if (!spare || !another) return null;
-  return asking(withAttempt(state, { scaffold: { kind: 'ruledOut' } }), ruleOut(spare));
+  return asking(withAttempt(state, { scaffold: { kind: 'ruledOut', letter: spare } }), ruleOut(spare));
 };
 
 export const HINTS: Rung[] = [intoSteps, nextHint, smallerQuestion];

@@ -40,10 +40,11 @@ function awaitingOf(state: LessonState): Awaiting | null {
 
   const { scaffold } = task.attempt;
   const form = scaffold?.kind ?? (task.isWhole ? 'whole' : 'step');
+  const input = inputFor(scaffold?.kind === 'values' ? scaffold.choice : currentQuestion(task).answer);
   return {
     kind: 'answer',
     key: `${key}.${task.stepsDone}.${form}`,
-    input: inputFor(scaffold?.kind === 'values' ? scaffold.choice : currentQuestion(task).answer),
+    input: scaffold?.kind === 'ruledOut' && input.kind === 'choice' ? { ...input, ruledOut: scaffold.letter } : input,
     handsOn: form === 'step' && Boolean(currentStep(task)?.handsOn),
   };
 }

@@ -43,7 +43,7 @@ export interface Target {
 export type Plan = { kind: 'lesson' } | { kind: 'practice'; size: number; queue: Problem[] };
 
 /** An easier form of the step: its smaller question, a few values to pick from, or one option fewer. */
-type Scaffold = { kind: 'smaller' } | { kind: 'values'; choice: ChoiceAnswer } | { kind: 'ruledOut' };
+type Scaffold = { kind: 'smaller' } | { kind: 'values'; choice: ChoiceAnswer } | { kind: 'ruledOut'; letter: string };
 
 /** What has happened since the child's last right answer. */
 export interface Attempt {
