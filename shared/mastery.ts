@@ -5,6 +5,9 @@ const SHAKY_PERCENT = 50;
 /** One quiz or one practice is enough to change a standing; one stray problem is not. */
 export const ENOUGH_PROBLEMS = 5;
 
+/** A misconception that fits one wrong answer may do so by chance. */
+export const HABIT_COUNT = 2;
+
 export interface Tally {
   right: number;
   total: number;
@@ -35,5 +38,9 @@ export function standingFrom(newestFirst: Tally[]): Standing {
 
 /** Laplace's estimate, by which 0 of 5 is weaker than 0 of 1. */
 const chanceOfRight = ({ right, total }: Tally) => (right + 1) / (total + 2);
+
+export const missesIn = ({ right, total }: Tally) => total - right;
+
+export const costliestFirst = (a: Tally, b: Tally) => missesIn(b) - missesIn(a);
 
 export const weakestFirst = (a: Tally, b: Tally) => chanceOfRight(a) - chanceOfRight(b);

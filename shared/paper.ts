@@ -1,4 +1,5 @@
 import type { Answer } from './answer';
+import type { Item } from './item';
 
 export const PAPER_MARKS = ['right', 'wrong', 'blank', 'unsure'] as const;
 export type PaperMark = (typeof PAPER_MARKS)[number];
@@ -72,6 +73,13 @@ export interface MarkedQuestion extends Marking {
   firstWrongLine: number | null;
   /** The answer for each blank, where code can't work it out from the text and had it from elsewhere. */
   key?: Answer[];
+  /** On a worksheet of ours, the item that was printed. */
+  printed?: Item;
+}
+
+/** A question of a worksheet that the child may have done on paper. */
+export interface PrintedQuestion extends Pick<MarkedQuestion, 'text' | 'subject'> {
+  item: Item;
 }
 
 export interface PageLine {

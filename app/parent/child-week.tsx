@@ -70,11 +70,11 @@ export function ChildWeek({ child, week, onWeek }: ChildWeekProps) {
                   )}
                   {dashboard.tonight && <AskTonight nickname={child.nickname} {...dashboard.tonight} />}
                   <WeakPoints child={child} points={dashboard.weakPoints} />
+                  <Breakthroughs {...dashboard} />
+                  <QuizTrend {...dashboard} />
                 </>
               }
             >
-              <Breakthroughs {...dashboard} />
-              <QuizTrend {...dashboard} />
               <HardMoments {...dashboard} />
               <Reports childId={child.id} />
               <WorkList {...dashboard} />

@@ -49,18 +49,15 @@ export function CorrectionForm({ question, startsWithText, onSaved }: Correction
           autoCapitalize="none"
         />
       ) : question.otherText ? (
-        <>
-          <Text>{t('report.whichQuestion')}</Text>
-          <OptionGroup
-            label={t('report.whichQuestion')}
-            options={[question.otherText, question.text].map((reading) => ({
-              value: reading,
-              label: spacedSum(reading),
-            }))}
-            value={text}
-            onChange={setText}
-          />
-        </>
+        <OptionGroup
+          label={t('report.whichQuestion')}
+          options={[question.otherText, question.text].map((reading) => ({
+            value: reading,
+            label: spacedSum(reading),
+          }))}
+          value={text}
+          onChange={setText}
+        />
       ) : (
         <MathsText variant="label" className="self-center">
           {spacedSum(text)}

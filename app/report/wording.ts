@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { dayText } from '@/lib/day-text';
 import { dotted } from '@/lib/dotted';
 import type { DiagnosisReport, ErrorCause, ErrorGroup, Paper, PointMastery } from '@/shared/contracts/papers';
-import type { Tally } from '@/shared/mastery';
+import { masteryLevel, type Tally } from '@/shared/mastery';
 
 export const paperDetail = ({ createdAt, photos }: Paper) =>
   dotted(dayText(createdAt), t('papers.pages', { count: photos.length }));
@@ -14,10 +14,11 @@ export function levelText({ level, isProvisional }: PointMastery): string {
   return isProvisional ? t('report.soFar', { level: name }) : name;
 }
 
-export function changeOf({ right, total, before }: PointMastery) {
+export function changeOf({ right, total, level, before }: PointMastery) {
   if (!before) return null;
   const gain = right * before.total - before.right * total;
-  const direction = gain === 0 ? 'same' : gain > 0 ? 'up' : 'down';
+  // From 1 of 1 to 10 of 12 is no fall.
+  const direction = gain > 0 ? 'up' : level === masteryLevel(before.right, before.total) ? 'same' : 'down';
   return { direction, text: t(`report.change.${direction}`, { before: countText(before) }) } as const;
 }
 

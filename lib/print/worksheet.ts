@@ -6,15 +6,16 @@ import { figureSvg } from '@/shared/figures/svg';
 import type { Item } from '@/shared/item';
 import { inLanguage, type Language } from '@/shared/language';
 import { choiceLetter, inputFor, showAnswer } from '@/shared/marking';
+import { questionCode } from '@/shared/question-code';
 import { printedDocument } from './document';
 import { markup, maths } from './html';
 
 const STYLE = `
   .pupil { margin: 5mm 0; text-align: right }
   .rule { display: inline-block; width: 32mm; margin: 0 2mm; border-bottom: 1pt solid }
-  .long { width: 120mm }
-  .brackets { white-space: nowrap }
-  .gap { display: inline-block; width: 20mm }
+  .answer { margin-top: 4mm; white-space: nowrap }
+  .gap { display: inline-block; width: 28mm }
+  .long { display: inline-block; width: 110mm }
   ol { margin: 0; padding-left: 9mm }
   li { break-inside: avoid; padding-bottom: 4mm }
   .question { font-size: 13pt; line-height: 1.9 }
@@ -24,6 +25,7 @@ const STYLE = `
   .tile { padding: 0 2mm; border: 1pt solid; border-radius: 1mm }
   .key { break-before: page }`;
 
+const LONG_ANSWERS: Answer['kind'][] = ['words', 'order', 'set', 'expression', 'code'];
 const FIGURE_ROOM = { width: 420, height: 170 };
 const OPTION_ROOM = { width: 110, height: 80 };
 
@@ -33,30 +35,33 @@ const drawn = (figure: Figure | undefined, room: typeof FIGURE_ROOM, language: L
 const pictured = (name: string | undefined) =>
   name && markup`<img src="${pictureUrl(name)}" width="64" height="64" alt="">`;
 
-function answerPlace(answer: Answer, language: Language) {
+function thingsToPick(answer: Answer, language: Language) {
   const input = inputFor(answer);
   const option = ({ label, figure, picture }: ChoiceOption, index: number) =>
     markup`<span>${choiceLetter(index)}. <span>${drawn(figure, OPTION_ROOM, language) ?? pictured(picture) ?? maths(inLanguage(label, language))}</span></span>`;
   if (input.kind === 'choice') return markup`<div class="options">${input.options.map(option)}</div>`;
-  if (input.kind !== 'words') return null;
-  const tiles = input.tiles?.map((tile) => markup`<span class="tile">${tile}</span> `);
-  return markup`<p>${tiles}</p><p>${t('print.answer')}<span class="rule long"></span></p>`;
+  return input.kind === 'words' && input.tiles?.map((tile) => markup`<span class="tile">${tile}</span> `);
 }
 
-/** As on a school paper, a short answer goes in brackets after the question, which is where Paper Check looks for it. */
-function brackets(answer: Answer, language: Language) {
-  const input = inputFor(answer);
+/** Paper Check finds the answer in the brackets, and knows its question by the code. */
+function answerLine(item: Item, language: Language) {
+  const input = inputFor(item.answer);
   const suffix = input.kind === 'keypad' && input.suffix?.[language];
-  return input.kind !== 'words' && markup`<span class="brackets">(<span class="gap"></span>) ${suffix}</span>`;
+  const isShort = !LONG_ANSWERS.includes(item.answer.kind);
+  return markup`<p class="answer">No.${questionCode(item)} ${t('print.answer')} (<span class="${isShort ? 'gap' : 'long'}"></span>) ${suffix}</p>`;
 }
 
 /** Paper can't speak, so a parent reads out what would be heard, from the page of answers. */
-const question = ({ prompt, figure, picture, answer, heard }: Item, language: Language) => markup`
-  <li class="question">
-    <p>${maths(prompt[language])} ${brackets(answer, language)} ${heard && markup`<small>${t('print.askToRead')}</small>`}</p>
-    <div class="${answer.kind !== 'choice' && answer.kind !== 'words' && 'room'}">${drawn(figure, FIGURE_ROOM, language) ?? pictured(picture)}</div>
-    ${answerPlace(answer, language)}
-  </li>`;
+function question(item: Item, language: Language) {
+  const { prompt, figure, picture, answer, heard } = item;
+  return markup`
+    <li class="question">
+      <p>${maths(prompt[language])} ${heard && markup`<small>${t('print.askToRead')}</small>`}</p>
+      <div class="${answer.kind !== 'choice' && answer.kind !== 'words' && 'room'}">${drawn(figure, FIGURE_ROOM, language) ?? pictured(picture)}</div>
+      ${thingsToPick(answer, language)}
+      ${answerLine(item, language)}
+    </li>`;
+}
 
 const solution = ({ answer, explanation, heard }: Item, language: Language) => markup`
   <li>
@@ -75,6 +80,7 @@ interface Sheet {
 export function worksheet({ title, items, language }: Sheet): string {
   const body = markup`
     <p class="pupil">${t('print.name')}<span class="rule"></span>${t('print.date')}<span class="rule"></span></p>
+    <p><small>${t('print.whereToAnswer')}</small></p>
     <ol>${items.map((item) => question(item, language))}</ol>
     <section class="key">
       <h2>${t('print.answers')}</h2>

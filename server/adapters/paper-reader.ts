@@ -1,12 +1,14 @@
 import type { ChildProcess, ForkOptions } from 'node:child_process';
 import { once } from 'node:events';
-import type { MarkedPage } from '@/shared/paper';
+import type { MarkedPage, PrintedQuestion } from '@/shared/paper';
 import type { LanguageModelSettings } from './language-model';
 import type { ReaderFiles } from './page-reader-files';
 
 export interface PageToRead {
   bytes: Uint8Array;
   grade: number;
+  /** The questions of the child's recent worksheets. */
+  printed: PrintedQuestion[];
 }
 
 export interface PaperReader {

@@ -9,7 +9,7 @@ import { englishLessonOf } from './work';
 type Question = Dashboard['tonight'];
 
 /** A "why" that needs no board, and is not in the child's own voice. */
-const SUITS_A_PARENT = /^Why\b(?!.*\b(I|my|it|they|them|this|that|these|here)\b)/;
+const SUITS_A_PARENT = /^Why\b(?!.*\b(I|my|it|they|them|this|that|these|here|both)\b)/;
 
 const inTurn = <Choice>(choices: Choice[], day: number) => choices[day % choices.length];
 

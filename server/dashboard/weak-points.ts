@@ -4,16 +4,20 @@ import type { Learner } from '@/server/children/queries';
 import { sittingsNewestFirst, weakPoints } from '@/server/evidence/standings';
 import type { Store } from '@/server/services';
 import type { EvidencedPoint } from '@/shared/contracts/dashboard';
-import type { Language } from '@/shared/language';
+import { say, type Language } from '@/shared/language';
 import { LIMITS } from '@/shared/limits';
 import { groupsOf } from '@/shared/lists';
+import { HABIT_COUNT } from '@/shared/mastery';
 import { openedLessonIds, problemsOf, type EvidenceRow } from './queries';
 import { lastMomentOf, localTime, type Span } from './week';
 
 function commonestMisconception(problems: EvidenceRow[], language: Language): EvidencedPoint['misconception'] {
   const known = problems.flatMap(({ misconceptionId }) => findMisconception(misconceptionId ?? '') ?? []);
-  const commonest = groupsOf(known, ({ id }) => id).sort((a, b) => b.length - a.length)[0]?.[0];
-  return commonest ? { id: commonest.id, name: commonest.name[language], habit: commonest.habit[language] } : null;
+  const [matches] = groupsOf(known, ({ id }) => id).sort((a, b) => b.length - a.length);
+  if (!matches) return null;
+  const [{ id, name, habit }] = matches;
+  const shown = matches.length >= HABIT_COUNT ? name : say(`可能是：${name.zh}`, `May be: ${name.en}`);
+  return { id, name: shown[language], habit: habit[language] };
 }
 
 /** Spelling, listening and speaking are in every unit, so the latest one serves for them. */

@@ -40,7 +40,7 @@ export const applyCorrection = (
     if (corrected.doubt === 'reading' || (question.doubt === 'reading' && correction.answer === undefined)) {
       throw new ApiError('notAnAnswer', 'Give just the answer, as it is written on the paper.');
     }
-    // A maths point may have come from the model or a worksheet, and holds for as long as the question's words do.
+    // A maths point may have come from the model, and holds for as long as the question's words do.
     const keepsPoint = corrected.text === question.text && question.subject !== 'english';
     return [diagnoseQuestion(corrected, upload.grade, keepsPoint ? question.knowledgePointId : null)];
   });

@@ -16,6 +16,7 @@ import { problemOn } from './report/question-item';
 import { recordsOf } from './report/records';
 
 const ENGLISH_EXERCISES = 8;
+const REMEMBERED_ITEMS = 24;
 
 /** One seed for a paper, so that its worksheet holds the very problems of its practice. */
 const seedOf = ({ upload }: OwnedPaper) => parseInt(upload.id.slice(0, 7), 16);
@@ -62,10 +63,13 @@ function englishExercises({ mastery, questions, recommendedLessonIds }: ReportRo
 
 export async function worksheetItems(services: Services, paper: OwnedPaper): Promise<Item[]> {
   const report = await reportOf(services.db, paper.upload.id);
-  if (report.subject === 'english') return englishExercises(report, seedOf(paper));
-  const problems = await problemsToPractise(services, paper.child, targetsOf(report), seedOf(paper));
-  const items = problems.map(itemOf);
-  await keepWorksheet(services.db, paper.upload.id, items);
+  const items =
+    report.subject === 'english'
+      ? englishExercises(report, seedOf(paper))
+      : (await problemsToPractise(services, paper.child, targetsOf(report), seedOf(paper))).map(itemOf);
+  // After a correction or a practice the problems differ, and an earlier print may still be on the child's desk.
+  const earlier = (report.worksheet ?? []).filter((old) => !items.some(({ id }) => id === old.id));
+  await keepWorksheet(services.db, paper.upload.id, [...items, ...earlier].slice(0, REMEMBERED_ITEMS));
   return items;
 }
 

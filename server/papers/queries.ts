@@ -1,6 +1,7 @@
 import { and, desc, eq, inArray, isNotNull, lt, lte } from 'drizzle-orm';
 import { findKnowledgePoint } from '@/content/catalogue';
 import { childProfiles, type ChildRow } from '@/drizzle/schema/children';
+import { mistakeEntries } from '@/drizzle/schema/mistakes';
 import { diagnosisReports, paperUploads, type PaperUpload, type ReportRow } from '@/drizzle/schema/papers';
 import type { Caller } from '@/server/auth/tokens';
 import { ownedChild, type Learner } from '@/server/children/queries';
@@ -12,10 +13,13 @@ import type { PaperSummary } from '@/shared/contracts/papers';
 import type { PointLevel } from '@/shared/diagnosis';
 import type { Item } from '@/shared/item';
 import { LIMITS } from '@/shared/limits';
+import { costliestFirst } from '@/shared/mastery';
+import { asPrinted } from './as-printed';
 
 /** More than a school year of weekly tests in both subjects. */
 const LISTED_PAPERS = 100;
-const REMEMBERED_WORKSHEETS = 5;
+const REMEMBERED_WORKSHEETS = 10;
+const REMEMBERED_MISTAKES = 200;
 
 export interface OwnedPaper {
   child: Learner;
@@ -105,7 +109,8 @@ export const putReport = (db: Database, report: Omit<ReportRow, 'id' | 'workshee
 export const keepWorksheet = (db: Database, uploadId: string, worksheet: Item[]) =>
   db.update(diagnosisReports).set({ worksheet }).where(eq(diagnosisReports.uploadId, uploadId));
 
-export async function printedItems(db: Database, childId: string): Promise<Item[]> {
+/** Whatever the child may have on paper: recent worksheets, and the Mistake Book, which prints too. */
+export async function printedQuestions(db: Database, childId: string) {
   const reports = await db
     .select({ worksheet: diagnosisReports.worksheet })
     .from(paperUploads)
@@ -113,7 +118,15 @@ export async function printedItems(db: Database, childId: string): Promise<Item[
     .where(and(eq(paperUploads.childId, childId), isNotNull(diagnosisReports.worksheet)))
     .orderBy(desc(paperUploads.createdAt))
     .limit(REMEMBERED_WORKSHEETS);
-  return reports.flatMap(({ worksheet }) => worksheet ?? []);
+  const mistakes = await db
+    .select({ item: mistakeEntries.item })
+    .from(mistakeEntries)
+    .where(eq(mistakeEntries.childId, childId))
+    .orderBy(desc(mistakeEntries.missedAt))
+    .limit(REMEMBERED_MISTAKES);
+  const [child] = await db.select().from(childProfiles).where(eq(childProfiles.id, childId));
+  const items = [...reports.flatMap(({ worksheet }) => worksheet ?? []), ...mistakes.map(({ item }) => item)];
+  return child ? items.map((item) => asPrinted(item, child.language)) : [];
 }
 
 export async function booksOf(db: Database, childId: string) {
@@ -151,7 +164,7 @@ export async function listPapers(
     .orderBy(desc(paperUploads.createdAt))
     .limit(limit);
   return rows.map(({ upload, report }) => {
-    const weakest = report?.mastery.find(({ level }) => level !== 'mastered');
+    const weakest = report?.mastery.toSorted(costliestFirst).find(({ level }) => level !== 'mastered');
     const weakestPoint = findKnowledgePoint(weakest?.knowledgePointId ?? '')?.name[child.language] ?? null;
     return {
       ...upload,

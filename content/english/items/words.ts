@@ -57,6 +57,8 @@ function letterTiles(spelling: string): string[] {
 export function spellingItem(unit: EnglishUnit, word: Word): Item | null {
   const [spelling] = wordsIn(word.text)
     .filter((part) => /^[A-Za-z][a-z]+$/.test(part))
+    // In "Jinggangshan Revolution Museum", the word worth spelling is the last.
+    .slice(/^(?:[A-Z][a-z]+ ){2}[A-Z]/.test(word.text) ? -1 : 0)
     .sort((a, b) => b.length - a.length);
   if (!spelling) return null;
   // Grade 1 has yet to learn the alphabet, so it listens for the first letter and copies the rest.

@@ -2,9 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 import type { PaperUpload } from '@/drizzle/schema/papers';
 import type { PaperReader } from '@/server/adapters/paper-reader';
 import { aspectRatioOf } from '@/server/papers/photos';
-import { advance, printedItems } from '@/server/papers/queries';
+import { advance, printedQuestions } from '@/server/papers/queries';
 import { diagnoseQuestion } from '@/server/papers/report/diagnose-question';
-import { recogniseItems, withItemKey } from '@/server/papers/report/own-worksheet';
 import { collate, type ReadPage } from '@/server/papers/report/pages';
 import { saveReport } from '@/server/papers/save-report';
 import type { Services } from '@/server/services';
@@ -20,21 +19,20 @@ export async function checkPaper(
   signal: AbortSignal,
 ): Promise<PaperUpload | undefined> {
   const { grade, imagePaths } = upload;
+  const printed = await printedQuestions(db, upload.childId);
   const read: ReadPage[] = [];
   for (const path of imagePaths) {
     const bytes = await files.getBytes(path);
-    const page = await reader.read({ bytes, grade }, signal);
+    const page = await reader.read({ bytes, grade, printed }, signal);
     read.push({ ...page, aspectRatio: await aspectRatioOf(bytes, page.turn) });
   }
 
   const { pages, questions: marked, failure } = collate(read);
   if (failure) return advance(db, upload, 'failed', failure);
 
-  const ownItems = recogniseItems(marked, await printedItems(db, upload.childId));
   const diagnosed = [];
   for (const question of marked) {
-    const item = ownItems.get(question.id);
-    diagnosed.push(diagnoseQuestion(withItemKey(question, item), grade, item?.knowledgePointId));
+    diagnosed.push(diagnoseQuestion(question, grade));
     // Requests are served between one question and the next.
     await setImmediate();
   }

@@ -12,9 +12,9 @@ let reader: PageReader | undefined;
 /** The worker stops a reading by killing this process. */
 const { signal } = new AbortController();
 
-async function read({ bytes, grade, files, model }: ReadingRequest): Promise<ReadingReply> {
+async function read({ bytes, grade, printed, files, model }: ReadingRequest): Promise<ReadingReply> {
   reader ??= await openPageReader(files);
-  return { page: await readPage(bytes, { reader, grade, signal, model: createLanguageModel(model) }) };
+  return { page: await readPage(bytes, { reader, grade, printed, signal, model: createLanguageModel(model) }) };
 }
 
 process.on('message', async (request: ReadingRequest) => {

@@ -3,6 +3,7 @@ import { around, heightOf, middleX, middleY, type Box } from '@/server/papers/re
 import type { Glyph } from '@/server/papers/reading/glyphs';
 import type { Line } from '@/server/papers/reading/lines';
 import { median } from '@/shared/numbers';
+import type { Item } from '@/shared/item';
 import type { QuestionForm } from '@/shared/paper';
 
 /** A place for an answer, with what was found in it. */
@@ -15,6 +16,7 @@ export interface Blank {
 export interface Draft {
   form: QuestionForm;
   subject?: 'english';
+  printed?: Item;
   /** What was taken for its number. */
   number?: string;
   /** Its text: stretches of the sheet, and what stands for the blanks between them. */

@@ -20,7 +20,7 @@ function withAnswer({ working, answer: misread }: MarkedQuestion, answer: string
 /** Marks a question again, with what the family says is on the paper. */
 export function correctQuestion(question: MarkedQuestion, correction: Correction, grade?: number): MarkedQuestion {
   const { text = question.text, answer = question.answer, mark } = correction;
-  const key = text === question.text ? question.key : undefined;
+  const { key, printed }: Partial<MarkedQuestion> = text === question.text ? question : {};
   const read = {
     ...question,
     text: text !== question.text && exactValue(text) && !text.includes('=') ? `${text.trim()}=` : text.trim(),
@@ -28,6 +28,7 @@ export function correctQuestion(question: MarkedQuestion, correction: Correction
     answer: answer.trim(),
     working: withAnswer(question, answer.trim()),
     key,
+    printed,
   };
   const markedAs = (reading: string) => ({
     ...read,
@@ -35,7 +36,8 @@ export function correctQuestion(question: MarkedQuestion, correction: Correction
     ...markQuestion({ ...read, text: reading }, grade),
   });
   // The family is asked only for the answer, though a blur may have changed the sign as well.
-  const isSignInDoubt = question.doubt === 'reading' && text === question.text && text.endsWith('=');
+  const isSignInDoubt =
+    question.doubt === 'reading' && !question.otherText && text === question.text && text.endsWith('=');
   const divisions = isSignInDoubt ? asDivisions(read.text).map(markedAs) : [];
   const marked = divisions.find((division) => division.mark === 'right') ?? markedAs(read.text);
 

@@ -115,12 +115,15 @@ export async function markDraft(sheet: Sheet, draft: Draft, setting: Setting): P
   const isGuess = draft.blanks.some(({ glyphs }) =>
     glyphs.some((glyph) => glyph.isRinged && confidenceOf(glyph) < 0.5),
   );
+  const mayBeInFigure = question.mark === 'blank' && draft.printed?.figure?.kind === 'column';
   const answerPlace = around(draft.blanks.map(placeOf));
   const place = around([...draft.lines, answerPlace]);
   const margin = sheet.digitHeight / 4;
   return {
     ...question,
+    printed: draft.printed,
     ...((isGuess ||
+      mayBeInFigure ||
       (question.mark === 'wrong' &&
         (draft.mayBePartial || isCutOff(sheet.toPage(place)) || isUnderRedPen(sheet, draft)))) &&
       IN_DOUBT),

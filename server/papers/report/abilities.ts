@@ -22,6 +22,8 @@ const COMPETENCIES: Record<Competency, Bilingual> = {
 };
 
 const MOST_ABILITIES = 4;
+/** One answer says too little about an ability. */
+const FEWEST_QUESTIONS = 2;
 
 const ENGLISH_AREAS = {
   spelling: say('拼写', 'Spelling'),
@@ -41,6 +43,6 @@ const abilitiesFor = (pointId: string, form: QuestionForm): Bilingual[] =>
 export const abilitiesOf = (questions: DiagnosedQuestion[]): Diagnosis['abilities'] =>
   groupedBy(questions, ({ knowledgePointId, form }) => known(knowledgePointId).flatMap((id) => abilitiesFor(id, form)))
     .map(([name, asked]) => ({ name, ...tallyOf(asked) }))
-    .filter(({ total }) => total > 0)
+    .filter(({ total }) => total >= FEWEST_QUESTIONS)
     .slice(0, MOST_ABILITIES)
     .sort((a, b) => shareOf(b) - shareOf(a));

@@ -2,11 +2,13 @@ import { findKnowledgePoint } from '@/content/catalogue';
 import { classify } from '@/content/maths/classify';
 import { itemOf } from '@/content/maths/draw';
 import { sentences } from '@/content/maths/kit';
-import { likelyErrorType } from '@/server/mistakes/cause';
+import { likelyErrorType, mistakeOn } from '@/server/mistakes/cause';
 import { classifyEnglish } from '@/server/papers/marking/classify-english';
 import { correctQuestion } from '@/server/papers/marking/correct';
 import type { DiagnosedQuestion, PlacedQuestion } from '@/shared/diagnosis';
 import type { ErrorType } from '@/shared/enums';
+import type { Item } from '@/shared/item';
+import { matchTrap } from '@/shared/marking';
 import { plainItem, problemOn } from './question-item';
 import { wrongSteps } from './wrong-step';
 
@@ -61,13 +63,28 @@ function asEnglish(question: PlacedQuestion, grade: number) {
   };
 }
 
+/** A worksheet's own item knows its point and its traps, and keeps its figure in the Mistake Book. */
+function asOwnItem({ mark, answer }: PlacedQuestion, item: Item) {
+  const { errorType, misconceptionId = null } = mistakeOn(item, answer);
+  return {
+    errorType,
+    misconceptionId,
+    parting: (misconceptionId && matchTrap(item.answer, item.traps, answer)?.parting) || item.explanation,
+    knowledgePointId: item.knowledgePointId,
+    focus: null,
+    item: mark === 'wrong' ? item : null,
+    canTeach: false,
+  };
+}
+
 /** `knownPointId` is for a question whose point is known by other means than its words. */
 export function diagnoseQuestion(
   question: PlacedQuestion,
   grade: number,
   knownPointId?: string | null,
 ): DiagnosedQuestion {
-  const diagnosis = question.subject === 'english' ? asEnglish(question, grade) : asMaths(question, grade);
+  const asSubject = question.subject === 'english' ? asEnglish : asMaths;
+  const diagnosis = question.printed ? asOwnItem(question, question.printed) : asSubject(question, grade);
   const ticked = (mark: 'right' | 'wrong') => correctQuestion(question, { mark }, grade).mark;
   return {
     ...question,

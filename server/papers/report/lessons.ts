@@ -6,7 +6,8 @@ import { lessonsOf } from '@/server/courses/course-state';
 import type { Target } from '@/server/tutor/maths/rules/state';
 import type { DiagnosedQuestion, PointLevel } from '@/shared/diagnosis';
 import { TERMS } from '@/shared/enums';
-import { groupedBy, HABIT_COUNT, known } from './tallies';
+import { costliestFirst, HABIT_COUNT, missesIn } from '@/shared/mastery';
+import { groupedBy, known } from './tallies';
 
 /** More would not all get their turn in eight problems. */
 const MOST_TARGETS = 4;
@@ -23,14 +24,9 @@ export function targetOn(knowledgePointId: string, questions: DiagnosedQuestion[
   return { knowledgePointId, misconceptionId, isHabit, focuses: focus ? [focus] : undefined };
 }
 
-const missesOn = ({ right, total }: PointLevel) => total - right;
-
 /** The points that cost most marks, weakest first. */
 export function weakTargets(mastery: PointLevel[], questions: DiagnosedQuestion[]): Target[] {
-  const costliest = mastery
-    .filter(missesOn)
-    .sort((a, b) => missesOn(b) - missesOn(a))
-    .slice(0, MOST_TARGETS);
+  const costliest = mastery.filter(missesIn).sort(costliestFirst).slice(0, MOST_TARGETS);
   return mastery
     .filter((point) => costliest.includes(point))
     .map(({ knowledgePointId }) => targetOn(knowledgePointId, questions));

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { problemFromQuestion } from '@/content/maths/problem-from-question';
 import { plainHash } from '@/server/hashing';
 import { asWritten } from '@/server/papers/marking/answers';
+import { splitOptions } from '@/server/papers/marking/choice-keys';
 import { workOutKey } from '@/server/papers/marking/mark-question';
 import type { Answer } from '@/shared/answer';
 import type { DiagnosedQuestion } from '@/shared/diagnosis';
@@ -17,13 +18,19 @@ export function problemOn({ text, mark, expected }: MarkedQuestion, grade: numbe
   return problem && markAnswer(expected, showAnswer(problem.answer, 'zh')).verdict === 'right' ? problem : null;
 }
 
-export const keyOf = (question: MarkedQuestion, grade: number): Answer[] =>
-  question.key ?? workOutKey(question, grade) ?? [];
+/** The answer to each part of a question. A bare sum has one, which is known already. */
+export function keyOf(question: MarkedQuestion, grade: number): Answer[] {
+  const { text, expected, key } = question;
+  const isBareSum = text.indexOf('=') === text.length - 1 && !text.includes(BLANK);
+  return key ?? (isBareSum && expected ? [expected] : workOutKey(question, grade)) ?? [];
+}
 
 /** An item has one answer, so of several blanks or parts only the one that was missed is asked again. */
-function askingOneThing({ text, expected }: MarkedQuestion, key: Answer[]): Bilingual {
+function askingOneThing({ text, expected, form }: MarkedQuestion, key: Answer[]): Bilingual {
+  // The options are shown as the answer's own.
+  const [stem = text] = form === 'choice' ? splitOptions(text) : [];
   const missed = key.findIndex((answer) => isDeepStrictEqual(answer, expected));
-  if (key.length < 2 || missed < 0) return say(text, text);
+  if (key.length < 2 || missed < 0) return say(stem, stem);
   if (!text.includes(BLANK)) return say(`${text}（答第${missed + 1}问）`, `${text} (Answer part ${missed + 1}.)`);
   const fillings = key.map((answer, index) => (index === missed ? BLANK : asWritten(answer)));
   const filled = text.replaceAll(BLANK, () => fillings.shift() ?? BLANK);

@@ -4,6 +4,7 @@ import { findMisconception } from '@/content/maths/misconceptions/catalogue';
 import { findMathsPoint } from '@/content/maths/points';
 import type { DiagnosedQuestion, Diagnosis, PointLevel } from '@/shared/diagnosis';
 import { say, type Bilingual } from '@/shared/language';
+import { costliestFirst } from '@/shared/mastery';
 import { spacedSum } from '@/shared/spaced-sum';
 
 type Findings = Pick<Diagnosis, 'subject' | 'right' | 'total' | 'mastery' | 'errorGroups'> & {
@@ -28,7 +29,7 @@ const strongest = ({ mastery }: Findings) =>
     .toSorted((a, b) => b.right - a.right)
     .find(({ level, right, isProvisional }) => level === 'mastered' && !isProvisional && right >= STRENGTH_COUNT);
 
-const mostMissed = (mastery: PointLevel[]) => mastery.toSorted((a, b) => b.total - b.right - (a.total - a.right))[0];
+const mostMissed = (mastery: PointLevel[]) => mastery.toSorted(costliestFirst)[0];
 
 function costliestCause({ errorGroups, questions }: Findings) {
   const [cause] = errorGroups

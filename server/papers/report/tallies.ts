@@ -1,7 +1,5 @@
 import type { DiagnosedQuestion, Diagnosis, PointLevel } from '@/shared/diagnosis';
-import { masteryLevel, type Tally } from '@/shared/mastery';
-
-export const HABIT_COUNT = 2;
+import { HABIT_COUNT, masteryLevel, type Tally } from '@/shared/mastery';
 
 /** A blank counts against the child, as it does at school. An unsure answer counts neither way. */
 export const tallyOf = (questions: DiagnosedQuestion[]): Tally => ({

@@ -72,6 +72,18 @@ test('a sum that is retyped without its equals sign gets one', () => {
   expect(correctQuestion(misread, { text: '15+15 ' })).toMatchObject({ text: '15+15=', mark: 'wrong' });
 });
 
+test('a missed choice is asked again with its options shown once', () => {
+  const [line] = collated([RIGHT]).questions;
+  const read = correctQuestion(
+    { ...line, form: 'choice', subject: 'english' },
+    { text: 'hospital A.商店 B.学校 C.医院', answer: 'A' },
+  );
+  expect(diagnoseQuestion({ ...line, ...read }, 4).item).toMatchObject({
+    prompt: { en: 'hospital' },
+    answer: { correct: 2 },
+  });
+});
+
 test('a point that an unsure answer could still pull down is not called a strength', () => {
   expect(reportOn(RIGHT, '16×5=|80', '9+4=|12').headline.title.en).toContain('Your strength');
   expect(reportOn(RIGHT, '16×5=|80', '9+4=|12', UNSURE).headline.title.en).not.toContain('Your strength');
