@@ -50,8 +50,8 @@ export function Dialogue({ opened, reopen }: { opened: TutorSession; reopen: () 
       <View className="gap-2 border-t border-border bg-surface px-3 py-2">
         {summary ? (
           <View className="flex-row flex-wrap gap-2 py-1">
-            <Button variant="secondary" label={t('dialogue.again')} onPress={reopen} className="grow" />
-            <Button label={t('common.done')} onPress={goBack} className="grow" />
+            <Button variant="secondary" icon="replay" label={t('dialogue.again')} onPress={reopen} className="grow" />
+            <Button variant="english" icon="check" label={t('common.done')} onPress={goBack} className="grow" />
           </View>
         ) : pause ? (
           <PauseNotice pause={pause} onRetry={dialogue.retry} />

@@ -3,7 +3,7 @@ import { useCheer } from '@/hooks/use-cheer';
 import { useConversation, type SendTurn } from '@/hooks/use-conversation';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useAppDispatch } from '@/hooks/use-store';
-import { useIsVoiceOn, useMayNotReadYet, useSpeak } from '@/hooks/use-voice';
+import { useIsVoiceOn, useMayNotReadYet, useReadToYoungChild, useSpeak } from '@/hooks/use-voice';
 import { dialogueApi } from '@/lib/api/dialogue';
 import { speaker } from '@/lib/audio/speaker';
 import { latestReply } from '@/lib/conversation';
@@ -21,14 +21,17 @@ export function useDialogue(opened: TutorSession, reopen: () => void) {
   const play = (text: string, slow = false) => speak(text, { language: 'en', slow });
   const caringWords = scene?.needsCare ? scene.notes.at(-1)?.chinese : undefined;
   const mayNotReadYet = useMayNotReadYet();
+  const readOut = useReadToYoungChild();
+  const readSummary = () => summary && readOut(summary.feedback);
   useOnceFor(latest?.id, () => {
     if (!latest || !isVoiceOn) return;
     if (caringWords) speak(caringWords, { language: 'zh' });
     else if (mayNotReadYet && scene && messages.length === 1) {
       const mission = [scene.mission, ...scene.goals.map(({ text }) => text)].join('\n');
       speak(mission, { onEnd: () => play(latest.text) });
-    } else play(latest.text);
+    } else speak(latest.text, { language: 'en', onEnd: readSummary });
   });
+  useOnceFor(ending.data, () => ending.data && readSummary());
 
   const cheer = useCheer();
   const reached = scene?.goals.filter(({ isReached }) => isReached).length;

@@ -115,3 +115,26 @@ test('digits drawn with a finger become the answer', async ({ page, t, signIn })
 
   await expect(page.getByRole('textbox', { name: 'Your answer' })).toHaveValue('71');
 });
+
+test('on the smallest phone, a child answers by bundling sticks, and the bundle stays', async ({ page, t, signIn }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const lesson = await openLesson(page, t, await signIn({ grade: 1 }), 'maths-pep-1a-bundle-ten');
+  await lesson.answerUntil(({ part, awaiting }) => part === 'newType' && awaiting.handsOn);
+  const figure = page
+    .getByRole('region', { name: t('lesson.board') })
+    .getByRole('img')
+    .first();
+  const colours = () => figure.locator('[fill]').evaluateAll((parts) => parts.map((part) => part.getAttribute('fill')));
+  await expect(figure).toBeInViewport({ ratio: 0.99 });
+  const loose = await colours();
+
+  const { width, height } = await figure.boundingBox();
+  const [ones, tens] = [0.75, 0.25].map((across) => ({ x: width * across, y: height / 2 }));
+  await figure.dragTo(figure, { sourcePosition: ones, targetPosition: tens, steps: 5 });
+  await expect(page.getByRole('textbox', { name: t('answer.yours') })).toHaveValue(/\d/);
+  const ribbon = (await colours()).find((colour) => !loose.includes(colour));
+  await lesson.send(t('answer.check'));
+
+  await expect(button(page, t('common.continue'))).toBeVisible();
+  await expect.poll(colours).toContain(ribbon);
+});

@@ -16,10 +16,14 @@ export const RESCUES: Purpose[] = ['twin', 'detour', 'afterDetour'];
 /** Any other problem is asked whole, and broken into steps only when the child needs them. */
 const ASKED_IN_STEPS: Purpose[] = ['story', 'taught', ...RESCUES];
 
+/** "Set the clock to 3:30": only its steps let the child touch the figure. */
+const isDoneByHand = ({ isNewType, answer, steps }: Problem) =>
+  isNewType && answer.kind !== 'choice' && steps.some(({ handsOn }) => handsOn);
+
 export const newTask = (problem: Problem, purpose: Purpose): Task => ({
   problem,
   purpose,
-  isWhole: !ASKED_IN_STEPS.includes(purpose) && problem.steps.length > 1,
+  isWhole: !ASKED_IN_STEPS.includes(purpose) && problem.steps.length > 1 && !isDoneByHand(problem),
   stepsDone: 0,
   ownLines: [],
   attempt: FRESH_ATTEMPT,
