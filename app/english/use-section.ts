@@ -3,7 +3,7 @@ import { useChild } from '@/hooks/use-child';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { speaker } from '@/lib/audio/speaker';
 import { sendSteps, stepFinished } from '@/lib/store/unit-steps';
-import { openingPlace } from '@/lib/unit-progress';
+import { openingPlace, type Place } from '@/lib/unit-progress';
 import type { EnglishUnit } from '@/shared/contracts/english';
 import type { UnitSection } from '@/shared/english';
 import type { Outcome } from '@/shared/enums';
@@ -16,8 +16,12 @@ export function useSection(unit: EnglishUnit, section: UnitSection) {
   const dispatch = useAppDispatch();
   const accountId = useAppSelector((state) => state.session.accountId);
   const childId = useChild().id;
-  const [{ round, total, waiting }] = useState(() => openingPlace(unit, section));
-  const [[step, ...later], setQueue] = useState(waiting);
+  // The saved copy may be behind the server, so the place follows the unit until the child has begun.
+  const [begun, setBegun] = useState<Place>();
+  const place = begun ?? openingPlace(unit, section);
+  const { round, total } = place;
+  const [step, ...later] = place.waiting;
+  const setQueue = (waiting: Place['waiting']) => setBegun({ ...place, waiting });
   const [putBack, setPutBack] = useState<string[]>([]);
   const stepId = step?.id ?? '';
 
@@ -31,6 +35,7 @@ export function useSection(unit: EnglishUnit, section: UnitSection) {
     isFirstSight: round === 0 && !putBack.includes(stepId),
     isBackAgain: putBack.includes(stepId),
     save(outcome: Outcome, tries: string[] = []) {
+      setBegun(place);
       const report = { section, round, stepId, tries };
       dispatch(stepFinished({ accountId, unit: { childId, unitId: unit.id }, report, outcome }));
       void dispatch(sendSteps());
