@@ -1,3 +1,4 @@
+import './load-env';
 import { runProgram, stopSignal } from '@/server/process';
 import { launchDevServer } from './launch';
 

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AnswerEntry } from '@/components/answer/answer-entry';
 import { ItemQuestion } from '@/components/answer/item-question';
@@ -21,6 +22,7 @@ interface ReviewProps {
 export function Review({ subject, entries, onClose }: ReviewProps) {
   const { t } = useTranslation();
   const review = useReview(entries);
+  usePreventRemove(true, onClose);
   if (!review) return null;
   const { index, entry, item, similar, given, verdict, isBusy } = review;
   const isMarked = verdict === 'right' || verdict === 'wrong';

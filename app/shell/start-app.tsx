@@ -1,12 +1,12 @@
 import '@/global.css';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { registerRootComponent } from 'expo';
 import { loadAsync as loadFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
+import { ICON_FONT } from '@/components/ui/icon';
 import { provideAppServices, type AppServices } from '@/lib/app-services';
 import { setAudioMode } from '@/lib/audio/mode';
 import { startTranslations } from '@/lib/i18n';
@@ -17,7 +17,7 @@ import { Shell } from './shell';
 async function prepare(): Promise<AppStore> {
   // The app can do without any of these.
   const niceties = Promise.allSettled([
-    loadFonts({ Inter_400Regular, Inter_700Bold, ...MaterialIcons.font }),
+    loadFonts({ Inter_400Regular, Inter_700Bold, ...ICON_FONT }),
     setAudioMode('playing'),
     followMotionSetting(),
   ]);

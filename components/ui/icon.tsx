@@ -1,8 +1,14 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { MaterialIcons_400Regular } from '@expo-google-fonts/material-icons/400Regular';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import { ICONS } from '@/constants/icons';
 import type { ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+const MaterialIcons = createIconSet(ICONS, 'MaterialIcons_400Regular', MaterialIcons_400Regular);
+
+export const ICON_FONT = MaterialIcons.font;
+
+export type IconName = keyof typeof ICONS;
 
 const SIZES = { small: 18, medium: 24, large: 32, huge: 56 };
 

@@ -109,11 +109,12 @@ export function listen(state: DialogueState, text: string): Heard {
   const meant = advice?.sentence ?? said;
   const current = currentBeat(state);
   const isAnswer = answers(current, meant);
-  const other = beatsOf(state).find(
+  const others = beatsOf(state).filter(
     (beat, place) =>
       beat !== current && !(isAnswer && beat.expects === current.expects) && answersUnasked(state, beat, place, meant),
   );
-  const answered = [isAnswer ? current : [], other ?? []].flat();
+  const oneOfEachKind = others.filter((beat) => beat === others.find(({ expects }) => expects === beat.expects));
+  const answered = [isAnswer ? current : [], oneOfEachKind].flat();
   if (answered.length > 0) return { kind: 'answer', said, answered, advice };
   return isEnglish(said) ? { kind: 'aside', said, answered, advice } : { kind: 'nonsense', said, answered };
 }

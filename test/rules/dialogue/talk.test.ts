@@ -34,6 +34,10 @@ test.each([
   expect(inShop(...turns).advice?.sentence).toBe(english);
 });
 
+test('one sentence can reach two goals out of turn', () => {
+  expect(played('toy-shop', 'I like toys', 'Hello I want a ball').state.reached).toEqual([0, 2]);
+});
+
 test('a goal needs its own words', () => {
   for (const words of ["I don't want apples", 'I want a tiger', '我想要苹果', 'Do you like apples?']) {
     expect(inShop(words).state.reached).toEqual([0]);

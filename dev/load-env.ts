@@ -1,0 +1,3 @@
+import { existsSync } from 'node:fs';
+
+if (existsSync('.env')) process.loadEnvFile();
