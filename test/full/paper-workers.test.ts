@@ -57,6 +57,6 @@ test('a server that cannot fetch its OCR model says what to do, and still serves
 
   const { id } = (await sendPaper(parent, child.id, [await readFile(samplePhoto('carries'))])).body;
   expect(await paperOnce(parent, id)).toMatchObject({ status: 'failed', errorCode: 'unavailable' });
-  expect(api.logs.join()).toMatch(/absent_\w+\/inference.\w+ is missing.*OCR_HUB_URL/);
+  await expect.poll(() => api.logs.join()).toMatch(/absent_\w+\/inference.\w+ is missing.*OCR_HUB_URL/);
   expect((await sendTurn(api.url, parent.token, session.id, '12')).types).toEqual(['verdict', 'reply']);
 });
