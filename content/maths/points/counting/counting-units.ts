@@ -183,7 +183,7 @@ function unitsTimesUnits(random: Random, [first, second]: readonly [string, stri
         ask: t`${a} × ${b}是多少？ | What is ${a} × ${b}?`,
         sum: `${a} × ${b}`,
         nudge: t`把个数和新单位合起来。 | Put the count and the new unit together.`,
-        pointer: t`${lots(m * n, unit)}是多少？ | What do ${lots(m * n, unit)} make?`,
+        pointer: t`看看黑板：有几小块？每块是多少？ | Look at the board. How many pieces are there, and how big is each?`,
       },
     ],
     explanation: t`单位乘单位得${unit}，个数乘个数得${m * n}，所以${a} × ${b} = ${result}。 | Unit times unit is ${unit}, and count times count is ${m * n}. So ${a} × ${b} = ${result}.`,
