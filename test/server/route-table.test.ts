@@ -44,8 +44,10 @@ const AWKWARD_VALUES = [
 const nameOf = ({ method, path }) => `${method} ${path}`;
 const named = (some) => some.map((route) => [nameOf(route), route]);
 const needsToken = (route) => !PUBLIC_ROUTES.includes(nameOf(route));
+// A `sendingId` is the phone's own, and names no record.
+const fieldsOf = (schema) => JSON.stringify(jsonSchemaOf(schema), (key, value) => (key === 'sendingId' ? null : value));
 const namesRecord = ({ path, params, query, body }) =>
-  /:id\b/.test(path) || [params, query, body].some((schema) => JSON.stringify(jsonSchemaOf(schema)).includes('"uuid"'));
+  /:id\b/.test(path) || [params, query, body].some((schema) => fieldsOf(schema).includes('"uuid"'));
 
 test('no route is declared twice, and only the listed ones are public', () => {
   expect(new Set(routes.map(nameOf)).size).toBe(routes.length);
