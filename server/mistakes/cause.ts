@@ -4,7 +4,8 @@ import { findMisconception } from '@/content/maths/misconceptions/catalogue';
 import type { Answer } from '@/shared/answer';
 import type { ErrorType } from '@/shared/enums';
 import type { Item } from '@/shared/item';
-import { markAnswer, matchTrap } from '@/shared/marking';
+import { markAnswer } from '@/shared/marking';
+import { matchTrap } from '@/shared/marking/match-trap';
 import type { Mistake } from './queries';
 
 const USUAL_ERRORS: Partial<Record<Answer['kind'], ErrorType>> = {

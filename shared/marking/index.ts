@@ -1,11 +1,8 @@
-export { checkWorking } from './check-working';
 export { englishWords } from './english-words';
 export { inputFor } from './input-for';
 export { readIntent, type Intent } from './intent';
 export { choiceLetter, choiceText } from './kinds/choice';
 export type { Mark } from './mark';
 export { markAnswer } from './mark-answer';
-export { matchTrap } from './match-trap';
-export { matchMiddleValue, middleValues } from './middle-values';
 export { outcomeOfTries } from './outcome-of-tries';
 export { showAnswer } from './show-answer';

@@ -1,5 +1,5 @@
 import { solveEquation } from '@/shared/arithmetic';
-import { checkWorking } from '@/shared/marking';
+import { checkWorking } from '@/shared/marking/check-working';
 
 const lastSide = (line: string) => line.replace(/=$/, '').split('=').at(-1);
 

@@ -8,7 +8,7 @@ import { correctQuestion } from '@/server/papers/marking/correct';
 import type { DiagnosedQuestion, PlacedQuestion } from '@/shared/diagnosis';
 import type { ErrorType } from '@/shared/enums';
 import type { Item } from '@/shared/item';
-import { matchTrap } from '@/shared/marking';
+import { matchTrap } from '@/shared/marking/match-trap';
 import { plainItem, problemOn } from './question-item';
 import { wrongSteps } from './wrong-step';
 

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { checkWorking, matchMiddleValue, matchTrap, middleValues } from '@/shared/marking';
+import { checkWorking } from '@/shared/marking/check-working';
+import { matchTrap } from '@/shared/marking/match-trap';
+import { matchMiddleValue, middleValues } from '@/shared/marking/middle-values';
 import { choice, number } from './verdicts';
 
 describe('traps', () => {

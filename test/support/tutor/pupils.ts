@@ -2,7 +2,7 @@ import { rightReply, wrongReply } from '@/dev/answer-key';
 import { currentQuestion } from '@/server/tutor/maths/rules/question';
 import type { LessonState } from '@/server/tutor/maths/rules/state';
 import { say } from '@/shared/language';
-import { middleValues } from '@/shared/marking';
+import { middleValues } from '@/shared/marking/middle-values';
 import type { Said } from './lesson';
 
 type Behaviour = (state: LessonState) => Said;

@@ -1,6 +1,7 @@
 import { newLine, type Phrase } from '@/server/tutor/maths/wording/phrasing';
 import * as words from '@/server/tutor/maths/wording/talk';
-import { checkWorking, markAnswer } from '@/shared/marking';
+import { markAnswer } from '@/shared/marking';
+import { checkWorking } from '@/shared/marking/check-working';
 import { helpFrom, helpMove, HINTS } from './help';
 import type { Move } from './move';
 import { currentQuestion, givesAway } from './question';

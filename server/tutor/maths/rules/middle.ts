@@ -1,7 +1,10 @@
 import * as words from '@/server/tutor/maths/wording/answers';
 import { line } from '@/server/tutor/maths/wording/phrasing';
 import type { Answer } from '@/shared/answer';
-import { checkWorking, markAnswer, matchMiddleValue, matchTrap } from '@/shared/marking';
+import { markAnswer } from '@/shared/marking';
+import { checkWorking } from '@/shared/marking/check-working';
+import { matchTrap } from '@/shared/marking/match-trap';
+import { matchMiddleValue } from '@/shared/marking/middle-values';
 import { helpFrom, helpMove, HINTS } from './help';
 import type { Decision, Move } from './move';
 import { askAgain, currentQuestion } from './question';

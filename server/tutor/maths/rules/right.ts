@@ -3,7 +3,8 @@ import { COMEBACK, HARDER_AFTER_EXPLAINING, HARDER_NEXT, SKIP_SMALL_STEPS } from
 import { type Bank, line, newLine } from '@/server/tutor/maths/wording/phrasing';
 import type { Turn } from '@/server/tutor/mode';
 import type { Answer } from '@/shared/answer';
-import { checkWorking, showAnswer } from '@/shared/marking';
+import { showAnswer } from '@/shared/marking';
+import { checkWorking } from '@/shared/marking/check-working';
 import { MOOD_RULES, moodSignal } from '@/shared/mood';
 import { bored, cameBack, maySetHarderNext, skipSmallSteps } from './mood';
 import { type Decision, secondsTaken, type Transition } from './move';

@@ -3,7 +3,8 @@ import { isQuestion, line, type Phrase } from '@/server/tutor/maths/wording/phra
 import { SMALL_TALK } from '@/server/tutor/maths/wording/small-talk';
 import * as words from '@/server/tutor/maths/wording/talk';
 import type { Turn } from '@/server/tutor/mode';
-import { checkWorking, type Intent, readIntent } from '@/shared/marking';
+import { type Intent, readIntent } from '@/shared/marking';
+import { checkWorking } from '@/shared/marking/check-working';
 import { plainText } from '@/shared/plain-text';
 import { answersTo, BARE_WHY, isOnTopic } from './child-questions';
 import * as cues from './cues';
