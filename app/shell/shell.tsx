@@ -25,7 +25,7 @@ function useChosenScheme() {
 }
 
 /** Time for the first screen to have the network and the processor to itself. */
-const SETTLING_MS = 800;
+const SETTLING_MS = 1500;
 
 function fetchForOffline() {
   void loadLaterScreens();

@@ -7,12 +7,21 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import { ICON_FONT } from '@/components/ui/icon';
+import { childrenApi } from '@/lib/api/children';
+import { coursesApi } from '@/lib/api/courses';
 import { provideAppServices, type AppServices } from '@/lib/app-services';
 import { setAudioMode } from '@/lib/audio/mode';
 import { startTranslations } from '@/lib/i18n';
 import { followMotionSetting } from '@/lib/motion';
 import { openStore, type AppStore } from '@/lib/store';
 import { Shell } from './shell';
+
+/** Asked for together while the fonts load, so that Home is drawn once and whole. */
+function fetchHome({ dispatch, getState }: AppStore) {
+  const { accountId, childId } = getState().session;
+  if (accountId) dispatch(childrenApi.util.prefetch('children', undefined, {}));
+  if (accountId && childId) dispatch(coursesApi.util.prefetch('home', childId, {}));
+}
 
 async function prepare(): Promise<AppStore> {
   // The app can do without any of these.
@@ -23,6 +32,7 @@ async function prepare(): Promise<AppStore> {
   ]);
   const store = await openStore();
   await startTranslations(store.getState().preferences.language);
+  fetchHome(store);
   await niceties;
   return store;
 }

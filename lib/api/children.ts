@@ -5,7 +5,7 @@ import type { EditionSummary } from '@/shared/contracts/courses';
 import type { Language } from '@/shared/language';
 import { api, patch, post, remove } from './base';
 
-const queries = api.injectEndpoints({
+export const childrenApi = api.injectEndpoints({
   endpoints: (build) => ({
     children: build.query<ChildProfile[], void>({
       query: () => '/children',
@@ -26,7 +26,7 @@ const queries = api.injectEndpoints({
 });
 
 const editList = (edit: (children: ChildProfile[]) => ChildProfile[]) =>
-  queries.util.updateQueryData('children', undefined, edit);
+  childrenApi.util.updateQueryData('children', undefined, edit);
 
 const mutations = api.injectEndpoints({
   endpoints: (build) => ({
@@ -61,7 +61,7 @@ const mutations = api.injectEndpoints({
   }),
 });
 
-export const { useChildrenQuery, useEditionsQuery } = queries;
+export const { useChildrenQuery, useEditionsQuery } = childrenApi;
 export const { useAddChildMutation, useChangeChildMutation, useMoveUpMutation, useDeleteChildMutation } = mutations;
 
-export const selectChildren = queries.endpoints.children.select();
+export const selectChildren = childrenApi.endpoints.children.select();
