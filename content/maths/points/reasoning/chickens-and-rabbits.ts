@@ -137,7 +137,7 @@ const supposeStep = ({ light, part, all, few, least }: Puzzle): StepSketch => ({
 });
 
 const swapStep = ({ light, heavy, part, few, gain }: Puzzle): StepSketch => ({
-  ask: t`把一${light.measure}${light}换成一${heavy.measure}${heavy}，会多${howMany(part)}？ | Swap a ${light.one} for a ${heavy.one}. ${howMany(part)} does that add?`,
+  ask: t`把${light}换成${heavy}，每${light.measure}会多${howMany(part)}？ | Swap a ${light.one} for a ${heavy.one}. ${howMany(part)} does that add?`,
   answer: amount(gain, part),
   sum: `${few + gain} - ${few}`,
   traps: [trap(swapsByWholeAmount, few + gain)],
