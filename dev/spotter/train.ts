@@ -1,5 +1,5 @@
 /**
- * Trains the glyph spotter on pages that it draws itself: `npx tsx scripts/spotter/train.ts DIGITS.jsonl`. A run that was
+ * Trains the glyph spotter on pages that it draws itself: `npx tsx dev/spotter/train.ts DIGITS.jsonl`. A run that was
  * stopped goes on from its checkpoint. It needs the Noto CJK, Liberation, DejaVu and URW fonts. To ship the result,
  * copy .cache/spotter/glyph-spotter.onnx to server/adapters.
  *
@@ -62,7 +62,7 @@ function startingPoint(shapes: { rows: number; columns: number }[]): Checkpoint 
 const matrix = (values: Float32Array, columns: number) => new Tensor(values, [values.length / columns, columns]);
 
 async function main([digitsFile]: string[]) {
-  if (!digitsFile) throw new Error('Usage: tsx scripts/spotter/train.ts DIGITS.jsonl');
+  if (!digitsFile) throw new Error('Usage: tsx dev/spotter/train.ts DIGITS.jsonl');
   const recorded = readRecordedDigits(digitsFile);
   const { model, shapes } = trainingStep();
   const session = await InferenceSession.create(model, { intraOpNumThreads: 1, logSeverityLevel: 3 });
