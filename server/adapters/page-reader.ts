@@ -27,7 +27,7 @@ export const STRIP_HEIGHT = 48;
 /** Rarer characters are left out of a frame, which would otherwise hold thousands. */
 export const FAINTEST_CHANCE = 1e-6;
 
-/** Our own model, which dev/spotter trains. The server's build copies it beside the bundle. */
+/** Our own model (docs/reading.md). The server's build copies it beside the bundle. */
 const SPOTTER_PATH = fileURLToPath(new URL('glyph-spotter.onnx', import.meta.url).href);
 
 /** What one of a model's input channels holds for each shade. */
