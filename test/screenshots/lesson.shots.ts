@@ -37,7 +37,7 @@ test('a lesson that goes badly', async ({ page, t, shot, signIn, language }) => 
   await lesson.answer();
   await shot('lesson-comeback');
 
-  await lesson.answerUntil(({ awaiting }) => awaiting.input?.kind === 'keypad');
+  await lesson.answerUntil(({ awaiting }) => awaiting.input?.kind === 'keypad' && !awaiting.handsOn);
   await button(page, t('answer.draw')).click();
   await button(page, t('lesson.scratch')).click();
   await shot('lesson-drawing');
