@@ -1,13 +1,13 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Section } from '@/components/ui/section';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { LIMITS } from '@/shared/limits';
+import { PhotoButtons } from './photo-buttons';
 import type { PaperCheck } from './use-paper-check';
 
 export function ChosenPages({ pages, isPreparing, isSending, turn, remove, openCamera, openGallery }: PaperCheck) {
@@ -55,22 +55,7 @@ export function ChosenPages({ pages, isPreparing, isSending, turn, remove, openC
       {isPreparing && <Skeleton shapes={['card']} />}
       {pages.length < LIMITS.paperPages && !isPreparing && !isSending && (
         <Section title={t('papers.addPage')}>
-          <View className="flex-row flex-wrap gap-2.5">
-            <Button
-              variant="secondary"
-              icon="photo-camera"
-              label={t('papers.camera')}
-              onPress={openCamera}
-              className="grow"
-            />
-            <Button
-              variant="secondary"
-              icon="photo-library"
-              label={t('papers.gallery')}
-              onPress={openGallery}
-              className="grow"
-            />
-          </View>
+          <PhotoButtons variant="secondary" openCamera={openCamera} openGallery={openGallery} />
         </Section>
       )}
     </>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
 import { HeroCard } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import { MarkedSheet } from './marked-sheet';
+import { PhotoButtons } from './photo-buttons';
 import type { PaperCheck } from './use-paper-check';
 
 export function Invitation({ openCamera, openGallery }: PaperCheck) {
@@ -21,22 +21,7 @@ export function Invitation({ openCamera, openGallery }: PaperCheck) {
         </View>
         {!isNarrow && <MarkedSheet />}
       </View>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          variant="onMaths"
-          icon="photo-camera"
-          label={t('papers.camera')}
-          onPress={openCamera}
-          className="grow"
-        />
-        <Button
-          variant="onMaths"
-          icon="photo-library"
-          label={t('papers.gallery')}
-          onPress={openGallery}
-          className="grow"
-        />
-      </View>
+      <PhotoButtons variant="onMaths" openCamera={openCamera} openGallery={openGallery} />
     </HeroCard>
   );
 }
