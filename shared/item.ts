@@ -25,6 +25,8 @@ export interface Item {
   type: 'choice' | 'fill' | 'open' | 'listen' | 'speak' | 'reorder';
   prompt: Bilingual;
   figure?: Figure;
+  /** Set when `figure` is interactive: moves on it either enter the answer or are only an aid to thinking. */
+  figureInput?: 'answer' | 'aid';
   /** The name of an English word's picture, which the server serves. */
   picture?: string;
   /** English that is played aloud, and shown only afterwards. */
