@@ -1,3 +1,4 @@
+import { getStandaloneFigure } from '@/content/standalone-figure';
 import type { Difficulty, Item, Problem } from '@/shared/item';
 import { MAX_SEED, type Random } from '@/shared/random';
 import { generateProblem, isNewType, suitsFocus } from './generate';
@@ -92,8 +93,8 @@ export function drawProblems(wishes: { point: MathsPoint; wish: Wish }[]): Probl
 
 /** The question without the tutor's steps. */
 export function itemOf(problem: Problem): Item {
-  const { id, knowledgePointId, type, prompt, figure, answer, traps, explanation, isNewType } = problem;
-  return { id, knowledgePointId, type, prompt, figure, answer, traps, explanation, isNewType };
+  const { id, knowledgePointId, type, prompt, answer, traps, explanation, isNewType } = problem;
+  return { id, knowledgePointId, type, prompt, ...getStandaloneFigure(problem), answer, traps, explanation, isNewType };
 }
 
 /** The first item settles the nerves, and the last routine one stretches. */
