@@ -1,19 +1,20 @@
-import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { downloadFile } from '@huggingface/hub';
+import { extract } from 'tar';
 import { parse } from 'yaml';
 import { z } from 'zod';
 import { failureMessage } from '@/server/process';
 
 export const PageReaderSettings = z.object({
-  /** One of the makers' models, without its "_det_onnx" or "_rec_onnx" ending: "PP-OCRv6_small". */
+  /** A PaddleOCR model name without its "_det_onnx" or "_rec_onnx" suffix: "PP-OCRv6_small". */
   OCR_MODEL: z.string().regex(/^[\w-]+$/),
-  /** Holds the model's two folders. What is missing there is downloaded. */
+  /** The parent of the detector and recogniser directories. Missing ones are downloaded. */
   OCR_MODEL_DIR: z.string().default('.cache/ocr'),
-  /** A mirror of the Hugging Face Hub. */
-  OCR_HUB_URL: z.url().optional(),
+  /** The base URL of the model archives. The default is PaddlePaddle's own download server. */
+  OCR_DOWNLOAD_URL: z
+    .url()
+    .default('https://paddle-model-ecology.bj.bcebos.com/paddlex/official_inference_model/paddle3.0.0'),
 });
 export type PageReaderSettings = z.infer<typeof PageReaderSettings>;
 
@@ -24,42 +25,59 @@ export interface ReaderFiles {
   dictionary: string[];
 }
 
-const MAKERS_ACCOUNT = 'PaddlePaddle';
+const WEIGHTS_FILE = 'inference.onnx';
+const CONFIG_FILE = 'inference.yml';
 
 const RecogniserConfig = z.object({ PostProcess: z.object({ character_dict: z.array(z.string()) }) });
 
-async function download(repo: string, fileName: string, hubUrl?: string): Promise<Uint8Array> {
-  const content = await downloadFile({ repo, path: fileName, hubUrl, xet: false });
-  if (!content) throw new Error(`${repo} has no such file`);
-  return new Uint8Array(await content.arrayBuffer());
+/** Extracts `fileNames` from the single top-level directory of the tar archive at `url`. */
+async function downloadArchive(url: string, outputDirectory: string, fileNames: string[]): Promise<void> {
+  const response = await fetch(url);
+  if (!response.ok) throw new Error(`HTTP ${response.status}`);
+  await mkdir(outputDirectory, { recursive: true });
+  const temporaryDirectory = await mkdtemp(path.join(outputDirectory, 'download-'));
+  try {
+    const archivePath = path.join(temporaryDirectory, 'archive.tar');
+    await writeFile(archivePath, Buffer.from(await response.arrayBuffer()));
+    await extract({ file: archivePath, cwd: temporaryDirectory, strip: 1, strict: true });
+    // A rename is atomic, so a concurrent worker never reads a partial file.
+    for (const fileName of fileNames) {
+      await rename(path.join(temporaryDirectory, fileName), path.join(outputDirectory, fileName));
+    }
+  } finally {
+    await rm(temporaryDirectory, { recursive: true });
+  }
 }
 
-async function obtain(settings: PageReaderSettings, part: 'det' | 'rec', fileName: string): Promise<string> {
-  const folder = `${settings.OCR_MODEL}_${part}_onnx`;
-  const file = path.resolve(settings.OCR_MODEL_DIR, folder, fileName);
-  if (existsSync(file)) return file;
+/** Returns the directory of `modelName`, and first downloads it if any of `fileNames` is missing. */
+async function ensureModelDirectory(settings: PageReaderSettings, modelName: string, fileNames: string[]) {
+  const directory = path.resolve(settings.OCR_MODEL_DIR, modelName);
+  const missingPath = fileNames.map((fileName) => path.join(directory, fileName)).find((file) => !existsSync(file));
+  if (!missingPath) return directory;
 
-  const content = await download(`${MAKERS_ACCOUNT}/${folder}`, fileName, settings.OCR_HUB_URL).catch(
-    (error: unknown) => {
-      const advice = 'Check OCR_MODEL, set OCR_HUB_URL to a mirror, or put the file there.';
-      throw new Error(`${file} is missing, and its download failed (${failureMessage(error)}). ${advice}`);
-    },
-  );
-  // Renaming is atomic, so a crash or a second worker never sees half a file.
-  const unfinished = `${file}.${randomUUID()}`;
-  await mkdir(path.dirname(file), { recursive: true });
-  await writeFile(unfinished, content);
-  await rename(unfinished, file);
-  return file;
+  const url = `${settings.OCR_DOWNLOAD_URL.replace(/\/$/, '')}/${modelName}_infer.tar`;
+  try {
+    await downloadArchive(url, directory, fileNames);
+    return directory;
+  } catch (error) {
+    throw new Error(
+      `${missingPath} is missing, and downloading ${url} failed (${failureMessage(error)}). ` +
+        'Check OCR_MODEL, set OCR_DOWNLOAD_URL to a mirror, or copy the file to that path.',
+    );
+  }
 }
 
-export async function makersFiles(settings: PageReaderSettings): Promise<ReaderFiles> {
-  const [detectorPath, recogniserPath, configPath] = await Promise.all([
-    obtain(settings, 'det', 'inference.onnx'),
-    obtain(settings, 'rec', 'inference.onnx'),
-    obtain(settings, 'rec', 'inference.yml'),
-  ]);
+export async function loadOcrModelFiles(settings: PageReaderSettings): Promise<ReaderFiles> {
+  const name = settings.OCR_MODEL;
+  const detectorDirectory = await ensureModelDirectory(settings, `${name}_det_onnx`, [WEIGHTS_FILE]);
+  const recogniserDirectory = await ensureModelDirectory(settings, `${name}_rec_onnx`, [WEIGHTS_FILE, CONFIG_FILE]);
+  const configText = await readFile(path.join(recogniserDirectory, CONFIG_FILE), 'utf8');
   // The failsafe schema keeps characters such as 1 and ~ as strings.
-  const config = RecogniserConfig.parse(parse(await readFile(configPath, 'utf8'), { schema: 'failsafe' }));
-  return { name: settings.OCR_MODEL, detectorPath, recogniserPath, dictionary: config.PostProcess.character_dict };
+  const config = RecogniserConfig.parse(parse(configText, { schema: 'failsafe' }));
+  return {
+    name,
+    detectorPath: path.join(detectorDirectory, WEIGHTS_FILE),
+    recogniserPath: path.join(recogniserDirectory, WEIGHTS_FILE),
+    dictionary: config.PostProcess.character_dict,
+  };
 }

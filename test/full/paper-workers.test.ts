@@ -49,14 +49,18 @@ test('a paper whose worker is killed times out, and another worker checks it on 
 });
 
 test('a server that cannot fetch its OCR model says what to do, and still serves lessons', async () => {
-  const hub = await serveLocally(express());
-  onTestFinished(hub.close);
-  const api = await startBuiltServer(server, { PAPER_WORKERS: '1', OCR_MODEL: 'absent', OCR_HUB_URL: hub.url });
+  const downloadServer = await serveLocally(express());
+  onTestFinished(downloadServer.close);
+  const api = await startBuiltServer(server, {
+    PAPER_WORKERS: '1',
+    OCR_MODEL: 'absent',
+    OCR_DOWNLOAD_URL: downloadServer.url,
+  });
   onTestFinished(() => api.kill());
   const { parent, child, session } = await openCrayons(server);
 
   const { id } = (await sendPaper(parent, child.id, [await readFile(samplePhoto('carries'))])).body;
   expect(await paperOnce(parent, id)).toMatchObject({ status: 'failed', errorCode: 'unavailable' });
-  await expect.poll(() => api.logs.join()).toMatch(/absent_\w+\/inference.\w+ is missing.*OCR_HUB_URL/);
+  await expect.poll(() => api.logs.join()).toMatch(/absent_\w+\/inference.\w+ is missing.*OCR_DOWNLOAD_URL/);
   expect((await sendTurn(api.url, parent.token, session.id, '12')).types).toEqual(['verdict', 'reply']);
 });
