@@ -22,4 +22,6 @@ export const LIMITS = {
   pageSide: 2400,
   paperSeconds: 120,
   questionLength: 400,
+  /** The most Mistake Book entries in one printout. Paper Check recognises as many in a photo. */
+  printedMistakes: 500,
 } as const;

@@ -8,13 +8,15 @@ import { courseOf, lessonsOf } from '@/server/courses/course-state';
 import { ApiError, found } from '@/server/http/api-error';
 import type { Store } from '@/server/services';
 import { withinBook } from '@/server/tutor/maths/pupil';
-import type { MistakeEntry, MistakeFilter, MistakePage } from '@/shared/contracts/mistakes';
+import type { MistakeEntry, MistakeFilter, MistakePage, ReviewQuestion } from '@/shared/contracts/mistakes';
 import type { Item } from '@/shared/item';
 import { markAnswer } from '@/shared/marking';
 import { sum } from '@/shared/numbers';
 import { MAX_SEED, seededRandom } from '@/shared/random';
-import { countByPoint, PAGE_SIZE, pageOfMistakes, updateMistake } from './queries';
+import { countByPoint, findMistakesByItemIds, listMistakes, updateMistake } from './queries';
 import { afterRetry, daysToReview } from './schedule';
+
+const PAGE_SIZE = 20;
 
 const nameOf = (pointId: string, { language }: Learner) => findKnowledgePoint(pointId)?.name[language] ?? null;
 
@@ -32,7 +34,10 @@ export async function readMistakeBook(
   child: Learner,
   filter: MistakeFilter,
 ): Promise<MistakePage> {
-  const [rows, points] = await Promise.all([pageOfMistakes(db, child.id, filter), countByPoint(db, child.id, filter)]);
+  const [rows, points] = await Promise.all([
+    listMistakes(db, child.id, filter, PAGE_SIZE, (filter.page - 1) * PAGE_SIZE),
+    countByPoint(db, child.id, filter),
+  ]);
   const chosen = points.filter(({ id }) => id === (filter.knowledgePointId ?? id));
   const total = sum(chosen.map(({ count }) => count));
   return {
@@ -40,6 +45,21 @@ export async function readMistakeBook(
     pageCount: Math.ceil(total / PAGE_SIZE),
     points: points.map((point) => ({ ...point, name: nameOf(point.id, child) })),
   };
+}
+
+/** Links each item to its Mistake Book entry, if any, so that answering it reschedules that entry. */
+export async function toReviewQuestions({ db }: Store, child: Learner, items: Item[]): Promise<ReviewQuestion[]> {
+  const itemIds = items.map(({ id }) => id);
+  const rows = await findMistakesByItemIds(db, child.id, itemIds);
+  return items.map((item) => {
+    const row = rows.find(({ itemId }) => itemId === item.id);
+    return {
+      id: row?.id ?? null,
+      item,
+      pointName: nameOf(item.knowledgePointId, child),
+      misconceptionId: row?.misconceptionId ?? null,
+    };
+  });
 }
 
 export async function retryMistake(

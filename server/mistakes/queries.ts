@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, lte, sql } from 'drizzle-orm';
+import { and, asc, count, desc, eq, inArray, lte, sql } from 'drizzle-orm';
 import { mistakeEntries, type MistakeRow } from '@/drizzle/schema/mistakes';
 import type { Caller } from '@/server/auth/tokens';
 import { ownedChild } from '@/server/children/queries';
@@ -6,7 +6,7 @@ import type { Database } from '@/server/database/connection';
 import type { Sitting } from '@/server/evidence/queries';
 import { found } from '@/server/http/api-error';
 import type { Store } from '@/server/services';
-import type { MistakeFilter } from '@/shared/contracts/mistakes';
+import type { MistakeSelection } from '@/shared/contracts/mistakes';
 import type { Schedule } from './schedule';
 
 export type Mistake = Pick<typeof mistakeEntries.$inferInsert, 'item' | 'given' | 'errorType' | 'misconceptionId'>;
@@ -58,28 +58,38 @@ export const countMistakes = ({ db, clock }: Store, childId: string) =>
     .where(and(eq(mistakeEntries.childId, childId), eq(mistakeEntries.mastered, false)))
     .groupBy(mistakeEntries.subject);
 
-export const PAGE_SIZE = 20;
-
-const onShelf = (childId: string, { subject, shelf }: MistakeFilter) =>
+const onShelf = (childId: string, { subject, shelf }: MistakeSelection) =>
   and(
     eq(mistakeEntries.childId, childId),
     eq(mistakeEntries.mastered, shelf === 'mastered'),
     eq(mistakeEntries.subject, subject),
   );
 
-export function pageOfMistakes(db: Database, childId: string, filter: MistakeFilter): Promise<MistakeRow[]> {
-  const { knowledgePointId, shelf, page } = filter;
+export function listMistakes(
+  db: Database,
+  childId: string,
+  filter: MistakeSelection,
+  limit: number,
+  offset = 0,
+): Promise<MistakeRow[]> {
+  const { knowledgePointId, shelf } = filter;
   const isOnPoint = knowledgePointId ? eq(mistakeEntries.knowledgePointId, knowledgePointId) : undefined;
   return db
     .select()
     .from(mistakeEntries)
     .where(and(onShelf(childId, filter), isOnPoint))
     .orderBy((shelf === 'mastered' ? desc : asc)(mistakeEntries.dueAt), mistakeEntries.id)
-    .limit(PAGE_SIZE)
-    .offset((page - 1) * PAGE_SIZE);
+    .limit(limit)
+    .offset(offset);
 }
 
-export const countByPoint = (db: Database, childId: string, filter: MistakeFilter) =>
+export const findMistakesByItemIds = (db: Database, childId: string, itemIds: string[]): Promise<MistakeRow[]> =>
+  db
+    .select()
+    .from(mistakeEntries)
+    .where(and(eq(mistakeEntries.childId, childId), inArray(mistakeEntries.itemId, itemIds)));
+
+export const countByPoint = (db: Database, childId: string, filter: MistakeSelection) =>
   db
     .select({ id: mistakeEntries.knowledgePointId, count: count() })
     .from(mistakeEntries)

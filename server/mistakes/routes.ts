@@ -6,10 +6,13 @@ import {
   MistakeFilter,
   MistakePage,
   MistakeRetry,
+  MistakeSelection,
   SimilarItem,
 } from '@/shared/contracts/mistakes';
+import { Worksheet } from '@/shared/contracts/papers';
+import { LIMITS } from '@/shared/limits';
 import { drawSimilar, readMistakeBook, retryMistake, toEntry } from './book';
-import { ownedMistake, updateMistake } from './queries';
+import { listMistakes, ownedMistake, updateMistake } from './queries';
 
 export const mistakeRoutes = [
   route({
@@ -21,6 +24,19 @@ export const mistakeRoutes = [
     reply: MistakePage,
     handler: async ({ caller, params, query }, services) =>
       readMistakeBook(services, await ownedChild(services.db, caller, params.id), query),
+  }),
+  route({
+    method: 'get',
+    path: '/children/:id/mistakes/worksheet',
+    summary: 'Read the questions on all pages of the Mistake Book, for printing',
+    params: IdParams,
+    query: MistakeSelection,
+    reply: Worksheet,
+    async handler({ caller, params, query }, { db }) {
+      const child = await ownedChild(db, caller, params.id);
+      const rows = await listMistakes(db, child.id, query, LIMITS.printedMistakes);
+      return { items: rows.map(({ item }) => item) };
+    },
   }),
   route({
     method: 'post',

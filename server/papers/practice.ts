@@ -1,21 +1,18 @@
-import { unitMaterial } from '@/content/english';
 import { itemOf } from '@/content/maths/draw';
 import { findMathsPoint } from '@/content/maths/points';
 import type { ReportRow } from '@/drizzle/schema/papers';
 import { found } from '@/server/http/api-error';
+import { toReviewQuestions } from '@/server/mistakes/book';
 import type { Services } from '@/server/services';
 import { openPractice, openTeaching, problemsToPractise } from '@/server/tutor/practice';
 import type { Item } from '@/shared/item';
 import { LIMITS } from '@/shared/limits';
-import { showAnswer } from '@/shared/marking';
-import { seededRandom } from '@/shared/random';
 import { questionIn } from './corrections';
 import { keepWorksheet, reportOf, type OwnedPaper } from './queries';
+import { selectEnglishExercises } from './report/english-exercises';
 import { targetOn, weakTargets } from './report/lessons';
 import { problemOn } from './report/question-item';
-import { recordsOf } from './report/records';
 
-const ENGLISH_EXERCISES = 8;
 const REMEMBERED_ITEMS = 24;
 
 /** One seed for a paper, so that its worksheet holds the very problems of its practice. */
@@ -40,32 +37,19 @@ export const practisePaper = async (services: Services, paper: OwnedPaper, onlyP
     seedOf(paper),
   );
 
-/** The questions that were missed, and then the recommended units' written exercises on the same points. */
-function englishExercises({ mastery, questions, recommendedLessonIds }: ReportRow, seed: number): Item[] {
-  const random = seededRandom(seed);
-  const missed = [...recordsOf(questions).mistakes.values()].map(({ item }) => item).slice(0, ENGLISH_EXERCISES / 2);
-  const targets = weakTargets(mastery, questions);
-  const exercises = recommendedLessonIds
-    .flatMap((id) => unitMaterial(id) ?? [])
-    .flatMap(({ meanings, spelling, patterns }) => [
-      ...meanings,
-      ...spelling,
-      ...patterns.flatMap(({ fill, reorder }) => [fill, reorder]),
-    ])
-    .filter(({ answer }) => !missed.some((item) => showAnswer(item.answer, 'en') === showAnswer(answer, 'en')));
-  const fresh = targets.flatMap(({ knowledgePointId }) =>
-    random
-      .shuffle(exercises.filter((item) => item.knowledgePointId === knowledgePointId))
-      .slice(0, Math.ceil((ENGLISH_EXERCISES - missed.length) / targets.length)),
-  );
-  return [...missed, ...fresh].slice(0, ENGLISH_EXERCISES);
+export const getEnglishItems = (paper: OwnedPaper, report: ReportRow, onlyPointId?: string) =>
+  selectEnglishExercises(report, { grade: paper.upload.grade, seed: seedOf(paper), onlyPointId });
+
+export async function listEnglishExercises(services: Services, paper: OwnedPaper, onlyPointId?: string) {
+  const report = await reportOf(services.db, paper.upload.id);
+  return toReviewQuestions(services, paper.child, getEnglishItems(paper, report, onlyPointId));
 }
 
 export async function worksheetItems(services: Services, paper: OwnedPaper): Promise<Item[]> {
   const report = await reportOf(services.db, paper.upload.id);
   const items =
     report.subject === 'english'
-      ? englishExercises(report, seedOf(paper))
+      ? getEnglishItems(paper, report)
       : (await problemsToPractise(services, paper.child, targetsOf(report), seedOf(paper))).map(itemOf);
   // After a correction or a practice the problems differ, and an earlier print may still be on the child's desk.
   const earlier = (report.worksheet ?? []).filter((old) => !items.some(({ id }) => id === old.id));

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull, lt, lte } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, isNotNull, lt, lte } from 'drizzle-orm';
 import { findKnowledgePoint } from '@/content/catalogue';
 import { childProfiles, type ChildRow } from '@/drizzle/schema/children';
 import { mistakeEntries } from '@/drizzle/schema/mistakes';
@@ -19,7 +19,6 @@ import { asPrinted } from './as-printed';
 /** More than a school year of weekly tests in both subjects. */
 const LISTED_PAPERS = 100;
 const REMEMBERED_WORKSHEETS = 10;
-const REMEMBERED_MISTAKES = 200;
 
 export interface OwnedPaper {
   child: Learner;
@@ -122,8 +121,8 @@ export async function printedQuestions(db: Database, childId: string) {
     .select({ item: mistakeEntries.item })
     .from(mistakeEntries)
     .where(eq(mistakeEntries.childId, childId))
-    .orderBy(desc(mistakeEntries.missedAt))
-    .limit(REMEMBERED_MISTAKES);
+    .orderBy(asc(mistakeEntries.mastered), desc(mistakeEntries.missedAt))
+    .limit(LIMITS.printedMistakes);
   const [child] = await db.select().from(childProfiles).where(eq(childProfiles.id, childId));
   const items = [...reports.flatMap(({ worksheet }) => worksheet ?? []), ...mistakes.map(({ item }) => item)];
   return child ? items.map((item) => asPrinted(item, child.language)) : [];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ownedChild } from '@/server/children/queries';
 import { found } from '@/server/http/api-error';
 import { fileRoute, IdParams, route } from '@/server/http/route';
+import { ReviewQuestion } from '@/shared/contracts/mistakes';
 import {
   Paper,
   PaperFields,
@@ -14,7 +15,7 @@ import {
 import { TutorSession } from '@/shared/contracts/tutor';
 import { LIMITS } from '@/shared/limits';
 import { applyCorrection, leaveOutQuestion } from './corrections';
-import { practisePaper, teachQuestion, worksheetItems } from './practice';
+import { listEnglishExercises, practisePaper, teachQuestion, worksheetItems } from './practice';
 import { listPapers, ownedPaper } from './queries';
 import { deletePaper, readPhoto, retryPaper, storePaper } from './store';
 import { toPaper } from './views';
@@ -126,6 +127,16 @@ export const paperRoutes = [
     reply: TutorSession,
     handler: async ({ caller, params, body }, services) =>
       practisePaper(services, await ownedPaper(services, caller, params.id), body.knowledgePointId),
+  }),
+  route({
+    method: 'get',
+    path: '/papers/:id/exercises',
+    summary: "Read the practice questions on an English paper's weak points",
+    params: IdParams,
+    query: PaperPractice,
+    reply: z.array(ReviewQuestion),
+    handler: async ({ caller, params, query }, services) =>
+      listEnglishExercises(services, await ownedPaper(services, caller, params.id), query.knowledgePointId),
   }),
   route({
     method: 'post',

@@ -10,6 +10,7 @@ import type { Cause, DiagnosedQuestion } from '@/shared/diagnosis';
 import type { Language } from '@/shared/language';
 import { ANSWER_SEPARATOR } from '@/shared/paper';
 import { asWritten } from './marking/answers';
+import { getEnglishItems } from './practice';
 import { earlierLevels, reportOf, type OwnedPaper } from './queries';
 import { entryFor } from './report/entry';
 import { keyOf } from './report/question-item';
@@ -70,7 +71,8 @@ async function toReport(store: Store, { child, upload }: OwnedPaper, report: Rep
     abilitySummary: remarks.map(({ text }) => text).join(language === 'zh' ? '' : ' '),
     remarks,
     lessons: await toLessons(store, child, report),
-    canPractise: report.subject === 'maths' ? report.mastery.length > 0 : report.recommendedLessonIds.length > 0,
+    canPractise:
+      report.subject === 'maths' ? report.mastery.length > 0 : getEnglishItems({ child, upload }, report).length > 0,
   };
 }
 

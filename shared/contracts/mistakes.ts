@@ -17,6 +17,12 @@ export const MistakeEntry = z.object({
 });
 export type MistakeEntry = z.infer<typeof MistakeEntry>;
 
+/** A question to review. `id` is its Mistake Book entry's, or null when it has no entry. */
+export const ReviewQuestion = MistakeEntry.pick({ item: true, pointName: true, misconceptionId: true }).extend({
+  id: z.uuid().nullable(),
+});
+export type ReviewQuestion = z.infer<typeof ReviewQuestion>;
+
 export const MistakeFilter = z.object({
   subject: z.enum(SUBJECTS),
   shelf: z.enum(['open', 'mastered']).default('open'),
@@ -24,6 +30,10 @@ export const MistakeFilter = z.object({
   page: z.coerce.number().int().min(1).max(10_000).default(1),
 });
 export type MistakeFilter = z.infer<typeof MistakeFilter>;
+
+/** GET /children/:id/mistakes/worksheet */
+export const MistakeSelection = MistakeFilter.omit({ page: true });
+export type MistakeSelection = z.infer<typeof MistakeSelection>;
 
 /** GET /children/:id/mistakes: one page, the longest due first. `points` counts the whole shelf. */
 export const MistakePage = z.object({

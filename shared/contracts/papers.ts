@@ -161,7 +161,7 @@ export const QuestionCorrection = z
   .partial();
 export type QuestionCorrection = z.infer<typeof QuestionCorrection>;
 
-/** POST /papers/:id/practice. With no point, it is on the paper's weak ones. */
+/** POST /papers/:id/practice and GET /papers/:id/exercises. With no point, it is on the paper's weak ones. */
 export const PaperPractice = z.object({ knowledgePointId: z.string().max(128).optional() });
 export type PaperPractice = z.infer<typeof PaperPractice>;
 

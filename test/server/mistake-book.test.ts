@@ -69,14 +69,38 @@ test('marking as mastered moves an entry, and can be taken back', async () => {
   expect(await dueOnHome()).toBe(5);
 });
 
-test('the book filters by subject and point, and its pages hold every entry once', async () => {
-  const others = Array.from({ length: 22 }, (_, index) => ({
+async function addEntriesOnOtherPoint(count) {
+  const others = Array.from({ length: count }, (_, index) => ({
     item: { ...quiz.items[0], id: `other-${index}`, knowledgePointId: 'times-as-many' },
     given: null,
     errorType: 'unanswered',
   }));
   await addMistakes(server.services.db, newSitting(server, family.child.id), others);
+}
 
+const getWorksheetItems = async (query = {}) =>
+  (
+    await family.parent
+      .get(`/children/${family.child.id}/mistakes/worksheet`)
+      .query({ subject: 'maths', ...query })
+      .expect(200)
+  ).body.items;
+
+test('the worksheet holds the questions of all pages, in their order', async () => {
+  await addEntriesOnOtherPoint(22);
+  const entries = [...(await book()).entries, ...(await book({ page: 2 })).entries];
+  expect(await getWorksheetItems()).toEqual(entries.map(({ item }) => item));
+});
+
+test('the worksheet follows the filters', async () => {
+  await addEntriesOnOtherPoint(22);
+  expect(await getWorksheetItems({ knowledgePointId: 'times-as-many' })).toHaveLength(22);
+  expect(await getWorksheetItems({ shelf: 'mastered' })).toEqual([]);
+  expect(await getWorksheetItems({ subject: 'english' })).toEqual([]);
+});
+
+test('the book filters by subject and point, and its pages hold every entry once', async () => {
+  await addEntriesOnOtherPoint(22);
   const [first, second] = [await book(), await book({ page: 2 })];
   expect(new Set([...first.entries, ...second.entries].map(({ id }) => id)).size).toBe(27);
   expect([first.pageCount, first.points[0]]).toEqual([2, { id: 'times-as-many', name: expect.any(String), count: 22 }]);

@@ -132,3 +132,32 @@ test('what is no answer changes nothing, and a guess is never marked without the
   expect(outcome(await parent.patch(`${path}/questions/1-2`, { mark: 'right' }))).toBe('400 notAnAnswer');
   expect(await read()).toEqual(report);
 });
+
+const MISSPELT_AND_MISTRANSLATED = ['朋友( )|freind', '医生( )|nurse', '苹果( )|apple'];
+
+test('an English paper’s practice repeats its own Mistake Book entries, then adds fresh exercises', async () => {
+  const { parent, child, path, check } = await familyWithPaper(MISSPELT_AND_MISTRANSLATED);
+  const { entries } = (await parent.get(`/children/${child.id}/mistakes?subject=english`)).body;
+  await check(['图书馆( )|libary']);
+
+  const { body: questions } = await parent.get(`${path}/exercises`).expect(200);
+
+  const entryIds = ['freind', 'nurse'].map((answer) => entries.find(({ given }) => given === answer).id);
+  expect(questions.map(({ id }) => id)).toEqual([...entryIds, ...Array(6).fill(null)]);
+});
+
+test('an English paper’s practice can be restricted to one point', async () => {
+  const { parent, path } = await familyWithPaper(MISSPELT_AND_MISTRANSLATED);
+  const { body: questions } = await parent.get(`${path}/exercises?knowledgePointId=english-spelling`).expect(200);
+  expect(questions.map(({ item }) => item.knowledgePointId)).toEqual(Array(8).fill('english-spelling'));
+});
+
+test('an English paper’s worksheet holds the questions of its practice', async () => {
+  const { parent, path } = await familyWithPaper(MISSPELT_AND_MISTRANSLATED);
+  const { body: questions } = await parent.get(`${path}/exercises`);
+  expect((await parent.post(`${path}/worksheet`)).body.items).toEqual(questions.map(({ item }) => item));
+});
+
+test('an English paper with nothing missed offers no practice', async () => {
+  expect((await familyWithPaper(['苹果( )|apple'])).report.canPractise).toBe(false);
+});

@@ -2,6 +2,7 @@ import { findKnowledgePoint } from '@/content/catalogue';
 import { classify } from '@/content/maths/classify';
 import { itemOf } from '@/content/maths/draw';
 import { sentences } from '@/content/maths/kit';
+import { wrongOperation } from '@/content/maths/misconceptions';
 import { likelyErrorType, mistakeOn } from '@/server/mistakes/cause';
 import { classifyEnglish } from '@/server/papers/marking/classify-english';
 import { correctQuestion } from '@/server/papers/marking/correct';
@@ -10,27 +11,32 @@ import type { ErrorType } from '@/shared/enums';
 import type { Item } from '@/shared/item';
 import { matchTrap } from '@/shared/marking/match-trap';
 import { plainItem, problemOn } from './question-item';
+import { listRestatements, type AnsweredText } from './restatements';
 import { wrongSteps } from './wrong-step';
 
 type Fault = Pick<DiagnosedQuestion, 'errorType' | 'misconceptionId' | 'parting'>;
 
+const OPERATOR = /[-−+×÷]/;
+
 const unexplained = (errorType: ErrorType | null): Fault => ({ errorType, misconceptionId: null, parting: null });
 
-function causeIn({ text, answer }: Pick<PlacedQuestion, 'text' | 'answer'>, grade: number): Fault[] {
+function causeIn({ text, answer }: AnsweredText, grade: number): Fault[] {
   const { errorType, misconception, parting } = classify(text, answer, grade);
   return misconception ? [{ errorType, misconceptionId: misconception, parting }] : [];
 }
 
 function faultIn(question: PlacedQuestion, grade: number): Fault {
-  const { mark, form, answer, expected, firstWrongLine } = question;
+  const { text, mark, form, answer, expected, firstWrongLine } = question;
   if (mark !== 'wrong') return unexplained(null);
   const steps = wrongSteps(question);
   const [step] = steps;
   // Once the working has taken its own way, a misconception that gives the same final answer does so by chance.
-  const suspects = step && firstWrongLine !== 0 ? steps : [question, ...steps];
+  const suspects = step && firstWrongLine !== 0 ? steps : [...listRestatements(question), ...steps];
   const [cause] = suspects.flatMap((written) => causeIn(written, grade));
   if (step)
     return { ...(cause ?? unexplained('calculation')), parting: sentences(step.parting, cause?.parting ?? false) };
+  // A sum in words prints no sign to misread, so only the error type applies.
+  if (cause?.misconceptionId === wrongOperation.id && !OPERATOR.test(text)) return unexplained(cause.errorType);
   if (cause) return cause;
   if (firstWrongLine !== null) return unexplained('calculation');
   // No sum in the story is wrong, so the fault lies in which sums were chosen.
@@ -39,12 +45,14 @@ function faultIn(question: PlacedQuestion, grade: number): Fault {
 }
 
 function asMaths(question: PlacedQuestion, grade: number) {
-  const { knowledgePointId, focus } = classify(question.text, question.answer, grade);
+  const classification = listRestatements(question)
+    .map(({ text, answer }) => classify(text, answer, grade))
+    .find(({ knowledgePointId }) => knowledgePointId);
   const problem = problemOn(question, grade);
   return {
     ...faultIn(question, grade),
-    knowledgePointId,
-    focus,
+    knowledgePointId: classification?.knowledgePointId ?? null,
+    focus: classification?.focus ?? null,
     item: problem ? itemOf(problem) : plainItem(question, grade),
     canTeach: problem !== null,
   };

@@ -67,6 +67,42 @@ test.each([
   expect(diagnosed).toMatchObject({ misconceptionId, parting: { en: expect.stringContaining(words) } });
 });
 
+function diagnoseAnswer(text, answer, form) {
+  const [line] = collated([RIGHT]).questions;
+  return diagnoseQuestion({ ...line, ...correctQuestion({ ...line, form }, { text, answer }) }, 3);
+}
+
+test.each([
+  ['18的4倍是( )', '42', 'loses-product-carry'],
+  ['36与27的和是( )', '53', 'loses-carry'],
+  ['比52少27的数是( )', '35', 'smaller-from-larger'],
+  ['36与27的和是( )', '91', null],
+])('the sum in words %s, answered %s, has the cause %s', (text, answer, misconceptionId) => {
+  expect(diagnoseAnswer(text, answer, 'fill')).toMatchObject({ mark: 'wrong', misconceptionId });
+});
+
+test.each([
+  ['24×3的积是( ) A.62 B.72 C.95', 'A', 'loses-product-carry'],
+  ['2时=( )分 A.120 B.200 C.20', 'B', 'hundred-minutes-in-hour'],
+  ['24×3的积是( ) A.62 B.72 C.95', 'C', null],
+])('the choice %s, answered %s, has the cause %s', (text, answer, misconceptionId) => {
+  expect(diagnoseAnswer(text, answer, 'choice')).toMatchObject({ mark: 'wrong', misconceptionId });
+});
+
+test('the wrong operation for a sum in words is a misread question, not a misread sign', () => {
+  expect(diagnoseAnswer('比52少27的数是( )', '79', 'fill')).toMatchObject({
+    errorType: 'misread',
+    misconceptionId: null,
+  });
+});
+
+test.each([
+  ['36与27的和是( )', '63', 'fill', 'column-addition'],
+  ['24×3的积是( ) A.62 B.72 C.95', 'B', 'choice', 'column-multiplication'],
+])('%s, answered %s, counts towards the point of its sum', (text, answer, form, knowledgePointId) => {
+  expect(diagnoseAnswer(text, answer, form)).toMatchObject({ mark: 'right', knowledgePointId });
+});
+
 test('a sum that is retyped without its equals sign gets one', () => {
   const [misread] = collated(['15+=|20']).questions;
   expect(correctQuestion(misread, { text: '15+15 ' })).toMatchObject({ text: '15+15=', mark: 'wrong' });
