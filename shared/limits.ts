@@ -3,6 +3,7 @@ export const LIMITS = {
   jsonBytes: 64 * 1024,
   identifierLength: 254,
   codeLength: 6,
+  codeMinutes: 10,
   passwordMinLength: 8,
   passwordMaxLength: 128,
   activationCodeLength: 64,

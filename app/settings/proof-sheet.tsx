@@ -33,7 +33,8 @@ interface ProofFormProps {
 
 function ProofForm({ account, confirm, onProof, onClose, children }: ProofFormProps & { account: Account }) {
   const { t } = useTranslation();
-  const { kind, secret, enter, isEntered, codeSentAt, requestCode, spend, isBusy, error } = useProof(account);
+  const { kind, secret, enter, isEntered, codeSentAt, requestCode, switchToPassword, spend, isBusy, error } =
+    useProof(account);
   const { identifier } = account;
   const isReady = isEntered && !confirm.disabled;
   const submit = () => isReady && spend((proof) => onProof(proof).then(onClose));
@@ -66,6 +67,9 @@ function ProofForm({ account, confirm, onProof, onClose, children }: ProofFormPr
         <ResendButton sentAt={codeSentAt} onPress={requestCode} />
       ) : (
         <Button variant="quiet" label={t('signIn.useCode')} onPress={requestCode} />
+      )}
+      {kind === 'code' && account.hasPassword && (
+        <Button variant="quiet" label={t('signIn.usePassword')} onPress={switchToPassword} />
       )}
     </>
   );

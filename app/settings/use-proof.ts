@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useLanguage } from '@/hooks/use-store';
-import { useSendCodeMutation } from '@/lib/api/auth';
+import { usePendingCode } from '@/hooks/use-pending-code';
 import { digitsIn } from '@/lib/digits';
 import type { Account } from '@/shared/contracts/auth';
 import type { ParentProof } from '@/shared/contracts/family';
@@ -9,10 +8,9 @@ import { LIMITS } from '@/shared/limits';
 
 /** Asks for the password, if the account has one, until a code is sent instead. */
 export function useProof({ identifier, hasPassword }: Account) {
-  const language = useLanguage();
-  const [sendCode] = useSendCodeMutation();
+  const { pendingCode, sendCode, clearPendingCode } = usePendingCode();
   const { attempt, isBusy, error, clearError } = useAttempt();
-  const [codeSentAt, setCodeSentAt] = useState<number>();
+  const codeSentAt = pendingCode?.sentAt;
   const [secret, setSecret] = useState('');
   const kind: keyof ParentProof | null = codeSentAt ? 'code' : hasPassword ? 'password' : null;
 
@@ -29,11 +27,18 @@ export function useProof({ identifier, hasPassword }: Account) {
     },
     requestCode: () =>
       attempt(async () => {
-        await sendCode({ identifier, language }).unwrap();
-        setCodeSentAt(Date.now());
+        await sendCode(identifier, 'proof');
         setSecret('');
       }),
+    switchToPassword() {
+      clearPendingCode();
+      setSecret('');
+      clearError();
+    },
     spend: (work: (proof: ParentProof) => Promise<unknown>) =>
-      attempt(() => work(kind === 'code' ? { code: secret } : { password: secret })),
+      attempt(async () => {
+        await work(kind === 'code' ? { code: secret } : { password: secret });
+        clearPendingCode();
+      }),
   };
 }

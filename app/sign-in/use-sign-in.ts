@@ -1,29 +1,35 @@
 import { useState } from 'react';
-import { useAppDispatch, useLanguage } from '@/hooks/use-store';
+import { useAttempt } from '@/hooks/use-attempt';
+import { usePendingCode } from '@/hooks/use-pending-code';
+import { useAppDispatch } from '@/hooks/use-store';
 import {
   useProveCodeMutation,
   useProvePasswordMutation,
-  useSendCodeMutation,
   useSetPasswordMutation,
   useSignInOptionsQuery,
 } from '@/lib/api/auth';
 import { errorCode } from '@/lib/api/errors';
+import type { PendingCode } from '@/lib/store/session';
 import { signIn } from '@/lib/store/sign-in';
 import type { SignedIn } from '@/shared/contracts/auth';
-import { useAttempt } from '@/hooks/use-attempt';
 
-type Purpose = 'signIn' | 'reset';
+type Purpose = PendingCode['purpose'];
 
 export type SignInStep =
   { name: 'identify' } | { name: 'code'; purpose: Purpose; sentAt: number } | { name: 'newPassword'; proven: SignedIn };
 
+function getStep(pendingCode: PendingCode | undefined, resetSession: SignedIn | undefined): SignInStep {
+  if (resetSession) return { name: 'newPassword', proven: resetSession };
+  if (pendingCode) return { name: 'code', purpose: pendingCode.purpose, sentAt: pendingCode.sentAt };
+  return { name: 'identify' };
+}
+
 export function useSignIn() {
   const dispatch = useAppDispatch();
-  const language = useLanguage();
-  const [identifier, setIdentifier] = useState('');
-  const [step, setStep] = useState<SignInStep>({ name: 'identify' });
+  const { pendingCode, sendCode, clearPendingCode } = usePendingCode();
+  const [identifier, setIdentifier] = useState(pendingCode?.identifier ?? '');
+  const [resetSession, setResetSession] = useState<SignedIn>();
   const { attempt, isBusy, error, clearError } = useAttempt();
-  const [sendCode] = useSendCodeMutation();
   const [proveCode] = useProveCodeMutation();
   const [provePassword] = useProvePasswordMutation();
   const [setPassword] = useSetPasswordMutation();
@@ -33,7 +39,7 @@ export function useSignIn() {
     attempt(() => (identifier.trim() ? work() : Promise.reject({ code: 'badIdentifier' })));
 
   return {
-    step,
+    step: getStep(pendingCode, resetSession),
     identifier,
     takesPhone: useSignInOptionsQuery().data?.sms ?? true,
     isBusy,
@@ -45,19 +51,17 @@ export function useSignIn() {
       clearError();
     },
     startOver() {
-      setStep({ name: 'identify' });
+      clearPendingCode();
+      setResetSession(undefined);
       clearError();
     },
-    requestCode: (purpose: Purpose) =>
-      attemptAsIdentified(async () => {
-        await sendCode({ identifier, language }).unwrap();
-        setStep({ name: 'code', purpose, sentAt: Date.now() });
-      }),
+    requestCode: (purpose: Purpose) => attemptAsIdentified(() => sendCode(identifier, purpose)),
     submitCode: (code: string, purpose: Purpose) =>
       attempt(async () => {
         const proven = await proveCode({ identifier, code }).unwrap();
-        if (purpose === 'reset') setStep({ name: 'newPassword', proven });
+        if (purpose === 'reset') setResetSession(proven);
         else await enter(proven);
+        clearPendingCode();
       }),
     submitPassword: (password: string) =>
       attemptAsIdentified(async () => enter(await provePassword({ identifier, password }).unwrap())),

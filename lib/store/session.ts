@@ -1,11 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+export interface PendingCode {
+  identifier: string;
+  purpose: 'signIn' | 'reset' | 'proof';
+  sentAt: number;
+}
+
 interface Session {
   accountId: string | null;
   /** The child who is learning on this phone. */
   childId: string | null;
   /** Never saved: a restart shuts the gate. */
   parentGateOpen: boolean;
+  /** The last unused one-time code request. Persisted because the OS may kill the app while the parent reads the code. */
+  pendingCode?: PendingCode;
 }
 
 const initialState: Session = { accountId: null, childId: null, parentGateOpen: false };
@@ -25,7 +33,10 @@ export const session = createSlice({
     parentGateMoved(state, { payload }: PayloadAction<{ open: boolean }>) {
       state.parentGateOpen = payload.open;
     },
+    pendingCodeChanged(state, { payload }: PayloadAction<PendingCode | undefined>) {
+      state.pendingCode = payload;
+    },
   },
 });
 
-export const { signedIn, signedOut, childChosen, childRemoved, parentGateMoved } = session.actions;
+export const { signedIn, signedOut, childChosen, childRemoved, parentGateMoved, pendingCodeChanged } = session.actions;

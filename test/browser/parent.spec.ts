@@ -72,6 +72,10 @@ test('a code sets the password, which then guards the limits, the export and del
   await passParentGate(page, t);
   await button(page, 'Set a password').click();
   await button(page, 'Send code').click();
+  await expect.poll(() => savedOnPhone(page)).toContain('pendingCode');
+  await page.reload();
+  await passParentGate(page, t);
+  await button(page, 'Set a password').click();
   await page.getByLabel('New password').fill('plum blossom');
   await page.getByLabel('Code', { exact: true }).fill(await lastCode(serverUrl));
   await button(page, 'Save').click();
