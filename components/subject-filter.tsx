@@ -10,7 +10,7 @@ export const subjectIn = (parameter: string | undefined): Subject => (parameter 
 export function SubjectFilter({ value, onChange }: { value: Subject; onChange: (subject: Subject) => void }) {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('common.subjects')} className="flex-row gap-2">
+    <View role="radiogroup" aria-label={t('common.subjects')} className="flex-row flex-wrap gap-2">
       {SUBJECTS.map((subject) => (
         <Chip
           key={subject}

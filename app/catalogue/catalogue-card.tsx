@@ -9,6 +9,7 @@ import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { Callout, Pill } from '@/components/ui/tinted';
 import { COURSE_LOOKS, SUBJECT_TONES } from '@/constants/theme';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import { dotted } from '@/lib/dotted';
 import type { CourseCard } from '@/shared/contracts/courses';
 
@@ -37,6 +38,7 @@ function Cover({ subject, kind, emblem }: CourseCard) {
 export function CatalogueCard({ course }: { course: CourseCard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isVeryNarrow } = useScreenSize();
   const { id, subject, title, blurb, locked, premium, lessonCount, completedCount, weakPoint } = course;
   const access = locked ? 'locked' : premium ? 'unlocked' : 'free';
   const progress = t('home.lessonsDone', { done: completedCount, total: lessonCount });
@@ -45,10 +47,10 @@ export function CatalogueCard({ course }: { course: CourseCard }) {
     <Card className="gap-2.5">
       <Tappable
         onPress={locked ? () => navigation.navigate('Subscription') : openLessons}
-        className="flex-row items-center gap-3"
+        className={isVeryNarrow ? 'gap-3' : 'flex-row items-center gap-3'}
       >
         <Cover {...course} />
-        <View className="flex-1 gap-0.5">
+        <View className={isVeryNarrow ? 'gap-0.5' : 'flex-1 gap-0.5'}>
           <Text variant="label">{title}</Text>
           <Text variant="caption" color="muted">
             {blurb}

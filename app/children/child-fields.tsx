@@ -6,6 +6,7 @@ import { OptionGroup } from '@/components/ui/option-tile';
 import { Section } from '@/components/ui/section';
 import { Tappable } from '@/components/ui/tappable';
 import { FieldError, TextField } from '@/components/ui/text-field';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import { gradeText } from '@/lib/school-year';
 import type { EditionSummary } from '@/shared/contracts/courses';
 import { AVATARS, GRADES, SUBJECTS, TERMS, type Subject } from '@/shared/enums';
@@ -22,6 +23,7 @@ interface FieldsProps {
 
 function AvatarField({ draft, onChange }: FieldsProps) {
   const { t } = useTranslation();
+  const { isNarrow } = useScreenSize();
   return (
     <Section title={t('children.avatar')}>
       <View role="radiogroup" aria-label={t('children.avatar')} className="flex-row flex-wrap">
@@ -32,12 +34,16 @@ function AvatarField({ draft, onChange }: FieldsProps) {
             aria-label={t(`children.avatars.${avatar}`)}
             aria-checked={avatar === draft.avatar}
             onPress={() => onChange({ ...draft, avatar })}
-            className={clsx(
-              'rounded-full border-[3px] p-0.5',
-              avatar === draft.avatar ? 'border-primary' : 'border-transparent',
-            )}
+            className={clsx('items-center', isNarrow ? 'grow basis-[30%]' : 'flex-1')}
           >
-            <AnimalAvatar avatar={avatar} />
+            <View
+              className={clsx(
+                'rounded-full border-[3px] p-0.5',
+                avatar === draft.avatar ? 'border-primary' : 'border-transparent',
+              )}
+            >
+              <AnimalAvatar avatar={avatar} />
+            </View>
           </Tappable>
         ))}
       </View>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { lessonDestination } from '@/app/navigation/lesson-destination';
@@ -15,23 +16,25 @@ import type { Subject } from '@/shared/enums';
 export function ContinueCard({ subject, next, textbook }: SubjectHome & { subject: Subject }) {
   const { t } = useTranslation();
   const open = useOpen();
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, isVeryNarrow } = useScreenSize();
   const isUnderWay = next?.lesson.status === 'inProgress';
   const occasion = isUnderWay ? 'continue' : textbook.completedCount === 0 ? 'firstLesson' : 'upNext';
   const variant = subject === 'maths' ? 'onMaths' : 'onEnglish';
 
   return (
     <HeroCard subject={subject} className="min-h-48 justify-between gap-3">
-      <View className="absolute -right-2 bottom-0">
-        <Teacher size={isNarrow ? 'large' : 'hero'} expression={isUnderWay ? 'listening' : 'pleased'} />
-      </View>
-      <View className="gap-1">
+      {!isVeryNarrow && (
+        <View className="absolute -right-2 bottom-0">
+          <Teacher size={isNarrow ? 'large' : 'hero'} expression={isUnderWay ? 'listening' : 'pleased'} />
+        </View>
+      )}
+      <View className="gap-1 pr-10">
         {next && (
           <Text variant="tag" color="onFill">
             {t(`home.${occasion}`)}
           </Text>
         )}
-        <View className={isNarrow ? 'gap-1 pr-20' : 'gap-1 pr-28'}>
+        <View className={clsx('gap-1', !isVeryNarrow && (isNarrow ? 'pr-10' : 'pr-[72px]'))}>
           <Text variant="heading" color="onFill">
             {next?.lesson.title ?? t('home.bookDone')}
           </Text>
@@ -42,7 +45,7 @@ export function ContinueCard({ subject, next, textbook }: SubjectHome & { subjec
           </Text>
         </View>
       </View>
-      <View className="items-start pr-24">
+      <View className={isVeryNarrow ? 'items-stretch' : 'items-start pr-24'}>
         {next ? (
           <Button
             variant={variant}

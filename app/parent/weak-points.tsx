@@ -9,6 +9,7 @@ import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { ErrorCallout } from '@/components/ui/tinted';
 import { LEVEL_TONES } from '@/constants/theme';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import { dotted } from '@/lib/dotted';
 import type { ChildProfile } from '@/shared/contracts/children';
 import type { EvidencedPoint } from '@/shared/contracts/dashboard';
@@ -18,11 +19,12 @@ import { useHandOverPractice } from './use-hand-over-practice';
 
 function WeakPointRow({ point, onPress }: { point: EvidencedPoint; onPress: () => void }) {
   const { t } = useTranslation();
+  const { isVeryNarrow } = useScreenSize();
   const { name, level, right, total, subject, misconception } = point;
   return (
     <Tappable onPress={onPress} className="gap-2">
-      <View className="flex-row items-center gap-2">
-        <Text variant="label" className="flex-1">
+      <View className={isVeryNarrow ? 'items-start gap-2' : 'flex-row items-center justify-between gap-2'}>
+        <Text variant="label" className="shrink">
           {name}
         </Text>
         <LevelPill level={level} />

@@ -55,6 +55,7 @@ export function SubscriptionScreen() {
         {(loaded) => (
           <>
             <StatusCard {...loaded.subscription} />
+            {isParent && <PlanPicker plans={loaded.plans} value={planId} onChange={setPlanId} />}
             <Card className="gap-3">
               <ListRow
                 leading={<IconTile {...COURSE_LOOKS.topic} />}
@@ -67,7 +68,7 @@ export function SubscriptionScreen() {
                 detail={t('subscription.holidaysDetail')}
               />
             </Card>
-            {isParent && <PlanPicker plans={loaded.plans} value={planId} onChange={setPlanId} />}
+
             <Text variant="caption" color="muted">
               {t('subscription.alwaysFree')}
             </Text>

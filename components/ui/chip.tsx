@@ -24,17 +24,17 @@ export function Chip({ label, onPress, icon, leading, selected, disabled }: Chip
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      className="justify-center"
+      className="max-w-full justify-center"
     >
       <View
         className={clsx(
-          'min-h-10 flex-row items-center gap-1.5 rounded-full px-3',
+          'min-h-10 flex-row items-center gap-1.5 rounded-sheet px-3 py-1',
           selected ? 'bg-primaryFill' : 'bg-primarySoft',
         )}
       >
         {leading}
         {icon && <Icon name={icon} size="small" color={ink} />}
-        <Text variant="tag" color={ink}>
+        <Text variant="tag" color={ink} className="shrink">
           {label}
         </Text>
       </View>

@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Section } from './section';
 import { Tappable, type TappableProps } from './tappable';
-import { Text } from './text';
+import { MAX_FONT_SCALES, Text } from './text';
 
 /** One of several things to choose from. The chosen one has a heavier edge as well as another colour. */
 export function OptionTile({ selected, className, ...props }: TappableProps & { selected: boolean }) {
@@ -22,6 +22,9 @@ export function OptionTile({ selected, className, ...props }: TappableProps & { 
   );
 }
 
+/** Fits a label of seven letters at font scale 1. */
+const MIN_TILE_WIDTH = 88;
+
 interface OptionGroupProps<Value> {
   label: string;
   options: { value: Value; label: string; detail?: string }[];
@@ -36,6 +39,8 @@ export function OptionGroup<Value extends string | number>({
   value,
   onChange,
 }: OptionGroupProps<Value>) {
+  const { fontScale } = useWindowDimensions();
+  const minWidth = MIN_TILE_WIDTH * Math.min(fontScale, MAX_FONT_SCALES.label);
   return (
     <Section title={label}>
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
@@ -47,6 +52,7 @@ export function OptionGroup<Value extends string | number>({
               selected={selected}
               onPress={() => onChange(option.value)}
               className="grow basis-[30%]"
+              style={{ minWidth }}
             >
               <Text variant="label" color={selected ? 'primaryInk' : 'foreground'} className="text-center">
                 {option.label}

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '@/hooks/use-colors';
-import { Text, textStyle, type TextVariant } from './text';
+import { MAX_FONT_SCALES, Text, textStyle, type TextVariant } from './text';
 
 interface TextBoxProps extends TextInputProps {
   label: string;
@@ -15,7 +15,7 @@ export function TextBox({ label, variant = 'body', invalid, className, ...props 
   return (
     <TextInput
       aria-label={label}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       placeholderTextColor={colors.muted}
       // A line height pushes the text of an iOS field off centre.
       style={{ ...textStyle(variant), lineHeight: undefined, color: colors.foreground }}

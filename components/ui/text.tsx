@@ -10,6 +10,17 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
+/** Larger variants scale less, as in iOS Dynamic Type, so that a long word still fits on one line. */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  display: 1.2,
+  title: 1.4,
+  heading: 1.6,
+  label: 2,
+  body: 2,
+  tag: 2,
+  caption: 2,
+};
+
 export const textStyle = (variant: TextVariant) => ({
   ...TYPE_SCALE[variant],
   ...(variant === 'body' || variant === 'caption' ? FONTS.regular : FONTS.bold),
@@ -18,6 +29,10 @@ export const textStyle = (variant: TextVariant) => ({
 export function Text({ variant = 'body', color = 'foreground', style, ...props }: TextProps) {
   const colors = useColors();
   return (
-    <NativeText maxFontSizeMultiplier={2} style={[textStyle(variant), { color: colors[color] }, style]} {...props} />
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[textStyle(variant), { color: colors[color] }, style]}
+      {...props}
+    />
   );
 }

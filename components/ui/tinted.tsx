@@ -20,7 +20,7 @@ export function IconTile({ icon, tone }: { icon: IconName; tone: Tone }) {
 
 export function Pill({ label, icon, tone = 'primary' }: { label: string; icon?: IconName; tone?: Tone }) {
   return (
-    <Tinted tone={tone} className="flex-row items-center gap-1 rounded-full px-3 py-1">
+    <Tinted tone={tone} className="max-w-full flex-row items-center gap-1 rounded-sheet px-3 py-1">
       {icon && <Icon name={icon} size="small" color={TONES[tone].ink} />}
       <Text variant="tag" color={TONES[tone].ink} className="shrink">
         {label}
