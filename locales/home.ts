@@ -23,6 +23,16 @@ export const home = defineStrings({
     mistakesWaiting_other: '{{count}} come back another day',
     noMistakes: 'Nothing to put right',
     paperCheck: 'Paper Check',
+    guide: {
+      next: 'Let’s learn “{{title}}”. Tap the white button with the triangle.',
+      bookDone: 'You finished the whole book! Tap the white button to look back.',
+      textbook: 'The ring opens your textbook.',
+      dialogue: 'Tap the speech bubbles to talk with me.',
+      practice: 'Tap the red target to practise.',
+      mistakes: 'The yellow book is your Mistake Book.',
+      courses: 'The puzzle piece and the snowflake have more lessons.',
+      tabs: 'At the bottom, maths is on the left and English is on the right. The camera checks a test paper.',
+    },
   },
   zh: {
     hello: '你好，{{nickname}}',
@@ -46,5 +56,15 @@ export const home = defineStrings({
     mistakesWaiting_other: '{{count}} 道题过几天再复习',
     noMistakes: '没有要订正的题',
     paperCheck: '拍试卷',
+    guide: {
+      next: '我们来学“{{title}}”。点一下有小三角的白色按钮吧。',
+      bookDone: '整本书都学完啦！点一下白色按钮，去复习吧。',
+      textbook: '点圆圈，打开你的课本。',
+      dialogue: '点对话泡泡，和我说英语。',
+      practice: '点红色的靶子，练一练。',
+      mistakes: '黄色的小书是你的错题本。',
+      courses: '拼图和雪花里还有更多的课。',
+      tabs: '最下面一排，左边是数学，右边是英语，中间的相机可以拍试卷。',
+    },
   },
 });

@@ -21,6 +21,11 @@ export const map = defineStrings({
     openedForSchool: 'Lessons are open up to “{{title}}”, where school is.',
     schoolIsOn: 'School is on page {{page}}',
     clearSchoolPage: 'Go back to one lesson at a time',
+    guide: {
+      open: 'Tap the circle with the triangle to learn “{{title}}”. A green tick means you have done that lesson.',
+      completed: 'You have done every lesson here! Tap a green tick to try one again.',
+      locked: 'A grown-up needs to open this course. Tap the arrow at the top to go back.',
+    },
   },
   zh: {
     title: '课本地图',
@@ -42,5 +47,10 @@ export const map = defineStrings({
     openedForSchool: '已按学校进度，打开到“{{title}}”。',
     schoolIsOn: '学校讲到第 {{page}} 页了',
     clearSchoolPage: '恢复逐课解锁',
+    guide: {
+      open: '点有小三角的圆圈，就能学“{{title}}”。打绿色对钩的，是你学完的课。',
+      completed: '这里的课都学完啦！点绿色的对钩，可以再学一遍。',
+      locked: '这门课要请大人来打开。点左上角的箭头回去吧。',
+    },
   },
 });

@@ -1,13 +1,18 @@
+import i18next from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Appear } from '@/components/ui/motion';
+import { SpokenGuide } from '@/components/ui/spoken-guide';
 import { Text } from '@/components/ui/text';
 import { useDay } from '@/hooks/use-day';
 import { useGoBack } from '@/hooks/use-go-back';
 import { DayScene, type DayReason } from './day-scene';
+
+export const getDaySpeech = (reason: DayReason) =>
+  `${i18next.t(`day.${reason}.title`)}\n${i18next.t(`day.${reason}.text`)}`;
 
 function DayCard({ reason }: { reason: DayReason }) {
   const { t } = useTranslation();
@@ -42,6 +47,7 @@ export function ClosedForToday({ reason }: { reason: DayReason }) {
   return (
     <>
       <DayNotice reason={reason} />
+      <SpokenGuide text={getDaySpeech(reason)} className="self-center" />
       <Button label={t('day.goodbye')} onPress={useGoBack()} />
     </>
   );

@@ -8,7 +8,7 @@ import { useEnterAsChild } from '@/hooks/use-enter-as-child';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import { useIsVoiceOn, useSpeak } from '@/hooks/use-voice';
-import { DayNotice } from './day-notice';
+import { DayNotice, getDaySpeech } from './day-notice';
 import type { DayReason } from './day-scene';
 
 /** Long enough for the eyes to relax. */
@@ -46,7 +46,7 @@ export function Interlude({ reason, carryOn }: { reason: DayReason; carryOn: () 
   const title = t(`day.${reason}.title`);
   useOnceFor(reason, () => {
     Keyboard.dismiss();
-    if (isVoiceOn) speak(`${title}\n${t(`day.${reason}.text`)}`);
+    if (isVoiceOn) speak(getDaySpeech(reason));
   });
   const Buttons = reason === 'rest' ? RestButton : DayEndButtons;
   return (

@@ -4,23 +4,21 @@ import { ClosedForToday } from '@/components/day/day-notice';
 import { errorCode, errorText, isOffline } from '@/lib/api/errors';
 import { Notice } from './notice';
 import { Skeleton, type SkeletonShape } from './skeleton';
+import { SpokenGuide } from './spoken-guide';
 
 export function FailureNotice({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
   const action = { label: t('common.tryAgain'), icon: 'refresh', onPress: onRetry } as const;
   const code = errorCode(error);
   if (code === 'dailyLimit' || code === 'bedtime') return <ClosedForToday reason={code} />;
-  if (isOffline(error)) {
-    return (
-      <Notice
-        icon="wifi-off"
-        title={t('common.needsInternet')}
-        text={t('common.needsInternetDetail')}
-        action={action}
-      />
-    );
-  }
-  return <Notice icon="priority-high" title={t('common.didNotLoad')} text={errorText(error)} action={action} />;
+  const notice = isOffline(error)
+    ? ({ icon: 'wifi-off', title: t('common.needsInternet'), text: t('common.needsInternetDetail') } as const)
+    : ({ icon: 'priority-high', title: t('common.didNotLoad'), text: errorText(error) } as const);
+  return (
+    <Notice {...notice} action={action}>
+      <SpokenGuide text={`${notice.title}\n${t('common.failureGuide')}`} />
+    </Notice>
+  );
 }
 
 interface Query {

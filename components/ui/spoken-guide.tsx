@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InterludeContext } from '@/hooks/use-day';
+import { useIsInInterlude } from '@/hooks/use-day';
 import { useIsVoiceOn, useMayNotReadYet, useSpeak } from '@/hooks/use-voice';
 import { speaker } from '@/lib/audio/speaker';
 import { IconButton } from './icon-button';
@@ -21,7 +21,7 @@ function GuideButton({ text, detail, className }: SpokenGuideProps) {
   const { t } = useTranslation();
   const speak = useSpeak();
   const isVoiceOn = useIsVoiceOn();
-  const isCovered = useContext(InterludeContext);
+  const isCovered = useIsInInterlude();
   const isVisible = useIsFocused() && !isCovered;
   const lastAutoplayedText = useRef<string>(undefined);
 
