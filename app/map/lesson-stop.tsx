@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Stars } from '@/components/ui/stars';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { Pill } from '@/components/ui/tinted';
 import { SUBJECT_TONES } from '@/constants/theme';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import { dotted } from '@/lib/dotted';
 import { lessonPagesText } from '@/lib/page-range';
 import type { MapLesson, MapUnit } from '@/shared/contracts/courses';
@@ -40,10 +41,12 @@ interface LessonStopProps {
   lesson: MapLesson;
   subject: Subject;
   onPress: () => void;
+  onLayout?: ViewProps['onLayout'];
 }
 
-export function LessonStop({ unit, lesson, subject, onPress }: LessonStopProps) {
+export function LessonStop({ unit, lesson, subject, onPress, onLayout }: LessonStopProps) {
   const { t } = useTranslation();
+  const { isVeryNarrow } = useScreenSize();
   const { title, status, stars } = lesson;
   const index = unit.lessons.indexOf(lesson);
   const pages = lessonPagesText(lesson, unit);
@@ -53,6 +56,7 @@ export function LessonStop({ unit, lesson, subject, onPress }: LessonStopProps) 
     <Tappable
       aria-label={dotted(title, t(`map.status.${status}`), pages, stars > 0 && t('common.stars', { count: stars }))}
       onPress={onPress}
+      onLayout={onLayout}
       className="flex-row gap-3"
     >
       <View className="items-center">
@@ -73,7 +77,7 @@ export function LessonStop({ unit, lesson, subject, onPress }: LessonStopProps) 
           openLook?.edge ?? 'border border-border bg-surface',
         )}
       >
-        <View className="grow basis-32">
+        <View className={isVeryNarrow ? 'w-full' : 'grow basis-32'}>
           <Text variant="label" color={isLocked ? 'muted' : 'foreground'}>
             {title}
           </Text>

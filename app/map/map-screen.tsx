@@ -1,25 +1,26 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { useWindowDimensions, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { lessonDestination } from '@/app/navigation/lesson-destination';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Chip } from '@/components/ui/chip';
 import { Header } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useChild } from '@/hooks/use-child';
 import { useOpen } from '@/hooks/use-open';
+import { useScreenSize } from '@/hooks/use-screen-size';
+import { useMayNotReadYet } from '@/hooks/use-voice';
 import { useCourseMapQuery } from '@/lib/api/courses';
 import type { CourseMap, MapLesson, MapUnit } from '@/shared/contracts/courses';
 import { LockedLessonSheet } from './locked-lesson-sheet';
+import { MapGuide } from './map-guide';
+import { MapList } from './map-list';
 import { PageSheet } from './page-sheet';
-import { UnitSection } from './unit-section';
 
-/** Leaves the end of the unit before in sight. */
-const SCROLL_MARGIN = 96;
-
-const hasOpenLesson = (unit: MapUnit) =>
-  unit.lessons.some(({ status }) => status === 'available' || status === 'inProgress');
+/** The current lesson's initial offset from the top of the list, as a fraction of the window height. */
+const CURRENT_LESSON_OFFSET = 0.4;
 
 export function MapScreen({ route }: ScreenProps<'CourseMap'>) {
   const { t } = useTranslation();
@@ -30,7 +31,10 @@ export function MapScreen({ route }: ScreenProps<'CourseMap'>) {
   const [lockedLesson, setLockedLesson] = useState<MapLesson>();
   const open = useOpen();
   const course = map.currentData;
-  const currentUnit = course?.units.filter(hasOpenLesson).pop() ?? course?.units[0];
+  const { height: windowHeight } = useWindowDimensions();
+  const { isNarrow } = useScreenSize();
+  const isHeaderCompact = useMayNotReadYet() || isNarrow;
+  const pageSearch = { icon: 'search', label: t('map.goToPage'), onPress: () => setIsFindingPage(true) } as const;
 
   function pick({ locked, subject }: CourseMap, lesson: MapLesson) {
     setIsFindingPage(false);
@@ -39,8 +43,9 @@ export function MapScreen({ route }: ScreenProps<'CourseMap'>) {
     else open(lessonDestination(subject, lesson.id));
   }
 
-  function scrollOnceTo(top: number) {
-    if (!hasScrolled.current) page.current?.scrollTo({ y: Math.max(0, top - SCROLL_MARGIN), animated: false });
+  function scrollToCurrentLesson({ nativeEvent }: LayoutChangeEvent) {
+    const y = Math.max(0, nativeEvent.layout.y - windowHeight * CURRENT_LESSON_OFFSET);
+    if (!hasScrolled.current) page.current?.scrollTo({ y, animated: false });
     hasScrolled.current = true;
   }
 
@@ -49,25 +54,20 @@ export function MapScreen({ route }: ScreenProps<'CourseMap'>) {
       scrollRef={page}
       header={
         <Header title={course?.title ?? t('map.title')} detail={course?.editionName ?? undefined}>
-          {course?.units.some(({ pageStart }) => pageStart !== null) && (
-            <Chip icon="search" label={t('map.goToPage')} onPress={() => setIsFindingPage(true)} />
-          )}
+          {course?.units.some(({ pageStart }) => pageStart !== null) &&
+            (isHeaderCompact ? <IconButton {...pageSearch} color="primaryInk" /> : <Chip {...pageSearch} />)}
+          {course && <MapGuide course={course} />}
         </Header>
       }
     >
       <QueryView query={map} skeleton={['card', 'row', 'row', 'row', 'row']}>
-        {(loaded) =>
-          loaded.units.map((unit, index) => (
-            <UnitSection
-              key={index}
-              course={loaded}
-              unit={unit}
-              isCurrent={unit === currentUnit}
-              onPick={(lesson) => pick(loaded, lesson)}
-              onPlaced={unit === currentUnit ? scrollOnceTo : undefined}
-            />
-          ))
-        }
+        {(loaded) => (
+          <MapList
+            course={loaded}
+            onPick={(lesson) => pick(loaded, lesson)}
+            onCurrentLessonLayout={scrollToCurrentLesson}
+          />
+        )}
       </QueryView>
       {course && isFindingPage && (
         <PageSheet course={course} onPick={(lesson) => pick(course, lesson)} onClose={() => setIsFindingPage(false)} />

@@ -25,6 +25,12 @@ export function PageSheet({ course: { id, subject, units, schoolLessonId }, onPi
   return (
     <Sheet title={t('map.goToPage')} onClose={onClose}>
       {field}
+      {found.some(({ status }) => status === 'locked') && (
+        <>
+          <Text color="muted">{t('map.schoolIsAhead')}</Text>
+          <SchoolPlaceButton icon="lock-open" label={t('map.schoolIsOn', { page })} courseId={id} place={{ page }} />
+        </>
+      )}
       {found.length > 0 && (
         <Card className="gap-3">
           {found.map((lesson) => (
@@ -42,12 +48,6 @@ export function PageSheet({ course: { id, subject, units, schoolLessonId }, onPi
             />
           ))}
         </Card>
-      )}
-      {found.some(({ status }) => status === 'locked') && (
-        <>
-          <Text color="muted">{t('map.schoolIsAhead')}</Text>
-          <SchoolPlaceButton icon="lock-open" label={t('map.schoolIsOn', { page })} courseId={id} place={{ page }} />
-        </>
       )}
       {schoolLesson && (
         <>

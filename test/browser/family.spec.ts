@@ -1,5 +1,5 @@
 import { lastCode } from '@/test/support/remote-family';
-import { button, passParentGate, shown } from './support/actions';
+import { button, passParentGate, savedOnPhone, shown } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 1: a new account sets up a grade 3 child, and is tutored within 8 taps', async ({
@@ -43,6 +43,38 @@ test('sign-in shows a wrong code and a lost connection inline', async ({ page, c
   const code = await lastCode(serverUrl);
   await page.getByRole('textbox').fill(code === '000000' ? '111111' : '000000');
   await expect(page.getByRole('alert')).toHaveText('That code is wrong or has expired.');
+});
+
+test.describe('after a restart on the code step', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto('/');
+    await page.getByLabel('Phone number or e-mail').fill(`${crypto.randomUUID()}@example.com`);
+    await button(page, 'Send code').click();
+    await expect.poll(() => savedOnPhone(page)).toContain('pendingCode');
+  });
+
+  test('the code that was sent still signs in', async ({ page, serverUrl }) => {
+    await page.reload();
+    await page.getByLabel('Code', { exact: true }).fill(await lastCode(serverUrl));
+    await expect(page.getByRole('heading', { name: 'Child Setup' })).toBeVisible();
+    await expect.poll(() => savedOnPhone(page)).not.toContain('pendingCode');
+  });
+
+  test('an expired code returns to the first step', async ({ page }) => {
+    await page.clock.setSystemTime(Date.now() + 11 * 60_000);
+    await page.reload();
+    await expect(button(page, 'Send code')).toBeVisible();
+  });
+});
+
+test('the map opens with the current lesson in view, and renders the units after it', async ({ page, signIn }) => {
+  const { api, child, unlockThrough } = await signIn();
+  const { units } = (await api.get(`/children/${child.id}/courses/${child.mathsEditionId}`)).body;
+  await unlockThrough(units[1].lessons.at(-1).id);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto(`/app/courses/${child.mathsEditionId}`);
+  await expect(button(page, /Available/).last()).toBeInViewport({ ratio: 1 });
+  await expect(shown(page, units.at(-1).title)).toBeVisible();
 });
 
 test('the parent gate stops a wrong sum, and shuts again behind the parent', async ({ page, t, signIn }) => {

@@ -31,3 +31,13 @@ test('Home and the Textbook Map', async ({ page, t, shot, shotsOfWaiting, signIn
   await page.getByLabel(t('map.pageNumber'), { exact: true }).fill('44');
   await shot('map-go-to-page');
 });
+
+test('Home and the Textbook Map for a grade 1 child', async ({ page, t, shot, signIn }) => {
+  await signIn({ grade: 1 });
+  await page.goto('/');
+  await expect(button(page, t('common.readAloud'))).toBeVisible();
+  await shot('home-grade-1');
+  await shown(page, t('home.textbook')).click();
+  await expect(shown(page, t('map.status.available'))).toBeVisible();
+  await shot('map-grade-1');
+});

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, HeroCard } from '@/components/ui/card';
@@ -11,8 +10,7 @@ import { IconTile } from '@/components/ui/tinted';
 import { SUBJECT_TONES } from '@/constants/theme';
 import { dotted } from '@/lib/dotted';
 import { pagesText, unitText } from '@/lib/page-range';
-import type { CourseSummary, MapLesson, MapUnit } from '@/shared/contracts/courses';
-import { LessonStop } from './lesson-stop';
+import type { CourseSummary, MapUnit } from '@/shared/contracts/courses';
 
 interface UnitProps {
   course: CourseSummary;
@@ -46,7 +44,7 @@ function CurrentUnitCard({ course, unit }: UnitProps) {
   );
 }
 
-function OtherUnitCard({ course, unit, isUnfolded }: UnitProps & { isUnfolded: boolean }) {
+function OtherUnitCard({ course, unit, isExpanded }: UnitProps & { isExpanded: boolean }) {
   const { t } = useTranslation();
   const count = unit.lessons.length;
   const isDone = countDone(unit) === count;
@@ -62,39 +60,22 @@ function OtherUnitCard({ course, unit, isUnfolded }: UnitProps & { isUnfolded: b
         }
         title={dotted(unit.number?.toString(), unit.title)}
         detail={dotted(t(isDone ? 'map.allDone' : 'map.lessons', { count }), pagesText(unit))}
-        trailing={<Icon name={isUnfolded ? 'expand-less' : 'expand-more'} color="muted" />}
+        trailing={<Icon name={isExpanded ? 'expand-less' : 'expand-more'} color="muted" />}
       />
     </Card>
   );
 }
 
-interface UnitSectionProps extends UnitProps {
+interface UnitHeaderProps extends UnitProps {
   isCurrent: boolean;
-  onPick: (lesson: MapLesson) => void;
-  onPlaced?: (top: number) => void;
+  isExpanded: boolean;
+  onPress: () => void;
 }
 
-export function UnitSection({ isCurrent, onPick, onPlaced, ...props }: UnitSectionProps) {
-  const { course, unit } = props;
-  const [isUnfolded = isCurrent, setIsUnfolded] = useState<boolean>();
+export function UnitHeader({ isCurrent, isExpanded, onPress, ...props }: UnitHeaderProps) {
   return (
-    <View onLayout={({ nativeEvent }) => onPlaced?.(nativeEvent.layout.y)}>
-      <Tappable aria-expanded={isUnfolded} onPress={() => setIsUnfolded(!isUnfolded)}>
-        {isCurrent ? <CurrentUnitCard {...props} /> : <OtherUnitCard {...props} isUnfolded={isUnfolded} />}
-      </Tappable>
-      {isUnfolded && (
-        <View className="pt-1.5">
-          {unit.lessons.map((lesson) => (
-            <LessonStop
-              key={lesson.id}
-              unit={unit}
-              lesson={lesson}
-              subject={course.subject}
-              onPress={() => onPick(lesson)}
-            />
-          ))}
-        </View>
-      )}
-    </View>
+    <Tappable aria-expanded={isExpanded} onPress={onPress} className="py-1.5">
+      {isCurrent ? <CurrentUnitCard {...props} /> : <OtherUnitCard {...props} isExpanded={isExpanded} />}
+    </Tappable>
   );
 }

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { SpokenGuide } from '@/components/ui/spoken-guide';
+import type { CourseMap } from '@/shared/contracts/courses';
+import { getCurrentPosition } from './map-rows';
+
+export function MapGuide({ course }: { course: CourseMap }) {
+  const { t } = useTranslation();
+  if (course.locked) return <SpokenGuide text={t('map.guide.locked')} />;
+  const { lesson } = getCurrentPosition(course.units);
+  return <SpokenGuide text={lesson ? t('map.guide.open', { title: lesson.title }) : t('map.guide.completed')} />;
+}
