@@ -1,90 +1,93 @@
 import { clsx } from 'clsx';
-import { useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { FigureView } from '@/components/board/figure-view';
 import type { OnAnswer } from '@/components/board/use-hands-on';
 import { ScratchLayer } from '@/components/drawing/scratch-layer';
-import { IconButton } from '@/components/ui/icon-button';
 import { MathsText } from '@/components/ui/maths-text';
 import { Appear } from '@/components/ui/motion';
 import { Paper } from '@/components/ui/paper';
 import { Text } from '@/components/ui/text';
-import { useOnceFor } from '@/hooks/use-once-for';
 import { useScreenSize } from '@/hooks/use-screen-size';
-import { useHeight } from '@/hooks/use-size';
 import { useLanguage } from '@/hooks/use-store';
 import type { Board, TutorMessage } from '@/shared/contracts/tutor';
 import type { LessonPart } from '@/shared/enums';
+import type { LessonLayout } from './use-lesson-layout';
 import { VerdictStamp } from './verdict-stamp';
-
-/** The figure takes the room that the writing leaves, within these heights. Past the least, the board scrolls. */
-const FIGURE_HEIGHTS = { least: 112, leastHandsOn: 176, most: 180, mostEnlarged: 360 };
-const MARGINS = { narrow: 36, wide: 84 };
 
 interface BoardPanelProps {
   board: Board;
   part: LessonPart;
   lastTurn: TutorMessage | undefined;
-  /** The height that the figure is fitted to. */
-  height: number;
-  /** The board grows to this before it cuts off the smallest figure. */
-  maxHeight: number;
+  layout: LessonLayout['board'];
   /** Set while the child may answer on the figure. `key` changes with the question. */
   handsOn?: { key: string; onAnswer: OnAnswer };
   isScratching: boolean;
-  onToggleScratch: () => void;
+  /** Shown in the top right corner. */
+  cornerButton: ReactNode;
 }
 
-export function BoardPanel({
-  board,
-  part,
-  lastTurn,
-  height,
-  maxHeight,
-  handsOn,
-  isScratching,
-  onToggleScratch,
-}: BoardPanelProps) {
+/** Takes the height that the prompt and the figure leave, and keeps the newest line visible. */
+function WorkingLines({ board: { lines }, layout }: Pick<BoardPanelProps, 'board' | 'layout'>) {
+  const { isWide } = useScreenSize();
+  const scrollView = useRef<ScrollView>(null);
+  const showLastLine = () => scrollView.current?.scrollToEnd({ animated: false });
+  return (
+    <ScrollView
+      ref={scrollView}
+      tabIndex={0}
+      persistentScrollbar
+      onLayout={showLastLine}
+      onContentSizeChange={showLastLine}
+      className="shrink-[1000]"
+    >
+      <View onLayout={layout.measureWorking} className={isWide ? 'gap-2' : 'flex-row flex-wrap items-center gap-x-6'}>
+        {lines.map((line, index) => (
+          <View
+            key={`${index} ${line}`}
+            onLayout={index === lines.length - 1 ? layout.measureLastLine : undefined}
+            className="max-w-full"
+          >
+            <Appear>
+              <MathsText variant={isWide ? 'heading' : 'label'} color="primaryInk">
+                {line}
+              </MathsText>
+            </Appear>
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+export function BoardPanel({ board, part, lastTurn, layout, handsOn, isScratching, cornerButton }: BoardPanelProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { isWide, isNarrow, isShort } = useScreenSize();
-  const [promptHeight, measurePrompt] = useHeight();
-  const [linesHeight, measureLines] = useHeight();
-  const paper = useRef<ScrollView>(null);
-  const showWorking = () => linesHeight > 0 && paper.current?.scrollToEnd();
-  useOnceFor(linesHeight, showWorking);
-
-  const isEnlarged = isWide || isScratching;
-  const room = height - promptHeight - linesHeight - MARGINS[isWide ? 'wide' : 'narrow'];
-  const figureHeight = Math.max(
-    FIGURE_HEIGHTS[handsOn ? 'leastHandsOn' : 'least'],
-    Math.min(room, FIGURE_HEIGHTS[isEnlarged || handsOn ? 'mostEnlarged' : 'most']),
-  );
-  const variant = isWide ? 'heading' : 'label';
 
   return (
-    <View
-      className={isWide ? 'ml-4 flex-1 pr-4' : clsx('z-10', isNarrow ? 'mx-2' : 'mx-4')}
-      style={isEnlarged ? { height } : { maxHeight }}
-    >
-      <Paper role="region" aria-label={t('lesson.board')} className="shrink grow">
+    <View className={isWide ? 'ml-4 flex-1 pr-4' : clsx('z-10', isNarrow ? 'mx-2' : 'mx-4')} style={layout.size}>
+      <Paper
+        key={board.problemId}
+        role="region"
+        aria-label={t('lesson.board')}
+        className="shrink grow"
+        style={layout.spacing}
+      >
         <ScrollView
-          key={board.problemId}
-          ref={paper}
           tabIndex={0}
-          onLayout={showWorking}
-          scrollEnabled={!isScratching}
           persistentScrollbar
-          contentContainerClassName={isWide ? 'grow gap-4 p-6' : 'grow gap-1.5 px-3.5 py-2.5'}
+          className="grow-0"
+          contentContainerStyle={{ gap: layout.spacing.gap }}
         >
-          <View onLayout={measurePrompt} className={isShort ? 'pr-7' : undefined}>
+          <View onLayout={layout.measurePrompt}>
             {!isShort && (
               <Text variant="tag" color="warningInk">
                 {t(`lesson.parts.${part}`)}
               </Text>
             )}
-            <MathsText variant={variant}>{board.prompt}</MathsText>
+            <MathsText variant={isWide ? 'heading' : 'label'}>{board.prompt}</MathsText>
           </View>
           {board.figure && (
             <FigureView
@@ -92,30 +95,14 @@ export function BoardPanel({
               figure={board.figure}
               lights={board.lights}
               language={language}
-              maxHeight={figureHeight}
+              maxHeight={layout.figureHeight}
               onAnswer={handsOn?.onAnswer}
             />
           )}
-          <View onLayout={measureLines} className={isWide ? 'gap-2' : 'flex-row flex-wrap items-center gap-x-6'}>
-            {board.lines.map((line, index) => (
-              <View key={index} className="max-w-full">
-                <Appear>
-                  <MathsText variant={variant} color="primaryInk">
-                    {line}
-                  </MathsText>
-                </Appear>
-              </View>
-            ))}
-          </View>
-          {isScratching && <ScratchLayer />}
         </ScrollView>
-        <IconButton
-          icon={isScratching ? 'edit-off' : 'edit'}
-          color="warningInk"
-          label={t(isScratching ? 'lesson.closeScratch' : 'lesson.scratch')}
-          onPress={onToggleScratch}
-          className="absolute right-0 top-0 pb-2.5"
-        />
+        {board.lines.length > 0 && <WorkingLines board={board} layout={layout} />}
+        {isScratching && <ScratchLayer />}
+        <View className="absolute -top-1 right-0">{cornerButton}</View>
       </Paper>
       {lastTurn?.verdict && lastTurn.verdict !== 'none' && (
         <VerdictStamp key={lastTurn.id} verdict={lastTurn.verdict} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { AnswerBox } from '@/components/answer/answer-box';
 import { AnswerEntry } from '@/components/answer/answer-entry';
 import { Keypad } from '@/components/answer/keypad';
@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextBox } from '@/components/ui/text-field';
 import { Callout } from '@/components/ui/tinted';
+import { useIsKeyboardVisible } from '@/hooks/use-keyboard-visible';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import type { LessonStage } from '@/shared/contracts/tutor';
 import { LIMITS } from '@/shared/limits';
@@ -20,13 +21,17 @@ const KEYS_BESIDE_CHIPS = 3;
 
 interface ComposerProps extends ComposerOptions {
   offer: LessonStage['offer'];
+  /** Shows only the quick replies and one button. */
+  isCollapsed: boolean;
+  measureExpanded: ViewProps['onLayout'];
   onBreak: () => void;
 }
 
 export function Composer(props: ComposerProps) {
   const { t } = useTranslation();
   const { isShort, isNarrow } = useScreenSize();
-  const { awaiting, isWaiting, send } = props;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { awaiting, offer, isWaiting, isCollapsed, measureExpanded, onExpand, send } = props;
   const {
     answer,
     setAnswer,
@@ -42,7 +47,8 @@ export function Composer(props: ComposerProps) {
   } = useComposer(props);
   const input = awaiting.kind === 'answer' && !isInWords ? awaiting.input : null;
   const isExplaining = awaiting.kind === 'explanation';
-  const mic = dictation && <MicButton dictation={dictation} showsLabel={isExplaining} />;
+  const hasMicRow = isExplaining && !isKeyboardVisible;
+  const mic = dictation && <MicButton dictation={dictation} showsLabel={hasMicRow} />;
   const check = { label: t('answer.check'), disabled: !canSubmit, onPress: submit };
 
   // A short screen gives every row that it can spare to the board, and the whole keypad to a figure that takes the answer.
@@ -51,15 +57,51 @@ export function Composer(props: ComposerProps) {
   const keys = input?.kind === 'keypad' && (wantsKeypad || !canFoldKeypad) ? input.keys : null;
   const chipsJoinCheck = isShort && input !== null && !keys;
   const chipsJoinKeys = isShort && isNarrow && keys !== null && keys.length > 0 && keys.length <= KEYS_BESIDE_CHIPS;
-  const asIcons = chipsJoinCheck || chipsJoinKeys;
-  const chips = <ReplyChips {...props} isInWords={isInWords} asIcons={asIcons} onToggleWords={toggleWords} />;
+  const asIcons = isCollapsed || chipsJoinCheck || chipsJoinKeys;
+  const chips = (
+    <ReplyChips
+      {...props}
+      isInWords={isInWords}
+      asIcons={asIcons}
+      onToggleWords={() => {
+        onExpand();
+        toggleWords();
+      }}
+    />
+  );
+  const continueButton = awaiting.kind === 'continue' && !isInWords && (
+    <Button
+      icon={isCollapsed && isNarrow ? undefined : 'arrow-forward'}
+      label={t('common.continue')}
+      busy={isWaiting}
+      onPress={() => send({ action: 'continue', text: '' })}
+      className="grow"
+    />
+  );
+
+  if (isCollapsed) {
+    return (
+      <View className="flex-row gap-1 px-3 py-1.5">
+        {chips}
+        {continueButton || (
+          <Button
+            icon={offer && isNarrow ? undefined : 'expand-less'}
+            label={t('lesson.startAnswer')}
+            onPress={onExpand}
+            className="grow"
+          />
+        )}
+      </View>
+    );
+  }
 
   return (
     <ScrollView
+      onLayout={measureExpanded}
       keyboardShouldPersistTaps="handled"
       bounces={false}
       onTouchEnd={noteTouch}
-      contentContainerClassName="gap-1.5 px-3 pb-2.5 pt-1"
+      contentContainerClassName={isShort ? 'gap-1 px-3 py-1' : 'gap-1.5 px-3 pb-2.5 pt-1'}
     >
       {dictation?.isRecording && <Callout tone="primary" icon="hearing" text={t('answer.listening')} />}
       {speechNote &&
@@ -69,7 +111,7 @@ export function Composer(props: ComposerProps) {
         ) : (
           <Callout tone="warning" icon="mic-off" text={t(`answer.problems.${speechNote}`)} />
         ))}
-      {!asIcons && chips}
+      {!asIcons && !(isShort && isKeyboardVisible) && chips}
       {isInWords && (
         <View className="flex-row gap-1.5">
           <TextBox
@@ -77,6 +119,7 @@ export function Composer(props: ComposerProps) {
             placeholder={t(isExplaining ? 'lesson.explainPlaceholder' : 'lesson.askPlaceholder')}
             value={words}
             onChangeText={setWords}
+            onFocus={onExpand}
             onSubmitEditing={submit}
             maxLength={LIMITS.messageLength}
             enterKeyHint="send"
@@ -84,11 +127,11 @@ export function Composer(props: ComposerProps) {
             autoFocus={!isExplaining && speechNote !== 'heard'}
             className="flex-1"
           />
-          {!isExplaining && mic}
+          {!hasMicRow && mic}
           <IconButton icon="send" tone="primary" label={t('lesson.send')} disabled={!canSubmit} onPress={submit} />
         </View>
       )}
-      {isExplaining && mic}
+      {hasMicRow && mic}
       {input?.kind === 'keypad' && (
         <View className="flex-row gap-1.5">
           <AnswerBox value={answer} onChange={setAnswer} onSubmit={submit} suffix={input.suffix} />
@@ -97,7 +140,10 @@ export function Composer(props: ComposerProps) {
               icon={keys ? 'keyboard-hide' : 'dialpad'}
               tone="primary"
               label={t(keys ? 'answer.hideKeypad' : 'answer.keypad')}
-              onPress={() => setWantsKeypad(!wantsKeypad)}
+              onPress={() => {
+                onExpand();
+                setWantsKeypad(!wantsKeypad);
+              }}
             />
           ) : (
             mic
@@ -116,14 +162,7 @@ export function Composer(props: ComposerProps) {
           <Button {...check} className="grow" />
         </View>
       )}
-      {awaiting.kind === 'continue' && !isInWords && (
-        <Button
-          icon="arrow-forward"
-          label={t('common.continue')}
-          busy={isWaiting}
-          onPress={() => send({ action: 'continue', text: '' })}
-        />
-      )}
+      {continueButton}
     </ScrollView>
   );
 }

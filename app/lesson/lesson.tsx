@@ -10,31 +10,32 @@ import { ProgressHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Frame } from '@/components/ui/screen';
 import { useScreenSize } from '@/hooks/use-screen-size';
-import { useHeight } from '@/hooks/use-size';
 import type { TutorMessage, TutorSession } from '@/shared/contracts/tutor';
 import { BoardPanel } from './board-panel';
 import { BreathingSheet } from './breathing-sheet';
 import { Composer } from './composer';
 import { LessonChat } from './lesson-chat';
+import { ScratchToggle } from './scratch-toggle';
 import { Summary } from './summary';
 import { useBoard } from './use-board';
 import { useLesson } from './use-lesson';
-
-/** What the board takes of the room it shares with the chat. */
-const BOARD_SHARE = { usual: 0.66, scratching: 0.82 };
-/** Enough for two lines of the tutor's question. */
-const LEAST_CHAT_HEIGHT = 76;
+import { useLessonLayout } from './use-lesson-layout';
 
 type Overlay = { kind: 'report'; message: TutorMessage } | { kind: 'break' | 'scratch' | 'summary' };
 
 export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () => void }) {
   const { t } = useTranslation();
   const lesson = useLesson(opened, reopen);
-  const { isWide } = useScreenSize();
+  const { isWide, isShort } = useScreenSize();
   const [overlay, setOverlay] = useState<Overlay>();
   const { board, boardAnswer, handsOn } = useBoard(lesson.session.stage, lesson.lastTurn);
-  const [pageHeight, measurePage] = useHeight();
-  const [sharedHeight, measureShared] = useHeight();
+  const isScratching = overlay?.kind === 'scratch';
+  const layout = useLessonLayout({
+    board,
+    isHandsOn: handsOn !== undefined,
+    isScratching,
+    replyId: lesson.session.messages.findLast(({ role }) => role === 'tutor')?.id,
+  });
   const {
     session,
     pause,
@@ -48,16 +49,21 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
   if (stage.summary && overlay?.kind === 'summary') return <Summary session={session} summary={stage.summary} />;
 
   const { awaiting } = stage;
-  const isScratching = overlay?.kind === 'scratch';
+  // On a short screen the toggle is in the header, which leaves the prompt the board's full width.
+  const scratchToggle = (
+    <ScratchToggle
+      isScratching={isScratching}
+      onPress={() => setOverlay(isScratching ? undefined : { kind: 'scratch' })}
+    />
+  );
   const boardPanel = board && (
     <BoardPanel
       board={board}
       part={stage.part}
       lastTurn={lesson.lastTurn}
-      maxHeight={Math.max(sharedHeight * BOARD_SHARE.usual, sharedHeight - LEAST_CHAT_HEIGHT)}
-      height={isWide ? pageHeight : sharedHeight * BOARD_SHARE[isScratching ? 'scratching' : 'usual']}
+      layout={layout.board}
       isScratching={isScratching}
-      onToggleScratch={() => setOverlay(isScratching ? undefined : { kind: 'scratch' })}
+      cornerButton={!isShort && scratchToggle}
       handsOn={handsOn}
     />
   );
@@ -65,6 +71,7 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
   return (
     <Frame wide={isWide}>
       <ProgressHeader segments={stage.progress}>
+        {isShort && board && scratchToggle}
         <IconButton
           icon="outlined-flag"
           color="muted"
@@ -74,12 +81,12 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
         />
         <VoiceToggle />
       </ProgressHeader>
-      <View onLayout={measurePage} className={clsx('flex-1', isWide && 'mb-4 flex-row pr-4')}>
+      <View onLayout={layout.measurePage} className={clsx('flex-1', isWide && 'mb-4 flex-row pr-4')}>
         {isWide && boardPanel}
         <View className="flex-1">
-          <View onLayout={measureShared} className="flex-1">
+          <View onLayout={layout.measureShared} className="flex-1">
             {!isWide && boardPanel}
-            <LessonChat lesson={lesson} />
+            <LessonChat lesson={lesson} layout={layout.chat} />
           </View>
           <View className={clsx('max-h-[60%] border-border bg-surface', isWide ? 'rounded-card border' : 'border-t')}>
             {pause && (
@@ -98,6 +105,8 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
             {!pause && awaiting && (
               <Composer
                 key={awaiting.key}
+                {...layout.composer}
+                session={session}
                 awaiting={awaiting}
                 offer={stage.offer}
                 wasNudged={stage.wasNudged}

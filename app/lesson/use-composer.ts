@@ -1,29 +1,42 @@
 import { useState } from 'react';
 import type { SendTurn } from '@/hooks/use-conversation';
 import { useDictation, type DictationProblem } from '@/hooks/use-dictation';
+import { useDraftText } from '@/hooks/use-draft';
 import { useIdleNudge } from '@/hooks/use-idle-nudge';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useLanguage } from '@/hooks/use-store';
 import { useSpeechOptions } from '@/hooks/use-voice';
-import type { Awaiting } from '@/shared/contracts/tutor';
+import type { Awaiting, TutorSession } from '@/shared/contracts/tutor';
 import { LIMITS } from '@/shared/limits';
 import type { BoardAnswer } from './use-board';
 
 export interface ComposerOptions {
+  session: TutorSession;
   awaiting: Awaiting;
   boardAnswer: BoardAnswer | undefined;
   isWaiting: boolean;
   wasNudged: boolean;
   /** The child is drawing on the board, or has a sheet open. */
   isBusyElsewhere: boolean;
+  /** Called when the child edits the answer or the message, or starts dictating. */
+  onExpand: () => void;
   send: SendTurn;
 }
 
 /** The child's reply to one question, as it is typed, drawn, picked or said. */
-export function useComposer({ awaiting, boardAnswer, isWaiting, wasNudged, isBusyElsewhere, send }: ComposerOptions) {
-  const [answer, setAnswer] = useState('');
-  const [words, setWords] = useState('');
-  const [isInWords, setIsInWords] = useState(awaiting.kind === 'explanation');
+export function useComposer({
+  session,
+  awaiting,
+  boardAnswer,
+  isWaiting,
+  wasNudged,
+  isBusyElsewhere,
+  onExpand,
+  send,
+}: ComposerOptions) {
+  const [answer, setAnswer] = useDraftText(session, 'answer', awaiting.key);
+  const [words, setWords] = useDraftText(session, 'message', awaiting.key);
+  const [isInWords, setIsInWords] = useState(awaiting.kind === 'explanation' || words !== '');
   const [speechNote, setSpeechNote] = useState<DictationProblem | 'heard'>();
   const [touches, setTouches] = useState(0);
 
@@ -44,6 +57,9 @@ export function useComposer({ awaiting, boardAnswer, isWaiting, wasNudged, isBus
   useIdleNudge({ isHeld, dictation, activity: `${touches} ${answer} ${words}`, send });
 
   const draft = (isInWords ? words : answer).trim();
+  useOnceFor(draft, () => draft && onExpand());
+  useOnceFor(dictation.isRecording, () => dictation.isRecording && onExpand());
+
   function submit() {
     if (!draft || isWaiting) return;
     send({ text: draft });

@@ -31,6 +31,7 @@ export function QuizQuestions({ held }: { held: HeldQuiz }) {
   const unanswered = answers.filter((answer) => answer === null).length;
 
   const openItem = (index: number) => dispatch(itemOpened({ id, index }));
+  const saveAnswer = (answer: string) => dispatch(itemAnswered({ id, answer }));
   const submit = () => dispatch(quizSubmitted({ id, at: Date.now() }));
   const goOn = () => (!isLast ? openItem(itemIndex + 1) : unanswered > 0 ? setAsking('submit') : submit());
 
@@ -70,12 +71,16 @@ export function QuizQuestions({ held }: { held: HeldQuiz }) {
       {item && (
         <>
           <Appear>
-            <ItemQuestion item={item} caption={t('quiz.position', { number: itemIndex + 1, total: items.length })} />
+            <ItemQuestion
+              item={item}
+              caption={t('quiz.position', { number: itemIndex + 1, total: items.length })}
+              onAnswer={saveAnswer}
+            />
           </Appear>
           <AnswerEntry
             input={inputFor(item.answer)}
             value={answers[itemIndex] ?? ''}
-            onChange={(answer) => dispatch(itemAnswered({ id, answer }))}
+            onChange={saveAnswer}
             onSubmit={goOn}
           />
         </>

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FigureView } from '@/components/board/figure-view';
 import { MathsText } from '@/components/ui/maths-text';
@@ -8,33 +9,51 @@ import { useLanguage } from '@/hooks/use-store';
 import { useReadToYoungChild, useSpeak } from '@/hooks/use-voice';
 import { spokenChoices } from '@/lib/spoken-choices';
 import { isEnglishItem } from '@/shared/english';
+import { activityOn } from '@/shared/figures/hands-on';
 import type { Item } from '@/shared/item';
 import { EnglishQuestion } from './english-question';
 import { QuestionCaption } from './question-caption';
 
 const LONG_PROMPT = { zh: 44, en: 100 };
+const FIGURE_HEIGHTS = { short: { still: 132, interactive: 156 }, regular: { still: 220, interactive: 260 } };
 
 interface ItemQuestionProps {
   item: Item;
   /** Such as "Question 3 of 5". */
   caption: string;
+  /** Receives the answer that the child makes on an interactive figure. */
+  onAnswer?: (text: string) => void;
 }
 
-function MathsQuestion({ item, caption }: ItemQuestionProps) {
+function MathsQuestion({ item, caption, onAnswer }: ItemQuestionProps) {
+  const { t } = useTranslation();
   const language = useLanguage();
   const { isShort } = useScreenSize();
   const speak = useSpeak();
   const readOut = useReadToYoungChild();
   const prompt = item.prompt[language];
-  const spoken = [prompt, ...spokenChoices(item.answer, language)].join('\n');
+  const { figure, figureInput } = item;
+  const activity = figure && figureInput && activityOn(figure);
+  const instructions = activity ? [t(`board.cues.${activity.cue}`)] : [];
+  const spoken = [prompt, ...instructions, ...spokenChoices(item.answer, language)].join('\n');
   useOnceFor(item.id, () => readOut(spoken));
+
+  function handleFigureMove(text: string) {
+    if (figureInput === 'answer') onAnswer?.(text);
+  }
+
   return (
-    <View className="gap-2">
+    <View className={isShort ? '-mt-1 gap-0.5' : 'gap-2'}>
       <QuestionCaption caption={caption} isNewType={item.isNewType} onRead={() => speak(spoken)} />
       <MathsText variant={isShort || prompt.length > LONG_PROMPT[language] ? 'label' : 'heading'}>{prompt}</MathsText>
-      {item.figure && (
-        <Paper className="mt-1 p-3">
-          <FigureView figure={item.figure} language={language} maxHeight={isShort ? 140 : 220} />
+      {figure && (
+        <Paper className={isShort ? 'mt-1 p-1' : 'mt-1 p-3'}>
+          <FigureView
+            figure={figure}
+            language={language}
+            maxHeight={FIGURE_HEIGHTS[isShort ? 'short' : 'regular'][figureInput ? 'interactive' : 'still']}
+            onAnswer={figureInput && handleFigureMove}
+          />
         </Paper>
       )}
     </View>

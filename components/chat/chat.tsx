@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -10,7 +9,9 @@ import type { TutorMessage } from '@/shared/contracts/tutor';
 
 /** Only the end of a long conversation is drawn, until the rest is asked for. */
 const RECENT_MESSAGES = 24;
-const GAP = 10;
+/** Above and below the newest message. */
+export const CHAT_PADDING = 6;
+const MESSAGE_GAP = 8;
 
 interface ChatProps {
   messages: TutorMessage[];
@@ -32,7 +33,7 @@ export function Chat({ messages, renderMessage, children, readsFromStart }: Chat
 
   function follow() {
     if (isLookingBack) return;
-    if (readsFromStart) list.current?.scrollTo({ y: earlierHeight + GAP, animated: false });
+    if (readsFromStart) list.current?.scrollTo({ y: earlierHeight + MESSAGE_GAP, animated: false });
     else list.current?.scrollToEnd({ animated: false });
   }
   useOnceFor(`${earlierHeight} ${readsFromStart}`, follow);
@@ -47,7 +48,7 @@ export function Chat({ messages, renderMessage, children, readsFromStart }: Chat
       onContentSizeChange={follow}
       onLayout={follow}
       className="flex-1"
-      contentContainerClassName={clsx('gap-2 py-2.5', isNarrow ? 'px-2' : 'px-4')}
+      contentContainerStyle={{ gap: MESSAGE_GAP, paddingVertical: CHAT_PADDING, paddingHorizontal: isNarrow ? 8 : 16 }}
     >
       <View onLayout={measureEarlier} className="gap-2">
         {shown.length < messages.length && (

@@ -17,6 +17,7 @@ import { showToast } from '@/lib/toast';
 import { tokenStore } from '@/lib/token-store';
 import { repliesWorthSaving } from './cache';
 import { cacheReducer } from './cache-reducer';
+import { drafts } from './drafts';
 import { network } from './network';
 import { preferences, preferencesChanged } from './preferences';
 import { quizzes } from './quizzes';
@@ -49,6 +50,7 @@ const reducer = combineReducers({
   preferences: saved('preferences', preferences.reducer),
   quizzes: saved('quizzes', quizzes.reducer),
   unitSteps: saved('unitSteps', unitSteps.reducer),
+  drafts: saved('drafts', drafts.reducer),
   api: saved('cache', cacheReducer, {
     whitelist: ['queries'],
     throttle: 100,

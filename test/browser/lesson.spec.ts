@@ -1,4 +1,5 @@
-import { button, holdMicrophone, shown } from './support/actions';
+import { latestReply } from '@/lib/conversation';
+import { button, holdMicrophone, savedOnPhone, shown } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { CARRYING_LESSON, openLesson } from './support/lesson';
 
@@ -62,6 +63,52 @@ test('when the model refuses, the tutor rests, and trying again finishes the sam
 
   await expect(button(page, 'Hint')).toBeVisible();
   expect(childMessages(await lesson.read())).toHaveLength(1);
+});
+
+test('typed text and an unsent turn both survive a restart, and the turn is stored once', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  const lesson = await openLesson(page, t, await signIn());
+  const messageBox = page.getByRole('textbox', { name: 'Your message' });
+  await button(page, 'Ask').click();
+  await messageBox.fill('what do I do first');
+  await expect.poll(() => savedOnPhone(page)).toContain('what do I do first');
+  await page.reload();
+  await expect(messageBox).toHaveValue('what do I do first');
+
+  await page.route('**/messages', (route) => route.abort());
+  await button(page, 'Send').click();
+  await expect(shown(page, 'Needs internet')).toBeVisible();
+  await expect.poll(() => savedOnPhone(page)).toContain('unsentTurn');
+  const lessonUrl = page.url();
+  await page.goto('about:blank');
+  await page.unrouteAll();
+  await page.goto(lessonUrl);
+
+  await expect(page.getByRole('log')).toContainText('what do I do first');
+  await expect(button(page, 'Hint')).toBeEnabled();
+  expect(childMessages(await lesson.read()).map(({ text }) => text)).toEqual(['what do I do first']);
+});
+
+test('on the smallest phone, the prompt, the figure, the encouragement and the reply are visible together', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const lesson = await openLesson(page, t, await signIn(), CARRYING_LESSON);
+  await lesson.answerUntil(({ part }) => part === 'explore');
+  await lesson.answer();
+  await lesson.say('this is too hard');
+
+  const { stage, messages } = await lesson.read();
+  const board = page.getByRole('region', { name: 'Board' });
+  await expect(board.getByText(stage.board.prompt)).toBeInViewport({ ratio: 0.99 });
+  await expect(board.getByRole('img').first()).toBeInViewport({ ratio: 0.99 });
+  await expect(shown(page, stage.mood.text)).toBeInViewport({ ratio: 0.99 });
+  await expect(page.getByText(latestReply(messages)[0].text).last()).toBeInViewport();
 });
 
 test('45 seconds of silence bring one nudge, which offers more time', async ({ page, t, signIn }) => {

@@ -10,6 +10,7 @@ test('the first lesson', async ({ page, t, shot, shotsOfWaiting, signIn }) => {
   const lesson = await openLesson(page, t, family);
   await shot('lesson-warm-up');
   await lesson.answerUntil(({ awaiting }) => awaiting.input?.kind === 'choice');
+  await lesson.expandComposer();
   await page.getByRole('radio').first().click();
   await shot('lesson-choice');
 
@@ -38,6 +39,7 @@ test('a lesson that goes badly', async ({ page, t, shot, signIn, language }) => 
   await shot('lesson-comeback');
 
   await lesson.answerUntil(({ awaiting }) => awaiting.input?.kind === 'keypad' && !awaiting.handsOn);
+  await lesson.expandComposer();
   await button(page, t('answer.draw')).click();
   await button(page, t('lesson.scratch')).click();
   await shot('lesson-drawing');

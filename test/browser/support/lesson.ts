@@ -16,7 +16,15 @@ export function lessonDriver(page: Page, t: TFunction, { api }: Family, sessionI
     await expect(page.getByRole('img', { name: t('lesson.thinking') })).toBeHidden();
   }
 
+  /** Expands the composer if a long reply has collapsed it. The layout takes a few frames to settle. */
+  async function expandComposer() {
+    if (page.viewportSize()!.height < 700) await page.waitForTimeout(300);
+    const expandButton = button(page, t('lesson.startAnswer'));
+    if (await expandButton.isVisible()) await expandButton.press('Enter');
+  }
+
   async function say(text: string) {
+    await expandComposer();
     const box = page.getByRole('textbox', { name: t('lesson.message') });
     if (await box.isHidden()) await button(page, t('lesson.ask')).click();
     await box.fill(text);
@@ -35,6 +43,7 @@ export function lessonDriver(page: Page, t: TFunction, { api }: Family, sessionI
     const places = { choice: byLetter ?? byLabel, comparison: '<=>'.indexOf(text) };
     const place = places[awaiting.input.kind];
     if (place === -1) return say(text);
+    await expandComposer();
     if (place === undefined) await page.getByRole('textbox', { name: t('answer.yours') }).fill(text);
     else await page.getByRole('radio').nth(place).click();
     await send(t('answer.check'));
@@ -46,7 +55,7 @@ export function lessonDriver(page: Page, t: TFunction, { api }: Family, sessionI
       await answer();
   }
 
-  return { read, send, say, answer, answerUntil };
+  return { read, send, expandComposer, say, answer, answerUntil };
 }
 
 export async function openLesson(page: Page, t: TFunction, family: Family, lessonId?: string) {

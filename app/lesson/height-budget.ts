@@ -1,0 +1,40 @@
+import { clamp } from '@/shared/numbers';
+
+/** A figure is normally between `min` and `max`. It shrinks towards `floor` only to keep the prompt visible. */
+const FIGURE_HEIGHTS = {
+  none: { floor: 0, min: 0, max: 0 },
+  still: { floor: 76, min: 104, max: 180 },
+  handsOn: { floor: 140, min: 176, max: 360 },
+};
+const ENLARGED_FIGURE_HEIGHT = 360;
+
+/** The tutor's portrait beside two lines of her question. */
+const MIN_CHAT_HEIGHT = 72;
+const CHAT_SHARE = 0.34;
+
+/** The measured heights of the board's content. */
+export interface BoardContent {
+  figureKind: keyof typeof FIGURE_HEIGHTS;
+  /** The prompt, with the board's padding and gaps. */
+  fixedHeight: number;
+  workingHeight: number;
+  lastLineHeight: number;
+}
+
+/** Fits the prompt, the figure and the last line of working. Earlier lines scroll. */
+export const getMinBoardHeight = ({ figureKind, fixedHeight, lastLineHeight }: BoardContent) =>
+  fixedHeight + FIGURE_HEIGHTS[figureKind].min + lastLineHeight;
+
+/** The board's limit within `sharedHeight`, which it splits with the chat. It yields to a long reply first. */
+export function getMaxBoardHeight(content: BoardContent, sharedHeight: number, replyHeight: number) {
+  const preferredHeight = sharedHeight - Math.max(replyHeight, sharedHeight * CHAT_SHARE);
+  const availableHeight = Math.max(sharedHeight - MIN_CHAT_HEIGHT, sharedHeight / 2);
+  return Math.min(Math.max(preferredHeight, getMinBoardHeight(content)), availableHeight);
+}
+
+export function getFigureHeight(content: BoardContent, boardHeight: number, isEnlarged: boolean) {
+  const { floor, min, max } = FIGURE_HEIGHTS[content.figureKind];
+  const freeHeight = boardHeight - content.fixedHeight;
+  const preferredHeight = clamp(freeHeight - content.workingHeight, min, isEnlarged ? ENLARGED_FIGURE_HEIGHT : max);
+  return Math.floor(clamp(freeHeight - content.lastLineHeight, floor, preferredHeight));
+}

@@ -1,0 +1,24 @@
+import { expect, test } from 'vitest';
+import { getFigureHeight, getMaxBoardHeight } from '@/app/lesson/height-budget';
+
+const content = { figureKind: 'still', fixedHeight: 90, workingHeight: 72, lastLineHeight: 24 };
+
+test('the board yields height to a long reply', () => {
+  expect(getMaxBoardHeight(content, 570, 300)).toBe(270);
+});
+
+test('the board keeps its prompt, figure and last line however long the reply is', () => {
+  expect(getMaxBoardHeight(content, 450, 400)).toBe(90 + 104 + 24);
+});
+
+test('the chat keeps two lines however long the prompt is', () => {
+  expect(getMaxBoardHeight({ ...content, fixedHeight: 200 }, 300, 100)).toBe(300 - 72);
+});
+
+test('earlier working scrolls before the figure shrinks below its minimum', () => {
+  expect(getFigureHeight({ ...content, workingHeight: 200 }, 230, false)).toBe(104);
+});
+
+test('the figure shrinks below its minimum before the prompt scrolls', () => {
+  expect(getFigureHeight(content, 200, false)).toBe(200 - 90 - 24);
+});

@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+import { itemOf } from '@/content/maths/draw';
+import { generateProblem } from '@/content/maths/generate';
+import { mathsPoints } from '@/content/maths/points';
+
+function generateExample(generatorId) {
+  const hasId = ({ id }) => id === generatorId;
+  const point = mathsPoints.find(({ generators }) => generators.some(hasId));
+  return generateProblem(point, point.generators.find(hasId), { seed: 1, difficulty: 1 });
+}
+
+test.each([
+  ['colour-as-many', { kind: 'row', figures: [{ kind: 'fraction' }, { kind: 'things' }] }, 'answer'],
+  ['build-it', { kind: 'blocks', rows: [0] }, 'answer'],
+  ['frog-jumps', { kind: 'numberLine' }, 'answer'],
+  ['set-alarm', { kind: 'clock', hour: 12, minute: 0 }, 'aid'],
+])('outside a lesson, %s has the interactive figure that its prompt refers to', (generatorId, figure, figureInput) => {
+  expect(itemOf(generateExample(generatorId))).toMatchObject({ figure, figureInput });
+});
+
+test.each(['fold-paper', 'untie-bundles', 'rabbit-pen'])(
+  '%s keeps the figure that its prompt describes',
+  (generatorId) => {
+    const problem = generateExample(generatorId);
+    const { figure, figureInput } = itemOf(problem);
+    expect({ figure, figureInput }).toEqual({ figure: problem.figure });
+  },
+);
