@@ -3,7 +3,13 @@ import { defineStrings } from './define-strings';
 export const mistakes = defineStrings({
   en: {
     title: 'Mistake Book',
-    print: 'Print',
+    print_one: 'Print {{count}}',
+    print_other: 'Print {{count}}',
+    printOffline: 'Printing all the pages needs internet. Connect, and try again.',
+    guide: {
+      due: 'This is your Mistake Book. Tap the big button at the bottom to try them again.',
+      noneDue: 'Nothing here to try again today. Tap the arrow at the top to go back.',
+    },
     shelves: 'Which mistakes',
     shelf: { open: 'Still learning', mastered: 'Mastered' },
     points: 'Knowledge points',
@@ -20,6 +26,7 @@ export const mistakes = defineStrings({
     unmaster: 'Keep practising',
     movedToMastered: 'Moved to Mastered.',
     movedBack: 'Moved back to Still learning.',
+    moveOffline: 'This needs internet, so the question hasn’t moved. Connect, and try again.',
     page: 'Page {{page}} of {{pageCount}}',
     previousPage: 'Previous page',
     nextPage: 'Next page',
@@ -51,7 +58,13 @@ export const mistakes = defineStrings({
   },
   zh: {
     title: '错题本',
-    print: '打印',
+    print_one: '打印 {{count}} 题',
+    print_other: '打印 {{count}} 题',
+    printOffline: '打印全部错题需要联网，连上网络再试一次。',
+    guide: {
+      due: '这是你的错题本。点最下面的大按钮，再做一遍。',
+      noneDue: '这里今天没有要复习的题。点左上角的箭头回去吧。',
+    },
     shelves: '错题分类',
     shelf: { open: '待巩固', mastered: '已掌握' },
     points: '知识点',
@@ -68,6 +81,7 @@ export const mistakes = defineStrings({
     unmaster: '还要再练',
     movedToMastered: '已移到“已掌握”。',
     movedBack: '已移回“待巩固”。',
+    moveOffline: '需要联网，这道题还在原处。连上网络再试一次。',
     page: '第 {{page}} 页，共 {{pageCount}} 页',
     previousPage: '上一页',
     nextPage: '下一页',

@@ -6,6 +6,7 @@ const MEGABYTES = LIMITS.pageBytes / 2 ** 20;
 export const papers = defineStrings({
   en: {
     title: 'Paper Check',
+    guide: 'Ask a grown-up to help you take a photo of your paper.',
     invite: 'Show me a paper you’ve done',
     inviteDetail: 'I’ll mark it, and find out why each slip happened.',
     camera: 'Camera',
@@ -66,7 +67,8 @@ export const papers = defineStrings({
   },
   zh: {
     title: '试卷诊断',
-    invite: '把做过的试卷拍给我看',
+    guide: '请大人帮忙，把你的试卷拍下来吧。',
+    invite: '拍下做过的试卷',
     inviteDetail: '我来批改，再帮你找出每道题错在哪儿。',
     camera: '拍照',
     gallery: '相册',

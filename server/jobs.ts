@@ -36,8 +36,9 @@ export async function enqueue<Data extends { childId: string }>(
   { jobs, db }: Pick<Services, 'jobs' | 'db'>,
   queue: string,
   data: Data,
+  options?: PgBoss.ExpirationOptions,
 ): Promise<void> {
-  const id = await jobs.send(queue, data, { db: through(db) });
+  const id = await jobs.send(queue, data, { ...options, db: through(db) });
   if (!id) throw new Error(`The queue "${queue}" has not been created`);
 }
 

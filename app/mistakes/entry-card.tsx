@@ -7,8 +7,8 @@ import { MathsText } from '@/components/ui/maths-text';
 import { Paper } from '@/components/ui/paper';
 import { Text } from '@/components/ui/text';
 import { Pill } from '@/components/ui/tinted';
+import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-store';
-import { errorText } from '@/lib/api/errors';
 import { useSetMasteredMutation } from '@/lib/api/mistakes';
 import { showToast } from '@/lib/toast';
 import type { MistakeEntry } from '@/shared/contracts/mistakes';
@@ -26,12 +26,13 @@ function Standing({ mastered, daysToReview }: MistakeEntry) {
 export function EntryCard({ entry, onRetry }: { entry: MistakeEntry; onRetry: () => void }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [setMastered, { isLoading }] = useSetMasteredMutation();
+  const [setMastered] = useSetMasteredMutation();
+  const { runAction, isBusy } = useAction();
   const { id, item, pointName, source, mastered } = entry;
 
-  async function move() {
-    const { error } = await setMastered({ id, mastered: !mastered });
-    showToast(error ? errorText(error) : t(mastered ? 'mistakes.movedBack' : 'mistakes.movedToMastered'));
+  async function toggleMastered() {
+    await setMastered({ id, mastered: !mastered }).unwrap();
+    showToast(t(mastered ? 'mistakes.movedBack' : 'mistakes.movedToMastered'));
   }
 
   return (
@@ -58,8 +59,8 @@ export function EntryCard({ entry, onRetry }: { entry: MistakeEntry; onRetry: ()
         <Chip
           icon={mastered ? 'undo' : 'check'}
           label={t(mastered ? 'mistakes.unmaster' : 'mistakes.master')}
-          disabled={isLoading}
-          onPress={move}
+          disabled={isBusy}
+          onPress={() => runAction(toggleMastered, t('mistakes.moveOffline'))}
         />
       </View>
     </Card>

@@ -1,21 +1,20 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { subjectIn } from '@/components/subject-filter';
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
 import { Header } from '@/components/ui/header';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { SpokenGuide } from '@/components/ui/spoken-guide';
 import { Callout } from '@/components/ui/tinted';
-import { useLanguage } from '@/hooks/use-store';
-import { print } from '@/lib/print/print';
-import { worksheet } from '@/lib/print/worksheet';
 import type { MistakeEntry } from '@/shared/contracts/mistakes';
 import { EntryCard } from './entry-card';
 import { Filters } from './filters';
 import { Pager } from './pager';
+import { PrintButton } from './print-button';
 import { Review } from './review';
 import { useMistakeBook } from './use-mistake-book';
 
@@ -23,22 +22,21 @@ export function MistakeBookScreen({ route, navigation }: ScreenProps<'MistakeBoo
   const { t } = useTranslation();
   const subject = subjectIn(route.params.subject);
   const { book, filter, narrow, unsent, due } = useMistakeBook(subject);
-  const language = useLanguage();
-  const items = book.currentData?.entries.map(({ item }) => item) ?? [];
   const [reviewed, setReviewed] = useState<MistakeEntry[]>();
+  const closeReview = () => setReviewed(undefined);
+  usePreventRemove(reviewed !== undefined, closeReview);
 
-  if (reviewed) return <Review subject={subject} entries={reviewed} onClose={() => setReviewed(undefined)} />;
+  if (reviewed) return <Review subject={subject} entries={reviewed} onClose={closeReview} />;
   return (
     <Screen
       pageKey={filter.page}
       header={
         <Header title={t('mistakes.title')}>
-          {items.length > 0 && (
-            <Chip
-              icon="print"
-              label={t('mistakes.print')}
-              onPress={() => print(worksheet({ title: t('mistakes.title'), items, language }))}
-            />
+          {book.currentData && (
+            <>
+              <SpokenGuide text={t(due.length > 0 ? 'mistakes.guide.due' : 'mistakes.guide.noneDue')} />
+              <PrintButton selection={filter} page={book.currentData} />
+            </>
           )}
         </Header>
       }

@@ -10,13 +10,13 @@ import { useOnceFor } from '@/hooks/use-once-for';
 import { usePractice } from '@/hooks/use-practice';
 import { useLanguage } from '@/hooks/use-store';
 import { useReadToYoungChild } from '@/hooks/use-voice';
-import type { MistakeEntry } from '@/shared/contracts/mistakes';
+import type { MistakeEntry, ReviewQuestion } from '@/shared/contracts/mistakes';
 import type { Subject } from '@/shared/enums';
 import type { Item } from '@/shared/item';
 
 interface OutcomeProps {
   subject: Subject;
-  entry: MistakeEntry;
+  entry: ReviewQuestion;
   item: Item;
   given: string;
   isRight: boolean;
@@ -28,7 +28,7 @@ export function Outcome({ subject, entry, item, given, isRight, rescheduled }: O
   const explanation = item.explanation[useLanguage()];
   const { practise, isOpening } = usePractice(useChild().id);
   const readOut = useReadToYoungChild();
-  const praise = t(item === entry.item ? 'mistakes.putRight' : 'mistakes.gotAnother');
+  const praise = t(entry.id && item === entry.item ? 'mistakes.putRight' : 'mistakes.gotAnother');
   useOnceFor(item.id, () => readOut(isRight ? praise : `${t('mistakes.notYet')}\n${explanation}`));
 
   if (isRight) {

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AnswerEntry } from '@/components/answer/answer-entry';
 import { ItemQuestion } from '@/components/answer/item-question';
@@ -7,7 +6,7 @@ import { ProgressHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { Callout, ErrorCallout } from '@/components/ui/tinted';
 import { SUBJECT_TONES } from '@/constants/theme';
-import type { MistakeEntry } from '@/shared/contracts/mistakes';
+import type { ReviewQuestion } from '@/shared/contracts/mistakes';
 import type { Subject } from '@/shared/enums';
 import { inputFor } from '@/shared/marking';
 import { Outcome } from './outcome';
@@ -15,14 +14,13 @@ import { useReview } from './use-review';
 
 interface ReviewProps {
   subject: Subject;
-  entries: MistakeEntry[];
+  entries: ReviewQuestion[];
   onClose: () => void;
 }
 
 export function Review({ subject, entries, onClose }: ReviewProps) {
   const { t } = useTranslation();
   const review = useReview(entries);
-  usePreventRemove(true, onClose);
   if (!review) return null;
   const { index, entry, item, similar, given, verdict, isBusy } = review;
   const isMarked = verdict === 'right' || verdict === 'wrong';
@@ -30,7 +28,7 @@ export function Review({ subject, entries, onClose }: ReviewProps) {
 
   const actions = isMarked ? (
     <>
-      {entry.pointName && (
+      {entry.id && entry.pointName && (
         <Button
           variant="secondary"
           icon="shuffle"
@@ -62,7 +60,7 @@ export function Review({ subject, entries, onClose }: ReviewProps) {
       footer={
         <>
           <ErrorCallout error={review.error} />
-          {isMarked && !similar && !review.rescheduled && (
+          {isMarked && entry.id && !similar && !review.rescheduled && (
             <Callout tone="warning" icon="cloud-off" text={t('mistakes.notCounted')} />
           )}
           {actions}

@@ -3,7 +3,7 @@ import { useAttempt } from '@/hooks/use-attempt';
 import { useCheer } from '@/hooks/use-cheer';
 import { isOffline } from '@/lib/api/errors';
 import { useRetryMistakeMutation, useSimilarItemMutation } from '@/lib/api/mistakes';
-import type { MistakeEntry } from '@/shared/contracts/mistakes';
+import type { MistakeEntry, ReviewQuestion } from '@/shared/contracts/mistakes';
 import type { Verdict } from '@/shared/enums';
 import type { Item } from '@/shared/item';
 import { markAnswer } from '@/shared/marking';
@@ -17,7 +17,7 @@ interface Try {
   rescheduled?: MistakeEntry;
 }
 
-export function useReview(entries: MistakeEntry[]) {
+export function useReview(entries: ReviewQuestion[]) {
   const [current, setCurrent] = useState<Try>({ index: 0, given: '' });
   const [retry] = useRetryMistakeMutation();
   const [drawSimilar] = useSimilarItemMutation();
@@ -32,11 +32,16 @@ export function useReview(entries: MistakeEntry[]) {
     attempt(async () => {
       const { verdict } = markAnswer(item.answer, given);
       const counts = !similar && (verdict === 'right' || verdict === 'wrong');
-      const reply = counts ? await retry({ id: entry.id, given }) : undefined;
+      const reply = counts && entry.id ? await retry({ id: entry.id, given }) : undefined;
       // The phone marks by itself, so a child can go through the book offline; the entry then stays due.
       if (reply?.error && !isOffline(reply.error)) throw reply.error;
       setCurrent({ ...current, verdict, rescheduled: reply?.data });
       if (verdict === 'right') void cheer('right');
+    });
+
+  const trySimilar = () =>
+    attempt(async () => {
+      if (entry.id) setCurrent({ index, given: '', similar: (await drawSimilar(entry.id).unwrap()).item });
     });
 
   function goOn() {
@@ -53,7 +58,6 @@ export function useReview(entries: MistakeEntry[]) {
     check,
     goOn,
     enter: (text: string) => setCurrent({ index, similar, given: text }),
-    trySimilar: () =>
-      attempt(async () => setCurrent({ index, given: '', similar: (await drawSimilar(entry.id).unwrap()).item })),
+    trySimilar,
   };
 }

@@ -13,6 +13,7 @@ export { ParentScreen } from '@/app/parent/parent-screen';
 export { TranscriptScreen } from '@/app/parent/transcript-screen';
 export { PrivacyScreen } from '@/app/privacy/privacy-screen';
 export { QuizScreen } from '@/app/quiz/quiz-screen';
+export { PaperPracticeScreen } from '@/app/report/paper-practice-screen';
 export { ReportScreen } from '@/app/report/report-screen';
 export { LimitsScreen } from '@/app/settings/limits-screen';
 export { SettingsScreen } from '@/app/settings/settings-screen';

@@ -28,6 +28,7 @@ export type Routes = {
   Quiz: { lessonId: string };
   PaperCheck: undefined;
   Report: { paperId: string };
+  PaperPractice: { paperId: string; knowledgePointId?: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -50,4 +50,9 @@ export const SCREENS: Screens = {
   Quiz: { path: 'lessons/:lessonId/quiz', access: 'child', component: later((screens) => screens.QuizScreen) },
   PaperCheck: { path: 'papers', access: 'child', component: later((screens) => screens.PaperCheckScreen) },
   Report: { path: 'papers/:paperId', access: 'family', component: later((screens) => screens.ReportScreen) },
+  PaperPractice: {
+    path: 'papers/:paperId/practice',
+    access: 'child',
+    component: later((screens) => screens.PaperPracticeScreen),
+  },
 };

@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/card';
 import { Header } from '@/components/ui/header';
 import { ProgressBar } from '@/components/ui/progress';
 import { Screen } from '@/components/ui/screen';
+import { SpokenGuide } from '@/components/ui/spoken-guide';
 import { Text } from '@/components/ui/text';
 import { Callout, ErrorCallout } from '@/components/ui/tinted';
 import { UnsavedGuard } from '@/components/ui/unsaved-guard';
@@ -44,7 +45,11 @@ export function PaperCheckScreen() {
   const hasPages = check.pages.length > 0 || check.isPreparing;
   return (
     <Screen
-      header={<Header title={t('papers.title')} />}
+      header={
+        <Header title={t('papers.title')}>
+          <SpokenGuide text={t('papers.guide')} />
+        </Header>
+      }
       footer={hasPages && <SendFooter {...check} />}
       pageKey={`${hasPages} ${check.refusal} ${Boolean(check.error)}`}
     >

@@ -15,7 +15,7 @@ export function NextSteps() {
     <Section title={t('report.next')}>
       <Card className="gap-3">
         {report.lessons.map((lesson) => {
-          const isPractice = !lesson.isOpen && lesson.subject === 'maths';
+          const isPractice = !lesson.isOpen;
           return (
             <ListRow
               key={lesson.id}

@@ -2,11 +2,11 @@ import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lessonDestination } from '@/app/navigation/lesson-destination';
 import type { Destination } from '@/app/navigation/routes';
+import { useAction } from '@/hooks/use-action';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useEnterAsChild } from '@/hooks/use-enter-as-child';
 import { useOpen } from '@/hooks/use-open';
 import { useAppDispatch, useAppSelector, useLanguage } from '@/hooks/use-store';
-import { errorText, isOffline } from '@/lib/api/errors';
 import {
   paperReceived,
   useChangeQuestionMutation,
@@ -16,7 +16,6 @@ import {
 } from '@/lib/api/papers';
 import { print } from '@/lib/print/print';
 import { worksheet } from '@/lib/print/worksheet';
-import { showToast } from '@/lib/toast';
 import type {
   DiagnosisReport,
   Paper,
@@ -46,17 +45,15 @@ export function useReportOf(paper: Paper, report: DiagnosisReport) {
   const [practisePaper, practising] = usePractisePaperMutation();
   const [teachQuestion] = useTeachQuestionMutation();
   const [fetchWorksheet] = useFetchWorksheetMutation();
-  const { attempt } = useAttempt();
+  const { runAction } = useAction();
   const changing = useAttempt();
   const paperId = paper.id;
 
-  const run = (work: () => Promise<void>) =>
-    attempt(() =>
-      work().catch((error: unknown) => showToast(isOffline(error) ? t('common.needsInternet') : errorText(error))),
-    );
   const openSession = ({ id }: { id: string }) => open({ name: 'Practice', params: { sessionId: id } });
   const practise = (knowledgePointId?: string) =>
-    run(() => practisePaper({ paperId, knowledgePointId }).unwrap().then(openSession));
+    report.subject === 'maths'
+      ? runAction(() => practisePaper({ paperId, knowledgePointId }).unwrap().then(openSession))
+      : open({ name: 'PaperPractice', params: { paperId, knowledgePointId } });
 
   function show(question?: ReportQuestion) {
     changing.clearError();
@@ -80,22 +77,19 @@ export function useReportOf(paper: Paper, report: DiagnosisReport) {
         const isSettled = question.doubt === 'reading' && !unread.some(({ id }) => id === question.id);
         if (isSettled) setShownId(unread[0]?.id);
       }),
-    /** English has no tutor to practise with, so its missed questions are tried again in the Mistake Book. */
-    practise: () =>
-      report.subject === 'maths' ? practise() : open({ name: 'MistakeBook', params: { subject: report.subject } }),
+    practise: () => practise(),
     isOpeningPractice: practising.isLoading,
     teach({ id: questionId }: ReportQuestion) {
       show();
-      return run(() => teachQuestion({ paperId, questionId }).unwrap().then(openSession));
+      return runAction(() => teachQuestion({ paperId, questionId }).unwrap().then(openSession));
     },
-    openLesson({ id, courseId, subject, isOpen, knowledgePointId }: RecommendedLesson) {
+    openLesson({ id, subject, isOpen, knowledgePointId }: RecommendedLesson) {
       if (isOpen) open(lessonDestination(subject, id));
-      else if (subject === 'maths') void practise(knowledgePointId);
-      else open({ name: 'CourseMap', params: { courseId } });
+      else void practise(knowledgePointId);
     },
-    printReport: () => run(() => print(printedReport(report, paper.createdAt))),
+    printReport: () => runAction(() => print(printedReport(report, paper.createdAt))),
     printWorksheet: () =>
-      run(async () => {
+      runAction(async () => {
         const { items } = await fetchWorksheet(paperId).unwrap();
         await print(worksheet({ title: t('report.worksheetTitle'), items, language }));
       }),

@@ -1,4 +1,5 @@
 import type { AxiosProgressEvent } from 'axios';
+import type { ReviewQuestion } from '@/shared/contracts/mistakes';
 import type { Paper, PaperPractice, PaperSummary, QuestionCorrection, Worksheet } from '@/shared/contracts/papers';
 import type { TutorSession } from '@/shared/contracts/tutor';
 import { api, patch, post, remove, upload } from './base';
@@ -21,6 +22,9 @@ const papersApi = api.injectEndpoints({
       providesTags: ['Papers'],
     }),
     paper: build.query<Paper, string>({ query: paperPath, providesTags: ['Progress'] }),
+    paperExercises: build.query<ReviewQuestion[], PaperPractice & { paperId: string }>({
+      query: ({ paperId, ...params }) => ({ url: `${paperPath(paperId)}/exercises`, params }),
+    }),
     sendPaper: build.mutation<Paper, { form: FormData; onUploadProgress(event: AxiosProgressEvent): void }>({
       query: ({ form, onUploadProgress }) => ({
         ...upload('/papers', form),
@@ -57,6 +61,7 @@ export const paperFinished = () => api.util.invalidateTags(['Papers', 'Progress'
 export const {
   usePapersQuery,
   usePaperQuery,
+  usePaperExercisesQuery,
   useSendPaperMutation,
   useRetryPaperMutation,
   useDeletePaperMutation,

@@ -11,7 +11,7 @@ import { withinBook } from '@/server/tutor/maths/pupil';
 import type { MistakeEntry, MistakeFilter, MistakePage, ReviewQuestion } from '@/shared/contracts/mistakes';
 import type { Item } from '@/shared/item';
 import { markAnswer } from '@/shared/marking';
-import { sum } from '@/shared/numbers';
+import { countSelectedMistakes } from '@/shared/mistake-count';
 import { MAX_SEED, seededRandom } from '@/shared/random';
 import { countByPoint, findMistakesByItemIds, listMistakes, updateMistake } from './queries';
 import { afterRetry, daysToReview } from './schedule';
@@ -38,11 +38,9 @@ export async function readMistakeBook(
     listMistakes(db, child.id, filter, PAGE_SIZE, (filter.page - 1) * PAGE_SIZE),
     countByPoint(db, child.id, filter),
   ]);
-  const chosen = points.filter(({ id }) => id === (filter.knowledgePointId ?? id));
-  const total = sum(chosen.map(({ count }) => count));
   return {
     entries: rows.map((row) => toEntry(row, child, clock.now())),
-    pageCount: Math.ceil(total / PAGE_SIZE),
+    pageCount: Math.ceil(countSelectedMistakes(points, filter) / PAGE_SIZE),
     points: points.map((point) => ({ ...point, name: nameOf(point.id, child) })),
   };
 }

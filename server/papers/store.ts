@@ -13,6 +13,9 @@ import { cleanPhoto, photoToShow, type UploadedPhoto } from './photos';
 import { deleteUpload, findUpload, insertUpload, requeue, type OwnedPaper } from './queries';
 import { sittingOf } from './save-report';
 
+const JOB_EXPIRY_BASE_SECONDS = 15;
+const JOB_EXPIRY_SECONDS_PER_PAGE = 15;
+
 export interface PaperJob {
   childId: string;
   paperId: string;
@@ -31,8 +34,19 @@ const dailyPapers = ({ settings }: Services, { account }: Learner) => ({
   per: DAY,
 });
 
-const queueJob = (through: Pick<Services, 'jobs' | 'db'>, { id, childId, queuedAt }: PaperUpload) =>
-  enqueue<PaperJob>(through, PAPER_QUEUE.name, { childId, paperId: id, queuedAt: queuedAt.toISOString() });
+/**
+ * pg-boss redelivers an expired job, so another worker replaces a killed one before the paper times out. If the first
+ * worker was only slow, both run, and `advance` lets only one of them save a report.
+ */
+const getJobExpirySeconds = (pageCount: number) => JOB_EXPIRY_BASE_SECONDS + pageCount * JOB_EXPIRY_SECONDS_PER_PAGE;
+
+const queueJob = (through: Pick<Services, 'jobs' | 'db'>, { id, childId, queuedAt, imagePaths }: PaperUpload) =>
+  enqueue<PaperJob>(
+    through,
+    PAPER_QUEUE.name,
+    { childId, paperId: id, queuedAt: queuedAt.toISOString() },
+    { expireInSeconds: getJobExpirySeconds(imagePaths.length) },
+  );
 
 const fromFileStore = <Result>({ log }: Services, work: Promise<Result>) =>
   work.catch((err: unknown) => {

@@ -85,6 +85,35 @@ test('Paper Check and the Diagnosis Report', async ({ page, t, language, shot, s
   }
 });
 
+test('practice on an English paper, and the Mistake Book offline', async ({
+  page,
+  t,
+  shot,
+  shotsOfWaiting,
+  signIn,
+}) => {
+  const { api, child } = await signIn();
+  const { id } = await checkedPaper(api, child.id, [['朋友( )|freind', '医生( )|nurse']]);
+  await shotsOfWaiting('paper-practice', `/app/papers/${id}/practice`, '**/exercises');
+  const { body: questions } = await api.get(`/papers/${id}/exercises`);
+  await page.goto(`/app/papers/${id}/practice`);
+  for (const [index, how] of (['right', 'wrong', 'right'] as const).entries()) {
+    await enterAnswer(page, t, questions[index].item.answer, how);
+    await shot(`paper-practice-${index + 1}`);
+    await button(page, t('answer.check')).click();
+    await expect(button(page, t('mistakes.next'))).toBeVisible();
+    await shot(`paper-practice-${index + 1}-${how}`);
+    await button(page, t('mistakes.next')).click();
+  }
+
+  await page.goto('/app/mistakes/english');
+  await expect(button(page, t('mistakes.print', { count: 2 }))).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, t('mistakes.master')).first().click();
+  await expect(shown(page, t('mistakes.moveOffline'))).toBeVisible();
+  await shot('mistake-book-move-offline');
+});
+
 test('Paper Check and the report, while they load and when they cannot', async ({ shotsOfWaiting, signIn }) => {
   const { child } = await signIn();
   await shotsOfWaiting('paper-check', '/app/papers', '**/children/*/papers');

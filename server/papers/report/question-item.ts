@@ -37,6 +37,13 @@ function askingOneThing({ text, expected, form }: MarkedQuestion, key: Answer[])
   return say(filled, filled);
 }
 
+/** On the paper the instruction is a section heading. An English item carries it as its prompt's first line. */
+function prependInstruction({ zh, en }: Bilingual, expected: Answer): Bilingual {
+  const instruction =
+    expected.kind === 'choice' ? say('选一选。', 'Choose the answer.') : say('填一填。', 'Fill in the blank.');
+  return say(`${instruction.zh}\n${zh}`, `${instruction.en}\n${en}`);
+}
+
 /** A wrongly answered question that the tutor has no working for, in its own words. */
 export function plainItem(question: MarkedQuestion, grade: number, why?: Bilingual | null): DiagnosedQuestion['item'] {
   const { mark, expected } = question;
@@ -45,7 +52,7 @@ export function plainItem(question: MarkedQuestion, grade: number, why?: Bilingu
   return {
     id: plainHash(`${prompt.zh} ${showAnswer(expected, 'zh')}`),
     type: expected.kind === 'choice' ? 'choice' : 'fill',
-    prompt,
+    prompt: question.subject === 'english' ? prependInstruction(prompt, expected) : prompt,
     answer: expected,
     traps: [],
     explanation:

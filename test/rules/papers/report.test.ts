@@ -115,7 +115,7 @@ test('a missed choice is asked again with its options shown once', () => {
     { text: 'hospital A.商店 B.学校 C.医院', answer: 'A' },
   );
   expect(diagnoseQuestion({ ...line, ...read }, 4).item).toMatchObject({
-    prompt: { en: 'hospital' },
+    prompt: { en: 'Choose the answer.\nhospital' },
     answer: { correct: 2 },
   });
 });
