@@ -4,14 +4,14 @@ import { englishUnits, type EnglishUnit } from './catalogue';
 import { lessonIdOfItem } from './items/item';
 import { listeningItem } from './items/listening';
 import { toPattern } from './items/patterns';
+import { buildQuizVariants, type QuizVariants } from './items/quiz-variants';
 import { speakingItem } from './items/speaking';
-import { meaningItem, spellingItem } from './items/words';
+import { spellingItem } from './items/words';
 import type { ScenarioId } from './scenario-ids';
 
 interface UnitMaterial extends SectionMaterial {
   lessonId: string;
-  /** Only the quiz asks these. */
-  meanings: Item[];
+  quizVariants: QuizVariants;
   scenarioId: ScenarioId;
 }
 
@@ -30,7 +30,7 @@ function buildMaterial(unit: EnglishUnit): UnitMaterial {
     lessonId,
     grade,
     words,
-    meanings: asked.flatMap((word) => meaningItem(unit, word) ?? []),
+    quizVariants: buildQuizVariants(unit, asked),
     spelling: asked.flatMap((word) => spellingItem(unit, word) ?? []),
     patterns: source.patterns.map((pattern) => toPattern(unit, pattern)),
     listening: source.listening.map((line) => listeningItem(unit, line)),
@@ -54,8 +54,8 @@ export function unitMaterial(lessonId: string): UnitMaterial | undefined {
   return unit && materialOf(unit);
 }
 
-export const itemsOf = ({ meanings, spelling, patterns, listening, speaking }: UnitMaterial): Item[] => [
-  ...meanings,
+export const itemsOf = ({ quizVariants, spelling, patterns, listening, speaking }: UnitMaterial): Item[] => [
+  ...Object.values(quizVariants).flatMap((variants) => variants.map(({ item }) => item)),
   ...spelling,
   ...patterns.flatMap(({ fill, reorder }) => [fill, reorder]),
   ...listening,

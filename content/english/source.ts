@@ -14,6 +14,10 @@ export interface PatternSource {
   fill: string;
   /** `{a phrase}` may also open or close the sentence, `<two> <parts>` may swap, and ` = ` gives any other order. */
   reorder: string;
+  /** Asked only by the quiz. Needed where no `reorder` sentence of the unit can be turned into a gap. */
+  quizFill?: string;
+  /** Asked only by the quiz. Needed where no `fill` sentence of the unit can be turned into tiles. */
+  quizReorder?: string;
 }
 
 export interface UnitSource {

@@ -86,6 +86,7 @@ test('An English quiz', async ({ page, t, shot, signIn }) => {
   for (const item of items) {
     await enterAnswer(page, t, item.answer, item.heard ? 'wrong' : 'right');
     if (item.type === 'listen') await shot('english-quiz');
+    if (item.type === 'fill') await shot('english-quiz-spelling');
     await button(page, t(item === items.at(-1) ? 'quiz.submit' : 'quiz.next')).click();
   }
   await page.getByText(t('quiz.rightAnswer')).last().scrollIntoViewIfNeeded();

@@ -26,6 +26,7 @@ export const fltrp3b: BookSource = {
           rule: 'question-words',
           fill: '[Which/Who/Where] animal do you like? | 你喜欢哪种动物？',
           reorder: 'Which animal is fast? | 哪种动物跑得快？',
+          quizFill: '[Which/Who/Where] animal is tall? | 哪种动物个子高？',
         },
       ],
       listening: [
@@ -201,6 +202,7 @@ export const fltrp3b: BookSource = {
           rule: 'time-words',
           fill: 'We have art [on/in/at] Monday. | 我们星期一有美术课。',
           reorder: 'I visit Grandma {on Sunday}. | 我星期日去看望奶奶。',
+          quizReorder: 'We have music {on Tuesday}. | 我们星期二有音乐课。',
         },
         {
           rule: 'articles',

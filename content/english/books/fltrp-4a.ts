@@ -92,6 +92,7 @@ export const fltrp4a: BookSource = {
           rule: 'it-is',
           fill: "It's [windy/wind/blow] today. | 今天有风。",
           reorder: 'It is <cold> and <rainy>. | 天又冷又下雨。',
+          quizReorder: 'It is very sunny. | 天气很晴朗。',
         },
         {
           rule: 'phrases',
@@ -197,6 +198,7 @@ export const fltrp4a: BookSource = {
           rule: 'directions',
           fill: 'Turn [left/right/straight] at the cinema. | 在电影院向左转。',
           reorder: 'Go straight to the library. | 直走到图书馆。',
+          quizFill: 'Turn [right/left/straight] at the library. | 在图书馆向右转。',
         },
         {
           rule: 'commands',

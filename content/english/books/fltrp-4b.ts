@@ -61,6 +61,7 @@ export const fltrp4b: BookSource = {
           rule: 'should',
           fill: 'You should [talk/talks/talking] about your feelings. | 你应该说说自己的感受。',
           reorder: 'We should not shout. | 我们不应该大喊大叫。',
+          quizFill: 'You should not [be/is/are] angry. | 你不应该生气。',
         },
       ],
       listening: [
@@ -90,6 +91,7 @@ export const fltrp4b: BookSource = {
           rule: 'can',
           fill: 'He can [do/does/doing] magic. | 他会变魔术。',
           reorder: 'The boy can act. | 这个男孩会表演。',
+          quizFill: 'She can [act/acts/acting] very well. | 她能演得很好。',
         },
         {
           rule: 'adverbs',

@@ -90,6 +90,7 @@ export const fltrp5a: BookSource = {
           rule: 'be',
           fill: 'We [are/is/am] both funny. | 我们俩都很风趣。',
           reorder: 'Our hobbies are similar. | 我们的爱好很相似。',
+          quizReorder: 'My friends are very different. | 我的朋友们很不一样。',
         },
         {
           rule: 'adverbs',
@@ -126,6 +127,7 @@ export const fltrp5a: BookSource = {
           rule: 'going-to',
           fill: 'I am going to [exercise/exercises/exercising] every day. | 我打算每天锻炼。',
           reorder: 'She is going to set a goal. | 她打算定一个目标。',
+          quizReorder: 'We are going to have a match. | 我们将要进行一场比赛。',
         },
         {
           rule: 'time-words',
@@ -194,6 +196,7 @@ export const fltrp5a: BookSource = {
           rule: 'present-simple',
           fill: 'We [celebrate/celebrates/celebrating] it every year. | 我们每年都庆祝它。',
           reorder: 'My family eats mooncakes. | 我们一家吃月饼。',
+          quizReorder: 'My sister likes this festival. | 我的姐姐喜欢这个节日。',
         },
         {
           rule: 'time-words',

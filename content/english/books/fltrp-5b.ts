@@ -55,11 +55,13 @@ export const fltrp5b: BookSource = {
           rule: 'past-regular',
           fill: 'We [cleaned/clean/cleaning] the playground yesterday. | 我们昨天打扫了操场。',
           reorder: 'We visited a care home. | 我们去了一家养老院。',
+          quizFill: 'The volunteers [helped/help/helping] us last week. | 上周志愿者们帮助了我们。',
         },
         {
           rule: 'past-irregular',
           fill: 'She [became/become/becoming] a volunteer last June. | 她去年六月成了志愿者。',
           reorder: 'He wrote a poem. | 他写了一首诗。',
+          quizReorder: 'My brother became a volunteer. | 我的哥哥成了一名志愿者。',
         },
       ],
       listening: [
@@ -131,6 +133,7 @@ export const fltrp5b: BookSource = {
           rule: 'past-be',
           fill: 'Silk [was/were/are] really expensive then. | 那时丝绸真的很贵。',
           reorder: 'The paintings were beautiful. | 那些画很美。',
+          quizReorder: 'The caves were very cold. | 那些洞穴很冷。',
         },
       ],
       listening: [
@@ -194,6 +197,7 @@ export const fltrp5b: BookSource = {
           rule: 'there-be',
           fill: 'There [were/was/is] no high-speed trains then. | 那时没有高铁。',
           reorder: 'There was an old teahouse. | 从前有一家老茶馆。',
+          quizReorder: 'There was a slow train. | 那时有一列慢车。',
         },
         {
           rule: 'past-regular',

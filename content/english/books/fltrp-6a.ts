@@ -124,6 +124,7 @@ export const fltrp6a: BookSource = {
           rule: 'commands',
           fill: 'First, [fold/folds/folded] the paper. | 首先，把纸折起来。',
           reorder: 'Put some glue in the middle. | 在中间涂些胶水。',
+          quizReorder: "Don't fold this paper. | 不要折这张纸。",
         },
         {
           rule: 'adverbs',

@@ -150,6 +150,7 @@ export const fltrp6b: BookSource = {
           rule: 'adverbs',
           fill: 'The dog is barking [loudly/slowly/easily]. | 狗正在大声叫。',
           reorder: "Don't sing so loudly. | 别这么大声唱歌。",
+          quizFill: "Please don't talk so [loudly/slowly/easily]. | 请不要这么大声说话。",
         },
         {
           rule: 'ordinals',
@@ -184,11 +185,13 @@ export const fltrp6b: BookSource = {
           rule: 'past-irregular',
           fill: 'Dad [brought/bring/bringing] me a model yesterday. | 爸爸昨天给我带来一个模型。',
           reorder: 'We made a paper spaceship. | 我们做了一艘纸飞船。',
+          quizFill: 'He [made/make/making] a model spaceship last week. | 他上周做了一个宇宙飞船模型。',
         },
         {
           rule: 'past-regular',
           fill: 'I [finished/finish/finishing] it last night. | 我昨晚把它完成了。',
           reorder: 'We decided to make a model. | 我们决定做一个模型。',
+          quizReorder: 'We finished the paper spaceship. | 我们做完了纸飞船。',
         },
       ],
       listening: [
@@ -223,6 +226,7 @@ export const fltrp6b: BookSource = {
           rule: 'past-be',
           fill: 'She [was/were/is] born in Shanghai. | 她出生在上海。',
           reorder: 'We were proud of him. | 我们为他感到自豪。',
+          quizReorder: 'His mother was very proud. | 他的妈妈非常自豪。',
         },
       ],
       listening: [

@@ -175,6 +175,7 @@ export const fltrpsl1b: BookSource = {
           rule: 'describing',
           fill: 'The snake is [long/short/small]. | 这条蛇很长。',
           reorder: 'The giraffe is tall. | 这只长颈鹿很高。',
+          quizFill: 'The giraffe is very [tall/short/small]. | 长颈鹿很高。',
         },
         {
           rule: 'negatives',
@@ -246,6 +247,7 @@ export const fltrpsl1b: BookSource = {
           rule: 'plurals',
           fill: 'I have a pair of [socks/sock/a sock]. | 我有一双袜子。',
           reorder: 'These are my shorts. | 这是我的短裤。',
+          quizFill: 'I have two [shirts/shirt/a shirt]. | 我有两件衬衫。',
         },
       ],
       listening: [

@@ -223,6 +223,7 @@ export const fltrpsl2a: BookSource = {
           rule: 'present-simple',
           fill: 'Dad [goes/go/going] to work by bike. | 爸爸骑自行车上班。',
           reorder: 'She walks to school. | 她步行上学。',
+          quizReorder: 'Mum walks to work. | 妈妈走路去上班。',
         },
       ],
       listening: [
@@ -285,6 +286,7 @@ export const fltrpsl2a: BookSource = {
           rule: 'time-words',
           fill: 'We go skating [in/on/at] winter. | 我们冬天去滑冰。',
           reorder: 'We fly kites {in spring}. | 我们春天放风筝。',
+          quizReorder: 'It is cold {in winter}. | 冬天很冷。',
         },
         {
           rule: 'it-is',
@@ -324,6 +326,7 @@ export const fltrpsl2a: BookSource = {
           rule: 'present-simple',
           fill: 'We [eat/eats/eating] dumplings at New Year. | 我们过年吃饺子。',
           reorder: 'We have a big dinner. | 我们吃一顿丰盛的晚餐。',
+          quizReorder: 'My sister eats dumplings. | 我的姐姐吃饺子。',
         },
       ],
       listening: [

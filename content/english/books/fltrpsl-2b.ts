@@ -188,6 +188,7 @@ export const fltrpsl2b: BookSource = {
           rule: 'continuous',
           fill: 'Today Dad is [cooking/cook/cooks]. | 今天是爸爸在做饭。',
           reorder: 'Grandma is helping us. | 奶奶正在帮助我们。',
+          quizReorder: 'Mum is reading a book. | 妈妈正在看书。',
         },
       ],
       listening: [
@@ -284,6 +285,8 @@ export const fltrpsl2b: BookSource = {
           rule: 'directions',
           fill: 'Turn [left/right/straight], please. | 请向左转。',
           reorder: 'Go straight on. | 一直往前走。',
+          quizReorder: 'Turn left {at the park}. | 在公园向左转。',
+          quizFill: 'Turn [right/left/straight] at the zoo. | 在动物园向右转。',
         },
         {
           rule: 'polite',
@@ -317,6 +320,8 @@ export const fltrpsl2b: BookSource = {
           rule: 'place',
           fill: 'It is next [to/of/on] the cinema. | 它紧挨着电影院。',
           reorder: 'I live next to a supermarket. | 我住在超市旁边。',
+          quizReorder: 'It is next to the park. | 它在公园旁边。',
+          quizFill: 'The park is [next/on/in] to my school. | 公园在我的学校旁边。',
         },
         {
           rule: 'directions',

@@ -189,6 +189,7 @@ export const pep4a: BookSource = {
           rule: 'can',
           fill: "It's windy. We can [fly/flies/flying] a kite. | 起风了。我们可以放风筝。",
           reorder: 'We can make a snowman. | 我们可以堆雪人。',
+          quizReorder: 'Can we fly a kite? | 我们可以放风筝吗？',
         },
       ],
       listening: [

@@ -110,6 +110,7 @@ export const pep5a: BookSource = {
           rule: 'present-simple',
           fill: 'Our first lesson [starts/start/starting] at eight. | 我们的第一节课八点开始。',
           reorder: 'She likes all her subjects. | 她喜欢她所有的学科。',
+          quizReorder: 'My brother likes this subject. | 我的哥哥喜欢这门课。',
         },
       ],
       listening: [

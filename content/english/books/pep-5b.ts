@@ -19,6 +19,7 @@ export const pep5b: BookSource = {
           rule: 'should',
           fill: 'We must [wait/waits/waiting] in line. | 我们必须排队等候。',
           reorder: 'You must return the book. | 你必须归还这本书。',
+          quizFill: 'You must [be/is/are] quiet in the library. | 在图书馆里你必须保持安静。',
         },
         {
           rule: 'commands',

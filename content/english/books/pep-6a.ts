@@ -21,6 +21,7 @@ export const pep6a: BookSource = {
           rule: 'past-be',
           fill: 'The view [was/were/is] wonderful yesterday. | 昨天的景色美极了。',
           reorder: 'The trip was very inspiring. | 这次旅行非常鼓舞人心。',
+          quizReorder: 'The village was beautiful. | 那个村庄很美。',
         },
         {
           rule: 'past-regular',

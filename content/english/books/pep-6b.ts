@@ -105,6 +105,7 @@ export const pep6b: BookSource = {
           rule: 'past-questions',
           fill: 'Where [did/do/were] you go last summer? | 去年夏天你去了哪里？',
           reorder: 'Did you go to Turpan? | 你去吐鲁番了吗？',
+          quizReorder: 'Did you ride a horse? | 你骑马了吗？',
         },
         {
           rule: 'past-regular',
@@ -140,6 +141,7 @@ export const pep6b: BookSource = {
           rule: 'past-be',
           fill: 'There [was/were/is] no gym here ten years ago. | 十年前这里没有体育馆。',
           reorder: 'The old dining hall was small. | 以前的餐厅很小。',
+          quizReorder: 'Our gym was very small. | 我们的体育馆以前很小。',
         },
         {
           rule: 'can',

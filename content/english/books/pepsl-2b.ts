@@ -155,6 +155,7 @@ export const pepsl2b: BookSource = {
           rule: 'question-words',
           fill: '[When/Who/Where] do you eat lunch? | 你什么时候吃午饭？',
           reorder: 'When do you get up? | 你什么时候起床？',
+          quizReorder: 'When do you go home? | 你什么时候回家？',
         },
       ],
       listening: [
@@ -188,6 +189,7 @@ export const pepsl2b: BookSource = {
           rule: 'time-words',
           fill: 'I swim [on/in/at] Friday. | 我星期五游泳。',
           reorder: 'We play football {on Sunday}. | 我们星期日踢足球。',
+          quizReorder: 'We swim {on Saturday}. | 我们星期六游泳。',
         },
       ],
       listening: [

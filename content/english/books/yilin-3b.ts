@@ -89,6 +89,7 @@ export const yilin3b: BookSource = {
           rule: 'commands',
           fill: "[Don't/Not/No] run in the library. | 不要在图书馆里跑。",
           reorder: "Don't be late for school. | 上学不要迟到。",
+          quizFill: "Don't [eat/eats/eating] in class. | 不要在课上吃东西。",
         },
         {
           rule: 'phrases',

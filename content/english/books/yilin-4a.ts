@@ -96,6 +96,7 @@ export const yilin4a: BookSource = {
           rule: 'question-words',
           fill: '[When/Where/Who] do you get up? | 你什么时候起床？',
           reorder: 'What day is it {today}? | 今天星期几？',
+          quizReorder: 'When do you walk your dog? | 你什么时候遛狗？',
         },
       ],
       listening: [
@@ -235,6 +236,7 @@ export const yilin4a: BookSource = {
           rule: 'time-words',
           fill: 'It is warm [in/on/at] spring. | 春天很暖和。',
           reorder: 'We pick apples {in autumn}. | 我们秋天摘苹果。',
+          quizReorder: 'It is hot {in summer}. | 夏天很热。',
         },
       ],
       listening: [

@@ -55,6 +55,7 @@ export const yilin4b: BookSource = {
           rule: 'ordinals',
           fill: 'The library is on the [second/two/third] floor. | 图书馆在二楼。',
           reorder: 'Our classroom is on the third floor. | 我们的教室在三楼。',
+          quizFill: 'The music room is on the [third/three/second] floor. | 音乐教室在三楼。',
         },
         {
           rule: 'amounts',
@@ -265,6 +266,7 @@ export const yilin4b: BookSource = {
           rule: 'plurals',
           fill: 'We need three [tomatoes/tomato/a tomato]. | 我们需要三个西红柿。',
           reorder: 'We have two eggs. | 我们有两个鸡蛋。',
+          quizFill: 'I need two [potatoes/potato/a potato]. | 我需要两个土豆。',
         },
         {
           rule: 'commands',

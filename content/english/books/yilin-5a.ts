@@ -164,6 +164,7 @@ export const yilin5a: BookSource = {
           rule: 'present-simple',
           fill: 'She [watches/watch/watching] TV at weekends. | 她周末看电视。',
           reorder: 'My grandparents live in Beijing. | 我的爷爷奶奶住在北京。',
+          quizReorder: 'My brother visits our grandparents. | 我的哥哥去看望爷爷奶奶。',
         },
       ],
       listening: [
@@ -270,6 +271,7 @@ export const yilin5a: BookSource = {
           rule: 'present-simple',
           fill: 'People [eat/eats/eating] mooncakes at this festival. | 人们在这个节日吃月饼。',
           reorder: 'Children get red packets. | 孩子们会收到红包。',
+          quizReorder: 'My grandma makes mooncakes. | 我的奶奶做月饼。',
         },
       ],
       listening: [

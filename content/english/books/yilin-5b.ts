@@ -91,6 +91,7 @@ export const yilin5b: BookSource = {
           rule: 'directions',
           fill: 'How do I get [to/on/off] the bookshop? | 我怎样才能到书店？',
           reorder: 'Go along this street. | 沿着这条街走。',
+          quizFill: 'Walk [along/off/under] this road. | 沿着这条路走。',
         },
         {
           rule: 'phrases',
@@ -238,6 +239,7 @@ export const yilin5b: BookSource = {
           rule: 'present-simple',
           fill: 'Families [get/gets/getting] together at Spring Festival. | 春节时家人团聚。',
           reorder: 'People eat rice dumplings. | 人们吃粽子。',
+          quizReorder: 'Grandma makes rice dumplings. | 奶奶包粽子。',
         },
       ],
       listening: [

@@ -20,6 +20,7 @@ export const yilin6a: BookSource = {
           rule: 'past-regular',
           fill: 'I [practised/practise/practising] hard last week. | 我上周努力练习了。',
           reorder: 'She acted in a play. | 她出演了一部话剧。',
+          quizReorder: 'We finished our poster. | 我们做完了海报。',
         },
         {
           rule: 'past-be',
@@ -126,6 +127,7 @@ export const yilin6a: BookSource = {
           rule: 'past-irregular',
           fill: 'Grandpa [blew/blow/blows] out the candles last night. | 昨晚爷爷吹灭了蜡烛。',
           reorder: 'We took a family photo. | 我们拍了一张全家福。',
+          quizFill: 'Dad [took/take/takes] many photos yesterday. | 爸爸昨天拍了很多照片。',
         },
         {
           rule: 'ordinals',
@@ -231,6 +233,7 @@ export const yilin6a: BookSource = {
           rule: 'phrases',
           fill: 'This hat is made [of/on/at] cardboard. | 这顶帽子是硬纸板做的。',
           reorder: "Don't throw away the box. = Don't throw the box away. | 别把盒子扔掉。",
+          quizFill: 'The bottle is made [of/on/at] glass. | 这个瓶子是玻璃做的。',
         },
         {
           rule: 'can',
@@ -266,11 +269,13 @@ export const yilin6a: BookSource = {
           rule: 'past-regular',
           fill: 'In the past, people [used/use/using] cash. | 过去，人们用现金。',
           reorder: 'Technology changed our lives. | 科技改变了我们的生活。',
+          quizReorder: 'My grandpa used cash. | 我的爷爷以前用现金。',
         },
         {
           rule: 'present-simple',
           fill: 'These days, Mum [works/work/working] from home. | 如今，妈妈在家办公。',
           reorder: 'Dad reads e-books. | 爸爸读电子书。',
+          quizFill: 'My sister [reads/read/reading] e-books these days. | 我的姐姐如今读电子书。',
         },
       ],
       listening: [

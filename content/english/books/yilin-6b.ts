@@ -21,11 +21,13 @@ export const yilin6b: BookSource = {
           rule: 'adverbs',
           fill: 'The lion spoke [loudly/large/quietly]. | 狮子大声地说话。',
           reorder: 'The children cheered {happily}. = The children happily cheered. | 孩子们开心地欢呼。',
+          quizFill: 'The mouse walked [quietly/quiet/loudly]. | 老鼠悄悄地走着。',
         },
         {
           rule: 'past-irregular',
           fill: 'The mouse [woke/wake/wakes] the lion up yesterday. | 昨天老鼠把狮子吵醒了。',
           reorder: 'He bit the net. | 他咬了那张网。',
+          quizReorder: 'The mouse made a big hole. | 老鼠弄出了一个大洞。',
         },
       ],
       listening: [

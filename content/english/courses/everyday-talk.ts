@@ -85,6 +85,7 @@ export const everydayTalk: CourseSource = {
           rule: 'how-questions',
           fill: 'How [much/many/old] is this cap? | 这顶帽子多少钱？',
           reorder: 'How can I pay? | 我可以怎么付款？',
+          quizFill: 'How [much/many/old] are the shoes? | 这双鞋多少钱？',
         },
         {
           rule: 'describing',
@@ -156,6 +157,7 @@ export const everydayTalk: CourseSource = {
           rule: 'lets',
           fill: "Let's [meet/meets/meeting] at three. | 我们三点见吧。",
           reorder: "Let's see a film. | 我们去看电影吧。",
+          quizReorder: "Let's go to the park. | 我们去公园吧。",
         },
       ],
       listening: [

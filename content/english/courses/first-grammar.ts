@@ -80,6 +80,7 @@ export const firstGrammar: CourseSource = {
           rule: 'plurals',
           fill: 'I see two [ducks/duck/a duck]. | 我看见两只鸭子。',
           reorder: 'I have three rabbits. | 我有三只兔子。',
+          quizFill: 'I see three [cows/cow/a cow]. | 我看见三头奶牛。',
         },
         {
           rule: 'plurals',

@@ -22,6 +22,7 @@ export const firstSounds: CourseSource = {
           rule: 'first-sounds',
           fill: 'I see a [bear/pear/pen]. | 我看见一头熊。',
           reorder: 'The bear is big. | 这头熊很大。',
+          quizFill: 'I like this [pear/bear/bed]. | 我喜欢这个梨。',
         },
         {
           rule: 'first-sounds',
@@ -55,6 +56,7 @@ export const firstSounds: CourseSource = {
           rule: 'first-sounds',
           fill: 'I see a [duck/desk/table]. | 我看见一只鸭子。',
           reorder: 'The dog is on the desk. | 狗在课桌上。',
+          quizFill: 'This is my [desk/duck/tiger]. | 这是我的书桌。',
         },
         {
           rule: 'first-sounds',
@@ -88,6 +90,7 @@ export const firstSounds: CourseSource = {
           rule: 'first-sounds',
           fill: 'I like [milk/nine/noodles]. | 我喜欢牛奶。',
           reorder: 'This is my mouth. | 这是我的嘴巴。',
+          quizFill: 'I see the [moon/nose/nurse]. | 我看见了月亮。',
         },
         {
           rule: 'first-sounds',
@@ -121,6 +124,7 @@ export const firstSounds: CourseSource = {
           rule: 'first-sounds',
           fill: 'This is my [foot/hand/hat]. | 这是我的脚。',
           reorder: 'I see four fish. | 我看见四条鱼。',
+          quizFill: 'This is a big [fish/hat/hand]. | 这是一条大鱼。',
         },
         {
           rule: 'first-sounds',
@@ -154,6 +158,7 @@ export const firstSounds: CourseSource = {
           rule: 'short-vowels',
           fill: 'This is a [map/cap/leg]. | 这是一张地图。',
           reorder: 'The cat has a cap. | 这只猫有一顶帽子。',
+          quizFill: 'I like my [cap/map/leg]. | 我喜欢我的帽子。',
         },
         {
           rule: 'short-vowels',
@@ -187,6 +192,7 @@ export const firstSounds: CourseSource = {
           rule: 'short-vowels',
           fill: 'I see a [fox/box/bus]. | 我看见一只狐狸。',
           reorder: 'The fox is in the box. | 狐狸在盒子里。',
+          quizFill: 'This is a big [bus/box/fox]. | 这是一辆大公共汽车。',
         },
         {
           rule: 'short-vowels',

@@ -18,11 +18,17 @@ export const firstTalk: CourseSource = {
       scenario: 'new-friend',
       words: 'morning; afternoon; evening; night; hello; goodbye',
       patterns: [
-        { rule: 'polite', fill: 'Good [evening/morning/night]! | 晚上好！', reorder: 'How are you? | 你好吗？' },
+        {
+          rule: 'polite',
+          fill: 'Good [evening/morning/night]! | 晚上好！',
+          reorder: 'How are you? | 你好吗？',
+          quizFill: 'Good [morning/evening/night], Amy! | 早上好，埃米！',
+        },
         {
           rule: 'polite',
           fill: '[Goodbye/Hello/Sorry], Amy! | 埃米，再见！',
           reorder: 'Nice to see you! | 见到你真高兴！',
+          quizReorder: 'I am fine. | 我很好。',
         },
       ],
       listening: [
@@ -176,7 +182,12 @@ export const firstTalk: CourseSource = {
           fill: "Let's [jump/run/sit]! | 我们跳一跳吧！",
           reorder: "Let's play {together}. | 我们一起玩吧。",
         },
-        { rule: 'can', fill: 'Can I [play/plays/playing], too? | 我也可以玩吗？', reorder: 'We can run. | 我们会跑。' },
+        {
+          rule: 'can',
+          fill: 'Can I [play/plays/playing], too? | 我也可以玩吗？',
+          reorder: 'We can run. | 我们会跑。',
+          quizReorder: 'Can I jump? | 我可以跳吗？',
+        },
       ],
       listening: [
         "Let's run to the [door/window/chair]. | 我们跑到门那里吧。",

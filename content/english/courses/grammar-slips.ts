@@ -22,6 +22,7 @@ export const grammarSlips: CourseSource = {
           rule: 'present-simple',
           fill: 'He [watches/watch/watching] TV every day. | 他每天看电视。',
           reorder: 'She walks to school. | 她步行上学。',
+          quizReorder: 'My brother plays football. | 我的哥哥踢足球。',
         },
         {
           rule: 'present-simple',
@@ -88,6 +89,7 @@ export const grammarSlips: CourseSource = {
           rule: 'plurals',
           fill: 'I have two [feet/foot/foots]. | 我有两只脚。',
           reorder: 'The children are happy. | 孩子们很开心。',
+          quizFill: 'I see five [children/child/a child]. | 我看见五个孩子。',
         },
         {
           rule: 'plurals',
@@ -121,11 +123,13 @@ export const grammarSlips: CourseSource = {
           rule: 'continuous',
           fill: 'He [is running/running/run] now. | 他正在跑步。',
           reorder: 'I am writing a letter. | 我正在写信。',
+          quizReorder: 'I am learning to swim. | 我正在学游泳。',
         },
         {
           rule: 'continuous',
           fill: 'They are [swimming/swim/swims]. | 他们正在游泳。',
           reorder: 'Is she sleeping? | 她正在睡觉吗？',
+          quizReorder: 'She is learning to dance. | 她正在学跳舞。',
         },
       ],
       listening: [
@@ -154,6 +158,7 @@ export const grammarSlips: CourseSource = {
           rule: 'time-words',
           fill: 'We have art [on/in/at] Monday. | 我们星期一有美术课。',
           reorder: 'I read {in the morning}. | 我早上读书。',
+          quizReorder: 'We play football {on Friday}. | 我们星期五踢足球。',
         },
         {
           rule: 'time-words',
@@ -192,6 +197,7 @@ export const grammarSlips: CourseSource = {
           rule: 'amounts',
           fill: 'How [many/much/any] eggs are there? | 有多少个鸡蛋？',
           reorder: 'How much juice do you want? | 你想要多少果汁？',
+          quizFill: 'How [much/many/any] bread do you want? | 你想要多少面包？',
         },
       ],
       listening: [

@@ -22,6 +22,7 @@ export const letterPatterns: CourseSource = {
           rule: 'short-vowels',
           fill: 'This is my [cup/cap/cat]. | 这是我的杯子。',
           reorder: 'The cat is in the bag. | 猫在包里。',
+          quizFill: 'My [bag/bed/box] is red. | 我的包是红色的。',
         },
         {
           rule: 'short-vowels',
@@ -55,6 +56,7 @@ export const letterPatterns: CourseSource = {
           rule: 'magic-e',
           fill: "Let's make a [cake/lake/kite]. | 我们做个蛋糕吧。",
           reorder: 'I like my bike. | 我喜欢我的自行车。',
+          quizFill: 'This is a big [lake/cake/bike]. | 这是一个大湖。',
         },
         {
           rule: 'magic-e',
@@ -88,6 +90,7 @@ export const letterPatterns: CourseSource = {
           rule: 'consonant-pairs',
           fill: 'I see a [ship/sheep/chair]. | 我看见一艘轮船。',
           reorder: 'She has a fish. | 她有一条鱼。',
+          quizFill: 'The [sheep/ship/chair] is white. | 这只绵羊是白色的。',
         },
         {
           rule: 'consonant-pairs',
@@ -121,6 +124,7 @@ export const letterPatterns: CourseSource = {
           rule: 'vowel-pairs',
           fill: 'I see a [bee/tea/tree]. | 我看见一只蜜蜂。',
           reorder: 'The leaf is green. | 叶子是绿色的。',
+          quizFill: 'This is a big [tree/tea/train]. | 这是一棵大树。',
         },
         {
           rule: 'vowel-pairs',
@@ -154,6 +158,7 @@ export const letterPatterns: CourseSource = {
           rule: 'vowel-pairs',
           fill: 'Put on your [coat/boat/cat]. | 穿上你的外套。',
           reorder: 'The snow is on the road. | 雪落在路上。',
+          quizFill: 'I see a small [boat/coat/book]. | 我看见一条小船。',
         },
         {
           rule: 'vowel-pairs',
@@ -187,6 +192,7 @@ export const letterPatterns: CourseSource = {
           rule: 'vowels-with-r',
           fill: 'I see a [star/car/fork]. | 我看见一颗星星。',
           reorder: 'The car is in the park. | 小汽车在公园里。',
+          quizFill: 'This is my [horse/nurse/fork]. | 这是我的马。',
         },
         {
           rule: 'vowels-with-r',

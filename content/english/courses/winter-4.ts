@@ -187,6 +187,7 @@ export const winter4: CourseSource = {
           rule: 'can',
           fill: 'Can you [skate/skates/skating]? | 你会滑冰吗？',
           reorder: 'My brother can ski. | 我哥哥会滑雪。',
+          quizFill: 'My sister can [ski/skis/skiing]. | 我的姐姐会滑雪。',
         },
         {
           rule: 'ing-forms',

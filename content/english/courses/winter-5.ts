@@ -192,6 +192,7 @@ export const winter5: CourseSource = {
           rule: 'joining',
           fill: "I'm worried [because/but/or] maths is hard. | 我很担心，因为数学很难。",
           reorder: 'I am <excited> and <ready>. | 我很兴奋，也准备好了。',
+          quizFill: "I'm happy [because/but/or] my classmates are friendly. | 我很开心，因为同学们很友好。",
         },
       ],
       listening: [

@@ -27,6 +27,7 @@ export const winter6: CourseSource = {
           rule: 'past-questions',
           fill: 'Did you [watch/watched/watches] the film? | 你看那部电影了吗？',
           reorder: "I didn't stay at home. | 我没有待在家里。",
+          quizFill: 'Did you [visit/visited/visits] your grandma? | 你去看望奶奶了吗？',
         },
       ],
       listening: [
@@ -60,6 +61,7 @@ export const winter6: CourseSource = {
           rule: 'past-be',
           fill: 'The gala [was/were/are] wonderful. | 晚会很精彩。',
           reorder: 'We were very excited. | 我们非常兴奋。',
+          quizReorder: 'It was time to eat. | 那时到吃饭的时间了。',
         },
       ],
       listening: [
@@ -154,6 +156,7 @@ export const winter6: CourseSource = {
           rule: 'should',
           fill: "We mustn't [waste/wastes/wasted] food. | 我们不可以浪费食物。",
           reorder: 'We should reuse gift boxes. | 我们应该重复使用礼品盒。',
+          quizFill: 'We should [save/saves/saved] water. | 我们应该节约用水。',
         },
         {
           rule: 'past-regular',
@@ -187,6 +190,7 @@ export const winter6: CourseSource = {
           rule: 'will',
           fill: 'I will [practise/practised/practises] every day. | 我会每天练习。',
           reorder: 'We will go to middle school. | 我们将要上中学。',
+          quizReorder: 'I will read more books. | 我会读更多的书。',
         },
         {
           rule: 'comparing',

@@ -14,6 +14,8 @@ interface Question {
   options: ChoiceOption[];
 }
 
+export const CHOOSE_MEANING_PROMPT = say('听一听，选出它的意思。', 'Listen and choose the meaning.');
+
 const labelled = (choices: string[]) => choices.map((choice) => ({ label: plain(choice) }));
 
 /** The picture of the sense that this unit teaches, or else of the one named. A plural shows its singular. */
@@ -35,7 +37,7 @@ function pictured(unit: EnglishUnit, choices: string[]): ChoiceOption[] | null {
 function recognising(unit: EnglishUnit, { zh, en }: Bilingual): Question {
   const meanings = choicesIn(zh).map((choice) => withChoice(zh, choice));
   if (meanings.length > 0) {
-    return { prompt: say('听一听，选出它的意思。', 'Listen and choose the meaning.'), options: labelled(meanings) };
+    return { prompt: CHOOSE_MEANING_PROMPT, options: labelled(meanings) };
   }
   const pictures = pictured(unit, choicesIn(en));
   return pictures

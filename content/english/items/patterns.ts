@@ -13,7 +13,7 @@ import { instructed, itemBase, mixedChoice, randomFor } from './item';
 
 const explained = (sentence: string, tip: Bilingual) => say(`${sentence}\n${tip.zh}`, `${sentence}\n${tip.en}`);
 
-function fillItem(unit: EnglishUnit, { rule, fill }: PatternSource): Item {
+export function fillItem(unit: EnglishUnit, { rule, fill }: PatternSource): Item {
   const marked = sentenceOf(fill);
   const { zh, en } = plainSentence(marked);
   const options = choicesIn(marked.en).map((label) => ({ label }));
@@ -37,7 +37,7 @@ function keepsCapital(word: string): boolean {
 const withoutOpeningCapitals = (marked: string) =>
   marked.replace(/(?<=(?:^| = )[{<]?)[A-Z][\w'-]*/g, (word) => (keepsCapital(word) ? word : word.toLowerCase()));
 
-function reorderItem(unit: EnglishUnit, { rule, reorder }: PatternSource): Item {
+export function reorderItem(unit: EnglishUnit, { rule, reorder }: PatternSource): Item {
   const marked = sentenceOf(reorder);
   const { zh, en } = plainSentence(marked);
   const orders = [...new Set(ordersOf(withoutOpeningCapitals(marked.en)).map((words) => words.join(' ')))];

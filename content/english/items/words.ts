@@ -4,12 +4,13 @@ import { wordsIn } from '@/content/english/markup';
 import { SKILL_POINTS, topicPointId } from '@/content/english/points';
 import type { Word } from '@/shared/english';
 import type { Item } from '@/shared/item';
-import { say } from '@/shared/language';
+import { say, type Bilingual } from '@/shared/language';
 import { instructed, itemBase, mixedChoice, randomFor, translated } from './item';
 
 const LAST_GRADE_WITH_TILES = 3;
 const WRONG_MEANINGS = 2;
 const SPARE_TILES = 2;
+const NO_BREAK_SPACE = '\u00a0';
 const COMMON_LETTERS = [...'aeioubdlmnprst'];
 
 /** The meaning without any note that spells English out, such as "（复数 leaves）". */
@@ -53,8 +54,11 @@ function letterTiles(spelling: string): string[] {
   );
 }
 
-/** Of a phrase, the child spells the longest word. Its sound, first letter and length tell synonyms apart. */
-export function spellingItem(unit: EnglishUnit, word: Word): Item | null {
+/**
+ * Of a phrase, the child spells the longest word. Its sound, first letter and length tell synonyms apart. With
+ * `sentence`, the word is blanked in that sentence, which replaces the picture.
+ */
+export function spellingItem(unit: EnglishUnit, word: Word, sentence?: Bilingual): Item | null {
   const [spelling] = wordsIn(word.text)
     .filter((part) => /^[A-Za-z][a-z]+$/.test(part))
     // In "Jinggangshan Revolution Museum", the word worth spelling is the last.
@@ -62,15 +66,15 @@ export function spellingItem(unit: EnglishUnit, word: Word): Item | null {
     .sort((a, b) => b.length - a.length);
   if (!spelling) return null;
   // Grade 1 has yet to learn the alphabet, so it listens for the first letter and copies the rest.
-  const clue = unit.grade === 1 ? `_${spelling.slice(1)}` : spelling.replace(/\B./g, ' _');
-  const blanked = word.text.replace(new RegExp(`\\b${spelling}\\b`), clue);
+  const clue = unit.grade === 1 ? `_${spelling.slice(1)}` : spelling.replace(/\B./g, `${NO_BREAK_SPACE}_`);
+  const blanked = (sentence?.en ?? word.text).replace(new RegExp(`\\b${spelling}\\b`, 'g'), clue);
   const hasTiles = unit.grade <= LAST_GRADE_WITH_TILES;
   return {
-    ...itemBase(unit, 'spell', word.key),
+    ...itemBase(unit, 'spell', sentence ? `${word.key} ${sentence.en}` : word.key),
     knowledgePointId: SKILL_POINTS.spelling,
     type: 'fill',
     prompt: instructed(say(`拼出完整的单词：${cueOf(word)}`, `Spell the whole word: ${cueOf(word)}`), blanked),
-    ...(word.picture && { picture: word.picture }),
+    ...(word.picture && !sentence && { picture: word.picture }),
     heard: word.heard,
     answer: {
       kind: 'words',

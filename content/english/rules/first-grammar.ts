@@ -109,7 +109,7 @@ export const FIRST_GRAMMAR = {
     frame: 'What / Who / Where / When …?',
     tip: say(
       'what 问什么，who 问谁，whose 问谁的，where 问哪里，when 问何时，which 问哪个，why 问原因，how 问怎样。',
-      'What asks for a thing, who a person, whose an owner, where a place, when a time, which a choice, why a reason and how a way.',
+      'what = 什么, who = 谁, whose = 谁的, where = 哪里, when = 何时, which = 哪个, why = 为什么, how = 怎样',
     ),
   },
   'how-questions': {
@@ -118,7 +118,7 @@ export const FIRST_GRAMMAR = {
     frame: 'How many / old / much …?',
     tip: say(
       'how many 问数量，how old 问年龄，how much 问价钱或不可数的量，how long 问多长，how often 问多久一次。',
-      'How many asks for a number, how old an age, how much a price or an amount, how long a length and how often how many times.',
+      'Ask "how many" for a number, "how old" for an age, "how much" for a price and "how long" for a length.',
     ),
   },
   'yes-no': {

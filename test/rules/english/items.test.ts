@@ -90,11 +90,56 @@ describe('the spelling check', () => {
 describe('a unit quiz', () => {
   const quizOf = ({ lessonId }, seed, seen = []) => englishQuizItems({ id: lessonId, quizSize: 5 }, seed, seen);
 
-  test('has one item from each section, with a new question type among them', () => {
-    const isWhole = (quiz) =>
-      `${quiz.map(({ id }) => id.split('.')[1])}` === 'meaning,fill,reorder,listen,spell' &&
-      quiz.some(({ isNewType }) => isNewType);
-    expect(faults((unit) => !isWhole(quizOf(unit, 1)))).toEqual([]);
+  const getKind = ({ id }) => id.split('.')[1];
+  const SEEDS = [1, 2, 3, 4, 5];
+
+  test('has one item of each kind', () => {
+    expect(faults((unit) => `${quizOf(unit, 1).map(getKind)}` !== 'meaning,fill,reorder,listen,spell')).toEqual([]);
+  });
+
+  test.each(SEEDS)('repeats no exercise of its unit (seed %i)', (seed) => {
+    const findRepeats = (unit) => {
+      const exercises = [
+        ...unit.spelling,
+        ...unit.listening,
+        ...unit.patterns.flatMap(({ fill, reorder }) => [fill, reorder]),
+      ];
+      return quizOf(unit, seed).filter((item) =>
+        exercises.some(({ prompt, heard }) => prompt.zh === item.prompt.zh && heard === item.heard),
+      );
+    };
+    expect(faults(findRepeats)).toEqual([]);
+  });
+
+  test.each(SEEDS)('builds no two items on the same sentence (seed %i)', (seed) => {
+    const getTexts = (unit) => {
+      const variants = Object.values(unit.quizVariants).flat();
+      return quizOf(unit, seed).map((item) => variants.find((variant) => variant.item === item).text);
+    };
+    expect(faults((unit) => repeated(getTexts(unit)))).toEqual([]);
+  });
+
+  test("checks the unit's own patterns", () => {
+    const findOffTopic = ({ patterns, quizVariants }) =>
+      [...quizVariants.fill, ...quizVariants.reorder]
+        .map(({ item }) => item)
+        .filter((item) => !patterns.some(({ fill }) => fill.knowledgePointId === item.knowledgePointId));
+    expect(faults(findOffTopic)).toEqual([]);
+  });
+
+  test.each([
+    'Can I try on this skirt?',
+    "What's the weather like in Sydney?",
+    'I go to school by bus.',
+    'We will start at nine.',
+  ])('does not turn "%s" into tiles, as it has an unmarked second order', (sentence) => {
+    expect(faults(({ quizVariants }) => quizVariants.reorder.some(({ text }) => text === sentence))).toEqual([]);
+  });
+
+  test('has no gap where a collective subject makes two verb forms right', () => {
+    expect(
+      faults(({ quizVariants }) => quizVariants.fill.some(({ text }) => text === 'My family eats mooncakes.')),
+    ).toEqual([]);
   });
 
   test('asks other questions when it is taken again', () => {

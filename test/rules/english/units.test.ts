@@ -28,7 +28,7 @@ describe('the English catalogue', () => {
 
 describe('every English unit', () => {
   test('fills each section', () => {
-    const least = { words: 3, meanings: 2, spelling: 2, patterns: 2, listening: 6, speaking: 4 };
+    const least = { words: 3, spelling: 2, patterns: 2, listening: 6, speaking: 4 };
     expect(faults((unit) => Object.keys(least).filter((name) => unit[name].length < least[name]))).toEqual([]);
   });
 

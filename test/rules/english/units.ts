@@ -4,7 +4,13 @@ import { itemsOf, materialOf } from '@/content/english/material';
 export const units = englishUnits.map((unit) => {
   const material = materialOf(unit);
   const { patterns, listening, speaking } = unit.source;
-  const lines = [...patterns.flatMap(({ fill, reorder }) => [fill, reorder]), ...listening, ...speaking];
+  const patternLines = patterns.flatMap(({ fill, reorder, quizFill, quizReorder }) => [
+    fill,
+    reorder,
+    quizFill,
+    quizReorder,
+  ]);
+  const lines = [...patternLines.filter(Boolean), ...listening, ...speaking];
   return { ...unit, ...material, unit, lines, items: itemsOf(material) };
 });
 
