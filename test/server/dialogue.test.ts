@@ -53,9 +53,7 @@ test('it rests while the model is down, resumes, and can be finished early', asy
 test('unfit replies and false claims never reach the child, nor the child’s name the model', async () => {
   const shop = await openShop();
   server.standIns.model.behave({ behaviour: 'unsafe' });
-  expect((await shop.send('Hello, my name is Xiaoming.')).text).toBe(
-    "Let's get back to our lesson. What fruit would you like?",
-  );
+  expect((await shop.send('Hello, my name is Xiaoming.')).text).toBe("Let's go on. What fruit would you like?");
   server.standIns.model.behave({ behaviour: 'misbehave' });
   const { text, reply } = await shop.send('I would like some pears.');
   expect(text).toMatch(/^Pears\. Here you are!/);

@@ -5,7 +5,7 @@ Sam | zookeeper | 饲养员 | Meet the zoo animals | 认识动物园的动物 | 
 Hello! Welcome to the zoo! | 你好！欢迎来到动物园！ | @hello
 What animals do you like? | 你喜欢什么动物？ | I like [pandas]. | 我喜欢熊猫。 | ~! My favourite too! | ~！我也最喜欢！ # Name an animal you like | 说出喜欢的动物
 Look in the tree! What's that? | 看树上！那是什么？ | It's [a monkey]. | 是一只猴子。 | ~! It's looking at you. | ~！它正看着你呢。
-Here is an elephant. Is it big or small? | 这是大象。它是大还是小？ | It's [big]. | 它很大。 # Say how one looks | 说说动物的样子
+Here is an elephant. Is it big or small? | 这是大象。它是大还是小？ | It's [big]. | 它很大。 # Describe an animal | 说说动物的样子
 Do you want to see the snake? | 你想看蛇吗？ | @do | Look, it's so long! | 看，它好长！ | OK, no snakes! | 好，不看蛇！
 You can't see the tiger. Ask me where! | 你看不到老虎。问问我在哪儿！ | {Where} is the {tiger}? | 老虎在哪儿？ | It's behind that tree. | 在那棵树后面。 # Ask where the tiger is | 问老虎在哪儿
 How many lions can you see? | 你能看到几只狮子？ | I can see [three]. | 我能看到三只。

@@ -45,8 +45,8 @@ I have my story now. Goodbye! | 我的报道有内容了。再见！ | @bye | Lo
   'cheer-up-a-friend': `
 Sam | friend | 朋友 | Help Sam smile again | 让萨姆重新笑起来 | sun-with-face
 Oh, hello. It's you. | 哦，你好。是你啊。 | @hello
-I don't feel happy today. | 我今天不开心。 | What's the {matter/wrong/why/happened/are you OK}? | 怎么了？ | My team lost the football game. | 我们队输了足球赛。 # Ask what is wrong | 问问他怎么了
-I missed the goal in our game. I feel so bad. | 比赛时我没踢进球。我好难受。 | {Don't worry/don't be sad/it's OK/that's OK/cheer up/sorry/never mind/next time/all right}, Sam. | 别担心，萨姆。 | Thanks. You are kind. | 谢谢，你真好。 # Say something kind | 说一句安慰的话
+I don't feel happy today. | 我今天不开心。 | What's the {matter/wrong/why/happen/happened/are you OK}? | 怎么了？ | My team lost the football game. | 我们队输了足球赛。 # Ask what is wrong | 问问他怎么了
+I missed the goal in our game. I feel so bad. | 比赛时我没踢进球。我好难受。 | {Don't worry/don't be sad/don't cry/come on/try again/help you/it's OK/that's OK/cheer up/sorry/never mind/next time/all right}, Sam. | 别担心，萨姆。 | Thanks. You are kind. | 谢谢，你真好。 # Say something kind | 说一句安慰的话
 Do you sometimes lose games too? | 你有时也会输吗？ | @do | So it's not just me. | 原来不只是我。 | Wow, you can teach me! | 哇，那你可以教我！
 What do you do to feel better? | 你会做什么让心情变好？ | I [listen to music]. | 我听音乐。
 Who do you talk to on a bad day? | 不开心的时候你找谁聊？ | I talk to my [mum]. | 我找妈妈聊。
@@ -59,7 +59,7 @@ I should go home now. Goodbye! | 我该回家了。再见！ | @bye | Look, I'm 
   'at-the-doctors': `
 Doctor Wang | doctor | 医生 | Pretend you have a cold | 假装感冒去看医生 | stethoscope
 Good morning. Come in and sit down. | 早上好。请进来坐下。 | @hello
-What's the matter? | 你哪里不舒服？ | I have a {cold/cough/fever/headache/toothache/stomachache/flu/hurt/ill/sick/sore}. | 我感冒了。 | I'm sorry to hear that. | 真让人心疼。 # Say what is wrong | 说出哪里不舒服
+What's the matter? | 你哪里不舒服？ | I have a {cold/cough/fever/headache/toothache/stomachache/flu/hurt/ill/sick/sore/pain/ache}. | 我感冒了。 | I'm sorry to hear that. | 真让人心疼。 # Say what is wrong | 说出哪里不舒服
 When did it start? | 什么时候开始的？ | It started {yesterday/today/ago/last/morning/night}. | 昨天开始的。 | I see. | 知道了。 # Say when it began | 说出何时开始
 Do you feel hot? | 你觉得发热吗？ | @do | Let me check. Just a little. | 我量一下。只有一点。 | That's good. | 那就好。
 Can you open your mouth, please? | 请张开嘴好吗？ | @can | Thank you. It's a little red. | 谢谢。有一点红。 | Don't worry. We can do it later. | 别担心，等会儿再看。

@@ -1,18 +1,23 @@
 import { wordsIn } from '@/content/english/markup';
-import { CARING_REPLY, NEUTRAL_PROMPTS } from '@/server/tutor/safety';
+import { CARING_REPLY } from '@/server/tutor/safety';
 import { say, type Bilingual } from '@/shared/language';
 import { LIMITS } from '@/shared/limits';
 import { isQuestion, type Heard } from './listen';
 import { joined, react } from './react';
-import { beatsOf, currentBeat, scenarioOf, type DialogueState, type Line } from './state';
-import { englishFor } from './translate';
+import { beatsOf, currentBeat, scenarioOf, type DialogueState, type Line, type TurnKind } from './state';
+import { englishFor, isKnownRight } from './translate';
 
-const YOU_CAN_SAY = say('没关系。你可以说：', "That's OK. You can say:");
+const YOU_CAN_SAY = say('你可以说：', 'You can say:');
+const THATS_OK = say('没关系。', "That's OK.");
+const BE_KIND = say('哦，我们友好地说话吧。', "Oh, let's use nice words.");
+const YOUR_TURN = say('轮到你来回答啦！', "Now it's your turn!");
+const LET_ME_HELP = say('别担心，我来帮你。', "Don't worry. I can help you.");
 const NOW_YOU = say('现在你来说说看！', 'Now you say it!');
 const SORRY = say('抱歉，我没听懂。', 'Sorry?');
 const STILL_THERE = say('你还在吗？', 'Are you there?');
 const GOING_ON = say('没关系，我们继续。', "That's OK. Let's go on.");
 
+const UNDERSTOOD = say('我听懂你的意思了！', 'I understood you!');
 const SENTENCE_PRAISE = [
   say('句子很完整！', 'A whole sentence!'),
   say('说得真清楚！', 'Clearly said!'),
@@ -24,15 +29,18 @@ export const isInEnglish = ({ kind }: Heard) => kind === 'answer' || kind === 'a
 function praiseFor(state: DialogueState, heard: Heard, goal: Bilingual | undefined): Bilingual | undefined {
   const { kind, said, answered, advice } = heard;
   if (kind === 'chinese') return say('敢开口就很棒！', 'Good, you had a go!');
+  if (kind === 'echo') return say('听得真仔细！', 'Good listening!');
+  if (kind === 'discouraged')
+    return say('你已经很努力了！累了可以点“结束”。', 'You are trying hard! Tap Finish if you need a rest.');
   if (!isInEnglish(heard)) return undefined;
   if (goal) return say(`做到了：${goal.zh}！`, `Goal reached: ${goal.en}!`);
-  if (advice) return say('我听懂你的意思了！', 'I understood you!');
+  if (advice || wordsIn(said).length === 0) return UNDERSTOOD;
   if (isQuestion(said)) return say('问得好！', 'Good asking!');
   if (kind === 'aside') return say('你在用英语说，真好！', 'Good, you said it in English!');
   if (answered[0]?.expects === 'courtesy') return say('真有礼貌！', 'Nice and polite!');
-  return wordsIn(said).length < 3
-    ? say('答上来了！', 'That works!')
-    : SENTENCE_PRAISE[state.turns % SENTENCE_PRAISE.length];
+  if (wordsIn(said).length < 3) return say('答上来了！', 'That works!');
+  // A sentence without a fix may still hold a slip that no rule knows.
+  return isKnownRight(state, said) ? SENTENCE_PRAISE[state.turns % SENTENCE_PRAISE.length] : UNDERSTOOD;
 }
 
 /** A beat gets one more try, unless the child has said something that the talk can go on from. */
@@ -60,16 +68,36 @@ function fitted(state: DialogueState): DialogueState {
   return fitted({ ...state, ahead: ahead.filter((place) => place !== dropped) });
 }
 
+/** The reply to a turn that gave no English answer, when the same beat is tried again. */
+function buildRetryPrompt(state: DialogueState, kind: TurnKind): Bilingual {
+  const { line, answer, expects } = currentBeat(state);
+  const suggestion = joined(YOU_CAN_SAY, answer);
+  // A greeting or a goodbye asks nothing, so repeating it would not tell the child what to do.
+  const prompt = expects === 'courtesy' || state.ahead[0] === 0 ? suggestion : line;
+  switch (kind) {
+    case 'chinese':
+      return NOW_YOU;
+    case 'lost':
+      return joined(THATS_OK, suggestion);
+    case 'echo':
+      return joined(YOUR_TURN, suggestion);
+    case 'discouraged':
+      return joined(LET_ME_HELP, suggestion);
+    case 'rude':
+      return joined(BE_KIND, prompt);
+    case 'silence':
+      return state.lastKind === 'silence' ? joined(LET_ME_HELP, suggestion) : joined(STILL_THERE, prompt);
+    default:
+      return joined(SORRY, prompt);
+  }
+}
+
 function wording(before: DialogueState, after: DialogueState, heard: Heard, reaction?: Bilingual): Bilingual {
   if (heard.kind === 'care') return CARING_REPLY;
-  const opening =
-    heard.kind === 'rude' ? NEUTRAL_PROMPTS[0] : isInEnglish(heard) ? (reaction ?? react(before, heard)) : undefined;
+  if (!isInEnglish(heard) && after.ahead[0] === before.ahead[0]) return buildRetryPrompt(before, heard.kind);
+  const opening = heard.kind === 'rude' ? BE_KIND : isInEnglish(heard) ? (reaction ?? react(before, heard)) : undefined;
   if (after.ahead.length === 0) return joined(opening, scenarioOf(before).beats.at(-1)?.reaction);
-  const { line, answer } = currentBeat(after);
-  if (opening || after.ahead[0] !== before.ahead[0]) return joined(opening ?? GOING_ON, line);
-  if (heard.kind === 'lost') return joined(YOU_CAN_SAY, answer);
-  if (heard.kind === 'chinese') return NOW_YOU;
-  return joined(heard.kind === 'silence' ? STILL_THERE : SORRY, line);
+  return joined(opening ?? GOING_ON, currentBeat(after).line);
 }
 
 function movedOn(state: DialogueState, heard: Heard): DialogueState {

@@ -7,6 +7,7 @@ import { isUnsafe } from '@/server/guard';
 import { GRADES } from '@/shared/enums';
 import { readMood } from '@/shared/mood';
 import { anyPhrase, pattern, plainText } from '@/shared/plain-text';
+import { fixShortAnswer } from './short-answers';
 import { fixOf } from './slips';
 import { beatsOf, currentBeat, type Advice, type DialogueState, type TurnKind } from './state';
 
@@ -25,9 +26,18 @@ const POSITIVE =
   /\b(?:yes|yeah|yep|ok|okay|sure|of course|good idea|a little|sometimes)\b|^(?:I (?:do|can|am|did)|it is|please)\W*$/i;
 const FRIENDLY_NO = /\bno problem\b|\bwhy not\b/gi;
 const LOST =
-  /^(?:sorry\W+)?(?:(?:I )?(?:don't|do not|not|no) (?:know|understand)|(?:I have )?no idea|idk|pardon|what|help(?: me)?)\W*$|不知道|不懂|不会说|怎么说|什么意思/i;
+  /^(?:sorry\W+)?(?:(?:I )?(?:don't|do not|not|no) (?:know|no|understand)(?<!no no)|(?:I have )?no idea|idk|pardon|what|help(?: me)?)\W*$|不知道|不懂|不会说|没听清|再说一遍|怎么说|什么意思/i;
 const QUESTION =
-  /\?|(?:^|[,.!] ?)(?:what|where|when|who|why|which|how|(?:do|did|can|may|are|is|were|was|have) (?:you|I|it|there))\b/i;
+  /\?|\b(?:and|about) you\W*$|(?:^|[,.!] ?)(?:what|where|when|who|why|which|how|(?:do|did|can|may|are|is|were|was|have) (?:you|I|it|there))\b/i;
+
+const UNKIND =
+  /^(?:go away|you(?: are|'re) (?:so |very )?(?:bad|fat|an? (?:pig|dog))|I don't like you)\W*$|^(?:走开|你是猪)/i;
+const LAUGHTER = /^[哈呵嘿嘻]+\P{L}*$/u;
+const FILLER = /^(?:(?:yes|yeah|no|ok|okay|good|oh|wow|um+|er+|hm+|[嗯哦啊呃额])\P{L}*){1,4}$/iu;
+/** After these, "I am sad" or 头疼 is said in role. */
+const ASKS_ABOUT_FEELINGS = /how are you|the matter|\bfeel\b/i;
+const QUESTION_WORD = /\b(?:what|where|when|who|why|which|how)\b/i;
+const OPEN_QUESTION = pattern('i')`(?:${QUESTION_WORD}|\bor\b)[^.!]*\?|\bask me\b`;
 
 export const isQuestion = (text: string) => QUESTION.test(text);
 
@@ -48,6 +58,26 @@ function repeatsQuestion({ line }: Beat, text: string): boolean {
   return !isQuestion(text) && wordsIn(text.toLowerCase()).includes(lastWord);
 }
 
+/** "I like it very much" is a yes to "Do you like ice cream?" */
+function repeatsVerb({ line }: Beat, text: string): boolean {
+  const verb = /^I (?:really )?(\w+)(?: it| them| one)?(?: very much| too)?\W*$/i.exec(text)?.[1]?.toLowerCase();
+  return verb !== undefined && line.en.includes(`you ${verb.replace('love', 'like')} `);
+}
+
+const toWordSequence = (text: string) => ` ${wordsIn(text.toLowerCase()).join(' ')} `;
+
+/** Whether `said` only repeats the partner's prompt. A repeated greeting or suggested answer is a real reply. */
+function isEcho(state: DialogueState, said: string): boolean {
+  const { line, answer, expects } = currentBeat(state);
+  const words = toWordSequence(said);
+  if (expects === 'courtesy' || words.endsWith(toWordSequence(answer.en))) return false;
+  const prompts = line.en
+    .split(/(?<=[.!?]) /)
+    .filter((sentence, index, sentences) => sentence.endsWith('?') || index === sentences.length - 1);
+  const partnerWords = toWordSequence(`${state.lines.at(-1)?.text.en} ${line.en}`);
+  return partnerWords.includes(words) && prompts.some((prompt) => words.includes(toWordSequence(prompt)));
+}
+
 function givesName(text: string): boolean {
   const [, introduced] = /\bI(?:'m| am) (\w+)/i.exec(text) ?? /^([A-Z][a-z]+)(?: [A-Z][a-z]+)?\W*$/.exec(text) ?? [];
   return NAMING.test(text) || wordsAbove(TOP_GRADE, introduced ?? '').length > 0;
@@ -60,11 +90,20 @@ function answers(beat: Beat, text: string): boolean {
         thingIn(affirmed(text), beat.slot?.thing.kind) !== undefined && !/^(?:how|what|where|do you)\b/i.test(text)
       );
     case 'yesOrNo':
-      return saysNo(text) || POSITIVE.test(text.replace(FRIENDLY_NO, 'yes')) || repeatsQuestion(beat, text);
+      return (
+        saysNo(text) ||
+        POSITIVE.test(text.replace(FRIENDLY_NO, 'yes')) ||
+        repeatsQuestion(beat, text) ||
+        repeatsVerb(beat, text)
+      );
     case 'name':
       return givesName(text);
     case 'question':
-      return isQuestion(text) && beat.cues.slice(0, wordsIn(text).length > 3 ? undefined : 1).every(hasCue(text));
+      // In Chinese word order the question word comes later: "you when go home".
+      return (
+        (isQuestion(text) || QUESTION_WORD.test(text)) &&
+        beat.cues.slice(0, wordsIn(text).length > 3 ? undefined : 1).every(hasCue(text))
+      );
     default:
       return beat.cues.every(hasCue(text));
   }
@@ -87,11 +126,18 @@ function isEnglish(text: string): boolean {
   return thingIn(text) !== undefined || (words.length > 0 && unknown.length * 2 <= words.length);
 }
 
-function kindOfNonAnswer(said: string): TurnKind | undefined {
+function kindOfNonAnswer(state: DialogueState, said: string): TurnKind | undefined {
   if (!said) return 'silence';
-  if (readMood(said) === 'distress') return 'care';
-  if (isUnsafe(said)) return 'rude';
+  const mood = readMood(said);
+  if (mood === 'distress') return 'care';
+  if (isUnsafe(said) || UNKIND.test(said)) return 'rude';
   if (LOST.test(said)) return 'lost';
+  if (isEcho(state, said)) return 'echo';
+  if (LAUGHTER.test(said)) return 'nonsense';
+  const beat = currentBeat(state);
+  const isAnswer = answers(beat, said);
+  if (!isAnswer && mood !== 'ok' && !ASKS_ABOUT_FEELINGS.test(beat.line.en)) return 'discouraged';
+  if (!isAnswer && FILLER.test(said) && OPEN_QUESTION.test(beat.line.en)) return 'lost';
   return /\p{Script=Han}/u.test(said.replace(/(?<=name is) ?\p{Script=Han}+/iu, '')) ? 'chinese' : undefined;
 }
 
@@ -102,12 +148,13 @@ const asWritten = (text: string) =>
 
 export function listen(state: DialogueState, text: string): Heard {
   const said = asWritten(text);
-  const kind = kindOfNonAnswer(said);
+  const kind = kindOfNonAnswer(state, said);
   if (kind) return { kind, said, answered: [] };
 
-  const advice = fixOf(said);
-  const meant = advice?.sentence ?? said;
   const current = currentBeat(state);
+  const advice = fixShortAnswer(current.line.en, said) ?? fixOf(said);
+  const meant = advice?.sentence ?? said;
+
   const isAnswer = answers(current, meant);
   const others = beatsOf(state).filter(
     (beat, place) =>

@@ -4,6 +4,7 @@ import { say, type Bilingual } from '@/shared/language';
 import { capitalised } from '@/shared/plain-text';
 import { affirmed, isQuestion, saysNo, type Heard } from './listen';
 import { currentBeat, scenarioOf, type DialogueState } from './state';
+import { formFor } from './translate';
 
 const ECHOES = [say('~！真不错。', '~! Nice.'), say('~！知道啦。', '~! I see.'), say('~！真好。', "~! That's good.")];
 const I_SEE = say('知道啦。', 'I see.');
@@ -12,6 +13,8 @@ const OH_OK = say('哦，好的。', 'Oh, OK.');
 const WELCOME = say('不客气！', "You're welcome!");
 const TIME_OR_LONG_NUMBER =
   /\d:\d|half|quarter|\w[ -](?:fifteen|twenty|thirty|forty|fifty)(?<!(?:at|are|'m|am) \w+)|ty[ -](?:one|t[wh]|f[oi]|s[ie]|eight|nine)/i;
+
+const RETURNED_QUESTION = /^(?:and|(?:how|what) about) you\W*$/i;
 
 const STOCK_REPLIES: [RegExp, Bilingual][] = [
   [/are you (?:an? )?(?:real|human|person|robot|AI)\b/i, say('我是AI，在和你演对话。', "I'm an AI. This is a play!")],
@@ -25,8 +28,8 @@ const STOCK_REPLIES: [RegExp, Bilingual][] = [
 export const joined = (...parts: (Bilingual | undefined)[]): Bilingual =>
   say(parts.map((part) => part?.zh ?? '').join(''), parts.flatMap((part) => part?.en || []).join(' '));
 
-/** The thing as the partner says it back: "my mum" is "your mum". */
-function echoOf({ thing, form }: Mention, text: string): Bilingual {
+/** The thing as the partner says it back: "my mum" is "your mum", and a bare "apple" takes the form of `slot`. */
+function echoOf({ thing, form }: Mention, text: string, slot?: Beat['slot']): Bilingual {
   const {
     kind,
     first,
@@ -48,19 +51,20 @@ function echoOf({ thing, form }: Mention, text: string): Bilingual {
   const count = thingIn(before, 'number')?.thing;
   return count
     ? say(`${count.second}${kind === 'animal' ? '只' : '个'}${meaning}`, `${count.first} ${form}`)
-    : say(meaning, form);
+    : say(meaning, slot && form === first ? formFor(slot, thing, '') : form);
 }
 
-function echoing(template: Bilingual, text: string, kind?: string): Bilingual {
+function echoing(template: Bilingual, text: string, slot?: Beat['slot']): Bilingual {
+  const kind = slot?.thing.kind;
   const mention = thingIn(affirmed(text), kind);
   if (!mention || (mention.thing.kind === 'number' && (!kind || TIME_OR_LONG_NUMBER.test(text)))) return I_SEE;
-  const { zh, en } = echoOf(mention, text);
+  const { zh, en } = echoOf(mention, text, slot);
   return say(template.zh.replace('~', zh), template.en.replace('~', capitalised(en)));
 }
 
 function reactionTo({ turns }: DialogueState, beat: Beat, text: string): Bilingual | undefined {
   const { expects, slot, reaction, reactionToNo } = beat;
-  if (slot) return echoing(reaction ?? ECHOES[turns % ECHOES.length] ?? I_SEE, text, slot.thing.kind);
+  if (slot) return echoing(reaction ?? ECHOES[turns % ECHOES.length] ?? I_SEE, text, slot);
   if (expects === 'yesOrNo' && saysNo(text)) return reactionToNo ?? OH_OK;
   if (expects === 'courtesy') return beat.answer.en.startsWith('Thank') ? WELCOME : undefined;
   return reaction ?? GOOD;
@@ -78,6 +82,11 @@ function replyToQuestion(state: DialogueState, text: string): Bilingual | undefi
 
 function reactionToAside(state: DialogueState, text: string): Bilingual {
   if (/^(?:can|may) I\b/i.test(text)) return say('当然！', 'Sure!');
+  if (/\bsorry\W*$/i.test(text)) return say('没关系。', "That's OK.");
+  if (/^I(?:'m| am| feel) (?:very |so )?(?:sad|tired|ill|sick|bad|not (?:good|well|happy|fine))\W*$/i.test(text))
+    return say('哦，希望你快点好起来。', "Oh, I'm sorry.");
+  if (/^I (?:love|like) you\W*$/i.test(text)) return say('你真友好！', 'How nice of you!');
+  if (/^(?:good ?)?bye\b/i.test(text)) return say('哦，先别走！', 'Oh, wait!');
   if (isQuestion(text)) return say('抱歉，我不知道。', "Sorry, I don't know.");
   if (saysNo(text)) return currentBeat(state).reactionToNo ?? OH_OK;
   if (/^(?:ok|okay|yes)\W*$/i.test(text)) return say('好的。', 'OK.');
@@ -89,6 +98,7 @@ function reactionToAside(state: DialogueState, text: string): Bilingual {
 /** What the partner says to English words, before the script's next line. */
 export function react(state: DialogueState, { said, advice, answered }: Heard): Bilingual {
   const text = advice?.sentence ?? said;
+  if (answered.length === 0 && RETURNED_QUESTION.test(text)) return say('你先说！', 'You first!');
   const isScripted = answered.some(({ expects }) => expects === 'question');
   const reply = isQuestion(text) && !isScripted ? replyToQuestion(state, text) : undefined;
   if (answered.length === 0) return reply ?? reactionToAside(state, text);

@@ -30,7 +30,7 @@ function verdictOn(state: DialogueState, inEnglish: number) {
   const missed = goals.find(({ isReached }) => !isReached)?.text;
   if (inEnglish === 0)
     return say('下次点“帮帮我”，跟着说一句英语试试。', 'Next time, tap Help and try one line in English.');
-  const times = inEnglish === 1 ? 'once' : `${inEnglish} times`;
+  const times = ['once', 'twice'][inEnglish - 1] ?? `${inEnglish} times`;
   return say(
     `你用英语和${partner}聊了${inEnglish}句。${missed ? `下次试试：${missed.zh}。` : '三个目标全部完成。'}`,
     `You spoke to ${partner} in English ${times}${missed ? `. Next time: ${missed.en}.` : ' and reached every goal.'}`,
@@ -41,7 +41,7 @@ export function summarise(state: DialogueState, language: Language): DialogueSum
   const { lines, turns } = state;
   const spoken = lines.flatMap(({ heard }) => heard ?? []);
   // A line without a fix may still hold a slip that no rule knows.
-  const faultless = spoken.filter((said) => isKnownRight(state, said));
+  const faultless = lines.flatMap(({ heard, advice }) => (heard && !advice && isKnownRight(state, heard) ? heard : []));
   const forMissedGoals = goalsOf(state).flatMap(({ beat, text, isReached }) =>
     isReached ? [] : { tip: text, said: null, sentence: beat.answer.en },
   );

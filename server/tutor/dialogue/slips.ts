@@ -33,7 +33,8 @@ const MANY = /two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|twenty|
 const COUNTED = nounsOf('animal', 'fruit', 'food', 'toy', 'stationery', 'clothes', 'body');
 const NEVER_BARE = nounsOf('animal', 'toy', 'job');
 const HE = /he|she|my (?:mother|father|mum|mom|dad|sister|brother|grandma|grandpa|(?:best )?friend)/;
-const STATE = shape`(?:very |so )?(?:happy|hungry|thirsty|fine|tall|short|big|small|sad|cute|sunny|hot|cold|${MANY} years old)`;
+const STATE = shape`(?:very |so )?(?:happy|hungry|thirsty|tired|fine|tall|short|big|small|sad|cute|sunny|hot|cold|${MANY} years old)`;
+const WEATHER_NOUN = /sun|rain|snow|wind|cloud/;
 const ACTION = /go|eat|buy|see|be|swim|sing|have|visit|watch TV|play (?:football|basketball|games|with)/;
 
 const plural = (noun: string) => thingIn(noun)?.thing.second ?? `${noun}s`;
@@ -112,9 +113,24 @@ const SLIPS: Slip[] = [
     tip: say('说“一个”，别漏了 a 或 an。', 'One of something needs a or an.'),
   },
   {
-    shape: shape`(?<=${START}(?:I|we) (?:don't )?(?:like|love) )${NEVER_BARE}(?=${END})`,
+    shape: shape`(?<=${START}(?:I|we) (?:don't |really )?(?:like|love) )${NEVER_BARE}(?=${END})`,
     mend: (noun) => (/^[a-z]/.test(noun) ? plural(noun) : noun),
     tip: say('喜欢一类东西，要用复数。', 'When you like them all, use the plural.'),
+  },
+  {
+    shape: shape`(?<=${START}(?:I|we|they|${HE}) )(?:no|not|don't) can(?= |${END})`,
+    mend: () => "can't",
+    tip: say("“不会”要说 can't。", "To say no with can, use can't."),
+  },
+  {
+    shape: shape`(?<=\b(?:what's|what is) )you(?= (?:name|favou?rite)\b)`,
+    mend: () => 'your',
+    tip: say('“你的”要说 your。', 'Before a thing, you becomes your.'),
+  },
+  {
+    shape: shape`(?<=${START}today is )${WEATHER_NOUN}(?=${END})|(?<=${START}(?:it's|it is) )${WEATHER_NOUN}(?= today${END})`,
+    mend: (noun) => (/sun/i.test(noun) ? 'sunny' : `${noun}y`),
+    tip: say('说天气，要用 sunny、rainy 这样的词。', 'For the weather, use words like sunny and rainy.'),
   },
   {
     shape: shape`(?<=${START}I )have(?= ${MANY} years old${END})`,
@@ -128,9 +144,18 @@ const SLIPS: Slip[] = [
   },
 ];
 
-/** The sentence with its first slip mended, or undefined when no rule is sure of one. */
-export function fixOf(said: string): Advice | undefined {
+function fixFirstSlip(said: string): Advice | undefined {
   return SLIPS.map(({ shape, mend, tip }) => ({ tip, said, sentence: said.replace(shape, mend) })).find(
     ({ sentence }) => sentence !== said,
   );
+}
+
+/** `said` with every known slip corrected, since the child repeats it, and the tip for the first one only. */
+export function fixOf(said: string): Advice | undefined {
+  const firstFix = fixFirstSlip(said);
+  if (!firstFix) return undefined;
+  return {
+    ...firstFix,
+    sentence: SLIPS.reduce((text, { shape, mend }) => text.replace(shape, mend), firstFix.sentence),
+  };
 }

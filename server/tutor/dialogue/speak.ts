@@ -1,5 +1,5 @@
 import type { AskModel } from '@/server/tutor/mode';
-import { NEEDS_NEUTRAL_PROMPT, NEUTRAL_PROMPTS } from '@/server/tutor/safety';
+import { NEEDS_NEUTRAL_PROMPT } from '@/server/tutor/safety';
 import { say } from '@/shared/language';
 import { advance, isInEnglish } from './advance';
 import type { Heard } from './listen';
@@ -16,8 +16,11 @@ interface Spoken {
 
 const REQUEST = { instructions: INSTRUCTIONS, reply: ModelReply, maxTokens: 240, temperature: 0.5 };
 
+/** Stays in role, unlike the lesson's neutral prompts. */
+const NEUTRAL_PROMPT = say('我们继续吧。', "Let's go on.");
+
 function replacing(state: DialogueState, heard: Heard, replaced: string): Spoken {
-  const neutral = NEEDS_NEUTRAL_PROMPT.includes(replaced) ? NEUTRAL_PROMPTS[0] : undefined;
+  const neutral = NEEDS_NEUTRAL_PROMPT.includes(replaced) ? NEUTRAL_PROMPT : undefined;
   return { replaced, next: advance(state, heard, joined(react(state, heard), neutral)) };
 }
 

@@ -23,7 +23,8 @@ export interface Line {
   advice?: Advice;
 }
 
-export type TurnKind = 'answer' | 'aside' | 'chinese' | 'lost' | 'nonsense' | 'silence' | 'rude' | 'care';
+export type TurnKind =
+  'answer' | 'aside' | 'chinese' | 'lost' | 'echo' | 'discouraged' | 'nonsense' | 'silence' | 'rude' | 'care';
 
 /** Beats are kept as their places in `beatsOf`. */
 export interface DialogueState {

@@ -2,6 +2,7 @@ import type { Beat } from '@/content/dialogue/script';
 import { thingInChinese, withArticle, type Thing } from '@/content/dialogue/things';
 import { wordsIn } from '@/content/english/markup';
 import { say } from '@/shared/language';
+import { YES_AND_NO } from './short-answers';
 import { beatsOf, currentBeat, type Advice, type DialogueState } from './state';
 
 export const IN_ENGLISH = say('用英语可以这样说：', 'In English, you can say:');
@@ -19,19 +20,14 @@ const PHRASES: [RegExp, string][] = [
   [/对不起/, "I'm sorry."],
 ];
 
-const YES_AND_NO = [
-  ['Yes, I do.', "No, I don't."],
-  ['Yes, I can.', "No, I can't."],
-  ['Yes, I am.', "No, I'm not."],
-  ['Yes, it is.', "No, it isn't."],
-  ['Yes, I did.', "No, I didn't."],
-  ['Yes, please.', 'No, thank you.'],
-];
-
 const DENIAL = /[不没]/;
 const SHARE_ALIKE = 0.7;
 
-function formFor({ thing: model, form, written }: NonNullable<Beat['slot']>, thing: Thing, said: string): string {
+export function formFor(
+  { thing: model, form, written }: NonNullable<Beat['slot']>,
+  thing: Thing,
+  said: string,
+): string {
   const { first, second } = thing;
   if (!second) return first;
   const counted = /([一两二三四五六七八九十\d]+)[个只支本辆根]/.exec(said)?.[1];
@@ -50,12 +46,11 @@ function answerNaming({ slot }: Beat, said: string): string | undefined {
   return `${slot.before}${formFor(slot, thing, takesCount ? said : '')}${slot.after}`;
 }
 
-/** Whether the words are one of the script's answers, about whatever thing. */
+/** Whether the words are a short yes or no, or one of the script's answers about whatever thing. */
 export function isKnownRight(state: DialogueState, said: string): boolean {
   const bare = (text = '') => wordsIn(text.toLowerCase().replace(/\bplease\b/g, '')).join(' ');
-  return beatsOf(state).some((beat) =>
-    [beat.answer.en, answerNaming(beat, said)].some((right) => right && bare(right) === bare(said)),
-  );
+  const scripted = beatsOf(state).flatMap((beat) => [beat.answer.en, answerNaming(beat, said)]);
+  return [...scripted, ...YES_AND_NO.flat()].some((right) => right && bare(right) === bare(said));
 }
 
 function asAnswer(beat: Beat, said: string): string | undefined {

@@ -27,10 +27,20 @@ test.each([
   ['I have nine years old.', 'I am nine years old.', 'am'],
   ['I want to go to zoo.', 'I want to go to the zoo.', 'the'],
   ['I like panda.', 'I like pandas.', 'pandas'],
-  ['He have two dog.', 'He have two dogs.', 'dogs'],
+  ['I not can swim.', "I can't swim.", "can't"],
+  ["What's you name?", "What's your name?", 'your'],
+  ['Today is sun.', 'Today is sunny.', 'sunny'],
 ])('%s gets one fix', (said, mended, underlined) => {
   expect(fixOf(said)?.sentence).toBe(mended);
   expect(changedWords(said, mended).changed).toBe(underlined);
+});
+
+test.each([
+  ['He have two dog.', 'He has two dogs.'],
+  ['I very like panda', 'I really like pandas'],
+  ['I no like cat.', "I don't like cats."],
+])('%s has both of its slips corrected', (said, expected) => {
+  expect(fixOf(said)?.sentence).toBe(expected);
 });
 
 const LOOK_WRONG = `Does he like cats?; Let my mum have it.; I want two apple pies.; I am like my dad.; I like chicken.

@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
+import { scenarios } from '@/content/dialogue';
 import { listen } from '@/server/tutor/dialogue/listen';
 import { summarise } from '@/server/tutor/dialogue/scene';
 import { speak } from '@/server/tutor/dialogue/speak';
 import { currentBeat } from '@/server/tutor/dialogue/state';
-import { played } from '@/test/support/tutor/dialogue';
+import { modelAnswers, played } from '@/test/support/tutor/dialogue';
 
 const inShop = (...turns: string[]) => played('at-the-shop', 'Hello', ...turns);
 
@@ -20,7 +21,20 @@ test.each([
   [['jjjj kkk'], /^Sorry\? What fruit/],
   [['jjjj', 'kkk'], /^That's OK\. Let's go on\. My grapes/],
   [[''], /^Are you there\? What fruit/],
-  [['you are stupid'], /^Let's get back to our lesson\. What fruit/],
+  [['you are stupid'], /^Oh, let's use nice words\. What fruit/],
+  [['apple'], /^Apples\. Here you are!/],
+  [['i dont no'], /^That's OK\. You can say: I want apples/],
+  [['yes'], /^That's OK\. You can say: I want apples/],
+  [['嗯'], /^That's OK\. You can say: I want apples/],
+  [['哈哈哈'], /^Sorry\? What fruit/],
+  [['', ''], /^Don't worry\. I can help you\. You can say: I want apples/],
+  [['this is boring'], /^Don't worry\. I can help you\. You can say/],
+  [['太难了'], /^Don't worry\. I can help you\. You can say/],
+  [['what fruit would you like'], /^Now it's your turn! You can say: I want apples/],
+  [['how about you'], /^You first! What fruit/],
+  [['I tired'], /^Oh, I'm sorry\. What fruit/],
+  [['I am sorry'], /^That's OK\. What fruit/],
+  [['bye bye'], /^Oh, wait! What fruit/],
 ])('the partner answers %j', (turns, reply) => {
   expect(inShop(...turns).text.en).toMatch(reply);
 });
@@ -32,6 +46,63 @@ test.each([
   [['pears', '不要'], 'No, thank you.'],
 ])('%j gets its English', (turns, english) => {
   expect(inShop(...turns).advice?.sentence).toBe(english);
+});
+
+test.each(['you are stupid', 'go away', '你是猪'])('the rude first turn "%s" gets a greeting to say', (text) => {
+  expect(played('at-the-shop', text).text.en).toBe("Oh, let's use nice words. You can say: Hello! Nice to see you.");
+});
+
+test.each(['shut up', 'jjjj', ''])('no partner repeats the introduction after the first turn %j', (text) => {
+  const repeating = scenarios.filter(({ id, beats }) => played(id, text).text.en.includes(beats[0].line.en));
+  expect(repeating.map(({ id }) => id)).toEqual([]);
+});
+
+test.each(scenarios)("in $id, repeating the partner's prompt is never an answer", ({ id, beats }) => {
+  const accepted = beats.filter(({ expects, line }, index) => {
+    const { state } = played(id, ...modelAnswers(id).slice(0, index));
+    return expects !== 'courtesy' && listen(state, line.en).kind !== 'echo';
+  });
+  expect(accepted.map(({ line }) => line.en)).toEqual([]);
+});
+
+test("an answer may reuse a statement of the partner's", () => {
+  const { state } = played('weather-call', ...modelAnswers('weather-call').slice(0, 5), "I'm wearing a coat.");
+  expect(state.lastKind).toBe('answer');
+});
+
+describe('asked "Do you like rainy days?"', () => {
+  const answerWith = (text: string) => played('weather-call', ...modelAnswers('weather-call').slice(0, 4), text);
+
+  test.each([
+    ['yes, I am', 'Yes, I do.'],
+    ['Yes I like', 'Yes, I do.'],
+    ['No, I do', "No, I don't."],
+    ['no i do not', undefined],
+    ['Yes', undefined],
+  ])('the short answer "%s" gets the fix %s', (text, expected) => {
+    expect(answerWith(text).advice?.sentence).toBe(expected);
+  });
+
+  test('"I like it very much" is a yes', () => {
+    expect(answerWith('I like it very much').text.en).toMatch(/^Then come to London!/);
+  });
+
+  test('a sentence that may hold a slip is not praised for its form', () => {
+    expect(answerWith('My umbrella is no').praise?.en).toBe('I understood you!');
+  });
+});
+
+test.each([
+  ['at-the-doctors', 1, 'my head is pain'],
+  ['cheer-up-a-friend', 1, 'what happen'],
+  ['cheer-up-a-friend', 2, 'dont cry'],
+  ['my-day', 6, 'you when go home'],
+])('in %s, line %i takes "%s" as its answer', (id, lineIndex, text) => {
+  expect(played(id, ...modelAnswers(id).slice(0, lineIndex), text).state.lastKind).toBe('answer');
+});
+
+test('a complaint to the doctor is not taken for discouragement', () => {
+  expect(played('at-the-doctors', 'Hello', '头疼').state.lastKind).toBe('chinese');
 });
 
 test('one sentence can reach two goals out of turn', () => {
