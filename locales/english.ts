@@ -2,6 +2,7 @@ import { defineStrings } from './define-strings';
 
 export const english = defineStrings({
   en: {
+    guide: 'Tap the white button with the little triangle to start.',
     words: 'Words',
     sentences: 'Sentences',
     finish: 'Show what you know',
@@ -54,6 +55,7 @@ export const english = defineStrings({
     hearAgain: 'Hear them again',
   },
   zh: {
+    guide: '点一下有小三角的白色按钮，就可以开始啦。',
     words: '单词',
     sentences: '句子',
     finish: '露一手',

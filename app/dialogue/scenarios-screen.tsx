@@ -7,6 +7,7 @@ import { Header } from '@/components/ui/header';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { SpokenGuide } from '@/components/ui/spoken-guide';
 import { Stars } from '@/components/ui/stars';
 import { Text } from '@/components/ui/text';
 import { Pill } from '@/components/ui/tinted';
@@ -66,7 +67,13 @@ export function ScenariosScreen() {
   const open = useOpen();
   const query = dialogueApi.useScenariosQuery(useChild().id);
   return (
-    <Screen header={<Header title={t('dialogue.title')} detail={t('dialogue.choose')} />}>
+    <Screen
+      header={
+        <Header title={t('dialogue.title')} detail={t('dialogue.choose')}>
+          {query.currentData && <SpokenGuide text={t('dialogue.guide')} />}
+        </Header>
+      }
+    >
       <QueryView query={query} skeleton={['hero', 'row', 'row', 'row']}>
         {(cards) =>
           cards.map((card) => {

@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import { useDictation } from '@/hooks/use-dictation';
+import { useDraftText } from '@/hooks/use-draft';
 import { useIdleNudge } from '@/hooks/use-idle-nudge';
 import { useSpeakOrType } from '@/hooks/use-speak-or-type';
 import { LIMITS } from '@/shared/limits';
 import type { DialogueFlow } from './use-dialogue';
 
 /** The child's next turn, spoken or typed, and how much help they have asked for. */
-export function useTalkBar(
-  { session: { scene }, isWaiting, pause, summary, send }: DialogueFlow,
-  hasSheetOpen: boolean,
-) {
-  const [words, setWords] = useState('');
+export function useTalkBar({ session, isWaiting, pause, summary, send }: DialogueFlow, hasSheetOpen: boolean) {
+  const { scene } = session;
+  const [words, setWords] = useDraftText(session, 'message');
   const [helpShown, setHelpShown] = useState<'starter' | 'answer'>();
   const input = useSpeakOrType();
 

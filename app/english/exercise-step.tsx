@@ -21,6 +21,9 @@ export function ExerciseStep({ run, item, rule }: { run: SectionRun; item: Item;
   const tries = useTries(item, run);
   // A child who can't read the answer sees it picked or laid out.
   const value = tries.stage === 'shown' ? showAnswer(item.answer, language) : tries.given;
+  const input = inputFor(item.answer);
+  // A choice's text starts with its letter.
+  const ruledOut = input.kind === 'choice' && tries.stage === 'retrying' ? tries.lastTry.charAt(0) : undefined;
   return (
     <StepPage run={run} news={tries.lastTry} footer={<TriesButton tries={tries} onGoOn={run.goOn} />}>
       {rule && (
@@ -39,7 +42,12 @@ export function ExerciseStep({ run, item, rule }: { run: SectionRun; item: Item;
           caption={dotted(t(`english.sections.${run.section}`), `${run.position}/${run.total}`)}
         />
       </Appear>
-      <AnswerEntry input={inputFor(item.answer)} value={value} onChange={tries.enter} onSubmit={tries.check} />
+      <AnswerEntry
+        input={input.kind === 'choice' ? { ...input, ruledOut } : input}
+        value={ruledOut && value === tries.lastTry ? '' : value}
+        onChange={tries.enter}
+        onSubmit={tries.check}
+      />
       <TriesFeedback item={item} rule={rule} tries={tries} />
     </StepPage>
   );

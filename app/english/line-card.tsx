@@ -30,6 +30,9 @@ export function LineCard({ line, words, fillsPage }: LineCardProps) {
   const { isShort } = useScreenSize();
   const variant = isShort || words ? 'heading' : 'title';
 
+  // On a short screen the marked words and the score must fit together.
+  const showsTranslation = !(isShort && words);
+
   function marked({ text, mark }: WordMark, index: number) {
     const { tone, icon } = LOOKS[mark];
     return (
@@ -39,7 +42,7 @@ export function LineCard({ line, words, fillsPage }: LineCardProps) {
         role="img"
         aria-label={t(`english.marks.${mark}`, { word: text })}
         tone={tone}
-        className="items-center rounded-tile px-2 pb-1"
+        className={clsx('items-center rounded-tile pb-1', isShort ? 'px-1' : 'px-2')}
       >
         <Text variant={variant} color={TONES[tone].ink}>
           {text}
@@ -59,9 +62,11 @@ export function LineCard({ line, words, fillsPage }: LineCardProps) {
           {line.en}
         </Text>
       )}
-      <Text color="muted" className="text-center">
-        {line.zh}
-      </Text>
+      {showsTranslation && (
+        <Text color="muted" className="text-center">
+          {line.zh}
+        </Text>
+      )}
       <ClipButtons text={line.en} />
     </Card>
   );

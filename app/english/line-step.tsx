@@ -60,7 +60,7 @@ export function LineStep({ run, item }: { run: SectionRun; item: SpeakingItem })
       />
       <Text variant="label">{instruction}</Text>
       <LineCard line={item.line} words={reading?.words} fillsPage={!isTyping} />
-      {note && <Callout tone="warning" icon={isTyping ? 'mic-off' : 'hearing'} text={note} />}
+      {note && !tries.lastTry && <Callout tone="warning" icon={isTyping ? 'mic-off' : 'hearing'} text={note} />}
       {reading && <ReadingScore reading={reading} />}
       {isTyping && (
         <>

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
+import { SpokenGuide } from '@/components/ui/spoken-guide';
 import { Stars } from '@/components/ui/stars';
 import { IconTile } from '@/components/ui/tinted';
 import { useOpen } from '@/hooks/use-open';
@@ -81,7 +82,9 @@ export function EnglishUnitScreen({ route }: ScreenProps<'EnglishUnit'>) {
         <Header
           title={dotted(t('common.subject.english'), shown && unitText(shown))}
           detail={shown && dotted(shown.courseTitle, pagesText(shown))}
-        />
+        >
+          {shown && <SpokenGuide text={t('english.guide')} />}
+        </Header>
       }
     >
       <QueryView query={query} skeleton={['hero', 'row', 'row', 'row']}>

@@ -41,6 +41,11 @@ test('a child learns words, keeps their place offline, and finishes the unit wit
     .poll(async () => Object.values((await unit.read()).progress.spelling?.outcomes ?? {}))
     .toEqual(['helped']);
 
+  await unit.open('patterns');
+  await unit.answer(unit.itemsOf('patterns')[0], 'wrong');
+  await expect(page.getByRole('radio', { disabled: true })).toHaveCount(1);
+  await page.goto(unit.address);
+
   const { items } = await family.quizOf(unit.id);
   await button(page, /Unit quiz/).click();
   await button(page, t('quiz.start')).click();

@@ -7,8 +7,10 @@ test('A spoken dialogue', async ({ page, context, t, shot, shotsOfWaiting, signI
   await context.grantPermissions(['microphone']);
   const { api } = await signIn();
   await shotsOfWaiting('dialogue-list', '/app/dialogues', '**/children/*/scenarios');
+  const firstPicture = page.waitForResponse(/\/pictures\//);
   await page.goto('/app/dialogues');
   await expect(button(page, t('dialogue.start'))).toBeVisible();
+  await firstPicture;
   await page.waitForLoadState('networkidle');
   await shot('dialogue-list');
 
