@@ -92,3 +92,15 @@ test('An English quiz', async ({ page, t, shot, signIn }) => {
   await page.getByText(t('quiz.rightAnswer')).last().scrollIntoViewIfNeeded();
   await shot('english-quiz-review');
 });
+
+test('English in grade 1', async ({ page, t, shot, signIn }) => {
+  const unit = await englishUnit(page, t, await signIn({ grade: 1 }));
+  for (const [name, address] of [
+    ['english-unit-grade-1', unit.address],
+    ['dialogue-list-grade-1', '/app/dialogues'],
+  ] as const) {
+    await page.goto(address);
+    await expect(button(page, t('common.readAloud'))).toBeVisible();
+    await shot(name);
+  }
+});
