@@ -141,7 +141,7 @@ const inkBlot = newType('guessAndTest', 'ink-blot', (recipe) => {
 
 export const columnMultiplication: MathsPoint = {
   id: 'column-multiplication',
-  name: t`笔算乘法 | Column multiplication`,
+  name: t`多位数乘一位数 | Multiplying by a one-digit number`,
   grade: 3,
   theme: 'numbersAndOperations',
   competencies: ['calculation', 'reasoning'],

@@ -169,7 +169,7 @@ const columns = [
 
 export const longMultiplication: MathsPoint = {
   id: 'long-multiplication',
-  name: t`多位数乘两位数 | Long multiplication`,
+  name: t`多位数乘两位数 | Multiplying by a two-digit number`,
   grade: 4,
   theme: 'numbersAndOperations',
   competencies: ['calculation', 'reasoning'],
