@@ -1,14 +1,15 @@
 import { becoming } from '@/content/maths/geometry/drawings';
 import { CHILDREN, newType, nth, oneOf, sentences, t } from '@/content/maths/kit';
-import type { Bilingual, Figure, Sketch, Writer } from '@/content/maths/kit';
+import type { Bilingual, Figure, Random, Sketch, Writer } from '@/content/maths/kit';
 import { inBoth, isPresent } from '@/content/maths/kit/text';
 import type { Answer } from '@/shared/answer';
 import { columnWorking } from '@/shared/figures/column';
 import { inLanguage } from '@/shared/language';
 import { choiceLetter, showAnswer } from '@/shared/marking';
 import { decimalPlaces } from '@/shared/numbers';
+import { listDistractors } from './distractors';
 import { plainWordsFor } from './slip-words';
-import { slipsOf } from './slips';
+import { slipsOf, type Slip } from './slips';
 
 const NO_MISTAKE = t`没有错，做对了 | Makes no mistake`;
 const PICTURED = t`最右边的那幅图 | the picture on the far right`;
@@ -48,43 +49,79 @@ function withResult({ figure, solvedFigure }: Sketch, given: string, answer: Ans
   return rows.length === 1 && linesUp ? { ...shown, filled: undefined, written: [given] } : figure;
 }
 
-/** Another child answers one of the writer's problems. Is it right, and if not, which of its traps was it? */
-export const findError = (id: string, write: Writer) =>
+function createCorrection(value: string, answer: Answer): Bilingual {
+  const written = asWritten(value, answer);
+  return t`做错了，应该是${written} | Wrong: it should be ${written}`;
+}
+
+const hasPictureOptions = (answer: Answer) => answer.kind === 'choice' && answer.options.some(({ figure }) => figure);
+
+/** Distractors are needed only where there is a single slip. */
+function listSlipsAndDistractors(sketch: Sketch, random: Random, maxAnswer?: number) {
+  const { answer, slips, predictions } = slipsOf(sketch, random);
+  const candidates = slips.length === 1 ? listDistractors(answer, nth(slips, 0).given, predictions, random) : [];
+  const distractors = candidates.filter((value) => maxAnswer === undefined || Number(value) <= maxAnswer);
+  return { sketch, answer, slips, distractors };
+}
+
+function describeVerdict(slip: Slip | undefined, child: Bilingual): Bilingual {
+  if (!slip) return t`${child}做对了。 | ${child} is right.`;
+  const cause = plainWordsFor(slip.cause);
+  const verdict = slip.parting ?? t`${child}错在这里：${cause}。 | This is ${child}’s slip: “${cause}”.`;
+  return inBoth((language) => verdict[language].replace(/孩子|[Tt]he child/g, child[language]));
+}
+
+/**
+ * Another child answers one of the writer's problems. Is it right, and if not, which of its traps was it?
+ * Where only one cause can be offered, the options are two corrections instead, so there are always three or more.
+ * `maxAnswer` bounds those corrections, such as 12 for a numeral on a clock.
+ */
+export const findError = (id: string, write: Writer, { maxAnswer }: { maxAnswer?: number } = {}) =>
   newType('findError', id, (recipe) => {
     const { random } = recipe;
-    const { sketch, answer, slips } = random.until(
-      () => slipsOf(write(recipe), random),
-      (drawn) => drawn.slips.length > 0,
+    const { sketch, answer, slips, distractors } = random.until(
+      () => listSlipsAndDistractors(write(recipe), random, maxAnswer),
+      (drawn) => drawn.slips.length + drawn.distractors.length >= 2,
     );
+    const [correct, wrong] = [asKeyedIn(answer), nth(slips, 0).given];
     // The work is sometimes right, or the pupil would learn to find fault without checking.
     const slip = random.chance(1 / (slips.length + 2)) ? undefined : nth(slips, 0);
-    const given = slip?.given ?? asKeyedIn(answer);
-    const found = slip ? plainWordsFor(slip.cause) : NO_MISTAKE;
+    const given = slip ? wrong : correct;
     const child = random.pick(CHILDREN.filter(({ zh }) => !sketch.prompt.zh.includes(zh)));
     const written = asWritten(given, answer);
     const figure = withResult(sketch, given, answer);
+    const explanation = sentences(describeVerdict(slip, child), sketch.explanation);
+
+    if (slips.length === 1 && hasPictureOptions(answer)) {
+      // A tile shows a picture or text but not both, so the pupil picks the picture that the child should have.
+      const ask = t`${child}选了${written}。帮${child.him}检查一下，正确的是哪幅图？
+        | ${child} picks ${written}. Check ${child.his} work. Which picture is right?`;
+      return { ...sketch, prompt: sentences(asSentence(sketch.prompt), ask), figure, explanation };
+    }
+
+    const offersCauses = slips.length > 1;
+    // When the work is wrong, the first finding is the true one.
+    const findings = offersCauses
+      ? slips.map(({ cause }) => plainWordsFor(cause))
+      : [slip ? correct : wrong, nth(distractors, 0)].map((value) => createCorrection(value, answer));
     const ask = t`${child}的答案是${written}。帮${child.him}检查一下，你发现了什么？
-      | ${child}’s answer is ${written}. Check ${child.his} work. What does ${child.he} do?`;
-    const verdict = slip
-      ? (slip.parting ?? t`${child}错在这里：${found}。 | This is ${child}’s slip: “${found}”.`)
-      : t`${child}做对了。 | ${child} is right.`;
+      | ${child}’s answer is ${written}. Check ${child.his} work. What do you find?`;
     return {
       prompt: sentences(asSentence(sketch.prompt), ask),
       figure,
-      answer: oneOf([...random.shuffle(slips).map(({ cause }) => plainWordsFor(cause)), NO_MISTAKE], found),
+      answer: oneOf([...random.shuffle(findings), NO_MISTAKE], slip ? nth(findings, 0) : NO_MISTAKE),
       steps: [
         ...sketch.steps.filter(isPresent).map((step) => ({ ...step, answer: step.answer ?? sketch.answer })),
         {
           ask,
           figure: figure === sketch.figure ? undefined : figure,
           nudge: t`把你的答案和${child.his}比一比，一样吗？ | Compare your answer with ${child}’s. Are they the same?`,
-          pointer: t`照每个选项说的试一试，哪种会得到${written}？ | Try what each option says. Which gives ${written}?`,
+          pointer: offersCauses
+            ? t`照每个选项说的试一试，哪种会得到${written}？ | Try what each option says. Which gives ${written}?`
+            : t`看看你刚才得到的结果，哪个选项和它相符？ | Look at the result you just found. Which option agrees with it?`,
         },
       ],
       solvedFigure: sketch.solvedFigure,
-      explanation: sentences(
-        inBoth((language) => verdict[language].replace(/孩子|[Tt]he child/g, child[language])),
-        sketch.explanation,
-      ),
+      explanation,
     };
   });

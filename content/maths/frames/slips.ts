@@ -3,12 +3,14 @@ import { trapsOf } from '@/content/maths/kit/finish';
 import { keyOf, settle } from '@/content/maths/kit/settle';
 import { wrongOperation } from '@/content/maths/misconceptions';
 import type { Answer } from '@/shared/answer';
+import { valueOf } from '@/shared/arithmetic';
 import { lookAlike } from './slip-words';
 
 const MOST_CAUSES = 3;
+const MAX_ERROR_RATIO = 3;
 const SUM_TO_WORK_OUT = /^[^=]*[\d)] [+−×÷] [\d([][^=]*$/;
 
-interface Slip {
+export interface Slip {
   cause: Misconception;
   given: string;
   parting?: Bilingual;
@@ -26,6 +28,13 @@ function isBelievable(given: string, answer: Answer, prompt: string): boolean {
   if (/\D/.test(answer.value)) return true;
   if (answer.counter) return !/[./]/.test(given);
   return !given.includes('/') || (prompt.includes('/') && !answer.unit);
+}
+
+/** A miscalculation that is further out than this can be dismissed without any checking. */
+function isNearAnswer(given: string, answer: Answer): boolean {
+  if (answer.kind !== 'number') return true;
+  const [givenValue, correctValue] = [valueOf(given), valueOf(answer.value)];
+  return givenValue.lte(correctValue.mul(MAX_ERROR_RATIO)) && correctValue.lte(givenValue.mul(MAX_ERROR_RATIO));
 }
 
 /** A slip in arithmetic can be traced only when the sum is there to see. */
@@ -54,5 +63,6 @@ export function slipsOf(sketch: Sketch, random: Random) {
     .shuffle(usable)
     .sort((a, b) => Number(b.isOwn) - Number(a.isOwn))
     .reduce<Slip[]>((kept, slip) => (kept.some((other) => accountsFor(slip, other)) ? kept : [...kept, slip]), []);
-  return { sketch, answer, slips: slips.slice(0, MOST_CAUSES) };
+  const predictions = random.shuffle(usable).filter((slip) => slip.isOwn || isNearAnswer(slip.given, answer));
+  return { answer, slips: slips.slice(0, MOST_CAUSES), predictions: predictions.map(({ given }) => given) };
 }

@@ -153,7 +153,7 @@ export const eightDirections: MathsPoint = {
     onlyFor(['naming'], findError('check-way', whichWay(CORNER_WAYS))),
     onlyFor(['clock'], skill('clock-direction', clockDirection)),
     onlyFor(['clock'], birdWatch),
-    onlyFor(['clock'], findError('check-clock', clockDirection)),
+    onlyFor(['clock'], findError('check-clock', clockDirection, { maxAnswer: 12 })),
     onlyFor(['routes'], followRoute(CORNER_WAYS)),
     onlyFor(['routes'], story('way-back', wayBack(CORNER_WAYS))),
     onlyFor(['routes'], findError('check-route', wayBack(CORNER_WAYS))),

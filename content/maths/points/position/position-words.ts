@@ -238,6 +238,7 @@ const tellWhere: Writer = (recipe) => {
       trap(reversesPositionWord, said(row, across - 1 - column)),
       trap(reversesPositionWord, said(2 - row, column)),
       said((row + 1) % 3, column),
+      said((row + 2) % 3, column),
     ),
     steps: [
       {

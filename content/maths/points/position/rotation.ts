@@ -291,7 +291,7 @@ export const rotation: MathsPoint = {
   generators: [
     onlyFor(['describing'], skill('turn-the-hand', turnTheHand)),
     onlyFor(['describing'], barrier),
-    onlyFor(['describing'], findError('check-hand', turnTheHand)),
+    onlyFor(['describing'], findError('check-hand', turnTheHand, { maxAnswer: 12 })),
     onlyFor(['on-grid'], skill('where-it-lands', whereItLands)),
     onlyFor(['on-grid'], pinnedSail),
     onlyFor(['on-grid'], findError('check-landing', whereItLands)),

@@ -15,11 +15,13 @@ import {
   turned,
 } from '@/content/maths/geometry';
 import {
+  capital,
   CHILDREN,
   choice,
   faq,
   keyIdea,
   lit,
+  nth,
   oneOf,
   onlyFor,
   skill,
@@ -125,16 +127,28 @@ const everyday = story('everyday', ({ random }) => {
   };
 });
 
+/** `arrowAngle` is where the middle of the arrow lies, in degrees anticlockwise from east. */
+function drawPinwheel(isClockwise: boolean, arrowAngle: number) {
+  const reach = isClockwise ? -45 : 45;
+  return plane(
+    BRIGHT_TINTS.map((tint, blade) => shape(turned(pts`0,0 0,3 1.5,1.5`, blade * 90), { tint })),
+    dot([0, 0]),
+    {
+      circle: [0, 0],
+      radius: 3.7,
+      arc: [arrowAngle - reach, arrowAngle + reach],
+      arrow: true,
+      tint: 'red',
+      name: 'arrow',
+    },
+  );
+}
+
 const pinwheel: Writer = ({ random, level }) => {
   const [isClockwise, middle] = [random.chance(), random.pick(level([90], [90, 0, 180], [270, 0, 180]))];
-  const reach = isClockwise ? -45 : 45;
   return {
     prompt: t`风车按箭头的方向转。这是顺时针，还是逆时针？ | The pinwheel turns the way the arrow shows. Is that clockwise or anticlockwise?`,
-    figure: plane(
-      BRIGHT_TINTS.map((tint, blade) => shape(turned(pts`0,0 0,3 1.5,1.5`, blade * 90), { tint })),
-      dot([0, 0]),
-      { circle: [0, 0], radius: 3.7, arc: [middle - reach, middle + reach], arrow: true, tint: 'red', name: 'arrow' },
-    ),
+    figure: drawPinwheel(isClockwise, middle),
     ...turningWay(isClockwise),
     steps: [
       {
@@ -152,6 +166,42 @@ const pinwheel: Writer = ({ random, level }) => {
     explanation: isClockwise
       ? t`它和钟表指针转的方向相同，是顺时针。 | It goes the same way as a clock's hands: clockwise.`
       : t`它和钟表指针转的方向相反，是逆时针。 | It goes against a clock's hands: anticlockwise.`,
+  };
+};
+
+const pickPinwheels: Writer = ({ random, level }) => {
+  const asksClockwise = random.chance();
+  const direction = asksClockwise ? t`顺时针 | clockwise` : t`逆时针 | anticlockwise`;
+  const [firstMatches, secondMatches] = [random.chance(), random.chance()];
+  const options = [t`两个都不是 | Neither`, t`只有1号 | Only number 1`, t`只有2号 | Only number 2`, t`两个都是 | Both`];
+  const getOption = (first: boolean, second: boolean) => nth(options, (first ? 1 : 0) + (second ? 2 : 0));
+  const [left, right] = [t`往左 | to the left`, t`往右 | to the right`];
+  return {
+    prompt: t`两个风车按箭头的方向转。哪个是${direction}转的？ | The pinwheels turn as the arrows show. Which of them turns ${direction}?`,
+    figure: {
+      kind: 'row',
+      figures: [firstMatches, secondMatches].map((matches) =>
+        drawPinwheel(matches === asksClockwise, random.pick(level([90], [90, 270], [270]))),
+      ),
+      labels: ['1', '2'],
+    },
+    answer: oneOf(options, getOption(firstMatches, secondMatches)),
+    traps: [trap(swapsClockwise, getOption(!firstMatches, !secondMatches))],
+    steps: [
+      {
+        ask: t`${direction}转时，叶片经过最上面，正往哪边走？ | Turning ${direction}, which way does a blade go as it passes the top?`,
+        answer: whether(!asksClockwise, capital(left), capital(right)),
+        nudge: t`指针经过12时，往哪边走？ | Which way does a hand go as it passes 12?`,
+        pointer: t`${direction}和指针的方向相同，还是相反？ | Is ${direction} the same way as the hands, or the opposite?`,
+      },
+      {
+        ask: t`哪个风车是这样转的？ | Which of the pinwheels turns that way?`,
+        nudge: t`每个风车都要看一看。 | Check each pinwheel in turn.`,
+        pointer: t`手指跟着箭头绕，到最高处停一停。 | Follow each arrow with your finger, and pause at the top.`,
+      },
+    ],
+    explanation: t`${direction}转时，叶片经过最上面是${asksClockwise ? right : left}走的。跟着箭头绕一圈：${getOption(firstMatches, secondMatches)}。
+      | Turning ${direction}, a blade passes the top going ${asksClockwise ? right : left}. So the answer is “${getOption(firstMatches, secondMatches)}”.`,
   };
 };
 
@@ -221,7 +271,7 @@ export const slidesAndTurns: MathsPoint = {
     onlyFor(['slides', 'turns'], everyday),
     onlyFor(['slides'], findError('check-flag', whichFlag)),
     onlyFor(['turns'], skill('pinwheel', pinwheel)),
-    onlyFor(['turns'], findError('check-pinwheel', pinwheel)),
+    onlyFor(['turns'], findError('check-pinwheel', pickPinwheels)),
     onlyFor(['puzzles'], skill('push-block', pushBlock)),
     onlyFor(['puzzles'], huarongPass),
     onlyFor(['puzzles'], findError('check-push', pushBlock)),

@@ -28,7 +28,7 @@ import {
   trap,
   whether,
 } from '@/content/maths/kit';
-import type { Bilingual, Figure, MathsPoint, Misconception, Recipe, StepSketch, Writer } from '@/content/maths/kit';
+import type { Bilingual, Figure, MathsPoint, Misconception, Recipe, Sketch, StepSketch } from '@/content/maths/kit';
 import type { PlaneItem, Tint } from '@/shared/figures';
 import type { SolidFigure } from '@/shared/figures/solids';
 import type { ExplainBack } from '@/shared/item';
@@ -73,9 +73,9 @@ const BLOCKS: Block[] = [
 const blockFor = ({ random, focus }: Recipe) =>
   random.pick(focus === 'rectangles-squares' ? BLOCKS.slice(0, 2) : BLOCKS.slice(2));
 
-const trace: Writer = (recipe) => {
+function traceBase(recipe: Recipe, minOptionCount = 2): Sketch {
   const { name, base, draw } = blockFor(recipe);
-  const kinds = ALL_FLATS.slice(0, recipe.focus === 'rectangles-squares' ? 2 : 4);
+  const kinds = ALL_FLATS.slice(0, recipe.focus === 'rectangles-squares' ? minOptionCount : 4);
   return {
     prompt: t`把${name}这样放在纸上，沿着底下描一圈。描出的是什么图形？ | Stand this ${name} on paper and draw round the bottom. What shape do you get?`,
     figure: draw(recipe.random.pick(BRIGHT_TINTS)),
@@ -97,7 +97,7 @@ const trace: Writer = (recipe) => {
     ],
     explanation: t`这个${name}底下的面是${FLATS[base].name}，描出来也是${FLATS[base].name}。 | The bottom of this ${name} is a ${FLATS[base].name}, so that is what you draw.`,
   };
-};
+}
 
 const sandPrint = story('sand-print', (recipe) => {
   const [block, child, tint] = [blockFor(recipe), recipe.random.pick(CHILDREN), recipe.random.pick(BRIGHT_TINTS)];
@@ -264,9 +264,12 @@ export const facesOfSolids: MathsPoint = {
   },
   misconceptions: [tracesWrongFace, nearerLampSmallerShadow, mixesFlatShapes],
   generators: [
-    onlyFor(['rectangles-squares', 'triangles-circles'], skill('trace', trace)),
+    onlyFor(['rectangles-squares', 'triangles-circles'], skill('trace', traceBase)),
     onlyFor(['rectangles-squares', 'triangles-circles'], sandPrint),
-    onlyFor(['rectangles-squares', 'triangles-circles'], findError('check-tracing', trace)),
+    onlyFor(
+      ['rectangles-squares', 'triangles-circles'],
+      findError('check-tracing', (recipe) => traceBase(recipe, 3)),
+    ),
     onlyFor(['shadows'], shadowShape),
     onlyFor(['shadows'], shadowPlay),
     onlyFor(['shadows'], threePlaces),

@@ -102,6 +102,78 @@ const meeting: Writer = ({ random, level }) => {
   };
 };
 
+const LINE_NAMES = ['m', 'n', 'p'];
+
+const nameLine = (name: string) => t`直线${name} | Line ${name}`;
+
+const pickPerpendicular: Writer = ({ random, level }) => {
+  const tilt = random.pick(level([30, -30], [30, -30, 25], [25, -25]));
+  const directions = random.shuffle([90 + tilt, 90, 90 + tilt * 2.2]);
+  const getLineName = (degrees: number) => nth(LINE_NAMES, directions.indexOf(degrees));
+  const [perpendicular, upright] = [getLineName(90 + tilt), getLineName(90)];
+  const figure = plane(
+    through([0, 0], tilt, 3, 'a', 'blue'),
+    directions.flatMap((degrees) => through([0, 0], degrees, 3, getLineName(degrees), 'green')),
+  );
+  return {
+    prompt: t`哪条直线和直线a互相垂直？ | Which line is perpendicular to line a?`,
+    figure,
+    answer: oneOf(LINE_NAMES.map(nameLine), nameLine(perpendicular)),
+    traps: [trap(perpendicularMeansUpright, nameLine(upright))],
+    steps: [
+      {
+        ask: t`三角尺的一条直角边贴着a。另一条直角边和哪条直线重合？ | One edge of the set square lies on a. Which line lies along its other edge?`,
+        figure: adding(figure, shape(turned(pts`0,0 2.4,0 0,1.6`, tilt), { tint: undefined, dashed: true })),
+        writes: t`a和${perpendicular}相交成直角 | a and ${perpendicular} meet at a right angle`,
+        nudge: t`只看两条线的夹角，不管图摆得正不正。 | Only the angle between them matters, however they are tilted.`,
+        pointer: lit(t`顺着亮起来的这条边往外看。 | Follow the lit edge outwards.`, 'shape.side:2'),
+      },
+    ],
+    explanation: t`a和${perpendicular}相交成直角，所以互相垂直。${upright}虽然竖直，和a的夹角却不是直角。
+      | Lines a and ${perpendicular} meet at a right angle. Line ${upright} is upright, but makes no right angle with a.`,
+  };
+};
+
+const pickParallel: Writer = ({ random, level }) => {
+  const [tilt, lean, side] = [
+    random.pick(level([0], [0, 10, -10], [15, -15])),
+    random.pick([14, -14]),
+    random.pick([90, -90]),
+  ];
+  const lines = random.shuffle([
+    { offset: 1.8, turn: 0, reach: 4 },
+    { offset: -2.2, turn: lean, reach: 4 },
+    { offset: 0, turn: 70, reach: 3.2 },
+  ]);
+  const getLineName = (turn: number) =>
+    nth(
+      LINE_NAMES,
+      lines.findIndex((line) => line.turn === turn),
+    );
+  const [parallel, converging] = [getLineName(0), getLineName(lean)];
+  return {
+    prompt: t`哪条直线和直线a互相平行？ | Which line is parallel to line a?`,
+    figure: plane(
+      through([0, 0], tilt, 4, 'a', 'blue'),
+      lines.flatMap(({ offset, turn, reach }) =>
+        through(toward(tilt + side, offset), tilt + turn, reach, getLineName(turn), 'green'),
+      ),
+    ),
+    answer: oneOf(LINE_NAMES.map(nameLine), nameLine(parallel)),
+    traps: [trap(notCrossingMeansParallel, nameLine(converging))],
+    steps: [
+      {
+        ask: t`想象把它们一直延长。哪条直线永远不和a相交？ | Imagine them going on for ever. Which line never meets a?`,
+        writes: t`a和${parallel}永不相交 | a and ${parallel} never meet`,
+        nudge: t`图上画的只是直线的一部分。 | The picture shows only part of each line.`,
+        pointer: lit(t`哪条线和它之间，两头一样宽？ | Which line is equally far from this at both ends?`, 'a'),
+      },
+    ],
+    explanation: t`a和${parallel}之间处处一样宽，所以互相平行。${converging}和a越靠越近，延长以后会相交。
+      | The gap between a and ${parallel} never changes, so they are parallel. Line ${converging} would meet a further on.`,
+  };
+};
+
 const streetMap = story('street-map', ({ random, level, focus }) => {
   const [child, tilt, numbers] = [random.pick(CHILDREN), level(0, 10, -15), random.shuffle([1, 2, 3])];
   const wantsParallel = focus === 'parallel';
@@ -181,7 +253,7 @@ export const parallelAndPerpendicular: MathsPoint = {
     onlyFor(['perpendicular'], skill('crossing', crossing)),
     onlyFor(['parallel'], skill('meeting', meeting)),
     streetMap,
-    onlyFor(['perpendicular'], findError('check-crossing', crossing)),
-    onlyFor(['parallel'], findError('check-meeting', meeting)),
+    onlyFor(['perpendicular'], findError('check-crossing', pickPerpendicular)),
+    onlyFor(['parallel'], findError('check-meeting', pickParallel)),
   ],
 };
