@@ -1,7 +1,7 @@
-import type { ByKind, Local } from '@/shared/figures/local';
-import type { PlaneItem } from '@/shared/figures/plane';
+import type { ByKind } from '@/shared/figures/local';
 import { squaresOf, type Side } from '@/shared/figures/solids';
 import type { Phrases } from './phrases';
+import { describePlane } from './plane';
 
 const CHINESE_NAMES: Record<string, string> = {
   length: '长',
@@ -23,32 +23,8 @@ const named = (labels: Record<string, string | undefined> = {}, { say, list, wor
 const watcher = (eye: Side | undefined, { say }: Phrases) =>
   eye && say('眼睛和箭头表示看的方向', 'eyes and an arrow show where to look from');
 
-function describeItem(item: Local<PlaneItem>, { say, words, list, one, colour }: Phrases): string {
-  const angle = (text?: string) => (text === 'right' ? say('直角记号', 'a square mark') : text);
-  if ('polygon' in item) {
-    const [sides, angles] = [list(item.sides ?? []), list((item.angles ?? []).map(angle))];
-    const name = words(colour(item.tint), say('图形', 'shape'), item.corners, item.label);
-    return list([
-      name,
-      sides && words(say('边上标着', 'sides marked'), sides),
-      angles && words(say('角上标着', 'angles marked'), angles),
-    ]);
-  }
-  if ('circle' in item) return words(item.arc || item.sector ? say('圆弧', 'arc') : say('圆', 'circle'), item.label);
-  if ('height' in item || 'mirror' in item) return words(say('虚线', 'dashed line'), item.label);
-  if ('line' in item) return words(item.ends === 'arrow' ? say('箭头', 'arrow') : say('线', 'line'), item.label);
-  if ('angle' in item) return words(say('角', 'angle'), angle(item.label));
-  if ('cells' in item) return words(say('涂色的方格', 'shaded squares'), item.label);
-  return words('point' in item && (item.thing ? one(item.thing) : say('点', 'point')), item.label);
-}
-
 export const SHAPE_DESCRIPTIONS = {
-  plane: ({ items, grid, caption }, phrases) =>
-    phrases.headed(
-      grid ? phrases.say('方格纸上画着', 'Drawn on squared paper') : phrases.say('图上画着', 'A drawing'),
-      ...new Set(items.map((item) => describeItem(item, phrases))),
-      caption,
-    ),
+  plane: describePlane,
   angle: ({ label, protractor }, { say, words }) =>
     words(
       protractor ? say('放在量角器上的角', 'An angle on a protractor') : say('角', 'An angle'),
