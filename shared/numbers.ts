@@ -6,8 +6,8 @@ export const median = (values: readonly number[]) => [...values].sort((a, b) => 
 
 export const clamp = (value: number, low: number, high: number) => (value < low ? low : value > high ? high : value);
 
-/** Drops binary noise: 0.1 + 0.2 gives 0.3. */
-export const tidy = (value: number) => Number(value.toFixed(9));
+/** Drops binary noise: 0.1 + 0.2 gives 0.3, and -0 gives 0. */
+export const tidy = (value: number) => (Number.isInteger(value) ? value + 0 : Number(value.toFixed(9)));
 
 /** Places count from the right: 0 is the ones, 1 the tens. */
 export const digitAt = (whole: number, place: number) => Math.floor(whole / 10 ** place) % 10;

@@ -4,8 +4,12 @@ const SIMPLIFIED =
   '两万亿点负厘吨圆块钱时钟个于余数对错这么为难会还题号几约积减贰叁陆觉应该吗说讲没们让给帮烦厌欢简单无杀伤离开学妈体条张只岁长宽边选择谢听来过样从里机师刚才聪坏';
 const TRADITIONAL_CHARACTER = new RegExp(`[${TRADITIONAL}]`, 'g');
 
+/** Matches wherever `plainText` might change more than the ends. Most numbers, sums and English have no match. */
+const MAY_NEED_NORMALISING = /[^ -~×÷]| {2}/;
+
 /** One spelling for what keyboards, transcribers and pasting spell in several ways. Letter case is kept. */
 export function plainText(text: string): string {
+  if (!MAY_NEED_NORMALISING.test(text)) return text.trim();
   return (
     text
       .replace(/[¼-¾⅐-⅞]/g, ' $&')

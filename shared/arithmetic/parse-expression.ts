@@ -12,6 +12,7 @@ const OPERATORS: Record<string, Operator> = { '+': '+', '-': '-', '*': '×', '/'
 
 /** After "/", a slash keeps dividing: 1.5/3/4 holds no fraction 3/4. */
 const FRACTION = /(?:\d+ |(?<!\/ ?))\d+ ?\/ ?0*[1-9]\d*(?![\d.%^])/;
+const PLAIN_NUMBER = /^\d+(?:\.\d+|\/[1-9]\d*)?$/;
 const LEAF = new RegExp(`${FRACTION.source}|(?:\\d*\\.)?\\d+%?|[π□a-z]`, 'g');
 
 function withPlainSigns(text: string): string {
@@ -112,6 +113,7 @@ function power(base: Expression, exponent: Expression): Expression | null {
 /** Null unless the whole text is one well-formed sum or number. */
 export function parseExpression(text: string): Expression | null {
   if (text.length > MAX_LENGTH) return null;
+  if (PLAIN_NUMBER.test(text)) return literal(text);
   const plain = withPlainSigns(text);
   const hasTouchingNumbers = /# ?#/.test(plain.replace(LEAF, (written) => (/\d/.test(written) ? '#' : written)));
   if (hasTouchingNumbers || /[a-z] ?[a-z]|\d□|□\d/.test(plain) || plain.split('^').length > MAX_POWERS + 1) return null;

@@ -18,7 +18,7 @@ const pieceIn = (piece: Piece, language: Language) => (isValue(piece) ? show(pie
 
 export const inBoth = (write: (language: Language) => string): Bilingual => say(write('zh'), write('en'));
 
-export const withMinusSigns = (text: string) => text.replace(/ - /g, ' − ');
+export const withMinusSigns = (text: string) => text.replaceAll(' - ', ' − ');
 
 export const capital = (wording: Wording) => say(inLanguage(wording, 'zh'), capitalised(inLanguage(wording, 'en')));
 
@@ -26,6 +26,7 @@ const NUMBER = /\d+(?:[./]\d+)?/g;
 
 /** "{is/are}" looks to a number straight after it. Otherwise every mark agrees with the last number before it. */
 function withAgreement(english: string): string {
+  if (!english.includes('(') && !english.includes('{')) return english;
   return english
     .replace(/\((e?s)\)|\{([\w' ]*)\/([\w' ]*)\}/g, (mark: string, ending = '', one = '', many = '', at: number) => {
       const next = ending ? undefined : /^ (\d+(?:[./]\d+)?)/.exec(english.slice(at + mark.length))?.[1];
@@ -45,13 +46,16 @@ function withAgreement(english: string): string {
  */
 export function t(parts: TemplateStringsArray, ...pieces: Piece[]): Bilingual {
   const isSentence = /[.?!]$/.test(parts.at(-1) ?? '');
-  const whole = pieces.reduce<string>((before, piece, index) => {
-    const text = pieceIn(piece, before.includes('|') ? 'en' : 'zh');
-    const startsSentence = isSentence && !isValue(piece) && /(\|\s*|[.?!] )$/.test(before);
-    return before + (startsSentence ? capitalised(text) : text) + parts[index + 1];
-  }, parts[0] ?? '');
+  let whole = parts[0] ?? '';
+  let language: Language = 'zh';
+  for (const [index, piece] of pieces.entries()) {
+    if (parts[index]?.includes('|')) language = 'en';
+    const text = pieceIn(piece, language);
+    const startsSentence = isSentence && language === 'en' && !isValue(piece) && /(\|\s*|[.?!] )$/.test(whole);
+    whole += (startsSentence ? capitalised(text) : text) + parts[index + 1];
+  }
   const [zh = '', en = ''] = withMinusSigns(whole).split('|');
-  return say(zh.replace(/\s*\n\s*/g, '').trim(), withAgreement(en.replace(/\s+/g, ' ').trim()));
+  return say(zh.trim().replace(/\s*\n\s*/g, ''), withAgreement(en.trim().replace(/\s{2,}|[^\S ]/g, ' ')));
 }
 
 export type Maybe<T> = T | false | undefined;

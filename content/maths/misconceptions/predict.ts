@@ -15,15 +15,16 @@ export const sharedMisconceptions: Misconception[] = [
 export type Prediction = TrapSketch & { given: string };
 
 /** What each misconception would make of the question. With some numbers, that is the right answer after all. */
-export const slipsOn = (question: WrittenQuestion, suspects = sharedMisconceptions): Prediction[] =>
-  suspects.flatMap((misconception) =>
-    listed(misconception.rule?.(question))
-      .map(({ given, ask, parting, isRare }) => ({
-        misconception,
-        given: show(given),
-        ask,
-        parting,
-        rank: isRare ? 2 : 1,
-      }))
-      .filter(({ given }) => !/-|NaN|Infinity|e\+/.test(given)),
-  );
+export function slipsOn(question: WrittenQuestion, suspects = sharedMisconceptions): Prediction[] {
+  const predictions: Prediction[] = [];
+  for (const misconception of suspects) {
+    const slips = misconception.rule?.(question);
+    if (!slips) continue;
+    for (const { given: value, ask, parting, isRare } of listed(slips)) {
+      const given = show(value);
+      if (!/-|NaN|Infinity|e\+/.test(given))
+        predictions.push({ misconception, given, ask, parting, rank: isRare ? 2 : 1 });
+    }
+  }
+  return predictions;
+}

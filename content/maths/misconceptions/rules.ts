@@ -11,7 +11,7 @@ type Operators = Operator | Operator[];
 type Predict<Operand> = (a: Operand, b: Operand, operator: Operator) => Slips;
 type OfKind<Kind> = Extract<WrittenQuestion, { kind: Kind }>;
 
-export const listed = (slips: Slips): Slip[] => [slips].flat().filter(isPresent);
+export const listed = (slips: Slips): Slip[] => (Array.isArray(slips) ? slips : [slips]).filter(isPresent);
 
 export const either =
   (...rules: Rule[]): Rule =>
