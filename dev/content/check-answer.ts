@@ -5,6 +5,7 @@ import { inLanguage, LANGUAGES, type Language } from '@/shared/language';
 import { inputFor, markAnswer, showAnswer } from '@/shared/marking';
 import { checkLength } from './check-words';
 import { faultIf, hasRepeats, type Fault } from './fault';
+import { memoize } from './memoize';
 
 const OPTION_LENGTH = 36;
 
@@ -39,33 +40,27 @@ function canBeKeyedIn(answer: Answer): boolean {
     .replace(/]/g, ')')
     .replace(/ /g, '');
   const unkeyed = input.keys.reduce((rest, key) => rest.replaceAll(key, ''), typed);
-  return /^\d*$/.test(unkeyed) && markAnswer(answer, typed).verdict === 'right';
+  return /^\d*$/.test(unkeyed) && getVerdict(answer, typed) === 'right';
 }
 
-function answerFaults(answer: Answer, traps: Trap[]): Fault[] {
+export const getVerdict = memoize((answer: Answer, given: string) => markAnswer(answer, given).verdict);
+
+const findAnswerFaults = memoize((answer: Answer): Fault[] => {
   const inChoice = answer.kind === 'choice' ? choiceFaults(answer) : [];
   if (inChoice.length > 0) return inChoice;
   const shown = [...new Set(LANGUAGES.map((language) => showAnswer(answer, language)))];
   const isPartOfAThing =
     answer.kind === 'number' && /^[名位人只辆棵]$/.test(answer.counter?.zh ?? '') && /\D/.test(answer.value);
   return [
-    ...shown.flatMap((text) =>
-      faultIf(markAnswer(answer, text).verdict !== 'right', 'The answer fails the marker', text),
-    ),
+    ...shown.flatMap((text) => faultIf(getVerdict(answer, text) !== 'right', 'The answer fails the marker', text)),
     ...faultIf(!canBeKeyedIn(answer), 'The keypad cannot enter the answer', answer),
     ...faultIf(isPartOfAThing, 'A count is not a whole number', shown),
-    ...traps.flatMap(({ given }) =>
-      faultIf(markAnswer(answer, given).verdict !== 'wrong', 'A trap is not marked wrong', `${given} for ${shown[0]}`),
-    ),
   ];
-}
+});
 
-const checked = new Map<string, Fault[]>();
-
-/** Small answers come up again and again, so each is marked once. */
-export function checkAnswer(answer: Answer, traps: Trap[] = []): Fault[] {
-  const key = JSON.stringify([answer, traps.map(({ given }) => given)]);
-  const faults = checked.get(key) ?? answerFaults(answer, traps);
-  if (answer.kind === 'number') checked.set(key, faults);
-  return faults;
-}
+export const checkAnswer = (answer: Answer, traps: Trap[] = []): Fault[] => [
+  ...findAnswerFaults(answer),
+  ...traps
+    .filter(({ given }) => getVerdict(answer, given) !== 'wrong')
+    .map(({ given }) => ({ rule: 'A trap is not marked wrong', example: `${given} for ${showAnswer(answer, 'zh')}` })),
+];

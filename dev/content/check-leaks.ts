@@ -2,6 +2,7 @@ import { revealsAnswer } from '@/server/guard';
 import type { Answer } from '@/shared/answer';
 import type { Problem } from '@/shared/item';
 import { inLanguage, LANGUAGES } from '@/shared/language';
+import { groupsOf } from '@/shared/lists';
 import { chineseNumeral, englishNumeral } from '@/shared/speech';
 import { bareAnswer } from './check-answer';
 import { faultIf, type Fault } from './fault';
@@ -40,6 +41,13 @@ const linesOf = (problem: Problem) => LANGUAGES.flatMap((language) => pendingLin
 const placeOf = ({ slot, language }: Line) => slot + language;
 const wordingOf = (line: Line) => placeOf(line) + line.reply.replace(/\d+/g, '0');
 
+/** One clean line clears its wording, so the guard sees the other lines only where some wording has no clean line. */
+function listLinesInSuspectSlots(lines: Line[]): Line[] {
+  const uncleared = groupsOf(lines, wordingOf).filter((sameWording) => sameWording.every(leaked));
+  const suspectSlots = new Set(uncleared.map(([line]) => placeOf(line)));
+  return lines.filter((line) => suspectSlots.has(placeOf(line)));
+}
+
 /**
  * A hint about tens holds the answer by chance when the answer is 10. So a line that leaks is cleared by the same
  * wording with other numbers and no leak. One that stays uncleared through `more` problems is a fault if it keeps
@@ -57,7 +65,7 @@ export function checkLeaks(problems: Problem[], more: Iterable<Problem>): Fault[
   const leaksLike = (line: Line, kind: (line: Line) => string) => leaks.filter((other) => kind(other) === kind(line));
   const cleanBeside = (line: Line) => cleanLines.get(placeOf(line)) ?? 0;
 
-  problems.flatMap(linesOf).forEach(look);
+  listLinesInSuspectSlots(problems.flatMap(linesOf)).forEach(look);
   const firstLeaks = [...leaks];
   const suspects = () => firstLeaks.filter((line) => !cleared.has(wordingOf(line)));
   for (const problem of suspects().length > 0 ? more : []) {

@@ -70,9 +70,13 @@ function checkWhole(point: MathsPoint, problems: Problem[]): Fault[] {
 
 function checkGenerator(point: MathsPoint, generator: Generator, problems: Problem[]): Fault[] {
   const isUnbroken = !isNewType(generator) && problems.every(({ steps }) => steps.length < 2);
+  const twoOptionProblem = problems.find(
+    ({ answer }) => generator.asks === 'findError' && answer.kind === 'choice' && answer.options.length < 3,
+  );
   return [
     ...problems.flatMap(checkProblem),
     ...faultIf(isUnbroken, 'A skill or story needs at least two steps'),
+    ...faultIf(twoOptionProblem, 'A find-the-error question needs three options', twoOptionProblem?.prompt.zh),
     ...checkLeaks(problems, samplesOf(point, generator, EVIDENCE_SAMPLES, EVIDENCE_SEED)),
   ];
 }

@@ -3,22 +3,24 @@ import type { Answer } from '@/shared/answer';
 import { evaluate, exactValue, parseExpression } from '@/shared/arithmetic';
 import type { ExplainBack, Problem, Step } from '@/shared/item';
 import { inLanguage, LANGUAGES, type Bilingual, type Wording } from '@/shared/language';
-import { markAnswer } from '@/shared/marking';
 import { checkWorking } from '@/shared/marking/check-working';
-import { bareAnswer, checkAnswer } from './check-answer';
+import { bareAnswer, checkAnswer, getVerdict } from './check-answer';
 import { checkFigures } from './check-figures';
 import { checkLength, checkSameNumbers, checkWords } from './check-words';
 import { faultIf, hasRepeats, type Fault } from './fault';
+import { memoize } from './memoize';
 
 const LENGTHS = { prompt: 125, ask: 70, hint: 55, boardLine: 36, explanation: 220 };
+
+const checkEquations = memoize((text: string): Fault[] => {
+  const working = checkWorking(text.replace(/[，：]/g, '；'));
+  return faultIf(working?.isTrue === false, 'A sum is false', `${working?.sum} in: ${text}`);
+});
 
 const checkSums = (wording: Wording): Fault[] =>
   [...new Set(LANGUAGES.map((language) => inLanguage(wording, language)))]
     .filter((text) => text.includes('='))
-    .flatMap((text) => {
-      const working = checkWorking(text.replace(/[，：]/g, '；'));
-      return faultIf(working?.isTrue === false, 'A sum is false', `${working?.sum} in: ${text}`);
-    });
+    .flatMap((text) => checkEquations(text));
 
 function routeGives(route: string, answer: Answer): boolean {
   const expression = parseExpression(route);
@@ -86,7 +88,7 @@ export function checkProblem(problem: Problem): Fault[] {
     ),
     ...faultIf(isCalculated && routes.length === 0, 'A calculated answer needs `routes`', prompt.zh),
     ...faultIf(
-      markAnswer(answer, bareAnswer(last.answer)).verdict !== 'right',
+      getVerdict(answer, bareAnswer(last.answer)) !== 'right',
       "The last step's answer is not the problem's",
       `${bareAnswer(last.answer)} for ${prompt.zh}`,
     ),

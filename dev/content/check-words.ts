@@ -1,6 +1,7 @@
 import { unfitReason } from '@/server/guard';
 import { LANGUAGES, type Bilingual, type Wording } from '@/shared/language';
 import { faultIf, type Fault } from './fault';
+import { memoize } from './memoize';
 
 const HAN = /\p{Script=Han}/u;
 const QUOTED = /“[^”]*”|"[^"]*"|\([^)]*\)/g;
@@ -48,6 +49,11 @@ function filterFaults(text: Bilingual): Fault[] {
   return faults;
 }
 
+const checkText = memoize(
+  (text: Bilingual) => [...wordingFaults(text), ...filterFaults(text)],
+  ({ zh, en }) => `${zh}\n${en}`,
+);
+
 const isBilingual = (value: object): value is Bilingual => 'zh' in value && 'en' in value;
 
 /** Checks every piece of text, however deep it lies. */
@@ -55,9 +61,7 @@ export function checkWords(value: unknown): Fault[] {
   if (typeof value === 'number') return faultIf(!Number.isFinite(value), 'A value or mark shows raw', String(value));
   if (typeof value === 'string') return faultIf(DEBRIS.test(value), 'A value or mark shows raw', value);
   if (!value || typeof value !== 'object') return [];
-  return isBilingual(value)
-    ? [...wordingFaults(value), ...filterFaults(value)]
-    : Object.values(value).flatMap(checkWords);
+  return isBilingual(value) ? checkText(value) : Object.values(value).flatMap(checkWords);
 }
 
 /** English takes nearly three times the characters to say the same. */

@@ -25,11 +25,12 @@ export function pendingLines(problem: Problem, language: Language): Line[] {
     Object.entries(slots).flatMap(([slot, reply]) =>
       reply ? { slot, language, reply, pending, seen: [...seen] } : [],
     );
-  /** An answer may be there to be read off a figure, but not one that is to be calculated. */
+  /** An answer may be there to be read off a figure, but not one that is to be calculated, nor the name of a shape. */
   const shown = (slot: string, drawing?: Figure) => {
     const isUnseen = answer.kind === 'number' && routes && !seen.join().includes(answer.value);
     const description = described(drawing);
-    const lines = said(isUnseen ? [answer] : [], { [slot]: description });
+    const isAboutShapes = answer.kind === 'choice' && drawing?.kind === 'plane';
+    const lines = said(isUnseen || isAboutShapes ? [answer] : [], { [slot]: description });
     seen.push(description);
     return lines;
   };

@@ -1,13 +1,16 @@
-import { describe, expect, it } from 'vitest';
+import { availableParallelism } from 'node:os';
+import { afterAll, expect, it, vi } from 'vitest';
 import { findMathsPoint, mathsPoints } from '@/content/maths/points';
-import { checkPoint } from '@/dev/content/check-point';
+import { startWorkerPool } from '@/dev/worker-pool';
 
-describe.each(mathsPoints)('$id', (point) => {
-  it('is sound over 200 seeds of each generator', () => {
-    expect(checkPoint(point, 200)).toEqual([]);
-  });
+vi.setConfig({ maxConcurrency: availableParallelism() });
+const pool = startWorkerPool('dev/content/check-point.worker.ts');
+afterAll(() => pool.end());
 
-  it('rests only on points that exist', () => {
-    expect(point.prerequisites.filter((id) => !findMathsPoint(id))).toEqual([]);
-  });
+it.concurrent.each(mathsPoints)('$id is sound over 200 seeds of each generator', async ({ id }) => {
+  expect(await pool.runTask(id, 200)).toEqual([]);
+});
+
+it.each(mathsPoints)('$id has only prerequisites that exist', ({ prerequisites }) => {
+  expect(prerequisites.filter((id) => !findMathsPoint(id))).toEqual([]);
 });

@@ -1,5 +1,11 @@
-import { expect, it } from 'vitest';
-import { faultsIn, MATHS_LESSONS, PUPIL_NAMES } from '@/test/support/tutor/simulate';
+import { availableParallelism } from 'node:os';
+import { afterAll, expect, it, vi } from 'vitest';
+import { startWorkerPool } from '@/dev/worker-pool';
+import { MATHS_LESSONS } from '@/test/support/tutor/simulate';
+
+vi.setConfig({ maxConcurrency: availableParallelism() });
+const pool = startWorkerPool('test/full/simulated-pupils.worker.ts');
+afterAll(() => pool.end());
 
 /** Books share their lessons' teaching, and the tutor knows nothing else of a lesson but its title. */
 const distinct = new Map(
@@ -8,12 +14,11 @@ const distinct = new Map(
     entry,
   ]),
 );
-const lessons = [...distinct.values()].map((entry, index) => [entry.lesson.id, entry, index]);
+const lessons = [...distinct.values()].map(({ lesson }, seed) => [lesson.id, seed]);
 
-it.each(lessons)('every pupil gets through %s, and one when the model misbehaves', async (_, lesson, index) => {
-  const runs = PUPIL_NAMES.map((pupil, at) =>
-    faultsIn({ ...lesson, pupil, seed: index * PUPIL_NAMES.length + at }, 'normal'),
-  );
-  runs.push(faultsIn({ ...lesson, pupil: PUPIL_NAMES[index % PUPIL_NAMES.length], seed: index }, 'misbehave'));
-  expect((await Promise.all(runs)).flat()).toEqual([]);
-});
+it.concurrent.each(lessons)(
+  'every pupil gets through %s, and one when the model misbehaves',
+  async (lessonId, seed) => {
+    expect(await pool.runTask(lessonId, seed)).toEqual([]);
+  },
+);

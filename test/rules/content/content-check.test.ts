@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { plane, sized } from '@/content/maths/geometry';
 import { amount, CHILDREN, lit, oneOf, PERSON, skill, t, trap } from '@/content/maths/kit';
 import { mathsPoint } from '@/content/maths/points';
+import { BACK, FRONT } from '@/content/maths/points/counting/queues';
 import { checkPoint } from '@/dev/content/check-point';
 
 const sound = mathsPoint('estimating-products');
@@ -38,6 +40,18 @@ describe('the content check', () => {
     ['gives a pending answer', (n, child) => ({ step: { pointer: t`${child}得${n + 7}。 | ${child} got ${n + 7}.` } })],
     ['The figure gives a pending answer', (n) => ({ figure: { kind: 'bond', whole: n + 7, parts: [n, 7] } })],
     ['A light names no part', () => ({ step: { pointer: lit(t`看这里。 | Look here.`, 'tens') } })],
+    ['A queue faces away', () => ({ figure: { kind: 'queue', items: ['duck', 'cat'], ends: [BACK, FRONT] } })],
+    [
+      'A queue needs `ends`',
+      () => ({ prompt: t`谁在前面？ | Who is in front?`, figure: { kind: 'queue', items: ['duck', 'cat'] } }),
+    ],
+    [
+      'The figure gives a pending answer',
+      (n) => ({
+        figure: plane(sized(n, 20, 'cm')),
+        answer: oneOf([t`长方形 | Rectangle`, t`梯形 | Trapezium`], t`长方形 | Rectangle`),
+      }),
+    ],
     ['Two options are the same', () => ({ step: { answer: oneOf(['1/2', '0.5'], '1/2') } })],
     ['A count is not a whole number', () => ({ step: { answer: amount(2.5, PERSON) } })],
     ['One language is missing', () => ({ explanation: t`只有中文。` })],
