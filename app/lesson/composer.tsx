@@ -13,16 +13,21 @@ import { useIsKeyboardVisible } from '@/hooks/use-keyboard-visible';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import type { LessonStage } from '@/shared/contracts/tutor';
 import { LIMITS } from '@/shared/limits';
+import { OptionScroller } from './option-scroller';
 import { ReplyChips } from './reply-chips';
 import { useComposer, type ComposerOptions } from './use-composer';
 
 /** So many keys fit in a row beside the replies. */
 const KEYS_BESIDE_CHIPS = 3;
+/** The Check button with the composer's padding. */
+const CHECK_ROW_HEIGHT = 66;
 
 interface ComposerProps extends ComposerOptions {
   offer: LessonStage['offer'];
   /** Shows only the quick replies and one button. */
   isCollapsed: boolean;
+  /** The most height that the composer can take without hiding part of the question. */
+  spareHeight: number;
   measureExpanded: ViewProps['onLayout'];
   onBreak: () => void;
 }
@@ -31,7 +36,7 @@ export function Composer(props: ComposerProps) {
   const { t } = useTranslation();
   const { isShort, isNarrow } = useScreenSize();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { awaiting, offer, isWaiting, isCollapsed, measureExpanded, onExpand, send } = props;
+  const { awaiting, offer, isWaiting, isCollapsed, spareHeight, measureExpanded, onExpand, send } = props;
   const {
     answer,
     setAnswer,
@@ -68,6 +73,9 @@ export function Composer(props: ComposerProps) {
         toggleWords();
       }}
     />
+  );
+  const answerEntry = input && input.kind !== 'keypad' && (
+    <AnswerEntry input={input} value={answer} onChange={setAnswer} onSubmit={submit} isCompact />
   );
   const continueButton = awaiting.kind === 'continue' && !isInWords && (
     <Button
@@ -152,8 +160,12 @@ export function Composer(props: ComposerProps) {
         </View>
       )}
       {keys && <Keypad keys={keys} onEdit={setAnswer} neighbours={chipsJoinKeys && chips} />}
-      {input && input.kind !== 'keypad' && (
-        <AnswerEntry input={input} value={answer} onChange={setAnswer} onSubmit={submit} isCompact />
+      {input?.kind === 'choice' ? (
+        <OptionScroller optionCount={input.options.length} maxHeight={spareHeight - CHECK_ROW_HEIGHT}>
+          {answerEntry}
+        </OptionScroller>
+      ) : (
+        answerEntry
       )}
       {input && !keys && (
         <View className="flex-row gap-1">

@@ -11,6 +11,10 @@ const ENLARGED_FIGURE_HEIGHT = 360;
 /** The tutor's portrait beside two lines of her question. */
 const MIN_CHAT_HEIGHT = 72;
 const CHAT_SHARE = 0.34;
+/** Two rows of tiles. */
+const MIN_OPTIONS_HEIGHT = 160;
+/** At least this much of a cropped row is visible, and at least this much is hidden. */
+const MIN_ROW_FRACTION = 0.25;
 
 /** The measured heights of the board's content. */
 export interface BoardContent {
@@ -37,4 +41,18 @@ export function getFigureHeight(content: BoardContent, boardHeight: number, isEn
   const freeHeight = boardHeight - content.fixedHeight;
   const preferredHeight = clamp(freeHeight - content.workingHeight, min, isEnlarged ? ENLARGED_FIGURE_HEIGHT : max);
   return Math.floor(clamp(freeHeight - content.lastLineHeight, floor, preferredHeight));
+}
+
+/** What a page of `pageHeight` can spare for the composer, with the board and the chat at their smallest. */
+export const getSpareHeight = ({ figureKind, fixedHeight, lastLineHeight }: BoardContent, pageHeight: number) =>
+  pageHeight - fixedHeight - FIGURE_HEIGHTS[figureKind].floor - lastLineHeight - MIN_CHAT_HEIGHT;
+
+/** The height limit of a list of options. One that overflows ends in a cropped row, which shows that it scrolls. */
+export function getOptionListHeight(contentHeight: number, optionCount: number, maxHeight: number) {
+  const limit = Math.max(maxHeight, MIN_OPTIONS_HEIGHT);
+  if (contentHeight <= limit) return limit;
+  const rowHeight = contentHeight / optionCount;
+  const rowCount = limit / rowHeight;
+  const wholeRowCount = Math.floor(rowCount - MIN_ROW_FRACTION);
+  return Math.min(rowCount, Math.max(wholeRowCount, 1) + 1 - MIN_ROW_FRACTION) * rowHeight;
 }

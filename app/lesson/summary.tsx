@@ -18,6 +18,7 @@ import { useCheer } from '@/hooks/use-cheer';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useOpen } from '@/hooks/use-open';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import { useReadToYoungChild } from '@/hooks/use-voice';
 import { useEndSessionMutation } from '@/lib/api/tutor';
 import type { LessonSummary, TutorSession } from '@/shared/contracts/tutor';
@@ -64,6 +65,7 @@ export function Summary({
   const goBack = useGoBack();
   const cheer = useCheer();
   const readOut = useReadToYoungChild();
+  const { isNarrow } = useScreenSize();
   const [endSession] = useEndSessionMutation();
   const heading = t(lessonId ? 'lesson.summary.title' : 'lesson.summary.practiceTitle');
 
@@ -99,7 +101,7 @@ export function Summary({
             </Text>
           </View>
           <View className="pt-3">
-            <Teacher size="large" expression="pleased" />
+            <Teacher size={isNarrow ? 'medium' : 'large'} expression="pleased" />
           </View>
         </HeroCard>
         <View className="flex-row flex-wrap gap-3">

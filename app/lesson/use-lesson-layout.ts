@@ -3,7 +3,13 @@ import { CHAT_PADDING } from '@/components/chat/chat';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import { useHeight } from '@/hooks/use-size';
 import type { Board } from '@/shared/contracts/tutor';
-import { getFigureHeight, getMaxBoardHeight, getMinBoardHeight, type BoardContent } from './height-budget';
+import {
+  getFigureHeight,
+  getMaxBoardHeight,
+  getMinBoardHeight,
+  getSpareHeight,
+  type BoardContent,
+} from './height-budget';
 
 const BOARD_SPACING = {
   short: { paddingHorizontal: 10, paddingVertical: 6, gap: 2 },
@@ -68,6 +74,7 @@ export function useLessonLayout({ board, isHandsOn, isScratching, replyId }: Les
     chat: { readsFromStart: !isExpanded, measureReply },
     composer: {
       isCollapsed: pageHeight > 0 && requiredHeight > pageHeight && !isExpanded,
+      spareHeight: isWide ? pageHeight : getSpareHeight(content, pageHeight),
       onExpand: () => setExpandedReplyId(replyId),
       measureExpanded: measureComposer,
     },

@@ -18,7 +18,7 @@ const LOOKS = {
 /** Springs onto the board's edge as soon as an answer is marked, and leaves before the next one. */
 export function VerdictStamp({ verdict }: { verdict: keyof typeof LOOKS }) {
   const { t } = useTranslation();
-  const { isShort } = useScreenSize();
+  const { isShort, isWide } = useScreenSize();
   const [isShown, setIsShown] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setIsShown(false), SHOWN_MS);
@@ -29,8 +29,11 @@ export function VerdictStamp({ verdict }: { verdict: keyof typeof LOOKS }) {
       <View
         role="status"
         aria-live="polite"
-        // Under the board of a short screen, it would hide the next question.
-        className={clsx('pointer-events-none absolute left-0 right-0 items-center', isShort ? '-top-7' : '-bottom-6')}
+        // Under the board of a short screen, it would hide the next question, so it covers the progress bar.
+        className={clsx(
+          'pointer-events-none absolute right-0',
+          isShort ? '-top-10 left-8 items-start' : ['left-0 items-center', isWide ? 'top-4' : '-bottom-6'],
+        )}
       >
         <Spring>
           <View className="rounded-full border-2 border-background">

@@ -25,7 +25,7 @@ interface AnswerEntryProps {
 /** Takes any kind of answer, for a screen that has its own button to go on. */
 export function AnswerEntry({ input, value, onChange, onSubmit, isCompact }: AnswerEntryProps) {
   const { t } = useTranslation();
-  const { isShort } = useScreenSize();
+  const { isShort, isWide } = useScreenSize();
   const readOut = useReadToYoungChild();
 
   // The drawing pad can make two edits before the next render.
@@ -55,6 +55,7 @@ export function AnswerEntry({ input, value, onChange, onSubmit, isCompact }: Ans
       return (
         <TextBox
           label={t('answer.yours')}
+          placeholder={t('answer.yours')}
           variant="heading"
           value={value}
           onChangeText={onChange}
@@ -68,7 +69,7 @@ export function AnswerEntry({ input, value, onChange, onSubmit, isCompact }: Ans
       );
     case 'keypad':
       return (
-        <View className="-mb-4 mt-auto gap-2">
+        <View className={isWide ? 'gap-2' : '-mb-4 mt-auto gap-2'}>
           <View className="flex-row">
             <AnswerBox value={value} onChange={onChange} onSubmit={onSubmit} suffix={input.suffix} />
           </View>

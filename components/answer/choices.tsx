@@ -76,7 +76,9 @@ export function Choices({ options, ruledOut, value, onChange, pictureHeight }: C
             disabled={isRuledOut}
             onPress={() => onChange(choiceText(options, index, language), option.picture ? undefined : label)}
             className={clsx(
-              asTiles ? ['grow', columns === 3 ? 'basis-1/4' : 'basis-2/5'] : 'flex-row gap-2.5',
+              asTiles
+                ? ['grow', columns === 3 ? 'basis-1/4' : 'basis-2/5']
+                : ['flex-row', isShort ? 'gap-1.5' : 'gap-2.5'],
               isRuledOut && 'opacity-30',
             )}
             style={asTiles && { minHeight: Math.max(56, pictureHeight) }}
@@ -95,7 +97,7 @@ export function Choices({ options, ruledOut, value, onChange, pictureHeight }: C
                 variant={asTiles && widest <= 5 && !isTight ? 'heading' : 'label'}
                 color={selected ? 'primaryInk' : 'foreground'}
                 centred={asTiles}
-                className={clsx(!asTiles && 'flex-1', isTight && 'pt-3')}
+                className={clsx(!asTiles && ['flex-1', isShort && '-my-2 -mr-1'], isTight && 'pt-3')}
               >
                 {label}
               </MathsText>

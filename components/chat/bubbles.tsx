@@ -1,9 +1,11 @@
+import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { MathsText } from '@/components/ui/maths-text';
 import { ThinkingDots } from '@/components/ui/thinking-dots';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import type { TutorMessage } from '@/shared/contracts/tutor';
 
 export const ChildBubble = memo(function ChildBubble({ message: { text, verdict } }: { message: TutorMessage }) {
@@ -19,8 +21,14 @@ export const ChildBubble = memo(function ChildBubble({ message: { text, verdict 
 });
 
 export function TutorBubble({ children }: { children: ReactNode }) {
+  const { isNarrow } = useScreenSize();
   return (
-    <View className="max-w-full gap-1 self-start rounded-card rounded-bl-tag border border-border bg-surface px-3.5 py-2">
+    <View
+      className={clsx(
+        'max-w-full gap-1 self-start rounded-card rounded-tl-tag border border-border bg-surface',
+        isNarrow ? 'px-2.5 py-1' : 'px-3.5 py-2',
+      )}
+    >
       {children}
     </View>
   );

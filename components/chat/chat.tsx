@@ -44,6 +44,7 @@ export function Chat({ messages, renderMessage, children, readsFromStart }: Chat
       role="log"
       aria-label={t('lesson.chat')}
       tabIndex={0}
+      persistentScrollbar
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={follow}
       onLayout={follow}

@@ -20,7 +20,7 @@ function LiveTeacher({ expression }: { expression: Expression }) {
 /** The tutor's side of the chat. She stands beside the row that is given an expression. */
 export function TutorRow({ expression, children }: { expression?: Expression; children: ReactNode }) {
   return (
-    <View className="flex-row items-end gap-2">
+    <View className="flex-row items-start gap-1.5">
       <View className="w-12">{expression && <LiveTeacher expression={expression} />}</View>
       <View className="flex-1 gap-1.5 self-center">{children}</View>
     </View>

@@ -5,6 +5,7 @@ import { quizApi } from '@/lib/api/quiz';
 import type { QuizRequest } from '@/shared/contracts/quiz';
 import type { AppThunk } from './index';
 import { findQuizFor, quizPartSent, quizReceived, resultDismissed, type HeldQuiz } from './quizzes';
+import { createSingleFlight } from './single-flight';
 
 const { prepareQuiz, submitQuiz, addQuizMistakes } = quizApi.endpoints;
 
@@ -39,11 +40,8 @@ const sendAll = (): AppThunk<Promise<Failure>> => async (dispatch, getState) => 
   return [...failures.values()][0];
 };
 
-let sending: Promise<Failure> | null = null;
-
 /** Sends what the signed-in account's quizzes hold, one request at a time. Resolves to the first failure. */
-export const sendQuizzes = (): AppThunk<Promise<Failure>> => (dispatch) =>
-  (sending ??= dispatch(sendAll()).finally(() => (sending = null)));
+export const sendQuizzes = createSingleFlight(sendAll);
 
 /** Makes sure that the phone holds an unsubmitted quiz for the lesson. Resolves to why it could not. */
 export const holdFreshQuiz =

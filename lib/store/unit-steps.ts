@@ -7,6 +7,7 @@ import type { Outcome } from '@/shared/enums';
 import type { AppThunk } from './index';
 import { accountDeleted } from './quizzes';
 import { childRemoved } from './session';
+import { createSingleFlight } from './single-flight';
 
 interface UnsentStep {
   accountId: string | null;
@@ -59,7 +60,4 @@ const sendAll = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   }
 };
 
-let sending: Promise<void> | null = null;
-
-export const sendSteps = (): AppThunk<Promise<void>> => (dispatch) =>
-  (sending ??= dispatch(sendAll()).finally(() => (sending = null)));
+export const sendSteps = createSingleFlight(sendAll);

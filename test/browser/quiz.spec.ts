@@ -1,3 +1,5 @@
+import { itemOf } from '@/content/maths/draw';
+import { generateExample } from '@/test/support/generate-example';
 import { button, enterAnswer, shown } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -127,4 +129,18 @@ test('choices keep their order, and the pick its meaning, on going back and on a
   await placeIsSaved(page, place);
   await page.reload();
   await expect.poll(() => choices.ariaSnapshot()).toBe(asLeft);
+});
+
+test('shading the figure of a hands-on question enters its answer', async ({ page, signIn }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.route('**/quizzes', async (route) => {
+    const quiz = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...quiz, items: [itemOf(generateExample('colour-as-many'))] } });
+  });
+  await startFirstQuiz(page, await signIn({ grade: 1 }));
+
+  await page.getByRole('img', { name: /Squares to colour/ }).click({ position: { x: 20, y: 20 } });
+  await button(page, 'A little more').click();
+
+  await expect(page.getByRole('textbox', { name: 'Your answer' })).toHaveValue('2');
 });

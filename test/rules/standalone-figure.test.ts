@@ -1,13 +1,6 @@
 import { expect, test } from 'vitest';
 import { itemOf } from '@/content/maths/draw';
-import { generateProblem } from '@/content/maths/generate';
-import { mathsPoints } from '@/content/maths/points';
-
-function generateExample(generatorId) {
-  const hasId = ({ id }) => id === generatorId;
-  const point = mathsPoints.find(({ generators }) => generators.some(hasId));
-  return generateProblem(point, point.generators.find(hasId), { seed: 1, difficulty: 1 });
-}
+import { generateExample } from '@/test/support/generate-example';
 
 test.each([
   ['colour-as-many', { kind: 'row', figures: [{ kind: 'fraction' }, { kind: 'things' }] }, 'answer'],

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getFigureHeight, getMaxBoardHeight } from '@/app/lesson/height-budget';
+import { getFigureHeight, getMaxBoardHeight, getOptionListHeight } from '@/app/lesson/height-budget';
 
 const content = { figureKind: 'still', fixedHeight: 90, workingHeight: 72, lastLineHeight: 24 };
 
@@ -21,4 +21,13 @@ test('earlier working scrolls before the figure shrinks below its minimum', () =
 
 test('the figure shrinks below its minimum before the prompt scrolls', () => {
   expect(getFigureHeight(content, 200, false)).toBe(200 - 90 - 24);
+});
+
+test.each([
+  [180, 165],
+  [190, 165],
+  [200, 200],
+  [235, 225],
+])('five 60-point options limited to %i end in a cropped row at %i', (maxHeight, expected) => {
+  expect(getOptionListHeight(5 * 60, 5, maxHeight)).toBeCloseTo(expected);
 });
