@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tinted';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import type { Place } from '@/lib/unit-progress';
 import { SECTION_ICONS } from './looks';
 
@@ -17,6 +18,7 @@ interface SectionCardProps {
 
 export function SectionCard({ place: { section, done, total }, isNext, onPress }: SectionCardProps) {
   const { t } = useTranslation();
+  const { isVeryNarrow } = useScreenSize();
   const name = t(`english.sections.${section}`);
   const isDone = done === total;
   return (
@@ -27,8 +29,8 @@ export function SectionCard({ place: { section, done, total }, isNext, onPress }
     >
       <IconTile icon={SECTION_ICONS[section]} tone="english" />
       <View aria-hidden className="flex-1 gap-1.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" className="flex-1">
+        <View className={clsx(!isVeryNarrow && 'flex-row items-center gap-2')}>
+          <Text variant="label" className={clsx(!isVeryNarrow && 'flex-1')}>
             {name}
           </Text>
           <Text variant="caption" color="muted">{`${done}/${total}`}</Text>
