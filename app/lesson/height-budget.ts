@@ -9,7 +9,7 @@ const FIGURE_HEIGHTS = {
 const ENLARGED_FIGURE_HEIGHT = 360;
 
 /** The tutor's portrait beside two lines of her question. */
-const MIN_CHAT_HEIGHT = 72;
+const getMinChatHeight = (fontScale: number) => 72 * clamp(fontScale, 1, 2);
 const CHAT_SHARE = 0.34;
 /** Two rows of tiles. */
 const MIN_OPTIONS_HEIGHT = 160;
@@ -23,6 +23,8 @@ export interface BoardContent {
   fixedHeight: number;
   workingHeight: number;
   lastLineHeight: number;
+  /** The system's text size setting. */
+  fontScale: number;
 }
 
 /** Fits the prompt, the figure and the last line of working. Earlier lines scroll. */
@@ -32,7 +34,7 @@ export const getMinBoardHeight = ({ figureKind, fixedHeight, lastLineHeight }: B
 /** The board's limit within `sharedHeight`, which it splits with the chat. It yields to a long reply first. */
 export function getMaxBoardHeight(content: BoardContent, sharedHeight: number, replyHeight: number) {
   const preferredHeight = sharedHeight - Math.max(replyHeight, sharedHeight * CHAT_SHARE);
-  const availableHeight = Math.max(sharedHeight - MIN_CHAT_HEIGHT, sharedHeight / 2);
+  const availableHeight = Math.max(sharedHeight - getMinChatHeight(content.fontScale), sharedHeight / 2);
   return Math.min(Math.max(preferredHeight, getMinBoardHeight(content)), availableHeight);
 }
 
@@ -44,8 +46,10 @@ export function getFigureHeight(content: BoardContent, boardHeight: number, isEn
 }
 
 /** What a page of `pageHeight` can spare for the composer, with the board and the chat at their smallest. */
-export const getSpareHeight = ({ figureKind, fixedHeight, lastLineHeight }: BoardContent, pageHeight: number) =>
-  pageHeight - fixedHeight - FIGURE_HEIGHTS[figureKind].floor - lastLineHeight - MIN_CHAT_HEIGHT;
+export const getSpareHeight = (
+  { figureKind, fixedHeight, lastLineHeight, fontScale }: BoardContent,
+  pageHeight: number,
+) => pageHeight - fixedHeight - FIGURE_HEIGHTS[figureKind].floor - lastLineHeight - getMinChatHeight(fontScale);
 
 /** The height limit of a list of options. One that overflows ends in a cropped row, which shows that it scrolls. */
 export function getOptionListHeight(contentHeight: number, optionCount: number, maxHeight: number) {

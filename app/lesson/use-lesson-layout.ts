@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { CHAT_PADDING } from '@/components/chat/chat';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import { useHeight } from '@/hooks/use-size';
@@ -33,6 +34,7 @@ interface LessonLayoutOptions {
  */
 export function useLessonLayout({ board, isHandsOn, isScratching, replyId }: LessonLayoutOptions) {
   const { isWide, isShort } = useScreenSize();
+  const { fontScale } = useWindowDimensions();
   const [pageHeight, measurePage] = useHeight();
   const [sharedHeight, measureShared] = useHeight();
   const [promptHeight, measurePrompt] = useHeight();
@@ -49,6 +51,7 @@ export function useLessonLayout({ board, isHandsOn, isScratching, replyId }: Les
     fixedHeight: promptHeight + 2 * (BOARD_BORDER_WIDTH + spacing.paddingVertical + spacing.gap),
     workingHeight: hasWorking ? workingHeight : 0,
     lastLineHeight: hasWorking ? lastLineHeight : 0,
+    fontScale,
   };
   const replyHeight = replyContentHeight + 2 * CHAT_PADDING;
 

@@ -35,7 +35,7 @@ export function AnswerBox({ value, onChange, onSubmit, suffix }: AnswerBoxProps)
         className="flex-1 !border-primary"
       />
       {suffixText ? (
-        <Text variant="tag" color="muted" className="max-w-[45%]">
+        <Text variant="tag" color="muted" maxFontSizeMultiplier={1.2} className="max-w-[45%]">
           {suffixText}
         </Text>
       ) : null}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FigureView } from '@/components/board/figure-view';
@@ -8,6 +9,7 @@ import { Paper } from '@/components/ui/paper';
 import { Text } from '@/components/ui/text';
 import { Tinted } from '@/components/ui/tinted';
 import { TONES } from '@/constants/theme';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import { useLanguage } from '@/hooks/use-store';
 import { useSpeak } from '@/hooks/use-voice';
 import type { Answer } from '@/shared/answer';
@@ -29,9 +31,13 @@ interface AnswerWellProps {
 
 function AnswerWell({ label, tone, answer, text }: AnswerWellProps) {
   const language = useLanguage();
+  const { isVeryNarrow } = useScreenSize();
   const option = answer.kind === 'choice' ? answer.options.find((_, index) => isPicked(text, index)) : undefined;
   return (
-    <Tinted tone={tone} className="grow basis-28 gap-0.5 rounded-tile px-3 py-2">
+    <Tinted
+      tone={tone}
+      className={clsx('grow gap-0.5 rounded-tile px-3 py-2', isVeryNarrow ? 'basis-full' : 'basis-28')}
+    >
       <Text variant="caption" color={TONES[tone].ink}>
         {label}
       </Text>

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { getFigureHeight, getMaxBoardHeight, getOptionListHeight } from '@/app/lesson/height-budget';
 
-const content = { figureKind: 'still', fixedHeight: 90, workingHeight: 72, lastLineHeight: 24 };
+const content = { figureKind: 'still', fixedHeight: 90, workingHeight: 72, lastLineHeight: 24, fontScale: 1 };
 
 test('the board yields height to a long reply', () => {
   expect(getMaxBoardHeight(content, 570, 300)).toBe(270);
@@ -13,6 +13,10 @@ test('the board keeps its prompt, figure and last line however long the reply is
 
 test('the chat keeps two lines however long the prompt is', () => {
   expect(getMaxBoardHeight({ ...content, fixedHeight: 200 }, 300, 100)).toBe(300 - 72);
+});
+
+test('those two lines grow with the system text size', () => {
+  expect(getMaxBoardHeight({ ...content, fixedHeight: 400, fontScale: 2 }, 500, 300)).toBe(500 - 144);
 });
 
 test('earlier working scrolls before the figure shrinks below its minimum', () => {
