@@ -11,6 +11,8 @@ import type { ScenarioId } from './scenario-ids';
 
 interface UnitMaterial extends SectionMaterial {
   lessonId: string;
+  /** No section asks these. */
+  meanings: Item[];
   quizVariants: QuizVariants;
   scenarioId: ScenarioId;
 }
@@ -26,11 +28,13 @@ function newWords(unit: EnglishUnit): Word[] {
 function buildMaterial(unit: EnglishUnit): UnitMaterial {
   const { lessonId, grade, words, source } = unit;
   const asked = newWords(unit);
+  const quizVariants = buildQuizVariants(unit, asked);
   return {
     lessonId,
     grade,
     words,
-    quizVariants: buildQuizVariants(unit, asked),
+    meanings: quizVariants.meaning.map(({ item }) => item),
+    quizVariants,
     spelling: asked.flatMap((word) => spellingItem(unit, word) ?? []),
     patterns: source.patterns.map((pattern) => toPattern(unit, pattern)),
     listening: source.listening.map((line) => listeningItem(unit, line)),
