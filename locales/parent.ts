@@ -61,7 +61,7 @@ export const parent = defineStrings({
     },
     transcript: {
       title: 'Conversation',
-      aiNotice: 'Miss Xiang’s words are AI-generated',
+      aiNotice: 'The replies are AI-generated',
       frustrated: 'Seemed frustrated',
       bored: 'Ready for more',
     },
@@ -129,7 +129,7 @@ export const parent = defineStrings({
       read: '查看这段对话',
       seen: '我知道了',
     },
-    transcript: { title: '对话记录', aiNotice: '想想老师的话由 AI 生成', frustrated: '有点受挫', bored: '想要更难的' },
+    transcript: { title: '对话记录', aiNotice: '回复内容由 AI 生成', frustrated: '有点受挫', bored: '想要更难的' },
     school: {
       title: '与学校同步',
       unset: '学校讲到哪里了？',

@@ -8,9 +8,9 @@ import { Callout, Pill } from '@/components/ui/tinted';
 import { dotted } from '@/lib/dotted';
 import type { TutorMessage } from '@/shared/contracts/tutor';
 
-function ChildNote({ text, verdict, moodSignal }: TutorMessage) {
+function ChildNote({ action, verdict, moodSignal }: TutorMessage) {
   const { t } = useTranslation();
-  if (!text) return <Pill tone="neutral" icon="hourglass-empty" label={t('parent.cause.silence')} />;
+  if (action === 'idle') return <Pill tone="neutral" icon="hourglass-empty" label={t('parent.cause.silence')} />;
   const label = dotted(
     verdict === 'wrong' && t('parent.outcome.missed'),
     moodSignal && moodSignal !== 'ok' && t(`parent.transcript.${moodSignal}`),
@@ -32,6 +32,7 @@ export function TranscriptMessage({ message, opensTurn, partner, chinese, onRepo
   const { t } = useTranslation();
   const feedback = message.feedback ? <Callout tone="english" icon="auto-awesome" text={message.feedback} /> : null;
   if (message.role === 'child') {
+    if (!message.text && message.action !== 'idle') return null;
     return (
       <View className="gap-1.5">
         <View className="items-end gap-1.5">

@@ -28,11 +28,14 @@ export type PracticeRequest = z.infer<typeof PracticeRequest>;
 const TurnVerdict = z.enum([...VERDICTS, 'partial']);
 export type TurnVerdict = z.infer<typeof TurnVerdict>;
 
+const TurnAction = z.enum(['hint', 'repeat', 'idle', 'stillThinking', 'continue', 'skip', 'rested']);
+
 export const TutorMessage = z.object({
   id: z.uuid(),
   role: z.enum(['tutor', 'child']),
-  /** Empty for a child's silence, which the chat does not show. */
+  /** Empty when the child's `action` has no words, as for 'idle' and 'continue'. The chat hides such a message. */
   text: z.string(),
+  action: TurnAction.nullish(),
   feedback: z.string().nullable(),
   verdict: TurnVerdict.nullable(),
   moodSignal: z.enum(MOOD_SIGNALS).nullable(),
@@ -102,7 +105,7 @@ export const ChildTurn = z.object({
   text: z.string().max(LIMITS.messageLength),
   moodSignal: z.enum(MOOD_SIGNALS).nullish(),
   /** Set when a button or the idle timer spoke. `text` is then the button's words, or empty. */
-  action: z.enum(['hint', 'repeat', 'idle', 'stillThinking', 'continue', 'skip', 'rested']).optional(),
+  action: TurnAction.optional(),
   /** The `key` of what the phone shows as awaited. If another phone has moved on, the turn is refused as a conflict. */
   answering: z.string().max(64).optional(),
 });

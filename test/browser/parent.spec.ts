@@ -57,6 +57,22 @@ test('a parent reads a flagged message, and hands over practice of a weak point'
   await expect(page.getByRole('region', { name: 'Board' })).toBeVisible();
 });
 
+test('a transcript reports an idle turn as silence, but not a tap on Continue', async ({ page, t, signIn }) => {
+  const { api, child } = await signIn();
+  const { body: session } = await api.post('/tutor/practice', {
+    childId: child.id,
+    points: [{ knowledgePointId: 'brackets' }],
+  });
+  for (const action of ['continue', 'idle'])
+    await api
+      .post(`/tutor/sessions/${session.id}/messages`, { id: crypto.randomUUID(), text: '', action })
+      .buffer()
+      .expect(200);
+  await page.goto(`/app/parent/conversations/${session.id}`);
+  await passParentGate(page, t);
+  await expect(page.getByText('Went quiet for a while')).toHaveCount(1);
+});
+
 test('a code sets the password, which then guards the limits, the export and deleting the account', async ({
   page,
   t,
