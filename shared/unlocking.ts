@@ -24,6 +24,8 @@ export function lessonsAtPage<Lesson extends Paged>(units: PagedUnit<Lesson>[], 
 export const lessonAtPage = <Lesson extends Paged>(units: PagedUnit<Lesson>[], page: number) =>
   lessonsAtPage(units, page)[0];
 
+export const isLessonOpen = (status: LessonStatus) => status === 'available' || status === 'inProgress';
+
 interface Unlocking {
   /** For each lesson of the course in order, its stored status, if the child has opened it. */
   stored: (LessonStatus | undefined)[];

@@ -1,4 +1,5 @@
 import type { MapLesson, MapUnit } from '@/shared/contracts/courses';
+import { isLessonOpen } from '@/shared/unlocking';
 
 /** A unit's header when `lesson` is absent. */
 interface MapRow {
@@ -7,7 +8,7 @@ interface MapRow {
   lesson?: MapLesson;
 }
 
-const isOpen = ({ status }: MapLesson) => status === 'available' || status === 'inProgress';
+const isOpen = ({ status }: MapLesson) => isLessonOpen(status);
 
 /** The last unit with an open lesson, and its lesson in progress or else its last open one. Defaults to unit 0. */
 export function getCurrentPosition(units: MapUnit[]) {

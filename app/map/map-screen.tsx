@@ -13,7 +13,7 @@ import { useOpen } from '@/hooks/use-open';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import { useMayNotReadYet } from '@/hooks/use-voice';
 import { useCourseMapQuery } from '@/lib/api/courses';
-import type { CourseMap, MapLesson, MapUnit } from '@/shared/contracts/courses';
+import type { CourseMap, MapLesson } from '@/shared/contracts/courses';
 import { LockedLessonSheet } from './locked-lesson-sheet';
 import { MapGuide } from './map-guide';
 import { MapList } from './map-list';

@@ -32,6 +32,13 @@ export type LessonProgress = typeof lessonProgress.$inferSelect;
 /** How far the class has got in a textbook, as a parent gave it: a page or a lesson. */
 export const schoolPlaces = pgTable(
   'school_places',
-  { childId: childReference(), courseId: text().notNull(), page: integer(), lessonId: text() },
+  {
+    childId: childReference(),
+    courseId: text().notNull(),
+    page: integer(),
+    lessonId: text(),
+    /** Null in rows written by version 1.0.0. */
+    updatedAt: instant(),
+  },
   (table) => [primaryKey({ name: 'school_places_pkey', columns: [table.childId, table.courseId] })],
 );

@@ -23,6 +23,7 @@ export interface CourseState {
   lessons: LessonState[];
   schoolPage: number | null;
   schoolLesson?: Lesson;
+  schoolLessonSetAt: Date | null;
 }
 
 export const lessonsOf = (course: Course) => course.units.flatMap((unit) => unit.lessons);
@@ -65,6 +66,7 @@ export async function readCourses({ db, clock }: Store, child: Learner, courses:
       lessons: lessons.map((entry, index) => ({ ...entry, status: statuses[index] ?? 'locked' })),
       schoolPage: place?.page ?? null,
       schoolLesson: atSchool[0],
+      schoolLessonSetAt: place?.updatedAt ?? null,
     };
   };
 }

@@ -67,11 +67,18 @@ export const courseRoutes = [
     summary: 'Open the lessons up to the page that school has reached',
     params: CourseParams,
     body: SchoolPlace,
-    async handler({ caller, params, body }, { db }) {
+    async handler({ caller, params, body }, { db, clock }) {
       const child = await ownedChild(db, caller, params.id);
       const course = courseOf(child, params.courseId);
       checkSchoolPlace(course, body);
-      await saveSchoolPlace(db, { childId: child.id, courseId: course.id, page: null, lessonId: null, ...body });
+      await saveSchoolPlace(db, {
+        childId: child.id,
+        courseId: course.id,
+        page: null,
+        lessonId: null,
+        ...body,
+        updatedAt: clock.now(),
+      });
     },
   }),
 ];

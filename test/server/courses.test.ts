@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { courses } from '@/content/catalogue';
+import { schoolPlaces } from '@/drizzle/schema/courses';
 import { homeAfterQuiz, mapAfterQuiz } from '@/lib/after-quiz';
 import { lessonsOf } from '@/server/courses/course-state';
 import { openLesson, saveLessonPosition } from '@/server/courses/lessons';
@@ -98,6 +99,28 @@ describe("school's page", () => {
 
     await setPage(null).expect(204);
     expect(await statuses(2)).toEqual(['available', 'locked']);
+  });
+
+  describe('set while lesson 1 is unfinished', () => {
+    beforeEach(async () => {
+      await open(family.lessons[0]);
+      server.clock.advance(MINUTE);
+      await family.unlockThrough(family.lessons[9].id);
+    });
+
+    test('moves Home to the school lesson', async () => {
+      expect((await nextLesson()).id).toBe(family.lessons[9].id);
+    });
+
+    test('gives way once the child reopens lesson 1', async () => {
+      await open(family.lessons[0]);
+      expect((await nextLesson()).id).toBe(family.lessons[0].id);
+    });
+
+    test('leaves Home on lesson 1 when the row is from version 1.0.0', async () => {
+      await server.services.db.update(schoolPlaces).set({ updatedAt: null });
+      expect((await nextLesson()).id).toBe(family.lessons[0].id);
+    });
   });
 
   test('past the end of the book is refused, with the last page named', async () => {

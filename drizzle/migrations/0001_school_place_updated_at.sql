@@ -1,0 +1,1 @@
+ALTER TABLE "school_places" ADD COLUMN "updated_at" timestamp with time zone;
