@@ -36,11 +36,13 @@ export function standingFrom(newestFirst: Tally[]): Standing {
   return { right, total, level: masteryLevel(right, total) };
 }
 
-/** Laplace's estimate, by which 0 of 5 is weaker than 0 of 1. */
-const chanceOfRight = ({ right, total }: Tally) => (right + 1) / (total + 2);
+/** Smooths small samples, so that 2 of 5 ranks as weaker than 0 of 1. */
+const PRIOR: Tally = { right: 3, total: 4 };
+
+const estimateAccuracy = ({ right, total }: Tally) => (right + PRIOR.right) / (total + PRIOR.total);
 
 export const missesIn = ({ right, total }: Tally) => total - right;
 
 export const costliestFirst = (a: Tally, b: Tally) => missesIn(b) - missesIn(a);
 
-export const weakestFirst = (a: Tally, b: Tally) => chanceOfRight(a) - chanceOfRight(b);
+export const weakestFirst = (a: Tally, b: Tally) => estimateAccuracy(a) - estimateAccuracy(b);

@@ -28,3 +28,7 @@ test('one stray problem neither undoes mastery nor earns it', () => {
 test('many misses are weaker than one', () => {
   expect([tally(3, 5), tally(0, 1), tally(0, 5)].sort(weakestFirst)).toEqual([tally(0, 5), tally(0, 1), tally(3, 5)]);
 });
+
+test('a single miss does not outrank three misses in five', () => {
+  expect([tally(0, 1), tally(2, 5)].sort(weakestFirst)).toEqual([tally(2, 5), tally(0, 1)]);
+});
