@@ -1,9 +1,14 @@
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
 
 /**
- * Returns the first `initialCount` items on mount, and all items in a low-priority render after it.
+ * Returns the first `initialCount` items for the first frame, and all items after it.
  * For short lists of variable row height, where FlatList's windowing would unmount nothing.
  */
 export function useIncrementalList<Item>(items: Item[], initialCount: number): Item[] {
-  return items.slice(0, useDeferredValue(Infinity, initialCount));
+  const [isFirstFrame, setIsFirstFrame] = useState(true);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setIsFirstFrame(false));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+  return isFirstFrame ? items.slice(0, initialCount) : items;
 }

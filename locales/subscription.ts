@@ -7,7 +7,7 @@ export const subscription = defineStrings({
     headline: { none: 'Open every course', active: 'Every course is open', expired: 'Carry on where you stopped' },
     detail: {
       none: 'One subscription for all your children.',
-      active: 'Until {{date}}. More time is added after that.',
+      active: 'Until {{date}}. It won’t renew by itself.',
       expired: 'It ended on {{date}}. All progress is kept.',
     },
     topics: 'All topic courses',
@@ -39,7 +39,7 @@ export const subscription = defineStrings({
     headline: { none: '解锁全部课程', active: '全部课程已解锁', expired: '续费后接着学' },
     detail: {
       none: '一个会员，家里每个孩子都能用。',
-      active: '有效期至{{date}}，续费时长顺延。',
+      active: '有效期至{{date}}，到期不会自动续费。',
       expired: '已于{{date}}到期，学习进度都还在。',
     },
     topics: '全部专题课',

@@ -8,6 +8,7 @@ import { HeroCard } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useOpen } from '@/hooks/use-open';
 import { useScreenSize } from '@/hooks/use-screen-size';
+import { useMayNotReadYet } from '@/hooks/use-voice';
 import { dotted } from '@/lib/dotted';
 import { lessonPagesText, unitText } from '@/lib/page-range';
 import type { SubjectHome } from '@/shared/contracts/courses';
@@ -17,6 +18,8 @@ export function ContinueCard({ subject, next, textbook }: SubjectHome & { subjec
   const { t } = useTranslation();
   const open = useOpen();
   const { isNarrow, isVeryNarrow } = useScreenSize();
+  // HomeGuide's button occupies the top right corner for a child who may not read yet.
+  const teacherSize = useMayNotReadYet() || isNarrow ? 'large' : 'hero';
   const isUnderWay = next?.lesson.status === 'inProgress';
   const occasion = isUnderWay ? 'continue' : textbook.completedCount === 0 ? 'firstLesson' : 'upNext';
   const variant = subject === 'maths' ? 'onMaths' : 'onEnglish';
@@ -25,7 +28,7 @@ export function ContinueCard({ subject, next, textbook }: SubjectHome & { subjec
     <HeroCard subject={subject} className="min-h-48 justify-between gap-3">
       {!isVeryNarrow && (
         <View className="absolute -right-2 bottom-0">
-          <Teacher size={isNarrow ? 'large' : 'hero'} expression={isUnderWay ? 'listening' : 'pleased'} />
+          <Teacher size={teacherSize} expression={isUnderWay ? 'listening' : 'pleased'} />
         </View>
       )}
       <View className="gap-1 pr-10">

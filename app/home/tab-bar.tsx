@@ -39,7 +39,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           })}
         </View>
       </View>
-      <Tappable onPress={() => navigation.navigate('PaperCheck')} className="absolute top-0 items-center">
+      <Tappable
+        onPress={() => navigation.navigate('PaperCheck')}
+        className="absolute items-center pb-2"
+        style={{ bottom: insets.bottom }}
+      >
         <View className="rounded-full bg-primarySoft p-1">
           <View className="h-[53px] w-[53px] items-center justify-center rounded-full bg-primaryFill">
             <Icon name="photo-camera" color="onFill" />

@@ -5,7 +5,9 @@ import { TeacherSays } from '@/components/teacher/teacher-says';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import { digitsIn } from '@/lib/digits';
 import { LIMITS } from '@/shared/limits';
 import type { SignInFlow, SignInStep } from './use-sign-in';
@@ -13,6 +15,8 @@ import type { SignInFlow, SignInStep } from './use-sign-in';
 export function CodeStep({ flow, purpose, sentAt }: Extract<SignInStep, { name: 'code' }> & { flow: SignInFlow }) {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
+  const { isNarrow } = useScreenSize();
+  const sentMessage = t('signIn.codeSent', { identifier: flow.identifier.trim().replace(/ /g, '\u00a0') });
 
   function changeCode(text: string) {
     const digits = digitsIn(text).slice(0, LIMITS.codeLength);
@@ -24,7 +28,7 @@ export function CodeStep({ flow, purpose, sentAt }: Extract<SignInStep, { name: 
 
   return (
     <Screen header={<Header title={t('signIn.codeTitle')} onBack={flow.startOver} />}>
-      <TeacherSays text={t('signIn.codeSent', { identifier: flow.identifier.trim().replace(/ /g, '\u00a0') })} />
+      {isNarrow ? <Text>{sentMessage}</Text> : <TeacherSays text={sentMessage} />}
       <TextField
         label={t('signIn.code')}
         variant="title"

@@ -28,7 +28,7 @@ export function Chip({ label, onPress, icon, leading, selected, disabled }: Chip
     >
       <View
         className={clsx(
-          'min-h-10 flex-row items-center gap-1.5 rounded-sheet px-3 py-1',
+          'my-1 min-h-10 flex-row items-center gap-1.5 rounded-sheet px-3 py-1',
           selected ? 'bg-primaryFill' : 'bg-primarySoft',
         )}
       >

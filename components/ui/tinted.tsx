@@ -39,7 +39,7 @@ export function Callout({ text, icon = 'info', tone }: { text: string; icon?: Ic
       className="flex-row items-center gap-3 rounded-control px-3.5 py-2.5"
     >
       <Icon name={icon} color={TONES[tone].ink} />
-      <MathsText variant="tag" color={TONES[tone].ink} className="flex-1">
+      <MathsText variant="tag" color={TONES[tone].ink} className="min-w-0 flex-1">
         {text}
       </MathsText>
     </Tinted>
