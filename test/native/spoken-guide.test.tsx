@@ -14,6 +14,7 @@ beforeEach(() => jest.mocked(speak).mockClear());
 
 test('a grade 1 child hears directions on Home and on the map, once each', async () => {
   await phone.openSignedIn({ grade: 1 });
+  await find('button', 'Read aloud');
   await waitForSpeech('Tap the white button with the triangle');
   await press(/My textbook/);
   await waitForSpeech('Tap the circle with the triangle');
