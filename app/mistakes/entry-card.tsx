@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FigureView } from '@/components/board/figure-view';
@@ -8,6 +9,7 @@ import { Paper } from '@/components/ui/paper';
 import { Text } from '@/components/ui/text';
 import { Pill } from '@/components/ui/tinted';
 import { useAction } from '@/hooks/use-action';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import { useLanguage } from '@/hooks/use-store';
 import { useSetMasteredMutation } from '@/lib/api/mistakes';
 import { showToast } from '@/lib/toast';
@@ -26,6 +28,7 @@ function Standing({ mastered, daysToReview }: MistakeEntry) {
 export function EntryCard({ entry, onRetry }: { entry: MistakeEntry; onRetry: () => void }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isVeryNarrow } = useScreenSize();
   const [setMastered] = useSetMasteredMutation();
   const { runAction, isBusy } = useAction();
   const { id, item, pointName, source, mastered } = entry;
@@ -37,8 +40,8 @@ export function EntryCard({ entry, onRetry }: { entry: MistakeEntry; onRetry: ()
 
   return (
     <Card role="article" className="gap-2">
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1">
+      <View className={clsx('items-start gap-2', !isVeryNarrow && 'flex-row')}>
+        <View className={clsx(!isVeryNarrow && 'flex-1')}>
           <Text variant="tag" color="primaryInk">
             {pointName ?? t('mistakes.otherPoint')}
           </Text>

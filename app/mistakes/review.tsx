@@ -73,6 +73,7 @@ export function Review({ subject, entries, onClose }: ReviewProps) {
         <>
           <ItemQuestion
             item={item}
+            onAnswer={review.enter}
             caption={
               similar ? t('mistakes.similarCaption') : t('quiz.position', { number: index + 1, total: entries.length })
             }

@@ -18,6 +18,9 @@ import { Samples } from './samples';
 import { Tips } from './tips';
 import { usePaperCheck, type PaperCheck } from './use-paper-check';
 
+/** The footer does not scroll, so larger text would cover the pages. */
+const MAX_FOOTER_FONT_SCALE = 1.3;
+
 function SendFooter({ isPreparing, isSending, sentShare, send }: PaperCheck) {
   const { t } = useTranslation();
   if (isSending) {
@@ -30,7 +33,7 @@ function SendFooter({ isPreparing, isSending, sentShare, send }: PaperCheck) {
   }
   return (
     <>
-      <Text variant="caption" color="muted" className="text-center">
+      <Text variant="caption" color="muted" className="text-center" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
         {t('papers.consent')}
       </Text>
       <Button icon="auto-awesome" label={t('papers.check')} disabled={isPreparing} onPress={send} />

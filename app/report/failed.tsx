@@ -38,7 +38,7 @@ export function Failed({ paper, errorCode }: { paper: Paper; errorCode: PaperErr
         }
       />
       <ErrorCallout error={error} />
-      <DeletePaper paperId={paper.id} />
+      <DeletePaper paper={paper} />
     </>
   );
 }

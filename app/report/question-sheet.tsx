@@ -48,8 +48,9 @@ export function QuestionSheet({ question }: { question: ReportQuestion }) {
   const { show } = useReport();
   const [editing, setEditing] = useState<Part | null>(null);
   const isAsking = editing !== null || question.doubt === 'reading';
+  const formTitle = t(editing === 'text' ? 'report.misreadQuestion' : 'report.whatWasWritten');
   return (
-    <Sheet title={isAsking ? t('report.whatWasWritten') : t(`report.marks.${question.mark}`)} onClose={() => show()}>
+    <Sheet title={isAsking ? formTitle : t(`report.marks.${question.mark}`)} onClose={() => show()}>
       <Crop question={question} />
       {isAsking ? (
         <CorrectionForm

@@ -85,7 +85,7 @@ export function Report({ paper, report }: { paper: Paper; report: DiagnosisRepor
           {report.total > 0 && <Abilities report={report} />}
           {(report.canPractise || report.lessons.length > 0) && <NextSteps />}
           <AllQuestions />
-          <DeletePaper paperId={paper.id} />
+          <DeletePaper paper={paper} />
         </Columns>
       </Screen>
       {shown && <QuestionSheet question={shown} />}

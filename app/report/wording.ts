@@ -9,9 +9,10 @@ export const paperDetail = ({ createdAt, photos }: Paper) =>
 
 export const countText = ({ right, total }: Tally) => t('common.rightOfTotal', { right, total });
 
-export function levelText({ level, isProvisional }: PointMastery): string {
+/** A level that rests on one answer is shown as provisional too. */
+export function levelText({ level, isProvisional, total }: PointMastery): string {
   const name = t(`common.level.${level}`);
-  return isProvisional ? t('report.soFar', { level: name }) : name;
+  return isProvisional || total === 1 ? t('report.soFar', { level: name }) : name;
 }
 
 export function changeOf({ right, total, level, before }: PointMastery) {

@@ -6,6 +6,7 @@ import type { DiagnosedQuestion } from '@/shared/diagnosis';
 import { correctQuestion } from './marking/correct';
 import { lockReport } from './queries';
 import { diagnoseQuestion } from './report/diagnose-question';
+import { findFaultyOperation } from './report/wrong-step';
 import { saveReport } from './save-report';
 
 export const questionIn = (questions: DiagnosedQuestion[], questionId: string) =>
@@ -41,7 +42,9 @@ export const applyCorrection = (
       throw new ApiError('notAnAnswer', 'Give just the answer, as it is written on the paper.');
     }
     // A maths point may have come from the model, and holds for as long as the question's words do.
-    const keepsPoint = corrected.text === question.text && question.subject !== 'english';
+    // A point that came from a faulty step is derived again.
+    const keepsPoint =
+      corrected.text === question.text && question.subject !== 'english' && !findFaultyOperation(question);
     return [diagnoseQuestion(corrected, upload.grade, keepsPoint ? question.knowledgePointId : null)];
   });
 

@@ -11,7 +11,7 @@ import { questionIn } from './corrections';
 import { keepWorksheet, reportOf, type OwnedPaper } from './queries';
 import { selectEnglishExercises } from './report/english-exercises';
 import { targetOn, weakTargets } from './report/lessons';
-import { problemOn } from './report/question-item';
+import { findProblemToTeach } from './report/question-item';
 
 const REMEMBERED_ITEMS = 24;
 
@@ -59,6 +59,6 @@ export async function worksheetItems(services: Services, paper: OwnedPaper): Pro
 
 export async function teachQuestion(services: Services, { child, upload }: OwnedPaper, questionId: string) {
   const question = questionIn((await reportOf(services.db, upload.id)).questions, questionId);
-  const problem = found(problemOn(question, upload.grade), 'sum to teach');
+  const problem = found(findProblemToTeach(question, upload.grade), 'sum to teach');
   return openTeaching(services, child, problem, question.misconceptionId ?? undefined);
 }

@@ -6,7 +6,7 @@ import type { Learner } from '@/server/children/queries';
 import { courseState } from '@/server/courses/course-state';
 import type { Store } from '@/server/services';
 import type { DiagnosisReport, ErrorCause, Paper, RecommendedLesson, ReportQuestion } from '@/shared/contracts/papers';
-import type { Cause, DiagnosedQuestion } from '@/shared/diagnosis';
+import type { Cause, DiagnosedQuestion, PointLevel } from '@/shared/diagnosis';
 import type { Language } from '@/shared/language';
 import { ANSWER_SEPARATOR } from '@/shared/paper';
 import { asWritten } from './marking/answers';
@@ -50,6 +50,16 @@ async function toLessons(store: Store, child: Learner, report: ReportRow): Promi
     });
 }
 
+/** Null while an answer on `pointId` is unsure: many of those are wrong, so the change would look better than it is. */
+function findComparableLevel(
+  pointId: string,
+  earlier: PointLevel[],
+  questions: DiagnosedQuestion[],
+): PointLevel | null {
+  if (questions.some(({ knowledgePointId, mark }) => knowledgePointId === pointId && mark === 'unsure')) return null;
+  return earlier.find(({ knowledgePointId }) => knowledgePointId === pointId) ?? null;
+}
+
 async function toReport(store: Store, { child, upload }: OwnedPaper, report: ReportRow): Promise<DiagnosisReport> {
   const { language } = child;
   const earlier = await earlierLevels(store.db, upload);
@@ -61,7 +71,7 @@ async function toReport(store: Store, { child, upload }: OwnedPaper, report: Rep
     mastery: report.mastery.map((point) => ({
       ...point,
       name: findKnowledgePoint(point.knowledgePointId)?.name[language] ?? '',
-      before: earlier.find(({ knowledgePointId }) => knowledgePointId === point.knowledgePointId) ?? null,
+      before: findComparableLevel(point.knowledgePointId, earlier, report.questions),
     })),
     errorGroups: report.errorGroups.map((group) => ({
       ...group,

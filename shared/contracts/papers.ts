@@ -65,7 +65,7 @@ export const PointMastery = Standing.extend({
   name: z.string(),
   /** Answers that are still unsure could change the level. */
   isProvisional: z.boolean(),
-  /** On the last earlier paper that tested the point. */
+  /** On the last earlier paper that tested the point. Null while an answer on the point is unsure. */
   before: Standing.nullable(),
 });
 export type PointMastery = z.infer<typeof PointMastery>;

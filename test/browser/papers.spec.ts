@@ -1,7 +1,7 @@
 import { samplePhoto } from '@/dev/papers/samples';
 import { LIMITS } from '@/shared/limits';
 import { blankImage, checkedPaper, paperOnce } from '@/test/support/papers';
-import { button, shown } from './support/actions';
+import { button, passParentGate, shown } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { lessonDriver } from './support/lesson';
 import { choosePhotos, printed } from './support/papers';
@@ -76,7 +76,7 @@ test('acceptance 6: files that cannot be sent are refused with the reason, and a
   await expect(shown(page, 'Unreadable photo')).toBeVisible();
 });
 
-test('the family settles what was in doubt, prints the report, and deletes the paper', async ({ page, signIn }) => {
+test('the family settles what was in doubt, prints the report, and deletes the paper', async ({ page, t, signIn }) => {
   const { api, child } = await signIn();
   const { id } = await checkedPaper(api, child.id, [['24×3=|62', '27×3=|87?', '<img src=x>还剩几页？|9']]);
   await page.goto(`/app/papers/${id}`);
@@ -93,6 +93,7 @@ test('the family settles what was in doubt, prints the report, and deletes the p
   await expect(printed(page)).toContainText('<img src = x>还剩几页？');
 
   await button(page, 'Delete this paper').click();
+  await passParentGate(page, t);
   await button(page, 'Delete').click();
   await button(page, 'Paper Check').click();
   await expect(shown(page, 'Each paper that you check will be kept here.')).toBeVisible();

@@ -1,5 +1,5 @@
 import { SAMPLE_PAPERS, samplePhoto } from '@/dev/papers/samples';
-import { button, shown } from '@/test/browser/support/actions';
+import { button, enterAnswer, passParentGate, shown } from '@/test/browser/support/actions';
 import { choosePhotos } from '@/test/browser/support/papers';
 import { checkedPaper } from '@/test/support/papers';
 import { expect, test } from './fixtures';
@@ -47,6 +47,8 @@ test('Paper Check and the Diagnosis Report', async ({ page, t, language, shot, s
   await shotFrom(t('report.abilities'), 'report-abilities');
   await shotFrom(t('report.next'), 'report-next');
   await button(page, t('report.delete')).click();
+  await shot('report-delete-gate');
+  await passParentGate(page, t);
   await shot('report-delete');
 
   // The sample is too neat to leave an answer in doubt for certain.

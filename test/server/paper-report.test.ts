@@ -101,6 +101,12 @@ test('a paper checked twice makes one entry a question, which goes with the last
   ]);
 });
 
+test('a point shows no change since the last paper while one of its answers is unsure', async () => {
+  const { check } = await familyWithPaper();
+  const { report } = await check(['24×3=|62?', '15×5=|75']);
+  expect(report.mastery).toMatchObject([{ knowledgePointId: POINT, before: null }]);
+});
+
 test('practice and its worksheet are the same fresh problems, in which the habit would show, and no lock moves', async () => {
   const { parent, path, report, textbookPath } = await familyWithPaper();
   const [{ misconceptionId }] = report.errorGroups[0].causes;

@@ -77,7 +77,8 @@ export function classifyEnglish({
   const word = meant.find((each) => expected?.kind === 'words' && each.text === expected.accepted[0]) ?? meant[0];
   if (word && isChinese(cue) && options.length === 0 && sensesOf(answer).every((sense) => sense.text === word.text)) {
     const letters = word.text.replace(/\B/g, '-');
-    const why = say(`“${cue}”要这样拼：${letters}。`, `The word for “${cue}” is spelt ${letters}.`);
+    // The letters get their own line, since text wraps at a hyphen.
+    const why = say(`“${cue}”要这样拼：\n${letters}`, `The word for “${cue}” is spelt:\n${letters}`);
     return { knowledgePointId: SKILL_POINTS.spelling, errorType: 'spelling', why };
   }
   if (word) {

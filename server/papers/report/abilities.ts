@@ -1,10 +1,11 @@
 import { areaOfPoint } from '@/content/english/points';
 import type { Competency } from '@/content/maths/knowledge-point';
 import { findMathsPoint } from '@/content/maths/points';
+import { parseExpression } from '@/shared/arithmetic';
 import type { DiagnosedQuestion, Diagnosis } from '@/shared/diagnosis';
 import { say, type Bilingual } from '@/shared/language';
 import { FORMS_IN_WORDS, type QuestionForm } from '@/shared/paper';
-import { groupedBy, known, shareOf, tallyOf } from './tallies';
+import { groupedBy, shareOf, tallyOf } from './tallies';
 
 /** The Chinese names are the national curriculum's own. */
 const COMPETENCIES: Record<Competency, Bilingual> = {
@@ -39,9 +40,16 @@ const abilitiesFor = (pointId: string, form: QuestionForm): Bilingual[] =>
     ?.competencies.filter((competency) => FORMS_IN_WORDS.includes(form) || SHOWN_BY_SUMS.includes(competency))
     .map((competency) => COMPETENCIES[competency]) ?? [ENGLISH_AREAS[areaOfPoint(pointId)]];
 
+/** A bare sum shows calculation, whatever its knowledge point. */
+function listAbilities({ knowledgePointId, form, text }: DiagnosedQuestion): Bilingual[] {
+  const abilities = new Set(knowledgePointId ? abilitiesFor(knowledgePointId, form) : []);
+  if (parseExpression(text.replace(/=$/, ''))?.kind === 'operation') abilities.add(COMPETENCIES.calculation);
+  return [...abilities];
+}
+
 /** Those that this paper tested most, the strongest first. */
 export const abilitiesOf = (questions: DiagnosedQuestion[]): Diagnosis['abilities'] =>
-  groupedBy(questions, ({ knowledgePointId, form }) => known(knowledgePointId).flatMap((id) => abilitiesFor(id, form)))
+  groupedBy(questions, listAbilities)
     .map(([name, asked]) => ({ name, ...tallyOf(asked) }))
     .filter(({ total }) => total >= FEWEST_QUESTIONS)
     .slice(0, MOST_ABILITIES)

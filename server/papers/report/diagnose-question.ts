@@ -10,9 +10,10 @@ import type { DiagnosedQuestion, PlacedQuestion } from '@/shared/diagnosis';
 import type { ErrorType } from '@/shared/enums';
 import type { Item } from '@/shared/item';
 import { matchTrap } from '@/shared/marking/match-trap';
-import { plainItem, problemOn } from './question-item';
+import { findProblemToTeach, plainItem, problemOn } from './question-item';
 import { listRestatements, type AnsweredText } from './restatements';
-import { wrongSteps } from './wrong-step';
+import { known } from './tallies';
+import { findFaultyOperation, wrongSteps } from './wrong-step';
 
 type Fault = Pick<DiagnosedQuestion, 'errorType' | 'misconceptionId' | 'parting'>;
 
@@ -45,16 +46,18 @@ function faultIn(question: PlacedQuestion, grade: number): Fault {
 }
 
 function asMaths(question: PlacedQuestion, grade: number) {
-  const classification = listRestatements(question)
+  const fault = faultIn(question, grade);
+  // A miscalculated step counts against its own point, so that practice targets it and not the method around it.
+  const classification = [...known(findFaultyOperation(question)), ...listRestatements(question)]
     .map(({ text, answer }) => classify(text, answer, grade))
     .find(({ knowledgePointId }) => knowledgePointId);
   const problem = problemOn(question, grade);
   return {
-    ...faultIn(question, grade),
+    ...fault,
     knowledgePointId: classification?.knowledgePointId ?? null,
     focus: classification?.focus ?? null,
-    item: problem ? itemOf(problem) : plainItem(question, grade),
-    canTeach: problem !== null,
+    item: problem ? itemOf(problem) : plainItem(question, grade, fault.parting),
+    canTeach: findProblemToTeach(question, grade) !== null,
   };
 }
 

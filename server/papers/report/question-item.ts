@@ -10,12 +10,19 @@ import type { Problem } from '@/shared/item';
 import { say, type Bilingual } from '@/shared/language';
 import { markAnswer, showAnswer } from '@/shared/marking';
 import { BLANK, type MarkedQuestion } from '@/shared/paper';
+import { findFaultyOperation } from './wrong-step';
 
 /** A wrongly answered question as the tutor would teach it, provided that the tutor comes to the paper's own answer. */
 export function problemOn({ text, mark, expected }: MarkedQuestion, grade: number): Problem | null {
   if (mark !== 'wrong' || !expected) return null;
   const problem = problemFromQuestion(text, grade);
   return problem && markAnswer(expected, showAnswer(problem.answer, 'zh')).verdict === 'right' ? problem : null;
+}
+
+/** When one operation broke the child's own method, that operation is taught instead of the whole question. */
+export function findProblemToTeach(question: MarkedQuestion, grade: number): Problem | null {
+  const operation = findFaultyOperation(question);
+  return (operation && problemFromQuestion(operation.text, grade)) ?? problemOn(question, grade);
 }
 
 /** The answer to each part of a question. A bare sum has one, which is known already. */
@@ -44,19 +51,26 @@ function prependInstruction({ zh, en }: Bilingual, expected: Answer): Bilingual 
   return say(`${instruction.zh}\n${zh}`, `${instruction.en}\n${en}`);
 }
 
+/** `parting` describes the answer on the paper, which a later retry need not repeat. */
+function explainAnswer(expected: Answer, parting?: Bilingual | null): Bilingual {
+  const answer = say(`正确答案是${showAnswer(expected, 'zh')}。`, `The answer is ${showAnswer(expected, 'en')}.`);
+  if (!parting) return answer;
+  return say(`${answer.zh}\n试卷上错在这里：${parting.zh}`, `${answer.en}\nThe slip on the paper: ${parting.en}`);
+}
+
 /** A wrongly answered question that the tutor has no working for, in its own words. */
 export function plainItem(question: MarkedQuestion, grade: number, why?: Bilingual | null): DiagnosedQuestion['item'] {
   const { mark, expected } = question;
   if (mark !== 'wrong' || !expected) return null;
+  const isEnglish = question.subject === 'english';
   const prompt = askingOneThing(question, keyOf(question, grade));
   return {
     id: plainHash(`${prompt.zh} ${showAnswer(expected, 'zh')}`),
     type: expected.kind === 'choice' ? 'choice' : 'fill',
-    prompt: question.subject === 'english' ? prependInstruction(prompt, expected) : prompt,
+    prompt: isEnglish ? prependInstruction(prompt, expected) : prompt,
     answer: expected,
     traps: [],
-    explanation:
-      why ?? say(`正确答案是${showAnswer(expected, 'zh')}。`, `The answer is ${showAnswer(expected, 'en')}.`),
+    explanation: isEnglish && why ? why : explainAnswer(expected, why),
     isNewType: false,
   };
 }

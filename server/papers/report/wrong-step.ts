@@ -1,5 +1,5 @@
 import { t } from '@/content/maths/kit';
-import { writtenLike } from '@/content/maths/written/sums';
+import { simpleSum, writtenLike } from '@/content/maths/written/sums';
 import { statementAt } from '@/server/papers/marking/working';
 import { evaluate, formatExpression, literalsOf, parseExpression, type Expression } from '@/shared/arithmetic';
 import type { MarkedQuestion } from '@/shared/paper';
@@ -36,7 +36,7 @@ function asSum([before, after]: Step) {
     before.kind === 'number'
       ? t`${sum}到了下一行变成了${formatExpression(after)}。 | ${sum} became ${formatExpression(after)} on the next line.`
       : t`${sum}应得${right}，这里算成了${answer}。 | ${sum} makes ${right}, not ${answer}.`;
-  return { text: `${sum}=`, answer, parting };
+  return { text: `${sum}=`, answer, parting, isSingleOperation: Boolean(simpleSum(before)) };
 }
 
 /** The sums that the first wrong line of working gets wrong, the smallest first. An equation's lines give none. */
@@ -53,4 +53,10 @@ export function wrongSteps({ text, working, firstWrongLine }: MarkedQuestion) {
     })
     .find(changesValue);
   return step ? narrowed(step).map(asSum) : [];
+}
+
+/** The one miscalculated operation in the first wrong line, such as "18000 − 1800=" in the working of 450×36. */
+export function findFaultyOperation(question: MarkedQuestion) {
+  const [step] = wrongSteps(question);
+  return question.mark === 'wrong' && step?.isSingleOperation ? step : undefined;
 }

@@ -6,6 +6,7 @@ import { diagnose } from '@/server/papers/report/diagnose';
 import { diagnoseQuestion } from '@/server/papers/report/diagnose-question';
 import { entryFor } from '@/server/papers/report/entry';
 import { collate } from '@/server/papers/report/pages';
+import { findProblemToTeach } from '@/server/papers/report/question-item';
 import { recordsOf } from '@/server/papers/report/records';
 
 const BOOKS = { maths: 'maths-pep-3a', english: 'english-pep-3a' };
@@ -67,10 +68,31 @@ test.each([
   expect(diagnosed).toMatchObject({ misconceptionId, parting: { en: expect.stringContaining(words) } });
 });
 
-function diagnoseAnswer(text, answer, form) {
+function diagnoseAnswer(text, answer, form, working = []) {
   const [line] = collated([RIGHT]).questions;
-  return diagnoseQuestion({ ...line, ...correctQuestion({ ...line, form }, { text, answer }) }, 3);
+  return diagnoseQuestion({ ...line, ...correctQuestion({ ...line, form, working }, { text, answer }) }, 3);
 }
+
+const diagnoseSlipInWorking = () =>
+  diagnoseAnswer('308×25=', '7600', 'steps', ['=(300+8)×25', '=300×25+8×25', '=7500+100', '=7600']);
+
+test('a slip in sound working counts against the point of the faulty operation', () => {
+  expect(diagnoseSlipInWorking().knowledgePointId).toBe('column-multiplication');
+});
+
+test('the tutor teaches the faulty operation of sound working', () => {
+  expect(findProblemToTeach(diagnoseSlipInWorking(), 4).answer).toMatchObject({ value: '200' });
+});
+
+test('an entry that the tutor has no working for keeps the report’s explanation', () => {
+  const { item, parting } = diagnoseAnswer('2时=( )分 A.120 B.200 C.20', 'B', 'choice');
+  expect(item.explanation.en).toContain(parting.en);
+});
+
+test('a bare sum counts as calculation, whatever its knowledge point', () => {
+  const { abilities } = reportOn('0.5÷10=|0.05', LOST_CARRY);
+  expect(abilities).toMatchObject([{ name: { en: 'Calculating' }, right: 1, total: 2 }]);
+});
 
 test.each([
   ['18的4倍是( )', '42', 'loses-product-carry'],
