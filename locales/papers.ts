@@ -75,7 +75,7 @@ export const papers = defineStrings({
     cameraDenied: '相机权限没有打开',
     cameraDeniedDetail: '想想学需要用相机来拍试卷。请让家长在设置里允许使用相机，也可以直接从相册选照片。',
     openSettings: '去设置',
-    tips: { flat: '放平，光线足', whole: '整页都拍到', single: '一次拍一页' },
+    tips: { flat: '放平光线足', whole: '整页都拍到', single: '一次拍一页' },
     samples: '手边没有试卷？试试样卷',
     earlier: '以前的报告',
     noneYet: '诊断过的试卷都会保存在这里。',

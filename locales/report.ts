@@ -140,7 +140,7 @@ export const report = defineStrings({
     lessonForYou: '推荐课程',
     asPractice: '专项练习',
     worksheet: '打印练习卷',
-    worksheetDetail: '在纸上做完，再拍给我批改',
+    worksheetDetail: '做完再拍给我批改',
     worksheetTitle: '针对练习',
     nothingToPractise: '这份试卷没有发现薄弱点。',
     allQuestions: '全部题目（{{count}} 题）',
