@@ -17,7 +17,9 @@ function findClippedWords() {
       range.setEnd(node, match.index + match[0].length);
       const lineCount = new Set([...range.getClientRects()].map(({ top }) => top)).size;
       const { left, right } = range.getBoundingClientRect();
-      if (lineCount > 1 || left < 0 || right > innerWidth) clippedWords.push(match[0]);
+      // An e-mail address can be wider than the screen, so it may break anywhere.
+      const isBroken = lineCount > 1 && !node.data.includes('@');
+      if (isBroken || left < 0 || right > innerWidth) clippedWords.push(match[0]);
     }
   }
   return clippedWords;
