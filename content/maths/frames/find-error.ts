@@ -12,7 +12,7 @@ import { plainWordsFor } from './slip-words';
 import { slipsOf, type Slip } from './slips';
 
 const NO_MISTAKE = t`没有错，做对了 | Makes no mistake`;
-const PICTURED = t`最右边的那幅图 | the picture on the far right`;
+const PICTURED = t`标着名字的那幅图 | the picture with the name under it`;
 const FULL_STOP = t`。 | .`;
 const SENTENCE_END = /[。？！.?!]([”)）]| ?[(（].*[)）])?$/;
 
@@ -38,15 +38,22 @@ const asWritten = (given: string, answer: Answer) =>
 const asSentence = (prompt: Bilingual) =>
   inBoth((language) => prompt[language] + (SENTENCE_END.test(prompt[language]) ? '' : FULL_STOP[language]));
 
-function withResult({ figure, solvedFigure }: Sketch, given: string, answer: Answer): Figure | undefined {
+function withResult(
+  { figure, solvedFigure }: Sketch,
+  given: string,
+  answer: Answer,
+  child: Bilingual,
+): Figure | undefined {
   const picked = optionAt(given, answer)?.figure;
-  if (figure && picked) return becoming(figure, picked);
+  if (figure && picked) return { ...becoming(figure, picked), labels: ['', t`${child} | ${child}`] };
+  // A blank column form would read as the child's working.
+  const fallback = figure?.kind === 'column' || figure?.kind === 'division' ? undefined : figure;
   const shown = solvedFigure?.kind === 'row' ? solvedFigure.figures.at(-1) : solvedFigure;
-  if (shown?.kind !== 'column' || shown.zerosAside) return figure;
+  if (shown?.kind !== 'column' || shown.zerosAside) return fallback;
   // A result stands alone under the line only when it needs no partial products, and its point lines up.
   const { rows, decimals } = columnWorking(shown);
   const linesUp = shown.operator === '×' || decimalPlaces(given) === decimals;
-  return rows.length === 1 && linesUp ? { ...shown, filled: undefined, written: [given] } : figure;
+  return rows.length === 1 && linesUp ? { ...shown, filled: undefined, written: [given] } : fallback;
 }
 
 function createCorrection(value: string, answer: Answer): Bilingual {
@@ -89,7 +96,7 @@ export const findError = (id: string, write: Writer, { maxAnswer }: { maxAnswer?
     const given = slip ? wrong : correct;
     const child = random.pick(CHILDREN.filter(({ zh }) => !sketch.prompt.zh.includes(zh)));
     const written = asWritten(given, answer);
-    const figure = withResult(sketch, given, answer);
+    const figure = withResult(sketch, given, answer, child);
     const explanation = sentences(describeVerdict(slip, child), sketch.explanation);
 
     if (slips.length === 1 && hasPictureOptions(answer)) {
@@ -111,7 +118,13 @@ export const findError = (id: string, write: Writer, { maxAnswer }: { maxAnswer?
       figure,
       answer: oneOf([...random.shuffle(findings), NO_MISTAKE], slip ? nth(findings, 0) : NO_MISTAKE),
       steps: [
-        ...sketch.steps.filter(isPresent).map((step) => ({ ...step, answer: step.answer ?? sketch.answer })),
+        ...sketch.steps
+          .filter(isPresent)
+          .map((step, index) => ({
+            ...step,
+            answer: step.answer ?? sketch.answer,
+            figure: step.figure ?? (index === 0 && !figure ? sketch.figure : undefined),
+          })),
         {
           ask,
           figure: figure === sketch.figure ? undefined : figure,

@@ -14,6 +14,7 @@ export const PLAIN_WORDS: Record<string, Bilingual> = {
   'changes-only-denominator': t`分母变了，分子没跟着变 | Changes the denominator but not the numerator`,
   'changes-result-the-same-way': t`把商变大还是变小想反了 | Changes the quotient the wrong way`,
   'chooses-wrong-operation': t`算式和题目的意思不一样 | Uses a calculation that does not fit the story`,
+  'converts-wrong-way': t`换算单位时，把乘和除弄反了 | Mixes up multiplying and dividing to change the unit`,
   'counts-a-bundle-as-one': t`把各个数位上的数字加起来了 | Adds the digits of the different places together`,
   'counts-each-pair-twice': t`每一条都数了两遍 | Counts each of them twice`,
   'counts-leftovers-as-whole': ROUNDS_UP_THE_REST,
@@ -66,6 +67,7 @@ export const PLAIN_WORDS: Record<string, Bilingual> = {
   'writes-whole-products': t`没有进位，把每次的积连着写 | Writes the products side by side instead of carrying`,
   'wrong-base-for-change': t`把和谁比弄错了 | Compares with the wrong amount`,
   'wrong-operation': t`看错了运算符号 | Reads the sign as a different one`,
+  'zero-instead-of-borrowing': t`不够减时，直接写了0 | Writes 0 instead of borrowing`,
   'zero-minus-digit': t`0不够减，就照抄了下面的数 | Copies the digit under a 0 instead of borrowing`,
 };
 
@@ -93,6 +95,9 @@ export const LOOK_ALIKES = [
   ['chooses-wrong-operation', 'follows-key-word'],
   ['chooses-wrong-operation', 'difference-for-times'],
   ['mixes-flat-shapes', 'traces-wrong-face'],
+  ['divides-without-inverting', 'wrong-operation'],
+  ['swaps-quotient-and-remainder', 'remainder-too-big'],
+  ['looks-from-wrong-place', 'measures-from-wrong-axis'],
   ['mirrors-view', 'views-wrong-side'],
 ];
 

@@ -2,6 +2,7 @@ import type { Bilingual, Misconception, Random, Sketch } from '@/content/maths/k
 import { trapsOf } from '@/content/maths/kit/finish';
 import { keyOf, settle } from '@/content/maths/kit/settle';
 import { wrongOperation } from '@/content/maths/misconceptions';
+import { RARE_RANK } from '@/content/maths/misconceptions/predict';
 import type { Answer } from '@/shared/answer';
 import { valueOf } from '@/shared/arithmetic';
 import { lookAlike } from './slip-words';
@@ -18,6 +19,7 @@ export interface Slip {
   isOwn: boolean;
   /** It comes of miscalculating the sum behind the question. */
   isArithmetic: boolean;
+  isRare: boolean;
 }
 
 /** A child's wrong answer is still of the kind asked for: never 950/7 trees, or a decimal for a fraction or remainder. */
@@ -44,24 +46,39 @@ function canBeTraced({ cause, parting, isArithmetic }: Slip, prompt: string): bo
   return !isAhead && (!isArithmetic || SUM_TO_WORK_OUT.test(prompt));
 }
 
+/** A misread sign tests nothing of the lesson's method, so it is the cause only where there is no other. */
+function getRelevance({ cause, isOwn }: Slip): number {
+  if (isOwn) return 2;
+  return cause === wrongOperation ? 0 : 1;
+}
+
 /** A few slips that this very question invites. Only the first of them can account for the first's wrong answer. */
 export function slipsOf(sketch: Sketch, random: Random) {
   const [sketches, prompt] = [trapsOf(sketch), sketch.prompt.en];
   const { answer, traps } = settle(sketch.answer, sketches, random);
   const usable = traps.flatMap(({ misconceptionId, given, parting, isAmbiguous }) => {
-    const source = sketches.find(({ misconception }) => misconception.id === misconceptionId);
+    const sources = sketches.filter(({ misconception }) => misconception.id === misconceptionId);
+    const source = sources.find((candidate) => keyOf(candidate.given) === keyOf(given)) ?? sources[0];
     if (!source || isAmbiguous || !isBelievable(given, answer, prompt)) return [];
     const isOwn = source.rank === 0;
     const isArithmetic = !isOwn && !sketch.traps?.includes(source);
-    const slip = { cause: source.misconception, given, parting, isOwn, isArithmetic };
+    const slip = {
+      cause: source.misconception,
+      given,
+      parting,
+      isOwn,
+      isArithmetic,
+      isRare: source.rank === RARE_RANK,
+    };
     return canBeTraced(slip, prompt) ? slip : [];
   });
   const accountsFor = ({ cause }: Slip, other: Slip) =>
     lookAlike(cause, other.cause) ||
     sketches.some(({ misconception, given }) => misconception === cause && keyOf(given) === keyOf(other.given));
+  // A pupil who tries a cause gets its usual result, so that one is kept before a rare one.
   const slips = random
     .shuffle(usable)
-    .sort((a, b) => Number(b.isOwn) - Number(a.isOwn))
+    .sort((a, b) => getRelevance(b) - getRelevance(a) || Number(a.isRare) - Number(b.isRare))
     .reduce<Slip[]>((kept, slip) => (kept.some((other) => accountsFor(slip, other)) ? kept : [...kept, slip]), []);
   const predictions = random.shuffle(usable).filter((slip) => slip.isOwn || isNearAnswer(slip.given, answer));
   return { answer, slips: slips.slice(0, MOST_CAUSES), predictions: predictions.map(({ given }) => given) };

@@ -12,6 +12,8 @@ export const sharedMisconceptions: Misconception[] = [
   ...new Set([...COMMONEST, ...Object.values(shared).sort((a, b) => a.id.localeCompare(b.id))]),
 ];
 
+export const RARE_RANK = 2;
+
 export type Prediction = TrapSketch & { given: string };
 
 /** What each misconception would make of the question. With some numbers, that is the right answer after all. */
@@ -23,7 +25,7 @@ export function slipsOn(question: WrittenQuestion, suspects = sharedMisconceptio
     for (const { given: value, ask, parting, isRare } of listed(slips)) {
       const given = show(value);
       if (!/-|NaN|Infinity|e\+/.test(given))
-        predictions.push({ misconception, given, ask, parting, rank: isRare ? 2 : 1 });
+        predictions.push({ misconception, given, ask, parting, rank: isRare ? RARE_RANK : 1 });
     }
   }
   return predictions;

@@ -74,9 +74,11 @@ function getLineName({ line, ends, curved, label }: Local<LineItem>, items: Item
   return isCentre(between(...segment)) ? say('穿过圆心的线', 'line through the centre') : noun;
 }
 
-function getCircleName({ arc, arrow, sector }: Local<CircleItem>, { say }: Phrases): string {
+function getCircleName({ arc, arrow, sector }: Local<CircleItem>, items: Item[], { say }: Phrases): string {
   if (arc) return arrow ? say('弯箭头', 'curved arrow') : say('圆弧', 'arc');
-  if (!sector) return say('圆', 'circle');
+  // Where a circle is the only shape and nothing else is labelled, its name may be the question.
+  const hasContext = items.filter((item) => item.label || 'polygon' in item || 'circle' in item).length > 1;
+  if (!sector) return hasContext ? say('圆', 'circle') : say('图形', 'shape');
   return sector[1] - sector[0] === 180 ? say('半圆', 'semicircle') : say('圆的一部分', 'part of a circle');
 }
 
@@ -84,7 +86,7 @@ function describeItem(item: Item, items: Item[], phrases: Phrases): string {
   const { say, words, one, colour } = phrases;
   const style = words(colour(item.tint), item.dashed && say('虚线画的', 'dashed'));
   if ('polygon' in item) return words(style, describePolygon(item, items, phrases));
-  if ('circle' in item) return words(style, getCircleName(item, phrases), item.label);
+  if ('circle' in item) return words(style, getCircleName(item, items, phrases), item.label);
   if ('line' in item) return words(style, getLineName(item, items, phrases), item.label);
   if ('height' in item) return words(say('带直角记号的虚线', 'dashed line with a square mark'), item.label);
   if ('mirror' in item) return words(say('虚线', 'dashed line'), item.label);

@@ -90,6 +90,16 @@ describe("checking another child's work", () => {
     expect(Math.max(...offered)).toBeLessThan(2);
   });
 
+  it('shows only the usual result of a cause', () => {
+    const shown = questionsOn(calculate(workOut('78 × 55'))).map(({ given }) => given);
+    expect(shown).toContain('780');
+    expect(shown).not.toContain('825');
+  });
+
+  it('shows no misread sign where the method has a slip of its own', () => {
+    expect(questionsOn(calculate(workOut('78 × 55'))).map(({ given }) => given)).not.toContain('133');
+  });
+
   it('shows no decimal to a child who is learning remainders', () => {
     for (const { given } of questionsOn(calculate(workOut('17 ÷ 6')))) expect(given).not.toContain('.');
   });

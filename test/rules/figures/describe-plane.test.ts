@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import {
   diameterOf,
+  disc,
   lettered,
   oblong,
   plane,
@@ -40,4 +41,8 @@ it('describes a plane drawing in Chinese', () => {
 
 it('does not name an unmarked shape, since its name may be the answer', () => {
   expect(describeFigure(plane(shape(oblong(6, 4))), 'en')).toBe('A drawing: blue shape.');
+});
+
+it('does not name a circle that is the whole drawing', () => {
+  expect(describeFigure(plane(disc([0, 0], 2)), 'en')).toBe('A drawing: blue shape.');
 });

@@ -47,7 +47,7 @@ const misread = newType('findError', 'misread-digit', (recipe) => {
   const mend: Sum = [got, got > resultOf(real) ? '-' : '+', slip];
   const role = operator === '+' ? t`一个加数 | a number being added` : t`减数 | the number being taken away`;
   return {
-    prompt: t`${child}把${role}十位上的${digit}看成了${seen}，算得${got}。正确的得数是多少？
+    prompt: t`${child}做${operator === '+' ? '加' : '减'}法时，把${role}十位上的${digit}看成了${seen}，算得${got}。正确的得数是多少？
       | ${child} misreads the tens digit of ${role}, seeing ${seen} for ${digit}, and gets ${got}. What is the right result?`,
     answer: resultOf(real),
     routes: [written(mend)],

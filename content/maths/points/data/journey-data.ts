@@ -83,7 +83,7 @@ function inTimeForTheFilm(recipe: Recipe): Sketch {
       ],
     ),
     prompt: sentences(
-      t`电影还有${ahead}分钟开场，${child}按这条路线马上出发。
+      t`电影还有${ahead}分钟开场，${child}马上出发，依次走完表中各段。
         | A film starts in ${ahead} minutes, and ${child} sets off now by this route.`,
       ask,
     ),

@@ -1,5 +1,5 @@
 import { findError } from '@/content/maths/frames';
-import { disc, note, plane, standing, stroke, toward } from '@/content/maths/geometry';
+import { disc, note, plane, stroke, toward } from '@/content/maths/geometry';
 import { capital, faq, keyIdea, lit, onlyFor, range, sentences, skill, story, t, trap } from '@/content/maths/kit';
 import type { MathsPoint, Misconception, Working, Writer } from '@/content/maths/kit';
 import type { PlaneItem } from '@/shared/figures';
@@ -22,7 +22,8 @@ const SIDES = [
 function facing(way: number, side: (typeof SIDES)[number], ...ahead: PlaneItem[]): Working {
   return {
     figure: plane(
-      standing([0, 0], 'child'),
+      // A drawn face looks out of the page, so its own right would be the page's left.
+      { text: [0, 0], label: t`你 | You`, name: 'child' },
       stroke([0, 0.7], [0, 2], { ends: 'arrow', tint: 'blue' }),
       ahead,
       stroke(toward(90 - side.turn * 45, 0.7), toward(90 - side.turn * 45, 2), {

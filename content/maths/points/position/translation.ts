@@ -33,7 +33,7 @@ import {
   unitWord,
 } from '@/content/maths/kit';
 import type { MathsPoint, Misconception, Recipe, Working, Writer } from '@/content/maths/kit';
-import { perimeterForArea, stopsAfterOneStep } from '@/content/maths/misconceptions';
+import { stopsAfterOneStep } from '@/content/maths/misconceptions';
 import type { Point } from '@/shared/figures';
 import type { ExplainBack } from '@/shared/item';
 import { countsGapBetweenShapes, countsLinesForSquares, describingSlide, slideOf, twoSlides } from './movements';
@@ -126,7 +126,7 @@ function bulging({ random, level }: Recipe, unit: 'cm2' | 'm2') {
   const working: Working = {
     figure,
     answer: amount(length * height, unit),
-    traps: [trap(measuresWholeReach, (length + bulge) * height), trap(perimeterForArea, (length + height) * 2)],
+    traps: [trap(measuresWholeReach, (length + bulge) * height)],
     steps: [
       {
         ask: t`把绿色部分向左平移几格，正好补上缺口？ | How many squares left must the green part slide to fill the hollow?`,
