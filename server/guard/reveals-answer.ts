@@ -10,6 +10,7 @@ import { inNotation } from '@/shared/marking/notation';
 import { describesNumber } from './describes-number';
 import { revealsChoice, revealsSign } from './reveals-choice';
 import { revealsNumber } from './reveals-number';
+import { statesSmallCount } from './states-small-count';
 
 interface Exchange {
   reply: string;
@@ -21,7 +22,7 @@ interface Exchange {
 /** Whether a reply gives away an answer that the child has yet to find: in digits, in words or as a 口诀. */
 export function revealsAnswer({ reply, answer, problem }: Exchange): boolean {
   const givesValue = (value: string | number) =>
-    [revealsNumber, describesNumber].some((gives) => gives(reply, problem, String(value)));
+    [revealsNumber, describesNumber, statesSmallCount].some((gives) => gives(reply, problem, String(value)));
   const givesWhole = (find: (text: string) => Mention<unknown>[]) => {
     const seen = find(problem).map(({ written }) => written.replace(/ /g, ''));
     const told = new Set(find(reply).map(({ written }) => written));
