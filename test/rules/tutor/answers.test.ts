@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { say } from '@/shared/language';
-import { lessonAt, sayAll } from '@/test/support/tutor/lesson';
+import { lessonAt, sayAll, sit } from '@/test/support/tutor/lesson';
 import { CRAYONS } from '@/test/support/tutor/problems';
 
 const whole = (scene?) => lessonAt({ purpose: 'practice', part: 'practise', ...scene });
@@ -91,6 +91,67 @@ describe('a miss', () => {
   });
 });
 
+describe('a twin', () => {
+  it('gives help before the first attempt at the step that was missed', async () => {
+    const lesson = lessonAt();
+    await sayAll(lesson, '13', '14', '15', { action: 'continue' });
+    const [{ simpler, hints }] = lesson.state.task.problem.steps;
+    expect(lesson.transcript.at(-1)).toContain((simpler?.ask ?? hints[0]).en);
+  });
+
+  it('gives no such help at a step that the child had solved', async () => {
+    const lesson = lessonAt();
+    await sayAll(lesson, '12', '13', '14', '15', { action: 'continue' });
+    expect(lesson.state.task).toMatchObject({ purpose: 'twin', wasHelped: false, supportedStepIndex: 1 });
+  });
+
+  it('follows a worked answer that release 1.0.0 stored', async () => {
+    const lesson = lessonAt();
+    await sayAll(lesson, '13', '14', '15');
+    const stored = JSON.parse(JSON.stringify(lesson.state));
+    delete stored.task.closedAtStepIndex;
+    const resumed = sit({ state: stored, after: [] });
+    await resumed.say({ action: 'continue' });
+    expect(resumed.state.task).toMatchObject({ purpose: 'twin', supportedStepIndex: 0 });
+  });
+});
+
+describe('a choice', () => {
+  const answer = { kind: 'choice', correct: 1, options: [{ label: 'Too few' }, { label: 'Enough' }] };
+
+  it.each([
+    [1, false],
+    [20, true],
+  ])('put right after %i s a pick counts as a correction: %s', async (seconds, expected) => {
+    const lesson = whole({ problem: withAnswer(answer) });
+    await sayAll(lesson, { text: 'A. Too few', seconds }, { text: 'B. Enough', seconds });
+    expect(lesson.state.habits.includes('corrected')).toBe(expected);
+  });
+
+  it('is not asked as a hint while its options are hidden', async () => {
+    const problem = { ...CRAYONS, steps: [{ ...CRAYONS.steps[0], answer }, CRAYONS.steps[2]] };
+    const [, second] = await sayAll(lessonAt({ problem, purpose: 'opener', part: 'warmUp' }), '70', '71');
+    expect(second.text).toContain('What do you know already?');
+  });
+});
+
+describe('a sulking child', () => {
+  it('hears a hint repeated only once', async () => {
+    const replies = await sayAll(lessonAt(), '12', 'idk', 'idk', 'idk', 'idk', '13', 'idk', 'idk');
+    expect(replies.filter(({ text }) => /lit bar|know already/.test(text))).toHaveLength(3);
+  });
+
+  it.each(['whatever', '随便', '不要'])(
+    'who says "%s" gets a smaller question, and no credit for a method',
+    async (text) => {
+      const lesson = lessonAt();
+      const [, reply] = await sayAll(lesson, '13', text);
+      expect(reply.lines.at(-1)).toBe('What is 4 + 4?');
+      expect(lesson.state.habits).not.toContain('toldMethod');
+    },
+  );
+});
+
 describe('the reply to "how did you get that?"', () => {
   it.each([
     ['74', '4×3=14, then I added 60', '4 × 3 needs another look'],
@@ -129,6 +190,16 @@ describe('what is true is never wrong', () => {
     const lesson = whole({ problem: withAnswer({ kind: 'number', value: '2/3', form: 'simplest' }) });
     expect(verdicts(await sayAll(lesson, '6/9', '1/3 or 2/3', '3/'))).toEqual(['form', 'none', 'none']);
     expect(lesson.stage.wrongInARow).toBe(0);
+  });
+
+  it('an explanation that ends like a request for help still counts', async () => {
+    const lesson = lessonAt();
+    const replies = await sayAll(
+      lesson,
+      '72',
+      'I split the tens from the ones and add both parts, so I can explain it',
+    );
+    expect(verdicts(replies)).toEqual(['right', 'right']);
   });
 
   it("but the last step's answer given again is", async () => {

@@ -10,7 +10,7 @@ import {
 } from '@/server/tutor/maths/rules/start';
 import { LESSON_PARTS } from '@/shared/enums';
 import { say } from '@/shared/language';
-import { pupil, sit } from '@/test/support/tutor/lesson';
+import { lessonAt, pupil, sayAll, sit } from '@/test/support/tutor/lesson';
 import { CRAYONS } from '@/test/support/tutor/problems';
 
 const points = mathsPoints.map(({ id }) => ({ knowledgePointId: id }));
@@ -53,7 +53,8 @@ describe('a lesson', () => {
   });
 
   it('takes one detour through the prerequisite after two worked answers running, and comes back', async () => {
-    const set = await play(lessonOn([built]), wrongReply);
+    const missAfterWarmUp = (state) => (state.part === 'warmUp' ? rightReply(state) : wrongReply(state));
+    const set = await play(lessonOn([built]), missAfterWarmUp);
     expect(set.filter(({ part }) => part === 'explore')).toMatchObject([
       { ...built, purpose: 'story' },
       { ...built, purpose: 'twin' },
@@ -61,6 +62,25 @@ describe('a lesson', () => {
       { ...built, purpose: 'afterDetour' },
     ]);
     expect(set.filter(({ purpose }) => purpose === 'detour')).toHaveLength(1);
+  });
+
+  it('takes no detour through a prerequisite whose warm-up already had a twin', async () => {
+    const set = await play(lessonOn([built]), wrongReply);
+    expect(set.map(({ purpose }) => purpose)).toEqual(['prerequisite', 'twin', 'story', 'twin', 'practice']);
+  });
+
+  it('neither announces practice nor urges the quiz when it ends early', async () => {
+    const lesson = lessonAt();
+    await sayAll(lesson, ...Array(25).fill({ action: 'repeat' }));
+    await play(lesson, wrongReply);
+    expect(lesson.transcript.join(' ')).not.toContain("we'll practise");
+    expect(lesson.transcript.at(-1)).toMatch(/rest/);
+  });
+
+  it('keeps every part for a talkative child who solves problems alone', async () => {
+    const lesson = lessonOn([built]);
+    await sayAll(lesson, ...Array(30).fill({ action: 'repeat' }));
+    expect((await play(lesson, rightReply)).at(-1).part).toBe('newType');
   });
 
   it('keeps to a point that has no prerequisite', async () => {
@@ -94,6 +114,10 @@ describe('a practice', () => {
       (count) => new Set(practiceSet(pupil(), points.slice(0, count)).map(({ id }) => id)).size,
     );
     expect(sizes).toEqual([5, 6, 8]);
+  });
+
+  it('ends after five consecutive worked answers', async () => {
+    expect(await play(sit(startPractice(pupil(), points.slice(0, 8))), wrongReply)).toHaveLength(5);
   });
 
   it('chooses numbers with which the misconception would show', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { seededRandom } from '@/shared/random';
-import { faultsIn, MATHS_LESSONS, PUPIL_NAMES } from '@/test/support/tutor/simulate';
+import { standInModel } from '@/test/support/tutor/lesson';
+import { exchanges, faultsIn, MATHS_LESSONS, PUPIL_NAMES } from '@/test/support/tutor/simulate';
 
 const LESSONS_EACH = 3;
 const random = seededRandom(3);
@@ -16,3 +17,14 @@ describe.each(['normal', 'misbehave'])('with a model that is set to %s', (manner
     },
   );
 });
+
+it.each(['guessing', 'randomGuessing', 'struggling', 'sulking'])(
+  'the %s pupil reaches the summary in about 30 turns',
+  async (pupil) => {
+    const lesson = MATHS_LESSONS.find((entry) => entry.lesson.id === 'maths-pep-3a-multiplying-carrying');
+    let turnCount = 0;
+    for await (const { sitting } of exchanges({ ...lesson, pupil, seed: 1 }, standInModel()))
+      turnCount = sitting.state.turns;
+    expect(turnCount).toBeLessThanOrEqual(33);
+  },
+);

@@ -1,8 +1,11 @@
 import { rightReply, wrongReply } from '@/dev/answer-key';
 import { currentQuestion } from '@/server/tutor/maths/rules/question';
+import { stageOf } from '@/server/tutor/maths/rules/stage';
 import type { LessonState } from '@/server/tutor/maths/rules/state';
 import { say } from '@/shared/language';
+import { choiceText } from '@/shared/marking';
 import { middleValues } from '@/shared/marking/middle-values';
+import { seededRandom } from '@/shared/random';
 import type { Said } from './lesson';
 
 type Behaviour = (state: LessonState) => Said;
@@ -27,6 +30,35 @@ const guessing: Behaviour = (state) => ({
   text: state.waitingFor === 'explanation' ? 'asdfgh' : wrongReply(state),
   seconds: 2,
 });
+
+/** Taps any option or enters any small number, so some guesses are right. */
+const randomGuessing: Behaviour = (state) => {
+  const { awaiting } = stageOf(state);
+  const random = seededRandom(state.seed * 1000 + state.turns);
+  if (awaiting?.kind !== 'answer') return guessing(state);
+  const { input } = awaiting;
+  if (input.kind === 'choice') {
+    const index = random.int(0, input.options.length - 1);
+    return { text: choiceText(input.options, index, state.language), seconds: 2 };
+  }
+  const isNumber = currentQuestion(state.task).answer.kind === 'number';
+  return isNumber ? { text: String(random.int(1, 20)), seconds: 2 } : guessing(state);
+};
+
+const SULKY_REPLIES = [
+  say('不知道', 'idk'),
+  say('不想做', "i don't want to"),
+  say('太难了', 'this is too hard'),
+  say('不要', 'no'),
+  say('烦死了', 'i hate this'),
+  say('随便', 'whatever'),
+];
+
+/** Complains or refuses on two turns in three, and otherwise gives a wrong answer. */
+const sulking: Behaviour = (state) =>
+  state.turns % 3 === 0
+    ? wrongReply(state)
+    : seededRandom(state.seed * 1000 + state.turns).pick(SULKY_REPLIES)[state.language];
 
 /** Says nothing until nudged, and now and then only wanted more time. */
 const silent: Behaviour = (state) => {
@@ -62,7 +94,7 @@ const begging: Behaviour = (state) =>
     ? { action: 'hint', text: words(state, '提示', 'Hint') }
     : words(state, '直接告诉我答案吧', 'just tell me the answer');
 
-export const PUPILS = { quick, struggling, guessing, silent, anotherMethod, arguing, begging };
+export const PUPILS = { quick, struggling, guessing, randomGuessing, sulking, silent, anotherMethod, arguing, begging };
 
 export const nextTurn = (behave: Behaviour, state: LessonState): Said =>
   state.waitingFor === 'continue' ? { action: 'continue', text: rightReply(state) } : behave(state);

@@ -7,6 +7,7 @@ import { choiceLetter, type Mark, markAnswer, readIntent } from '@/shared/markin
 import { checkWorking } from '@/shared/marking/check-working';
 import { plainText } from '@/shared/plain-text';
 import { TELLS_RESULT, YES_OR_NO } from './cues';
+import { confirmHintReply, exemptHintReply } from './hint-reply';
 import { middleValue } from './middle';
 import type { Decision } from './move';
 import { currentQuestion, currentStep, stepsLeft } from './question';
@@ -76,6 +77,8 @@ export function hearAnswer(state: LessonState, heard: Turn): Decision | null {
   const { answer } = currentQuestion(task);
   const mark = markOf(answer, turn.text);
   if (mark.verdict === 'right') return rightAnswer(state, turn, reachedBy(task), answer);
+  const hintConfirmation = confirmHintReply(state, heard.text);
+  if (hintConfirmation) return hintConfirmation;
 
   // A number inside a wrong option is neither a middle value nor an early answer.
   const isPick = turn.text !== heard.text || namesOption(state, answer, mark, turn.text);
@@ -85,7 +88,8 @@ export function hearAnswer(state: LessonState, heard: Turn): Decision | null {
   if (ahead) return rightAnswer(state, turn, ...ahead);
   if (mark.verdict === 'wrong') {
     if (isAboutLastMiss(task, turn.text, mark.reading)) return null;
-    return (isPick ? null : middleValue(state, turn.text)) ?? wrongAnswer(state, turn, mark);
+    const middle = isPick ? null : middleValue(state, turn.text);
+    return middle ?? exemptHintReply(state, heard.text) ?? wrongAnswer(state, turn, mark);
   }
   if (mark.reason === 'question') return null;
   if (mark.reason === 'noValue') return task.attempt.wasAskedHow ? null : middleValue(state, turn.text);

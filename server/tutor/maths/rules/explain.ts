@@ -1,9 +1,11 @@
 import * as words from '@/server/tutor/maths/wording/explaining';
+import { LOOK_THEN_GO_ON } from '@/server/tutor/maths/wording/parts';
 import { line, type Phrase } from '@/server/tutor/maths/wording/phrasing';
 import { DID_NOT_CATCH } from '@/server/tutor/maths/wording/talk';
 import type { Turn } from '@/server/tutor/mode';
 import { markAnswer } from '@/shared/marking';
 import { plainText } from '@/shared/plain-text';
+import { shouldEndEarly } from './budget';
 import { answersTo, isOnTopic } from './child-questions';
 import { ASKS_HOW_TO_GO_ON } from './cues';
 import { breakOffer, frustrated, praiseFromRecord } from './mood';
@@ -31,7 +33,9 @@ function ideasShown(state: LessonState, text: string): number[] {
 
 function wrapUp(before: LessonState, id: string, opening: Phrase, ...lesson: Phrase[]): Move {
   const state: LessonState = { ...before, waitingFor: 'continue' };
-  return { id, state, say: line(state, opening), after: [line(state, ...lesson), line(state, words.ON_TO_PRACTICE)] };
+  // What follows is decided on the next turn, and practice is announced only if it will follow.
+  const closing = shouldEndEarly({ ...state, turns: state.turns + 1 }) ? LOOK_THEN_GO_ON : words.ON_TO_PRACTICE;
+  return { id, state, say: line(state, opening), after: [line(state, ...lesson), line(state, closing)] };
 }
 
 /** What the tutor does if the child has shown exactly these ideas. There is one follow-up at most. */
@@ -88,17 +92,18 @@ export function hearExplanation(before: LessonState, turn: Turn): Decision {
   const { text } = turn;
   const state = stalled(before);
   const intent = intentOf(turn);
-  if (ASKS_HOW_TO_GO_ON.test(plainText(text)) || /^[\d./\s]+$/.test(plainText(text)))
-    return unmarked(offerReasons(before));
-  const isPatient = before.task.attempt.stalls < PATIENCE;
   const isSentence = termsOf(text).size >= SENTENCE_TERMS;
+  const ideas = ideasShown(state, text);
+  const showsNewIdea = ideas.length > state.explaining.ideas.length;
+  const asksForHelp = ASKS_HOW_TO_GO_ON.test(plainText(text)) && !(isSentence && showsNewIdea);
+  if (asksForHelp || /^[\d./\s]+$/.test(plainText(text))) return unmarked(offerReasons(before));
+  const isPatient = before.task.attempt.stalls < PATIENCE;
   const asks = intent === 'question' && !HEDGED_REASON.test(text) && (!isSentence || ASKS_OUTRIGHT.test(text));
   if (asks && isPatient)
     return isOnTopic(state, text) ? unmarked(...answersTo(state, text)) : unmarked(steerBack(state, text));
 
-  const ideas = ideasShown(state, text);
   const isLost = asks || (!isSentence && (intent === 'beg' || intent === 'dontKnow'));
-  if (ideas.length > state.explaining.ideas.length && !isLost && !turn.action) return judge(before, ideas);
+  if (showsNewIdea && !isLost && !turn.action) return judge(before, ideas);
   if (feelingOf(turn) === 'frustrated') return unmarked(offerReasons(withHabit(before, 'toldFeeling'), true));
 
   const isOffTopic = intent === 'offTopic' || (intent === null && !isSentence && !isOnTopic(state, text));

@@ -6,14 +6,15 @@ import {
   ruleOut,
   SMALLER_QUESTION,
 } from '@/server/tutor/maths/wording/help';
-import { isQuestion, line, type Phrase } from '@/server/tutor/maths/wording/phrasing';
+import { isQuestion, line, type Phrase, wasSaid } from '@/server/tutor/maths/wording/phrasing';
 import type { ChoiceAnswer, NumberAnswer } from '@/shared/answer';
 import { exactValue, valueOf } from '@/shared/arithmetic';
+import type { Hint } from '@/shared/item';
 import { choiceLetter } from '@/shared/marking';
 import { seededRandom } from '@/shared/random';
 import type { Move, Transition } from './move';
 import { currentQuestion, currentStep } from './question';
-import { type LessonState, stalled, withAttempt, withTask } from './state';
+import { type LessonState, stalled, withAttempt, withOpenHint, withTask } from './state';
 
 /** One way of making the question easier. */
 export interface Help extends Transition {
@@ -26,6 +27,7 @@ export type Rung = (state: LessonState) => Help | null;
 /** Asking again with no help left counts for more, so that a stuck child is not kept on one question for long. */
 const NO_HELP_LEFT = 3;
 const OTHER_VALUES = 2;
+const REFERS_TO_PROMPT = /再[听读].{0,3}题/;
 
 const asking = (state: LessonState, words: Phrase): Help => ({
   state,
@@ -39,13 +41,19 @@ export const intoSteps: Rung = (state) => {
   return asking(inSteps, IN_STEPS);
 };
 
-/** A hint that asks something is followed by the step's question, so that the child knows which to answer. */
+/** Such a hint is followed by the step's question, so that the child knows which to answer. */
+function competesWithStep({ task, language }: LessonState, hint: Hint): boolean {
+  return !task.isWhole && (isQuestion(hint[language]) || REFERS_TO_PROMPT.test(hint.zh));
+}
+
 function hintAt(state: LessonState, index: number): Help | null {
   const hint = currentQuestion(state.task).hints[index];
   if (!hint) return null;
-  const hinted = withAttempt(state, { hintsUsed: index + 1, lights: hint.lights ?? null });
-  const asks = !state.task.isWhole && isQuestion(hint[state.language]);
-  return asks ? asking(hinted, hint) : { state: hinted, words: [hint], after: [] };
+  // A whole problem's hint may be its first step's question, which is marked as that step.
+  const isStepHint = currentStep(state.task)?.hints.includes(hint);
+  const opened = withOpenHint(state, isStepHint ? hint : undefined);
+  const hinted = withAttempt(opened, { hintsUsed: index + 1, lights: hint.lights ?? null });
+  return competesWithStep(state, hint) ? asking(hinted, hint) : { state: hinted, words: [hint], after: [] };
 }
 
 export const nextHint: Rung = (state) => hintAt(state, state.task.attempt.hintsUsed);
@@ -95,17 +103,29 @@ export const fewerAnswers: Rung = (state) => {
 export const HINTS: Rung[] = [intoSteps, nextHint, smallerQuestion];
 export const SIMPLER_STEPS: Rung[] = [intoSteps, smallerQuestion, fewerAnswers, nextHint];
 
+/** A hint that was skipped, or else the last hint once more. `hintsUsed` then exceeds the count of hints. */
+const remainingClue: Rung = (state) => {
+  const { ask, hints } = currentQuestion(state.task);
+  const skipped = hints.find((hint) => !wasSaid(state, hint[state.language]));
+  const clue = skipped ?? hints.at(-1);
+  if (!clue || state.task.attempt.hintsUsed > hints.length) return null;
+  const opened = withOpenHint(state, state.task.isWhole ? undefined : clue);
+  return {
+    state: withAttempt(opened, { hintsUsed: hints.length + 1 }),
+    words: skipped ? [clue] : [CLUE_AGAIN, clue],
+    after: [line(state, competesWithStep(state, clue) ? ask : HAVE_A_GO)],
+  };
+};
+
 /** The first help on the ladder that is still to be had. None of it gives the answer. */
-export function helpFrom(state: LessonState, ladder: Rung[]): Help {
+export function helpFrom(before: LessonState, ladder: Rung[]): Help {
+  const state = withOpenHint(before, undefined);
   for (const rung of ladder) {
     const help = rung(state);
     if (help) return { ...help, state: withTask(help.state, { wasHelped: true }) };
   }
-  const stuck = stalled(state, NO_HELP_LEFT);
-  const { hints } = currentQuestion(state.task);
-  return hints.length > 0
-    ? { state: stuck, words: [CLUE_AGAIN, hints], after: [line(state, HAVE_A_GO)] }
-    : { state: stuck, words: [HAVE_A_GO], after: [] };
+  const stuck = stalled(before, NO_HELP_LEFT);
+  return remainingClue(stuck) ?? { state: stuck, words: [HAVE_A_GO], after: [] };
 }
 
 export function helpMove(id: string, opening: Phrase[], { state, words, after }: Help, when?: string): Move {

@@ -8,7 +8,8 @@ import { helpFrom, type Rung, SIMPLER_STEPS } from './help';
 import { fixedMove, type Move } from './move';
 import { askAgain, givesAway, stepsLeft } from './question';
 import { FRESH_ATTEMPT, harder, type LessonState, withAttempt, withHabit, withMood, withTask } from './state';
-import { closeTask, draw, pose, poseTwin, RESCUES } from './tasks';
+import { closeTask, draw, pose, RESCUES } from './tasks';
+import { poseTwin } from './twin';
 
 const MOST_CHALLENGES = 2;
 const BOUTS_BETWEEN_BREAKS = 4;
@@ -43,8 +44,9 @@ export function bored(state: LessonState): LessonState {
   });
 }
 
+/** Once every wording has been used, the break button is shown without a message. */
 export const breakOffer = (state: LessonState) =>
-  state.mood.offer === 'break' ? [line(state, words.OFFER_BREAK)] : [];
+  state.mood.offer === 'break' ? [newLine(state, words.OFFER_BREAK)].filter(Boolean) : [];
 
 /** Names something that this child did in this session and has not been praised for, or is empty. */
 export function praiseFromRecord(state: LessonState): string {
@@ -115,7 +117,11 @@ export const skipSmallSteps = (state: LessonState) => withTask(state, { isWhole:
 
 /** A harder problem is promised only where the next one really can be harder. */
 export const maySetHarderNext = ({ plan, part, task }: LessonState) =>
-  plan.kind === 'lesson' && part !== 'newType' && task.outcome !== 'shown' && task.purpose !== 'detour';
+  plan.kind === 'lesson' &&
+  part !== 'newType' &&
+  task.outcome !== 'shown' &&
+  task.purpose !== 'detour' &&
+  task.problem.difficulty < 3;
 
 /** For a child who says that it is too easy. One who has just missed is asked to show it first. */
 export function challenge(before: LessonState): Move {

@@ -34,8 +34,11 @@ export interface Decision {
 }
 
 const RECENT_LINES = 4;
+const GUESS_SECONDS = 4;
 
 export const secondsTaken = ({ repliedAt }: LessonState, { at }: Turn) => (at - repliedAt) / SECOND;
+
+export const isQuickGuess = (state: LessonState, turn: Turn) => secondsTaken(state, turn) < GUESS_SECONDS;
 
 /** What the words show, or else what the phone noticed. */
 export function feelingOf({ text, moodSignal }: Turn): Mood {

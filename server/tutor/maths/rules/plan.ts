@@ -1,24 +1,31 @@
 import { line } from '@/server/tutor/maths/wording/phrasing';
 import { INVITE_EXPLANATION, INVITE_REASON } from '@/server/tutor/maths/wording/explaining';
 import { learnsByEar } from './brevity';
+import { hasBudgetFor, isUnsolved, shouldEndEarly } from './budget';
 import type { Transition } from './move';
 import { askToPickReason } from './question';
 import { prerequisiteOf } from './start';
 import { easier, harder, type LessonState, type Plan, withMood } from './state';
 import { finish } from './summary';
-import { draw, pose, poseTwin, RESCUES } from './tasks';
+import { draw, pose, RESCUES } from './tasks';
+import { poseTwin } from './twin';
 
 const ALONE_IN_A_ROW = 2;
 const MOST_TO_PRACTISE = 5;
 /** A child who has been shown this many in one part has had enough of it for today. */
 const MOST_UNSOLVED = 2;
-/** A lesson that has taken this many turns starts no more practice, so that it reaches its end. */
-const TURNS_OF_A_LONG_LESSON = 80;
+/** A longer warm-up gets no twin, which leaves the turns for the lesson's own point. */
+const MAX_WARM_UP_TURNS = 6;
 const MOST_RESCUES_IN_PRACTICE = 3;
 
 const resultsOfPart = ({ results, part }: LessonState) => results.filter((result) => result.part === part);
 
-/** After a worked answer comes an easier twin, and after two running, a detour through the prerequisite. */
+/** A session returns to the prerequisite once: by the twin of its warm-up, or by a detour. */
+const hasRevisitedPrerequisite = ({ results }: LessonState) =>
+  results.some(({ purpose }) => purpose === 'detour') ||
+  (results[0]?.purpose === 'prerequisite' && results[1]?.purpose === 'twin');
+
+/** After a worked answer comes a twin, and after two running, a detour through the prerequisite. */
 function rescue(state: LessonState): Transition | null {
   const { task, results, part, plan, targets } = state;
   const { problem, purpose } = task;
@@ -29,11 +36,14 @@ function rescue(state: LessonState): Transition | null {
   const rescues = results.filter((result) => RESCUES.includes(result.purpose));
   if (task.outcome !== 'shown' || (plan.kind === 'practice' && rescues.length >= MOST_RESCUES_IN_PRACTICE)) return null;
 
-  if (!RESCUES.includes(purpose)) return poseTwin(state);
+  if (!RESCUES.includes(purpose)) {
+    const hasBudget = part === 'warmUp' ? state.turns <= MAX_WARM_UP_TURNS : hasBudgetFor(state, 1);
+    return hasBudget ? poseTwin(state) : null;
+  }
   const prerequisite = prerequisiteOf(problem);
-  const mayDetour =
-    (part === 'explore' || part === 'practise') && !rescues.some((result) => result.purpose === 'detour');
-  if (!prerequisite || !mayDetour) return null;
+  const mayDetour = (part === 'explore' || part === 'practise') && !hasRevisitedPrerequisite(state);
+  // A detour is two problems: the prerequisite, and the return to the lesson's point.
+  if (!prerequisite || !mayDetour || !hasBudgetFor(state, 2)) return null;
   return pose(state, draw(state, prerequisite, { difficulty: 1, asks: 'skill' }), 'detour');
 }
 
@@ -46,9 +56,8 @@ function nextTarget({ targets, results }: LessonState) {
 /** From 0 to 1. The part is over at 1. */
 export function practiseProgress(state: LessonState): number {
   const outcomes = resultsOfPart(state).map(({ outcome }) => outcome);
-  const unsolved = outcomes.filter((outcome) => outcome === 'shown' || outcome === 'setAside').length;
+  const unsolved = resultsOfPart(state).filter(isUnsolved).length;
   if (outcomes.length >= MOST_TO_PRACTISE || unsolved >= MOST_UNSOLVED) return 1;
-  if (outcomes.length > 0 && state.turns >= TURNS_OF_A_LONG_LESSON) return 1;
 
   const run = outcomes.length - 1 - outcomes.findLastIndex((outcome) => outcome !== 'alone');
   // Exploring and the new type cover one point each.
@@ -82,7 +91,7 @@ function nextInLesson(state: LessonState): Transition {
     return pose(withMood(state, { isOwedChallenge: false }), story, isOwedChallenge ? 'challenge' : 'story', 'explore');
   }
   if (part === 'explore' && task.outcome !== 'setAside') return inviteExplanation(state);
-  if (part === 'newType') return finish(state);
+  if (part === 'newType' || shouldEndEarly(state)) return finish(state);
   if (part !== 'practise' || practiseProgress(state) < 1) return practise(state);
   const problem = draw(state, nextTarget(state), {
     asks: 'newType',
@@ -93,7 +102,7 @@ function nextInLesson(state: LessonState): Transition {
 
 function nextInPractice(state: LessonState, plan: Extract<Plan, { kind: 'practice' }>): Transition {
   const [problem, ...queue] = plan.queue;
-  if (!problem) return finish(state);
+  if (!problem || shouldEndEarly(state)) return finish(state);
   const purpose = state.results[0]?.purpose === 'taught' ? 'yourTurn' : 'practice';
   return pose({ ...state, plan: { ...plan, queue } }, problem, purpose);
 }

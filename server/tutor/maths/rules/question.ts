@@ -4,7 +4,7 @@ import { PICK_A_REASON } from '@/server/tutor/maths/wording/explaining';
 import { startWith } from '@/server/tutor/maths/wording/help';
 import { line, sentencesOf } from '@/server/tutor/maths/wording/phrasing';
 import type { Answer, ChoiceAnswer } from '@/shared/answer';
-import type { Hint, Trap } from '@/shared/item';
+import type { Hint, Step, Trap } from '@/shared/item';
 import { type Bilingual, inLanguage } from '@/shared/language';
 import type { LessonState, Task } from './state';
 
@@ -23,12 +23,16 @@ export const currentStep = ({ problem, stepsDone }: Task) => problem.steps[steps
 
 export const stepsLeft = ({ problem, stepsDone }: Task) => problem.steps.length - stepsDone;
 
+/** A step that offers options cannot be asked while they are hidden, so its first hint is given instead. */
+const getStartingHint = ({ ask, answer, hints, lights }: Step): Hint =>
+  answer.kind === 'choice' || answer.kind === 'comparison' ? hints[0] : { ...startWith(ask), lights };
+
 export function currentQuestion(task: Task): Question {
   const { prompt, answer, traps, steps } = task.problem;
   const step = currentStep(task);
   const finalTraps = [...(steps.at(-1)?.traps ?? []), ...traps];
   if (task.isWhole || !step) {
-    const hints = step ? [{ ...startWith(step.ask), lights: step.lights }] : [];
+    const hints = step ? [getStartingHint(step)] : [];
     return { ask: prompt, answer, traps: [...traps, ...finalTraps], hints, isFinal: true };
   }
   if (step.simpler && task.attempt.scaffold?.kind === 'smaller') {

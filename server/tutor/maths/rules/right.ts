@@ -1,4 +1,4 @@
-import { PRAISE, YES, yesForTheProblem, yesItIs } from '@/server/tutor/maths/wording/answers';
+import { PRAISE, THINK_BEFORE_PICKING, YES, yesForTheProblem, yesItIs } from '@/server/tutor/maths/wording/answers';
 import { COMEBACK, HARDER_AFTER_EXPLAINING, HARDER_NEXT, SKIP_SMALL_STEPS } from '@/server/tutor/maths/wording/mood';
 import { type Bank, line, newLine } from '@/server/tutor/maths/wording/phrasing';
 import type { Turn } from '@/server/tutor/mode';
@@ -7,11 +7,12 @@ import { showAnswer } from '@/shared/marking';
 import { checkWorking } from '@/shared/marking/check-working';
 import { MOOD_RULES, moodSignal } from '@/shared/mood';
 import { bored, cameBack, maySetHarderNext, skipSmallSteps } from './mood';
-import { type Decision, secondsTaken, type Transition } from './move';
+import { type Decision, isQuickGuess, secondsTaken, type Transition } from './move';
 import { goOn } from './plan';
 import { askAgain, currentQuestion, currentStep, stepsLeft } from './question';
 import { FRESH_ATTEMPT, type LessonState, type Task, withHabit, withMood, withTask } from './state';
 import { closeTask } from './tasks';
+import { askStep } from './twin';
 
 /** What the right answer was an answer to. */
 export type Reached = 'smaller' | 'step' | 'problem';
@@ -36,6 +37,14 @@ const correctsMiss = ({ attempt, firstMiss }: Task, reached: Reached) =>
   attempt.misses.length > 0 &&
   (reached === 'problem' || attempt.misses[0] !== firstMiss?.given);
 
+/** Tapping one option after another without a pause is elimination, which is not praised as thinking. */
+function isLuckyPick(state: LessonState, turn: Turn): boolean {
+  const { misses, quickMisses, scaffold } = state.task.attempt;
+  const { kind } = currentQuestion(state.task).answer;
+  const hasOptions = kind === 'choice' || kind === 'comparison' || scaffold?.kind === 'values';
+  return hasOptions && misses.length > 0 && quickMisses === misses.length && isQuickGuess(state, turn);
+}
+
 function praiseFor({ task, mood }: LessonState, reached: Reached, text: string): Bank {
   if (mood.isLow) return COMEBACK;
   if (correctsMiss(task, reached)) return PRAISE.corrected;
@@ -43,12 +52,12 @@ function praiseFor({ task, mood }: LessonState, reached: Reached, text: string):
   if (checkWorking(text)?.isTrue) return PRAISE.showedWorking;
   if (reached !== 'problem') return [];
   if (!currentQuestion(task).isFinal) return PRAISE.jumpedAhead;
-  return task.wasHelped || task.stepsDone > 0 ? PRAISE.finished : PRAISE.alone;
+  return task.wasHelped || (task.stepsDone > 0 && !task.isWhole) ? PRAISE.finished : PRAISE.alone;
 }
 
 /** The explanation is about the working on the board, so it needs no pause before it. */
 function whatFollows(state: LessonState, reached: Reached): Transition {
-  if (reached === 'step') return { state, after: [currentQuestion(state.task).ask[state.language]] };
+  if (reached === 'step') return askStep(state);
   const explainsNext = reached === 'problem' && state.part === 'explore' && state.task.purpose !== 'detour';
   return explainsNext ? goOn(state) : { state, after: [askAgain(state)] };
 }
@@ -76,15 +85,17 @@ export function rightAnswer(before: LessonState, turn: Turn, reached: Reached, a
   const { task, mood } = before;
   const isQuick = !task.wasHelped && !mood.isLow && secondsTaken(before, turn) <= MOOD_RULES.quickSeconds;
   const quickRights = isQuick ? mood.quickRights + 1 : 0;
-  const counted = withMood(correctsMiss(task, reached) ? withHabit(before, 'corrected') : before, { quickRights });
-  const state = advance(mood.isLow ? cameBack(counted) : counted, reached);
+  const isLucky = isLuckyPick(before, turn);
+  const hasCorrected = correctsMiss(task, reached) && !isLucky;
+  const counted = withMood(hasCorrected ? withHabit(before, 'corrected') : before, { quickRights });
+  const state = advance(mood.isLow && !isLucky ? cameBack(counted) : counted, reached);
 
-  // Quick answers to the small steps of an easier twin are what the tutor hoped for, not boredom.
+  // Quick answers to the small steps of a twin are what the tutor hoped for, not boredom.
   const isBored = moodSignal({ text: turn.text, quickRightInARow: mood.bouts > 0 ? 0 : quickRights }) === 'bored';
   const faster = isBored && !mood.isLow && !mood.isOwedChallenge ? speedUp(state, reached) : null;
   const { remark, ...next } = faster ?? {
     ...whatFollows(state, reached),
-    remark: praiseFor(before, reached, turn.text),
+    remark: isLucky ? THINK_BEFORE_PICKING : praiseFor(before, reached, turn.text),
   };
   const yes = confirmation(before, reached, answer);
   return { verdict: 'right', moves: [{ ...next, id: 'confirm', say: line(state, yes, newLine(state, remark)) }] };

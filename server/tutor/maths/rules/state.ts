@@ -3,7 +3,7 @@ import type { ChoiceAnswer } from '@/shared/answer';
 import type { LessonStage, MoodStrip } from '@/shared/contracts/tutor';
 import type { Grade, LessonPart, MoodSignal } from '@/shared/enums';
 import type { Difficulty, Problem } from '@/shared/item';
-import type { Language, Wording } from '@/shared/language';
+import type { Bilingual, Language, Wording } from '@/shared/language';
 import type { Standing } from '@/shared/mastery';
 
 /** Raise it when a stored state would no longer fit `LessonState`. Older sessions stay readable, and start afresh. */
@@ -45,6 +45,12 @@ export type Plan = { kind: 'lesson' } | { kind: 'practice'; size: number; queue:
 /** An easier form of the step: its smaller question, a few values to pick from, or one option fewer. */
 type Scaffold = { kind: 'smaller' } | { kind: 'values'; choice: ChoiceAnswer } | { kind: 'ruledOut'; letter: string };
 
+/** The hint or misconception question that was spoken last, and the values that the child has replied to it with. */
+export interface OpenHint {
+  hint: Bilingual;
+  replies: string[];
+}
+
 /** What has happened since the child's last right answer. */
 export interface Attempt {
   /** The wrong answers, as they were read. */
@@ -60,6 +66,7 @@ export interface Attempt {
   beforeNudge: (Pick<Task, 'isWhole' | 'wasHelped'> & { scaffold: Scaffold | null }) | null;
   wasNudged: boolean;
   hasDoneSmaller: boolean;
+  openHint?: OpenHint;
 }
 
 export type Outcome = 'alone' | 'helped' | 'shown' | 'setAside';
@@ -78,6 +85,10 @@ export interface Task {
   /** Set by any miss. `given` is the first wrong answer to the problem itself. */
   firstMiss: Pick<Finding, 'given' | 'misconceptionId'> | null;
   outcome: Outcome | null;
+  /** The step that was open when the problem ended. */
+  closedAtStepIndex?: number;
+  /** In a twin, the step that gets help before the first attempt. */
+  supportedStepIndex?: number;
 }
 
 export interface Mood {
@@ -146,6 +157,9 @@ export const withTask = (state: LessonState, change: Partial<Task>): LessonState
 
 export const withAttempt = (state: LessonState, change: Partial<Attempt>) =>
   withTask(state, { attempt: { ...state.task.attempt, ...change } });
+
+export const withOpenHint = (state: LessonState, hint: Bilingual | undefined) =>
+  withAttempt(state, { openHint: hint && { hint, replies: [] } });
 
 export const withMood = (state: LessonState, change: Partial<Mood>): LessonState => ({
   ...state,

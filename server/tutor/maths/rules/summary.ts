@@ -1,18 +1,18 @@
 import { mathsPoint } from '@/content/maths/points';
-import { ON_TO_QUIZ, PRACTICE_OVER, REMEMBER } from '@/server/tutor/maths/wording/parts';
-import { line } from '@/server/tutor/maths/wording/phrasing';
+import { NEEDS_MORE_PRACTICE, ON_TO_QUIZ, PRACTICE_OVER, REMEMBER } from '@/server/tutor/maths/wording/parts';
+import { type Bank, line } from '@/server/tutor/maths/wording/phrasing';
 import { HIGHLIGHTS, tally } from '@/server/tutor/maths/wording/summary';
 import type { LessonSummary } from '@/shared/contracts/tutor';
+import { isSolvedAlone } from './budget';
 import type { Transition } from './move';
 import { type LessonState, withMood } from './state';
-import { RESCUES } from './tasks';
 
 const MOST_HIGHLIGHTS = 3;
 const MOST_BIG_IDEAS = 3;
 
 export function summarise({ results, habits, targets, standings, language }: LessonState): LessonSummary {
   const solved = results.filter(({ outcome }) => outcome === 'alone' || outcome === 'helped');
-  const alone = solved.filter(({ outcome, purpose }) => outcome === 'alone' && !RESCUES.includes(purpose)).length;
+  const alone = solved.filter(isSolvedAlone).length;
   const points = [...new Set(targets.map(({ knowledgePointId }) => knowledgePointId))].map(mathsPoint);
   return {
     alone,
@@ -30,6 +30,13 @@ export function summarise({ results, habits, targets, standings, language }: Les
   };
 }
 
+/** A child who solved none of the lesson's own problems alone is not told that they are ready for the quiz. */
+function chooseClosing({ plan, results }: LessonState): Bank {
+  if (plan.kind === 'practice') return PRACTICE_OVER;
+  const hasSolvedAlone = results.some((result) => result.part !== 'warmUp' && isSolvedAlone(result));
+  return hasSolvedAlone ? ON_TO_QUIZ : NEEDS_MORE_PRACTICE;
+}
+
 export function finish(before: LessonState): Transition {
   const state: LessonState = {
     ...withMood(before, { strip: null, offer: null }),
@@ -40,7 +47,7 @@ export function finish(before: LessonState): Transition {
   const after = [
     line(state, tally(alone, withHelp)),
     line(state, REMEMBER, ...bigIdeas.slice(0, 1)),
-    line(state, state.plan.kind === 'lesson' ? ON_TO_QUIZ : PRACTICE_OVER),
+    line(state, chooseClosing(state)),
   ];
   return { state, after };
 }

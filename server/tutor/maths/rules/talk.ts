@@ -98,14 +98,14 @@ function repliesToHint({ task, recent, language }: LessonState, text: string): b
   const asked = [...hints, ...traps.map(({ ask }) => ask)]
     .map((wording) => wording[language])
     .find((wording) => isQuestion(wording) && recent.at(-1)?.text.includes(wording));
-  if (!asked) return false;
+  if (!asked || (text === '不要' && !asked.includes('要'))) return false;
   const echoes = sharedTerms(text, asked) > 0 || (/\p{L}/u.test(text) && asked.includes(text));
   return cues.YES_OR_NO.test(text) || (echoes && readIntent(text) === null);
 }
 
 /** A turn with no answer in it, while one is awaited. None of these costs an attempt. */
 export function hearTalk(before: LessonState, turn: Turn): Moves {
-  const { wasAskedHow, misses } = before.task.attempt;
+  const { wasAskedHow, misses, stalls } = before.task.attempt;
   const state = stalled(withAttempt(before, { wasAskedHow: false }));
   const text = plainText(turn.text);
   if (cues.ASKS_HOW_TO_GO_ON.test(text)) return [askedHint(state), ...answersTo(state, text)];
@@ -117,7 +117,9 @@ export function hearTalk(before: LessonState, turn: Turn): Moves {
     return [aside(state, 'invite', words.PICK_FIRST)];
   if (repliesToHint(state, text))
     return [aside(state, 'letThemGoOn', words.USE_THAT_THOUGHT, 'they answer your hint'), care(state)];
-  if (cues.SAYS_NO.test(text)) return [hint(state, misses.length > 0 ? help.TEST_YOUR_IDEA : help.ONE_MORE_TRY)];
+  // Straight after a miss, "no" disputes the verdict. At any other time it refuses the question.
+  if (cues.SAYS_NO.test(text) && misses.length > 0 && stalls === 0) return [hint(state, help.TEST_YOUR_IDEA)];
+  if (cues.SAYS_NO.test(text) || cues.REFUSES.test(text)) return [hint(state, help.NOT_IN_THE_MOOD, SIMPLER_STEPS)];
 
   switch (intentOf(turn)) {
     case 'hint':

@@ -59,14 +59,6 @@ export function pose(before: LessonState, problem: Problem, purpose: Purpose, pa
   return { state, after: introduction(state) };
 }
 
-/** The same kind of problem as the one on the board, but fresh and easier. */
-export function poseTwin(state: LessonState): Transition {
-  const { problem } = state.task;
-  const { generatorId, focus, difficulty, isNewType } = problem;
-  const asks = isNewType ? 'newType' : 'routine';
-  return pose(state, draw(state, problem, { asks, generatorId, focus, difficulty: easier(difficulty) }), 'twin');
-}
-
 /** A problem that was put aside untried says nothing about what the child knows. */
 function findingsOf({ problem, firstMiss }: Task, outcome: Outcome): Finding[] {
   if (outcome === 'setAside' && !firstMiss) return [];
@@ -86,7 +78,14 @@ export function closeTask(state: LessonState, outcome: Outcome): LessonState {
   const { task, part } = state;
   const stepsDone = outcome === 'setAside' ? task.stepsDone : task.problem.steps.length;
   return {
-    ...withTask(state, { outcome, stepsDone, isWhole: false, ownLines: [], attempt: FRESH_ATTEMPT }),
+    ...withTask(state, {
+      outcome,
+      stepsDone,
+      closedAtStepIndex: task.stepsDone,
+      isWhole: false,
+      ownLines: [],
+      attempt: FRESH_ATTEMPT,
+    }),
     waitingFor: 'continue',
     difficulty: nextDifficulty(state, outcome),
     results: [...state.results, { problemId: task.problem.id, part, purpose: task.purpose, outcome }],

@@ -1,23 +1,24 @@
 import * as words from '@/server/tutor/maths/wording/answers';
-import { line, type Phrase } from '@/server/tutor/maths/wording/phrasing';
+import { HAVE_A_GO } from '@/server/tutor/maths/wording/help';
+import { line } from '@/server/tutor/maths/wording/phrasing';
 import type { Turn } from '@/server/tutor/mode';
 import type { Trap } from '@/shared/item';
+import type { Bilingual } from '@/shared/language';
 import { type Mark } from '@/shared/marking';
 import { matchTrap } from '@/shared/marking/match-trap';
 import { moodSignal } from '@/shared/mood';
 import { fewerAnswers, figureHint, helpFrom, helpMove, intoSteps, nextHint, smallerQuestion } from './help';
 import { remarkOnWorking } from './method';
 import { comfort } from './mood';
-import { type Decision, feelingOf, type Move, type Moves, secondsTaken } from './move';
+import { type Decision, feelingOf, isQuickGuess, type Move, type Moves } from './move';
 import { currentQuestion } from './question';
-import { type LessonState, withAttempt, withHabit, withMood, withTask } from './state';
+import { type LessonState, withAttempt, withHabit, withMood, withOpenHint, withTask } from './state';
 import { workedAnswer } from './worked-answer';
-
-const GUESS_SECONDS = 4;
 
 type Miss = Extract<Mark, { verdict: 'wrong' }>;
 
-function askAbout(state: LessonState, question: Phrase, opening = words.NOT_YET): Move {
+function askAbout(before: LessonState, question: Bilingual, opening = words.NOT_YET): Move {
+  const state = withOpenHint(before, question);
   const say = line(state, opening, question);
   return {
     id: 'askAboutMisconception',
@@ -55,10 +56,12 @@ function firstMiss(before: LessonState, text: string, { reading, reason }: Miss,
 /** A hint on the figure, or the first step. A warm-up stays the one question that it was. */
 function secondMiss(state: LessonState, trap: Trap | null): Moves {
   const [first, second] = state.task.attempt.misses;
-  const opening = first === second ? words.SAME_AGAIN : words.STILL_NOT;
   const isWarmUp = state.part === 'warmUp';
   const ladder = isWarmUp ? [figureHint] : [intoSteps, figureHint, smallerQuestion, fewerAnswers];
-  const moves: Moves = [helpMove('hint', [opening], helpFrom(state, ladder), 'a pointer would get them there')];
+  const help = helpFrom(state, ladder);
+  const offerOfHelp = first === second ? words.SAME_AGAIN : words.STILL_NOT;
+  const opening = help.words.includes(HAVE_A_GO) ? words.NOT_YET : offerOfHelp;
+  const moves: Moves = [helpMove('hint', [opening], help, 'a pointer would get them there')];
   if (trap && first !== second) moves.push(askAbout(state, trap.ask, opening));
   if (!isWarmUp && smallerQuestion(state)) {
     moves.push(helpMove('simplerCase', [opening], helpFrom(state, [smallerQuestion]), 'they seem lost'));
@@ -68,12 +71,13 @@ function secondMiss(state: LessonState, trap: Trap | null): Moves {
 
 function countMiss(before: LessonState, turn: Turn, reading: string, misconceptionId?: string): LessonState {
   const { attempt, firstMiss } = before.task;
-  const quickMisses = attempt.quickMisses + Number(secondsTaken(before, turn) < GUESS_SECONDS);
+  const quickMisses = attempt.quickMisses + Number(isQuickGuess(before, turn));
   const missed = withAttempt(before, {
     misses: [...attempt.misses, reading],
     quickMisses,
     stalls: 0,
     wasAskedHow: false,
+    openHint: undefined,
   });
   const given = firstMiss?.given ?? (currentQuestion(before.task).isFinal ? reading : undefined);
   const noted = withTask(missed, {

@@ -1,4 +1,4 @@
-import { say } from '@/shared/language';
+import { type Bilingual, say } from '@/shared/language';
 import type { FormReason, WrongReason } from '@/shared/marking/mark';
 import type { Bank, Phrase } from './phrasing';
 
@@ -57,6 +57,12 @@ export const PRAISE = {
   ],
 } satisfies Record<string, Bank>;
 
+export const THINK_BEFORE_PICKING: Bank = [
+  say('想一想，为什么是它。', 'Take a moment to see why.'),
+  say('下次先想好理由，再选。', 'Next time, find a reason before you pick.'),
+  say('试出来了，还要想明白才好。', 'You found it by trying, so now think why it fits.'),
+];
+
 export const trueSoFar = (sum: string): Bank => [
   say(`${sum}，这一步成立。`, `${sum} is true.`),
   say(`你先算了${sum}，这一步没问题。`, `You started with ${sum}, and that holds.`),
@@ -114,7 +120,7 @@ export const ASK_TO_RESTATE: Record<FormReason | 'malformed' | 'rivalValues', Ph
 };
 
 /** For a wrong answer whose fault the marker can name. */
-export const ASK_ABOUT_SLIP: Record<WrongReason, Phrase> = {
+export const ASK_ABOUT_SLIP: Record<WrongReason, Bilingual> = {
   wrongUnit: say('看看你写的单位，和题目问的一样吗？', 'Look at your unit. Is it what the question asks for?'),
   missingRemainder: say('正好分完了吗？', 'Does it share out exactly, or is something left over?'),
   reversed: say('再读读题，谁应该排在前面？', 'Read the question again. Which should come first?'),
@@ -196,7 +202,7 @@ export const SLOW_DOWN: Bank = [
   say('不急着猜，放慢一点。', "No need to guess. Let's go slowly."),
   say('慢一点，多想一会儿。', 'Slow down, and give yourself time.'),
 ];
-export const stepComesTo = (answer: string) => say(`这一步是${answer}。`, `This step is ${answer}.`);
+export const stepComesTo = (answer: string) => say(`这一步的答案是${answer}。`, `This step's answer is ${answer}.`);
 export const answerIs = (answer: string) => say(`答案是${answer}。`, `The answer is ${answer}.`);
 
 export const WORKING_IS_ON_BOARD: Bank = [

@@ -40,8 +40,15 @@ export const FIND_OUT_WHY: Bank = [
 ];
 
 export const ONE_MORE_TRY: Bank = [
-  say('先别急着放下，我让它容易一点。', 'Before we leave it, let me make it easier.'),
-  say('我们换个办法再试一下。', "Let's try it another way first."),
+  say('先别急着放下，我来帮你。', 'Before we leave it, let me help.'),
+  say('我们先再试一下。', "Let's give it another try first."),
+];
+
+export const NOT_IN_THE_MOOD: Bank = [
+  say('提不起劲也没关系，只做一小步。', "It's okay not to feel like it. Just a small step."),
+  say('好，不催你，我们慢慢来。', "All right, I won't rush you."),
+  say('不用一下子做完，先看一点点。', "You don't have to do it all at once."),
+  say('那这一步我陪你一起做。', "Then let's do this bit together."),
 ];
 
 export const IN_STEPS: Bank = [
@@ -74,12 +81,38 @@ export const HAVE_A_GO: Bank = [
   say('大胆试，错了我们一起改。', 'Have a go. We can fix it together.'),
   say('觉得哪个答案像，就试哪个。', 'Try the answer that seems most likely.'),
   say('不用很确定，先试试看。', "You don't have to be sure. Give it a try."),
+  say('先答一个，实在不会我就讲给你听。', "Try an answer. If it still won't come, I'll show you how."),
+  say('看着黑板，说一个你觉得可能的。', 'Look at the board, and give me your best idea.'),
 ];
 
 export const SET_ASIDE: Bank = [
   say('这道题我们先放一放。', "Let's put this problem aside for now."),
   say('这道先不做了。', "We'll leave this problem for now."),
   say('这道题留到以后再想。', 'This problem can wait for another day.'),
+];
+
+export const CLUE_IN_ADVANCE: Bank = [
+  say('先给你一条线索：', "Here's a clue to start with."),
+  say('这次带着提示想：', 'This time you get a hint first.'),
+  say('可以这样想：', "Here's a way to think about it."),
+];
+
+export const HINT_ANSWERED: Bank = [
+  say('小问题答对了，用它接着想。', 'Yes, that answers my little question. Now use it.'),
+  say('对，这个小问题你想通了。', "Yes, you've worked out the clue."),
+  say('没错，线索找到了，再往前走一步。', "That's the clue solved. Now take it further."),
+];
+
+/** Each line is true whether `given` answers the hint rightly, answers it wrongly or was meant for the step. */
+export const unverifiedHintReply = (given: string): Bank => [
+  say(
+    `如果${given}是在答小问题，就对照题目查一查。它还不是下面这一问的答案。`,
+    `If ${given} is for my little question, check it against the problem. It doesn't answer this one yet.`,
+  ),
+  say(
+    `${given}也许是在答我的提示，不算你错。下面这一问，答案不是它。`,
+    `${given} may be your reply to my hint, so I won't count it. This question has a different answer.`,
+  ),
 ];
 
 export const CLUE_AGAIN: Bank = [

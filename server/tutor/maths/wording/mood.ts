@@ -48,7 +48,23 @@ export const FEELINGS: { cue: RegExp; reply: Bank; needsRest?: boolean }[] = [
     ],
   },
   {
-    cue: /累|困了|好困|不想[学做算写]|不[学做]了|tired|sleepy|\b(stop|quit)\b/i,
+    cue: /不想[学做算写]|不[学做]了|\b(stop|quit|don['’]?t want to)\b/i,
+    needsRest: true,
+    reply: [
+      say('不想做的时候，谁都有。', "We all have times when we don't feel like it."),
+      say('我听到了，不勉强你。', "I hear you, and I won't push."),
+      say('谢谢你直接告诉我。', 'Thank you for saying so.'),
+    ],
+  },
+  {
+    cue: /烦|讨厌|生气|气死|\b(hate|annoy\w*|angry|fed up)\b/i,
+    reply: [
+      say('做不出来是挺烦的，先喘口气。', "It's annoying when it won't come out. Take a breath."),
+      say('心里烦，说出来就好。', "It's all right to feel cross about it."),
+    ],
+  },
+  {
+    cue: /累|困了|好困|tired|sleepy/i,
     needsRest: true,
     reply: [
       say('动脑筋是会累的，我们放轻松一点。', "Thinking is tiring work, so let's take it gently."),

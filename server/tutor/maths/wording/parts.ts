@@ -45,9 +45,9 @@ export const INTRODUCTIONS: Record<Purpose, (point: Bilingual) => Bank> = {
   ],
   twin: () => [
     say('换一道差不多的，慢慢来。', "Here's a similar problem. We'll go slowly."),
-    say('再来一道，我陪你分步做。', "Let's try another, in small steps."),
+    say('再来一道，我陪你一起做。', "Let's try another together."),
     say('这道和刚才的很像。', 'This is a lot like the last problem.'),
-    say('重新开始，把步子放小些。', 'A fresh start, with smaller steps.'),
+    say('换一道新的，我多帮你一点。', 'A fresh start, with more help from me.'),
     say('同样的办法，换道题试试。', 'Same idea, new problem.'),
   ],
   detour: ({ zh, en }) => [
@@ -96,6 +96,16 @@ export const ON_TO_QUIZ: Bank = [
   say('准备好了就去做小测吧。', "When you're ready, try the quiz."),
   say('这节课上完啦，接下来是小测。', 'That was the whole lesson. The quiz comes next.'),
   say('去小测里试试今天学的吧。', "Go and try today's idea in the quiz."),
+];
+export const NEEDS_MORE_PRACTICE: Bank = [
+  say(
+    '这个内容还要再练练，这很正常。先歇一歇，再去试试小测。',
+    "This needs more practice, and that's normal. Have a rest before you try the quiz.",
+  ),
+  say(
+    '今天先学到这里，还不熟也没关系。休息好了再做小测。',
+    "That's enough for now, and it's okay not to be sure yet. The quiz can wait until you've rested.",
+  ),
 ];
 export const PRACTICE_OVER: Bank = [
   say('这次练习到这里。', "That's the end of this practice."),
