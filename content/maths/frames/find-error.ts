@@ -1,4 +1,3 @@
-import { becoming } from '@/content/maths/geometry/drawings';
 import { CHILDREN, newType, nth, oneOf, sentences, t } from '@/content/maths/kit';
 import type { Bilingual, Figure, Random, Sketch, Writer } from '@/content/maths/kit';
 import { inBoth, isPresent } from '@/content/maths/kit/text';
@@ -45,7 +44,8 @@ function withResult(
   child: Bilingual,
 ): Figure | undefined {
   const picked = optionAt(given, answer)?.figure;
-  if (figure && picked) return { ...becoming(figure, picked), labels: ['', t`${child} | ${child}`] };
+  if (figure && picked)
+    return { kind: 'row', figures: [figure, picked], between: '→', labels: ['', t`${child} | ${child}`] };
   // A blank column form would read as the child's working.
   const fallback = figure?.kind === 'column' || figure?.kind === 'division' ? undefined : figure;
   const shown = solvedFigure?.kind === 'row' ? solvedFigure.figures.at(-1) : solvedFigure;
@@ -118,13 +118,11 @@ export const findError = (id: string, write: Writer, { maxAnswer }: { maxAnswer?
       figure,
       answer: oneOf([...random.shuffle(findings), NO_MISTAKE], slip ? nth(findings, 0) : NO_MISTAKE),
       steps: [
-        ...sketch.steps
-          .filter(isPresent)
-          .map((step, index) => ({
-            ...step,
-            answer: step.answer ?? sketch.answer,
-            figure: step.figure ?? (index === 0 && !figure ? sketch.figure : undefined),
-          })),
+        ...sketch.steps.filter(isPresent).map((step, index) => ({
+          ...step,
+          answer: step.answer ?? sketch.answer,
+          figure: step.figure ?? (index === 0 && !figure ? sketch.figure : undefined),
+        })),
         {
           ask,
           figure: figure === sketch.figure ? undefined : figure,
