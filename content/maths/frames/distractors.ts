@@ -9,14 +9,16 @@ import { decimalPlaces, tidy } from '@/shared/numbers';
 const SCALE_FACTORS = [2, 3, 4, 10, 100, 1000];
 
 /** The size of a carrying error near the leading digit: 1 for 18, 10 for 57.6 and 100 for 880. */
-const getCarrySize = (value: number) => 10 ** Math.floor(Math.log10(Math.abs(value) / 2 || 1));
+const getCarrySize = (value: number) =>
+  Math.max(Number.isInteger(value) ? 1 : 0, 10 ** Math.floor(Math.log10(Math.abs(value) / 2)));
 
-/** One value below the pair and one above, so that the spacing of the options singles out neither of the pair. */
-function extrapolateValues(low: number, high: number): number[] {
-  const factor = SCALE_FACTORS.find((candidate) => tidy(low * candidate) === high);
-  if (factor) return [low / factor, high * factor];
-  const gap = high - low;
-  return gap <= low / 2 ? [low - gap, high + gap] : [low - getCarrySize(low), high + getCarrySize(high)];
+/** The opposite error to `wrong`, and carrying errors on either side of `correct`. */
+function listNearbyValues(correct: number, wrong: number, random: Random): number[] {
+  const carryErrors = [correct - getCarrySize(correct), correct + getCarrySize(correct)];
+  const isScaled = [wrong / correct, correct / wrong].some((ratio) => SCALE_FACTORS.includes(tidy(ratio)));
+  if (isScaled) return [correct * (correct / wrong), ...random.shuffle(carryErrors)];
+  const isClose = Math.abs(correct - wrong) <= correct / 2;
+  return random.shuffle(isClose ? [2 * correct - wrong, ...carryErrors] : carryErrors);
 }
 
 /** The next fraction in lowest terms with the same denominator: "5/12" gives "7/12". */
@@ -28,25 +30,16 @@ function incrementNumerator(value: string): string {
 }
 
 function listNearbyNumbers(correct: string, wrong: string, random: Random): string[] {
-  if (`${correct}${wrong}`.includes('/'))
-    return random
-      .shuffle([correct, wrong])
-      .filter((value) => value.includes('/'))
-      .map(incrementNumerator);
-  const values = [correct, wrong].map(parseFloat);
-  const [low, high] = [Math.min(...values), Math.max(...values)];
-  const [correctDecimals = 0, wrongDecimals = 0] = [correct, wrong].map((value) =>
-    decimalPlaces(value.replace('%', '')),
-  );
-  const suffix = correct.endsWith('%') ? '%' : '';
+  if (correct.includes('/')) return [incrementNumerator(correct)];
+  const [correctValue, suffix] = [parseFloat(correct), correct.endsWith('%') ? '%' : ''];
+  const decimals = decimalPlaces(correct.replace('%', ''));
+  const maxDecimals = decimals > 0 ? decimals + 1 : 0;
   return (
-    [...random.shuffle(extrapolateValues(low, high)), low + 1]
+    listNearbyValues(correctValue, parseFloat(wrong), random)
       .map(tidy)
-      .filter(
-        (value) => (value > 0 || low < 0) && decimalPlaces(String(value)) <= Math.max(correctDecimals, wrongDecimals),
-      )
+      .filter((value) => value * correctValue > 0 && decimalPlaces(String(value)) <= maxDecimals)
       // A rounded answer such as "3.70" keeps its trailing zero.
-      .map((value) => (correctDecimals === wrongDecimals ? value.toFixed(correctDecimals) : value) + suffix)
+      .map((value) => value.toFixed(Math.max(decimals, decimalPlaces(String(value)))) + suffix)
   );
 }
 

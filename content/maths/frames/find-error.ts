@@ -1,9 +1,9 @@
 import { CHILDREN, newType, nth, oneOf, sentences, t } from '@/content/maths/kit';
 import type { Bilingual, Figure, Random, Sketch, Writer } from '@/content/maths/kit';
 import { inBoth, isPresent } from '@/content/maths/kit/text';
-import type { Answer } from '@/shared/answer';
+import type { Answer, NumberAnswer } from '@/shared/answer';
 import { columnWorking } from '@/shared/figures/column';
-import { inLanguage } from '@/shared/language';
+import { inLanguage, type Language } from '@/shared/language';
 import { choiceLetter, showAnswer } from '@/shared/marking';
 import { decimalPlaces } from '@/shared/numbers';
 import { listDistractors } from './distractors';
@@ -13,6 +13,7 @@ import { slipsOf, type Slip } from './slips';
 const NO_MISTAKE = t`没有错，做对了 | Makes no mistake`;
 const PICTURED = t`标着名字的那幅图 | the picture with the name under it`;
 const FULL_STOP = t`。 | .`;
+const ASKED_MEASURE_WORD = /(?:几|多少)([万亿片个只]|积分|点钟方向)[^。？]*？$/;
 const SENTENCE_END = /[。？！.?!]([”)）]| ?[(（].*[)）])?$/;
 
 function asKeyedIn(answer: Answer): string {
@@ -23,11 +24,19 @@ function asKeyedIn(answer: Answer): string {
 const optionAt = (letter: string, answer: Answer) =>
   answer.kind === 'choice' ? answer.options.find((_, index) => choiceLetter(index) === letter) : undefined;
 
-const asWritten = (given: string, answer: Answer) =>
+/** A number as the reply to `prompt`: "x = 4" for an equation, and in Chinese with the measure word that was asked. */
+function formatNumber(answer: NumberAnswer, prompt: Bilingual, language: Language): string {
+  const text = showAnswer(answer, language).replace(/^-/, '−');
+  if (/^解(方程|比例).*x/.test(prompt.zh)) return `x = ${text}`;
+  const needsMeasureWord = language === 'zh' && !answer.unit && !answer.counter;
+  return needsMeasureWord ? text + (ASKED_MEASURE_WORD.exec(prompt.zh)?.[1] ?? '') : text;
+}
+
+const asWritten = (given: string, answer: Answer, prompt: Bilingual) =>
   inBoth((language) => {
     const [quotient, remainder] = given.split('……').map(Number);
     if (quotient !== undefined && remainder) return showAnswer({ kind: 'remainder', quotient, remainder }, language);
-    if (answer.kind === 'number') return showAnswer({ ...answer, value: given }, language);
+    if (answer.kind === 'number') return formatNumber({ ...answer, value: given }, prompt, language);
     if (answer.kind === 'comparison') return `“${given}”`;
     const option = optionAt(given, answer);
     if (option?.figure) return PICTURED[language];
@@ -56,10 +65,7 @@ function withResult(
   return rows.length === 1 && linesUp ? { ...shown, filled: undefined, written: [given] } : fallback;
 }
 
-function createCorrection(value: string, answer: Answer): Bilingual {
-  const written = asWritten(value, answer);
-  return t`做错了，应该是${written} | Wrong: it should be ${written}`;
-}
+const createCorrection = (written: Bilingual) => t`做错了，应该是${written} | Wrong: it should be ${written}`;
 
 const hasPictureOptions = (answer: Answer) => answer.kind === 'choice' && answer.options.some(({ figure }) => figure);
 
@@ -95,7 +101,7 @@ export const findError = (id: string, write: Writer, { maxAnswer }: { maxAnswer?
     const slip = random.chance(1 / (slips.length + 2)) ? undefined : nth(slips, 0);
     const given = slip ? wrong : correct;
     const child = random.pick(CHILDREN.filter(({ zh }) => !sketch.prompt.zh.includes(zh)));
-    const written = asWritten(given, answer);
+    const written = asWritten(given, answer, sketch.prompt);
     const figure = withResult(sketch, given, answer, child);
     const explanation = sentences(describeVerdict(slip, child), sketch.explanation);
 
@@ -110,7 +116,9 @@ export const findError = (id: string, write: Writer, { maxAnswer }: { maxAnswer?
     // When the work is wrong, the first finding is the true one.
     const findings = offersCauses
       ? slips.map(({ cause }) => plainWordsFor(cause))
-      : [slip ? correct : wrong, nth(distractors, 0)].map((value) => createCorrection(value, answer));
+      : [slip ? correct : wrong, nth(distractors, 0)].map((value) =>
+          createCorrection(asWritten(value, answer, sketch.prompt)),
+        );
     const ask = t`${child}的答案是${written}。帮${child.him}检查一下，你发现了什么？
       | ${child}’s answer is ${written}. Check ${child.his} work. What do you find?`;
     return {

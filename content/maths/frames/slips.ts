@@ -1,7 +1,8 @@
 import type { Bilingual, Misconception, Random, Sketch } from '@/content/maths/kit';
 import { trapsOf } from '@/content/maths/kit/finish';
-import { keyOf, settle } from '@/content/maths/kit/settle';
-import { wrongOperation } from '@/content/maths/misconceptions';
+import { isChoosing, keyOf, plainAnswer, settle } from '@/content/maths/kit/settle';
+import { isPresent } from '@/content/maths/kit/text';
+import { addsExtraZero, wrongOperation } from '@/content/maths/misconceptions';
 import { RARE_RANK } from '@/content/maths/misconceptions/predict';
 import type { Answer } from '@/shared/answer';
 import { valueOf } from '@/shared/arithmetic';
@@ -39,11 +40,25 @@ function isNearAnswer(given: string, answer: Answer): boolean {
   return givenValue.lte(correctValue.mul(MAX_ERROR_RATIO)) && correctValue.lte(givenValue.mul(MAX_ERROR_RATIO));
 }
 
+/** Only such an answer has zeros to miscount. */
+const endsInZero = (answer: Answer) => answer.kind === 'number' && answer.value.endsWith('0');
+
 /** A slip in arithmetic can be traced only when the sum is there to see. */
 function canBeTraced({ cause, parting, isArithmetic }: Slip, prompt: string): boolean {
   // A child who is learning to add may not have met the times sign that a plus could be misread as.
   const isAhead = cause === wrongOperation && parting?.en.includes('×') && !/[×÷]/.test(prompt);
   return !isAhead && (!isArithmetic || SUM_TO_WORK_OUT.test(prompt));
+}
+
+/** Results of earlier sums that a child could take for the answer: of the same unit, and of a similar size. */
+function listIntermediateResults({ steps, prompt }: Sketch, answer: Answer): string[] {
+  if (answer.kind !== 'number') return [];
+  return steps.filter(isPresent).flatMap((step) => {
+    if (!step.sum || step.answer === undefined || isChoosing(step.answer)) return [];
+    const result = plainAnswer(step.answer);
+    if (result.kind !== 'number' || result.unit !== answer.unit || result.counter?.zh !== answer.counter?.zh) return [];
+    return isNearAnswer(result.value, answer) && isBelievable(result.value, answer, prompt.en) ? result.value : [];
+  });
 }
 
 /** A misread sign tests nothing of the lesson's method, so it is the cause only where there is no other. */
@@ -60,6 +75,7 @@ export function slipsOf(sketch: Sketch, random: Random) {
     const sources = sketches.filter(({ misconception }) => misconception.id === misconceptionId);
     const source = sources.find((candidate) => keyOf(candidate.given) === keyOf(given)) ?? sources[0];
     if (!source || isAmbiguous || !isBelievable(given, answer, prompt)) return [];
+    if (source.misconception === addsExtraZero && !endsInZero(answer)) return [];
     const isOwn = source.rank === 0;
     const isArithmetic = !isOwn && !sketch.traps?.includes(source);
     const slip = {
@@ -81,5 +97,9 @@ export function slipsOf(sketch: Sketch, random: Random) {
     .sort((a, b) => getRelevance(b) - getRelevance(a) || Number(a.isRare) - Number(b.isRare))
     .reduce<Slip[]>((kept, slip) => (kept.some((other) => accountsFor(slip, other)) ? kept : [...kept, slip]), []);
   const predictions = random.shuffle(usable).filter((slip) => slip.isOwn || isNearAnswer(slip.given, answer));
-  return { answer, slips: slips.slice(0, MOST_CAUSES), predictions: predictions.map(({ given }) => given) };
+  return {
+    answer,
+    slips: slips.slice(0, MOST_CAUSES),
+    predictions: [...predictions.map(({ given }) => given), ...random.shuffle(listIntermediateResults(sketch, answer))],
+  };
 }

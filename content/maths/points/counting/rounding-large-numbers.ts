@@ -86,7 +86,7 @@ function rewriting({ place, units, unit, name, whole }: BigNumber): Sketch {
 function rounding({ place, units, unit, name, whole }: BigNumber): Sketch {
   const [method, result] = [roundTo(`${whole}`, place), Math.round(whole / unit)];
   return {
-    prompt: t`省略${whole}的${placeName(place)}后面的尾数，约是多少${name}？ | Round ${whole} to the nearest ${countingUnit(place)}. How many ${name} is that?`,
+    prompt: t`${whole}省略${placeName(place)}后面的尾数，约是多少${name}？ | Round ${whole} to the nearest ${countingUnit(place)}. How many ${name} is that?`,
     answer: result,
     traps: [trap(cutsInsteadOfRounding, units), trap(roundsByWrongDigit, units + 1)],
     steps: [

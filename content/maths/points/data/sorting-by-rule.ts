@@ -177,7 +177,7 @@ export const sortingByRule: MathsPoint = {
       ['features'],
       skill('sort-shapes', sortShapes),
       story('tidy-up', tidyUp),
-      findError('check-a-friend', sortShapes),
+      findError('check-a-friend', sortShapes, { maxAnswer: 6 }),
     ),
   ],
 };

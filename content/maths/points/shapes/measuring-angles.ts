@@ -236,7 +236,7 @@ export const measuringAngles: MathsPoint = {
     onlyFor(['degrees', 'protractor'], estimateAngle),
     onlyFor(['protractor'], skill('read-protractor', readProtractor)),
     onlyFor(['protractor'], chippedProtractor),
-    onlyFor(['protractor'], findError('check-reading', readProtractor)),
+    onlyFor(['protractor'], findError('check-reading', readProtractor, { maxAnswer: 180 })),
     onlyFor(['drawing'], skill('mark-the-point', markThePoint)),
     onlyFor(['drawing'], setSquares),
     onlyFor(['drawing'], findError('check-mark', markThePoint)),

@@ -76,7 +76,7 @@ const fromThePlan: Writer = ({ random, level }) => {
   return {
     ...choosingView(heights, side, planOf(heights)),
     solvedFigure: undefined,
-    prompt: t`这是从上面看到的图形，下边是前面，数表示那里叠了几个小正方体。${seenFrom(side)}是什么样？ | This plan is seen from above, with the front at the bottom. Each number is a stack's height. What do you see from ${SIDE_NAMES[side]}?`,
+    prompt: t`写着数的图是从上面看到的，下边是前面，数表示那里叠了几个小正方体。${seenFrom(side)}是什么样？ | The numbered plan is seen from above, with the front at the bottom. Each number is a stack's height. What do you see from ${SIDE_NAMES[side]}?`,
   };
 };
 

@@ -252,7 +252,7 @@ export const twentyFourHourClock: MathsPoint = {
       ['durations'],
       skill('opening-hours', openingHours),
       nightsSleep,
-      findError('check-a-friend', openingHours),
+      findError('check-a-friend', openingHours, { maxAnswer: 24 }),
     ),
   ],
 };
