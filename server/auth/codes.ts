@@ -10,14 +10,13 @@ import { say, type Language } from '@/shared/language';
 import { LIMITS } from '@/shared/limits';
 import { isEmail, tidyCode } from './identifier';
 
-const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 
 const SUBJECT = say('想想学验证码', 'Your Thinkling code');
 const letter = (code: string) =>
   say(
-    `您的想想学验证码是 ${code}，${CODE_MINUTES} 分钟内有效，请勿告诉他人。\n\n如果不是您本人操作，请忽略这封邮件。`,
-    `Your Thinkling code is ${code}. It works for ${CODE_MINUTES} minutes. Don't share it with anyone.\n\nIf you didn't ask for it, you can ignore this e-mail.`,
+    `您的想想学验证码是 ${code}，${LIMITS.codeMinutes} 分钟内有效，请勿告诉他人。\n\n如果不是您本人操作，请忽略这封邮件。`,
+    `Your Thinkling code is ${code}. It works for ${LIMITS.codeMinutes} minutes. Don't share it with anyone.\n\nIf you didn't ask for it, you can ignore this e-mail.`,
   );
 
 const sendingAllowances = (settings: Settings, key: string) => [
@@ -42,7 +41,7 @@ async function storeCode({ db, settings, clock }: Services, identifier: string, 
   const row = {
     ...hashes(settings, identifier, code),
     triesLeft: TRIES_PER_CODE,
-    expiresAt: shifted(now, CODE_MINUTES * MINUTE),
+    expiresAt: shifted(now, LIMITS.codeMinutes * MINUTE),
   };
   await db.insert(signInCodes).values(row).onConflictDoUpdate({ target: signInCodes.identifierHash, set: row });
   await db.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
