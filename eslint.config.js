@@ -8,7 +8,7 @@ const TOOLING = ['dev', 'test', 'bench', 'scripts'];
 const heavyOnPhone = [
   { name: 'zod', message: 'zod stays on the server: import types only.', allowTypeImports: true },
   { name: 'react-native-reanimated', message: 'Use hooks/use-cycle: Reanimated is heavy on the web.' },
-  { name: '@expo/vector-icons', message: 'Import one icon set by its own path.' },
+
   { name: '@expo-google-fonts/inter', message: 'Import one weight by its own path.' },
 ];
 const contractValues = {

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { loadLaterScreens } from '@/app/navigation/later';
@@ -44,6 +44,12 @@ function BackgroundWork() {
   return null;
 }
 
+/** Mounts `children` in a low-priority render, after the first screen is visible. */
+function DeferredMount({ children }: { children: ReactNode }) {
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? children : null;
+}
+
 export function Shell() {
   const { Overlay } = appServices();
   const scheme = useChosenScheme();
@@ -63,8 +69,10 @@ export function Shell() {
               </SafeAreaView>
             </KeyboardAvoidingView>
             {Overlay && <Overlay />}
-            <Toasts />
-            <BackgroundWork />
+            <DeferredMount>
+              <Toasts />
+              <BackgroundWork />
+            </DeferredMount>
           </ThemeScope>
         </SchemeContext>
       </SafeAreaProvider>

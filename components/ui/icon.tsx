@@ -1,12 +1,10 @@
 import { MaterialIcons_400Regular } from '@expo-google-fonts/material-icons/400Regular';
-import createIconSet from '@expo/vector-icons/createIconSet';
+import { Text } from 'react-native';
 import { ICONS } from '@/constants/icons';
 import type { ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
-const MaterialIcons = createIconSet(ICONS, 'MaterialIcons_400Regular', MaterialIcons_400Regular);
-
-export const ICON_FONT = MaterialIcons.font;
+export const ICON_FONT = { MaterialIcons_400Regular };
 
 export type IconName = keyof typeof ICONS;
 
@@ -19,5 +17,10 @@ export interface IconProps {
 }
 
 export function Icon({ name, color = 'foreground', size = 'medium' }: IconProps) {
-  return <MaterialIcons aria-hidden name={name} size={SIZES[size]} color={useColors()[color]} />;
+  const style = { fontFamily: 'MaterialIcons_400Regular', fontSize: SIZES[size], color: useColors()[color] };
+  return (
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={style}>
+      {String.fromCodePoint(ICONS[name])}
+    </Text>
+  );
 }
