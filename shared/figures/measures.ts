@@ -67,6 +67,8 @@ export interface DialFigure extends Graduated {
 export interface GaugeFigure extends Graduated {
   kind: 'thermometer' | 'jug';
   min?: number;
+  /** A stone lies at the bottom of a jug. */
+  stone?: boolean;
 }
 
 /** A weight with its label ("50 g", "x"), or some things. */

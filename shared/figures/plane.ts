@@ -50,7 +50,7 @@ export type PlaneItem =
   | (Styled & { angle: [Point, Point, Point] })
   | (Styled & { mirror: [Point, Point] })
   /** A dot, or a thing standing there. */
-  | (Styled & { point: Point; thing?: Thing; small?: boolean })
+  | (Styled & { point: Point; thing?: Thing; small?: boolean; large?: boolean })
   /** Shaded unit squares, each by its bottom-left corner. */
   | (Styled & { cells: Point[] })
   /** Only its label. */

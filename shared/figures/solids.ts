@@ -22,6 +22,8 @@ export interface SolidFigure {
   ruled?: boolean;
   /** Water in a cuboid or cylinder, as a share of its height. */
   water?: number;
+  /** A cuboid or cylinder with no lid, whose inside is shaded. */
+  open?: boolean;
   eye?: Side;
   tint?: Tint;
 }
@@ -34,6 +36,8 @@ export interface CubesFigure {
   kind: 'cubes';
   /** Up to 5 each way. */
   heights: Heights;
+  /** Walls stand behind and to the left. */
+  walls?: boolean;
   /** A watching face and an arrow on that side. For "left" the stack is drawn from the left, so that those faces show. */
   eye?: Side;
   tint?: Tint;

@@ -46,6 +46,11 @@ const asWritten = (given: string, answer: Answer, prompt: Bilingual) =>
 const asSentence = (prompt: Bilingual) =>
   inBoth((language) => prompt[language] + (SENTENCE_END.test(prompt[language]) ? '' : FULL_STOP[language]));
 
+const isBlankForm = (figure: Figure) =>
+  figure.kind === 'column' ||
+  figure.kind === 'division' ||
+  (figure.kind === 'placeValue' && /^\?+$/.test(String(figure.value)));
+
 function withResult(
   { figure, solvedFigure }: Sketch,
   given: string,
@@ -55,8 +60,8 @@ function withResult(
   const picked = optionAt(given, answer)?.figure;
   if (figure && picked)
     return { kind: 'row', figures: [figure, picked], between: '→', labels: ['', t`${child} | ${child}`] };
-  // A blank column form would read as the child's working.
-  const fallback = figure?.kind === 'column' || figure?.kind === 'division' ? undefined : figure;
+  // A blank form would read as the child's working.
+  const fallback = figure && isBlankForm(figure) ? undefined : figure;
   const shown = solvedFigure?.kind === 'row' ? solvedFigure.figures.at(-1) : solvedFigure;
   if (shown?.kind !== 'column' || shown.zerosAside) return fallback;
   // A result stands alone under the line only when it needs no partial products, and its point lines up.

@@ -60,7 +60,7 @@ function bevelled(corners: Point[], tint: Tint, tone: Tone, unit: number): Drawi
   ];
 }
 
-export const cubes: Layout<CubesFigure> = ({ heights, eye, tint = 'blue' }, sheet) => {
+export const cubes: Layout<CubesFigure> = ({ heights, walls, eye, tint = 'blue' }, sheet) => {
   const lean = eye === 'left' ? -1 : 1;
   const [rows, columns] = [heights.length, Math.max(...heights.map((stacks) => stacks.length))];
   const litTint = tint === 'yellow' || tint === 'orange' ? 'red' : 'yellow';
@@ -115,10 +115,14 @@ export const cubes: Layout<CubesFigure> = ({ heights, eye, tint = 'blue' }, shee
       ...range(columns + 1).map((column) => [corner(far, column), corner(near, column)]),
     ];
     const skyline = -boxOf(stack).top + corner(far, 0)[1];
+    const wallHeight = (Math.max(...heights.flat()) + 0.3) * unit;
+    const drawWall = (from: Point, to: Point) =>
+      polygon([from, to, along(to, UP, wallHeight), along(from, UP, wallHeight)], washed('grey'));
     return [
       at([0, unit * 0.08], polygon(mat, { fill: 'outline', stroke: 'outline', width: unit * 0.14, opacity: 0.5 })),
       polygon(mat, { fill: ['grey', 'soft'], stroke: ['grey', 'soft'], width: unit * 0.14 }),
       lines(squares, FAINT),
+      walls && [corner(near + 0.6, 0), corner(far, columns + 0.4)].map((end) => drawWall(corner(far, 0), end)),
       stack,
       eye &&
         at(

@@ -254,7 +254,7 @@ export function plot(item: Item, plotter: Plotter): Plotted {
     return { body, lights, labels: [within(centreOf(boxOf(body)), wordsOf(item))] };
   }
   const point = place(item.point);
-  const size = item.thing ? clamp(unit, 22, 34) * (item.small ? 0.6 : 1) : 8;
+  const size = item.thing ? clamp(unit, 22, 34) * (item.small ? 0.6 : 1) * (item.large ? 1.6 : 1) : 8;
   return {
     body: item.thing
       ? spot(namesOf(item), at(point, picture(item.thing, size, item.tint)), 1)

@@ -63,7 +63,9 @@ const METAL: Style = { ...solid('grey', 1.5), fill: ['grey', 'light'] };
 
 const pan = (half: number) => polygon(arcPoints(ORIGIN, half, 180, 360, 11 / half), METAL);
 
-const DIAL = 68;
+/** The graduations' radius. The numerals lie outside it, clear of the pointer. */
+const DIAL = 52;
+const CASING_HALF_HEIGHT = 76;
 
 export const dial: Layout<DialFigure> = (figure, sheet) => {
   const { max, value, unit, thing, heap } = figure;
@@ -72,18 +74,18 @@ export const dial: Layout<DialFigure> = (figure, sheet) => {
   const marks = graduations(figure);
   const numbered = marks.filter((mark) => mark.isNumbered);
   const isCrowded = numbered.length > 7 && String(max).length > 2;
-  const pointer = (style: Style) => line([polar(-8, angle(value / max)), polar(DIAL - 8, angle(value / max))], style);
+  const pointer = (style: Style) => line([polar(-8, angle(value / max)), polar(DIAL - 6, angle(value / max))], style);
   const scale = [
-    rect(boxRound([0, -DIAL - 9], 22, 12), METAL),
-    thing && at([0, -DIAL - 36], picture(thing, 36)),
+    rect(boxRound([0, -CASING_HALF_HEIGHT - 3], 22, 12), METAL),
+    thing && at([0, -CASING_HALF_HEIGHT - 30], picture(thing, 36)),
     heap &&
       [4, 3, 2, 1].map((inLayer, layer) =>
         range(inLayer).map((index) =>
-          circle([(index - (inLayer - 1) / 2) * 10, -DIAL - 26 - layer * 8.5], 4.5, solid('blue')),
+          circle([(index - (inLayer - 1) / 2) * 10, -CASING_HALF_HEIGHT - 20 - layer * 8.5], 4.5, solid('blue')),
         ),
       ),
-    at([0, -DIAL - 21], pan(56)),
-    rect(boxRound(ORIGIN, DIAL * 2 + 20, DIAL * 2 + 12), solid('green'), 30),
+    at([0, -CASING_HALF_HEIGHT - 15], pan(56)),
+    rect(boxRound(ORIGIN, DIAL * 2 + 96, CASING_HALF_HEIGHT * 2), washed('green'), 30),
     traced('scale', (style) => circle(ORIGIN, DIAL, style), { fill: 'raised' }),
     lines(
       marks.map(({ share, isNumbered }) =>
@@ -95,10 +97,10 @@ export const dial: Layout<DialFigure> = (figure, sheet) => {
     numbered
       .filter((_, index) => !isCrowded || index % 2 === 0)
       .map((mark) =>
-        beside(polar(DIAL - 10, angle(mark.share)), heading(angle(mark.share) + 180), label(mark.value, TEXT.small), 0),
+        beside(polar(DIAL + 3, angle(mark.share)), heading(angle(mark.share)), label(mark.value, TEXT.small), 0),
       ),
     dot(ORIGIN, ['red', 'main'], 5),
-    unit && beside([DIAL + 10, DIAL - 12], RIGHT, label(unit, 18, 'muted'), 6),
+    unit && beside([DIAL + 48, DIAL], RIGHT, label(unit, 18, 'muted'), 6),
   ];
   return fitted(scale, sheet, 1.3);
 };
@@ -124,6 +126,7 @@ export const gauge: Layout<GaugeFigure> = (figure, sheet) => {
     ),
     rect(glass, { fill: 'raised' }),
     rect({ ...glass, top: y(value) }, { fill: ['blue', 'main'], opacity: 0.55 }),
+    figure.stone && rect({ left: 34, right: 78, top: -24, bottom: -1 }, solid('grey', 1.5), 12),
     line([[left - 7, glass.top - 3], ...upright(left, glass.top + 6, 0), ...upright(right, 0, glass.top)], {
       ...THIN,
       width: 2.5,

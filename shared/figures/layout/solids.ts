@@ -64,7 +64,7 @@ const dimension = (name: string, ends: Segment, side: Point, text = '', gap = 5)
 ];
 
 function cuboid(
-  { labels = {}, faces: written, ruled, water, eye }: Solid,
+  { labels = {}, faces: written, ruled, water, open, eye }: Solid,
   size: number[],
   unit: number,
   tint: Tint,
@@ -79,13 +79,14 @@ function cuboid(
   return [
     FACES.map((face) => [
       polygon(faces[face], { fill: [tint, 'soft'] }),
-      polygon(faces[face], shade(tint, { front: 0.15, top: 0, side: 0.4 }[face])),
+      polygon(faces[face], shade(tint, { front: 0.15, top: open ? 0.6 : 0, side: 0.4 }[face])),
     ]),
     water && FACES.map((face) => polygon(filled[face], { ...WATER, stroke: ['blue', 'ink'], width: 1 })),
     ruled
       ? lines(unitLines([columns, rows, layers], unit), { ...edgeOf(tint), width: 1 })
       : !written && lines(unseen, hiddenEdgeOf(tint)),
     FACES.map((face) => polygon(faces[face], edgeOf(tint))),
+    open && line([back([0, -height]), [back(ORIGIN)[0], -height]], edgeOf(tint)),
     FACES.map((face) => surface(`face:${names[face]}`, (style) => polygon(faces[face], style))),
     FACES.map((face) => {
       const box = boxHolding(faces[face]);
@@ -118,7 +119,12 @@ function spoke(
   ];
 }
 
-function round({ solid: kind, labels = {}, water, eye }: Solid, size: number[], unit: number, tint: Tint): Drawing {
+function round(
+  { solid: kind, labels = {}, water, open, eye }: Solid,
+  size: number[],
+  unit: number,
+  tint: Tint,
+): Drawing {
   const [radius, height] = [(size[0] ?? 1) * unit, (size[1] ?? 2) * unit];
   const isCone = kind === 'cone';
   const rim = (y: number, from: number, to: number) => arcPoints([0, y], radius, from, to, SQUASH);
@@ -140,6 +146,7 @@ function round({ solid: kind, labels = {}, water, eye }: Solid, size: number[], 
     line(rim(0, 0, 180), hiddenEdgeOf(tint)),
     side(edgeOf(tint)),
     !isCone && disc(-height)(washed(tint)),
+    open && ellipse([0, -height], radius - 3, radius * SQUASH - 2, { fill: 'raised', ...edgeOf(tint), width: 1 }),
     surface('side', side),
     surface('base', (style) => [disc(0)(style), !isCone && disc(-height)(style)]),
     spoke(labels, isCone ? 0 : -height, radius, isCone ? DOWN : UP),

@@ -1,5 +1,5 @@
 import { choosePlan, findError } from '@/content/maths/frames';
-import { disc, oblong, plane, regular, shape, sized, stroke, toward, turned } from '@/content/maths/geometry';
+import { disc, note, oblong, plane, regular, shape, sized, stroke, toward, turned } from '@/content/maths/geometry';
 import {
   amount,
   calc,
@@ -29,7 +29,7 @@ const squaresTheDifference: Misconception = {
   habit: t`用两个半径的差去平方；圆环是大圆面积减小圆面积。 | The radii are subtracted before squaring. A ring is the big circle's area minus the small circle's.`,
 };
 
-function ring(outer: number, inner: number, unit: 'cm' | 'm', mark: PlaneItem): Working {
+function ring(outer: number, inner: number, unit: 'cm' | 'm', mark: PlaneItem | PlaneItem[]): Working {
   const [sum, square] = [`3.14 × (${outer}² - ${inner}²)`, `${unit}2` as const];
   return {
     figure: plane(
@@ -62,7 +62,10 @@ const ringArea: Writer = ({ random, level }) => {
   const inner = random.int(3, level(4, 6, 8));
   const outer = inner + random.int(2, 4);
   return {
-    ...ring(outer, inner, 'cm', stroke([0, 0], toward(-35, outer), { label: `${outer}` })),
+    ...ring(outer, inner, 'cm', [
+      stroke([0, 0], toward(-35, outer), { ends: 'arrow' }),
+      note(toward(-30, outer * 1.38), `R = ${outer}`),
+    ]),
     prompt: sentences(
       t`圆环的内半径是${inner}厘米，外半径是${outer}厘米。它的面积是多少？ | A ring's inner radius is ${inner} cm, and its outer radius is ${outer} cm. What is its area?`,
       TAKE_PI,

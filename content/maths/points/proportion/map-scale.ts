@@ -1,4 +1,5 @@
 import { findError, quantitySense } from '@/content/maths/frames';
+import { note, plane, stroke } from '@/content/maths/geometry';
 import {
   allFor,
   calc,
@@ -76,10 +77,11 @@ function barScale(recipe: Recipe): Sketch {
   const map = { ...drawn, drawnLength: 3, real: drawn.each * 3 };
   return {
     ...scaleOf(map),
-    figure: {
-      kind: 'barModel',
-      bars: [{ segments: [{ size: 3, pieces: 3, label: count(map.real, map.unit) }], total: count(3, 'cm') }],
-    },
+    figure: plane(
+      range(3).map((index) => stroke([index, 0], [index + 1, 0], { ends: 'measure' })),
+      range(3).map((index) => note([index, 0.25], `${map.each * index}`)),
+      note([3, 0.25], count(map.real, map.unit)),
+    ),
     prompt: t`这条线段比例尺长3厘米，表示实际${count(map.real, map.unit)}。改写成数值比例尺是多少？
       | This scale bar is 3 cm long and stands for ${count(map.real, map.unit)}. What is the scale as a ratio?`,
   };

@@ -138,17 +138,18 @@ const BY_THE_RISE: ExplainBack = {
 
 const stoneInJug: Writer = ({ random }) => {
   const [before, rise] = pairWhere(random, [3, 6], [1, 3], (a, b) => a !== b);
-  const jug = (value: number): Figure => ({
+  const jug = (value: number, stone?: boolean): Figure => ({
     kind: 'jug',
     max: 500,
     step: 100,
     divisions: 2,
     value: value * 50,
     unit: 'mL',
+    stone,
   });
   return {
     prompt: t`把一块石头完全浸入量杯，水面从左图升到右图。石头的体积是多少立方厘米？ | A stone is lowered right under the water, and the level rises as shown. What is the stone's volume in cubic centimetres?`,
-    figure: becoming(jug(before), jug(before + rise)),
+    figure: becoming(jug(before), jug(before + rise, true)),
     answer: amount(rise * 50, 'cm3'),
     traps: [trap(wholeWaterAsObject, (before + rise) * 50)],
     steps: [

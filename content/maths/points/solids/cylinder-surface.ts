@@ -101,7 +101,7 @@ function withEnds(radius: number, height: number, ends: number, unit: 'cm' | 'dm
   const sumFor = (number: number) => `${timesPi(radius * 2 * height)} + ${timesPi(radius ** 2)} × ${number}`;
   const choices = [t`没有底面 | Neither end`, t`一个底面 | One end`, t`两个底面 | Both ends`];
   return {
-    figure: roundSolid('cylinder', radius, height, unit),
+    figure: { ...roundSolid('cylinder', radius, height, unit), open: ends < 2 },
     answer: amount(calc(sumFor(ends)), square),
     routes: [`2 × 3.14 × ${radius} × ${height} + 3.14 × ${radius}² × ${ends}`],
     traps: [

@@ -30,7 +30,7 @@ function exposing({ random, level }: Recipe) {
     nudge: t`只数朝着这个方向的面。 | Count only the faces that point this way.`,
     pointer: lit(t`数数亮起来的面。 | Count the lit faces.`, `face:${side}`),
   }));
-  const figure: Figure = { kind: 'cubes', heights };
+  const figure: Figure = { kind: 'cubes', heights, walls: true };
   return { figure, steps, counts, faces: total(counts), cubes: total(heights.flat()) };
 }
 

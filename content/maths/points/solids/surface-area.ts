@@ -158,7 +158,7 @@ const fishTank: Writer = (recipe) => {
   const sum = `${length * height * 2} + ${width * height * 2} + ${length} × ${width}`;
   return {
     prompt: t`${child}家要做一个这样的无盖玻璃鱼缸。至少需要多少平方分米玻璃？ | ${child}'s family are making this glass fish tank, with no lid. How much glass does it need?`,
-    figure: { ...cuboidOf(size, 'dm'), water: 0.6 },
+    figure: { ...cuboidOf(size, 'dm'), open: true },
     answer: amount(calc(sum), 'dm2'),
     routes: [`${surfaceSum(size)} - ${length} × ${width}`],
     traps: [trap(countsCoveredFaces, calc(surfaceSum(size))), trap(surfaceForVolume, length * width * height)],

@@ -165,7 +165,7 @@ function tableTop(random: Random) {
   );
   const figure = plane(
     shape(oblong(4.4, 2, [-2.2, -1]), { tint: 'grey' }),
-    standing([boxSide, 0], 'box'),
+    { point: [boxSide, 0], thing: 'box', name: 'box', large: true },
     { point: [-boxSide, 0], thing: small.thing, small: true },
     pts`0,-2 0,2 ${boxSide * 3.3},0`.map((spot, index) => standing(spot, nth(watchers, index).thing)),
   );
