@@ -37,8 +37,8 @@ export interface Item {
   isNewType: boolean;
 }
 
-/** `lights` names the parts of the figure that the hint speaks of. */
-export type Hint = Bilingual & { lights?: string[] };
+/** `lights` names the parts of the figure that the hint speaks of. `answer` is the value that its question asks for. */
+export type Hint = Bilingual & { lights?: string[]; answer?: string };
 
 export interface Step {
   ask: Bilingual;

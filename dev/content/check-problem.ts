@@ -11,6 +11,7 @@ import { faultIf, hasRepeats, type Fault } from './fault';
 import { memoize } from './memoize';
 
 const LENGTHS = { prompt: 125, ask: 70, hint: 55, boardLine: 36, explanation: 220 };
+const MENTIONS_LIGHTS = /亮起来|亮着|发亮/;
 
 const checkEquations = memoize((text: string): Fault[] => {
   const working = checkWorking(text.replace(/[，：]/g, '；'));
@@ -63,6 +64,7 @@ function checkStep({ ask, answer, traps, writes, hints, simpler }: Step): Fault[
       'A board line says nothing: give `sum` or `writes`',
       ask.zh,
     ),
+    ...faultIf(MENTIONS_LIGHTS.test(inLanguage(writes, 'zh')), 'A board line outlasts the lights it mentions', ask.zh),
     ...faultIf(hasRepeats([ask.zh, ...hints.map(({ zh }) => zh)]), 'A hint repeats the other, or the question', ask.zh),
   ];
 }

@@ -11,6 +11,10 @@ export type FormReason =
   | 'needsPercent'
   | 'needsRatio'
   | 'needsExpression'
+  | 'needsEquation'
+  | 'needsMultiplication'
+  | 'needsAddition'
+  | 'otherExpression'
   | 'needs24Hour'
   | 'needsWords';
 

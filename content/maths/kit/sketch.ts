@@ -76,3 +76,6 @@ export const trap = (misconception: Misconception, given: Option, ask?: Bilingua
 
 /** A hint that lights up these parts of the figure. */
 export const lit = (hint: Bilingual, ...lights: string[]): Hint => ({ ...hint, lights });
+
+/** A hint that asks for one number. The tutor confirms a reply of `answer`, and counts any other number as a miss. */
+export const withAnswer = (hint: Bilingual, answer: number | string): Hint => ({ ...hint, answer: String(answer) });

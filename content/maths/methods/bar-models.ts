@@ -1,4 +1,4 @@
-import { lit, show, t, trap, type Bilingual } from '@/content/maths/kit';
+import { lit, show, t, trap, type Bilingual, withAnswer } from '@/content/maths/kit';
 import { followsKeyWord } from '@/content/maths/misconceptions';
 import type { BarSegment } from '@/shared/figures/models';
 import { wordProblem, type Exercise, type Telling } from './present';
@@ -105,7 +105,10 @@ export function shareAndMultiple(
     traps: [!isMultiple && trap(followsKeyWord, `${show(all)} × ${times}`)],
     nudge: t`哪个量是一份？要求的是一份，还是几份？ | Which amount is a single part? Are we after that, or several parts?`,
     pointer: lit(
-      t`下面的线段里，有几段和上面的一样长？ | How many pieces of the lower bar match the upper bar?`,
+      withAnswer(
+        t`下面的线段里，有几段和上面的一样长？ | How many pieces of the lower bar match the upper bar?`,
+        times,
+      ),
       'bar:1',
     ),
     because: isMultiple

@@ -4,11 +4,12 @@ import {
   applyOperator,
   evaluate,
   formatExpression,
+  operationsOf,
   solveEquation,
   unknownsOf,
   type Expression,
 } from '@/shared/arithmetic';
-import { noAnswer, right, wrong, wrongForm, type Mark } from '@/shared/marking/mark';
+import { noAnswer, right, wrong, wrongForm, type FormReason, type Mark } from '@/shared/marking/mark';
 import { findMentions, type Mention } from '@/shared/marking/mentions';
 import { inNotation } from '@/shared/marking/notation';
 import { settle } from '@/shared/marking/settle';
@@ -16,6 +17,8 @@ import { QUANTITY, readSide } from '@/shared/marking/statements';
 
 /** A sum, or the two sides of an equation in a letter. Empty when it is not well formed. */
 type Sum = Expression[];
+
+const REPEATED_ADDITION = /(?<![\d./])([\d./]+)(?: \+ \1(?![\d./]))+/;
 
 const hasLetter = (side: Expression) => unknownsOf(side).length > 0;
 
@@ -91,6 +94,26 @@ const showSum = (sum: Sum) => sum.map(formatExpression).join(' = ');
 
 const resultOf = (sum: Sum) => (sum.length === 1 && sum[0] ? evaluate(sum[0]) : solveEquation(showSum(sum)));
 
+/** Whether `addition` spells out a multiplication in `product`, as 25 + 25 + 25 does for 25 × 3. */
+function expandsProduct(addition: Sum, product: Sum): boolean {
+  const addends = REPEATED_ADDITION.exec(showSum(addition))?.[0].split(' + ');
+  if (!addends) return false;
+  const forms = [`${addends[0]} × ${addends.length}`, `${addends.length} × ${addends[0]}`];
+  return product
+    .flatMap(operationsOf)
+    .some((operation) => forms.includes(formatExpression({ ...operation, bracketed: false })));
+}
+
+/** Names what `given` must change, when it has the same result as `expected` but is not equivalent to it. */
+function getFormReason(given: Sum, expected: Sum): FormReason {
+  if (expected.length === 2 && (given.length === 1 || given.some(({ kind }) => kind === 'unknown')))
+    return 'needsEquation';
+  if (given.every(({ kind }) => kind === 'number')) return 'needsExpression';
+  if (expandsProduct(given, expected)) return 'needsMultiplication';
+  if (expandsProduct(expected, given)) return 'needsAddition';
+  return 'otherExpression';
+}
+
 export function markExpression(answer: AnswerOf<'expression'>, given: string): Mark {
   const mentions = findSums(given, answer);
   const sums = mentions.filter(({ value }) => value[0]?.kind !== 'number' || value.length > 1);
@@ -104,6 +127,7 @@ export function markExpression(answer: AnswerOf<'expression'>, given: string): M
   );
   if (match) return right(showSum(match));
   const result = resultOf(offer.value);
-  const hasRightResult = result && acceptedSums(answer).some((sum) => resultOf(sum)?.equals(result));
-  return hasRightResult ? wrongForm(showSum(offer.value), 'needsExpression') : wrong(showSum(offer.value));
+  const expected = result && acceptedSums(answer).find((sum) => resultOf(sum)?.equals(result));
+  const reading = showSum(offer.value);
+  return expected ? wrongForm(reading, getFormReason(offer.value, expected)) : wrong(reading);
 }

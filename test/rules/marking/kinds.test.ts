@@ -171,11 +171,21 @@ describeMarking(
       '3×4=12，20-12=8',
       '20-3×4=',
     ],
-    needsExpression: ['8', '4+4', '20-12'],
+    needsExpression: ['8'],
+    needsMultiplication: ['20-(4+4+4)'],
+    otherExpression: ['4+4', '20-12'],
     wrong: ['(20-3)×4', '3×4-20', '20+3×4', '9'],
     none: ['20-', '(20-3', '怎么列式'],
   },
 );
+
+describeMarking(
+  'a product',
+  { kind: 'expression', accepted: ['25×3'] },
+  { needsMultiplication: ['25+25+25', '25+25+25=75'], otherExpression: ['50+25'], wrong: ['25+25'] },
+);
+
+describeMarking('a repeated addition', { kind: 'expression', accepted: ['4+4+4'] }, { needsAddition: ['4×3'] });
 
 describeMarking(
   'a perimeter sum',
@@ -191,7 +201,7 @@ describeMarking(
   { kind: 'expression', accepted: ['3x+5=20'] },
   {
     right: ['5+3x=20', '20=3x+5', '20-3x=5', '3×x+5=20', '3x加5等于20'],
-    needsExpression: ['x=5', '5'],
+    needsEquation: ['x=5', '5', '(20-5)÷3'],
     wrong: ['3x-5=20', '3x+5'],
   },
 );

@@ -168,11 +168,14 @@ describe('the reply to "how did you get that?"', () => {
 });
 
 describe('what is true is never wrong', () => {
-  it.each(['60', '24+24=48', '25×3=75'])('%s is on the way, and the child still solves it alone', async (middle) => {
-    const lesson = whole();
-    expect(verdicts(await sayAll(lesson, middle, '72'))).toEqual(['partial', 'right']);
-    expect(lesson.state.findings).toMatchObject([{ outcome: 'alone' }]);
-  });
+  it.each(['20×3=60', '二十乘三等于六十', '24+24=48', '25×3=75'])(
+    '%s is on the way, and the child still solves it alone',
+    async (middle) => {
+      const lesson = whole();
+      expect(verdicts(await sayAll(lesson, middle, '72'))).toEqual(['partial', 'right']);
+      expect(lesson.state.findings).toMatchObject([{ outcome: 'alone' }]);
+    },
+  );
 
   it('the final answer is accepted at the first step', async () => {
     const lesson = lessonAt();
@@ -204,5 +207,70 @@ describe('what is true is never wrong', () => {
 
   it("but the last step's answer given again is", async () => {
     expect(verdicts(await sayAll(lessonAt(), '12', '12'))).toEqual(['right', 'wrong']);
+  });
+});
+
+describe('repeated addition where a product is expected', () => {
+  const answer = { kind: 'expression', accepted: ['24 × 3'] };
+  const problem = { ...CRAYONS, steps: [{ ...CRAYONS.steps[0], answer }, ...CRAYONS.steps] };
+
+  it('is asked for as a multiplication', async () => {
+    const reply = await lessonAt({ problem }).say('24+24+24');
+    expect(reply.verdict).toBe('form');
+    expect(reply.text).toContain('write it with ×');
+  });
+
+  it('gets a hint when it is sent again', async () => {
+    const [, second] = await sayAll(lessonAt({ problem }), '24+24+24', '24+24+24');
+    expect(second.text).toContain('What do you know already?');
+  });
+});
+
+describe('a number without working', () => {
+  const createProblem = (prompt, value, routes) => ({
+    ...withAnswer({ kind: 'number', value }),
+    prompt: say(prompt, prompt),
+    routes,
+  });
+  const makeTen = createProblem('9 + 4', '13', ['9 + 4', '9 + 1 + (4 - 1)']);
+  const twoOperations = createProblem('50 - 3 × 7', '29', ['50 - 3 × 7']);
+
+  it.each(['3', '10'])('is wrong as the answer to a single operation: %s for 9 + 4', async (text) => {
+    expect((await whole({ problem: makeTen }).say(text)).verdict).toBe('wrong');
+  });
+
+  it.each([
+    ['3', makeTen],
+    ['21', twoOperations],
+  ])('is wrong at a step that asks for another number: %s', async (text, problem) => {
+    expect((await lessonAt({ problem }).say(text)).verdict).toBe('wrong');
+  });
+
+  it('is an intermediate result of two operations, and is not praised as a method', async () => {
+    const lesson = whole({ problem: twoOperations });
+    expect((await lesson.say('21')).verdict).toBe('partial');
+    expect(lesson.state.habits).not.toContain('ownRoute');
+  });
+});
+
+it("a missed problem's answer is accepted when tapped among its first step's numbers", async () => {
+  const options = ['5', '6', '7', '8'].map((label) => ({ label }));
+  const problem = withAnswer({ kind: 'choice', options, correct: 3 });
+  problem.steps[0] = { ...problem.steps[0], answer: { kind: 'choice', options, correct: 0 } };
+  const [, , third] = await sayAll(whole({ problem }), 'B. 6', 'C. 7', 'D. 8');
+  expect(third).toMatchObject({ verdict: 'right', text: expect.stringContaining('comes to 8') });
+});
+
+describe('the worked answer at an early step', () => {
+  const explanation = say('4 × 3 = 12，60 + 12 = 72。', '4 × 3 = 12, and 60 + 12 = 72.');
+  const getWorkedAnswer = async (grade) =>
+    (await sayAll(lessonAt({ problem: { ...CRAYONS, explanation }, grade }), '13', '14', '15')).at(-1).text;
+
+  it('speaks the method in grade 1', async () => {
+    expect(await getWorkedAnswer(1)).toContain(explanation.en);
+  });
+
+  it('states the final answer when the method is left on the board', async () => {
+    expect(await getWorkedAnswer(3)).toContain('The final answer is 72.');
   });
 });

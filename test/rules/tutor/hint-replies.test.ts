@@ -5,8 +5,8 @@ import { lessonAt, sayAll } from '@/test/support/tutor/lesson';
 import { CRAYONS } from '@/test/support/tutor/problems';
 
 /** A lesson whose first step, which comes to 12, has just been given `hintText`. */
-async function createHintedLesson(hintText) {
-  const hint = say(hintText, 'What about this?');
+async function createHintedLesson(hintText, answer?) {
+  const hint = { ...say(hintText, 'What about this?'), answer };
   const [firstStep, ...laterSteps] = CRAYONS.steps;
   const lesson = lessonAt({ problem: { ...CRAYONS, steps: [{ ...firstStep, hints: [hint, hint] }, ...laterSteps] } });
   await lesson.say({ action: 'hint' });
@@ -50,6 +50,14 @@ describe('after a hint whose question code can solve', () => {
   ])('%j is marked %j', async (texts, expected) => {
     expect(getVerdicts(await sayAll(await createHintedLesson('8和几凑成10？'), ...texts))).toEqual(expected);
   });
+});
+
+it.each([
+  ['45', 'partial'],
+  ['5', 'wrong'],
+])('after a hint whose authored answer is 45, %s is marked %s', async (text, expected) => {
+  const lesson = await createHintedLesson('每多买一本，就要多付多少元？', '45');
+  expect((await lesson.say(text)).verdict).toBe(expected);
 });
 
 describe('after a hint whose question needs the figure', () => {

@@ -118,6 +118,41 @@ describe('explaining', () => {
     }
   });
 
+  const [firstIdea] = CRAYONS.explainBack.keyIdeas;
+  const onesFirst = {
+    ...CRAYONS,
+    explainBack: { ...CRAYONS.explainBack, keyIdeas: [{ ...firstIdea, cues: ['个位', 'ones'] }] },
+  };
+
+  it.each([
+    '不想学，不知道从个位还是十位',
+    '我不知道应该先乘个位还是先乘十位',
+    '不知道，从个位还是十位',
+    '先算个位再算十位什么的我不懂',
+    '个位乘起来烦死了',
+    "I don't know whether you multiply the tens or the ones separately",
+    'I hate these stupid tens and ones',
+  ])('earns no credit for the keywords in %s', async (text) => {
+    const lesson = await explaining({ problem: onesFirst });
+    expect([(await lesson.say(text)).verdict, lesson.state.waitingFor]).toEqual(['none', 'reason']);
+  });
+
+  it.each([
+    '从个位乘起就不会漏掉进位',
+    '别忘了从个位乘起，再加进位数',
+    '太难了，不过要先从个位乘起，满十再往前进位',
+    '太简单了，从个位乘起',
+    'not sure, but you multiply the ones first and carry to the tens',
+  ])('is accepted in %s', async (text) => {
+    expect((await (await explaining({ problem: onesFirst })).say(text)).verdict).toBe('right');
+  });
+
+  it.each([2, 3])('comforts a grade %i child who refuses', async (grade) => {
+    const lesson = await explaining({ problem: onesFirst, grade });
+    const { verdict } = await lesson.say('不想学，不知道从个位还是十位');
+    expect([verdict, lesson.stage.mood.tone]).toEqual(['none', 'encourage']);
+  });
+
   it('gets one follow-up on a missing idea, and then the idea itself', async () => {
     const lesson = await explaining();
     const [first, second] = await sayAll(lesson, 'I split the number', 'because that makes the sum easy');

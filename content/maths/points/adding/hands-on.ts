@@ -1,4 +1,4 @@
-import { digitAt, lit, newType, t, trap, type Figure, type StepSketch } from '@/content/maths/kit';
+import { digitAt, lit, newType, t, trap, type Figure, type StepSketch, withAnswer } from '@/content/maths/kit';
 import { plusOrMinus, SAID } from '@/content/maths/methods';
 import { borrowsWithoutPaying, countsStartNumber, losesCarry } from '@/content/maths/misconceptions';
 import { equation, resultOf, written, type DrawSum, type Sum } from './sums';
@@ -45,7 +45,10 @@ export const hopping = (draw: DrawSum) =>
           figure: line(rest),
           handsOn: true,
           sum: written(sum),
-          nudge: t`已经跳了${first}格，还差几格？ | It has hopped ${first}. How many are still to go?`,
+          nudge: withAnswer(
+            t`已经跳了${first}格，还差几格？ | It has hopped ${first}. How many are still to go?`,
+            b - first,
+          ),
           pointer: lit(t`从${rest}接着${way}跳。 | Carry on ${way} from ${rest}.`, 'jump:0'),
         },
       ],

@@ -1,4 +1,4 @@
-import { amount, calc, count, show, t, trap } from '@/content/maths/kit';
+import { amount, calc, count, show, t, trap, withAnswer } from '@/content/maths/kit';
 import type { Bilingual, Misconception, StepSketch } from '@/content/maths/kit';
 import { diameterAsRadius } from '@/content/maths/misconceptions';
 import type { UnitId } from '@/shared/units';
@@ -37,7 +37,10 @@ export const discArea = (ask: Bilingual, radius: number, unit: UnitId): StepSket
   answer: amount(timesPi(radius ** 2), unit),
   sum: `3.14 × ${radius}²`,
   traps: [trap(squareAsDouble, timesPi(radius * 2)), trap(diameterAsRadius, timesPi(4 * radius ** 2))],
-  nudge: t`圆的面积是“半径乘半径”的多少倍？ | A circle's area is how many times the square on its radius?`,
+  nudge: withAnswer(
+    t`圆的面积是“半径乘半径”的多少倍？ | A circle's area is how many times the square on its radius?`,
+    3.14,
+  ),
   pointer: t`先算${radius} × ${radius}，再乘圆周率。 | Work out ${radius} × ${radius}, then multiply by pi.`,
   simpler: { ask: t`${radius}的平方是多少？ | What is ${radius} squared?`, answer: radius ** 2 },
 });

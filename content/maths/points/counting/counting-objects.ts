@@ -33,25 +33,30 @@ const mostOf = ({ focus }: Recipe) => (focus === 'to-5' ? 5 : 10);
 const amountOf = ({ random, focus, level }: Recipe) =>
   focus === 'to-5' ? random.int(level(2, 3, 4), level(4, 5, 5)) : random.int(level(5, 6, 8), level(7, 9, 10));
 
+/** A longer line is counted in two steps. */
+const MAX_SINGLE_STEP_COUNT = 5;
+
 const countAlong = skill('count-along', (recipe) => {
   const [{ random }, all, most] = [recipe, amountOf(recipe), mostOf(recipe)];
   const [things, part] = [random.pick(EVERYDAY_THINGS), Math.ceil(all / 2)];
+  const prompt = t`数一数，有几${things.measure}${things}？ | Count. How many ${things}?`;
+  const isSplit = all > MAX_SINGLE_STEP_COUNT;
   return {
-    prompt: t`数一数，有几${things.measure}${things}？ | Count. How many ${things}?`,
+    prompt,
     figure: lineOf(things.thing, all),
     answer: tapNumber(random, all, most),
     traps: nearMisses(all),
     steps: [
-      {
+      isSplit && {
         ...countStep(things, part, tapNumber(random, part, most), ...numbered('item', part)),
-        ask: t`先数亮的，有几${things.measure}？ | Count the lit ones first. How many?`,
+        ask: t`先只数框里的，框里有几${things.measure}？ | First count only those in boxes. How many?`,
         lights: numbered('item', part),
         writes: t`先数到${part} | ${part} so far`,
       },
       {
         ...countStep(things, all, all, `item:${all - 1}`),
         answer: undefined,
-        ask: t`接着数完，一共几${things.measure}？ | Count on to the end. How many in all?`,
+        ask: isSplit ? t`接着数完，一共几${things.measure}？ | Count on to the end. How many in all?` : prompt,
       },
     ],
     solvedFigure: { kind: 'queue', items: range(all).map((at) => ({ thing: things.thing, label: `${at + 1}` })) },

@@ -1,4 +1,17 @@
-import { BOX, CHILDREN, CRATE, drawn, GROUP, howMany, noun, pairWhere, sentences, t, trap } from '@/content/maths/kit';
+import {
+  BOX,
+  CHILDREN,
+  CRATE,
+  drawn,
+  GROUP,
+  howMany,
+  noun,
+  pairWhere,
+  sentences,
+  t,
+  trap,
+  withAnswer,
+} from '@/content/maths/kit';
 import type { Bilingual, Child, Drawn, Figure, Noun, Random, Recipe, Sketch, Working } from '@/content/maths/kit';
 import { wordProblem } from '@/content/maths/methods';
 import { pile } from '@/content/maths/points/counting/pictures';
@@ -135,7 +148,10 @@ export function divisionStory(
     figure: pictureOf(tale, all, by),
     counted: holder ?? item,
     traps: [trap(takesAwayOnce, `${all} - ${by}`)],
-    nudge: t`哪个数是总数？是要把它合起来，还是分开？ | Which number is the total? Is it being built up, or split?`,
+    nudge: withAnswer(
+      t`哪个数是总数？是要把它合起来，还是分开？ | Which number is the total? Is it being built up, or split?`,
+      all,
+    ),
     pointer: isSharing
       ? t`要把${all}分成同样多的${by}份，用哪种运算？ | Which operation splits ${all} into ${by} equal parts?`
       : t`求${all}里面有几个${by}，用哪种运算？ | Which operation finds how many ${by}s are in ${all}?`,

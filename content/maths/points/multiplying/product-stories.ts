@@ -1,4 +1,4 @@
-import { count, goodsAt, howMany, packOf, range, story, t } from '@/content/maths/kit';
+import { count, goodsAt, howMany, packOf, range, story, t, withAnswer } from '@/content/maths/kit';
 import type { Figure, Recipe, Working, Writer } from '@/content/maths/kit';
 import { calculate, wordProblem } from '@/content/maths/methods';
 
@@ -50,7 +50,10 @@ export const costStory = (draw: DrawFactors, method: Method) =>
         | The school buys ${count(bought, goods)} at ${price} yuan each. How many yuan does it pay?`,
       counted: 'yuan',
       figure: equalPieces(factors),
-      nudge: t`每多买一${goods.measure}，就要多付多少元？ | How much does each extra ${goods.one} add to the bill?`,
+      nudge: withAnswer(
+        t`每多买一${goods.measure}，就要多付多少元？ | How much does each extra ${goods.one} add to the bill?`,
+        price,
+      ),
       pointer: t`同样的价钱要付${bought}回，用哪种运算最简便？ | The same price is paid ${bought} times. Which operation is quickest?`,
       because: lotsOf(factors),
     });

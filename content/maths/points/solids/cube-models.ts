@@ -1,4 +1,4 @@
-import { listOf, nth, range, t } from '@/content/maths/kit';
+import { clauses, listOf, nth, range, t } from '@/content/maths/kit';
 import type { Bilingual, Random } from '@/content/maths/kit';
 import type { ChoiceOption } from '@/shared/answer';
 import type { Tint } from '@/shared/figures';
@@ -64,17 +64,55 @@ export const mirrored = ({ rows }: SquaresFigure): SquaresFigure => ({
 export const columnsOf = ({ rows }: SquaresFigure) =>
   range(nth(rows, 0).length).map((index) => squaresOf(rows).filter(({ column }) => column === index).length);
 
-function alignment({ rows }: SquaresFigure): Bilingual {
-  if (!nth(rows, -1).includes('.')) return t`下边对齐 | level at the bottom`;
-  return nth(rows, 0).includes('.') ? t`中间连成一行 | joined across the middle` : t`上边对齐 | level at the top`;
+const COLUMN_NAMES: Record<number, Bilingual[]> = {
+  2: [t`左边 | on the left`, t`右边 | on the right`],
+  3: [t`左边 | on the left`, t`中间 | in the middle`, t`右边 | on the right`],
+};
+
+const ROW_NAMES: Record<number, Bilingual[]> = {
+  2: [t`后排 | at the back`, t`前排 | at the front`],
+  3: [t`后排 | at the back`, t`中间一排 | in the middle`, t`前排 | at the front`],
+};
+
+const listCounts = (counts: number[]) => t`${counts.map((count) => `${count}个`).join('、')} | ${listOf(counts)}`;
+
+export function describeColumns(view: SquaresFigure): Bilingual {
+  const counts = columnsOf(view);
+  if (counts.length === 1) return t`${nth(counts, 0)}个正方形竖着排 | ${nth(counts, 0)} square(s) in a column`;
+  if (view.rows.length === 1) return t`${counts.length}个正方形横着排 | ${counts.length} squares in a row`;
+  const names = COLUMN_NAMES[counts.length];
+  if (!names)
+    return t`正方形有${counts.length}列，从左数是${listCounts(counts)} | columns of ${listCounts(counts)} from the left`;
+  const parts = names.map((name, index) =>
+    index === 0
+      ? t`${name}有${nth(counts, index)}个正方形 | ${nth(counts, index)} square(s) ${name}`
+      : t`${name}有${nth(counts, index)}个 | ${nth(counts, index)} ${name}`,
+  );
+  return parts.reduce((earlier, part) => t`${earlier}，${part} | ${earlier}, ${part}`);
 }
 
-export const describeView = (view: SquaresFigure) =>
-  t`从左往右各列分别有${columnsOf(view).join('、')}个正方形，${alignment(view)} | columns of ${listOf(columnsOf(view))} from the left, ${alignment(view)}`;
+/** Columns stand on the bottom row unless the description names another full row. */
+export function describeView(view: SquaresFigure): Bilingual {
+  if (!nth(view.rows, -1).includes('.')) return describeColumns(view);
+  const alignment = nth(view.rows, 0).includes('.')
+    ? t`中间连成一行 | joined across the middle`
+    : t`顶上连成一行 | joined along the top`;
+  const columns = describeColumns(view);
+  return t`${columns}，${alignment} | ${columns}, ${alignment}`;
+}
 
 export const viewOption = (view: SquaresFigure): ChoiceOption => ({ label: describeView(view), figure: view });
 
+function describeModel(heights: Heights): Bilingual {
+  const rows = heights.map((stacks, index) => {
+    const rowNumber = heights.length - index;
+    const name = ROW_NAMES[heights.length]?.[index] ?? t`第${rowNumber}排 | in row ${rowNumber}`;
+    return t`${name}摞着${listCounts(stacks)} | stacks of ${listCounts(stacks)} ${name}`;
+  });
+  return clauses(rows.reverse());
+}
+
 export const modelOption = (heights: Heights): ChoiceOption => ({
-  label: t`从后排左边起，各摞分别有${heights.flat().join('、')}个 | stacks of ${listOf(heights.flat())}, from the back left`,
+  label: describeModel(heights),
   figure: { kind: 'cubes', heights },
 });

@@ -21,7 +21,7 @@ import { stopsAfterOneStep } from '@/content/maths/misconceptions';
 import type { ChoiceOption } from '@/shared/answer';
 import { squaresOf } from '@/shared/figures/solids';
 import type { Wording } from '@/shared/language';
-import { columnsOf } from './cube-models';
+import { describeColumns } from './cube-models';
 import { anyEdges, cuboidOf } from './measured-solids';
 import type { Edges } from './measured-solids';
 import { printedOn } from './rolling';
@@ -161,7 +161,7 @@ const oppositeFace: Writer = (recipe) => {
 const giftBoxNet = story('gift-box-net', (recipe) => {
   const child = recipe.random.pick(CHILDREN);
   const option = (rows: string[]): ChoiceOption => ({
-    label: t`各列有${listOf(columnsOf({ kind: 'squares', rows }))}个正方形 | Columns of ${listOf(columnsOf({ kind: 'squares', rows }))}`,
+    label: describeColumns({ kind: 'squares', rows }),
     figure: { kind: 'squares', rows },
   });
   return {

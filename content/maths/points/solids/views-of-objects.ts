@@ -137,7 +137,7 @@ const whichSide = skill('which-side', (recipe) => {
         ask: t`先试试亮起来的这个方向。能看到几个小正方形？ | Try the lit side first. How many small squares would you see?`,
         answer: fromFront,
         lights: ['face:front'],
-        writes: t`亮起来的方向：${fromFront}个正方形 | The lit side: ${fromFront} square(s)`,
+        writes: t`朝前的正方形有${fromFront}个 | ${fromFront} square(s) facing forwards`,
         nudge: t`只数朝着这个方向的面。 | Count only the faces that point that way.`,
         pointer: lit(
           t`从左往右，把亮起来的面点着数完。 | Touch each lit face as you count, from left to right.`,
@@ -146,6 +146,7 @@ const whichSide = skill('which-side', (recipe) => {
       },
       {
         ask: t`每个方向都这样比一比。哪个方向看到的和图形完全一样？ | Try each side like that. Which gives exactly the flat shape?`,
+        writes: t`箭头指的图形：从${SIDE_NAMES[side]}看 | The flat shape: from ${SIDE_NAMES[side]}`,
         nudge: t`正方形的个数要一样，排的样子也要一样。 | The number of squares must match, and so must the way they are arranged.`,
         pointer: lit(
           t`看看亮起来的这些面。它们朝着哪边？ | Look at the faces that are lit now. Which way do they point?`,

@@ -1,12 +1,14 @@
 import { ASK_TO_RESTATE } from '@/server/tutor/maths/wording/answers';
-import { line } from '@/server/tutor/maths/wording/phrasing';
+import { line, wasSaid } from '@/server/tutor/maths/wording/phrasing';
 import type { Turn } from '@/server/tutor/mode';
 import type { Answer } from '@/shared/answer';
 import { inLanguage } from '@/shared/language';
 import { choiceLetter, type Mark, markAnswer, readIntent } from '@/shared/marking';
 import { checkWorking } from '@/shared/marking/check-working';
 import { plainText } from '@/shared/plain-text';
+import { exemptColumnEntry } from './column-entry';
 import { TELLS_RESULT, YES_OR_NO } from './cues';
+import { helpFrom, helpMove, nextHint } from './help';
 import { confirmHintReply, exemptHintReply } from './hint-reply';
 import { middleValue } from './middle';
 import type { Decision } from './move';
@@ -70,6 +72,14 @@ function namesOption({ language }: LessonState, answer: Answer, { reading }: Mar
   return !BARE_NUMBER.test(plainText(text)) || AMOUNT_ALONE.test(inLanguage(option.label, language));
 }
 
+/** Whether a child who missed the whole problem has now tapped its answer among a step's number options. */
+function tapsFinalAnswer({ task, language }: LessonState, text: string): boolean {
+  const { answer } = task.problem;
+  if (answer.kind !== 'choice' || !task.firstMiss?.given) return false;
+  const label = inLanguage(answer.options[answer.correct]?.label ?? '', language);
+  return BARE_NUMBER.test(label) && text.replace(/^[A-F]\. /, '') === label;
+}
+
 /** Null when the words hold no answer. */
 export function hearAnswer(state: LessonState, heard: Turn): Decision | null {
   const { task } = state;
@@ -79,6 +89,7 @@ export function hearAnswer(state: LessonState, heard: Turn): Decision | null {
   if (mark.verdict === 'right') return rightAnswer(state, turn, reachedBy(task), answer);
   const hintConfirmation = confirmHintReply(state, heard.text);
   if (hintConfirmation) return hintConfirmation;
+  if (tapsFinalAnswer(state, turn.text)) return rightAnswer(state, turn, 'problem', task.problem.answer);
 
   // A number inside a wrong option is neither a middle value nor an early answer.
   const isPick = turn.text !== heard.text || namesOption(state, answer, mark, turn.text);
@@ -88,12 +99,17 @@ export function hearAnswer(state: LessonState, heard: Turn): Decision | null {
   if (ahead) return rightAnswer(state, turn, ...ahead);
   if (mark.verdict === 'wrong') {
     if (isAboutLastMiss(task, turn.text, mark.reading)) return null;
-    const middle = isPick ? null : middleValue(state, turn.text);
-    return middle ?? exemptHintReply(state, heard.text) ?? wrongAnswer(state, turn, mark);
+    const unfinished = isPick ? null : (middleValue(state, turn.text) ?? exemptColumnEntry(state, turn.text));
+    return unfinished ?? exemptHintReply(state, heard.text) ?? wrongAnswer(state, turn, mark);
   }
   if (mark.reason === 'question') return null;
   if (mark.reason === 'noValue') return task.attempt.wasAskedHow ? null : middleValue(state, turn.text);
   if (mark.reason === 'rivalValues' && (task.attempt.wasAskedHow || readIntent(turn.text) === 'method')) return null;
   const say = line(state, ASK_TO_RESTATE[mark.reason]);
-  return { verdict: mark.verdict, moves: [{ id: 'askToRestate', state: stalled(state), say, after: [] }] };
+  // Repeating the same request for an expression would tell the child nothing new, so a hint is added.
+  const isRepeat = answer.kind === 'expression' && task.attempt.stalls > 0 && wasSaid(state, say);
+  const move = isRepeat
+    ? helpMove('hint', [say], helpFrom(stalled(state), [nextHint]))
+    : { id: 'askToRestate', state: stalled(state), say, after: [] };
+  return { verdict: mark.verdict, moves: [move] };
 }

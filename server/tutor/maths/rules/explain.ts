@@ -5,22 +5,21 @@ import { DID_NOT_CATCH } from '@/server/tutor/maths/wording/talk';
 import type { Turn } from '@/server/tutor/mode';
 import { markAnswer } from '@/shared/marking';
 import { plainText } from '@/shared/plain-text';
+import { getAssertedText } from './asserted-text';
 import { shouldEndEarly } from './budget';
 import { answersTo, isOnTopic } from './child-questions';
 import { ASKS_HOW_TO_GO_ON } from './cues';
-import { breakOffer, frustrated, praiseFromRecord } from './mood';
+import { breakOffer, frustrated, praiseFromRecord, sympathise } from './mood';
 import { type Decision, feelingOf, type Move, type Moves, unmarked } from './move';
 import { askToPickReason, reasonChoice } from './question';
 import { type LessonState, stalled, withHabit } from './state';
 import { aside, intentOf, steerBack } from './talk';
-import { cuesIn, termsOf } from './terms';
+import { cuesIn, isSentence } from './terms';
 
 /** Explaining never blocks: after this many turns that explain nothing, it is made easier or let go. */
 const PATIENCE = 2;
 /** "Is it because…?" is an explanation, although it is put as a question. */
 const HEDGED_REASON = /因为|所以|是不是|because|is it\b/i;
-/** Words as long as this are taken for an attempt, however they begin: "How many there are tells me…". */
-const SENTENCE_TERMS = 4;
 const ASKS_OUTRIGHT = /[?？吗呢]\s*$|^(为什么|为啥|why\b)/i;
 
 const keyIdeasOf = ({ task }: LessonState) => task.problem.explainBack.keyIdeas;
@@ -92,21 +91,22 @@ export function hearExplanation(before: LessonState, turn: Turn): Decision {
   const { text } = turn;
   const state = stalled(before);
   const intent = intentOf(turn);
-  const isSentence = termsOf(text).size >= SENTENCE_TERMS;
-  const ideas = ideasShown(state, text);
+  const hasSentence = isSentence(text);
+  const assertedText = getAssertedText(text);
+  const ideas = ideasShown(state, assertedText);
   const showsNewIdea = ideas.length > state.explaining.ideas.length;
-  const asksForHelp = ASKS_HOW_TO_GO_ON.test(plainText(text)) && !(isSentence && showsNewIdea);
+  const asksForHelp = ASKS_HOW_TO_GO_ON.test(plainText(text)) && !(hasSentence && showsNewIdea);
   if (asksForHelp || /^[\d./\s]+$/.test(plainText(text))) return unmarked(offerReasons(before));
   const isPatient = before.task.attempt.stalls < PATIENCE;
-  const asks = intent === 'question' && !HEDGED_REASON.test(text) && (!isSentence || ASKS_OUTRIGHT.test(text));
+  const asks = intent === 'question' && !HEDGED_REASON.test(text) && (!hasSentence || ASKS_OUTRIGHT.test(text));
   if (asks && isPatient)
     return isOnTopic(state, text) ? unmarked(...answersTo(state, text)) : unmarked(steerBack(state, text));
 
-  const isLost = asks || (!isSentence && (intent === 'beg' || intent === 'dontKnow'));
+  const isLost = asks || !assertedText || (!hasSentence && (intent === 'beg' || intent === 'dontKnow'));
   if (showsNewIdea && !isLost && !turn.action) return judge(before, ideas);
   if (feelingOf(turn) === 'frustrated') return unmarked(offerReasons(withHabit(before, 'toldFeeling'), true));
 
-  const isOffTopic = intent === 'offTopic' || (intent === null && !isSentence && !isOnTopic(state, text));
+  const isOffTopic = intent === 'offTopic' || (intent === null && !hasSentence && !isOnTopic(state, text));
   if (isPatient && isOffTopic) return unmarked(steerBack(state, text));
   if (isPatient && intent === 'nonsense') return unmarked(aside(state, 'askAgain', DID_NOT_CATCH));
   const isAttempt = !isLost && !isOffTopic && (intent === null || intent === 'method' || intent === 'question');
@@ -119,7 +119,7 @@ export function hearReason(state: LessonState, turn: Turn): Decision {
   const reason = keyIdea ? words.quoted(keyIdea.idea) : '';
   const { verdict } = markAnswer(choice, turn.text);
   const isQuestion = intentOf(turn) === 'question';
-  const saidIt = verdict === 'none' && !isQuestion && cuesIn(turn.text, keyIdea?.cues ?? []) > 0;
+  const saidIt = verdict === 'none' && !isQuestion && cuesIn(getAssertedText(turn.text), keyIdea?.cues ?? []) > 0;
   if (verdict === 'right' || saidIt) {
     return {
       verdict: 'right',
@@ -130,6 +130,7 @@ export function hearReason(state: LessonState, turn: Turn): Decision {
     return { verdict, moves: [wrapUp(state, 'leadIntoReason', words.PICKED_WEAK_REASON, words.BETTER_REASON, reason)] };
   if (state.task.attempt.stalls >= PATIENCE)
     return unmarked(wrapUp(state, 'leadIntoReason', words.LET_ME_TELL, reason));
+  if (feelingOf(turn) === 'frustrated') return unmarked(sympathise(stalled(state), turn.text));
   return isQuestion
     ? unmarked(...answersTo(stalled(state), turn.text))
     : unmarked(aside(stalled(state), 'invite', words.TRY_EACH_REASON));

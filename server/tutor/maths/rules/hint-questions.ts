@@ -1,13 +1,13 @@
 import type Fraction from 'fraction.js';
 import { exactValue } from '@/shared/arithmetic';
-import type { Bilingual } from '@/shared/language';
+import type { Hint } from '@/shared/item';
 import { pattern } from '@/shared/plain-text';
 
 /** A question inside a hint that a child may answer with a number. */
 export interface HintQuestion {
   /** The Chinese sentence that asks it. */
   sentence: string;
-  /** Null when the sentence alone does not determine it, as in 有几条边. */
+  /** Null when neither the hint's `answer` nor the sentence determines it, as in 有几条边. */
   answer: Fraction | null;
 }
 
@@ -27,6 +27,7 @@ const SOLVERS: { template: RegExp; formula: string; roundsDown?: boolean }[] = [
   { template: pattern()`${A} ([-−+×÷]) ${B}(?:是|得|等于)${HOW_MANY}.$`, formula: '($1)$2($3)' },
   { template: pattern()`${A} × ${B}是多少？再添几就是${B} × ${B}.$`, formula: '$3×$4-$1×$2' },
   { template: pattern()`${A}和${B}合起来是${HOW_MANY}.$`, formula: '$1+$2' },
+  { template: pattern()`${A}的后面是几.$`, formula: '$1+1' },
   { template: pattern()`比${A}多${B}的数是${HOW_MANY}.$`, formula: '$1+$2' },
   { template: pattern()`${A}(?:和|加|添上)${HOW_MANY}(?:凑成|合起来是|是|得|等于)${B}.$`, formula: '$2-$1' },
   { template: pattern()`从${A}(?:接着数|往上数)?到${B}，(?:要数几个|多了几|要添多少).$`, formula: '$2-$1' },
@@ -52,11 +53,12 @@ function solveLastSentence(text: string): Fraction | null {
 }
 
 /** Reads the Chinese wording in either language, since both ask the same thing. */
-export function findHintQuestions({ zh }: Bilingual): HintQuestion[] {
+export function findHintQuestions({ zh, answer }: Hint): HintQuestion[] {
   const sentences = zh.split(/(?<=[。？！])/);
   return sentences.flatMap((sentence, index) => {
     const wantsNumber = ASKS_FOR_NUMBER.test(sentence) || INVITES_NUMBER.test(sentence);
     if (!wantsNumber || ASKS_FOR_WORDS.test(sentence)) return [];
+    if (answer) return [{ sentence, answer: exactValue(answer) }];
     return [{ sentence, answer: solveLastSentence(sentences.slice(0, index + 1).join('')) }];
   });
 }

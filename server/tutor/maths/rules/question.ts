@@ -63,6 +63,14 @@ export function askToPickReason(state: LessonState): string {
   return line(state, ...questions, PICK_A_REASON);
 }
 
+export function getBoardFigure(task: Task) {
+  const { problem, stepsDone, isWhole, attempt } = task;
+  if (stepsLeft(task) === 0 && problem.solvedFigure) return problem.solvedFigure;
+  const isUntouched = isWhole && stepsDone === 0 && attempt.hintsUsed === 0;
+  const reached = isUntouched ? [] : problem.steps.slice(0, stepsDone + 1);
+  return reached.findLast(({ figure }) => figure)?.figure ?? problem.figure ?? null;
+}
+
 export function boardLines({ task, language }: LessonState): string[] {
   const written = task.problem.steps.slice(0, task.stepsDone).map(({ writes }) => inLanguage(writes, language));
   return [...written, ...task.ownLines];

@@ -77,7 +77,8 @@ function speedUp(state: LessonState, reached: Reached): (Transition & { remark: 
 /** A final answer given early is named as such, or the child would take it for the answer to the open step. */
 function confirmation({ task, language }: LessonState, reached: Reached, answer: Answer): Bank {
   const shown = showAnswer(answer, language);
-  if (reached === 'problem' && !currentQuestion(task).isFinal) return [yesForTheProblem(shown)];
+  if (reached === 'problem' && !currentQuestion(task).isFinal)
+    return [yesForTheProblem(shown.replace(/^[A-F]\. /, ''))];
   return answer.kind === 'number' ? [...YES, ...yesItIs(shown)] : YES;
 }
 

@@ -2,17 +2,9 @@ import type { Awaiting, Board, LessonStage } from '@/shared/contracts/tutor';
 import { LESSON_PARTS } from '@/shared/enums';
 import { inputFor } from '@/shared/marking';
 import { practiseProgress } from './plan';
-import { boardLines, currentQuestion, currentStep, reasonChoice, stepsLeft } from './question';
-import type { LessonState, Task } from './state';
+import { boardLines, currentQuestion, currentStep, getBoardFigure, reasonChoice } from './question';
+import type { LessonState } from './state';
 import { summarise } from './summary';
-
-function figureOf(task: Task) {
-  const { problem, stepsDone, isWhole, attempt } = task;
-  if (stepsLeft(task) === 0 && problem.solvedFigure) return problem.solvedFigure;
-  const isUntouched = isWhole && stepsDone === 0 && attempt.hintsUsed === 0;
-  const reached = isUntouched ? [] : problem.steps.slice(0, stepsDone + 1);
-  return reached.findLast(({ figure }) => figure)?.figure ?? problem.figure ?? null;
-}
 
 function boardOf(state: LessonState): Board | null {
   const { task, part, language } = state;
@@ -20,7 +12,7 @@ function boardOf(state: LessonState): Board | null {
   return {
     problemId: task.problem.id,
     prompt: task.problem.prompt[language],
-    figure: figureOf(task),
+    figure: getBoardFigure(task),
     lights: task.attempt.lights ?? (task.isWhole ? undefined : currentStep(task)?.lights) ?? [],
     lines: boardLines(state),
   };

@@ -2,8 +2,8 @@ import type { Finding } from '@/server/evidence/queries';
 import type { ChoiceAnswer } from '@/shared/answer';
 import type { LessonStage, MoodStrip } from '@/shared/contracts/tutor';
 import type { Grade, LessonPart, MoodSignal } from '@/shared/enums';
-import type { Difficulty, Problem } from '@/shared/item';
-import type { Bilingual, Language, Wording } from '@/shared/language';
+import type { Difficulty, Hint, Problem } from '@/shared/item';
+import type { Language, Wording } from '@/shared/language';
 import type { Standing } from '@/shared/mastery';
 
 /** Raise it when a stored state would no longer fit `LessonState`. Older sessions stay readable, and start afresh. */
@@ -47,7 +47,7 @@ type Scaffold = { kind: 'smaller' } | { kind: 'values'; choice: ChoiceAnswer } |
 
 /** The hint or misconception question that was spoken last, and the values that the child has replied to it with. */
 export interface OpenHint {
-  hint: Bilingual;
+  hint: Hint;
   replies: string[];
 }
 
@@ -158,7 +158,7 @@ export const withTask = (state: LessonState, change: Partial<Task>): LessonState
 export const withAttempt = (state: LessonState, change: Partial<Attempt>) =>
   withTask(state, { attempt: { ...state.task.attempt, ...change } });
 
-export const withOpenHint = (state: LessonState, hint: Bilingual | undefined) =>
+export const withOpenHint = (state: LessonState, hint: Hint | undefined) =>
   withAttempt(state, { openHint: hint && { hint, replies: [] } });
 
 export const withMood = (state: LessonState, change: Partial<Mood>): LessonState => ({

@@ -16,6 +16,11 @@ export function termsOf(text: string): Set<string> {
   return new Set([...words.map((word) => word.replace(/(?<=...)(ing|ed|es|s|e)$/, '')), ...pairs]);
 }
 
+const MIN_SENTENCE_TERMS = 4;
+
+/** A sentence counts as an attempt to explain, however it begins: "How many there are tells me…". */
+export const isSentence = (text: string) => termsOf(text).size >= MIN_SENTENCE_TERMS;
+
 /** How many terms two texts have in common: a rough sign that they speak of the same thing. */
 export function sharedTerms(text: string, other: string): number {
   const known = termsOf(other);

@@ -4,7 +4,7 @@ import { line, newLine } from '@/server/tutor/maths/wording/phrasing';
 import type { Answer } from '@/shared/answer';
 import type { Language } from '@/shared/language';
 import { showAnswer } from '@/shared/marking';
-import { hasRoomFor } from './brevity';
+import { hasRoomFor, learnsByEar } from './brevity';
 import { breakOffer, frustrated, praiseFromRecord } from './mood';
 import type { Move } from './move';
 import { currentQuestion } from './question';
@@ -35,7 +35,11 @@ export function workedAnswer(before: LessonState): Move {
   const told = line(state, (isFinal ? words.answerIs : words.stepComesTo)(named(answer, language)));
   const closing = line(state, ENCOURAGEMENT, ...breakOffer(state));
   const why = task.problem.explanation[language];
-  const saysWhy = !SEVERAL_SUMS.test(why) && hasRoomFor(state, say, told, why, closing);
-  const worked = line(state, told, saysWhy ? why : words.WORKING_IS_ON_BOARD);
+  // A child who cannot read the board has to hear the method.
+  const saysWhy = learnsByEar(state)
+    ? hasRoomFor(state, told, why)
+    : !SEVERAL_SUMS.test(why) && hasRoomFor(state, say, told, why, closing);
+  const finalAnswer = isFinal ? '' : words.stateFinalAnswer(named(task.problem.answer, language));
+  const worked = saysWhy ? line(state, told, why) : line(state, told, finalAnswer, words.WORKING_IS_ON_BOARD);
   return { id: 'leadIntoWorkedAnswer', state, say, after: [worked, closing] };
 }

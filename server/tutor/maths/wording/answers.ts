@@ -105,6 +105,22 @@ export const ASK_TO_RESTATE: Record<FormReason | 'malformed' | 'rivalValues', Ph
     '得数是对的。这里要列算式，你是怎么算的？',
     "That's the right result. Can you write the calculation that gives it?",
   ),
+  needsEquation: say(
+    '得数是对的。这里要列方程：把字母当成已知的数，哪两边相等？',
+    "That's the right result. Now write an equation: with the letter as a number, which sides are equal?",
+  ),
+  needsMultiplication: say(
+    '这样连加也对。相同的数相加，用乘法怎样写？',
+    'Adding them up works too. The same number repeats, so how can you write it with ×?',
+  ),
+  needsAddition: say(
+    '用乘法也对。这里要写成加法算式，是哪些数相加？',
+    'Multiplying works too. Here we need it as an addition: which numbers are added?',
+  ),
+  otherExpression: say(
+    '这个算式的得数是对的。直接用黑板上给的数，算式怎样写？',
+    'Your calculation has the right result. Can you write it with just the numbers on the board?',
+  ),
   incomplete: say(
     '你说的这些都对，不过还没说全。完整的答案是什么？',
     "What you have is right, but it isn't all. What is the full answer?",
@@ -118,6 +134,21 @@ export const ASK_TO_RESTATE: Record<FormReason | 'malformed' | 'rivalValues', Ph
     say('这个数我没读出来。重新写一下好吗？', "I couldn't read that number. Will you write it again?"),
   ],
 };
+
+export const DIGITS_REVERSED: Bank = [
+  say(
+    '每一位都算对了，只是顺序反了。竖式从右往左算，得数要从左往右输入。',
+    'Your digits are right, just in reverse. We work columns from the right, but type the answer from the left.',
+  ),
+  say(
+    '数字都对，倒过来就行。先输入最左边那一位，最后输入最右边的。',
+    'The digits are right, so just turn them round. Type the leftmost digit first, and the rightmost last.',
+  ),
+];
+export const LAST_DIGIT_ONLY = say(
+  '最右边这一位算对了。接着算完，再把整个得数从左往右输入。',
+  'That is the rightmost digit. Work out the rest, then type the whole answer from the left.',
+);
 
 /** For a wrong answer whose fault the marker can name. */
 export const ASK_ABOUT_SLIP: Record<WrongReason, Bilingual> = {
@@ -203,6 +234,7 @@ export const SLOW_DOWN: Bank = [
   say('慢一点，多想一会儿。', 'Slow down, and give yourself time.'),
 ];
 export const stepComesTo = (answer: string) => say(`这一步的答案是${answer}。`, `This step's answer is ${answer}.`);
+export const stateFinalAnswer = (answer: string) => say(`最后的答案是${answer}。`, `The final answer is ${answer}.`);
 export const answerIs = (answer: string) => say(`答案是${answer}。`, `The answer is ${answer}.`);
 
 export const WORKING_IS_ON_BOARD: Bank = [

@@ -106,13 +106,10 @@ export const HINT_ANSWERED: Bank = [
 /** Each line is true whether `given` answers the hint rightly, answers it wrongly or was meant for the step. */
 export const unverifiedHintReply = (given: string): Bank => [
   say(
-    `如果${given}是在答小问题，就对照题目查一查。它还不是下面这一问的答案。`,
-    `If ${given} is for my little question, check it against the problem. It doesn't answer this one yet.`,
+    `你想到了${given}，谢谢你跟着想。再来试试这个问题。`,
+    `You thought of ${given}. Thanks for thinking along. Now try this question.`,
   ),
-  say(
-    `${given}也许是在答我的提示，不算你错。下面这一问，答案不是它。`,
-    `${given} may be your reply to my hint, so I won't count it. This question has a different answer.`,
-  ),
+  say(`好，我听到${given}啦。我们回到刚才的问题。`, `Okay, I heard ${given}. Now back to our question.`),
 ];
 
 export const CLUE_AGAIN: Bank = [
