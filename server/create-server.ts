@@ -7,6 +7,7 @@ import type { PaperReader } from './adapters/paper-reader';
 import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { createApp } from './http/app';
+import { createHttpServer } from './http/http-server';
 import type { Route } from './http/route';
 import { startJobs } from './jobs';
 import { startPaperWorkers } from './papers/job/worker';
@@ -79,7 +80,7 @@ export async function startBackend(parts: BackendParts) {
 
 export async function createServer(parts: ServerParts): Promise<RunningServer> {
   const { services, stop } = await startBackend(parts);
-  const server = createApp(parts.routes, services, parts.webFolder).listen(parts.settings.PORT);
+  const server = createHttpServer(createApp(parts.routes, services, parts.webFolder)).listen(parts.settings.PORT);
   server.keepAliveTimeout = KEEP_ALIVE_TIME;
   return {
     port: await listeningPort(server),

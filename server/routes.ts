@@ -16,6 +16,8 @@ import { tutorRoutes } from './tutor/routes';
 
 /** The whole API. Its reference and the tests of access and bad input all walk this table. */
 export const routes: Route[] = [
+  // Express matches routes in order, and these receive the most requests.
+  ...tutorRoutes,
   ...statusRoutes,
   ...authRoutes,
   ...accountRoutes,
@@ -26,7 +28,6 @@ export const routes: Route[] = [
   ...courseRoutes,
   ...quizRoutes,
   ...mistakeRoutes,
-  ...tutorRoutes,
   ...speechRoutes,
   ...englishRoutes,
   ...paperRoutes,

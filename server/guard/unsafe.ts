@@ -14,6 +14,9 @@ const HARMLESS = anyPattern(
   'g',
 );
 
+/** Most answers and Chinese sentences reduce to this, and need none of the matcher's patterns. */
+const ONLY_PUNCTUATION = /^[\s.,?=+-]*$/;
+
 /** Published Chinese lists block 奶奶, 牛奶 and 分数的基本性质, so this one is short and holds whole phrases. */
 const UNFIT = anyPattern([
   /[他她你特]妈的(?![一-鿿]{0,2}(?:年龄|岁|生日|身高|体重|钱|工资))|(?<![体早做间])[操肏]你|[草日]你[妈娘]|草泥马|卧槽|我[操靠](?![近着作场控])|[傻煞装牛二][逼屄]|傻[b叉瓜子]|尼玛|妈蛋|混蛋|王八蛋|滚蛋|滚开|狗屎|放屁|婊|贱[人货]|畜生|去死|闭嘴/,
@@ -28,6 +31,8 @@ const UNFIT = anyPattern([
 export function isUnsafe(text: string): boolean {
   const plain = plainText(text);
   const closedUp = plain.toLowerCase().replace(/(?<=[一-鿿])[ *._-]+(?=[一-鿿])/g, '');
+  if (UNFIT.test(closedUp)) return true;
   // The matcher skips what is not Latin, and would join the letters on either side of it.
-  return UNFIT.test(closedUp) || obscenities.hasMatch(plain.replace(HARMLESS, ' ').replace(/[一-鿿×÷]+/g, ' '));
+  const latinText = plain.replace(HARMLESS, ' ').replace(/[一-鿿×÷]+/g, ' ');
+  return !ONLY_PUNCTUATION.test(latinText) && obscenities.hasMatch(latinText);
 }

@@ -1,4 +1,3 @@
-import { promisify } from 'node:util';
 import express, { type Request, type RequestHandler, type Response } from 'express';
 import multer from 'multer';
 import type { z } from 'zod';
@@ -26,13 +25,15 @@ export function parseInput<Value>(schema: z.ZodType<Value>, input: unknown, code
   throw new ApiError(code, faults.join('; '));
 }
 
-const run = (middleware: RequestHandler, request: Request, response: Response) =>
-  promisify((done: (error?: unknown) => void) => void middleware(request, response, done))();
+const runMiddleware = (middleware: RequestHandler, request: Request, response: Response) =>
+  new Promise<void>((resolve, reject) => {
+    void middleware(request, response, (error?: unknown) => (error ? reject(error) : resolve()));
+  });
 
 const jsonParser = express.json({ limit: LIMITS.jsonBytes, reviver: storable });
 
 export async function readJson(request: Request, response: Response): Promise<unknown> {
-  await run(jsonParser, request, response).catch((error: { type?: string }) => {
+  await runMiddleware(jsonParser, request, response).catch((error: { type?: string }) => {
     throw error.type === 'entity.too.large'
       ? new ApiError('tooLarge', `A request may hold at most ${LIMITS.jsonBytes / 1024} kB of JSON.`)
       : new ApiError('badRequest', 'The body is not valid JSON.');
@@ -58,9 +59,11 @@ export async function readForm(request: Request, response: Response, upload: Upl
     fieldSize: LIMITS.jsonBytes,
     fieldNestingDepth: 0,
   };
-  await run(multer({ limits }).array(field, maxFiles), request, response).catch((error: { code?: string }) => {
-    throw uploadRefusal(error.code, upload);
-  });
+  await runMiddleware(multer({ limits }).array(field, maxFiles), request, response).catch(
+    (error: { code?: string }) => {
+      throw uploadRefusal(error.code, upload);
+    },
+  );
   if (uploadedFiles(request).length === 0)
     throw new ApiError('badRequest', `Send a file in the multipart field "${field}".`);
   return storableFields(request.body);

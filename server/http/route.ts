@@ -59,7 +59,7 @@ async function handle<Params, Query, Body, Result>(
   const body = await (spec.upload ? readForm(request, response, spec.upload) : readJson(request, response));
   const call = {
     params: parseInput(declared(spec.params), storableFields(request.params), 'notFound'),
-    query: parseInput(declared(spec.query), storableFields(request.query), 'badRequest'),
+    query: parseInput(declared(spec.query), spec.query && storableFields(request.query), 'badRequest'),
     body: parseInput(declared(spec.body), body, 'badRequest'),
     files: uploadedFiles(request),
     ip: request.ip ?? '',
