@@ -9,23 +9,41 @@ const THINKING_TIME = 3 * MINUTE;
 
 const minuteOf = (time: Date) => shifted(time, -(time.getTime() % MINUTE));
 
-const fillMinutes = (db: Database, childId: string | Placeholder, first: Date | SQL, last: Date | Placeholder) =>
+const fillMinutes = (
+  db: Database,
+  childId: string | Placeholder,
+  first: Date | SQL,
+  last: Date | Placeholder,
+  condition = sql`true`,
+) =>
   db
     .insert(activeMinutes)
-    .select(sql`select ${childId}::uuid, generate_series(${first}::timestamptz, ${last}::timestamptz, '1 minute')`)
+    .select(
+      sql`select ${childId}::uuid, generate_series(${first}::timestamptz, ${last}::timestamptz, '1 minute') where ${condition}`,
+    )
     .onConflictDoNothing();
 
-const fillSinceLastActive = preparedQuery((db) => {
-  const [childId, since, now] = [sql.placeholder('childId'), sql.placeholder('since'), sql.placeholder('now')];
+/** The insert of `recordActivity`, for use in a larger prepared statement. `getActivityParameters` fills it in. */
+export function buildActivityInsert(db: Database, condition?: SQL) {
+  const childId = sql.placeholder('childId');
+  const since = sql.placeholder('activitySince');
+  const now = sql.placeholder('activityMinute');
   const isRecent = and(eq(activeMinutes.childId, childId), gte(activeMinutes.minute, since));
   const lastActive = sql`(select max(${activeMinutes.minute}) from ${activeMinutes} where ${isRecent})`;
-  return fillMinutes(db, childId, sql`least(${lastActive}, ${now})`, now).prepare('fill_since_last_active');
-});
+  return fillMinutes(db, childId, sql`least(${lastActive}, ${now})`, now, condition);
+}
+
+/** With a null `activeAt`, the series of minutes is empty and no row is inserted. */
+export function getActivityParameters(childId: string, activeAt: Date | null) {
+  const activityMinute = activeAt && minuteOf(activeAt);
+  return { childId, activityMinute, activitySince: activityMinute && shifted(activityMinute, -THINKING_TIME) };
+}
+
+const activityInsert = preparedQuery((db) => buildActivityInsert(db).prepare('activity_insert'));
 
 /** Call it when the child does something, never when a timer does. */
 export async function recordActivity({ db, clock }: Store, childId: string): Promise<void> {
-  const now = minuteOf(clock.now());
-  await fillSinceLastActive(db).execute({ childId, now, since: shifted(now, -THINKING_TIME) });
+  await activityInsert(db).execute(getActivityParameters(childId, clock.now()));
 }
 
 /** For work that the server hears of afterwards, such as a quiz. */

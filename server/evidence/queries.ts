@@ -1,8 +1,8 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { evidence } from '@/drizzle/schema/evidence';
 import type { Database } from '@/server/database/connection';
 
-type NewEvidence = typeof evidence.$inferInsert;
+export type NewEvidence = typeof evidence.$inferInsert;
 
 /** One lesson, quiz or paper. */
 export type Sitting = Pick<NewEvidence, 'childId' | 'subject' | 'source' | 'sourceId'> & { at: Date };
@@ -14,12 +14,25 @@ export type Finding = Pick<
 
 const REMEMBERED_PROBLEMS = 100;
 
+export const createEvidenceRows = ({ at, ...sitting }: Sitting, findings: Finding[]): NewEvidence[] =>
+  findings.map((finding) => ({ ...sitting, ...finding, createdAt: at }));
+
 /** The first finding on a problem of a sitting stands, so a repeated call adds nothing. */
-export async function recordEvidence(db: Database, { at, ...sitting }: Sitting, findings: Finding[]): Promise<void> {
+export async function recordEvidence(db: Database, sitting: Sitting, findings: Finding[]): Promise<void> {
   if (findings.length === 0) return;
-  await db
+  await db.insert(evidence).values(createEvidenceRows(sitting, findings)).onConflictDoNothing();
+}
+
+/** An insert for use in a larger prepared statement. Its `evidenceRows` parameter is a JSON array of `NewEvidence`. */
+export function buildEvidenceInsert(db: Database, condition: SQL) {
+  const columns = Object.entries(getTableColumns(evidence)).map(
+    ([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`,
+  );
+  const rows = sql`json_to_recordset(${sql.placeholder('evidenceRows')}) as input(${sql.join(columns, sql`, `)})`;
+  // Drizzle lists every column, so "overriding user value" makes PostgreSQL generate `id` itself.
+  return db
     .insert(evidence)
-    .values(findings.map((finding) => ({ ...sitting, ...finding, createdAt: at })))
+    .select(sql`overriding user value select * from ${rows} where ${condition}`)
     .onConflictDoNothing();
 }
 

@@ -1,6 +1,7 @@
 import type { SessionRow } from '@/drizzle/schema/tutor';
 import type { ModelRequest, ModelResult } from '@/server/adapters/language-model';
 import type { Learner } from '@/server/children/queries';
+import type { NewEvidence } from '@/server/evidence/queries';
 import type { Services, Store } from '@/server/services';
 import type { DialogueScene } from '@/shared/contracts/dialogue';
 import type {
@@ -55,7 +56,9 @@ export interface Conversation {
   hear(turn: Turn): Hearing;
   summary(): SessionSummary;
   ended(): Conversation;
-  /** Set when there is more to store, such as evidence. It runs in the transaction that saves the session. */
+  /** Splits off the evidence that is not stored yet. Both parts are saved in one statement. */
+  extractEvidence?(session: SessionRow, createdAt: Date): { conversation: Conversation; evidenceRows: NewEvidence[] };
+  /** Set when the final state depends on database queries. It runs in the transaction that saves the session. */
   record?(store: Store, session: SessionRow): Promise<Conversation>;
 }
 

@@ -1,9 +1,11 @@
 import { and, desc, eq, getTableColumns, gte, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { childProfiles } from '@/drizzle/schema/children';
 import { careFlags, tutorMessages, tutorSessions, type MessageRow, type SessionRow } from '@/drizzle/schema/tutor';
+import { buildActivityInsert, getActivityParameters } from '@/server/activity/minutes';
 import type { Caller } from '@/server/auth/tokens';
 import { markPosition } from '@/server/courses/queries';
 import { preparedQuery, type Database } from '@/server/database/connection';
+import { buildEvidenceInsert, type NewEvidence } from '@/server/evidence/queries';
 import { found } from '@/server/http/api-error';
 
 export type OwnedSession = Awaited<ReturnType<typeof ownedSession>>;
@@ -46,7 +48,7 @@ export function latestDialogues(db: Database, childId: string) {
 export function insertSession(db: Database, values: typeof tutorSessions.$inferInsert, messages: MessageRow[]) {
   return db.transaction(async (transaction) => {
     const [session] = await transaction.insert(tutorSessions).values(values).onConflictDoNothing().returning();
-    if (session) await insertMessages(transaction, messages);
+    if (session) await messagesInsert(transaction).execute(byColumn(messages));
     return session;
   });
 }
@@ -83,10 +85,21 @@ function addMessages(db: Database, onlyIf = sql`true`) {
 
 const messagesInsert = preparedQuery((db) => addMessages(db).prepare('messages_insert'));
 
-/** False if a message with this id, or at this position, is there already. */
-export async function insertMessages(db: Database, messages: MessageRow[]): Promise<boolean> {
-  const { rowCount } = await messagesInsert(db).execute(byColumn(messages));
-  return rowCount === messages.length;
+const childMessageInsert = preparedQuery((db) => {
+  const inserted = db.$with('inserted').as(addMessages(db).returning({ id: tutorMessages.id }));
+  const activity = db.$with('activity').as(buildActivityInsert(db, sql`exists (select from ${inserted})`));
+  return db.with(inserted, activity).select().from(inserted).prepare('child_message_insert');
+});
+
+/**
+ * Inserts `message` and records the child's activity in one statement. An idle timeout is not activity.
+ * Returns false, and writes nothing, if the message's id or position already exists.
+ */
+export async function insertChildMessage(db: Database, childId: string, message: MessageRow): Promise<boolean> {
+  const activeAt = message.action === 'idle' ? null : message.createdAt;
+  const parameters = { ...byColumn([message]), ...getActivityParameters(childId, activeAt) };
+  const insertedRows = await childMessageInsert(db).execute(parameters);
+  return insertedRows.length > 0;
 }
 
 const sessionAdvance = preparedQuery((db) => {
@@ -110,6 +123,7 @@ const sessionAdvance = preparedQuery((db) => {
       advanced,
       db.$with('said').as(addMessages(db, hasAdvanced)),
       db.$with('placed').as(markPosition(db, hasAdvanced)),
+      db.$with('inserted_evidence').as(buildEvidenceInsert(db, hasAdvanced)),
     )
     .select()
     .from(advanced)
@@ -118,11 +132,12 @@ const sessionAdvance = preparedQuery((db) => {
 
 interface Advance extends Pick<SessionRow, 'state' | 'turns' | 'endedAt'> {
   replies: MessageRow[];
+  evidenceRows: NewEvidence[];
   now: Date;
 }
 
 /**
- * Stores the state, the replies and the place in the lesson in one statement, so all or nothing.
+ * Stores the state, the replies, the evidence and the lesson's message index atomically, in one statement.
  * False if the session has moved on or ended since it was read.
  */
 export async function advanceSession(db: Database, read: SessionRow, advance: Advance): Promise<boolean> {
@@ -131,6 +146,7 @@ export async function advanceSession(db: Database, read: SessionRow, advance: Ad
     ...advance,
     ...byColumn(advance.replies),
     state: JSON.stringify(advance.state),
+    evidenceRows: JSON.stringify(advance.evidenceRows),
     indexAsRead: read.lastMessageIndex,
     lastMessageIndex: advance.replies.at(-1)?.position ?? read.lastMessageIndex,
   });

@@ -26,9 +26,19 @@ export async function saveConversation(
 ): Promise<Conversation | null> {
   async function save(through: Database) {
     const store = { db: through, clock };
-    const conversation = (await next.record?.(store, session)) ?? next;
+    const recorded = (await next.record?.(store, session)) ?? next;
     const now = clock.now();
-    const advance = { ...step, now, state: conversation.state, endedAt: conversation.isOver ? now : null };
+    const { conversation, evidenceRows } = recorded.extractEvidence?.(session, now) ?? {
+      conversation: recorded,
+      evidenceRows: [],
+    };
+    const advance = {
+      ...step,
+      now,
+      evidenceRows,
+      state: conversation.state,
+      endedAt: conversation.isOver ? now : null,
+    };
     if (!(await advanceSession(through, session, advance))) throw new TransactionRollbackError();
     await alongside?.(store);
     return conversation;

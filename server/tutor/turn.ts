@@ -1,5 +1,4 @@
 import type { MessageRow } from '@/drizzle/schema/tutor';
-import { recordActivity } from '@/server/activity/minutes';
 import type { Caller } from '@/server/auth/tokens';
 import { ApiError } from '@/server/http/api-error';
 import type { Services } from '@/server/services';
@@ -9,7 +8,7 @@ import { modelForTurn } from './ask-model';
 import { exchangeIn, messageView, turnOf } from './messages';
 import type { Conversation, Hearing } from './mode';
 import { modeNamed, surroundingsOf } from './modes';
-import { insertMessages, messagesOf, ownedSession, type OwnedSession } from './queries';
+import { insertChildMessage, messagesOf, ownedSession, type OwnedSession } from './queries';
 import { savePosition, saveResponse } from './save-response';
 
 type Reply = Extract<TurnEvent, { type: 'reply' }>;
@@ -39,7 +38,7 @@ async function openTurn(
   const { verdict, moodSignal } = hearing;
   const place = { sessionId: session.id, position: session.lastMessageIndex + 1, createdAt };
   const message: MessageRow = { ...place, id, role: 'child', text, action, verdict, moodSignal, feedback: null };
-  if (await insertMessages(db, [message])) return { message, hearing };
+  if (await insertChildMessage(db, session.childId, message)) return { message, hearing };
 
   const [waiting, reply] = await messagesOf(db, session.id, message.position);
   return waiting?.id === id && !reply ? { message: waiting, hearing: conversation.hear(turnOf(waiting)) } : null;
@@ -55,7 +54,6 @@ async function answer(
   const start = performance.now();
   const { ask, outcomes } = modelForTurn(services, child.accountId);
   const response = await hearing.respond(ask, () => clock.now().getTime());
-  if (message.action !== 'idle') await recordActivity(services, session.childId);
   const saved = response
     ? await saveResponse(services, session, message, response)
     : await savePosition(services, session, message.position);

@@ -1,5 +1,6 @@
+import type { SessionRow } from '@/drizzle/schema/tutor';
 import type { Learner } from '@/server/children/queries';
-import { recordEvidence } from '@/server/evidence/queries';
+import { createEvidenceRows, recordEvidence, type Sitting } from '@/server/evidence/queries';
 import type { Conversation, Speech } from '@/server/tutor/mode';
 import { withoutIdentity } from '@/server/tutor/safety';
 import { standingsOn } from './pupil';
@@ -12,25 +13,33 @@ import { speak } from './speak';
 
 type Child = Pick<Learner, 'language' | 'nickname'>;
 
+const getEvidenceSource = ({ id, childId }: SessionRow, at: Date): Sitting => ({
+  childId,
+  subject: 'maths',
+  source: 'lesson',
+  sourceId: id,
+  at,
+});
+
 export function mathsConversation(stored: LessonState, child: Child): Conversation {
   const state = { ...stored, language: child.language };
   const isOver = state.part === 'summary';
   const next = (changed: LessonState) => mathsConversation(changed, child);
 
-  const record: Conversation['record'] = async (store, { id, childId }) => {
-    await recordEvidence(
-      store.db,
-      { childId, subject: 'maths', source: 'lesson', sourceId: id, at: store.clock.now() },
-      state.findings,
-    );
-    const after = isOver ? await standingsOn(store, childId, state.targets) : {};
+  const record: Conversation['record'] = async (store, session) => {
+    await recordEvidence(store.db, getEvidenceSource(session, store.clock.now()), state.findings);
+    const after = await standingsOn(store, session.childId, state.targets);
     return next({ ...state, findings: [], standings: { ...state.standings, after } });
   };
 
   return {
     state,
     isOver,
-    record: isOver || state.findings.length > 0 ? record : undefined,
+    record: isOver ? record : undefined,
+    extractEvidence: (session, createdAt) => ({
+      conversation: next({ ...state, findings: [] }),
+      evidenceRows: createEvidenceRows(getEvidenceSource(session, createdAt), state.findings),
+    }),
     stage: () => stageOf(state),
     summary: () => summarise(state),
     ended: () => next(finish(state).state),
