@@ -126,3 +126,5 @@ it.each([
 ])('reads %s as %s', (given, reading) => {
   expect(markAnswer(number('12'), given).reading).toBe(reading);
 });
+
+describeMarking('a remainder stated with 留下', number('1'), { right: ['留下一块', '最后留下一块'] });
