@@ -27,6 +27,8 @@ export const errorReply =
       response.destroy();
       return;
     }
+    // The static file middleware sets this header before it can fail.
+    response.removeHeader('Content-Encoding');
     response
       .status(status)
       .set({ ...headers, 'Content-Type': 'application/json', 'Cache-Control': 'no-store' })

@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import { afterAll, describe, expect, test } from 'vitest';
 import { z } from 'zod';
@@ -13,6 +14,7 @@ const BUNDLE = `index-${'a1'.repeat(16)}.js`;
 const webFolder = mkdtempSync(path.join(tmpdir(), '.thinkling-web-'));
 writeFileSync(path.join(webFolder, 'index.html'), '<p>Thinkling</p>');
 writeFileSync(path.join(webFolder, BUNDLE), 'start()');
+writeFileSync(path.join(webFolder, `${BUNDLE}.gz`), gzipSync('start()'));
 afterAll(() => rmSync(webFolder, { recursive: true }));
 
 const Text = z.object({ text: z.string() });
@@ -69,6 +71,7 @@ describe('JSON', () => {
   test.each([
     ['/nowhere', '404 notFound'],
     ['/children/%E0%A4%A/home', '400 badRequest'],
+    ['/%E0%A4%A', '400 badRequest'],
     ['/%00', '404 notFound'],
   ])('%s gets %s', async (address, expected) => {
     expect(outcome(await server.guest.get(address))).toBe(expected);
@@ -145,6 +148,16 @@ describe('the web app', () => {
 
   test('a bundle with a hash in its name is cached for good', async () => {
     expect((await server.guest.get(`/${BUNDLE}`)).headers['cache-control']).toContain('immutable');
+  });
+
+  test('a precompressed bundle is sent to a client that accepts gzip', async () => {
+    const { text, headers } = await server.guest.get(`/${BUNDLE}`).set('Accept-Encoding', 'gzip');
+    expect([text, headers['content-encoding']]).toEqual(['start()', 'gzip']);
+  });
+
+  test('the uncompressed bundle is sent to a client that does not accept gzip', async () => {
+    const { text, headers } = await server.guest.get(`/${BUNDLE}`).set('Accept-Encoding', 'identity');
+    expect([text, headers['content-encoding']]).toEqual(['start()', undefined]);
   });
 
   test('a refusal of a file is JSON, and is not cached as the file would be', async () => {
