@@ -7,7 +7,7 @@ export interface ColumnFigure {
   operator: '+' | '-' | '×';
   /** Two, or more for a sum. Give decimals as strings: "3.50". */
   operands: (number | string)[];
-  /** How many digits are written, right to left and row by row, each with its carry. The rest are empty boxes. */
+  /** How many digits are written, right to left and row by row, each with its carry. One box covers the rest of a row. */
   filled?: number | 'all';
   /** For whole factors that end in zeros: lines up their other digits and leaves the zeros out to the right. */
   zerosAside?: boolean;

@@ -5,7 +5,7 @@ export interface DivisionFigure {
   dividend: number | string;
   /** A whole number. */
   divisor: number;
-  /** How many digits of the quotient are written, each with its working. The rest are empty boxes. */
+  /** How many digits of the quotient are written, each with its working. One box covers the rest. */
   filled?: number | 'all';
   /** Someone's own quotient, right or wrong, in place of the true one. A space skips a column. */
   written?: string;

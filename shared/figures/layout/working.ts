@@ -39,7 +39,17 @@ const RULE: Style = { ...INK, width: 2.5 };
 
 const decimalPoint = ([x, y]: Point) => dot([x + PITCH / 2, y + 9], 'foreground', 2.4);
 
-const blank = (isNext: boolean) => (isNext ? emptyBox(25, 30) : rect(boxRound(ORIGIN, 25, 30), CARD, 5));
+const DIGIT_BOX = boxRound(ORIGIN, 25, 30);
+
+/** One box across the unwritten digits at `xs`. A box for each digit would look like an input that takes one digit. */
+function drawPlaceholder(xs: number[], y: number, hasQuestionMark: boolean): Drawing {
+  if (xs.length === 0) return null;
+  const [left, right] = [Math.min(...xs), Math.max(...xs)];
+  return at(
+    [(left + right) / 2, y],
+    [rect(boxRound(ORIGIN, right - left + 25, 30), CARD, 5), hasQuestionMark && label('?', TEXT.large, 'muted')],
+  );
+}
 
 /** A number, one digit to a column, whose last digit stands at this point. */
 function digitsEndingAt([x, y]: Point, number: string | number, fill?: Paint): Drawing {
@@ -47,7 +57,7 @@ function digitsEndingAt([x, y]: Point, number: string | number, fill?: Paint): D
   return digits.map(([digit = '', point], index) => {
     const centre: Point = [x - (digits.length - 1 - index) * PITCH, y];
     return [
-      at(centre, '?□'.includes(digit) ? blank(true) : label(digit, TEXT.huge, fill)),
+      at(centre, '?□'.includes(digit) ? emptyBox(25, 30) : label(digit, TEXT.huge, fill)),
       point && decimalPoint(centre),
     ];
   });
@@ -83,19 +93,18 @@ export const column: Layout<ColumnFigure> = (figure, sheet) => {
 
   const spans = endToEnd(rows, (digits) => digits.length);
   const workedRows = spans.map(({ item: digits, start, end }, row) => [
-    digits.map(({ place, digit }, index) =>
-      at(
-        [x(place), rowY(row)],
-        occupying(
-          boxRound(ORIGIN, 25, 30),
-          start + index < filled ? label(digit, TEXT.huge, WORKED) : blank(start + index === filled),
-        ),
-      ),
+    drawPlaceholder(
+      digits.filter((_, index) => start + index >= filled).map(({ place }) => x(place)),
+      rowY(row),
+      row === rowCount - 1 && filled <= start,
     ),
-    // Placing a product's point is the last step, so it waits for the digits.
+    digits.map(({ place, digit }, index) =>
+      at([x(place), rowY(row)], occupying(DIGIT_BOX, start + index < filled && label(digit, TEXT.huge, WORKED))),
+    ),
+    // A product's point is placed last. Any other point is written once the digits to its right are.
     row === rowCount - 1 &&
       decimals > 0 &&
-      (operator !== '×' || filled >= end) &&
+      filled >= (operator === '×' ? end : decimals) &&
       decimalPoint([x(decimals), rowY(row)]),
   ]);
 
@@ -174,16 +183,18 @@ export const division: Layout<DivisionFigure> = (figure) => {
     ];
   });
 
-  const quotient = steps.map(({ column: place, digit }, index) => [
+  const quotientDigits = steps.map(({ column: place, digit }, index) => [
     spot(
       `step:${index}`,
       at(
         [place * PITCH, quotientY],
-        index < done.length ? label(digit, TEXT.huge, WORKED) : blank(index === done.length),
+        index < done.length ? label(digit, TEXT.huge, WORKED) : occupying(DIGIT_BOX, null),
       ),
     ),
     place === onesColumn && place < lastColumn && index < done.length && decimalPoint([place * PITCH, quotientY]),
   ]);
+  const unwrittenXs = steps.slice(done.length).map((step) => step.column * PITCH);
+  const quotient = [drawPlaceholder(unwrittenXs, quotientY, done.length === 0), quotientDigits];
   return [
     spot('quotient', written ? digitsEndingAt([lastColumn * PITCH, quotientY], written, WORKED) : quotient),
     spot('divisor', beside([-PITCH, 0], LEFT, label(divisor, TEXT.huge))),

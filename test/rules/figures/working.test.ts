@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { asksForColumnResult } from '@/lib/column-question';
 import { columnWorking } from '@/shared/figures/column';
 import { divisionSteps } from '@/shared/figures/division';
+import { figureScene } from '@/shared/figures/layout';
 
 const valueOf = (row) => row.reduce((sum, { digit, place }) => sum + digit * 10 ** place, 0);
 const rowsOf = (operator, ...operands) => columnWorking({ operator, operands }).rows;
@@ -35,4 +37,30 @@ it.each([
 ])('long division of %s by %i writes %s and leaves %i', (dividend, divisor, quotient, remainder) => {
   const steps = divisionSteps({ dividend, divisor });
   expect([steps.map(({ digit }) => digit).join(''), steps.at(-1).remainder]).toEqual([quotient, remainder]);
+});
+
+const PRODUCT = { kind: 'column', operator: '×', operands: [45, 3] };
+const PUZZLE = { ...PRODUCT, filled: 'all', blanks: [[0, 0]] };
+
+const getBoxStrokes = (figure) =>
+  figureScene(figure, { width: 320, height: 220, language: 'zh' }).marks.flatMap((mark) =>
+    mark.type === 'shape' && mark.style.fill === 'raised' ? [mark.style.stroke] : [],
+  );
+
+it.each([
+  ['a product', PRODUCT],
+  ['a partly written product', { ...PRODUCT, filled: 1 }],
+  ['a decimal sum', { kind: 'column', operator: '+', operands: ['3.5', '1.25'] }],
+  ['a quotient', { kind: 'division', dividend: 738, divisor: 6 }],
+])('draws the unwritten digits of %s as one box with no focus outline', (_name, figure) => {
+  expect(getBoxStrokes(figure)).toEqual(['outline']);
+});
+
+it('outlines the hidden digit of a puzzle, which is the whole answer', () => {
+  expect(getBoxStrokes(PUZZLE)).toEqual(['primary']);
+});
+
+it('explains the typing order for a result but not for a hidden digit', () => {
+  const hasTypingCue = (figure) => asksForColumnResult({ figure, answer: { kind: 'number', value: '5' } });
+  expect([PRODUCT, PUZZLE].map(hasTypingCue)).toEqual([true, false]);
 });
