@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { NavigationRouteContext, useFocusEffect } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { apiUrl, englishClipUrl } from '@/lib/api/connection';
 import { useMakeClipMutation, useSpeechOptionsQuery } from '@/lib/api/speech';
@@ -16,14 +16,19 @@ export const useSpeechOptions = () =>
 /** The text being spoken, or null in silence. */
 export const useNowSaying = () => useSyncExternalStore(speaker.watch, speaker.nowSaying);
 
-const useSilenceOnLeaving = () => useFocusEffect(useCallback(() => speaker.stop, []));
+/** Speech that stops when its route blurs. The blur comes after the next screen mounts, and must spare that screen's speech. */
+function useRouteSpeech() {
+  const routeKey = useContext(NavigationRouteContext)?.key;
+  useFocusEffect(useCallback(() => () => speaker.stopForRoute(routeKey), [routeKey]));
+  return (utterance: Utterance) => void speaker.say({ ...utterance, routeKey });
+}
 
 /** Speaks in the server's voice where it has one, and in the device's otherwise. Leaving the screen stops it. */
 export function useSpeak() {
   const appLanguage = useLanguage();
   const serverHasVoice = useSpeechOptions()?.voice;
   const [makeClip] = useMakeClipMutation();
-  useSilenceOnLeaving();
+  const sayUtterance = useRouteSpeech();
 
   return (
     text: string,
@@ -32,15 +37,15 @@ export function useSpeak() {
     const clip = serverHasVoice
       ? makeClip({ text, language }).then(({ data }) => data && apiUrl(data.path))
       : undefined;
-    void speaker.say({ text, language, clip, ...options });
+    sayUtterance({ text, language, clip, ...options });
   };
 }
 
 /** Plays the recording of an English word or sentence. Leaving the screen stops it. */
 export function usePlayClip() {
-  useSilenceOnLeaving();
+  const sayUtterance = useRouteSpeech();
   return (text: string, options?: Pick<Utterance, 'slow' | 'onEnd'>) =>
-    void speaker.say({ text, language: 'en', clip: englishClipUrl(text), ...options });
+    sayUtterance({ text, language: 'en', clip: englishClipUrl(text), ...options });
 }
 
 export const useIsVoiceOn = () => useAppSelector((state) => state.preferences.voice);

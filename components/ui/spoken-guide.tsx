@@ -6,7 +6,7 @@ import { useIsVoiceOn, useMayNotReadYet, useSpeak } from '@/hooks/use-voice';
 import { speaker } from '@/lib/audio/speaker';
 import { IconButton } from './icon-button';
 
-/** The previous screen stops the speaker on blur, so playback starts after the transition. */
+/** Playback starts after the screen transition, by which time the previous screen's speech has stopped. */
 const AUTOPLAY_DELAY_MS = 500;
 
 interface SpokenGuideProps {

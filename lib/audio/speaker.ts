@@ -10,6 +10,8 @@ export interface Utterance {
   /** The address of a recording of the text. Without one, the device's own voice reads it. */
   clip?: string | Promise<string | undefined>;
   slow?: boolean;
+  /** The key of the route that started it. */
+  routeKey?: string;
   /** Not called if it is cut off. */
   onEnd?: () => void;
 }
@@ -58,6 +60,11 @@ export const speaker = {
       : readOnDevice(utterance, finish);
   },
   stop: () => replaceCurrent(null),
+  /** Stops the current utterance, unless a route other than `routeKey` started it. */
+  stopForRoute(routeKey: string | undefined) {
+    const ownerKey = current?.utterance.routeKey;
+    if (ownerKey === undefined || ownerKey === routeKey) replaceCurrent(null);
+  },
   nowSaying: () => current?.utterance.text ?? null,
   watch(notify: () => void) {
     watchers.add(notify);

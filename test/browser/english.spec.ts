@@ -96,3 +96,24 @@ test('acceptance 9: with the microphone denied, Speaking shows a text input inst
   await button(page, 'Check').click();
   await expect(shown(page, t('english.right'))).toBeVisible();
 });
+
+test('the first clip of a section plays to its end after navigating from the unit', async ({ page, signIn }) => {
+  await signIn({ grade: 1 });
+  const endedClips = [];
+  await page.exposeFunction('reportEndedClip', (url) => endedClips.push(url));
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      const url = this.src;
+      this.addEventListener('ended', () => globalThis.reportEndedClip(url));
+      return play.call(this);
+    };
+  });
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'English' }).click();
+  await button(page, 'Start').click();
+
+  await button(page, 'Start: Flashcards').click();
+
+  await expect.poll(() => endedClips).toContainEqual(expect.stringContaining('text=book'));
+});
