@@ -27,12 +27,14 @@ export function TriesFeedback({ item, rule, tries: { stage, isOver, lastTry, can
   const isVoiceOn = useIsVoiceOn();
   const answer = showAnswer(item.answer, language);
   const [explanation = ''] = item.explanation[language].split('\n');
-  const isWritten = item.type === 'fill' || item.type === 'speak';
+  // Marking the wrong letters of a one-letter answer would be no hint.
+  const isWritten = (item.type === 'fill' || item.type === 'speak') && answer.length > 1;
   const nudge = t(rule ? 'english.nudges.rule' : isWritten ? 'english.nudges.letters' : 'english.nudges.listen');
 
   useOnceFor(stage, () => {
     if (stage === 'asking' || !isVoiceOn) return;
-    if (item.heard) play(item.heard, { slow: !isOver });
+    const readNudge = () => !isOver && readOut(nudge);
+    if (item.heard) play(item.heard, { slow: !isOver, onEnd: readNudge });
     else if (isOver) speak(explanation, { language: 'en' });
     else if (rule) readOut(rule.tip[language]);
   });

@@ -44,10 +44,22 @@ export function meaningItem(unit: EnglishUnit, word: Word): Item | null {
   };
 }
 
+const getUnusedLetters = (spelling: string) =>
+  COMMON_LETTERS.filter((letter) => !spelling.toLowerCase().includes(letter));
+
+/** The first letter of `spelling` among distractors of the same case. */
+function createFirstLetterTiles(spelling: string): string[] {
+  const random = randomFor(spelling);
+  const isCapitalised = /^[A-Z]/.test(spelling);
+  const distractors = random
+    .sample(getUnusedLetters(spelling), SPARE_TILES)
+    .map((letter) => (isCapitalised ? letter.toUpperCase() : letter));
+  return random.shuffle([spelling.charAt(0), ...distractors]);
+}
+
 function letterTiles(spelling: string): string[] {
   const random = randomFor(spelling);
-  const unused = COMMON_LETTERS.filter((letter) => !spelling.toLowerCase().includes(letter));
-  const tiles = [...spelling, ...random.sample(unused, SPARE_TILES)];
+  const tiles = [...spelling, ...random.sample(getUnusedLetters(spelling), SPARE_TILES)];
   return random.until(
     () => random.shuffle(tiles),
     (mixed) => !mixed.join('').includes(spelling),
@@ -65,21 +77,27 @@ export function spellingItem(unit: EnglishUnit, word: Word, sentence?: Bilingual
     .slice(/^(?:[A-Z][a-z]+ ){2}[A-Z]/.test(word.text) ? -1 : 0)
     .sort((a, b) => b.length - a.length);
   if (!spelling) return null;
-  // Grade 1 has yet to learn the alphabet, so it listens for the first letter and copies the rest.
-  const clue = unit.grade === 1 ? `_${spelling.slice(1)}` : spelling.replace(/\B./g, `${NO_BREAK_SPACE}_`);
+  // Grade 1 has yet to learn the alphabet, so it supplies only the first letter.
+  const isFirstLetterOnly = unit.grade === 1;
+  const clue = isFirstLetterOnly ? `_${spelling.slice(1)}` : spelling.replace(/\B./g, `${NO_BREAK_SPACE}_`);
   const blanked = (sentence?.en ?? word.text).replace(new RegExp(`\\b${spelling}\\b`, 'g'), clue);
+  const instruction = isFirstLetterOnly
+    ? say(`补上缺少的字母：${cueOf(word)}`, `Add the missing letter: ${cueOf(word)}`)
+    : say(`拼出完整的单词：${cueOf(word)}`, `Spell the whole word: ${cueOf(word)}`);
+  const wholeAnswers = [...new Set([spelling, word.text])];
+  const createTiles = isFirstLetterOnly ? createFirstLetterTiles : letterTiles;
   const hasTiles = unit.grade <= LAST_GRADE_WITH_TILES;
   return {
     ...itemBase(unit, 'spell', sentence ? `${word.key} ${sentence.en}` : word.key),
     knowledgePointId: SKILL_POINTS.spelling,
     type: 'fill',
-    prompt: instructed(say(`拼出完整的单词：${cueOf(word)}`, `Spell the whole word: ${cueOf(word)}`), blanked),
+    prompt: instructed(instruction, blanked),
     ...(word.picture && !sentence && { picture: word.picture }),
     heard: word.heard,
     answer: {
       kind: 'words',
-      accepted: [...new Set([spelling, word.text])],
-      ...(hasTiles && { tiles: letterTiles(spelling) }),
+      accepted: isFirstLetterOnly ? [spelling.charAt(0), ...wholeAnswers] : wholeAnswers,
+      ...(hasTiles && { tiles: createTiles(spelling) }),
     },
     explanation: translated(say(word.meaning, word.text)),
   };

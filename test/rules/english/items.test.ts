@@ -77,9 +77,16 @@ describe('the spelling check', () => {
     );
   });
 
-  test('hides only the first letter in grade 1', () => {
-    const isCopied = ({ prompt, answer }) => prompt.zh.includes(`_${answer.accepted[0].slice(1)}`);
-    expect(faults(({ grade, spelling }) => spelling.filter((item) => isCopied(item) !== (grade === 1)))).toEqual([]);
+  test('asks for only the first letter in grade 1', () => {
+    const asksForFirstLetter = ({
+      prompt,
+      answer: {
+        accepted: [letter, word = ''],
+      },
+    }) => word[0] === letter && prompt.zh.includes(`_${word.slice(1)}`);
+    expect(
+      faults(({ grade, spelling }) => spelling.filter((item) => asksForFirstLetter(item) !== (grade === 1))),
+    ).toEqual([]);
   });
 
   test('never has one cue for two words of a unit', () => {
