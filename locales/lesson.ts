@@ -22,6 +22,7 @@ export const lesson = defineStrings({
     ask: 'Ask',
     backToAnswer: 'Answer',
     startAnswer: 'My turn',
+    startAnswerGuide: 'To answer, tap the big button at the bottom right.',
     skip: 'Skip',
     stillThinking: 'I’m still thinking',
     takeBreak: 'Take a break',
@@ -51,6 +52,8 @@ export const lesson = defineStrings({
     summary: {
       open: 'See how I did',
       title: 'You thought it through!',
+      helpedTitle: 'We worked it out together!',
+      unsolvedTitle: 'You stayed to the end!',
       practiceTitle: 'Practice done!',
       alone: 'By yourself',
       withHelp: 'With a little help',
@@ -82,6 +85,7 @@ export const lesson = defineStrings({
     ask: '我想问',
     backToAnswer: '去答题',
     startAnswer: '我来答',
+    startAnswerGuide: '点右下角的大按钮来回答。',
     skip: '先跳过',
     stillThinking: '我还在想',
     takeBreak: '休息一下',
@@ -111,6 +115,8 @@ export const lesson = defineStrings({
     summary: {
       open: '看看我的收获',
       title: '你自己想明白了！',
+      helpedTitle: '我们一起想明白了！',
+      unsolvedTitle: '你坚持到了最后！',
       practiceTitle: '练习完成！',
       alone: '自己做对',
       withHelp: '和老师一起',

@@ -33,7 +33,7 @@ export const mistakes = defineStrings({
     empty: {
       open: {
         title: 'Nothing to put right',
-        text: 'Questions that you miss in a quiz, in practice or on a paper wait for you here.',
+        text: 'Questions that you miss on a paper or in English practice wait here. After a quiz, tap “Add to Mistake Book”.',
       },
       mastered: {
         title: 'None mastered yet',
@@ -52,7 +52,8 @@ export const mistakes = defineStrings({
     askAgain_other: 'I’ll ask you again in {{count}} days.',
     notYet: 'Not yet. Let’s look at how it goes.',
     next: 'Next question',
-    notCounted: 'You’re offline, so this one stays in your book for next time.',
+    savedOffline: 'Your answer is saved. It will count when you’re back online.',
+    retried: 'Answer saved',
     onTheWay_one: '{{count}} question from your quiz will be here when you’re back online.',
     onTheWay_other: '{{count}} questions from your quiz will be here when you’re back online.',
   },
@@ -86,7 +87,10 @@ export const mistakes = defineStrings({
     previousPage: '上一页',
     nextPage: '下一页',
     empty: {
-      open: { title: '没有要订正的题', text: '小测、练习和试卷里做错的题，都会在这里等你。' },
+      open: {
+        title: '没有要订正的题',
+        text: '试卷和英语练习里做错的题，会在这里等你。小测的错题，点“加入错题本”就能放进来。',
+      },
       mastered: { title: '还没有已掌握的题', text: '一道题连续五次复习都做对，就会搬到这里。' },
     },
     similarCaption: '举一反三',
@@ -101,7 +105,8 @@ export const mistakes = defineStrings({
     askAgain_other: '{{count}} 天后我再来考考你。',
     notYet: '还不对，没关系，我们一起看看该怎么想。',
     next: '下一题',
-    notCounted: '现在没有网络，这道题留到下次再做。',
+    savedOffline: '答案已保存，联网后会自动记上。',
+    retried: '已重做',
     onTheWay_one: '小测里的 {{count}} 道错题，联网后就会出现在这里。',
     onTheWay_other: '小测里的 {{count}} 道错题，联网后就会出现在这里。',
   },

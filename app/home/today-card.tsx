@@ -8,7 +8,8 @@ import { IconTile } from '@/components/ui/tinted';
 import { useChild } from '@/hooks/use-child';
 import { usePractice } from '@/hooks/use-practice';
 import { useAppSelector } from '@/hooks/use-store';
-import { countUnsentMistakes } from '@/lib/store/quizzes';
+import { countUnsentMistakes, findPendingResult } from '@/lib/store/quizzes';
+import { countRetriedDueEntries } from '@/lib/store/retries';
 import type { SubjectHome } from '@/shared/contracts/courses';
 import type { Subject } from '@/shared/enums';
 
@@ -18,11 +19,22 @@ export function TodayCard({ subject, weakestPoint, mistakes }: SubjectHome & { s
   const childId = useChild().id;
   const { practise, isOpening } = usePractice(childId);
   const { open } = mistakes;
-  const due = mistakes.due + useAppSelector(({ quizzes }) => countUnsentMistakes(quizzes.held, childId, subject));
+  const pendingResult = useAppSelector(({ quizzes }) => findPendingResult(quizzes.held, childId, subject));
+  const unsentCount = useAppSelector(({ quizzes }) => countUnsentMistakes(quizzes.held, childId, subject));
+  const retriedCount = useAppSelector(({ retries }) => countRetriedDueEntries(retries.queue, childId, subject));
+  const due = Math.max(0, mistakes.due - retriedCount) + unsentCount;
   const waiting = open > 0 ? t('home.mistakesWaiting', { count: open }) : t('home.noMistakes');
   return (
     <Section title={t('home.today')}>
       <Card className="gap-3">
+        {pendingResult && (
+          <ListRow
+            leading={<IconTile icon="star" tone="success" />}
+            title={t('home.quizResult')}
+            detail={pendingResult.quiz.title}
+            onPress={() => navigation.navigate('Quiz', { lessonId: pendingResult.quiz.lessonId })}
+          />
+        )}
         {subject === 'maths' && weakestPoint && (
           <ListRow
             leading={<IconTile icon="track-changes" tone="error" />}

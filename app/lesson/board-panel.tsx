@@ -13,6 +13,7 @@ import { useScreenSize } from '@/hooks/use-screen-size';
 import { useLanguage } from '@/hooks/use-store';
 import type { Board, TutorMessage } from '@/shared/contracts/tutor';
 import type { LessonPart } from '@/shared/enums';
+import type { Figure } from '@/shared/figures';
 import type { LessonLayout } from './use-lesson-layout';
 import { VerdictStamp } from './verdict-stamp';
 
@@ -22,7 +23,7 @@ interface BoardPanelProps {
   lastTurn: TutorMessage | undefined;
   layout: LessonLayout['board'];
   /** Set while the child may answer on the figure. `key` changes with the question. */
-  handsOn?: { key: string; onAnswer: OnAnswer };
+  handsOn?: { key: string; editedFigure?: Figure; onAnswer: OnAnswer };
   isScratching: boolean;
   /** Shown in the top right corner. */
   cornerButton: ReactNode;
@@ -96,6 +97,7 @@ export function BoardPanel({ board, part, lastTurn, layout, handsOn, isScratchin
               lights={board.lights}
               language={language}
               maxHeight={layout.figureHeight}
+              editedFigure={handsOn?.editedFigure}
               onAnswer={handsOn?.onAnswer}
             />
           )}

@@ -62,6 +62,8 @@ export function Composer(props: ComposerProps) {
   const keys = input?.kind === 'keypad' && (wantsKeypad || !canFoldKeypad) ? input.keys : null;
   const chipsJoinCheck = isShort && input !== null && !keys;
   const chipsJoinKeys = isShort && isNarrow && keys !== null && keys.length > 0 && keys.length <= KEYS_BESIDE_CHIPS;
+  // A narrow row fits four icons beside Check. The microphone is also in the message row.
+  const isCheckRowFull = chipsJoinCheck && isNarrow && Boolean(offer);
   const asIcons = isCollapsed || chipsJoinCheck || chipsJoinKeys;
   const chips = (
     <ReplyChips
@@ -170,7 +172,7 @@ export function Composer(props: ComposerProps) {
       {input && !keys && (
         <View className="flex-row gap-1">
           {chipsJoinCheck && chips}
-          {mic}
+          {!isCheckRowFull && mic}
           <Button {...check} className="grow" />
         </View>
       )}

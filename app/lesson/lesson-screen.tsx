@@ -12,7 +12,7 @@ import { useOpenedSession } from '@/hooks/use-opened-session';
 import { useAppDispatch, useAppSelector, useIsOnline } from '@/hooks/use-store';
 import { isOffline } from '@/lib/api/errors';
 import { holdFreshQuiz } from '@/lib/store/quiz-sync';
-import { findQuizFor, isUnderWay } from '@/lib/store/quizzes';
+import { findQuizFor, isStarted } from '@/lib/store/quizzes';
 import { Lesson } from './lesson';
 
 /** `whileOffline` offers something to do without the tutor. */
@@ -44,7 +44,7 @@ export function LessonScreen({
   const quiz = useAppSelector((state) => findQuizFor(state.quizzes.held, { childId, lessonId }));
   const goToQuiz = () => navigation.replace('Quiz', { lessonId });
 
-  useOnceFor(lessonId, () => quiz && isUnderWay(quiz) && goToQuiz());
+  useOnceFor(lessonId, () => quiz && isStarted(quiz) && goToQuiz());
   // The quiz comes now, so that it is there even if the connection is gone by the end.
   const canFetchQuiz = useIsOnline() && opening.session !== undefined;
   useOnceFor(canFetchQuiz, () => canFetchQuiz && dispatch(holdFreshQuiz({ childId, lessonId })));

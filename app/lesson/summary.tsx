@@ -22,6 +22,7 @@ import { useScreenSize } from '@/hooks/use-screen-size';
 import { useReadToYoungChild } from '@/hooks/use-voice';
 import { useEndSessionMutation } from '@/lib/api/tutor';
 import type { LessonSummary, TutorSession } from '@/shared/contracts/tutor';
+import { getSummaryTitleKey } from './summary-title';
 
 type PointChange = LessonSummary['points'][number];
 
@@ -67,7 +68,7 @@ export function Summary({
   const readOut = useReadToYoungChild();
   const { isNarrow } = useScreenSize();
   const [endSession] = useEndSessionMutation();
-  const heading = t(lessonId ? 'lesson.summary.title' : 'lesson.summary.practiceTitle');
+  const heading = t(lessonId ? getSummaryTitleKey(summary) : 'lesson.summary.practiceTitle');
 
   useOnceFor(id, () => {
     void cheer('finished');

@@ -34,7 +34,8 @@ export function useComposer({
   onExpand,
   send,
 }: ComposerOptions) {
-  const [answer, setAnswer] = useDraftText(session, 'answer', awaiting.key);
+  const editedFigure = boardAnswer?.key === awaiting.key ? boardAnswer.made : undefined;
+  const [answer, setAnswer] = useDraftText(session, 'answer', awaiting.key, editedFigure);
   const [words, setWords] = useDraftText(session, 'message', awaiting.key);
   const [isInWords, setIsInWords] = useState(awaiting.kind === 'explanation' || words !== '');
   const [speechNote, setSpeechNote] = useState<DictationProblem | 'heard'>();

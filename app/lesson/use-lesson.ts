@@ -1,3 +1,4 @@
+import type { RefObject } from 'react';
 import type { Expression } from '@/components/teacher/teacher';
 import { useConversation, type SendTurn } from '@/hooks/use-conversation';
 import { latestReply } from '@/lib/conversation';
@@ -11,13 +12,13 @@ function expressionFor(verdict: TurnVerdict | null | undefined, mood: MoodStrip 
   return 'listening';
 }
 
-export function useLesson(opened: TutorSession, reopen: () => void) {
+export function useLesson(opened: TutorSession, reopen: () => void, isComposerCollapsed: RefObject<boolean>) {
   const conversation = useConversation(opened, reopen);
   const { messages, stage } = conversation.session;
   const reply = latestReply(messages);
   const lastTurn = messages[messages.length - reply.length - 1];
 
-  const giveWayTo = useTutorVoice(reply, stage);
+  const giveWayTo = useTutorVoice(reply, stage, isComposerCollapsed);
   const send: SendTurn = (turn) => {
     giveWayTo(turn);
     conversation.send({

@@ -24,8 +24,14 @@ function Standing({ mastered, daysToReview }: MistakeEntry) {
   return <Pill icon="event" label={t('mistakes.comesBack', { count: daysToReview })} />;
 }
 
+interface EntryCardProps {
+  entry: MistakeEntry;
+  hasQueuedRetry: boolean;
+  onRetry: () => void;
+}
+
 /** It never shows the answer, which would spoil the retry. */
-export function EntryCard({ entry, onRetry }: { entry: MistakeEntry; onRetry: () => void }) {
+export function EntryCard({ entry, hasQueuedRetry, onRetry }: EntryCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { isVeryNarrow } = useScreenSize();
@@ -49,7 +55,7 @@ export function EntryCard({ entry, onRetry }: { entry: MistakeEntry; onRetry: ()
             {t(`mistakes.source.${source}`)}
           </Text>
         </View>
-        <Standing {...entry} />
+        {hasQueuedRetry ? <Pill icon="cloud-off" label={t('mistakes.retried')} /> : <Standing {...entry} />}
       </View>
       <MathsText variant="label">{item.prompt[language]}</MathsText>
       {item.figure && (

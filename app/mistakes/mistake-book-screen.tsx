@@ -21,7 +21,7 @@ import { useMistakeBook } from './use-mistake-book';
 export function MistakeBookScreen({ route, navigation }: ScreenProps<'MistakeBook'>) {
   const { t } = useTranslation();
   const subject = subjectIn(route.params.subject);
-  const { book, filter, narrow, unsent, due } = useMistakeBook(subject);
+  const { book, filter, narrow, unsent, due, hasQueuedRetry } = useMistakeBook(subject);
   const [reviewed, setReviewed] = useState<MistakeEntry[]>();
   const closeReview = () => setReviewed(undefined);
   usePreventRemove(reviewed !== undefined, closeReview);
@@ -73,7 +73,12 @@ export function MistakeBookScreen({ route, navigation }: ScreenProps<'MistakeBoo
               />
             )}
             {entries.map((entry) => (
-              <EntryCard key={entry.id} entry={entry} onRetry={() => setReviewed([entry])} />
+              <EntryCard
+                key={entry.id}
+                entry={entry}
+                hasQueuedRetry={hasQueuedRetry(entry.id)}
+                onRetry={() => setReviewed([entry])}
+              />
             ))}
             <Pager page={filter.page} pageCount={pageCount} onChange={(page) => narrow({ page })} />
           </>

@@ -6,21 +6,20 @@ import { ProgressHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { Callout, ErrorCallout } from '@/components/ui/tinted';
 import { SUBJECT_TONES } from '@/constants/theme';
-import type { ReviewQuestion } from '@/shared/contracts/mistakes';
 import type { Subject } from '@/shared/enums';
 import { inputFor } from '@/shared/marking';
 import { Outcome } from './outcome';
-import { useReview } from './use-review';
+import { useReview, type ReviewEntry } from './use-review';
 
 interface ReviewProps {
   subject: Subject;
-  entries: ReviewQuestion[];
+  entries: ReviewEntry[];
   onClose: () => void;
 }
 
 export function Review({ subject, entries, onClose }: ReviewProps) {
   const { t } = useTranslation();
-  const review = useReview(entries);
+  const review = useReview(subject, entries);
   if (!review) return null;
   const { index, entry, item, similar, given, verdict, isBusy } = review;
   const isMarked = verdict === 'right' || verdict === 'wrong';
@@ -61,7 +60,7 @@ export function Review({ subject, entries, onClose }: ReviewProps) {
         <>
           <ErrorCallout error={review.error} />
           {isMarked && entry.id && !similar && !review.rescheduled && (
-            <Callout tone="warning" icon="cloud-off" text={t('mistakes.notCounted')} />
+            <Callout tone="warning" icon="cloud-off" text={t('mistakes.savedOffline')} />
           )}
           {actions}
         </>

@@ -5,6 +5,7 @@ import { useMistakesQuery } from '@/lib/api/mistakes';
 import { countUnsentMistakes } from '@/lib/store/quizzes';
 import type { MistakeFilter } from '@/shared/contracts/mistakes';
 import type { Subject } from '@/shared/enums';
+import { isDue } from './use-review';
 
 export type Narrowing = Partial<Omit<MistakeFilter, 'subject'>>;
 
@@ -14,6 +15,8 @@ export function useMistakeBook(subject: Subject) {
   const childId = useChild().id;
   const book = useMistakesQuery({ childId, ...filter });
   const unsent = useAppSelector(({ quizzes }) => countUnsentMistakes(quizzes.held, childId, subject));
+  const retryQueue = useAppSelector(({ retries }) => retries.queue);
+  const hasQueuedRetry = (id: string) => retryQueue.some(({ entryId }) => entryId === id);
   const entries = book.currentData?.entries;
   const narrow = (change: Narrowing) => setNarrowing({ ...narrowing, page: 1, ...change });
 
@@ -25,6 +28,7 @@ export function useMistakeBook(subject: Subject) {
     filter,
     narrow,
     unsent,
-    due: entries?.filter((entry) => !entry.mastered && entry.daysToReview === 0) ?? [],
+    hasQueuedRetry,
+    due: entries?.filter((entry) => isDue(entry) && !hasQueuedRetry(entry.id)) ?? [],
   };
 }

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useCheer } from '@/hooks/use-cheer';
+import { useChild } from '@/hooks/use-child';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { isOffline } from '@/lib/api/errors';
 import { useRetryMistakeMutation, useSimilarItemMutation } from '@/lib/api/mistakes';
+import { retryQueued } from '@/lib/store/retries';
 import type { MistakeEntry, ReviewQuestion } from '@/shared/contracts/mistakes';
-import type { Verdict } from '@/shared/enums';
+import type { Subject, Verdict } from '@/shared/enums';
 import type { Item } from '@/shared/item';
 import { markAnswer } from '@/shared/marking';
 
@@ -17,7 +20,15 @@ interface Try {
   rescheduled?: MistakeEntry;
 }
 
-export function useReview(entries: ReviewQuestion[]) {
+/** A paper's questions come without a schedule, and are treated as due. */
+export type ReviewEntry = ReviewQuestion & Partial<Pick<MistakeEntry, 'mastered' | 'daysToReview'>>;
+
+export const isDue = ({ mastered, daysToReview = 0 }: ReviewEntry) => !mastered && daysToReview === 0;
+
+export function useReview(subject: Subject, entries: ReviewEntry[]) {
+  const dispatch = useAppDispatch();
+  const accountId = useAppSelector((state) => state.session.accountId);
+  const childId = useChild().id;
   const [current, setCurrent] = useState<Try>({ index: 0, given: '' });
   const [retry] = useRetryMistakeMutation();
   const [drawSimilar] = useSimilarItemMutation();
@@ -28,14 +39,21 @@ export function useReview(entries: ReviewQuestion[]) {
   if (!entry) return null;
   const item = similar ?? entry.item;
 
+  /** Resolves to the rescheduled entry, or to undefined when the phone is offline and the answer is queued. */
+  const submitRetry = async (entryId: string) => {
+    const answeredAt = Date.now();
+    const reply = await retry({ id: entryId, given });
+    if (!reply.error) return reply.data;
+    if (!isOffline(reply.error)) throw reply.error;
+    dispatch(retryQueued({ accountId, childId, subject, entryId, wasDue: isDue(entry), given, answeredAt }));
+  };
+
   const check = () =>
     attempt(async () => {
       const { verdict } = markAnswer(item.answer, given);
       const counts = !similar && (verdict === 'right' || verdict === 'wrong');
-      const reply = counts && entry.id ? await retry({ id: entry.id, given }) : undefined;
-      // The phone marks by itself, so a child can go through the book offline; the entry then stays due.
-      if (reply?.error && !isOffline(reply.error)) throw reply.error;
-      setCurrent({ ...current, verdict, rescheduled: reply?.data });
+      const rescheduled = counts && entry.id ? await submitRetry(entry.id) : undefined;
+      setCurrent({ ...current, verdict, rescheduled });
       if (verdict === 'right') void cheer('right');
     });
 

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { SUBJECT_TONES } from '@/constants/theme';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useAppDispatch } from '@/hooks/use-store';
-import { deadlineOf, itemAnswered, itemOpened, quizSubmitted, type HeldQuiz } from '@/lib/store/quizzes';
+import { deadlineOf, figureEdited, itemAnswered, itemOpened, quizSubmitted, type HeldQuiz } from '@/lib/store/quizzes';
 import { inputFor } from '@/shared/marking';
 import { QuizClock } from './quiz-clock';
 
@@ -75,6 +75,8 @@ export function QuizQuestions({ held }: { held: HeldQuiz }) {
               item={item}
               caption={t('quiz.position', { number: itemIndex + 1, total: items.length })}
               onAnswer={saveAnswer}
+              editedFigure={held.editedFigures?.[itemIndex]}
+              onFigureEdit={(figure) => dispatch(figureEdited({ id, figure }))}
             />
           </Appear>
           <AnswerEntry

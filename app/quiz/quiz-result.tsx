@@ -16,9 +16,10 @@ import { Callout } from '@/components/ui/tinted';
 import { useCheer } from '@/hooks/use-cheer';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useOpen } from '@/hooks/use-open';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import { useAppDispatch, useIsOnline } from '@/hooks/use-store';
 import { useReadToYoungChild } from '@/hooks/use-voice';
-import { deadlineOf, mistakesKept, type HeldQuiz } from '@/lib/store/quizzes';
+import { deadlineOf, mistakesKept, resultDismissed, type HeldQuiz } from '@/lib/store/quizzes';
 import { countQuizOnPhone } from '@/lib/store/saved-progress';
 import { scoreQuiz } from '@/shared/quiz';
 
@@ -29,6 +30,7 @@ export function QuizResult({ held }: { held: HeldQuiz }) {
   const open = useOpen();
   const cheer = useCheer();
   const readOut = useReadToYoungChild();
+  const { isVeryNarrow } = useScreenSize();
   const isOnline = useIsOnline();
   const {
     quiz: { id, items, subject, title, lessonId, courseId },
@@ -41,8 +43,15 @@ export function QuizResult({ held }: { held: HeldQuiz }) {
   useOnceFor(id, () => {
     dispatch(countQuizOnPhone(held.quiz, stars));
     if (passed) void cheer('finished');
-    readOut(heading);
+    const canAddMistakes = missed.length > 0 && held.mistakeIds.length === 0;
+    readOut(canAddMistakes ? `${heading}\n${t('quiz.keepGuide')}` : heading);
   });
+
+  function redoLesson() {
+    // A lesson redirects to its quiz until the result is dismissed.
+    dispatch(resultDismissed({ id }));
+    open(lessonDestination(subject, lessonId), 'instead');
+  }
 
   const goToMap = () =>
     navigation.reset({
@@ -53,20 +62,27 @@ export function QuizResult({ held }: { held: HeldQuiz }) {
       ],
     });
 
+  // In the footer it is visible without scrolling. At a large font scale the footer has no room for it.
+  const addMistakesControl =
+    held.mistakeIds.length > 0 ? (
+      <Callout tone="success" icon="bookmark-added" text={t('quiz.kept')} />
+    ) : (
+      <Button
+        variant="secondary"
+        icon="bookmark-add"
+        label={t('quiz.keep')}
+        onPress={() => dispatch(mistakesKept({ id, itemIds: missed.map((item) => item.id) }))}
+      />
+    );
+
   return (
     <>
       <Screen
         header={<Header title={t('quiz.title')} detail={title} />}
         footer={
           <>
-            {!passed && (
-              <Button
-                variant={subject}
-                icon="replay"
-                label={t('quiz.redo')}
-                onPress={() => open(lessonDestination(subject, lessonId), 'instead')}
-              />
-            )}
+            {missed.length > 0 && !isVeryNarrow && addMistakesControl}
+            {!passed && <Button variant={subject} icon="replay" label={t('quiz.redo')} onPress={redoLesson} />}
             <Button variant={passed ? subject : 'secondary'} icon="map" label={t('quiz.toMap')} onPress={goToMap} />
           </>
         }
@@ -89,16 +105,7 @@ export function QuizResult({ held }: { held: HeldQuiz }) {
         )}
         {missed.length > 0 && (
           <Section title={t('quiz.review')}>
-            {held.mistakeIds.length > 0 ? (
-              <Callout tone="success" icon="bookmark-added" text={t('quiz.kept')} />
-            ) : (
-              <Button
-                variant="secondary"
-                icon="bookmark-add"
-                label={t('quiz.keep')}
-                onPress={() => dispatch(mistakesKept({ id, itemIds: missed.map((item) => item.id) }))}
-              />
-            )}
+            {isVeryNarrow && addMistakesControl}
             {items.map(
               (item, index) =>
                 !marks[index] && (

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useDeferredValue, useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, useColorScheme } from 'react-native';
+import { KeyboardAvoidingView, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { loadLaterScreens } from '@/app/navigation/later';
 import { Navigator } from '@/app/navigation/navigator';
@@ -16,7 +16,7 @@ import { appServices } from '@/lib/app-services';
 import { OfflineStrip } from './offline-strip';
 import { useConnectionWatch } from './use-connection-watch';
 import { useQuizKeeper } from './use-quiz-keeper';
-import { useStepKeeper } from './use-resend';
+import { useRetrySync, useStepKeeper } from './use-resend';
 
 function useChosenScheme() {
   const theme = useAppSelector((state) => state.preferences.theme);
@@ -41,6 +41,7 @@ function BackgroundWork() {
     return () => clearTimeout(timer);
   }, []);
   useStepKeeper();
+  useRetrySync();
   return null;
 }
 
@@ -65,12 +66,16 @@ export function Shell() {
             <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
               <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1 }}>
                 <OfflineStrip />
-                <Navigator />
+                <View className="flex-1">
+                  <Navigator />
+                  <DeferredMount>
+                    <Toasts />
+                  </DeferredMount>
+                </View>
               </SafeAreaView>
             </KeyboardAvoidingView>
             {Overlay && <Overlay />}
             <DeferredMount>
-              <Toasts />
               <BackgroundWork />
             </DeferredMount>
           </ThemeScope>

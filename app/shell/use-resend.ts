@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector, useIsOnline } from '@/hooks/use-store';
 import type { AppThunk } from '@/lib/store';
+import { sendRetries } from '@/lib/store/retries';
 import { sendSteps } from '@/lib/store/unit-steps';
 
 const RETRY_EVERY_MS = 15_000;
@@ -20,4 +21,11 @@ export function useResend(hasUnsent: boolean, send: () => AppThunk<Promise<unkno
 export function useStepKeeper() {
   const hasUnsent = useAppSelector((state) => state.unitSteps.unsent.length > 0);
   useResend(hasUnsent, sendSteps);
+}
+
+export function useRetrySync() {
+  const hasUnsent = useAppSelector(({ retries, session }) =>
+    retries.queue.some(({ accountId }) => accountId === session.accountId),
+  );
+  useResend(hasUnsent, sendRetries);
 }

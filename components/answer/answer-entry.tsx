@@ -46,6 +46,7 @@ export function AnswerEntry({ input, value, onChange, onSubmit, isCompact }: Ans
           value={value}
           onChange={pick}
           pictureHeight={isShort ? 52 : isCompact ? 68 : 96}
+          isCompact={isCompact}
         />
       );
     case 'comparison':

@@ -16,6 +16,7 @@ import { Picture } from './picture';
 const widthOf = (label: string) => label.replace(/[\u3000-\uffef]/g, '..').length;
 
 const LONGEST_IN_A_TILE = { 2: 14, 3: 8 };
+const FULL_WIDTH_FIGURE_HEIGHT = 76;
 
 /** By its letter, so that a pick outlasts a change of language. */
 export const isPicked = (value: string, index: number) => value.split('.')[0] === choiceLetter(index);
@@ -43,10 +44,11 @@ interface ChoicesProps {
   onChange: (value: string, label?: string) => void;
   /** The height of a tile's picture. */
   pictureHeight: number;
+  isCompact?: boolean;
 }
 
 /** Short choices stand side by side as tiles, and longer ones in rows. */
-export function Choices({ options, ruledOut, value, onChange, pictureHeight }: ChoicesProps) {
+export function Choices({ options, ruledOut, value, onChange, pictureHeight, isCompact }: ChoicesProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { isNarrow, isShort } = useScreenSize();
@@ -58,6 +60,9 @@ export function Choices({ options, ruledOut, value, onChange, pictureHeight }: C
   const widest = Math.max(...options.map(({ label }) => widthOf(inLanguage(label, language))));
   // Three to a row, all but the shortest would run under the letter.
   const isTight = asTiles && columns === 3 && isShort && widest > 3;
+  // A single row can grow in height, so its figures go below the letter and take the tile's full width.
+  const hasFullWidthFigures = isShort && !isCompact && options.length <= columns;
+  const figureInset = isShort ? 'pl-5' : 'px-2';
   return (
     <View
       role="radiogroup"
@@ -89,8 +94,18 @@ export function Choices({ options, ruledOut, value, onChange, pictureHeight }: C
             {option.picture ? (
               <Picture name={option.picture} size={isNarrow ? 'small' : 'medium'} label={label} />
             ) : option.figure ? (
-              <View aria-hidden className={clsx('shrink grow justify-center self-stretch', isShort ? 'pl-5' : 'px-2')}>
-                <FigureView figure={option.figure} language={language} maxHeight={pictureHeight} />
+              <View
+                aria-hidden
+                className={clsx(
+                  'shrink grow justify-center self-stretch',
+                  hasFullWidthFigures ? '-mx-1.5 pt-5' : figureInset,
+                )}
+              >
+                <FigureView
+                  figure={option.figure}
+                  language={language}
+                  maxHeight={hasFullWidthFigures ? FULL_WIDTH_FIGURE_HEIGHT : pictureHeight}
+                />
               </View>
             ) : (
               <MathsText

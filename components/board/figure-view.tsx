@@ -28,10 +28,19 @@ interface FigureViewProps {
   maxHeight: number;
   /** Lets the child answer on a hands-on figure. It is called after every move. */
   onAnswer?: OnAnswer;
+  /** The state in which a hands-on figure mounts. Undoing it returns to `figure`. */
+  editedFigure?: Figure;
 }
 
 /** A figure, as large as its container's width and `maxHeight` allow. */
-export const FigureView = memo(function FigureView({ figure, lights, language, maxHeight, onAnswer }: FigureViewProps) {
+export const FigureView = memo(function FigureView({
+  figure,
+  lights,
+  language,
+  maxHeight,
+  onAnswer,
+  editedFigure,
+}: FigureViewProps) {
   const [exactWidth, measure] = useWidth();
   const width = Math.floor(exactWidth);
   const room = useMemo(() => ({ width, height: maxHeight, language, lights }), [width, maxHeight, language, lights]);
@@ -39,7 +48,13 @@ export const FigureView = memo(function FigureView({ figure, lights, language, m
     <View className="w-full web:select-none" onLayout={measure}>
       {width > 0 &&
         (onAnswer && isHandsOn(figure) ? (
-          <HandsOnFigure key={JSON.stringify(figure)} figure={figure} room={room} onAnswer={onAnswer} />
+          <HandsOnFigure
+            key={JSON.stringify(figure)}
+            figure={figure}
+            editedFigure={editedFigure}
+            room={room}
+            onAnswer={onAnswer}
+          />
         ) : (
           <StillFigure figure={figure} room={room} />
         ))}

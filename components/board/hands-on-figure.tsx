@@ -25,13 +25,14 @@ function arrange(figure: Figure, room: Room) {
 
 interface HandsOnFigureProps {
   figure: Figure;
+  editedFigure?: Figure;
   room: Room;
   onAnswer: OnAnswer;
 }
 
-export function HandsOnFigure({ figure: start, room, onAnswer }: HandsOnFigureProps) {
+export function HandsOnFigure({ figure: start, editedFigure, room, onAnswer }: HandsOnFigureProps) {
   const { t } = useTranslation();
-  const { figure, move, undo, canUndo } = useHandsOn(start, onAnswer);
+  const { figure, move, undo, canUndo } = useHandsOn(start, onAnswer, editedFigure);
   const { isNarrow, inner } = useMemo(() => arrange(start, room), [start, room]);
   const resting = useMemo(() => figureScene(figure, inner), [figure, inner]);
   const activity = activityOn(figure);

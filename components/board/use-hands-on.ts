@@ -6,8 +6,8 @@ import { activityOn } from '@/shared/figures/hands-on';
 export type OnAnswer = (text: string, made: Figure) => void;
 
 /** The figure as the child has changed it. Every move, and every undoing of one, is reported as an answer. */
-export function useHandsOn(start: Figure, onAnswer: OnAnswer) {
-  const [moves, setMoves] = useState<Figure[]>([]);
+export function useHandsOn(start: Figure, onAnswer: OnAnswer, editedFigure?: Figure) {
+  const [moves, setMoves] = useState(editedFigure ? [editedFigure] : []);
 
   function keep(kept: Figure[]) {
     setMoves(kept);

@@ -54,7 +54,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   );
 }
 
-interface ConfirmSheetProps extends SheetProps {
+export interface ConfirmSheetProps extends SheetProps {
   text: string;
   confirm: ButtonProps;
   cancelLabel?: string;

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Text } from './text';
+
+const HEADER_HEIGHT = 64;
 
 const config: ToastConfig = {
   info: ({ text1, isVisible }) =>
@@ -14,7 +15,7 @@ const config: ToastConfig = {
     ),
 };
 
-/** Shows what `showToast` is given, below the header so that the way back stays free. */
+/** Shows what `showToast` is given, below the header. It must share the navigator's parent, which the offline strip moves. */
 export function Toasts() {
-  return <Toast type="info" config={config} topOffset={useSafeAreaInsets().top + 56} />;
+  return <Toast type="info" config={config} topOffset={HEADER_HEIGHT} />;
 }

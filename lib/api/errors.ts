@@ -27,4 +27,9 @@ export function errorCode(error: unknown): KnownCode {
 
 export const isOffline = (error: unknown) => errorCode(error) === 'offline';
 
+const PERMANENT_ERROR_CODES: KnownCode[] = ['notFound', 'badRequest', 'lessonLocked', 'subscriptionNeeded'];
+
+/** Whether resending the same request would fail with the same `error`. */
+export const isPermanentError = (error: unknown) => PERMANENT_ERROR_CODES.includes(errorCode(error));
+
 export const errorText = (error: unknown): string => i18next.t(`errors.${errorCode(error)}`);

@@ -2,6 +2,7 @@ import type {
   MistakeEntry,
   MistakeFilter,
   MistakePage,
+  MistakeRetry,
   MistakeSelection,
   SimilarItem,
 } from '@/shared/contracts/mistakes';
@@ -10,13 +11,7 @@ import { api, patch, post } from './base';
 
 const ifDone = (entry?: MistakeEntry) => (entry ? (['Progress'] as const) : []);
 
-export const {
-  useMistakesQuery,
-  useFetchMistakeWorksheetMutation,
-  useRetryMistakeMutation,
-  useSetMasteredMutation,
-  useSimilarItemMutation,
-} = api.injectEndpoints({
+export const mistakesApi = api.injectEndpoints({
   endpoints: (build) => ({
     mistakes: build.query<MistakePage, MistakeFilter & { childId: string }>({
       query: ({ childId, ...params }) => ({ url: `/children/${childId}/mistakes`, params }),
@@ -26,8 +21,8 @@ export const {
     fetchMistakeWorksheet: build.mutation<Worksheet, MistakeSelection & { childId: string }>({
       query: ({ childId, ...params }) => ({ url: `/children/${childId}/mistakes/worksheet`, params }),
     }),
-    retryMistake: build.mutation<MistakeEntry, { id: string; given: string }>({
-      query: ({ id, given }) => post(`/mistakes/${id}/retries`, { given }),
+    retryMistake: build.mutation<MistakeEntry, MistakeRetry & { id: string }>({
+      query: ({ id, ...retry }) => post(`/mistakes/${id}/retries`, retry),
       invalidatesTags: ifDone,
     }),
     setMastered: build.mutation<MistakeEntry, { id: string; mastered: boolean }>({
@@ -37,3 +32,11 @@ export const {
     similarItem: build.mutation<SimilarItem, string>({ query: (id) => post(`/mistakes/${id}/similar`) }),
   }),
 });
+
+export const {
+  useMistakesQuery,
+  useFetchMistakeWorksheetMutation,
+  useRetryMistakeMutation,
+  useSetMasteredMutation,
+  useSimilarItemMutation,
+} = mistakesApi;

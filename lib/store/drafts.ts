@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ChildTurn } from '@/shared/contracts/tutor';
+import type { Figure } from '@/shared/figures';
 import { accountDeleted } from './quizzes';
 import { childRemoved } from './session';
 
@@ -7,6 +8,8 @@ import { childRemoved } from './session';
 interface DraftText {
   text: string;
   questionKey?: string;
+  /** The hands-on figure, if the text was entered on one. */
+  editedFigure?: Figure;
 }
 
 /** A child's input to one tutor session that the server has not stored yet. */

@@ -22,6 +22,7 @@ import { network } from './network';
 import { preferences, preferencesChanged } from './preferences';
 import { quizzes } from './quizzes';
 import { rest } from './rest';
+import { retries } from './retries';
 import { childRemoved, session, signedOut } from './session';
 import { unitSteps } from './unit-steps';
 
@@ -50,6 +51,7 @@ const reducer = combineReducers({
   preferences: saved('preferences', preferences.reducer),
   quizzes: saved('quizzes', quizzes.reducer),
   unitSteps: saved('unitSteps', unitSteps.reducer),
+  retries: saved('retries', retries.reducer),
   drafts: saved('drafts', drafts.reducer),
   api: saved('cache', cacheReducer, {
     whitelist: ['queries'],

@@ -4,7 +4,7 @@ import { errorCode, type ApiError } from '@/lib/api/errors';
 import { quizApi } from '@/lib/api/quiz';
 import type { QuizRequest } from '@/shared/contracts/quiz';
 import type { AppThunk } from './index';
-import { findQuizFor, quizPartSent, quizReceived, resultDismissed, type HeldQuiz } from './quizzes';
+import { findQuizFor, quizPartSent, quizReceived, type HeldQuiz } from './quizzes';
 import { createSingleFlight } from './single-flight';
 
 const { prepareQuiz, submitQuiz, addQuizMistakes } = quizApi.endpoints;
@@ -43,14 +43,12 @@ const sendAll = (): AppThunk<Promise<Failure>> => async (dispatch, getState) => 
 /** Sends what the signed-in account's quizzes hold, one request at a time. Resolves to the first failure. */
 export const sendQuizzes = createSingleFlight(sendAll);
 
-/** Makes sure that the phone holds an unsubmitted quiz for the lesson. Resolves to why it could not. */
+/** Makes sure that the phone holds a quiz for the lesson. Resolves to why it could not. */
 export const holdFreshQuiz =
   (request: QuizRequest): AppThunk<Promise<Failure>> =>
   async (dispatch, getState) => {
     const { accountId } = getState().session;
-    const earlier = findQuizFor(getState().quizzes.held, request);
-    if (!accountId || earlier?.submittedAt === null) return;
-    if (earlier) dispatch(resultDismissed({ id: earlier.quiz.id }));
+    if (!accountId || findQuizFor(getState().quizzes.held, request)) return;
 
     // Until the server has an earlier quiz's answers, it gives that same quiz again.
     const unsentBecause = await dispatch(sendQuizzes());

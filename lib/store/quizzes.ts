@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Quiz, QuizRequest } from '@/shared/contracts/quiz';
 import type { Subject } from '@/shared/enums';
+import type { Figure } from '@/shared/figures';
 import { childRemoved, signedOut } from './session';
 
 /** A quiz as the phone holds it, from before it is needed until the server has its answers. */
@@ -8,6 +9,8 @@ export interface HeldQuiz {
   accountId: string;
   quiz: Quiz;
   answers: (string | null)[];
+  /** The interactive figures that the child has changed, by item index. */
+  editedFigures?: Record<number, Figure | undefined>;
   itemIndex: number;
   startedAt: number | null;
   submittedAt: number | null;
@@ -23,12 +26,21 @@ export interface HeldQuiz {
 export const deadlineOf = ({ startedAt, quiz }: HeldQuiz) =>
   startedAt === null ? null : startedAt + quiz.quizSeconds * 1000;
 
+export const isStarted = ({ startedAt }: HeldQuiz) => startedAt !== null;
+
 export const isUnderWay = ({ startedAt, submittedAt }: HeldQuiz) => startedAt !== null && submittedAt === null;
 
 export const hasUnsentWork = (held: HeldQuiz) => held.unsent.length > 0 || isUnderWay(held);
 
 export const findQuizFor = (held: HeldQuiz[], { childId, lessonId }: QuizRequest) =>
   held.find(({ quiz, dismissed }) => !dismissed && quiz.childId === childId && quiz.lessonId === lessonId);
+
+/** A submitted quiz whose result was not dismissed: the app was closed on it, or its timer expired on another screen. */
+export const findPendingResult = (held: HeldQuiz[], childId: string, subject: Subject) =>
+  held.find(
+    ({ quiz, submittedAt, dismissed }) =>
+      submittedAt !== null && !dismissed && quiz.childId === childId && quiz.subject === subject,
+  );
 
 /** How many questions the child has put in the Mistake Book that the server has yet to hear of. */
 export const countUnsentMistakes = (held: HeldQuiz[], childId: string, subject: Subject) =>
@@ -74,6 +86,9 @@ export const quizzes = createSlice({
     itemAnswered: changeQuiz<{ answer: string }>((held, { answer }) => {
       if (held.submittedAt === null) held.answers[held.itemIndex] = answer || null;
     }),
+    figureEdited: changeQuiz<{ figure: Figure | undefined }>((held, { figure }) => {
+      held.editedFigures = { ...held.editedFigures, [held.itemIndex]: figure };
+    }),
     quizSubmitted: changeQuiz<{ at: number }>((held, { at }) => {
       if (held.submittedAt !== null) return;
       held.submittedAt = Math.min(at, deadlineOf(held) ?? at);
@@ -109,6 +124,7 @@ export const {
   quizStarted,
   itemOpened,
   itemAnswered,
+  figureEdited,
   quizSubmitted,
   mistakesKept,
   quizPartSent,

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { englishApi, type ChildUnit } from '@/lib/api/english';
-import { errorCode } from '@/lib/api/errors';
+import { isPermanentError } from '@/lib/api/errors';
 import { combinedProgress } from '@/lib/unit-progress';
 import type { StepReport } from '@/shared/contracts/english';
 import type { Outcome } from '@/shared/enums';
@@ -41,15 +41,12 @@ export const unitSteps = createSlice({
 
 export const { stepFinished } = unitSteps.actions;
 
-/** Sending again would only be refused again. */
-const FINAL_REFUSALS = ['notFound', 'badRequest', 'lessonLocked', 'subscriptionNeeded'];
-
 const sendAll = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const findNext = () =>
     getState().unitSteps.unsent.find(({ accountId }) => accountId === getState().session.accountId);
   for (let step = findNext(); step; step = findNext()) {
     const { data, error } = await dispatch(englishApi.endpoints.reportStep.initiate(step, { track: false }));
-    if (error && !FINAL_REFUSALS.includes(errorCode(error))) return;
+    if (error && !isPermanentError(error)) return;
     const saved = { [step.report.section]: data };
     dispatch(
       englishApi.util.updateQueryData('unit', step.unit, (unit) => {

@@ -2,13 +2,19 @@ import { randomInt } from 'node:crypto';
 import { findKnowledgePoint } from '@/content/catalogue';
 import { similarItem } from '@/content/similar-item';
 import type { MistakeRow } from '@/drizzle/schema/mistakes';
-import { recordActivity } from '@/server/activity/minutes';
+import { recordActiveSpan, recordActivity } from '@/server/activity/minutes';
 import type { Learner } from '@/server/children/queries';
 import { courseOf, lessonsOf } from '@/server/courses/course-state';
 import { ApiError, found } from '@/server/http/api-error';
 import type { Store } from '@/server/services';
 import { withinBook } from '@/server/tutor/maths/pupil';
-import type { MistakeEntry, MistakeFilter, MistakePage, ReviewQuestion } from '@/shared/contracts/mistakes';
+import type {
+  MistakeEntry,
+  MistakeFilter,
+  MistakePage,
+  MistakeRetry,
+  ReviewQuestion,
+} from '@/shared/contracts/mistakes';
 import type { Item } from '@/shared/item';
 import { markAnswer } from '@/shared/marking';
 import { countSelectedMistakes } from '@/shared/mistake-count';
@@ -60,21 +66,24 @@ export async function toReviewQuestions({ db }: Store, child: Learner, items: It
   });
 }
 
+/** Reschedules from the time of the answer, so a queued retry that is delivered twice counts once. */
 export async function retryMistake(
   store: Store,
   child: Learner,
   row: MistakeRow,
-  given: string,
+  { given, ageMs = 0 }: MistakeRetry,
 ): Promise<MistakeEntry> {
   const { verdict } = markAnswer(row.item.answer, given);
   if (verdict === 'none' || verdict === 'form') throw new ApiError('badRequest', 'That is not a whole answer yet.');
   const now = store.clock.now();
+  const answeredAt = new Date(Math.max(now.getTime() - ageMs, row.createdAt.getTime()));
   const changed = await updateMistake(
     store.db,
     row.id,
-    afterRetry(row, verdict === 'right', now, child.account.timeZone),
+    afterRetry(row, verdict === 'right', answeredAt, child.account.timeZone),
   );
-  await recordActivity(store, child.id);
+  if (ageMs > 0) await recordActiveSpan(store.db, child.id, answeredAt, answeredAt);
+  else await recordActivity(store, child.id);
   return toEntry(changed, child, now);
 }
 

@@ -47,7 +47,7 @@ export const mistakeRoutes = [
     reply: MistakeEntry,
     async handler({ caller, params, body }, services) {
       const { child, entry } = await ownedMistake(services.db, caller, params.id);
-      return retryMistake(services, child, entry, body.given);
+      return retryMistake(services, child, entry, body);
     },
   }),
   route({

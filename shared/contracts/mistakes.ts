@@ -44,7 +44,12 @@ export const MistakePage = z.object({
 export type MistakePage = z.infer<typeof MistakePage>;
 
 /** POST /mistakes/:id/retries */
-export const MistakeRetry = z.object({ given: z.string().max(LIMITS.answerLength) });
+export const MistakeRetry = z.object({
+  given: z.string().max(LIMITS.answerLength),
+  /** How long ago a queued answer was given. A duration, so that the phone's clock offset has no effect. */
+  ageMs: z.int().min(0).optional(),
+});
+export type MistakeRetry = z.infer<typeof MistakeRetry>;
 
 /** PATCH /mistakes/:id */
 export const MistakeChange = z.object({ mastered: z.boolean() });

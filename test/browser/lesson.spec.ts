@@ -163,7 +163,7 @@ test('digits drawn with a finger become the answer', async ({ page, t, signIn })
   await expect(page.getByRole('textbox', { name: 'Your answer' })).toHaveValue('71');
 });
 
-test('on the smallest phone, a child answers by bundling sticks, and the bundle stays', async ({ page, t, signIn }) => {
+async function bundleSticks(page, t, signIn) {
   await page.setViewportSize({ width: 320, height: 568 });
   const lesson = await openLesson(page, t, await signIn({ grade: 1 }), 'maths-pep-1a-bundle-ten');
   await lesson.answerUntil(({ part, awaiting }) => part === 'newType' && awaiting.handsOn);
@@ -180,8 +180,22 @@ test('on the smallest phone, a child answers by bundling sticks, and the bundle 
   await figure.dragTo(figure, { sourcePosition: ones, targetPosition: tens, steps: 5 });
   await expect(page.getByRole('textbox', { name: t('answer.yours') })).toHaveValue(/\d/);
   const ribbon = (await colours()).find((colour) => !loose.includes(colour));
+  return { lesson, isBundleShown: async () => (await colours()).includes(ribbon) };
+}
+
+test('an unsent answer on a figure is restored with its figure after a restart', async ({ page, t, signIn }) => {
+  const { isBundleShown } = await bundleSticks(page, t, signIn);
+  await expect.poll(() => savedOnPhone(page)).toContain('editedFigure');
+
+  await page.reload();
+
+  await expect.poll(isBundleShown).toBe(true);
+});
+
+test('on the smallest phone, a child answers by bundling sticks, and the bundle stays', async ({ page, t, signIn }) => {
+  const { lesson, isBundleShown } = await bundleSticks(page, t, signIn);
   await lesson.send(t('answer.check'));
 
   await expect(button(page, t('common.continue'))).toBeVisible();
-  await expect.poll(colours).toContain(ribbon);
+  await expect.poll(isBundleShown).toBe(true);
 });

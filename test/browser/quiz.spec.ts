@@ -1,6 +1,6 @@
 import { itemOf } from '@/content/maths/draw';
 import { generateExample } from '@/test/support/generate-example';
-import { button, enterAnswer, shown } from './support/actions';
+import { button, enterAnswer, savedOnPhone, shown } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function startFirstQuiz(page, family, courseId = family.child.mathsEditionId) {
@@ -131,16 +131,57 @@ test('choices keep their order, and the pick its meaning, on going back and on a
   await expect.poll(() => choices.ariaSnapshot()).toBe(asLeft);
 });
 
-test('shading the figure of a hands-on question enters its answer', async ({ page, signIn }) => {
+async function shadeTwoSquares(page, signIn) {
   await page.setViewportSize({ width: 320, height: 568 });
   await page.route('**/quizzes', async (route) => {
     const quiz = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...quiz, items: [itemOf(generateExample('colour-as-many'))] } });
+    await route.fulfill({ json: { ...quiz, items: [itemOf(generateExample('colour-as-many')), quiz.items[1]] } });
   });
   await startFirstQuiz(page, await signIn({ grade: 1 }));
 
   await page.getByRole('img', { name: /Squares to colour/ }).click({ position: { x: 20, y: 20 } });
   await button(page, 'A little more').click();
+}
+
+test('shading the figure of a hands-on question enters its answer', async ({ page, signIn }) => {
+  await shadeTwoSquares(page, signIn);
 
   await expect(page.getByRole('textbox', { name: 'Your answer' })).toHaveValue('2');
+});
+
+test('a hands-on figure keeps its state on going back to its question', async ({ page, t, signIn }) => {
+  await shadeTwoSquares(page, signIn);
+
+  await button(page, 'Next').click();
+  await button(page, t('quiz.previous')).click();
+  await button(page, 'A little more').click();
+
+  await expect(page.getByRole('textbox', { name: 'Your answer' })).toHaveValue('3');
+});
+
+async function submitQuizWithOneMistake(page, t, family) {
+  const items = await startFirstQuiz(page, family);
+  await answer(page, t, items.slice(0, 4));
+  await answer(page, t, items.slice(4), 'wrong');
+  await expect.poll(() => savedOnPhone(page)).toMatch(/submittedAt\W+\d/);
+}
+
+test('after a restart on the result, Home leads back to it until the child leaves it', async ({ page, t, signIn }) => {
+  await submitQuizWithOneMistake(page, t, await signIn());
+
+  await page.goto('/');
+  await button(page, /See your quiz result/).click();
+  await button(page, 'Add to Mistake Book').click();
+  await button(page, 'Back').click();
+
+  await expect(shown(page, '1 ready to try again')).toBeVisible();
+  await expect(button(page, /See your quiz result/)).toBeHidden();
+});
+
+test('after a restart on the result, its lesson opens on it', async ({ page, t, signIn }) => {
+  await submitQuizWithOneMistake(page, t, await signIn());
+
+  await page.goto(page.url().replace(/\/quiz$/, ''));
+
+  await expect(button(page, 'Add to Mistake Book')).toBeVisible();
 });

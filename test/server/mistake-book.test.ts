@@ -51,6 +51,26 @@ test('repeating a right answer before the review is due moves nothing', async ()
     expect((await retry(entry)).body).toMatchObject({ daysToReview: 2, mastered: false });
 });
 
+const sendQueuedRetry = (entry, ageMs) =>
+  family.parent.post(`/mistakes/${entry.id}/retries`, { given: showAnswer(entry.item.answer, 'en'), ageMs });
+
+test('a queued retry is scheduled from the day on which it was answered', async () => {
+  const entry = await numberEntry();
+  server.clock.advance(DAY);
+  expect((await sendQueuedRetry(entry, DAY)).body.daysToReview).toBe(1);
+});
+
+test('a retry that is redelivered after its next review fell due counts once', async () => {
+  const entry = await numberEntry();
+  await retry(entry);
+  server.clock.advance(3 * DAY);
+  expect((await sendQueuedRetry(entry, 3 * DAY)).body.daysToReview).toBe(0);
+});
+
+test('an ageMs beyond the age of the entry is clamped to it', async () => {
+  expect((await sendQueuedRetry(await numberEntry(), Number.MAX_SAFE_INTEGER)).body.daysToReview).toBe(2);
+});
+
 test('a miss starts the intervals again from tomorrow, and half an answer is no try', async () => {
   const entry = await numberEntry();
   await retry(entry);
