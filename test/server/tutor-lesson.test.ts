@@ -97,6 +97,7 @@ describe('a maths lesson', () => {
     expect(again.session.messages[0].text).toContain('last time');
     expect(problem.knowledgePointId).toBe(missed.knowledgePointId);
     expect(problem.id).not.toBe(missed.id);
+    expect((await again.state()).metBefore).toContain(missed.id);
   });
 
   it('keeps the transcript of a session from another version, and starts afresh', async () => {

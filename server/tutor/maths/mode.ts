@@ -14,7 +14,7 @@ import { mathsConversation, opening } from './conversation';
 import { knownOf } from './pupil';
 import { recentFindings } from './queries';
 import { startLesson, targetsOf } from './rules/start';
-import { STATE_VERSION, type LessonState, type Target } from './rules/state';
+import { STATE_VERSION, type LessonState } from './rules/state';
 
 /** After this, "last time" would mean nothing to a child. */
 const MISTAKE_MEMORY = 14 * DAY;
@@ -23,9 +23,9 @@ const CurrentVersion = z.object({ version: z.literal(STATE_VERSION) });
 export const isCurrent = (state: unknown): state is LessonState => CurrentVersion.safeParse(state).success;
 
 /** The latest miss or misconception on a point that the child has not got right unaided since. */
-async function lastMistake({ db, clock }: Store, childId: string): Promise<Target | undefined> {
+async function lastMistake({ db, clock }: Store, childId: string) {
   const findings = await recentFindings(db, childId, shifted(clock.now(), -MISTAKE_MEMORY));
-  const mistake = findings
+  return findings
     .filter(
       (finding, index) => index === findings.findIndex((newer) => newer.knowledgePointId === finding.knowledgePointId),
     )
@@ -33,9 +33,6 @@ async function lastMistake({ db, clock }: Store, childId: string): Promise<Targe
       ({ knowledgePointId, outcome, misconceptionId }) =>
         (outcome === 'missed' || misconceptionId) && findMathsPoint(knowledgePointId),
     );
-  return (
-    mistake && { knowledgePointId: mistake.knowledgePointId, misconceptionId: mistake.misconceptionId ?? undefined }
-  );
 }
 
 async function beginLesson(store: Store, child: Learner, lesson: Lesson) {
@@ -51,10 +48,15 @@ async function beginLesson(store: Store, child: Learner, lesson: Lesson) {
   const outline = {
     title: lesson.title,
     targets,
-    lastMistake: mistake,
+    lastMistake: mistake && {
+      knowledgePointId: mistake.knowledgePointId,
+      misconceptionId: mistake.misconceptionId ?? undefined,
+    },
     weakPoint: weakest && { knowledgePointId: weakest.point.id },
   };
-  return opening(startLesson({ ...pupil, metBefore: [...inQuiz, ...pupil.metBefore] }, outline), child);
+  // `pupil.metBefore` covers only `targets`, and the mistake may be on another point.
+  const metBefore = [...inQuiz, ...pupil.metBefore, ...(mistake ? [mistake.problemId] : [])];
+  return opening(startLesson({ ...pupil, metBefore }, outline), child);
 }
 
 export const mathsMode: Mode = {

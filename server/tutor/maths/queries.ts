@@ -9,6 +9,7 @@ export const recentFindings = (db: Database, childId: string, since: Date) =>
   db
     .select({
       knowledgePointId: evidence.knowledgePointId,
+      problemId: evidence.problemId,
       outcome: evidence.outcome,
       misconceptionId: evidence.misconceptionId,
     })
