@@ -4,6 +4,7 @@ import { openLesson } from '@/server/courses/lessons';
 import { outcome } from '@/test/support/client';
 import { newChild, newFamily, requestCode } from '@/test/support/families';
 import { serverForTests } from '@/test/support/harness';
+import { openCrayons } from '@/test/support/tutor/sessions';
 
 const server = serverForTests({ DEFAULT_DAILY_MINUTES: '10' });
 const BEDTIME = { restReminderMinutes: 20, dailyMinutes: null, bedtime: '21:00' };
@@ -25,6 +26,15 @@ async function answerAt(...times) {
     await recordActivity(server.services, family.child.id);
   }
 }
+
+test.each([
+  ['an answer', 1, { text: '12' }],
+  ['an idle timeout', 0, { text: '', action: 'idle' }],
+])('%s in a lesson records %i active minutes', async (_description, expectedMinutes, turn) => {
+  const { send, parent, child } = await openCrayons(server);
+  expect((await send(turn)).types).toEqual(['verdict', 'reply']);
+  expect((await parent.get(`/children/${child.id}/day`)).body.minutesUsed).toBe(expectedMinutes);
+});
 
 test('thinking between answers counts, and a lesson left open does not', async () => {
   await answerAt('16:00:05', '16:00:20', '16:03:00', '16:07:00', '19:00:00');
