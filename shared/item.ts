@@ -34,6 +34,8 @@ export interface Item {
   answer: Answer;
   traps: Trap[];
   explanation: Bilingual;
+  /** The miscalculated operation in a paper's working, such as "8 × 25". `knowledgePointId` is that operation's. */
+  faultyOperation?: string;
   isNewType: boolean;
 }
 

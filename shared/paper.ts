@@ -35,6 +35,9 @@ export type PageTurn = (typeof PAGE_TURNS)[number];
 /** How a bracket, box or circle to be filled stands in a question's text. */
 export const BLANK = '( )';
 
+/** The `text` of a sum that was detected but could not be parsed. The family types it. */
+export const UNREAD_SUM_TEXT = '?=';
+
 /** Stands between the answers of a question with several blanks. */
 export const ANSWER_SEPARATOR = ';';
 
@@ -69,6 +72,8 @@ export interface MarkedQuestion extends Marking {
   answerBox: PageBox;
   /** The child's lines of working, as read: "=300×25+8×25", "80-25=55". */
   working: string[];
+  /** Indexes into `working` of the lines whose OCR reading is unconfirmed. */
+  unsureLineIndexes?: number[];
   /** An index into `working`. */
   firstWrongLine: number | null;
   /** The answer for each blank, where code can't work it out from the text and had it from elsewhere. */

@@ -12,6 +12,7 @@ import { useAction } from '@/hooks/use-action';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import { useLanguage } from '@/hooks/use-store';
 import { useSetMasteredMutation } from '@/lib/api/mistakes';
+import { dotted } from '@/lib/dotted';
 import { showToast } from '@/lib/toast';
 import type { MistakeEntry } from '@/shared/contracts/mistakes';
 
@@ -52,7 +53,10 @@ export function EntryCard({ entry, hasQueuedRetry, onRetry }: EntryCardProps) {
             {pointName ?? t('mistakes.otherPoint')}
           </Text>
           <Text variant="caption" color="muted">
-            {t(`mistakes.source.${source}`)}
+            {dotted(
+              t(`mistakes.source.${source}`),
+              item.faultyOperation && t('mistakes.faultyOperation', { operation: item.faultyOperation }),
+            )}
           </Text>
         </View>
         {hasQueuedRetry ? <Pill icon="cloud-off" label={t('mistakes.retried')} /> : <Standing {...entry} />}

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { levelText } from '@/app/report/wording';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { LevelPill } from '@/components/ui/level-pill';
 import { MathsText } from '@/components/ui/maths-text';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { ErrorCallout, Tinted } from '@/components/ui/tinted';
+import { ErrorCallout, Pill, Tinted } from '@/components/ui/tinted';
+import { LEVEL_TONES } from '@/constants/theme';
 import { dotted } from '@/lib/dotted';
 import { shortDayText } from '@/lib/family-time';
 import type { ChildProfile } from '@/shared/contracts/children';
@@ -33,7 +34,7 @@ function ProblemRow({ question, given, outcome, source, at }: WorkedProblem) {
           {dotted(t(`parent.outcome.${outcome}`), given && outcome !== 'alone' && t('parent.answered', { given }))}
         </MathsText>
         <Text variant="caption" color="muted">
-          {dotted(t(`parent.kind.${source}`), shortDayText(at))}
+          {dotted(t(source === 'lesson' ? 'parent.lessonOrPractice' : `parent.kind.${source}`), shortDayText(at))}
         </Text>
       </View>
     </View>
@@ -55,7 +56,7 @@ export function EvidenceSheet({
   return (
     <Sheet title={name} onClose={onClose}>
       <View className="flex-row flex-wrap items-center gap-2">
-        <LevelPill level={level} />
+        <Pill tone={LEVEL_TONES[level]} label={levelText(point)} />
         <Text color="muted">{t('parent.solvedAlone', { right, total })}</Text>
       </View>
       {misconception && (

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { levelText } from '@/app/report/wording';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { LevelPill } from '@/components/ui/level-pill';
 import { ProgressBar } from '@/components/ui/progress';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
-import { ErrorCallout } from '@/components/ui/tinted';
+import { ErrorCallout, Pill } from '@/components/ui/tinted';
 import { LEVEL_TONES } from '@/constants/theme';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import { dotted } from '@/lib/dotted';
@@ -27,7 +27,7 @@ function WeakPointRow({ point, onPress }: { point: EvidencedPoint; onPress: () =
         <Text variant="label" className="shrink">
           {name}
         </Text>
-        <LevelPill level={level} />
+        <Pill tone={LEVEL_TONES[level]} label={levelText(point)} />
       </View>
       <ProgressBar segments={[right / total]} tone={LEVEL_TONES[level]} label={name} />
       <View className="flex-row items-center gap-2">

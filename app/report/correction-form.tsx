@@ -11,7 +11,7 @@ import { TextField } from '@/components/ui/text-field';
 import { ErrorCallout } from '@/components/ui/tinted';
 import type { ReportQuestion } from '@/shared/contracts/papers';
 import { LIMITS } from '@/shared/limits';
-import { BLANK } from '@/shared/paper';
+import { BLANK, UNREAD_SUM_TEXT } from '@/shared/paper';
 import { spacedSum } from '@/shared/spaced-sum';
 import { useReport } from './use-report';
 
@@ -25,9 +25,10 @@ interface CorrectionFormProps {
 export function CorrectionForm({ question, startsWithText, onSaved }: CorrectionFormProps) {
   const { t } = useTranslation();
   const { change, isChanging, changeError } = useReport();
-  const [text, setText] = useState(question.otherText ? '' : question.text);
+  const isUnreadSum = question.text === UNREAD_SUM_TEXT;
+  const [text, setText] = useState(question.otherText || isUnreadSum ? '' : question.text);
   const [answer, setAnswer] = useState(startsWithText ? question.answer : '');
-  const [isEditingText, setIsEditingText] = useState(startsWithText);
+  const [isEditingText, setIsEditingText] = useState(startsWithText || isUnreadSum);
   const { entry } = question;
   const isReady = text.trim() !== '' && (answer.trim() !== '' || startsWithText);
   const save = (written: string) => change(question, { text, answer: written }, onSaved);

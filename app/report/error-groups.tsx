@@ -44,6 +44,11 @@ function MissedQuestion({ question }: { question: ReportQuestion }) {
             {question.parting}
           </MathsText>
         )}
+        {question.mark === 'wrong' && !question.rightAnswer && (
+          <Text variant="caption" color="muted">
+            {t('report.notInMistakeBook')}
+          </Text>
+        )}
       </Tappable>
       {question.canTeach && (
         <View className="flex-row">

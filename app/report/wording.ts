@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { dayText } from '@/lib/day-text';
 import { dotted } from '@/lib/dotted';
 import type { DiagnosisReport, ErrorCause, ErrorGroup, Paper, PointMastery } from '@/shared/contracts/papers';
-import { masteryLevel, type Tally } from '@/shared/mastery';
+import { masteryLevel, type Standing, type Tally } from '@/shared/mastery';
 
 export const paperDetail = ({ createdAt, photos }: Paper) =>
   dotted(dayText(createdAt), t('papers.pages', { count: photos.length }));
@@ -10,7 +10,7 @@ export const paperDetail = ({ createdAt, photos }: Paper) =>
 export const countText = ({ right, total }: Tally) => t('common.rightOfTotal', { right, total });
 
 /** A level that rests on one answer is shown as provisional too. */
-export function levelText({ level, isProvisional, total }: PointMastery): string {
+export function levelText({ level, isProvisional, total }: Standing & { isProvisional?: boolean }): string {
   const name = t(`common.level.${level}`);
   return isProvisional || total === 1 ? t('report.soFar', { level: name }) : name;
 }

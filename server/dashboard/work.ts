@@ -23,7 +23,8 @@ export function conversationWork(
 ): Work[] {
   const spoken = turns.filter(({ action, createdAt }) => action !== 'idle' && isWithin(span, createdAt));
   if (!spoken[0]) return [];
-  const work = { id, title: title[child.language], at: localTime(spoken[0].createdAt, child), turns: spoken.length };
+  const replyCount = spoken.filter(({ action }) => !action).length;
+  const work = { id, title: title[child.language], at: localTime(spoken[0].createdAt, child), turns: replyCount };
   if (mode === 'englishDialogue') return [{ ...work, subject: 'english', kind: 'dialogue' }];
   return [{ ...work, subject: 'maths', kind: lessonId ? 'lesson' : 'practice' }];
 }

@@ -36,6 +36,8 @@ export async function addMistakes(db: Database, { at, ...sitting }: Sitting, mis
       setWhere: sql`${mistakeEntries.sourceId} <> excluded.source_id and ${mistakeEntries.missedAt} < excluded.missed_at`,
       set: {
         ...sitting,
+        item: sql`excluded.item`,
+        knowledgePointId: sql`excluded.knowledge_point_id`,
         given: sql`excluded.given`,
         errorType: sql`excluded.error_type`,
         misconceptionId: sql`excluded.misconception_id`,

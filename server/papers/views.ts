@@ -10,6 +10,7 @@ import type { Cause, DiagnosedQuestion, PointLevel } from '@/shared/diagnosis';
 import type { Language } from '@/shared/language';
 import { ANSWER_SEPARATOR } from '@/shared/paper';
 import { asWritten } from './marking/answers';
+import { maskUnconfirmedLines } from './marking/working';
 import { getEnglishItems } from './practice';
 import { earlierLevels, reportOf, type OwnedPaper } from './queries';
 import { entryFor } from './report/entry';
@@ -20,6 +21,7 @@ function toQuestion(question: DiagnosedQuestion, grade: number, language: Langua
   const key = question.mark === 'wrong' && question.expected ? keyOf(question, grade) : [];
   return {
     ...question,
+    working: maskUnconfirmedLines(question),
     rightAnswer: key.map(asWritten).join(ANSWER_SEPARATOR) || null,
     parting: question.parting?.[language] ?? null,
     entry: entryFor(question, grade),

@@ -101,6 +101,20 @@ test('a paper checked twice makes one entry a question, which goes with the last
   ]);
 });
 
+test('a sum that could not be parsed is marked and enters the Mistake Book once the family types it', async () => {
+  const { correct, book } = await familyWithPaper(['15×5=|75', '?=|20?']);
+  expect(await correct('1-2', { text: '15+15', answer: '20' })).toMatchObject({ right: 1, total: 2 });
+  expect(await book()).toMatchObject([{ given: '20', item: { answer: { value: '30' } } }]);
+});
+
+test('an entry that passes to an earlier paper loses the explanation of the corrected misreading', async () => {
+  const { parent, check, book } = await familyWithPaper(['36与27的和是( )|91']);
+  const laterPaper = await check(['36与27的和是( )|53']);
+  expect((await book())[0].item.explanation.en).toContain('The slip on the paper');
+  await parent.patch(`/papers/${laterPaper.id}/questions/1-1`, { answer: '63' }).expect(200);
+  expect(await book()).toMatchObject([{ given: '91', item: { explanation: { en: 'The answer is 63.' } } }]);
+});
+
 test('a point shows no change since the last paper while one of its answers is unsure', async () => {
   const { check } = await familyWithPaper();
   const { report } = await check(['24×3=|62?', '15×5=|75']);

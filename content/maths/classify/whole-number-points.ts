@@ -12,7 +12,13 @@ import { firstThatHolds, type Placing } from './placing';
 
 const carries = (columns: Column[]) => columns.filter(({ carriedOut }) => carriedOut > 0).length;
 const isTens = (whole: number) => whole % 10 === 0;
-const areRound = (a: number, b: number) => [a, b].every((whole) => isTens(whole) && withoutEndZeros(whole) < 100);
+
+/** True for 1200 and 300, which are 12 and 3 hundreds. False for 18000 and 1800, which are 180 and 18 hundreds. */
+function areRound(a: number, b: number): boolean {
+  if (!isTens(a) || !isTens(b)) return false;
+  if (withoutEndZeros(a) < 10 && withoutEndZeros(b) < 10) return true;
+  return Math.max(a, b) < 1000 || areRound(a / 10, b / 10);
+}
 
 export function additionPoint(a: number, b: number): Placing {
   const [large, small, total, carried] = [Math.max(a, b), Math.min(a, b), a + b, carries(sumColumns(a, b))];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { mathsPoints } from '@/content/maths/points';
 import type { LanguageModel } from '@/server/adapters/language-model';
+import { isLawAppliedCorrectly } from '@/server/papers/report/diagnose-question';
 import type { DiagnosedQuestion } from '@/shared/diagnosis';
 
 const INSTRUCTIONS = `You sort questions from a Chinese primary school maths paper.
@@ -40,6 +41,9 @@ export async function withPickedPoints(
     result.kind === 'reply' ? result.reply.picks.filter(({ point }) => points.some(({ id }) => id === point)) : [];
   return questions.map((question) => ({
     ...question,
-    knowledgePointId: question.knowledgePointId ?? picks.find(({ id }) => id === question.id)?.point ?? null,
+    knowledgePointId:
+      question.knowledgePointId ??
+      picks.find(({ id, point }) => id === question.id && !isLawAppliedCorrectly(question, point ?? ''))?.point ??
+      null,
   }));
 }

@@ -9,7 +9,7 @@ import { sizeOf, type Draft } from './draft';
 import { fillIns } from './fill-in';
 import { missingNumber } from './missing-number';
 import { withoutNumbers, type NumberedLine } from './numbering';
-import { oneLineSum } from './one-line';
+import { detectUnreadSum, oneLineSum } from './one-line';
 import { findParagraphs, isHeading, type Paragraph } from './paragraphs';
 import { inReadingOrder } from './reading-order';
 import { hasWords, splitSums } from './split';
@@ -79,5 +79,12 @@ export function layOut(sheetLines: Line[]): Draft[] {
   }
   for (const form of SUM_FORMS) for (const line of free) take(form(line, [...free]));
 
-  return inReadingOrder(withoutExamples(drafts.filter(isLegible)));
+  const legible = drafts.filter(isLegible);
+  // A page with no legible question stays unreadable, so that the family is asked for a new photo.
+  if (legible.length === 0) return [];
+  const illegibleLines = drafts
+    .filter((draft) => draft.form === 'line' && !isLegible(draft))
+    .flatMap((draft) => draft.lines);
+  const unreadSums = [...free, ...illegibleLines].flatMap((line) => detectUnreadSum(line) ?? []);
+  return inReadingOrder([...withoutExamples(legible), ...unreadSums]);
 }

@@ -1,5 +1,6 @@
 import { confidenceOf } from '@/server/papers/reading/glyphs';
 import { isWrittenByHand, type Line } from '@/server/papers/reading/lines';
+import { UNREAD_SUM_TEXT } from '@/shared/paper';
 import { blankAfter, matching, RESULT, type Draft } from './draft';
 
 /** Two numbers or more with signs between them, or a fraction, percentage or ratio to be rewritten. */
@@ -30,6 +31,22 @@ export function oneLineSum(line: Line): Draft | null {
     ],
     working: steps.length > 1 ? steps : [],
     mayBePartial: glyphs.slice(first, first + 1).some((sign) => confidenceOf(sign) === 0),
+    lines: [line],
+  };
+}
+
+/** At least three characters that include a digit and do not end in a unit or an unknown, then "=" and a number. */
+const UNPARSED_SUM = /^(?=[^=]*\d)[^=]{2,}[^=\p{L}]=\d[\d./…]*$/u;
+
+/** Detects a sum whose operator or operand was misread, such as "15165=20" for "15+15=20". */
+export function detectUnreadSum(line: Line): Draft | null {
+  if (!UNPARSED_SUM.test(line.text)) return null;
+  const answerIndex = line.text.indexOf('=') + 1;
+  return {
+    form: 'line',
+    parts: [UNREAD_SUM_TEXT],
+    blanks: [blankAfter(line.glyphs.slice(0, answerIndex), line.glyphs.slice(answerIndex))],
+    working: [],
     lines: [line],
   };
 }

@@ -1,7 +1,8 @@
 import { exactValue } from '@/shared/arithmetic';
-import type { MarkedQuestion } from '@/shared/paper';
+import { ANSWER_SEPARATOR, type MarkedQuestion } from '@/shared/paper';
 import { markQuestion } from './mark-question';
 import { asDivisions } from './other-readings';
+import { excludeAnswerLine } from './working';
 
 interface Correction {
   text?: string;
@@ -10,11 +11,37 @@ interface Correction {
   mark?: 'right' | 'wrong';
 }
 
-/** The answer was read from the last line of working, so a misreading is mended there too. */
-function withAnswer({ working, answer: misread }: MarkedQuestion, answer: string): string[] {
-  const mend = (line: string) =>
-    line.replace(/(?<==)[\d./ …]+(?=[^=+×÷\d-]*$)/, (result) => (result === misread ? answer : result));
-  return working.map((line, index) => (index === working.length - 1 ? mend(line) : line));
+const LINE_RESULT = /(?<==)[\d./ …]+(?=[^=+×÷\d-]*$)/;
+
+/** Each part of the answer was read from a result in `working`, so `answer` replaces the misreading there too. */
+function replaceMisreadResults(question: MarkedQuestion, answer: string): string[] {
+  const working = [...question.working];
+  const correctedParts = answer.split(ANSWER_SEPARATOR);
+  for (const [partIndex, misread] of question.answer.split(ANSWER_SEPARATOR).entries()) {
+    const lineIndex = question.working.findLastIndex((line) => LINE_RESULT.exec(line)?.[0] === misread);
+    const line = question.working[lineIndex];
+    if (line) working[lineIndex] = line.replace(LINE_RESULT, () => correctedParts[partIndex]?.trim() ?? misread);
+  }
+  return working;
+}
+
+/** When the family reports a misreading, the OCR failed on this question, so its working becomes unconfirmed too. */
+function correctWorking(question: MarkedQuestion, correction: Correction) {
+  const { text = question.text } = correction;
+  const answer = (correction.answer ?? question.answer).trim();
+  const working = replaceMisreadResults(question, answer);
+  const isUnpromptedEdit = correction.answer !== undefined && question.doubt !== 'reading';
+  const wasMisread = isUnpromptedEdit || text !== question.text || answer !== question.answer;
+  const unsureLineIndexes = wasMisread ? [...working.keys()] : question.unsureLineIndexes;
+  if (correction.answer === undefined) return { working, unsureLineIndexes };
+  return { working, unsureLineIndexes: excludeAnswerLine({ text, working, unsureLineIndexes }, answer) };
+}
+
+/** A sum typed as "15+15", or with `answer` as "15+15=20", becomes "15+15=". */
+function normalizeTypedText(text: string, answer: string): string {
+  const [sum = '', ...results] = text.split('=').map((side) => side.trim());
+  const isSum = exactValue(sum) && results.every((result) => result === answer.trim());
+  return isSum ? `${sum}=` : text.trim();
 }
 
 /** Marks a question again, with what the family says is on the paper. */
@@ -23,10 +50,10 @@ export function correctQuestion(question: MarkedQuestion, correction: Correction
   const { key, printed }: Partial<MarkedQuestion> = text === question.text ? question : {};
   const read = {
     ...question,
-    text: text !== question.text && exactValue(text) && !text.includes('=') ? `${text.trim()}=` : text.trim(),
+    text: text === question.text ? text.trim() : normalizeTypedText(text, answer),
     otherText: undefined,
     answer: answer.trim(),
-    working: withAnswer(question, answer.trim()),
+    ...correctWorking(question, correction),
     key,
     printed,
   };

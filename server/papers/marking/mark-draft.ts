@@ -5,12 +5,13 @@ import { confidenceOf } from '@/server/papers/reading/glyphs';
 import { UNREAD } from '@/server/papers/reading/lines';
 import { liftedShare, type Sheet } from '@/server/papers/reading/sheet';
 import type { Answer } from '@/shared/answer';
-import { ANSWER_SEPARATOR, type MarkedQuestion, type PageBox } from '@/shared/paper';
+import { ANSWER_SEPARATOR, UNREAD_SUM_TEXT, type MarkedQuestion, type PageBox } from '@/shared/paper';
 import { asWritten } from './answers';
 import { checkAnswer, checkText, inTurn, tidyAnswer } from './evidence';
 import { markQuestion, workOutKey, type Outcome, type ReadQuestion } from './mark-question';
 import { asDivisions, otherReadings } from './other-readings';
 import { checkWord } from './word-evidence';
+import { excludeAnswerLine, findFirstWrongLine } from './working';
 
 interface Setting {
   grade?: number;
@@ -77,10 +78,12 @@ async function markCarefully(sheet: Sheet, draft: Draft, { grade, key }: Setting
 
   const parts = await inTurn(draft.parts, (part) => checkText(sheet, part));
   const steps = await inTurn(draft.working, (line) => checkText(sheet, line));
-  const { expected, question } = markWith(
+  const { expected, question: reread } = markWith(
     parts.map(({ best }) => best).join(''),
-    steps.map(({ best }) => best),
+    // The second look often drops a line's leading "=" or reads it as "-".
+    steps.map(({ best }, index) => (glance.working[index]?.startsWith('=') ? best.replace(/^[-=]*/, '=') : best)),
   );
+  const question = { ...reread, unsureLineIndexes: steps.flatMap(({ isSure }, index) => (isSure ? [] : index)) };
   if (question.mark === 'right' || question.mark === 'unsure') return question;
   const asDivision = question.text.endsWith('=') && rightAs(asDivisions(question.text));
   if (asDivision) return asDivision;
@@ -92,20 +95,22 @@ async function markCarefully(sheet: Sheet, draft: Draft, { grade, key }: Setting
   if (expected.some((answer) => /^[-−]\d/.test(answer))) return { ...question, ...IN_DOUBT };
 
   const { form, mark, firstWrongLine: wrongLine } = question;
-  const isWrongLineSure =
-    wrongLine !== null && steps.slice(Math.max(0, wrongLine - 1), wrongLine + 1).every(({ isSure }) => isSure);
+  const isWrongLineSure = findFirstWrongLine(question) !== null;
   if (form === 'word' && wrongLine !== null)
     return isWrongLineSure ? question : { ...question, ...IN_DOUBT, doubt: question.expected ? 'reading' : 'key' };
   const isSure =
     answers.every((each, index) => each.rulesOutAllBut(expected[index])) &&
     (mark === 'blank' || parts.every((part) => part.isSure));
-  return { ...question, ...(isSure ? { firstWrongLine: isWrongLineSure ? wrongLine : null } : IN_DOUBT) };
+  if (!isSure) return { ...question, ...IN_DOUBT };
+  const confirmed = { ...question, unsureLineIndexes: excludeAnswerLine(question, question.answer) };
+  return { ...confirmed, firstWrongLine: wrongLine === null ? null : findFirstWrongLine(confirmed) };
 }
 
 export async function markDraft(sheet: Sheet, draft: Draft, setting: Setting): Promise<MarkedQuestion> {
   const glance = { ...atFirstGlance(draft), key: setting.key };
   const outcome = markQuestion(glance, setting.grade);
-  const isForFamily = outcome.doubt === 'key' && !outcome.expected && draft.form === 'word';
+  const isUnreadSum = glance.text === UNREAD_SUM_TEXT;
+  const isForFamily = isUnreadSum || (outcome.doubt === 'key' && !outcome.expected && draft.form === 'word');
   const isClear = draft.blanks.every(({ glyphs }) => glyphs.every((glyph) => confidenceOf(glyph) > CLEAR_AT_A_GLANCE));
   const question =
     (outcome.mark === 'right' && isClear) || isForFamily
@@ -122,7 +127,10 @@ export async function markDraft(sheet: Sheet, draft: Draft, setting: Setting): P
   return {
     ...question,
     printed: draft.printed,
+    // Working that had no second look is unconfirmed.
+    unsureLineIndexes: question.unsureLineIndexes ?? [...question.working.keys()],
     ...((isGuess ||
+      isUnreadSum ||
       mayBeInFigure ||
       (question.mark === 'wrong' &&
         (draft.mayBePartial || isCutOff(sheet.toPage(place)) || isUnderRedPen(sheet, draft)))) &&

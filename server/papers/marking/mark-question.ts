@@ -6,9 +6,12 @@ import { plainText } from '@/shared/plain-text';
 import { choiceKey, judgeKey } from './choice-keys';
 import { englishKey } from './english-keys';
 import { wordKey } from './word-keys';
-import { firstWrongLine } from './working';
+import { findFirstWrongLine } from './working';
 
-export type ReadQuestion = Pick<MarkedQuestion, 'text' | 'answer' | 'form' | 'subject' | 'working' | 'key'>;
+export type ReadQuestion = Pick<
+  MarkedQuestion,
+  'text' | 'answer' | 'form' | 'subject' | 'working' | 'unsureLineIndexes' | 'key'
+>;
 export type Outcome = Marking & Pick<MarkedQuestion, 'firstWrongLine' | 'otherText'>;
 
 const UNIT_STEPS = [10, 60, 100, 1000, 10_000];
@@ -75,13 +78,13 @@ function markAgainst(key: Answer[], { answer, form, working }: ReadQuestion): Ma
 
 /** Marks a question, taking its text and answer as rightly read. */
 export function markQuestion(question: ReadQuestion, grade?: number): Outcome {
-  const { text, answer, form, working } = question;
+  const { answer, form } = question;
   const marking = markAgainst(question.key ?? workOutKey(question, grade) ?? [], question);
   const expected = marking?.expected ?? null;
   if (answersOf(answer).every((each) => !each)) return { mark: 'blank', doubt: null, expected, firstWrongLine: null };
   if (marking?.mark === 'right') return { ...marking, firstWrongLine: null };
 
-  const wrongLine = firstWrongLine(text, working);
+  const wrongLine = findFirstWrongLine(question);
   if (form === 'word' && wrongLine !== null) return { mark: 'wrong', doubt: null, expected, firstWrongLine: wrongLine };
   return {
     mark: 'unsure',

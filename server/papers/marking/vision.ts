@@ -8,6 +8,7 @@ import {
   ANSWER_SEPARATOR,
   BLANK,
   QUESTION_FORMS,
+  UNREAD_SUM_TEXT,
   type MarkedQuestion,
   type PageBox,
   type PageTurn,
@@ -89,7 +90,10 @@ const apart = (a: PageBox, b: PageBox) =>
 function reconcile(read: MarkedQuestion, copied: CopiedQuestion, grade?: number): MarkedQuestion {
   const inDoubt: MarkedQuestion = { ...read, mark: 'unsure', doubt: read.doubt ?? 'reading', firstWrongLine: null };
   if (bare(read.answer) !== bare(copied.answer)) return inDoubt;
-  const asCopied = { ...read, text: copied.text, working: copied.working };
+  const unsureLineIndexes = copied.working.flatMap((line, index) =>
+    read.working.map(bare).includes(bare(line)) ? [] : index,
+  );
+  const asCopied = { ...read, text: copied.text, working: copied.working, unsureLineIndexes };
   const outcome = markQuestion(asCopied, grade);
   if (read.mark === 'wrong') return outcome.mark === 'right' ? inDoubt : read;
   const settles = read.mark === 'unsure' && (outcome.mark === 'right' || textDifference(read.text, copied.text) === 0);
@@ -99,7 +103,7 @@ function reconcile(read: MarkedQuestion, copied: CopiedQuestion, grade?: number)
 /** No second reader backs it up, and vision models tend to mend what they copy, so the family confirms the answer. */
 function seenOnlyByModel(copied: CopiedQuestion & Pick<MarkedQuestion, 'subject'>, grade?: number): MarkedQuestion {
   const outcome = markQuestion(copied, grade);
-  const question = { ...copied, ...outcome, answerBox: copied.box };
+  const question = { ...copied, ...outcome, answerBox: copied.box, unsureLineIndexes: [...copied.working.keys()] };
   return outcome.mark === 'blank'
     ? question
     : { ...question, mark: 'unsure', doubt: outcome.doubt ?? 'reading', firstWrongLine: null };
@@ -122,8 +126,10 @@ export function withSecondReader(
     );
     return copied && unpaired.delete(copied) ? reconcile(question, copied, grade) : question;
   });
+  const isReplacedByCopy = ({ text, box }: MarkedQuestion) =>
+    text === UNREAD_SUM_TEXT && [...unpaired].some((copied) => apart(copied.box, box) < box.height);
   return [
-    ...reconciled,
+    ...reconciled.filter((question) => !isReplacedByCopy(question)),
     ...[...unpaired].map((copied) => seenOnlyByModel({ ...copied, subject: questions[0]?.subject }, grade)),
   ];
 }

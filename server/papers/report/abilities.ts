@@ -40,10 +40,11 @@ const abilitiesFor = (pointId: string, form: QuestionForm): Bilingual[] =>
     ?.competencies.filter((competency) => FORMS_IN_WORDS.includes(form) || SHOWN_BY_SUMS.includes(competency))
     .map((competency) => COMPETENCIES[competency]) ?? [ENGLISH_AREAS[areaOfPoint(pointId)]];
 
-/** A bare sum shows calculation, whatever its knowledge point. */
-function listAbilities({ knowledgePointId, form, text }: DiagnosedQuestion): Bilingual[] {
+/** A bare sum or a calculation error shows calculation, whatever its knowledge point. */
+function listAbilities({ knowledgePointId, form, text, errorType }: DiagnosedQuestion): Bilingual[] {
   const abilities = new Set(knowledgePointId ? abilitiesFor(knowledgePointId, form) : []);
-  if (parseExpression(text.replace(/=$/, ''))?.kind === 'operation') abilities.add(COMPETENCIES.calculation);
+  const isBareSum = parseExpression(text.replace(/=$/, ''))?.kind === 'operation';
+  if (isBareSum || errorType === 'calculation') abilities.add(COMPETENCIES.calculation);
   return [...abilities];
 }
 

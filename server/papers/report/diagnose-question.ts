@@ -6,6 +6,7 @@ import { wrongOperation } from '@/content/maths/misconceptions';
 import { likelyErrorType, mistakeOn } from '@/server/mistakes/cause';
 import { classifyEnglish } from '@/server/papers/marking/classify-english';
 import { correctQuestion } from '@/server/papers/marking/correct';
+import { checkLine, findFalseLineIndex } from '@/server/papers/marking/working';
 import type { DiagnosedQuestion, PlacedQuestion } from '@/shared/diagnosis';
 import type { ErrorType } from '@/shared/enums';
 import type { Item } from '@/shared/item';
@@ -40,9 +41,16 @@ function faultIn(question: PlacedQuestion, grade: number): Fault {
   if (cause?.misconceptionId === wrongOperation.id && !OPERATOR.test(text)) return unexplained(cause.errorType);
   if (cause) return cause;
   if (firstWrongLine !== null) return unexplained('calculation');
-  // No sum in the story is wrong, so the fault lies in which sums were chosen.
-  if (form === 'word') return unexplained('method');
+  // If no sum in the story is false, the fault lies in which sums were chosen.
+  if (form === 'word') return unexplained(findFalseLineIndex(question) < 0 ? 'method' : 'calculation');
   return unexplained(expected ? likelyErrorType(expected, answer) : 'concept');
+}
+
+const LAW_POINT_IDS = ['addition-laws', 'multiplication-laws', 'distributive-law'];
+
+/** A miss does not count against a law when the first line of working, where the law is applied, is true. */
+export function isLawAppliedCorrectly(question: PlacedQuestion, pointId: string): boolean {
+  return question.mark === 'wrong' && LAW_POINT_IDS.includes(pointId) && checkLine(question, 0) === true;
 }
 
 function asMaths(question: PlacedQuestion, grade: number) {
@@ -88,7 +96,7 @@ function asOwnItem({ mark, answer }: PlacedQuestion, item: Item) {
   };
 }
 
-/** `knownPointId` is for a question whose point is known by other means than its words. */
+/** `knownPointId` is a point known by other means than the question's words. A faulty operation's point overrides it. */
 export function diagnoseQuestion(
   question: PlacedQuestion,
   grade: number,
@@ -97,11 +105,12 @@ export function diagnoseQuestion(
   const asSubject = question.subject === 'english' ? asEnglish : asMaths;
   const diagnosis = question.printed ? asOwnItem(question, question.printed) : asSubject(question, grade);
   const ticked = (mark: 'right' | 'wrong') => correctQuestion(question, { mark }, grade).mark;
+  const pointId = (findFaultyOperation(question) ? null : knownPointId) ?? diagnosis.knowledgePointId ?? '';
   return {
     ...question,
     ...diagnosis,
     ...(question.mark !== 'wrong' && unexplained(question.mark === 'blank' ? 'unanswered' : null)),
-    knowledgePointId: findKnowledgePoint(knownPointId ?? diagnosis.knowledgePointId ?? '')?.id ?? null,
+    knowledgePointId: isLawAppliedCorrectly(question, pointId) ? null : (findKnowledgePoint(pointId)?.id ?? null),
     canTick: ticked('right') !== ticked('wrong'),
   };
 }

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { problemFromQuestion } from '@/content/maths/problem-from-question';
 import { plainHash } from '@/server/hashing';
+import { appendPaperSlip } from '@/server/mistakes/paper-slip';
 import { asWritten } from '@/server/papers/marking/answers';
 import { splitOptions } from '@/server/papers/marking/choice-keys';
 import { workOutKey } from '@/server/papers/marking/mark-question';
@@ -54,8 +55,7 @@ function prependInstruction({ zh, en }: Bilingual, expected: Answer): Bilingual 
 /** `parting` describes the answer on the paper, which a later retry need not repeat. */
 function explainAnswer(expected: Answer, parting?: Bilingual | null): Bilingual {
   const answer = say(`正确答案是${showAnswer(expected, 'zh')}。`, `The answer is ${showAnswer(expected, 'en')}.`);
-  if (!parting) return answer;
-  return say(`${answer.zh}\n试卷上错在这里：${parting.zh}`, `${answer.en}\nThe slip on the paper: ${parting.en}`);
+  return parting ? appendPaperSlip(answer, parting) : answer;
 }
 
 /** A wrongly answered question that the tutor has no working for, in its own words. */

@@ -57,6 +57,7 @@ export function wrongSteps({ text, working, firstWrongLine }: MarkedQuestion) {
 
 /** The one miscalculated operation in the first wrong line, such as "18000 − 1800=" in the working of 450×36. */
 export function findFaultyOperation(question: MarkedQuestion) {
+  if (question.mark !== 'wrong') return undefined;
   const [step] = wrongSteps(question);
-  return question.mark === 'wrong' && step?.isSingleOperation ? step : undefined;
+  return step?.isSingleOperation ? step : undefined;
 }

@@ -84,6 +84,67 @@ test('the tutor teaches the faulty operation of sound working', () => {
   expect(findProblemToTeach(diagnoseSlipInWorking(), 4).answer).toMatchObject({ value: '200' });
 });
 
+test('the Mistake Book entry and the evidence name the faulty operation', () => {
+  const { findings, mistakes } = recordsOf([diagnoseSlipInWorking()]);
+  expect(mistakes.get('1-1').item.faultyOperation).toBe('8 × 25');
+  expect(findings[0].question.en).toBe('308×25= (slip at 8 × 25)');
+});
+
+function diagnoseCorrection(fields, correction, knownPointId?) {
+  const question = { ...collated([RIGHT]).questions[0], ...fields };
+  return diagnoseQuestion({ ...question, ...correctQuestion(question, correction, 4) }, 4, knownPointId);
+}
+
+const MISREAD_STORY = { form: 'word', text: '差是多少?', answer: '800', working: ['25×40-120÷6', '-100-20', '=800'] };
+const LAW_QUESTION = {
+  form: 'steps',
+  text: '36×25+75×36=',
+  answer: '36000',
+  working: ['=36×(25+75)', '=36×100', '=36000'],
+};
+
+test('a tick yields no explanation from an unsure line of working', () => {
+  const diagnosed = diagnoseCorrection({ ...MISREAD_STORY, unsureLineIndexes: [1] }, { mark: 'wrong' });
+  expect(diagnosed).toMatchObject({ mark: 'wrong', firstWrongLine: null, parting: null });
+});
+
+test('retyping a question stored without unsureLineIndexes removes the explanation of its misread working', () => {
+  const text = '25与40的积，减去120除以6的商，差是多少？';
+  expect(diagnoseCorrection(MISREAD_STORY, { text, answer: '800' })).toMatchObject({
+    parting: null,
+    item: { explanation: { en: 'The answer is 980.' } },
+  });
+});
+
+test('reporting a misreading removes the explanation even if the final answer is unchanged', () => {
+  const question = { ...MISREAD_STORY, unsureLineIndexes: [] };
+  expect(diagnoseCorrection(question, { answer: '800' })).toMatchObject({ mark: 'unsure', parting: null });
+});
+
+test('a faulty operation found after a correction overrides the point from the question’s text', () => {
+  const question = { ...LAW_QUESTION, unsureLineIndexes: [0, 1, 2] };
+  expect(diagnoseCorrection(question, { answer: '36000' }, 'distributive-law').knowledgePointId).toBe(
+    'multiplying-by-tens',
+  );
+});
+
+test('a slip that cannot be located does not count against a correctly applied law', () => {
+  const question = { ...LAW_QUESTION, working: ['=36×(25+75)', '=86×100', '=36000'], unsureLineIndexes: [1] };
+  expect(diagnoseCorrection(question, { answer: '36000' }, 'distributive-law').knowledgePointId).toBeNull();
+});
+
+test('a misapplied law counts against the law', () => {
+  const question = { form: 'steps', text: '125×(80+8)=', answer: '10008', working: ['=125×80+8', '=10008'] };
+  expect(diagnoseCorrection(question, {}).knowledgePointId).toBe('distributive-law');
+});
+
+test('a calculation error in a story without a knowledge point counts as calculation', () => {
+  const story = diagnoseCorrection({ ...MISREAD_STORY, unsureLineIndexes: [1] }, { mark: 'wrong' });
+  expect(diagnose([story, ...questionsOn(LOST_CARRY)], BOOKS).abilities).toMatchObject([
+    { name: { en: 'Calculating' }, total: 2 },
+  ]);
+});
+
 test('an entry that the tutor has no working for keeps the report’s explanation', () => {
   const { item, parting } = diagnoseAnswer('2时=( )分 A.120 B.200 C.20', 'B', 'choice');
   expect(item.explanation.en).toContain(parting.en);

@@ -11,6 +11,9 @@ const found = (rows: string[], lay = layOut) =>
 
 test.each([
   ['sums on one row', ['36+27={63}  8×7={56}     9-4='], ['line 36+27= → 63', 'line 8×7= → 56', 'line 9-4= → ']],
+  ['a sum whose operator is read as a digit', ['{7×9=63}', '{15165=20}'], ['line 7×9= → 63', 'line ?= → 20']],
+  ['a sum whose first operand is lost', ['{7×9=63}', '', '', '', '', '{÷15=20}'], ['line 7×9= → 63', 'line ?= → 20']],
+  ['no question on a page of unparsed sums only', ['{15165=20}'], []],
   ['a remainder', ['17÷5={3……2}'], ['line 17÷5= → 3……2']],
   ['an answer that hides its equals sign', ['30-4{26}'], ['line 30-4= → 26']],
   ['an x between numbers, and a hasty 2', ['{36x2=7>}'], ['line 36×2= → 72']],

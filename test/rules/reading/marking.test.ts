@@ -4,6 +4,7 @@ import { correctQuestion } from '@/server/papers/marking/correct';
 import { markQuestion } from '@/server/papers/marking/mark-question';
 import { askForKeys } from '@/server/papers/marking/model-keys';
 import { withSecondReader } from '@/server/papers/marking/vision';
+import { maskUnconfirmedLines } from '@/server/papers/marking/working';
 import type { MarkedQuestion, QuestionForm } from '@/shared/paper';
 import { scriptedModel } from '@/test/support/scripted-model';
 
@@ -57,6 +58,35 @@ test("with no key, a story's sums are checked and the rest is left to the family
     doubt: 'key',
     working: ['12×4=48'],
   });
+});
+
+test('a corrected part of an answer replaces its misreading in an earlier line of working', () => {
+  const misread = question('word', '求周长和面积', '260;4400', { working: ['135×2=260', '80×55=4400'] });
+  expect(correctQuestion(misread, { answer: '270;4400' })).toMatchObject({
+    mark: 'unsure',
+    working: ['135×2=270', '80×55=4400'],
+  });
+});
+
+test('an unsure line of working is displayed only if arithmetic confirms it', () => {
+  const working = ['=80×50+80×5', '=4000+400', '=44001)'];
+  expect(maskUnconfirmedLines({ text: '80×55=', working, unsureLineIndexes: [1, 2] })).toEqual([
+    '=80×50+80×5',
+    '=4000+400',
+    '…',
+  ]);
+});
+
+test('the vision model’s copy replaces an unread sum at the same position', () => {
+  const copied = { text: '15+15=', answer: '20', form: 'line' as const, working: [], box };
+  expect(withSecondReader([question('line', '?=', '20')], [copied])).toMatchObject([
+    { text: '15+15=', mark: 'unsure' },
+  ]);
+});
+
+test('a sum that is typed together with its answer is marked', () => {
+  const corrected = correctQuestion(question('line', '?=', '20'), { text: '15+15=20', answer: '20' });
+  expect(corrected).toMatchObject({ text: '15+15=', mark: 'wrong' });
 });
 
 test('a blurred division sign is not held against the answer that the family types', () => {
