@@ -7,6 +7,8 @@ export interface DivisionFigure {
   divisor: number;
   /** How many digits of the quotient are written, each with its working. One box covers the rest. */
   filled?: number | 'all';
+  /** The dividend's next digit is written beside the last remainder. */
+  bringsDown?: boolean;
   /** Someone's own quotient, right or wrong, in place of the true one. A space skips a column. */
   written?: string;
 }

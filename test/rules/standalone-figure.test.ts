@@ -19,3 +19,8 @@ test.each(['fold-paper', 'untie-bundles', 'rabbit-pen'])(
     expect({ figure, figureInput }).toEqual({ figure: problem.figure });
   },
 );
+
+test.each(['ring-ten', 'ring-them', 'ring-sets'])('%s mentions no ring, since none can be drawn', (generatorId) => {
+  const { prompt, explanation } = itemOf(generateExample(generatorId));
+  expect(JSON.stringify([prompt, explanation])).not.toMatch(/圈|\brings?\b/i);
+});

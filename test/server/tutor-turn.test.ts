@@ -119,9 +119,10 @@ describe('when the model fails', () => {
 
   it('ending the session still counts the unanswered turn', async () => {
     const lesson = await openCrayons(server);
+    for (const text of ['12', '60']) await lesson.send(text);
     await behave({ behaviour: 'refusal' });
-    await lesson.send('72');
-    expect((await lesson.parent.post(`${lesson.path}/end`)).body.alone).toBe(1);
+    expect((await lesson.send('72')).types).toEqual(['verdict', 'resting']);
+    expect((await lesson.parent.post(`${lesson.path}/end`)).body.withHelp).toBe(1);
   });
 });
 

@@ -1,7 +1,7 @@
-import { calc, capital, clauses, inPlace, lit, placeName, quotientOf, t, trap } from '@/content/maths/kit';
-import type { Figure, StepSketch, Working } from '@/content/maths/kit';
+import { calc, capital, clauses, inPlace, lit, placeName, quotientOf, t, trap, withAnswer } from '@/content/maths/kit';
+import type { StepSketch, Working } from '@/content/maths/kit';
 import { losesPartialRemainder, remainderTooBig } from '@/content/maths/misconceptions';
-import { divisionSteps, type DivisionStep } from '@/shared/figures/division';
+import { divisionSteps, type DivisionFigure, type DivisionStep } from '@/shared/figures/division';
 
 function trialHint({ partial }: DivisionStep, divisor: number) {
   const round = Math.round(divisor / 10) * 10;
@@ -17,7 +17,7 @@ export function longDivision(dividend: number | string, divisor: number, sum = `
   const turns = divisionSteps({ dividend, divisor });
   const placeOf = ({ column }: DivisionStep) => String(Math.floor(Number(dividend))).length - 1 - column;
   const answer = typeof dividend === 'string' ? calc(sum) : quotientOf(dividend, divisor);
-  const board = (filled: number | 'all'): Figure => ({ kind: 'division', dividend, divisor, filled });
+  const board = (filled: number | 'all'): DivisionFigure => ({ kind: 'division', dividend, divisor, filled });
   const firstExchange = turns.slice(0, -1).find(({ remainder, digit }) => remainder > 0 && digit > 0);
   const line = (turn: DivisionStep, { partial, digit, remainder } = turn) =>
     t`${placeName(placeOf(turn))}：${partial} ÷ ${divisor} = ${digit}${remainder ? `……${remainder}` : ''}
@@ -25,7 +25,8 @@ export function longDivision(dividend: number | string, divisor: number, sum = `
 
   const steps = turns.flatMap((turn, index): StepSketch[] => {
     const [place, next] = [placeOf(turn), turns[index + 1]];
-    const shared = { figure: board(index), lights: [`step:${index}`], nudge: trialHint(turn, divisor) };
+    const figure = index > 0 ? { ...board(index), bringsDown: true } : board(index);
+    const shared = { figure, lights: [`step:${index}`], nudge: trialHint(turn, divisor) };
     const sharing = t`${inPlace(turn.partial, place)}除以${divisor} | ${inPlace(turn.partial, place)} by ${divisor}`;
     if (!next) {
       const pointer =
@@ -49,10 +50,14 @@ export function longDivision(dividend: number | string, divisor: number, sum = `
     const bringingDown = {
       ask: t`余下的${inPlace(turn.remainder, place)}和下一位的${next.partial % 10}合起来，接着要分的是多少？
         | The leftover ${inPlace(turn.remainder, place)} and the next digit, ${next.partial % 10}, go together. What number is divided next?`,
+      figure: board(index + 1),
       answer: next.partial,
       writes: t`落下${next.partial % 10}，合成${next.partial} | Bring down ${next.partial % 10} to make ${next.partial}`,
       traps: [trap(losesPartialRemainder, next.partial % 10)],
-      nudge: t`余下的每一个，到了下一位能拆成几个？ | What does each leftover break into in the next place?`,
+      nudge: withAnswer(
+        t`余下的每一个，到了下一位能拆成几个？ | What does each leftover break into in the next place?`,
+        10,
+      ),
       pointer: lit(
         t`把${next.partial % 10}落下来，写在余数${turn.remainder}的右边。 | Bring the ${next.partial % 10} down to the right of the leftover ${turn.remainder}.`,
         'dividend',

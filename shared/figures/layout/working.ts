@@ -164,9 +164,10 @@ export const division: Layout<DivisionFigure> = (figure) => {
 
   // A zero in the quotient takes nothing away, so it gets no lines of its own.
   const subtractions = done.filter(({ digit }) => digit > 0);
+  const pendingStep = figure.bringsDown ? steps[done.length] : undefined;
   const workings = subtractions.map((step, index) => {
     const y = (2 * index + 1) * LINE + index * 4;
-    const next = subtractions[index + 1];
+    const next = subtractions[index + 1] ?? pendingStep;
     const last = done[done.length - 1] ?? step;
     const left = digitsEndingAt([(next ?? last).column * PITCH, y + LINE + 4], next ? next.partial : last.remainder);
     const start = (step.column - String(step.partial).length + 0.5) * PITCH;

@@ -64,3 +64,13 @@ it('explains the typing order for a result but not for a hidden digit', () => {
   const hasTypingCue = (figure) => asksForColumnResult({ figure, answer: { kind: 'number', value: '5' } });
   expect([PRODUCT, PUZZLE].map(hasTypingCue)).toEqual([true, false]);
 });
+
+it.each([
+  [52, 4, false, '41'],
+  [52, 4, true, '412'],
+  [26, 2, true, '26'],
+])('%i ÷ %i with bringsDown %s has the working digits %s', (dividend, divisor, bringsDown, expected) => {
+  const figure = { kind: 'division', dividend, divisor, filled: 1, bringsDown };
+  const { marks } = figureScene(figure, { width: 320, height: 220, language: 'zh' });
+  expect(marks.map((mark) => mark.text ?? '').join('')).toBe(`1${divisor}${dividend}${expected}`);
+});

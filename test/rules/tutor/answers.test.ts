@@ -258,7 +258,7 @@ it("a missed problem's answer is accepted when tapped among its first step's num
   const problem = withAnswer({ kind: 'choice', options, correct: 3 });
   problem.steps[0] = { ...problem.steps[0], answer: { kind: 'choice', options, correct: 0 } };
   const [, , third] = await sayAll(whole({ problem }), 'B. 6', 'C. 7', 'D. 8');
-  expect(third).toMatchObject({ verdict: 'right', text: expect.stringContaining('comes to 8') });
+  expect(third).toMatchObject({ verdict: 'right', text: expect.stringContaining('comes to “8”') });
 });
 
 describe('the worked answer at an early step', () => {

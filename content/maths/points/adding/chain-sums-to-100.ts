@@ -74,8 +74,8 @@ const ringing = skill('ring-them', (recipe) => {
   const { all, each, drawing } = packing(recipe, GROUP);
   return {
     ...drawing('circle'),
-    prompt: t`${all}个圆片，每${each}个圈一组。能圈满几组？
-      | Ring ${all} counters in groups of ${each}. How many full groups are there?`,
+    prompt: t`${all}个圆片，每${each}个分一组。能分满几组？
+      | Put ${all} counters into groups of ${each}. How many full groups are there?`,
   };
 });
 

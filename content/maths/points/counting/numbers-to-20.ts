@@ -14,7 +14,7 @@ const teen = ({ random, focus, level }: Recipe) =>
 const ringTen = skill('ring-ten', (recipe) => {
   const [all, things] = [teen(recipe), recipe.random.pick(EVERYDAY_THINGS)];
   return {
-    prompt: t`先圈出10${things.measure}，再数。一共几${things.measure}${things}？ | Ring 10, then count on. How many ${things} are there?`,
+    prompt: t`先数出10${things.measure}，再接着数。一共几${things.measure}${things}？ | Count out 10, then count on. How many ${things} are there?`,
     figure: pile(things.thing, all),
     answer: amount(all, things),
     traps: [...nearMisses(all), trap(bundleAsOne, all - 9)],
@@ -32,7 +32,7 @@ const ringTen = skill('ring-ten', (recipe) => {
         pointer: t`从10接着数圈外的。 | Count on from 10.`,
       },
     ],
-    explanation: t`圈里是1个十，圈外是${all - 10}个一，合起来是${all}。 | The ring is 1 ten. With ${inPlace(all - 10, 0)}, that makes ${all}.`,
+    explanation: t`10${things.measure}是1个十，还有${all - 10}个一，合起来是${all}。 | The first 10 make 1 ten. With ${inPlace(all - 10, 0)}, that makes ${all}.`,
   };
 });
 

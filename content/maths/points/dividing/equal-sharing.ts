@@ -178,11 +178,11 @@ const withFriends = story('with-friends', (recipe) => {
 });
 
 const ringStep = (food: Drawn, shares: number, each: number): StepSketch => ({
-  ask: t`每${each}${food.measure}圈一份，一共能圈几份？ | Ring them in sets of ${each}. How many rings are there in all?`,
+  ask: t`每${each}${food.measure}分一份，一共能分几份？ | Put them in sets of ${each}. How many sets are there in all?`,
   answer: amount(shares, SET),
   writes: t`${shares * each}里面有${shares}个${each} | ${shares * each} holds ${shares} sets of ${each}`,
   traps: [trap(sharesForEach, each)],
-  nudge: t`要数的是圈，不是${food}。 | Count the rings, not the ${food}.`,
+  nudge: t`要数的是份数，不是${food}。 | Count the sets, not the ${food}.`,
   pointer: lit(
     t`${each}个${each}个地数，每数一次伸一根手指。 | Count in ${each}s, and put up a finger each time.`,
     'group:0',
@@ -209,7 +209,7 @@ const ringSets = skill('ring-sets', (recipe) => {
       ringStep(food, shares, each),
     ],
     solvedFigure: pile(food.thing, all, each),
-    explanation: t`每${each}${food.measure}圈一份，圈${shares}次正好圈完，所以能分成${shares}份。 | ${shares} rings of ${each} use up all ${all}, so there are ${shares} sets.`,
+    explanation: t`每${each}${food.measure}分一份，分${shares}次正好分完，所以能分成${shares}份。 | ${shares} lots of ${each} use up all ${all}, so there are ${shares} sets.`,
   };
 });
 

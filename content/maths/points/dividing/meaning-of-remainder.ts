@@ -33,16 +33,16 @@ const ringAndWrite = (recipe: Recipe): Sketch => {
   const [[all, by], food] = [unevenFact(recipe, MOST), recipe.random.pick(FOODS)];
   const [sets, left] = [Math.floor(all / by), all % by];
   return {
-    prompt: t`${count(all, food)}，每${by}${food.measure}一份。圈一圈，写出${all} ÷ ${by}的商和余数。
+    prompt: t`${count(all, food)}，每${by}${food.measure}一份。写出${all} ÷ ${by}的商和余数。
       | Put ${count(all, food)} into sets of ${by}. Give ${all} ÷ ${by} with its remainder.`,
     figure: pile(food.thing, all),
     answer: quotientOf(all, by),
     traps: [trap(swapsQuotientAndRemainder, `${left}……${sets}`)],
     steps: [
       {
-        ask: t`最多能圈出几份？ | How many full sets can you ring?`,
+        ask: t`最多能分出几份？ | How many full sets can you make?`,
         answer: sets,
-        writes: t`圈出${sets}份 | ${sets} full sets`,
+        writes: t`分出${sets}份 | ${sets} full sets`,
         traps: [trap(remainderTooBig, sets - 1)],
         nudge: t`不够${by}${food.measure}，能算一份吗？ | Do fewer than ${by} make a set?`,
         pointer: t`${by}个${by}个地数，不够了就停。 | Count in ${by}s, and stop when there are too few.`,
@@ -62,7 +62,7 @@ const ringAndWrite = (recipe: Recipe): Sketch => {
         pointer: t`先写份数，再写剩下的。 | Write the number of sets, then what is left.`,
       },
     ],
-    explanation: t`圈出${sets}份，剩下的${left}${food.measure}不够一份。商是${sets}，余数是${left}。 | There are ${sets} sets, and the last ${left} cannot make another. That is ${sets} remainder ${left}.`,
+    explanation: t`分出${sets}份，剩下的${left}${food.measure}不够一份。商是${sets}，余数是${left}。 | There are ${sets} sets, and the last ${left} cannot make another. That is ${sets} remainder ${left}.`,
   };
 };
 

@@ -99,7 +99,7 @@ const pickPicture = drawToShow('pick-picture', ({ random, level }) => {
         pointer: t`每份画${share}${many.measure}，画${times}份。 | Draw ${times} sets, with ${share} in each.`,
       },
     ],
-    pointer: t`把每幅图里的${many}按份圈一圈。 | Ring the ${many} in each picture, a set at a time.`,
+    pointer: t`把每幅图里的${many}一份一份地数。 | Count the ${many} in each picture, a set at a time.`,
     explanation: t`${count(share, few)}是一份，${times}倍就是${times}个${share}，要画${count(share * times, many)}。
       | A set is ${count(share, few)}, so ${times} times as many is ${times} sets of ${share}: ${count(share * times, many)}.`,
   };

@@ -47,7 +47,7 @@ const leftOver = (kind: Drawn) => t`多出一${kind.measure}${kind} | A ${kind.o
 const pairOffStep = (first: Drawn, second: Drawn, layout: Layout): StepSketch => ({
   ask: t`每${first.measure}${first}和它后面的${second}配一对，最后会怎样？ | Pair each ${first.one} with the ${second.one} after it. What happens at the end?`,
   answer: oneOf([leftOver(first), PAIRED_OFF, leftOver(second)], layout === 'alike' ? leftOver(first) : PAIRED_OFF),
-  nudge: t`在图里两个两个地圈一圈。 | Ring them in pairs in the picture.`,
+  nudge: t`在图里两个两个地配成一对。 | Pair them up in the picture.`,
   pointer: t`最后一${first.measure}${first}的后面，还有${second}吗？ | Is there a ${second.one} after the last ${first.one}?`,
 });
 

@@ -123,7 +123,7 @@ const intoTriangles = newType('handsOn', 'into-triangles', ({ random, level }) =
     diagonalsOf(outline),
   ];
   return {
-    prompt: t`从红点向每个不相邻的顶点连线。这个图形被分成几个三角形？ | Join the red dot to every corner that is not next to it. How many triangles does that make?`,
+    prompt: t`如果从红点向每个不相邻的顶点连线，这个图形会被分成几个三角形？ | Imagine joining the red dot to every corner that is not next to it. How many triangles does that make?`,
     figure,
     answer: sides - 2,
     steps: [

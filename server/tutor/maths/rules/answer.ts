@@ -6,15 +6,15 @@ import { inLanguage } from '@/shared/language';
 import { choiceLetter, type Mark, markAnswer, readIntent } from '@/shared/marking';
 import { checkWorking } from '@/shared/marking/check-working';
 import { plainText } from '@/shared/plain-text';
-import { exemptColumnEntry } from './column-entry';
+import { confirmBoxDigits, exemptColumnEntry } from './column-entry';
 import { TELLS_RESULT, YES_OR_NO } from './cues';
 import { helpFrom, helpMove, nextHint } from './help';
 import { confirmHintReply, exemptHintReply } from './hint-reply';
 import { middleValue } from './middle';
 import type { Decision } from './move';
-import { currentQuestion, currentStep, stepsLeft } from './question';
-import { type Reached, rightAnswer } from './right';
-import { type LessonState, stalled, type Task } from './state';
+import { currentQuestion, currentStep, getQuestionScope, stepsLeft } from './question';
+import { rightAnswer } from './right';
+import { type LessonState, type Reached, stalled, type Task } from './state';
 import { wrongAnswer } from './wrong';
 
 const BARE_NUMBER = /^-?\d+(\.\d+)?$/;
@@ -36,16 +36,21 @@ function otherAnswers({ task, language }: LessonState, text: string): [Reached, 
   const isStepInView = task.attempt.scaffold?.kind === 'smaller' || (task.isWhole && task.attempt.hintsUsed > 0);
   if (step && isStepInView && stepsLeft(task) > 1) others.unshift(['step', step.answer]);
   // A letter, a sign or a "yes" means nothing for a question whose options are not showing. An option's own words do.
-  return others.filter(([, other]) => {
+  return others.filter(([scope, other]) => {
+    if (!canAnswerAhead(task, scope, text)) return false;
     if (other.kind !== 'choice') return other.kind !== 'comparison';
     const label = plainText(inLanguage(other.options[other.correct]?.label ?? '', language));
     return label.length > 1 && !YES_OR_NO.test(label) && text.toLowerCase().endsWith(label.toLowerCase());
   });
 }
 
-function reachedBy(task: Task): Reached {
-  if (currentQuestion(task).isFinal) return 'problem';
-  return task.attempt.scaffold?.kind === 'smaller' ? 'smaller' : 'step';
+/**
+ * After a miss on a step or its smaller question, `text` is another try at that question, even if it equals the answer
+ * of a wider `scope`. Only a true calculation shows that the child means the wider question.
+ */
+function canAnswerAhead({ attempt }: Task, scope: Reached, text: string): boolean {
+  const { lastMissScope = 'problem' } = attempt;
+  return lastMissScope === 'problem' || lastMissScope === scope || Boolean(checkWorking(text)?.isTrue);
 }
 
 /** Telling how a wrong answer came about, or standing by it, is not a second miss. A tapped option always is. */
@@ -86,10 +91,11 @@ export function hearAnswer(state: LessonState, heard: Turn): Decision | null {
   const turn = { ...heard, text: pickedValue(state, heard.text) };
   const { answer } = currentQuestion(task);
   const mark = markOf(answer, turn.text);
-  if (mark.verdict === 'right') return rightAnswer(state, turn, reachedBy(task), answer);
-  const hintConfirmation = confirmHintReply(state, heard.text);
-  if (hintConfirmation) return hintConfirmation;
-  if (tapsFinalAnswer(state, turn.text)) return rightAnswer(state, turn, 'problem', task.problem.answer);
+  if (mark.verdict === 'right') return rightAnswer(state, turn, getQuestionScope(task), answer);
+  const confirmation = confirmBoxDigits(state, turn.text) ?? confirmHintReply(state, heard.text);
+  if (confirmation) return confirmation;
+  if (tapsFinalAnswer(state, turn.text) && canAnswerAhead(task, 'problem', turn.text))
+    return rightAnswer(state, turn, 'problem', task.problem.answer);
 
   // A number inside a wrong option is neither a middle value nor an early answer.
   const isPick = turn.text !== heard.text || namesOption(state, answer, mark, turn.text);

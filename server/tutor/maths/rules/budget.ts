@@ -1,4 +1,4 @@
-import type { LessonState } from './state';
+import type { LessonState, Result } from './state';
 import { RESCUES } from './tasks';
 
 /** About 15 minutes, at 30 seconds a turn. */
@@ -7,11 +7,12 @@ const TURN_BUDGET = 30;
 const TURNS_PER_PROBLEM = 7;
 const MAX_CONSECUTIVE_UNSOLVED = 5;
 
-type Result = LessonState['results'][number];
-
 export const isUnsolved = ({ outcome }: Result) => outcome === 'shown' || outcome === 'setAside';
 
-export const isSolvedAlone = ({ outcome, purpose }: Result) => outcome === 'alone' && !RESCUES.includes(purpose);
+const isSolvedAlone = ({ outcome, purpose }: Result) => outcome === 'alone' && !RESCUES.includes(purpose);
+
+/** Whether the child may be told that they solved the whole problem by themselves. */
+export const isOwnSolution = (result: Result) => isSolvedAlone(result) && !result.wasGuided && !result.wasGuessed;
 
 /** Whether a struggling child may be set `problemCount` more problems. */
 export function hasBudgetFor({ turns, results }: LessonState, problemCount: number): boolean {

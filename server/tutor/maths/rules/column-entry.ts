@@ -1,5 +1,10 @@
-import { DIGITS_REVERSED, LAST_DIGIT_ONLY } from '@/server/tutor/maths/wording/answers';
+import { BOX_DIGITS_ONLY, DIGITS_REVERSED, LAST_DIGIT_ONLY } from '@/server/tutor/maths/wording/answers';
 import { line } from '@/server/tutor/maths/wording/phrasing';
+import type { Answer } from '@/shared/answer';
+import type { Figure } from '@/shared/figures';
+import { columnWorking } from '@/shared/figures/column';
+import { divisionSteps } from '@/shared/figures/division';
+import { markAnswer } from '@/shared/marking';
 import { matchTrap } from '@/shared/marking/match-trap';
 import { plainText } from '@/shared/plain-text';
 import { type Decision, fixedMove } from './move';
@@ -32,4 +37,28 @@ export function exemptColumnEntry(state: LessonState, text: string): Decision | 
   const phrase = isLastDigit ? LAST_DIGIT_ONLY : DIGITS_REVERSED;
   const move = fixedMove('askToRetype', line(state, phrase), { state: stalled(state), after: [] });
   return { verdict: isLastDigit ? 'partial' : 'form', moves: [move] };
+}
+
+/** The digits, left to right, that belong in the box of a partly written result. Empty if `figure` has no such box. */
+function getBoxDigits(figure: Figure | null): { digit: number | string }[] {
+  if (figure?.kind !== 'division' && figure?.kind !== 'column') return [];
+  if (!figure.filled || figure.filled === 'all') return [];
+  if (figure.kind === 'division') return divisionSteps(figure).slice(figure.filled);
+  const { rows } = columnWorking(figure);
+  const writtenCount = figure.filled - rows.slice(0, -1).flat().length;
+  return writtenCount > 0 ? (rows.at(-1) ?? []).slice(writtenCount).reverse() : [];
+}
+
+/** Confirms the digits for the board's empty box and asks for the full result. Null for any other `text`. */
+export function confirmBoxDigits(state: LessonState, text: string): Decision | null {
+  const digits = getBoxDigits(getBoardFigure(state.task));
+  const { answer, isFinal } = currentQuestion(state.task);
+  if (digits.length === 0 || !isFinal || (answer.kind !== 'number' && answer.kind !== 'remainder')) return null;
+
+  const boxValue = Number(digits.map(({ digit }) => digit).join(''));
+  const accepted: Answer[] = [{ kind: 'number', value: String(boxValue) }];
+  if (answer.kind === 'remainder') accepted.push({ ...answer, quotient: boxValue });
+  if (!accepted.some((expected) => markAnswer(expected, text).verdict === 'right')) return null;
+  const move = fixedMove('askToRetype', line(state, BOX_DIGITS_ONLY), { state: stalled(state), after: [] });
+  return { verdict: 'partial', moves: [move] };
 }

@@ -11,4 +11,5 @@ export const YES_OR_NO = /^(y[eu][sp]|yeah|no+|nope|nah|不?(是|对|要|能|够
 export const AWAITS_VERDICT =
   /^((这样|那)?(对[吗么不]对?|是这样吗)|我?[做算写想]?[好完][了啦]|(is (that|it|this)|am i) (right|correct|ok)|(i'?m )?(done|finished))[\s?!.。]*$/i;
 export const TELLS_RESULT = /我(算|得|写|做|填).{0,3}\d|\bi (got|get|had|put|made it) \d/i;
-export const ADMITS_GUESS = /[猜蒙]的|\bguessed\b|\ba guess\b/i;
+export const ADMITS_GUESS =
+  /(?<!(?:不是|没有?)[我瞎乱靠]{0,2})[猜蒙]的|(?<!(?:n'?t|not|never) (?:just )?)\b(?:guessed|a guess)\b/i;

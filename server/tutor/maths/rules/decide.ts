@@ -6,9 +6,10 @@ import { GO_OVER_IT, NEXT_WILL_HELP } from '@/server/tutor/maths/wording/talk';
 import type { Turn } from '@/server/tutor/mode';
 import type { MoodSignal } from '@/shared/enums';
 import { plainText } from '@/shared/plain-text';
+import { acknowledgeGuess } from './admitted-guess';
 import { hearAnswer } from './answer';
 import { answersTo, BARE_WHY, isOnTopic } from './child-questions';
-import { ASKS_HOW_TO_GO_ON, AWAITS_VERDICT, TELLS_RESULT } from './cues';
+import { ADMITS_GUESS, ASKS_HOW_TO_GO_ON, AWAITS_VERDICT, TELLS_RESULT } from './cues';
 import { hearExplanation, hearReason, offerReasons } from './explain';
 import { care, challenge, keepThinking, nudge, sympathise } from './mood';
 import { type Decision, feelingOf, fixedMove, type Move, unmarked } from './move';
@@ -18,6 +19,7 @@ import { type LessonState, stalled, withMood } from './state';
 import { finish } from './summary';
 import { aside, hearTalk, intentOf, repeat, smallTalk, steerBack } from './talk';
 import { closeTask } from './tasks';
+import { isSentence } from './terms';
 
 /** A chat with a child always has an end. */
 const MOST_TURNS = 150;
@@ -116,6 +118,9 @@ export function decide(before: LessonState, sent: Turn): Decision {
   if (state.waitingFor === 'answer') return whileAsking(state, turn);
   const picksReason = state.waitingFor === 'reason' && /^[AB]\. /.test(turn.text);
   if (picksReason) return hearReason(state, turn);
+  // A full sentence such as "I guessed 5 and then checked it" describes a method.
+  const admitsGuess = ADMITS_GUESS.test(plainText(turn.text)) && !isSentence(turn.text);
+  if (admitsGuess && !state.results.at(-1)?.wasGuessed) return unmarked(acknowledgeGuess(state));
   if (intentOf(turn) === 'repeat') return unmarked(repeat(state));
   if (state.waitingFor === 'continue') return betweenProblems(state, turn);
 

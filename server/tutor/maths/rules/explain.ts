@@ -8,7 +8,7 @@ import { plainText } from '@/shared/plain-text';
 import { getAssertedText } from './asserted-text';
 import { shouldEndEarly } from './budget';
 import { answersTo, isOnTopic } from './child-questions';
-import { ASKS_HOW_TO_GO_ON } from './cues';
+import { ASKS_HOW_TO_GO_ON, REFUSES } from './cues';
 import { breakOffer, frustrated, praiseFromRecord, sympathise } from './mood';
 import { type Decision, feelingOf, type Move, type Moves, unmarked } from './move';
 import { askToPickReason, reasonChoice } from './question';
@@ -96,7 +96,8 @@ export function hearExplanation(before: LessonState, turn: Turn): Decision {
   const ideas = ideasShown(state, assertedText);
   const showsNewIdea = ideas.length > state.explaining.ideas.length;
   const asksForHelp = ASKS_HOW_TO_GO_ON.test(plainText(text)) && !(hasSentence && showsNewIdea);
-  if (asksForHelp || /^[\d./\s]+$/.test(plainText(text))) return unmarked(offerReasons(before));
+  if (asksForHelp || REFUSES.test(plainText(text)) || /^[\d./\s]+$/.test(plainText(text)))
+    return unmarked(offerReasons(before));
   const isPatient = before.task.attempt.stalls < PATIENCE;
   const asks = intent === 'question' && !HEDGED_REASON.test(text) && (!hasSentence || ASKS_OUTRIGHT.test(text));
   if (asks && isPatient)

@@ -6,7 +6,7 @@ import { line, sentencesOf } from '@/server/tutor/maths/wording/phrasing';
 import type { Answer, ChoiceAnswer } from '@/shared/answer';
 import type { Hint, Step, Trap } from '@/shared/item';
 import { type Bilingual, inLanguage } from '@/shared/language';
-import type { LessonState, Task } from './state';
+import type { LessonState, Reached, Task } from './state';
 
 interface Question {
   ask: Bilingual;
@@ -41,6 +41,13 @@ export function currentQuestion(task: Task): Question {
   const isFinal = stepsLeft(task) === 1;
   return { ...step, traps: isFinal ? finalTraps : (step.traps ?? []), isFinal };
 }
+
+export function getQuestionScope(task: Task): Reached {
+  if (currentQuestion(task).isFinal) return 'problem';
+  return task.attempt.scaffold?.kind === 'smaller' ? 'smaller' : 'step';
+}
+
+export const isGuided = ({ stepsDone, isWhole }: Task) => stepsDone > 0 && !isWhole;
 
 /** The first key idea and a tempting but poor reason, in an order that the child cannot learn. */
 export function reasonChoice({ task, seed }: LessonState): ChoiceAnswer {

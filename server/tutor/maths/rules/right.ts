@@ -1,4 +1,12 @@
-import { PRAISE, THINK_BEFORE_PICKING, YES, yesForTheProblem, yesItIs } from '@/server/tutor/maths/wording/answers';
+import {
+  confirmProblemAnswer,
+  confirmStepAnswer,
+  PRAISE,
+  stateSkippedAnswer,
+  THINK_BEFORE_PICKING,
+  YES,
+  yesItIs,
+} from '@/server/tutor/maths/wording/answers';
 import { COMEBACK, HARDER_AFTER_EXPLAINING, HARDER_NEXT, SKIP_SMALL_STEPS } from '@/server/tutor/maths/wording/mood';
 import { type Bank, line, newLine } from '@/server/tutor/maths/wording/phrasing';
 import type { Turn } from '@/server/tutor/mode';
@@ -7,15 +15,13 @@ import { showAnswer } from '@/shared/marking';
 import { checkWorking } from '@/shared/marking/check-working';
 import { MOOD_RULES, moodSignal } from '@/shared/mood';
 import { bored, cameBack, maySetHarderNext, skipSmallSteps } from './mood';
-import { type Decision, isQuickGuess, secondsTaken, type Transition } from './move';
+import { type Decision, fixedMove, isQuickGuess, secondsTaken, type Transition } from './move';
 import { goOn } from './plan';
-import { askAgain, currentQuestion, currentStep, stepsLeft } from './question';
-import { FRESH_ATTEMPT, type LessonState, type Task, withHabit, withMood, withTask } from './state';
+import { askAgain, currentQuestion, currentStep, getQuestionScope, isGuided, stepsLeft } from './question';
+import { FRESH_ATTEMPT, type LessonState, type Reached, type Task, withHabit, withMood, withTask } from './state';
 import { closeTask } from './tasks';
 import { askStep } from './twin';
-
-/** What the right answer was an answer to. */
-export type Reached = 'smaller' | 'step' | 'problem';
+import { formatAnswer } from './worked-answer';
 
 function advance(state: LessonState, reached: Reached): LessonState {
   const { task } = state;
@@ -28,7 +34,8 @@ function advance(state: LessonState, reached: Reached): LessonState {
   if (reached === 'step') {
     return withTask(credited, { stepsDone: task.stepsDone + 1, isWhole: false, ownLines: [], attempt: FRESH_ATTEMPT });
   }
-  return task.wasHelped ? closeTask(credited, 'helped') : closeTask(withHabit(credited, 'solvedAlone'), 'alone');
+  if (task.wasHelped) return closeTask(credited, 'helped');
+  return closeTask(isGuided(task) ? credited : withHabit(credited, 'solvedAlone'), 'alone');
 }
 
 /** Answering a smaller question does not yet put right the answer that was missed. */
@@ -52,7 +59,7 @@ function praiseFor({ task, mood }: LessonState, reached: Reached, text: string):
   if (checkWorking(text)?.isTrue) return PRAISE.showedWorking;
   if (reached !== 'problem') return [];
   if (!currentQuestion(task).isFinal) return PRAISE.jumpedAhead;
-  return task.wasHelped || (task.stepsDone > 0 && !task.isWhole) ? PRAISE.finished : PRAISE.alone;
+  return task.wasHelped || isGuided(task) ? PRAISE.finished : PRAISE.alone;
 }
 
 /** The explanation is about the working on the board, so it needs no pause before it. */
@@ -74,12 +81,15 @@ function speedUp(state: LessonState, reached: Reached): (Transition & { remark: 
   return { ...whatFollows(racing, reached), remark: part === 'explore' ? HARDER_AFTER_EXPLAINING : HARDER_NEXT };
 }
 
-/** A final answer given early is named as such, or the child would take it for the answer to the open step. */
-function confirmation({ task, language }: LessonState, reached: Reached, answer: Answer): Bank {
-  const shown = showAnswer(answer, language);
-  if (reached === 'problem' && !currentQuestion(task).isFinal)
-    return [yesForTheProblem(shown.replace(/^[A-F]\. /, ''))];
-  return answer.kind === 'number' ? [...YES, ...yesItIs(shown)] : YES;
+const getConfirmation = ({ language }: LessonState, answer: Answer): Bank =>
+  answer.kind === 'number' ? [...YES, ...yesItIs(showAnswer(answer, language))] : YES;
+
+/** States the open question's own answer first, or the child would take `answer` for it. */
+function describeEarlyAnswer(state: LessonState, reached: Reached, answer: Answer): string {
+  const { task, language } = state;
+  const confirmAnswer = reached === 'problem' ? confirmProblemAnswer : confirmStepAnswer;
+  const skippedAnswer = formatAnswer(currentQuestion(task).answer, language);
+  return line(state, stateSkippedAnswer(skippedAnswer), confirmAnswer(formatAnswer(answer, language)));
 }
 
 export function rightAnswer(before: LessonState, turn: Turn, reached: Reached, answer: Answer): Decision {
@@ -98,6 +108,12 @@ export function rightAnswer(before: LessonState, turn: Turn, reached: Reached, a
     ...whatFollows(state, reached),
     remark: isLucky ? THINK_BEFORE_PICKING : praiseFor(before, reached, turn.text),
   };
-  const yes = confirmation(before, reached, answer);
+  const scope = getQuestionScope(task);
+  if (scope !== 'problem' && scope !== reached) {
+    // The wording is fixed, since a model's "yes" would seem to answer the open question.
+    const say = line(state, describeEarlyAnswer(before, reached, answer), newLine(state, remark));
+    return { verdict: 'right', moves: [fixedMove('confirm', say, next)] };
+  }
+  const yes = getConfirmation(before, answer);
   return { verdict: 'right', moves: [{ ...next, id: 'confirm', say: line(state, yes, newLine(state, remark)) }] };
 }

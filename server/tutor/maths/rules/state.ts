@@ -51,10 +51,15 @@ export interface OpenHint {
   replies: string[];
 }
 
+/** The question that an answer belongs to. */
+export type Reached = 'smaller' | 'step' | 'problem';
+
 /** What has happened since the child's last right answer. */
 export interface Attempt {
   /** The wrong answers, as they were read. */
   misses: string[];
+  /** The question that the last of `misses` was given for. */
+  lastMissScope?: Reached;
   quickMisses: number;
   hintsUsed: number;
   lights: string[] | null;
@@ -91,6 +96,17 @@ export interface Task {
   supportedStepIndex?: number;
 }
 
+export interface Result {
+  problemId: string;
+  part: LessonPart;
+  purpose: Purpose;
+  outcome: Outcome;
+  /** The child answered the tutor's steps, not the whole problem. */
+  wasGuided?: boolean;
+  /** The child said afterwards that the answer was a guess. */
+  wasGuessed?: boolean;
+}
+
 export interface Mood {
   /** Of the latest turn. */
   signal: MoodSignal;
@@ -118,7 +134,7 @@ export interface LessonState {
   explaining: { ideas: number[]; followUp: number | null };
   difficulty: Difficulty;
   mood: Mood;
-  results: { problemId: string; part: LessonPart; purpose: Purpose; outcome: Outcome }[];
+  results: Result[];
   /** Evidence that has yet to be stored. */
   findings: Finding[];
   habits: Habit[];

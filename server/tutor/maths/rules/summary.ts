@@ -3,7 +3,7 @@ import { NEEDS_MORE_PRACTICE, ON_TO_QUIZ, PRACTICE_OVER, REMEMBER } from '@/serv
 import { type Bank, line } from '@/server/tutor/maths/wording/phrasing';
 import { HIGHLIGHTS, tally } from '@/server/tutor/maths/wording/summary';
 import type { LessonSummary } from '@/shared/contracts/tutor';
-import { isSolvedAlone } from './budget';
+import { isOwnSolution } from './budget';
 import type { Transition } from './move';
 import { type LessonState, withMood } from './state';
 
@@ -12,7 +12,7 @@ const MOST_BIG_IDEAS = 3;
 
 export function summarise({ results, habits, targets, standings, language }: LessonState): LessonSummary {
   const solved = results.filter(({ outcome }) => outcome === 'alone' || outcome === 'helped');
-  const alone = solved.filter(isSolvedAlone).length;
+  const alone = solved.filter(isOwnSolution).length;
   const points = [...new Set(targets.map(({ knowledgePointId }) => knowledgePointId))].map(mathsPoint);
   return {
     alone,
@@ -33,7 +33,7 @@ export function summarise({ results, habits, targets, standings, language }: Les
 /** A child who solved none of the lesson's own problems alone is not told that they are ready for the quiz. */
 function chooseClosing({ plan, results }: LessonState): Bank {
   if (plan.kind === 'practice') return PRACTICE_OVER;
-  const hasSolvedAlone = results.some((result) => result.part !== 'warmUp' && isSolvedAlone(result));
+  const hasSolvedAlone = results.some((result) => result.part !== 'warmUp' && isOwnSolution(result));
   return hasSolvedAlone ? ON_TO_QUIZ : NEEDS_MORE_PRACTICE;
 }
 

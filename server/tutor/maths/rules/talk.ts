@@ -95,10 +95,14 @@ function unplaced(state: LessonState, text: string, wasAskedHow: boolean): Moves
 /** "Fewer" or "no" after a hint that asked something is a reply to that hint, not chatter or defiance. */
 function repliesToHint({ task, recent, language }: LessonState, text: string): boolean {
   const { hints, traps } = currentQuestion(task);
-  const asked = [...hints, ...traps.map(({ ask }) => ask)]
-    .map((wording) => wording[language])
-    .find((wording) => isQuestion(wording) && recent.at(-1)?.text.includes(wording));
-  if (!asked || (text === '不要' && !asked.includes('要'))) return false;
+  const questions = [...hints, ...traps.map(({ ask }) => ask)].map((wording) => wording[language]).filter(isQuestion);
+  const asked = questions.find((question) => recent.at(-1)?.text.includes(question));
+  if (!asked) {
+    // A miss may have come between the hint and a reply that quotes it.
+    const quoted = /\p{L}{2}/u.test(text) && questions.find((question) => question.includes(text));
+    return Boolean(quoted && readIntent(text) === null && recent.some((message) => message.text.includes(quoted)));
+  }
+  if (text === '不要' && !asked.includes('要')) return false;
   const echoes = sharedTerms(text, asked) > 0 || (/\p{L}/u.test(text) && asked.includes(text));
   return cues.YES_OR_NO.test(text) || (echoes && readIntent(text) === null);
 }

@@ -6,7 +6,7 @@ import { line } from '@/server/tutor/maths/wording/phrasing';
 import type { Problem } from '@/shared/item';
 import { seededRandom } from '@/shared/random';
 import type { Transition } from './move';
-import { currentQuestion } from './question';
+import { currentQuestion, isGuided } from './question';
 import { easier, FRESH_ATTEMPT, harder, withTask } from './state';
 import type { LessonState, Outcome, Purpose, Target, Task } from './state';
 
@@ -32,6 +32,11 @@ export const newTask = (problem: Problem, purpose: Purpose): Task => ({
   outcome: null,
 });
 
+/** Bounds the CPU time spent on a point that has few calculations. */
+const MAX_REDRAWS = 3;
+
+const getCalculation = ({ routes }: Problem) => routes?.[0]?.replace(/ /g, '').replace(/−/g, '-');
+
 /** A child who has met all of a small bank meets some of it again, but not twice in one session. */
 export function draw(state: LessonState, target: Target, wish: Omit<Wish, 'random'>): Problem {
   const { seed, posed, metBefore } = state;
@@ -40,7 +45,19 @@ export function draw(state: LessonState, target: Target, wish: Omit<Wish, 'rando
   const avoiding = (seen: string[]) =>
     drawProblem(mathsPoint(target.knowledgePointId), { focus, ...wish, random, seen });
   const fresh = avoiding([...posed, ...metBefore]);
-  return posed.includes(fresh.id) ? avoiding(posed) : fresh;
+  let problem = posed.includes(fresh.id) ? avoiding(posed) : fresh;
+
+  // The previous answer is still on screen, so the same calculation in other words could be copied.
+  const previousCalculation = getCalculation(state.task.problem);
+  if (!previousCalculation) return problem;
+  for (
+    let redrawCount = 0;
+    redrawCount < MAX_REDRAWS && getCalculation(problem) === previousCalculation;
+    redrawCount++
+  ) {
+    problem = avoiding(posed);
+  }
+  return problem;
 }
 
 /** What is said as the problem goes up on the board. */
@@ -49,7 +66,9 @@ export function introduction(state: LessonState): string[] {
   const prompt = task.problem.prompt[language];
   const firstAsk = currentQuestion(task).ask[language];
   const opening = line(state, INTRODUCTIONS[task.purpose](mathsPoint(task.problem.knowledgePointId).name));
-  const asksStep = ASKED_IN_STEPS.includes(task.purpose) && !prompt.includes(firstAsk);
+  // Answers are marked against the open step and its hints are given, so that step has to be asked.
+  const isStepOpen = ASKED_IN_STEPS.includes(task.purpose) || !currentQuestion(task).isFinal;
+  const asksStep = isStepOpen && !prompt.includes(firstAsk);
   return asksStep ? [opening, prompt, firstAsk] : [opening, prompt];
 }
 
@@ -88,7 +107,10 @@ export function closeTask(state: LessonState, outcome: Outcome): LessonState {
     }),
     waitingFor: 'continue',
     difficulty: nextDifficulty(state, outcome),
-    results: [...state.results, { problemId: task.problem.id, part, purpose: task.purpose, outcome }],
+    results: [
+      ...state.results,
+      { problemId: task.problem.id, part, purpose: task.purpose, outcome, wasGuided: isGuided(task) },
+    ],
     findings: [...state.findings, ...findingsOf(task, outcome)],
   };
 }

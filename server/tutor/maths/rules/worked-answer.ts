@@ -14,7 +14,7 @@ import { closeTask } from './tasks';
 /** An explanation with several sums only reads out the board. */
 const SEVERAL_SUMS = /=.*=/;
 
-function named(answer: Answer, language: Language): string {
+export function formatAnswer(answer: Answer, language: Language): string {
   const shown = showAnswer(answer, language).replace(/[.。]$/, '');
   return answer.kind === 'choice' || answer.kind === 'comparison' ? `“${shown.replace(/^[A-Z]\. /, '')}”` : shown;
 }
@@ -32,14 +32,14 @@ export function workedAnswer(before: LessonState): Move {
 
   const wasGuessing = task.attempt.quickMisses === task.attempt.misses.length;
   const say = (wasGuessing && newLine(state, words.SLOW_DOWN)) || line(state, words.LOOK_TOGETHER);
-  const told = line(state, (isFinal ? words.answerIs : words.stepComesTo)(named(answer, language)));
+  const told = line(state, (isFinal ? words.answerIs : words.stepComesTo)(formatAnswer(answer, language)));
   const closing = line(state, ENCOURAGEMENT, ...breakOffer(state));
   const why = task.problem.explanation[language];
   // A child who cannot read the board has to hear the method.
   const saysWhy = learnsByEar(state)
     ? hasRoomFor(state, told, why)
     : !SEVERAL_SUMS.test(why) && hasRoomFor(state, say, told, why, closing);
-  const finalAnswer = isFinal ? '' : words.stateFinalAnswer(named(task.problem.answer, language));
+  const finalAnswer = isFinal ? '' : words.stateFinalAnswer(formatAnswer(task.problem.answer, language));
   const worked = saysWhy ? line(state, told, why) : line(state, told, finalAnswer, words.WORKING_IS_ON_BOARD);
   return { id: 'leadIntoWorkedAnswer', state, say, after: [worked, closing] };
 }

@@ -11,7 +11,7 @@ import { fewerAnswers, figureHint, helpFrom, helpMove, intoSteps, nextHint, smal
 import { remarkOnWorking } from './method';
 import { comfort } from './mood';
 import { type Decision, feelingOf, isQuickGuess, type Move, type Moves } from './move';
-import { currentQuestion } from './question';
+import { currentQuestion, getQuestionScope } from './question';
 import { type LessonState, withAttempt, withHabit, withMood, withOpenHint, withTask } from './state';
 import { workedAnswer } from './worked-answer';
 
@@ -74,6 +74,7 @@ function countMiss(before: LessonState, turn: Turn, reading: string, misconcepti
   const quickMisses = attempt.quickMisses + Number(isQuickGuess(before, turn));
   const missed = withAttempt(before, {
     misses: [...attempt.misses, reading],
+    lastMissScope: getQuestionScope(before.task),
     quickMisses,
     stalls: 0,
     wasAskedHow: false,

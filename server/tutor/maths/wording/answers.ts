@@ -20,8 +20,12 @@ export const yesItIs = (answer: string): Bank => [
   say(`嗯，就是${answer}。`, `Exactly, ${answer}.`),
 ];
 
-export const yesForTheProblem = (answer: string) =>
-  say(`对，整道题的答案就是${answer}。`, `Yes, the whole problem comes to ${answer}.`);
+export const stateSkippedAnswer = (answer: string) =>
+  say(`这个小问题的答案是${answer}。`, `This little question's answer is ${answer}.`);
+export const confirmProblemAnswer = (answer: string) =>
+  say(`整道题的答案正是你说的${answer}。`, `The whole problem comes to ${answer}, as you said.`);
+export const confirmStepAnswer = (answer: string) =>
+  say(`原来那一步的答案正是你说的${answer}。`, `The step we were on comes to ${answer}, as you said.`);
 
 export const PRAISE = {
   corrected: [
@@ -149,6 +153,17 @@ export const LAST_DIGIT_ONLY = say(
   '最右边这一位算对了。接着算完，再把整个得数从左往右输入。',
   'That is the rightmost digit. Work out the rest, then type the whole answer from the left.',
 );
+
+export const BOX_DIGITS_ONLY: Bank = [
+  say(
+    '方框里的数算对了。连上已经写好的，完整的结果是多少？',
+    'That is right for the box. With the digits already written, what is the whole result?',
+  ),
+  say(
+    '对，方框里就填它。再把完整的结果从左往右输入。',
+    'Yes, that goes in the box. Now type the whole result from the left.',
+  ),
+];
 
 /** For a wrong answer whose fault the marker can name. */
 export const ASK_ABOUT_SLIP: Record<WrongReason, Bilingual> = {

@@ -15,6 +15,10 @@ export const OFFER_REASONS = say(
   '讲道理是不太容易，我们改成选一选。',
   "It's hard to put into words, so let's choose instead.",
 );
+export const THANKS_FOR_HONESTY: Bank = [
+  say('谢谢你说实话。我们一起把道理弄明白。', "Thanks for being honest. Let's see why it works."),
+  say('猜的也没关系，现在来弄懂它。', "It's okay that you guessed. Now let's make sense of it."),
+];
 export const TRY_EACH_REASON: Bank = [
   say('把每种说法放到黑板上的题里试一试。', 'Try each reason on the problem on the board.'),
   say('选错了也没关系，我们会一起看。', "It's fine if you aren't sure. We'll look at it together."),
