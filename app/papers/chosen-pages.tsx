@@ -30,6 +30,7 @@ export function ChosenPages({ pages, isPreparing, isSending, turn, remove, openC
                 </View>
                 <View className="flex-row items-center">
                   <IconButton
+                    repeats
                     icon="rotate-right"
                     color="primaryInk"
                     label={t('papers.turn', { number })}

@@ -31,6 +31,7 @@ export function WeekSwitcher({ asked, shown, onWeek }: WeekSwitcherProps) {
         )}
       </View>
       <IconButton
+        repeats
         icon="chevron-left"
         tone="primary"
         label={t('parent.weekBefore')}
@@ -38,6 +39,7 @@ export function WeekSwitcher({ asked, shown, onWeek }: WeekSwitcherProps) {
         onPress={() => week?.previous && onWeek(week.previous)}
       />
       <IconButton
+        repeats
         icon="chevron-right"
         tone="primary"
         label={t('parent.weekAfter')}

@@ -65,6 +65,7 @@ function MarkedPhoto({ number, aspectRatio }: { number: number; aspectRatio: num
           <Legend questions={questions} />
         </View>
         <IconButton
+          repeats
           icon="zoom-out"
           color="primaryInk"
           label={t('report.zoomOut')}
@@ -72,6 +73,7 @@ function MarkedPhoto({ number, aspectRatio }: { number: number; aspectRatio: num
           onPress={zoomOut}
         />
         <IconButton
+          repeats
           icon="zoom-in"
           color="primaryInk"
           label={t('report.zoomIn')}
