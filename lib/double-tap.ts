@@ -1,17 +1,29 @@
-const WITHIN_MS = 350;
-const WITHIN_POINTS = 32;
+/** Children double-tap far more slowly than the platforms' own timeout of about 300 ms. */
+const DOUBLE_TAP_TIMEOUT_MS = 800;
+const DOUBLE_TAP_RADIUS = 32;
 
 interface Tap {
   pageX: number;
   pageY: number;
   timestamp: number;
-  /** A browser's own count of clicks in a row. */
-  detail?: number;
+  /** Set only for a mouse, whose consecutive clicks the system counts. */
+  clickCount?: number;
 }
 
 const isSecondOf = (first: Tap, tap: Tap) =>
-  Math.hypot(tap.pageX - first.pageX, tap.pageY - first.pageY) < WITHIN_POINTS &&
-  (tap.detail === undefined ? tap.timestamp - first.timestamp < WITHIN_MS : tap.detail === 2);
+  Math.hypot(tap.pageX - first.pageX, tap.pageY - first.pageY) < DOUBLE_TAP_RADIUS &&
+  (tap.clickCount === undefined ? tap.timestamp - first.timestamp < DOUBLE_TAP_TIMEOUT_MS : tap.clickCount === 2);
+
+interface PressEvent {
+  timeStamp: number;
+  /** A native touch has `timestamp`. A DOM click has `pointerType` and `detail` instead. */
+  nativeEvent: { pageX: number; pageY: number; timestamp?: number; pointerType?: string; detail?: number };
+}
+
+export function getTap({ timeStamp, nativeEvent }: PressEvent): Tap {
+  const { pageX, pageY, timestamp = timeStamp, pointerType, detail } = nativeEvent;
+  return { pageX, pageY, timestamp, clickCount: pointerType === 'touch' ? undefined : detail };
+}
 
 /**
  * Tells whether each tap counts. The second half of a double tap does not: it would land on whatever the first

@@ -19,6 +19,7 @@ export function Pager({ page, pageCount, onChange }: PagerProps) {
           icon="chevron-left"
           tone="primary"
           label={t('mistakes.previousPage')}
+          repeats
           onPress={() => onChange(page - 1)}
         />
       )}
@@ -28,6 +29,7 @@ export function Pager({ page, pageCount, onChange }: PagerProps) {
           icon="chevron-right"
           tone="primary"
           label={t('mistakes.nextPage')}
+          repeats
           onPress={() => onChange(page + 1)}
         />
       )}

@@ -54,6 +54,8 @@ export function QuizQuestions({ held }: { held: HeldQuiz }) {
               icon="arrow-back"
               tone={SUBJECT_TONES[subject]}
               label={t('quiz.previous')}
+              // On the first question, Next takes this button's position.
+              repeats={itemIndex > 1}
               onPress={() => openItem(itemIndex - 1)}
               className="w-14"
             />

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { Pressable, type PressableProps } from 'react-native';
-import { tapFilter } from '@/lib/double-tap';
+import { getTap, tapFilter } from '@/lib/double-tap';
 
 export interface TappableProps extends PressableProps {
   /** It is meant to be tapped quickly again and again, as a key is. */
@@ -15,7 +15,7 @@ export function Tappable({ className, repeats, onPress, ...props }: TappableProp
     <Pressable
       role="button"
       className={clsx('min-h-12 min-w-12 active:opacity-70 web:select-none', className)}
-      onPress={onPress && ((event) => counts(event.nativeEvent, repeats) && onPress(event))}
+      onPress={onPress && ((event) => counts(getTap(event), repeats) && onPress(event))}
       {...props}
     />
   );

@@ -1,11 +1,17 @@
 import { expect, test } from 'vitest';
-import { tapFilter } from '@/lib/double-tap';
+import { getTap, tapFilter } from '@/lib/double-tap';
 
 const at = (timestamp, more = {}) => ({ pageX: 100, pageY: 700, timestamp, repeats: false, ...more });
 
 test.each([
   ['a double tap counts once', [at(0), at(150, { pageX: 110 })], [true, false]],
-  ['two slow taps count', [at(0), at(600)], [true, true]],
+  ['a slow double tap counts once', [at(0), at(750)], [true, false]],
+  [
+    'a touch in a browser is timed, whatever its click count',
+    [at(0, { pointerType: 'touch', detail: 1 }), at(419, { pointerType: 'touch', detail: 1 })],
+    [true, false],
+  ],
+  ['two separate taps count', [at(0), at(850)], [true, true]],
   ['quick taps in two places count', [at(0), at(150, { pageY: 500 })], [true, true]],
   ['a key types 11', [at(0, { repeats: true }), at(100, { repeats: true })], [true, true]],
   ['a key that comes up under a double tap types nothing', [at(0), at(100, { repeats: true })], [true, false]],
@@ -16,5 +22,5 @@ test.each([
   ],
 ])('%s', (_, taps, counted) => {
   const counts = tapFilter();
-  expect(taps.map((tap) => counts(tap, tap.repeats))).toEqual(counted);
+  expect(taps.map((tap) => counts(getTap({ nativeEvent: tap }), tap.repeats))).toEqual(counted);
 });
