@@ -15,7 +15,7 @@ interface MapListProps {
 }
 
 export function MapList({ course, onPick, onCurrentLessonLayout }: MapListProps) {
-  const current = getCurrentPosition(course.units);
+  const current = getCurrentPosition(course);
   const [expandedByIndex, setExpandedByIndex] = useState<Record<number, boolean>>({});
   const isExpanded = (unitIndex: number) => expandedByIndex[unitIndex] ?? unitIndex === current.unitIndex;
   const rows = listMapRows(course.units, isExpanded);

@@ -17,6 +17,7 @@ import type { CourseMap, MapLesson } from '@/shared/contracts/courses';
 import { LockedLessonSheet } from './locked-lesson-sheet';
 import { MapGuide } from './map-guide';
 import { MapList } from './map-list';
+import { getCurrentPosition } from './map-rows';
 import { PageSheet } from './page-sheet';
 
 /** The current lesson's initial offset from the top of the list, as a fraction of the window height. */
@@ -26,11 +27,12 @@ export function MapScreen({ route }: ScreenProps<'CourseMap'>) {
   const { t } = useTranslation();
   const map = useCourseMapQuery({ childId: useChild().id, courseId: route.params.courseId });
   const page = useRef<ScrollView>(null);
-  const hasScrolled = useRef(false);
+  const scrolledLessonId = useRef<string>(undefined);
   const [isFindingPage, setIsFindingPage] = useState(false);
   const [lockedLesson, setLockedLesson] = useState<MapLesson>();
   const open = useOpen();
   const course = map.currentData;
+  const currentLessonId = course && getCurrentPosition(course).lesson?.id;
   const { height: windowHeight } = useWindowDimensions();
   const { isNarrow } = useScreenSize();
   const isHeaderCompact = useMayNotReadYet() || isNarrow;
@@ -45,8 +47,8 @@ export function MapScreen({ route }: ScreenProps<'CourseMap'>) {
 
   function scrollToCurrentLesson({ nativeEvent }: LayoutChangeEvent) {
     const y = Math.max(0, nativeEvent.layout.y - windowHeight * CURRENT_LESSON_OFFSET);
-    if (!hasScrolled.current) page.current?.scrollTo({ y, animated: false });
-    hasScrolled.current = true;
+    if (scrolledLessonId.current !== currentLessonId) page.current?.scrollTo({ y, animated: false });
+    scrolledLessonId.current = currentLessonId;
   }
 
   return (
@@ -56,13 +58,15 @@ export function MapScreen({ route }: ScreenProps<'CourseMap'>) {
         <Header title={course?.title ?? t('map.title')} detail={course?.editionName ?? undefined}>
           {course?.units.some(({ pageStart }) => pageStart !== null) &&
             (isHeaderCompact ? <IconButton {...pageSearch} color="primaryInk" /> : <Chip {...pageSearch} />)}
-          {course && <MapGuide course={course} />}
+          {course && <MapGuide course={course} isPaused={isFindingPage || lockedLesson !== undefined} />}
         </Header>
       }
     >
       <QueryView query={map} skeleton={['card', 'row', 'row', 'row', 'row']}>
         {(loaded) => (
           <MapList
+            // Remounting expands the current lesson's unit and reports its layout again.
+            key={currentLessonId}
             course={loaded}
             onPick={(lesson) => pick(loaded, lesson)}
             onCurrentLessonLayout={scrollToCurrentLesson}

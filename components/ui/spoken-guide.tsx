@@ -14,15 +14,17 @@ interface SpokenGuideProps {
   text: string;
   /** Appended to `text` only when the button is pressed. */
   detail?: string;
+  /** Defers autoplay, such as while a sheet covers the controls that `text` describes. */
+  isPaused?: boolean;
   className?: string;
 }
 
-function GuideButton({ text, detail, className }: SpokenGuideProps) {
+function GuideButton({ text, detail, isPaused, className }: SpokenGuideProps) {
   const { t } = useTranslation();
   const speak = useSpeak();
   const isVoiceOn = useIsVoiceOn();
   const isCovered = useIsInInterlude();
-  const isVisible = useIsFocused() && !isCovered;
+  const isVisible = useIsFocused() && !isCovered && !isPaused;
   const lastAutoplayedText = useRef<string>(undefined);
 
   const autoplayText = useEffectEvent(() => {

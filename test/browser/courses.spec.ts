@@ -60,3 +60,19 @@ test('a mistake is printed, is retried with its picture and without its answer, 
   await button(page, 'Mark as mastered').click();
   await expect(shown(page, 'Nothing to put right')).toBeVisible();
 });
+
+test('after the school page is set, the map scrolls to the lesson that Home offers', async ({ page, t, signIn }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const { api, child } = await signIn({ grade: 1, term: 'spring', mathsEditionId: 'maths-bnu-1b' });
+  await page.goto('/');
+  await button(page, /My textbook/).click();
+  await button(page, t('map.goToPage')).click();
+  await page.getByRole('textbox', { name: t('map.pageNumber') }).fill('80');
+  await button(page, t('map.schoolIsOn', { page: 80 })).click();
+  await passParentGate(page, t);
+  await expect(button(page, t('map.clearSchoolPage'))).toBeVisible();
+  await page.keyboard.press('Escape');
+
+  const { title } = (await api.get(`/children/${child.id}/home`)).body.maths.next.lesson;
+  await expect(page.getByRole('button', { name: `${title} · Available · ` })).toBeInViewport({ ratio: 0.99 });
+});
