@@ -4,6 +4,7 @@ export const answer = defineStrings({
   en: {
     yours: 'Your answer',
     check: 'Check',
+    tapToHear: 'Tap a choice to hear it.',
     erase: 'Delete',
     draw: 'Draw digits',
     keypad: 'Keypad',
@@ -31,6 +32,7 @@ export const answer = defineStrings({
   zh: {
     yours: '你的答案',
     check: '检查',
+    tapToHear: '点一点下面的选项，就能听到它。',
     erase: '删除',
     draw: '手写数字',
     keypad: '数字键盘',

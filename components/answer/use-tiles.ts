@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { View } from 'react-native';
-import { orderOfText, textOfTiles } from '@/lib/tiles';
+import { acceptsOneTile, orderOfText, textOfTiles } from '@/lib/tiles';
 import type { Point } from '@/shared/figures';
 
 const boxOf = (view: View | null | undefined) =>
@@ -21,19 +21,26 @@ export function useTiles(tiles: string[], value: string, onChange: (value: strin
     onChange(textOfTiles(tiles, next));
   }
 
+  /** Where the answer is one tile, `tile` replaces the previous one. */
+  function insertTile(tile: number, index: number) {
+    const others = acceptsOneTile(tiles) ? [] : without(tile);
+    arrange([...others.slice(0, index), tile, ...others.slice(index)]);
+  }
+
   async function drop(tile: number, [right, down]: Point) {
     const others = without(tile);
     const [line, from] = await Promise.all([boxOf(views.get('line')), boxOf(views.get(tile))]);
     const boxes = await Promise.all(others.map((other) => boxOf(views.get(other))));
     const [x, y] = [from.middle + right, (from.top + from.bottom) / 2 + down];
     const at = boxes.filter(({ middle, top, bottom }) => y > bottom || (y > top && x > middle)).length;
-    arrange(y > line.bottom ? others : [...others.slice(0, at), tile, ...others.slice(at)]);
+    if (y > line.bottom) arrange(others);
+    else insertTile(tile, at);
   }
 
   return {
     order,
     drop,
-    toggle: (tile: number) => arrange(order.includes(tile) ? without(tile) : [...order, tile]),
+    toggle: (tile: number) => (order.includes(tile) ? arrange(without(tile)) : insertTile(tile, order.length)),
     keepView: (key: number | 'line') => (view: View | null) => void (view && views.set(key, view)),
   };
 }

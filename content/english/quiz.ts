@@ -38,7 +38,7 @@ export function englishQuizItems(
   const { shuffle } = seededRandom(seed);
   const { quizVariants, patterns } = material;
   const pools = [
-    shuffle(quizVariants.meaning),
+    [...shuffle(quizVariants.picture), ...shuffle(quizVariants.meaning)],
     [...shuffle(quizVariants.fill), ...patterns.map(({ fill }) => toVariant(fill))],
     [...shuffle(quizVariants.reorder), ...patterns.map(({ reorder }) => toVariant(reorder))],
     shuffle(quizVariants.listen),

@@ -10,7 +10,7 @@ import { anyPattern, capitalised } from '@/shared/plain-text';
 import { itemBase, mixedChoice, randomFor, translated } from './item';
 import { CHOOSE_MEANING_PROMPT } from './listening';
 import { fillItem, reorderItem } from './patterns';
-import { meaningItem, spellingItem } from './words';
+import { buildPictureItem, meaningItem, spellingItem } from './words';
 
 /** An item that no section asks. */
 export interface QuizVariant {
@@ -19,7 +19,7 @@ export interface QuizVariant {
   text: string;
 }
 
-export type QuizVariants = Record<'meaning' | 'fill' | 'reorder' | 'listen' | 'spell', QuizVariant[]>;
+export type QuizVariants = Record<'picture' | 'meaning' | 'fill' | 'reorder' | 'listen' | 'spell', QuizVariant[]>;
 
 const DISTRACTOR_COUNT = 2;
 const MIN_TILE_COUNT = 3;
@@ -112,6 +112,10 @@ export function buildQuizVariants(unit: EnglishUnit, words: Word[]): QuizVariant
   const patternLines = patterns.flatMap(({ fill, reorder, quizReorder }) => [fill, reorder, quizReorder ?? []].flat());
   const sentences = [...listening, ...speaking, ...patternLines].map(parseSentence);
   return {
+    picture: words.flatMap((word) => {
+      const item = buildPictureItem(unit, word);
+      return item ? [{ item, text: word.text }] : [];
+    }),
     meaning: words.flatMap((word) => {
       const item = meaningItem(unit, word);
       return item ? [{ item, text: word.text }] : [];

@@ -1,6 +1,7 @@
 import type { EnglishUnit } from '@/content/english/catalogue';
 import { sensesOf } from '@/content/english/lexicon';
 import { wordsIn } from '@/content/english/markup';
+import { areUnmistakable } from '@/content/english/pictures/lookalikes';
 import { SKILL_POINTS, topicPointId } from '@/content/english/points';
 import type { Word } from '@/shared/english';
 import type { Item } from '@/shared/item';
@@ -8,6 +9,7 @@ import { say, type Bilingual } from '@/shared/language';
 import { instructed, itemBase, mixedChoice, randomFor, translated } from './item';
 
 const LAST_GRADE_WITH_TILES = 3;
+const LAST_GRADE_WITH_PICTURE_CHOICES = 2;
 const WRONG_MEANINGS = 2;
 const SPARE_TILES = 2;
 const NO_BREAK_SPACE = '\u00a0';
@@ -40,6 +42,35 @@ export function meaningItem(unit: EnglishUnit, word: Word): Item | null {
     type: 'choice',
     prompt: instructed(say('选出正确的意思。', 'Choose the meaning.'), word.text),
     answer: mixedChoice(options, base.id),
+    explanation: translated(say(word.meaning, word.text)),
+  };
+}
+
+/** Any object's picture also shows a colour and a position, so those words are offered only with their own category. */
+function getPictureCategory({ meaning }: Word) {
+  if (meaning.startsWith('在')) return 'position';
+  return meaning.includes('色') ? 'colour' : 'other';
+}
+
+/** Asks for a word's meaning in pictures, for a child who may not read yet. Null without enough distinct pictures. */
+export function buildPictureItem(unit: EnglishUnit, word: Word): Item | null {
+  if (unit.grade > LAST_GRADE_WITH_PICTURE_CHOICES || !word.picture) return null;
+  const base = itemBase(unit, 'meaning', `picture of ${word.key}`);
+  const options = [{ label: cueOf(word), picture: word.picture }];
+  const candidates = unit.words.filter((other) => getPictureCategory(other) === getPictureCategory(word));
+  for (const other of randomFor(base.id).shuffle(unlikeWords(word, candidates))) {
+    if (other.picture && areUnmistakable([...options.map(({ picture }) => picture), other.picture])) {
+      options.push({ label: cueOf(other), picture: other.picture });
+    }
+  }
+  if (options.length <= WRONG_MEANINGS) return null;
+  return {
+    ...base,
+    knowledgePointId: topicPointId(unit.source.topic),
+    type: 'choice',
+    prompt: instructed(say('选出这个词的图片。', 'Choose the picture.'), word.text),
+    heard: word.heard,
+    answer: mixedChoice(options.slice(0, WRONG_MEANINGS + 1), base.id),
     explanation: translated(say(word.meaning, word.text)),
   };
 }

@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { englishItem, englishQuizItems } from '@/content/english';
 import { choicesIn, fieldsOf, ordersOf, plain, wordsIn } from '@/content/english/markup';
+import { acceptsOneTile } from '@/lib/tiles';
 import { choiceText, markAnswer } from '@/shared/marking';
-import { faults, repeated } from './units';
+import { faults, repeated, units } from './units';
 
 const isRight = (answer, given) => markAnswer(answer, given).verdict === 'right';
 const sorted = (words) => words.map((word) => word.toLowerCase()).sort();
@@ -156,4 +157,29 @@ describe('a unit quiz', () => {
     };
     expect(faults(askedAgain)).toEqual([]);
   });
+});
+
+test('the answer line is limited to one tile exactly when the answer is one letter', () => {
+  const isMismatched = ({ answer }) =>
+    answer.tiles && acceptsOneTile(answer.tiles) !== (answer.accepted[0].length === 1);
+  expect(faults(({ items }) => items.filter(isMismatched))).toEqual([]);
+});
+
+test('a quiz starts with picture choices wherever its unit has picture variants', () => {
+  const firstItems = units
+    .filter(({ quizVariants }) => quizVariants.picture.length > 0)
+    .map(({ lessonId }) => englishQuizItems({ id: lessonId, quizSize: 5 }, 1, [])[0]);
+  expect(firstItems).not.toEqual([]);
+  expect(firstItems.filter(({ answer }) => answer.options.some(({ picture }) => !picture))).toEqual([]);
+});
+
+test.each([
+  ['on', /^在/],
+  ['red', /色/],
+])('the picture choices for "%s" include no object, which could show it too', (word, expectedLabel) => {
+  const getLabels = ({ quizVariants }) =>
+    quizVariants.picture
+      .filter(({ text }) => text === word)
+      .flatMap(({ item }) => item.answer.options.map(({ label }) => label));
+  expect(faults((unit) => getLabels(unit).filter((label) => !expectedLabel.test(label)))).toEqual([]);
 });
