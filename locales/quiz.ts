@@ -35,7 +35,8 @@ export const quiz = defineStrings({
     noAnswer: 'No answer',
     rightAnswer: 'Right answer',
     keep: 'Add to Mistake Book',
-    keepGuide: 'Tap the button with the bookmark to keep the ones you missed in your Mistake Book.',
+    keepGuide:
+      'Slide up to see the ones you missed. Tap the button with the bookmark to keep them in your Mistake Book.',
     kept: 'Added to your Mistake Book',
     redo: 'Redo the lesson',
     toMap: 'Back to the map',
@@ -74,7 +75,7 @@ export const quiz = defineStrings({
     noAnswer: '没有作答',
     rightAnswer: '正确答案',
     keep: '加入错题本',
-    keepGuide: '点下面有小书签的按钮，把做错的题放进错题本。',
+    keepGuide: '往上滑，看看做错的题。点下面有小书签的按钮，把它们放进错题本。',
     kept: '已加入错题本',
     redo: '再学一遍',
     toMap: '回到课本地图',

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
 import { FigureView } from '@/components/board/figure-view';
 import type { OnAnswer } from '@/components/board/use-hands-on';
 import { ScratchLayer } from '@/components/drawing/scratch-layer';
@@ -10,10 +10,12 @@ import { Appear } from '@/components/ui/motion';
 import { Paper } from '@/components/ui/paper';
 import { Text } from '@/components/ui/text';
 import { useScreenSize } from '@/hooks/use-screen-size';
+import { useHeight } from '@/hooks/use-size';
 import { useLanguage } from '@/hooks/use-store';
 import type { Board, TutorMessage } from '@/shared/contracts/tutor';
 import type { LessonPart } from '@/shared/enums';
 import type { Figure } from '@/shared/figures';
+import { getWorkingPadding } from './height-budget';
 import type { LessonLayout } from './use-lesson-layout';
 import { VerdictStamp } from './verdict-stamp';
 
@@ -34,22 +36,32 @@ function WorkingLines({ board: { lines }, layout }: Pick<BoardPanelProps, 'board
   const { isWide } = useScreenSize();
   const scrollView = useRef<ScrollView>(null);
   const showLastLine = () => scrollView.current?.scrollToEnd({ animated: false });
+  const [viewportHeight, measureViewport] = useHeight();
+  const [layoutByIndex, setLayoutByIndex] = useState<Record<number, LayoutRectangle>>({});
+  const lineLayouts = lines.flatMap((_, index) => layoutByIndex[index] ?? []);
+
+  function measureLine(index: number, event: LayoutChangeEvent) {
+    const lineLayout = event.nativeEvent.layout;
+    setLayoutByIndex((previous) => ({ ...previous, [index]: lineLayout }));
+    if (index === lines.length - 1) layout.measureLastLine(event);
+  }
+
   return (
     <ScrollView
       ref={scrollView}
       tabIndex={0}
       persistentScrollbar
-      onLayout={showLastLine}
+      onLayout={(event) => {
+        measureViewport(event);
+        showLastLine();
+      }}
+      contentContainerStyle={{ paddingBottom: getWorkingPadding(lineLayouts, viewportHeight) }}
       onContentSizeChange={showLastLine}
       className="shrink-[1000]"
     >
       <View onLayout={layout.measureWorking} className={isWide ? 'gap-2' : 'flex-row flex-wrap items-center gap-x-6'}>
         {lines.map((line, index) => (
-          <View
-            key={`${index} ${line}`}
-            onLayout={index === lines.length - 1 ? layout.measureLastLine : undefined}
-            className="max-w-full"
-          >
+          <View key={`${index} ${line}`} onLayout={(event) => measureLine(index, event)} className="max-w-full">
             <Appear>
               <MathsText variant={isWide ? 'heading' : 'label'} color="primaryInk">
                 {line}

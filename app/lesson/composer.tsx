@@ -16,11 +16,14 @@ import { LIMITS } from '@/shared/limits';
 import { OptionScroller } from './option-scroller';
 import { ReplyChips } from './reply-chips';
 import { useComposer, type ComposerOptions } from './use-composer';
+import { useSpokenCue } from './use-spoken-cue';
 
 /** So many keys fit in a row beside the replies. */
 const KEYS_BESIDE_CHIPS = 3;
 /** The Check button with the composer's padding. */
 const CHECK_ROW_HEIGHT = 66;
+const EXPAND_CUE_DELAY_MS = 400;
+const CHECK_CUE_DELAY_MS = 4000;
 
 interface ComposerProps extends ComposerOptions {
   offer: LessonStage['offer'];
@@ -54,7 +57,28 @@ export function Composer(props: ComposerProps) {
   const isExplaining = awaiting.kind === 'explanation';
   const hasMicRow = isExplaining && !isKeyboardVisible;
   const mic = dictation && <MicButton dictation={dictation} showsLabel={hasMicRow} />;
-  const check = { label: t('answer.check'), disabled: !canSubmit, onPress: submit };
+  const check = {
+    icon: 'check',
+    isIconOnly: isNarrow,
+    label: t('answer.check'),
+    disabled: !canSubmit,
+    onPress: submit,
+  } as const;
+
+  const isIdle = !isWaiting && !props.isBusyElsewhere && !dictation?.isRecording;
+  useSpokenCue({
+    text: t('lesson.startAnswerGuide'),
+    isEnabled: isIdle && isCollapsed && awaiting.kind !== 'continue',
+    delayMs: EXPAND_CUE_DELAY_MS,
+    cueKey: props.session.messages.at(-1)?.id ?? awaiting.key,
+  });
+  useSpokenCue({
+    text: t('lesson.checkGuide'),
+    isEnabled: isIdle && !isCollapsed && input !== null && canSubmit,
+    delayMs: CHECK_CUE_DELAY_MS,
+    cueKey: awaiting.key,
+    debounceKey: answer,
+  });
 
   // A short screen gives every row that it can spare to the board, and the whole keypad to a figure that takes the answer.
   const [wantsKeypad, setWantsKeypad] = useState(false);
@@ -81,7 +105,8 @@ export function Composer(props: ComposerProps) {
   );
   const continueButton = awaiting.kind === 'continue' && !isInWords && (
     <Button
-      icon={isCollapsed && isNarrow ? undefined : 'arrow-forward'}
+      icon="arrow-forward"
+      isIconOnly={isCollapsed && isNarrow}
       label={t('common.continue')}
       busy={isWaiting}
       onPress={() => send({ action: 'continue', text: '' })}

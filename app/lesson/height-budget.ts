@@ -1,6 +1,6 @@
 import { clamp } from '@/shared/numbers';
 
-/** A figure is normally between `min` and `max`. It shrinks towards `floor` only to keep the prompt visible. */
+/** A figure is normally between `min` and `max`. It shrinks towards `floor` only to keep text visible. */
 const FIGURE_HEIGHTS = {
   none: { floor: 0, min: 0, max: 0 },
   still: { floor: 76, min: 104, max: 180 },
@@ -15,6 +15,8 @@ const CHAT_SHARE = 0.34;
 const MIN_OPTIONS_HEIGHT = 160;
 /** At least this much of a cropped row is visible, and at least this much is hidden. */
 const MIN_ROW_FRACTION = 0.25;
+/** Measured sizes are rounded to pixels. */
+const LAYOUT_TOLERANCE = 1;
 
 /** The measured heights of the board's content. */
 export interface BoardContent {
@@ -41,8 +43,21 @@ export function getMaxBoardHeight(content: BoardContent, sharedHeight: number, r
 export function getFigureHeight(content: BoardContent, boardHeight: number, isEnlarged: boolean) {
   const { floor, min, max } = FIGURE_HEIGHTS[content.figureKind];
   const freeHeight = boardHeight - content.fixedHeight;
-  const preferredHeight = clamp(freeHeight - content.workingHeight, min, isEnlarged ? ENLARGED_FIGURE_HEIGHT : max);
+  const heightBesideWorking = freeHeight - content.workingHeight;
+  const canFitAllWorking = content.figureKind === 'still' && heightBesideWorking >= floor;
+  const minHeight = canFitAllWorking ? floor : min;
+  const preferredHeight = clamp(heightBesideWorking, minHeight, isEnlarged ? ENLARGED_FIGURE_HEIGHT : max);
   return Math.floor(clamp(freeHeight - content.lastLineHeight, floor, preferredHeight));
+}
+
+/** The bottom padding with which `lines`, scrolled to their end in `viewportHeight`, start on an uncropped row. */
+export function getWorkingPadding(lines: { y: number; height: number }[], viewportHeight: number) {
+  const overflow = Math.max(0, ...lines.map(({ y, height }) => y + height)) - viewportHeight;
+  const cropsLine = (offset: number) =>
+    lines.some(({ y, height }) => offset > y + LAYOUT_TOLERANCE && offset < y + height - LAYOUT_TOLERANCE);
+  if (!cropsLine(overflow)) return 0;
+  const rowOffsets = lines.map(({ y }) => y).filter((y) => y > overflow && !cropsLine(y));
+  return rowOffsets.length > 0 ? Math.round(Math.min(...rowOffsets) - overflow) : 0;
 }
 
 /** What a page of `pageHeight` can spare for the composer, with the board and the chat at their smallest. */

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PauseNotice } from '@/components/chat/pause-notice';
@@ -25,9 +25,7 @@ type Overlay = { kind: 'report'; message: TutorMessage } | { kind: 'break' | 'sc
 
 export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () => void }) {
   const { t } = useTranslation();
-  // A ref, because the tutor's voice reads it when a reply finishes playing.
-  const isComposerCollapsed = useRef(false);
-  const lesson = useLesson(opened, reopen, isComposerCollapsed);
+  const lesson = useLesson(opened, reopen);
   const { isWide, isShort } = useScreenSize();
   const [overlay, setOverlay] = useState<Overlay>();
   const { board, boardAnswer, handsOn } = useBoard(lesson.session, lesson.lastTurn);
@@ -38,9 +36,6 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
     isScratching,
     replyId: lesson.session.messages.findLast(({ role }) => role === 'tutor')?.id,
   });
-  useEffect(() => {
-    isComposerCollapsed.current = layout.composer.isCollapsed;
-  }, [layout.composer.isCollapsed]);
   const {
     session,
     pause,

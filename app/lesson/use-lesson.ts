@@ -1,4 +1,3 @@
-import type { RefObject } from 'react';
 import type { Expression } from '@/components/teacher/teacher';
 import { useConversation, type SendTurn } from '@/hooks/use-conversation';
 import { latestReply } from '@/lib/conversation';
@@ -12,13 +11,13 @@ function expressionFor(verdict: TurnVerdict | null | undefined, mood: MoodStrip 
   return 'listening';
 }
 
-export function useLesson(opened: TutorSession, reopen: () => void, isComposerCollapsed: RefObject<boolean>) {
+export function useLesson(opened: TutorSession, reopen: () => void) {
   const conversation = useConversation(opened, reopen);
   const { messages, stage } = conversation.session;
   const reply = latestReply(messages);
   const lastTurn = messages[messages.length - reply.length - 1];
 
-  const giveWayTo = useTutorVoice(reply, stage, isComposerCollapsed);
+  const giveWayTo = useTutorVoice(reply, stage);
   const send: SendTurn = (turn) => {
     giveWayTo(turn);
     conversation.send({

@@ -1,4 +1,4 @@
-import { useRef, type RefObject } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useLanguage } from '@/hooks/use-store';
@@ -9,11 +9,7 @@ import type { ChildTurn, LessonStage, TutorMessage } from '@/shared/contracts/tu
 import { activityOn } from '@/shared/figures/hands-on';
 
 /** Speaks each reply. A child who may not read yet also hears how to answer: once a question, or when they ask again. */
-export function useTutorVoice(
-  reply: TutorMessage[],
-  stage: LessonStage | null,
-  isComposerCollapsed: RefObject<boolean>,
-) {
+export function useTutorVoice(reply: TutorMessage[], stage: LessonStage | null) {
   const { t } = useTranslation();
   const language = useLanguage();
   const speak = useSpeak();
@@ -28,18 +24,11 @@ export function useTutorVoice(
     return activity ? [t(`board.cues.${activity.cue}`)] : spokenChoices(stage.awaiting.input, language);
   }
 
-  function speakExpandCue() {
-    const isAnswerExpected = stage?.awaiting && stage.awaiting.kind !== 'continue';
-    if (mayNotReadYet && isAnswerExpected && isComposerCollapsed.current) speak(t('lesson.startAnswerGuide'));
-  }
-
   useOnceFor(reply[0]?.id, () => {
     if (reply.length === 0 || !(isVoiceOn || askedAgain.current)) return;
     const tellsHow = mayNotReadYet && (askedAgain.current || stage?.awaiting?.key !== lastQuestion.current);
     lastQuestion.current = stage?.awaiting?.key;
-    speak([...reply.map(({ text }) => text), ...(tellsHow ? waysToAnswer() : [])].join('\n'), {
-      onEnd: speakExpandCue,
-    });
+    speak([...reply.map(({ text }) => text), ...(tellsHow ? waysToAnswer() : [])].join('\n'));
   });
 
   return function giveWayTo({ action }: Pick<ChildTurn, 'action'>) {

@@ -43,7 +43,14 @@ export function Review({ subject, entries, onClose }: ReviewProps) {
       />
     </>
   ) : (
-    <Button variant={subject} label={t('answer.check')} disabled={!given} busy={isBusy} onPress={review.check} />
+    <Button
+      variant={subject}
+      icon="check"
+      label={t('answer.check')}
+      disabled={!given}
+      busy={isBusy}
+      onPress={review.check}
+    />
   );
 
   return (

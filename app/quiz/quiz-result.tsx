@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { lessonDestination } from '@/app/navigation/lesson-destination';
 import { ItemReview } from '@/components/answer/item-review';
 import { Button } from '@/components/ui/button';
@@ -30,7 +32,7 @@ export function QuizResult({ held }: { held: HeldQuiz }) {
   const open = useOpen();
   const cheer = useCheer();
   const readOut = useReadToYoungChild();
-  const { isVeryNarrow } = useScreenSize();
+  const { isShort, isVeryNarrow } = useScreenSize();
   const isOnline = useIsOnline();
   const {
     quiz: { id, items, subject, title, lessonId, courseId },
@@ -39,6 +41,9 @@ export function QuizResult({ held }: { held: HeldQuiz }) {
   const { score, total, passed, stars, marks } = scoreQuiz(items, answers);
   const missed = items.filter((_, index) => !marks[index]);
   const heading = t(score === total ? 'quiz.perfect' : passed ? 'quiz.passed' : 'quiz.notPassed');
+  // On a short screen the score and the footer shrink, so that the first correction is visible.
+  const isCompact = isShort && !isVeryNarrow && missed.length > 0;
+  const hasButtonRow = isCompact && !passed;
 
   useOnceFor(id, () => {
     dispatch(countQuizOnPhone(held.quiz, stars));
@@ -82,20 +87,43 @@ export function QuizResult({ held }: { held: HeldQuiz }) {
         footer={
           <>
             {missed.length > 0 && !isVeryNarrow && addMistakesControl}
-            {!passed && <Button variant={subject} icon="replay" label={t('quiz.redo')} onPress={redoLesson} />}
-            <Button variant={passed ? subject : 'secondary'} icon="map" label={t('quiz.toMap')} onPress={goToMap} />
+            <View className={clsx('gap-2', hasButtonRow && 'flex-row')}>
+              {!passed && (
+                <Button
+                  variant={subject}
+                  icon="replay"
+                  label={t('quiz.redo')}
+                  onPress={redoLesson}
+                  className="shrink grow"
+                />
+              )}
+              <Button
+                variant={passed ? subject : 'secondary'}
+                icon="map"
+                isIconOnly={hasButtonRow}
+                label={t('quiz.toMap')}
+                onPress={goToMap}
+              />
+            </View>
           </>
         }
       >
-        <HeroCard subject={subject} className="items-center gap-1 py-5">
-          <ProgressRing tone="onFill" size="large" share={score / total} text={`${score}/${total}`} />
-          <Spring>
-            <Stars count={stars} size="huge" />
-          </Spring>
-          <Text variant="heading" color="onFill" role="heading" className="text-center">
+        <HeroCard subject={subject} className={isCompact ? 'gap-1 py-3' : 'gap-1 py-5'}>
+          <View className={clsx('items-center justify-center', isCompact ? 'flex-row gap-3' : 'gap-1')}>
+            <ProgressRing
+              tone="onFill"
+              size={isCompact ? 'medium' : 'large'}
+              share={score / total}
+              text={`${score}/${total}`}
+            />
+            <Spring>
+              <Stars count={stars} size="huge" />
+            </Spring>
+          </View>
+          <Text variant={isCompact ? 'label' : 'heading'} color="onFill" role="heading" className="text-center">
             {heading}
           </Text>
-          <Text color="onFill" className="text-center">
+          <Text variant={isCompact ? 'caption' : undefined} color="onFill" className="text-center">
             {t(passed ? 'quiz.passedDetail' : 'quiz.notPassedDetail')}
           </Text>
         </HeroCard>

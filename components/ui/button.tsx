@@ -22,12 +22,23 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: Exclude<keyof typeof LOOKS, 'disabled'>;
   icon?: IconName;
+  /** Shows only `icon`. `label` remains the accessible name. */
+  isIconOnly?: boolean;
   disabled?: boolean;
   busy?: boolean;
   className?: string;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, disabled, busy, className }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isIconOnly,
+  disabled,
+  busy,
+  className,
+}: ButtonProps) {
   const { ink } = LOOKS[disabled ? 'disabled' : variant];
   const { box } = LOOKS[disabled && variant !== 'quiet' ? 'disabled' : variant];
   return (
@@ -43,9 +54,11 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, bu
       ) : (
         <>
           {icon && <Icon name={icon} color={ink} />}
-          <Text variant="label" color={ink} className="shrink text-center">
-            {label}
-          </Text>
+          {!isIconOnly && (
+            <Text variant="label" color={ink} className="shrink text-center">
+              {label}
+            </Text>
+          )}
         </>
       )}
     </Tappable>

@@ -185,3 +185,34 @@ test('after a restart on the result, its lesson opens on it', async ({ page, t, 
 
   await expect(button(page, 'Add to Mistake Book')).toBeVisible();
 });
+
+test('on the smallest phone, the first correction is visible without scrolling', async ({ page, t, signIn }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await answer(page, t, await startFirstQuiz(page, await signIn()), 'wrong');
+
+  await expect(page.getByText('Question 1', { exact: true })).toBeInViewport({ ratio: 0.99 });
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a slow double tap on Submit stays on the result', async ({ page, context, t, signIn }) => {
+    const items = await startFirstQuiz(page, await signIn());
+    await answer(page, t, items.slice(0, 4));
+    await enterAnswer(page, t, items[4].answer, 'wrong');
+    const { x, y, width, height } = await button(page, 'Submit').boundingBox();
+    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+    const session = await context.newCDPSession(page);
+    const startSeconds = Date.now() / 1000 + 1;
+
+    // Explicit timestamps keep the 600 ms interval independent of the machine's speed.
+    for (const timestamp of [startSeconds, startSeconds + 0.6]) {
+      await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+      await expect(shown(page, '4/5')).toBeVisible();
+    }
+
+    await button(page, 'Add to Mistake Book').click();
+    await expect(shown(page, t('quiz.kept'))).toBeVisible();
+  });
+});

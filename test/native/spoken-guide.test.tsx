@@ -2,7 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { speak } from 'expo-speech';
-import { find, press, see, setUpPhone } from './support/app';
+import { AppState } from 'react-native';
+import { find, press, see, setUpPhone, tap } from './support/app';
 
 const AFTER_AUTOPLAY_MS = 1000;
 const phone = setUpPhone();
@@ -37,4 +38,19 @@ test('a grade 3 child has no spoken directions', async () => {
   await phone.openSignedIn({ grade: 3 });
   await see('Start your first lesson');
   expect(screen.queryByRole('button', { name: 'Read aloud' })).toBeNull();
+});
+
+test('a grade 1 child who enters an answer and pauses is told to tap the tick', async () => {
+  AppState.currentState = 'active';
+  await phone.openSignedIn({ grade: 1 });
+  await press('Start');
+  await find('button', 'Check');
+  tap(screen.queryAllByRole('radio')[0] ?? screen.getByRole('button', { name: '1' }));
+  await waitFor(
+    () => {
+      jest.mocked(speak).mock.lastCall?.[1].onDone();
+      expect(speak).toHaveBeenCalledWith(expect.stringContaining('tap the button with the tick'), expect.anything());
+    },
+    { timeout: 30_000 },
+  );
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getFigureHeight, getMaxBoardHeight, getOptionListHeight } from '@/app/lesson/height-budget';
+import { getFigureHeight, getMaxBoardHeight, getOptionListHeight, getWorkingPadding } from '@/app/lesson/height-budget';
 
 const content = { figureKind: 'still', fixedHeight: 90, workingHeight: 72, lastLineHeight: 24, fontScale: 1 };
 
@@ -34,4 +34,28 @@ test.each([
   [235, 225],
 ])('five 60-point options limited to %i end in a cropped row at %i', (maxHeight, expected) => {
   expect(getOptionListHeight(5 * 60, 5, maxHeight)).toBeCloseTo(expected);
+});
+
+test('the figure shrinks below its minimum if that makes all the working visible', () => {
+  expect(getFigureHeight(content, 250, false)).toBe(250 - 90 - 72);
+});
+
+test.each([
+  [72, 0],
+  [60, 12],
+  [48, 0],
+  [38, 14],
+  [20, 0],
+])('three 24-point rows of working in a viewport of %i need %i of padding', (viewportHeight, expected) => {
+  const lines = [0, 24, 48].map((y) => ({ y, height: 24 }));
+  expect(getWorkingPadding(lines, viewportHeight)).toBe(expected);
+});
+
+test('the working does not start inside a fraction that shares its row with a shorter line', () => {
+  const lines = [
+    { y: 0, height: 48 },
+    { y: 12, height: 24 },
+    { y: 48, height: 24 },
+  ];
+  expect(getWorkingPadding(lines, 66)).toBe(42);
 });
