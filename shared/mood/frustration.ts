@@ -30,7 +30,7 @@ const GIVING_UP = [
 const UPSET = [
   /(?<!麻)烦(?!请)|讨厌|恨|气死|生气|好气|气人|火大|崩溃|抓狂|要疯|疯了|受不了|受够|郁闷|头(?:都|好|要)*(?:大了|疼|痛|晕|炸)|晕了|[懵蒙]了|脑[子袋].{0,3}(?:乱|炸|不够用|转不|空白|浆糊)|心态[崩炸]|破防|无语|心累|(?:好|太|很)累|累死|压力.?大|急死|救命|折磨|痛苦|绝望|委屈|灰心|沮丧|我?真?服了/,
   /想哭|[要快]哭|哭了|呜呜|难过|难受|伤心|不开心|不高兴|不喜欢数学|[破烂鬼臭](?:题|数学|软件)|什么[破鬼]|垃圾(?:题|软件|$)|闭嘴|滚开?$|走开|啊{4,}|^唉+[.。!]*$|完蛋了|有完没完|跟我(?:有仇|作对|过不去)|到底要我?怎|还要我?怎[样么]|好?着急|好(?:慌|紧张|焦虑|糟|惨)|糟透|倒霉|可恶|不爽|要命|要?吐了|晕死|裂开|麻了|想(?:砸|摔|撕|骂)|扔了|哼[!,。]|不理你|你真?坏|\bemo\b/,
-  /\b(?:hate|h8|sucks?|annoy\w+|frustrat\w+|angry|mad|furious|upset|stress\w*|fed up|sick of|tired of|worst|hurry|wtf|damn|cry(?:ing)?|scream\w*|torture|nightmare|unfair|ridiculous|overwhelmed|anxious|panic\w*|miserable|horrible|irritat\w+|struggling|rage)\b|want to (?:throw|smash|break|rip)|cant be bothered|not fair|driving me (?:crazy|nuts)|doing my head in|(?:so|im|too|feel) (?:tired|sad|exhausted)\b|(?:head|brain) (?:hurts|is (?:hurting|melting|fried|broken|going to explode))|headache|what are you talking about/,
+  /\b(?:hate|h8|sucks?|annoy\w+|frustrat\w+|angry|mad|furious|upset|stress\w*|fed up|sick of|tired of|worst(?![ -](?:possible )?(?:case|luck|outcome|draw))|hurry|wtf|damn|cry(?:ing)?|scream\w*|torture|nightmare|unfair|ridiculous|overwhelmed|anxious|panic\w*|miserable|horrible|irritat\w+|struggling|rage)\b|want to (?:throw|smash|break|rip)|cant be bothered|not fair|driving me (?:crazy|nuts)|doing my head in|(?:so|im|too|feel) (?:tired|sad|exhausted)\b|(?:head|brain) (?:hurts|is (?:hurting|melting|fried|broken|going to explode))|headache|what are you talking about/,
   /\b(?:u+r?gh?|a+r*gh+|gr+)\b(?!.*\b(?:bor|easy))|^!{6}|>:\(|:\((?!\d)|\bt[_^]t\b|\bqaq\b|😭|😢|😡|😠|😤|😫|😩|😖|😣|😞|😔|🤬|🤯|💔|😿|👎|☹|🙁|😵|🤦/,
 ];
 

@@ -20,6 +20,8 @@ const SAID = {
     '我用了5分钟算了3道题',
     '商店要打八折',
     'roll a die',
+    'I took the worst case, and then 1 more cannot be avoided.',
+    'with the worst luck I get one of each colour',
     '也不是很难嘛',
     'the frog jumps off the log',
   ],
