@@ -41,7 +41,7 @@ test('a mistake is printed, is retried with its picture and without its answer, 
 
   await page.goto('/');
   await button(page, /^Mistake Book.*1 ready to try again/).click();
-  await button(page, 'Print').click();
+  await button(page, 'Print 1').click();
   await expect(printed(page).locator('.question')).toHaveCount(1);
   await expect(printed(page).locator('.key li')).toHaveCount(1);
   await expect(printed(page).locator('.key')).toHaveCSS('break-before', 'page');
