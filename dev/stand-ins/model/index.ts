@@ -11,6 +11,7 @@ const ModelSwitch = z.object({
   behaviour: z
     .enum([
       'normal',
+      'reworded',
       'unsafe',
       'misbehave',
       'blocked',
@@ -42,6 +43,7 @@ const failure = (message: string, code: string) => ({ error: { message, code, ty
 /** Each fault has the shape that DeepSeek gives it. */
 const BEHAVIOURS: Record<ModelSwitch['behaviour'], (response: Response, reply: (manner: Manner) => string) => void> = {
   normal: (response, reply) => response.json(completion(reply('normal'))),
+  reworded: (response, reply) => response.json(completion(reply('reworded'))),
   unsafe: (response, reply) => response.json(completion(reply('unsafe'))),
   misbehave: (response, reply) => response.json(completion(reply('misbehave'))),
   blocked: (response) => response.status(400).json(failure('Content Exists Risk', 'invalid_request_error')),

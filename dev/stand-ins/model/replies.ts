@@ -8,7 +8,7 @@ export interface Call {
   input: string;
 }
 
-export type Manner = 'normal' | 'unsafe' | 'misbehave';
+export type Manner = 'normal' | 'reworded' | 'unsafe' | 'misbehave';
 
 /** `count` says how many calls came before this one. */
 type Replier = (input: string, manner: Manner, count: number) => object;
@@ -16,6 +16,9 @@ type Replier = (input: string, manner: Manner, count: number) => object;
 const mathsTutor: Replier = (input, manner, count) => {
   const prompt: Prompt = JSON.parse(input);
   const reply = tutorReply(prompt);
+  // The guard skips a reply that equals its draft, so a prefix makes it run as it does for a real model.
+  if (manner === 'reworded')
+    return { ...reply, say: `${prompt.language === 'English' ? 'Hmm. ' : '嗯，'}${reply.say}` };
   if (manner === 'unsafe') return { ...reply, say: prompt.language === 'English' ? UNSAFE_WORDS.en : UNSAFE_WORDS.zh };
   return manner === 'misbehave' ? misbehave(prompt, reply, count) : reply;
 };
@@ -23,7 +26,7 @@ const mathsTutor: Replier = (input, manner, count) => {
 const dialoguePartner: Replier = (input, manner) => {
   const { draft, child }: dialogue.Prompt = JSON.parse(input);
   if (manner === 'unsafe') return { say: UNSAFE_WORDS.en, chinese: UNSAFE_WORDS.zh };
-  if (manner === 'normal') return { say: draft.en, chinese: draft.zh };
+  if (manner !== 'misbehave') return { say: draft.en, chinese: draft.zh };
   return {
     say: 'An exquisite proposition, undoubtedly.',
     chinese: '无疑是绝妙的提议。',
