@@ -100,6 +100,12 @@ describe('a maths lesson', () => {
     expect((await again.state()).metBefore).toContain(missed.id);
   });
 
+  it('avoids the problems of a quiz that is fetched after the lesson opens', async () => {
+    const lesson = await newLesson();
+    const quiz = (await lesson.parent.post('/quizzes', { childId: lesson.child.id, lessonId: LESSON })).body;
+    expect((await lesson.state()).metBefore).toEqual(quiz.items.map(({ id }) => id));
+  });
+
   it('keeps the transcript of a session from another version, and starts afresh', async () => {
     const lesson = await newLesson();
     await server.services.db

@@ -6,7 +6,7 @@ import { findLesson } from '@/content/catalogue';
 import { openLesson } from '@/server/courses/lessons';
 import { weakPoints } from '@/server/evidence/standings';
 import { ApiError, found } from '@/server/http/api-error';
-import { openQuiz } from '@/server/quiz/queries';
+import { prepareQuiz } from '@/server/quiz/prepare';
 import type { Store } from '@/server/services';
 import { DAY, shifted } from '@/server/time';
 import type { Mode } from '@/server/tutor/mode';
@@ -41,9 +41,10 @@ async function beginLesson(store: Store, child: Learner, lesson: Lesson) {
     knownOf(store, child, targets),
     lastMistake(store, child.id),
     weakPoints(store, child.id),
-    openQuiz(store.db, child.id, lesson.id),
+    // The quiz is drawn first, so that the lesson can avoid its problems.
+    prepareQuiz(store, child, lesson.id),
   ]);
-  const inQuiz = quiz?.items.map(({ id }) => id) ?? [];
+  const inQuiz = quiz.items.map(({ id }) => id);
   const weakest = weak.find(({ point, level }) => point.subject === 'maths' && level === 'weak');
   const outline = {
     title: lesson.title,
