@@ -1,5 +1,6 @@
 import type { ChildProcess, ForkOptions } from 'node:child_process';
 import { once } from 'node:events';
+import { constants, setPriority } from 'node:os';
 import type { MarkedPage, PrintedQuestion } from '@/shared/paper';
 import type { LanguageModelSettings } from './language-model';
 import type { ReaderFiles } from './page-reader-files';
@@ -57,6 +58,15 @@ async function exchange(
 export function createPaperReader({ start, obtainFiles, model }: ReaderParts): PaperReader {
   let child: ChildProcess | undefined;
 
+  function startProcess(): ChildProcess {
+    // Without a listener, a page that is still being sent when the process is killed would end the server too.
+    const started = start({ serialization: 'advanced' }).on('error', () => undefined);
+    // Tutor turns take precedence on shared cores. Linux sets priority per thread, so it is set here, before
+    // the process creates the threads that inherit it.
+    if (started.pid) setPriority(started.pid, constants.priority.PRIORITY_LOW);
+    return started;
+  }
+
   function close() {
     child?.kill('SIGKILL');
     child = undefined;
@@ -65,8 +75,7 @@ export function createPaperReader({ start, obtainFiles, model }: ReaderParts): P
   return {
     close,
     read(page, signal) {
-      // Without a listener, a page that is still being sent when the process is killed would end the server too.
-      if (!child?.connected) child = start({ serialization: 'advanced' }).on('error', () => undefined);
+      if (!child?.connected) child = startProcess();
       const request = obtainFiles().then((files) => ({ ...page, files, model }));
       return exchange(child, request, signal).catch((error: unknown) => {
         close();

@@ -1,11 +1,7 @@
-import { constants, getPriority, setPriority } from 'node:os';
 import { createLanguageModel } from '@/server/adapters/language-model';
 import { openPageReader, type PageReader } from '@/server/adapters/page-reader';
 import type { ReadingReply, ReadingRequest } from '@/server/adapters/paper-reader';
 import { readPage } from '@/server/papers/read-page';
-
-// Where they share cores, a child who waits for a verdict comes before a paper.
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
 let reader: PageReader | undefined;
 
