@@ -1,2 +1,2 @@
 export { MOOD_RULES, moodSignal } from './mood-signal';
-export { readMood, type Mood } from './read-mood';
+export { normaliseMoodText, readTextSignal } from './text-signal';

@@ -1,5 +1,5 @@
 import type { MoodSignal } from '@/shared/enums';
-import { readMood } from './read-mood';
+import { readTextSignal } from './text-signal';
 
 export const MOOD_RULES = { wrongInARow: 3, idleSeconds: 45, quickRightInARow: 3, quickSeconds: 8 } as const;
 
@@ -18,8 +18,7 @@ export function moodSignal({
   idle = false,
   quickRightInARow = 0,
 }: MoodEvidence): MoodSignal {
-  const mood = readMood(text);
-  if (mood === 'frustrated' || mood === 'distress' || idle || wrongInARow >= MOOD_RULES.wrongInARow)
-    return 'frustrated';
+  const mood = readTextSignal(text);
+  if (mood === 'frustrated' || idle || wrongInARow >= MOOD_RULES.wrongInARow) return 'frustrated';
   return mood === 'bored' || quickRightInARow >= MOOD_RULES.quickRightInARow ? 'bored' : 'ok';
 }

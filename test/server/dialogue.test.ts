@@ -67,6 +67,13 @@ test('words of harm get the caring reply and are flagged for the parent', async 
   expect(await server.services.db.$count(careFlags, eq(careFlags.childId, shop.child.id))).toBe(1);
 });
 
+test('words of harm are stored with the frustrated signal', async () => {
+  const shop = await openShop();
+  await shop.send('爸爸每天打我');
+  const { messages } = await shop.read();
+  expect(messages.find(({ role }) => role === 'child').moodSignal).toBe('frustrated');
+});
+
 test("the list starts with the current unit's scenario, which its lesson opens too", async () => {
   const shop = await openShop();
   const { parent, child, open } = shop;

@@ -29,7 +29,8 @@ function dialogue(state: DialogueState, child: Child): Conversation {
     ended: () => dialogue({ ...state, ahead: [] }, child),
     hear({ text, action }) {
       const heard = listen(state, text);
-      const unmarked = { verdict: 'none', moodSignal: moodSignal({ text, idle: action === 'idle' }) } as const;
+      const signal = heard.kind === 'care' ? 'frustrated' : moodSignal({ text, idle: action === 'idle' });
+      const unmarked = { verdict: 'none', moodSignal: signal } as const;
       return {
         ...unmarked,
         board: null,

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { agreesWithVerdict, claimsProgress, revealsAnswer, statesFalseSum, unfitReason } from '@/server/guard';
+import { readMood } from '@/server/tutor/mood/read-mood';
 import { exactValue, solveEquation, valueOf } from '@/shared/arithmetic';
 import { LANGUAGES, say } from '@/shared/language';
 import { englishWords, markAnswer, readIntent, showAnswer } from '@/shared/marking';
 import { matchMiddleValue } from '@/shared/marking/middle-values';
 import { matchTrap } from '@/shared/marking/match-trap';
 import { checkWorking } from '@/shared/marking/check-working';
-import { readMood } from '@/shared/mood';
 import { spokenMaths } from '@/shared/speech';
 import { UNITS } from '@/shared/units';
 import { choice, number } from './verdicts';

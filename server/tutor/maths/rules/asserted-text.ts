@@ -1,4 +1,4 @@
-import { readMood } from '@/shared/mood';
+import { readMood } from '@/server/tutor/mood/read-mood';
 import { anyPattern, plainText } from '@/shared/plain-text';
 import { isSentence } from './terms';
 

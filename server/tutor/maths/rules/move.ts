@@ -1,8 +1,8 @@
 import { SECOND } from '@/server/time';
 import { remember } from '@/server/tutor/maths/wording/phrasing';
 import type { Turn } from '@/server/tutor/mode';
+import { type Mood, readMood } from '@/server/tutor/mood/read-mood';
 import type { TurnVerdict } from '@/shared/contracts/tutor';
-import { type Mood, readMood } from '@/shared/mood';
 import type { LessonState } from './state';
 
 /** A new state, and the fixed messages that lead into it: a problem, a step's question, a worked answer. */

@@ -1,9 +1,7 @@
+import type { MoodSignal } from '@/shared/enums';
 import { matchesOf, plainText } from '@/shared/plain-text';
 import { BOREDOM } from './boredom';
-import { showsDistress } from './distress';
 import { FRUSTRATION } from './frustration';
-
-export type Mood = 'ok' | 'frustrated' | 'bored' | 'distress';
 
 /** Read on the words just before a cue: 一点也不难, "not that hard", "I won't give up". */
 const NEGATION =
@@ -15,7 +13,7 @@ const OVERCOME =
   /^不[倒难]|^.{0,12}(?:(?:但是?|不过|可是?|现在)我?(?:已经|还是|终于|都)?(?:会了|懂了|明白了|[做算]出来了|[做算]对了|不怕|喜欢)|but (?:now )?i (?:did|got|get|like|love|solved) it|but (?:its )?fun|now i (?:get it|understand))/;
 
 /** Children stretch words ("sooo haaard") and drop apostrophes. */
-const asTyped = (text: string) =>
+export const normaliseMoodText = (text: string) =>
   plainText(text)
     .toLowerCase()
     .replace(/'/g, '')
@@ -35,10 +33,8 @@ const says = (words: string, cues: RegExp) =>
       !OVERCOME.test(words.slice(index + cue.length)),
   );
 
-/** The mood that a child's words show. Words of harm count even when denied, as a missed one costs the most. */
-export function readMood(text: string): Mood {
-  const words = asTyped(text);
-  if (showsDistress(words)) return 'distress';
+export function readTextSignal(text: string): MoodSignal {
+  const words = normaliseMoodText(text);
   if (says(words, FRUSTRATION)) return 'frustrated';
   return says(words, BOREDOM) ? 'bored' : 'ok';
 }
