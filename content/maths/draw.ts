@@ -28,6 +28,7 @@ interface QuizWish extends Pick<Wish, 'random' | 'seen'> {
 }
 
 const TRIES_PER_WISH = 16;
+const MAX_QUIZ_REDRAWS = 3;
 
 function doesAsk(generator: Generator, asks?: Asks): boolean {
   if (asks === 'newType') return isNewType(generator);
@@ -104,7 +105,7 @@ function quizDifficulty(index: number, size: number): Difficulty {
 }
 
 /** The points take turns, and the last item alone is of a new type. */
-export function drawQuiz(points: MathsPoint[], { size, focuses, random, seen }: QuizWish): Problem[] {
+function drawQuizCandidate(points: MathsPoint[], { size, focuses, random, seen }: QuizWish): Problem[] {
   const inTurn = random.shuffle(points);
   const pointOfEachItem = Array.from({ length: size }, () => inTurn)
     .flat()
@@ -117,4 +118,19 @@ export function drawQuiz(points: MathsPoint[], { size, focuses, random, seen }: 
       return { point, wish: { random, seen, asks, difficulty, focus: taught && random.pick(taught) } };
     }),
   );
+}
+
+function countRepeatedAnswers(problems: Problem[]): number {
+  const values = problems.flatMap(({ answer }) => (answer.kind === 'number' ? answer.value : []));
+  return values.length - new Set(values).size;
+}
+
+/** Prefers a quiz whose numeric answers differ, since a repeated answer can be copied. */
+export function drawQuiz(points: MathsPoint[], wish: QuizWish): Problem[] {
+  let best = drawQuizCandidate(points, wish);
+  for (let redrawCount = 0; redrawCount < MAX_QUIZ_REDRAWS && countRepeatedAnswers(best) > 0; redrawCount++) {
+    const candidate = drawQuizCandidate(points, wish);
+    if (countRepeatedAnswers(candidate) < countRepeatedAnswers(best)) best = candidate;
+  }
+  return best;
 }
