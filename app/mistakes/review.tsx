@@ -91,7 +91,12 @@ export function Review({ subject, entries, onClose }: ReviewProps) {
               text={t(verdict === 'form' ? 'mistakes.almost' : 'mistakes.noAnswer')}
             />
           )}
-          <AnswerEntry input={inputFor(item.answer)} value={given} onChange={review.enter} onSubmit={review.check} />
+          <AnswerEntry
+            input={inputFor(item.answer, item.prompt)}
+            value={given}
+            onChange={review.enter}
+            onSubmit={review.check}
+          />
         </>
       )}
     </Screen>

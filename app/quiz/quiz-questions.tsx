@@ -82,7 +82,7 @@ export function QuizQuestions({ held }: { held: HeldQuiz }) {
             />
           </Appear>
           <AnswerEntry
-            input={inputFor(item.answer)}
+            input={inputFor(item.answer, item.prompt)}
             value={answers[itemIndex] ?? ''}
             onChange={saveAnswer}
             onSubmit={goOn}

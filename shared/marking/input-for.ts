@@ -24,11 +24,11 @@ const keypad = (keys: string[], suffix: Bilingual | null = null): AnswerInput =>
 const suffixOf = ({ unit, counter }: Pick<NumberAnswer, 'unit' | 'counter'>) =>
   unit ? say(unitLabel(unit, 'zh'), unitLabel(unit, 'en')) : (counter ?? null);
 
-/** What the phone needs in order to take this answer. */
-export function inputFor(answer: Answer): AnswerInput {
+/** The input for `answer`. A decimal or fraction in `question` adds its keys, so the keypad can't reveal an integer answer. */
+export function inputFor(answer: Answer, question?: Bilingual): AnswerInput {
   switch (answer.kind) {
     case 'number':
-      return keypad(keysFor([shownValue(answer)]), suffixOf(answer));
+      return keypad(keysFor([shownValue(answer), ...(question?.zh.match(/\d[./]\d/) ?? [])]), suffixOf(answer));
     case 'estimate':
       return keypad(keysFor([answer.value]), suffixOf(answer));
     case 'remainder':

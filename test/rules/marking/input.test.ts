@@ -44,3 +44,7 @@ it.each([
 it('shows the unit after the entry', () => {
   expect(inputFor(number('5', { unit: 'cm' })).suffix).toEqual(say('厘米', 'cm'));
 });
+
+it('offers the decimal point for a question in decimals whose answer is an integer', () => {
+  expect(inputFor(number('6'), say('7.5 × 0.8 = ?', '7.5 × 0.8 = ?')).keys).toContain('.');
+});

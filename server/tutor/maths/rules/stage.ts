@@ -32,7 +32,8 @@ function awaitingOf(state: LessonState): Awaiting | null {
 
   const { scaffold } = task.attempt;
   const form = scaffold?.kind ?? (task.isWhole ? 'whole' : 'step');
-  const input = inputFor(scaffold?.kind === 'values' ? scaffold.choice : currentQuestion(task).answer);
+  const { answer, ask } = currentQuestion(task);
+  const input = inputFor(scaffold?.kind === 'values' ? scaffold.choice : answer, ask);
   return {
     kind: 'answer',
     key: `${key}.${task.stepsDone}.${form}`,
