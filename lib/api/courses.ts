@@ -11,10 +11,13 @@ const coursePath = ({ childId, courseId }: ChildCourse) =>
 
 export const coursesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    home: build.query<Home, string>({ query: (childId) => `/children/${childId}/home`, providesTags: ['Progress'] }),
+    home: build.query<Home, string>({
+      query: (childId) => `/children/${childId}/home`,
+      providesTags: ['Progress', 'Papers'],
+    }),
     courses: build.query<CourseCard[], string>({
       query: (childId) => `/children/${childId}/courses`,
-      providesTags: ['Progress'],
+      providesTags: ['Progress', 'Papers'],
     }),
     courseMap: build.query<CourseMap, ChildCourse>({ query: coursePath, providesTags: ['Progress'] }),
     setSchoolPlace: build.mutation<void, ChildCourse & { place: SchoolPlace }>({

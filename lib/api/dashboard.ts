@@ -7,7 +7,7 @@ export const { useDashboardQuery, useCareFlagsQuery, useMarkFlagSeenMutation, us
     endpoints: (build) => ({
       dashboard: build.query<Dashboard, { childId: string; week?: string }>({
         query: ({ childId, week }) => ({ url: `/children/${childId}/dashboard`, params: { week } }),
-        providesTags: ['Progress'],
+        providesTags: ['Progress', 'Papers'],
       }),
       careFlags: build.query<CareFlag[], string>({
         query: (childId) => `/children/${childId}/care-flags`,

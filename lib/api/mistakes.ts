@@ -15,7 +15,7 @@ export const mistakesApi = api.injectEndpoints({
   endpoints: (build) => ({
     mistakes: build.query<MistakePage, MistakeFilter & { childId: string }>({
       query: ({ childId, ...params }) => ({ url: `/children/${childId}/mistakes`, params }),
-      providesTags: ['Progress'],
+      providesTags: ['Progress', 'Papers'],
     }),
     // A mutation, to keep the reply out of the persisted cache.
     fetchMistakeWorksheet: build.mutation<Worksheet, MistakeSelection & { childId: string }>({

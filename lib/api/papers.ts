@@ -36,7 +36,8 @@ const papersApi = api.injectEndpoints({
     retryPaper: build.mutation<Paper, string>({ query: (paperId) => post(`${paperPath(paperId)}/retry`) }),
     deletePaper: build.mutation<void, string>({
       query: (paperId) => remove(paperPath(paperId)),
-      invalidatesTags: ['Papers', 'Progress'],
+      // Invalidating 'Progress' would refetch the deleted paper.
+      invalidatesTags: ['Papers'],
     }),
     /** With no correction, the question is left out. */
     changeQuestion: build.mutation<Paper, QuestionKey & { correction: QuestionCorrection | null }>({
