@@ -20,7 +20,7 @@ export function FoldedSection({ title, rows, children }: { title: string; rows: 
           <Button
             variant="quiet"
             className="-my-3"
-            label={t('parent.showAll', { total: rows.length })}
+            label={t('parent.showMore', { hiddenCount: rows.length - FIRST_ROWS })}
             onPress={() => setWantsAll(true)}
           />
         )}

@@ -24,7 +24,7 @@ export function PlanPicker({ plans, value, onChange }: PlanPickerProps) {
         {plans.map((plan) => {
           const selected = plan.id === value;
           const percent = Math.floor(100 * (1 - monthlyPrice(plan) / dearest));
-          const perMonth = t('subscription.perMonth', { price: Number(monthlyPrice(plan).toFixed(1)) });
+          const perMonth = t('subscription.perMonth', { price: monthlyPrice(plan).toFixed(2) });
           return (
             <OptionTile key={plan.id} selected={selected} onPress={() => onChange(plan.id)}>
               <View className="w-full flex-row items-center gap-2 px-1.5">
