@@ -40,7 +40,7 @@ export const parent = defineStrings({
     hardMoments: 'When it got hard',
     cause: { misses: 'Several misses in a row', silence: 'Went quiet for a while', words: '“{{said}}”' },
     recovered: 'Kept going and got one right',
-    notRecovered: 'Stopped before the next success',
+    notRecovered: 'Worth talking over',
     reports: 'Paper reports',
     work: { maths: 'Maths lessons and quizzes', english: 'English practice and dialogues' },
     kind: {
@@ -111,7 +111,7 @@ export const parent = defineStrings({
     hardMoments: '遇到困难的时候',
     cause: { misses: '连续答错了几次', silence: '好一会儿没有作答', words: '“{{said}}”' },
     recovered: '坚持下来，又做对了',
-    notRecovered: '还没做对就停下了',
+    notRecovered: '值得和孩子聊一聊',
     reports: '试卷诊断报告',
     work: { maths: '数学课和小测', english: '英语练习和对话' },
     kind: {

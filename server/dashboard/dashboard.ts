@@ -73,7 +73,7 @@ export async function readDashboard(store: Store, child: Learner, day?: string):
     quizTrend: quizzes.trend,
     weakPoints,
     mastered: await readBreakthroughs(db, child, span, findings),
-    hardMoments: conversations.flatMap((each) => hardMomentsIn(each, child, span)).sort(newestFirst),
+    hardMoments: conversations.flatMap((each) => hardMomentsIn(each, child, span, findings)).sort(newestFirst),
     tonight: week.weeksAgo === 0 ? questionForTonight(weakIds, findings, child.language, today.ordinal) : null,
     work: [
       ...quizzes.taken.map((quiz) => quizWork(quiz, child)),

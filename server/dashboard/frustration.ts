@@ -5,7 +5,7 @@ import type { HardMoment } from '@/shared/contracts/dashboard';
 /** A child who says nothing for this long after a nudge has left the table. */
 const TIME_AWAY = 5 * MINUTE;
 
-interface Bout extends Pick<HardMoment, 'cause' | 'recovered'> {
+interface Bout extends Pick<HardMoment, 'cause'> {
   /** The turn that shows it best. */
   turn: MessageRow;
 }
@@ -24,11 +24,10 @@ export function boutsIn(turns: MessageRow[]): Bout[] {
   let open: Bout | undefined;
   for (const [index, turn] of turns.entries()) {
     const cause = causeOf(turn, turns.slice(index + 1));
-    if (cause && !open) bouts.push((open = { turn, cause, recovered: false }));
+    if (cause && !open) bouts.push((open = { turn, cause }));
     if (!open) continue;
     if (cause === 'words' && open.cause !== 'words') Object.assign(open, { turn, cause });
-    open.recovered = turn.verdict === 'right';
-    if (open.recovered) open = undefined;
+    if (turn.verdict === 'right') open = undefined;
   }
   return bouts;
 }

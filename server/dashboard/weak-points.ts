@@ -11,12 +11,17 @@ import { HABIT_COUNT } from '@/shared/mastery';
 import { openedLessonIds, problemsOf, type EvidenceRow } from './queries';
 import { lastMomentOf, localTime, type Span } from './week';
 
+/** One lesson counts once: its twins repeat the same options, so a guessing child hits a trap again by chance. */
+const countOccurrences = (rows: EvidenceRow[]) =>
+  new Set(rows.map(({ id, source, sourceId }) => (source === 'lesson' ? sourceId : id))).size;
+
 function commonestMisconception(problems: EvidenceRow[], language: Language): EvidencedPoint['misconception'] {
   const known = problems.flatMap(({ misconceptionId }) => findMisconception(misconceptionId ?? '') ?? []);
   const [matches] = groupsOf(known, ({ id }) => id).sort((a, b) => b.length - a.length);
   if (!matches) return null;
   const [{ id, name, habit }] = matches;
-  const shown = matches.length >= HABIT_COUNT ? name : say(`可能是：${name.zh}`, `May be: ${name.en}`);
+  const isHabit = countOccurrences(problems.filter(({ misconceptionId }) => misconceptionId === id)) >= HABIT_COUNT;
+  const shown = isHabit ? name : say(`可能是：${name.zh}`, `May be: ${name.en}`);
   return { id, name: shown[language], habit: habit[language] };
 }
 

@@ -51,11 +51,23 @@ export function exerciseWork(findings: WeekFinding[], child: Learner, dayStarts:
   }));
 }
 
-export const hardMomentsIn = ({ id, title, turns }: PastConversation, child: Learner, span: Span): HardMoment[] =>
+/** A right step or a picked reason is not enough: only a solved problem leaves such a finding. */
+const hasSolvedSince = (findings: WeekFinding[], sessionId: string, since: Date) =>
+  findings.some(
+    ({ sourceId, outcome, createdAt }) => sourceId === sessionId && outcome !== 'missed' && createdAt >= since,
+  );
+
+export const hardMomentsIn = (
+  { id, title, turns }: PastConversation,
+  child: Learner,
+  span: Span,
+  findings: WeekFinding[],
+): HardMoment[] =>
   boutsIn(turns)
     .filter(({ turn }) => isWithin(span, turn.createdAt))
     .map(({ turn, ...bout }) => ({
       ...bout,
+      recovered: hasSolvedSince(findings, id, turn.createdAt),
       sessionId: id,
       messageId: turn.id,
       said: turn.text,

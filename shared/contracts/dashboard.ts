@@ -32,7 +32,7 @@ export type EvidencedPoint = z.infer<typeof EvidencedPoint>;
 const Breakthrough = Point.extend({ before: Standing, after: Standing });
 export type Breakthrough = z.infer<typeof Breakthrough>;
 
-/** A run of frustration. It ends, and the child has recovered, at their next right answer. */
+/** A run of frustration. It ends at the next right answer. `recovered` needs a problem solved afterwards. */
 const HardMoment = z.object({
   sessionId: z.uuid(),
   messageId: z.uuid(),

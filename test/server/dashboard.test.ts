@@ -182,6 +182,23 @@ test('frustration shows with its cause and whether the child came back; thinking
   ]);
 });
 
+test.each([
+  [1, true],
+  [2, false],
+])('a misconception seen in %i lessons is hedged: %s', async (lessonCount, expected) => {
+  const [{ misconceptionId }] = CRAYONS.traps;
+  const misses = findingsOn(POINT, { missed: 2 }).map((finding) => ({ ...finding, misconceptionId }));
+  for (let index = 0; index < lessonCount; index++) await sit(misses, { source: 'lesson' });
+  expect((await read()).weakPoints[0].misconception.name.startsWith('May be')).toBe(expected);
+});
+
+test('a right step without a solved problem is not a recovery', async () => {
+  const { send } = await crayons();
+  await send('this is too hard');
+  await send('12');
+  expect((await read()).hardMoments).toMatchObject([{ recovered: false }]);
+});
+
 test('words of harm stay flagged, whatever the week, until a parent has seen them', async () => {
   const { parent, child } = family;
   const { send, read: transcript } = await crayons();

@@ -37,6 +37,15 @@ function keepsCapital(word: string): boolean {
 const withoutOpeningCapitals = (marked: string) =>
   marked.replace(/(?<=(?:^| = )[{<]?)[A-Z][\w'-]*/g, (word) => (keepsCapital(word) ? word : word.toLowerCase()));
 
+/** A miss may be a tile left out or misplaced, which the pattern's own tip need not cover. */
+function describeOrder(words: string[]): Bilingual {
+  const [first, second] = words;
+  return say(
+    `${words.length}个词都要用上。先放 ${first}，再放 ${second}，照着整句排下去。`,
+    `Use all ${words.length} words. Start with “${first}”, then “${second}”, and follow the sentence.`,
+  );
+}
+
 export function reorderItem(unit: EnglishUnit, { rule, reorder }: PatternSource): Item {
   const marked = sentenceOf(reorder);
   const { zh, en } = plainSentence(marked);
@@ -54,7 +63,7 @@ export function reorderItem(unit: EnglishUnit, { rule, reorder }: PatternSource)
     type: 'reorder',
     prompt: say(`连词成句：${zh}`, `Put the words in order: ${zh}`),
     answer: { kind: 'words', accepted: [en, ...others.map(asSentence)], tiles },
-    explanation: explained(en, RULES[rule].tip),
+    explanation: explained(en, describeOrder(written.split(' '))),
   };
 }
 

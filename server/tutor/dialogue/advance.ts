@@ -2,7 +2,7 @@ import { wordsIn } from '@/content/english/markup';
 import { CARING_REPLY } from '@/server/tutor/safety';
 import { say, type Bilingual } from '@/shared/language';
 import { LIMITS } from '@/shared/limits';
-import { isQuestion, type Heard } from './listen';
+import { isPrivateTurn, isQuestion, type Heard } from './listen';
 import { joined, react } from './react';
 import { beatsOf, currentBeat, scenarioOf, type DialogueState, type Line, type TurnKind } from './state';
 import { englishFor, isKnownRight } from './translate';
@@ -122,7 +122,7 @@ export function advance(state: DialogueState, heard: Heard, reaction?: Bilingual
   const line: Line = {
     text: wording(state, next, heard, reaction),
     heard: isInEnglish(heard) ? heard.said : undefined,
-    isPrivate: currentBeat(state).expects === 'name',
+    isPrivate: isPrivateTurn(state, heard),
     praise: praiseFor(state, heard, newGoal),
     advice: heard.advice ?? (heard.kind === 'chinese' ? englishFor(state, heard.said) : undefined),
   };

@@ -7,9 +7,10 @@ import { isUnsafe } from '@/server/guard';
 import { readMood } from '@/server/tutor/mood/read-mood';
 import { GRADES } from '@/shared/enums';
 import { anyPhrase, pattern, plainText } from '@/shared/plain-text';
+import { hasFrame, maskThings, matchFrame } from './match-frame';
 import { fixShortAnswer } from './short-answers';
 import { fixOf } from './slips';
-import { beatsOf, currentBeat, type Advice, type DialogueState, type TurnKind } from './state';
+import { beatsOf, currentBeat, scenarioOf, type Advice, type DialogueState, type TurnKind } from './state';
 
 export interface Heard {
   kind: TurnKind;
@@ -32,11 +33,17 @@ const QUESTION =
 
 const UNKIND =
   /^(?:go away|you(?: are|'re) (?:so |very )?(?:bad|fat|an? (?:pig|dog))|I don't like you)\W*$|^(?:走开|你是猪)/i;
-const LAUGHTER = /^[哈呵嘿嘻]+\P{L}*$/u;
+const LAUGHTER = /^(?:[哈呵嘿嘻]+|(?:h[ae]){2,})\P{L}*$/iu;
 const FILLER = /^(?:(?:yes|yeah|no|ok|okay|good|oh|wow|um+|er+|hm+|[嗯哦啊呃额])\P{L}*){1,4}$/iu;
 /** After these, "I am sad" or 头疼 is said in role. */
 const ASKS_ABOUT_FEELINGS = /how are you|the matter|\bfeel\b/i;
+/** Said in role to the doctor. It must be the whole message, so any further words are still checked for harm. */
+const PRETEND_SYMPTOM = /^my (?:head|eye|ear|nose|tooth|throat|arm|hand|stomach|tummy|leg|foot)s? hurts?[.!]*$/i;
 const QUESTION_WORD = /\b(?:what|where|when|who|why|which|how)\b/i;
+const INVERSION = /\b(?:do|did|can|may|are|is|were|was|have) (?:you|I|it|there) \w/i;
+const CLAUSE_BOUNDARY = /,(?! ?please)|[.!?]| but /i;
+const PINYIN_NAME = /^(?:(?:[zcs]h|[b-df-hj-np-tw-z])[aeiou]{1,3}(?:ng?)? ?){2,3}\W*$/i;
+const ADJECTIVE_SHAPE = /^[a-z]+(?:ed|(?<![aeioung][bdjlmnpqtxy])ing|y|ful|ous|some)$/;
 const OPEN_QUESTION = pattern('i')`(?:${QUESTION_WORD}|\bor\b)[^.!]*\?|\bask me\b`;
 
 export const isQuestion = (text: string) => QUESTION.test(text);
@@ -44,7 +51,7 @@ export const isQuestion = (text: string) => QUESTION.test(text);
 /** Without the clauses that deny something: "I don't like cats, I like dogs" names dogs. */
 export const affirmed = (text: string) =>
   text
-    .split(/[,.!?]| but /)
+    .split(CLAUSE_BOUNDARY)
     .filter((clause) => !NEGATIVE.test(clause.replace(/^no (?=I\b)/i, '')))
     .join(',');
 
@@ -70,7 +77,8 @@ const toWordSequence = (text: string) => ` ${wordsIn(text.toLowerCase()).join(' 
 function isEcho(state: DialogueState, said: string): boolean {
   const { line, answer, expects } = currentBeat(state);
   const words = toWordSequence(said);
-  if (expects === 'courtesy' || words.endsWith(toWordSequence(answer.en))) return false;
+  const answerWords = toWordSequence(answer.en);
+  if (expects === 'courtesy' || words.endsWith(answerWords) || answerWords.startsWith(words)) return false;
   const prompts = line.en
     .split(/(?<=[.!?]) /)
     .filter((sentence, index, sentences) => sentence.endsWith('?') || index === sentences.length - 1);
@@ -80,15 +88,39 @@ function isEcho(state: DialogueState, said: string): boolean {
 
 function givesName(text: string): boolean {
   const [, introduced] = /\bI(?:'m| am) (\w+)/i.exec(text) ?? /^([A-Z][a-z]+)(?: [A-Z][a-z]+)?\W*$/.exec(text) ?? [];
-  return NAMING.test(text) || wordsAbove(TOP_GRADE, introduced ?? '').length > 0;
+  const candidate = introduced ?? (PINYIN_NAME.test(text) ? text : '');
+  return NAMING.test(text) || wordsAbove(TOP_GRADE, candidate).length > 0;
+}
+
+/** Stricter than `givesName`: out of turn, a lone word or "I am sleepy" is not taken for a name. */
+function introducesSelf(text: string): boolean {
+  const complements = text.match(/(?<=\bI(?:'m| am) )[a-z]+/gi) ?? [];
+  const isName = (word: string) =>
+    NAMING.test(word) || (wordsAbove(TOP_GRADE, word).length > 0 && !ADJECTIVE_SHAPE.test(word));
+  return /\b(?:my name(?: is|'s)?|call me) \S/i.test(text) || complements.some(isName);
+}
+
+/** A negative clause counts only where the frame itself is negative, as in "I can't find my book". */
+function fitsFrame(beat: Beat, text: string): boolean {
+  return text.split(CLAUSE_BOUNDARY).some((clause) => {
+    const match = matchFrame(beat, clause);
+    return match !== undefined && (affirmed(clause) !== '' || NEGATIVE.test(match));
+  });
+}
+
+/** Also finds an unpunctuated question after other words, and Chinese word order: "you when go home". */
+const containsQuestion = (text: string) => isQuestion(text) || QUESTION_WORD.test(text) || INVERSION.test(text);
+
+function namesThing({ slot, goal }: Beat, text: string): boolean {
+  const kind = slot?.thing.kind ?? '';
+  return goal ? maskThings(text, kind).includes('~') : thingIn(text, kind) !== undefined;
 }
 
 function answers(beat: Beat, text: string): boolean {
+  if (fitsFrame(beat, text)) return true;
   switch (beat.expects) {
     case 'thing':
-      return (
-        thingIn(affirmed(text), beat.slot?.thing.kind) !== undefined && !/^(?:how|what|where|do you)\b/i.test(text)
-      );
+      return namesThing(beat, affirmed(text)) && !/^(?:how|what|where|do you)\b/i.test(text);
     case 'yesOrNo':
       return (
         saysNo(text) ||
@@ -99,26 +131,54 @@ function answers(beat: Beat, text: string): boolean {
     case 'name':
       return givesName(text);
     case 'question':
-      // In Chinese word order the question word comes later: "you when go home".
-      return (
-        (isQuestion(text) || QUESTION_WORD.test(text)) &&
-        beat.cues.slice(0, wordsIn(text).length > 3 ? undefined : 1).every(hasCue(text))
-      );
+      return containsQuestion(text) && beat.cues.slice(0, wordsIn(text).length > 3 ? undefined : 1).every(hasCue(text));
     default:
       return beat.cues.every(hasCue(text));
   }
 }
 
-/** Out of its turn, a beat needs words that could belong to no other. */
-function answersUnasked(state: DialogueState, beat: Beat, place: number, text: string): boolean {
-  const { expects, cues, slot, goal } = beat;
-  if (expects === 'question') return isQuestion(text) && cues.every(hasCue(text));
-  if (!goal || state.reached.includes(place) || !answers(beat, text)) return false;
-  if (!slot) return expects === 'courtesy';
-  const current = currentBeat(state);
-  const isTaken = current.expects !== 'courtesy' && answers(current, text);
-  return !isTaken && wordsIn(slot.before).length > 1 && text.toLowerCase().includes(slot.before.toLowerCase());
+/** Whether `text` answers `beat` in words that could belong to no other beat. */
+function answersExplicitly(beat: Beat, text: string): boolean {
+  const { expects, cues, goal } = beat;
+  if (hasFrame(beat)) return fitsFrame(beat, text);
+  if (expects === 'question') return containsQuestion(text) && cues.every(hasCue(text));
+  if (expects === 'name') return introducesSelf(text);
+  return expects === 'courtesy' && goal !== undefined && answers(beat, text);
 }
+
+function findOutOfTurnBeats(state: DialogueState, text: string): Beat[] {
+  const current = currentBeat(state);
+  // Fruit is also food, but fruit that was asked for as fruit orders no dish.
+  const namesRequestedFruit = current.slot?.thing.kind === 'fruit' && answers(current, text);
+  return beatsOf(state).filter((beat, index) => {
+    if (beat === current || (namesRequestedFruit && beat.slot?.thing.kind === 'food')) return false;
+    const isPending = beat.goal ? !state.reached.includes(index) : state.ahead.includes(index);
+    return (isPending || beat.expects === 'question') && answersExplicitly(beat, text);
+  });
+}
+
+/** A clause that answers one of `others` is not also read loosely: "I get up at seven" gives no lunch time. */
+function answersCurrentBeat(current: Beat, others: Beat[], text: string): boolean {
+  const competing = others.filter(({ expects }) => expects !== 'courtesy');
+  if (competing.length === 0 || current.expects === 'yesOrNo' || current.expects === 'courtesy')
+    return answers(current, text);
+  const freeClauses = text
+    .split(CLAUSE_BOUNDARY)
+    .filter((clause) => !competing.some((beat) => answersExplicitly(beat, clause)));
+  return answersExplicitly(current, text) || answers(current, freeClauses.join(','));
+}
+
+function findAnsweredBeats(state: DialogueState, text: string): Beat[] {
+  const current = currentBeat(state);
+  const others = findOutOfTurnBeats(state, text);
+  const answered = answersCurrentBeat(current, others, text) ? [current, ...others] : others;
+  const firstQuestion = answered.find(({ expects }) => expects === 'question');
+  return answered.filter((beat) => beat.expects !== 'question' || beat === firstQuestion);
+}
+
+/** Whether the turn may hold the child's name, which the model must not see. */
+export const isPrivateTurn = (state: DialogueState, { answered }: Heard) =>
+  [currentBeat(state), ...answered].some(({ expects }) => expects === 'name');
 
 function isEnglish(text: string): boolean {
   const words = wordsIn(text).filter(({ length }) => length > 1);
@@ -128,6 +188,7 @@ function isEnglish(text: string): boolean {
 
 function kindOfNonAnswer(state: DialogueState, said: string): TurnKind | undefined {
   if (!said) return 'silence';
+  if (scenarioOf(state).role.en === 'doctor' && PRETEND_SYMPTOM.test(said)) return undefined;
   const mood = readMood(said);
   if (mood === 'distress') return 'care';
   if (isUnsafe(said) || UNKIND.test(said)) return 'rude';
@@ -135,16 +196,19 @@ function kindOfNonAnswer(state: DialogueState, said: string): TurnKind | undefin
   if (isEcho(state, said)) return 'echo';
   if (LAUGHTER.test(said)) return 'nonsense';
   const beat = currentBeat(state);
-  const isAnswer = answers(beat, said);
+  const isAnswer = findAnsweredBeats(state, said).length > 0;
   if (!isAnswer && mood !== 'ok' && !ASKS_ABOUT_FEELINGS.test(beat.line.en)) return 'discouraged';
   if (!isAnswer && FILLER.test(said) && OPEN_QUESTION.test(beat.line.en)) return 'lost';
   return /\p{Script=Han}/u.test(said.replace(/(?<=name is) ?\p{Script=Han}+/iu, '')) ? 'chinese' : undefined;
 }
 
 const asWritten = (text: string) =>
-  plainText(text.replace(/。/g, '. '))
+  plainText(text.replace(/。/g, '. ').replace(/[~～]/g, ' '))
     .replace(/\b(do|does|did|is|ca)nt\b/gi, "$1n't")
-    .replace(/\bim\b/gi, "I'm");
+    .replace(/\bim\b/gi, "I'm")
+    .replace(/\b(what|where|who|how|that|let|he|she)s\b/gi, "$1's")
+    .replace(/\b(it)s\b(?! (?:name|colou?r|body|head|eye|ear|nose|mouth|hand|leg|arm|foot|feet|face|tail))/gi, "$1's")
+    .replace(/\bid(?= like)/gi, "I'd");
 
 export function listen(state: DialogueState, text: string): Heard {
   const said = asWritten(text);
@@ -155,13 +219,7 @@ export function listen(state: DialogueState, text: string): Heard {
   const advice = fixShortAnswer(current.line.en, said) ?? fixOf(said);
   const meant = advice?.sentence ?? said;
 
-  const isAnswer = answers(current, meant);
-  const others = beatsOf(state).filter(
-    (beat, place) =>
-      beat !== current && !(isAnswer && beat.expects === current.expects) && answersUnasked(state, beat, place, meant),
-  );
-  const oneOfEachKind = others.filter((beat) => beat === others.find(({ expects }) => expects === beat.expects));
-  const answered = [isAnswer ? current : [], oneOfEachKind].flat();
+  const answered = findAnsweredBeats(state, meant);
   if (answered.length > 0) return { kind: 'answer', said, answered, advice };
   return isEnglish(said) ? { kind: 'aside', said, answered, advice } : { kind: 'nonsense', said, answered };
 }

@@ -40,7 +40,7 @@ function echoOf({ thing, form }: Mention, text: string, slot?: Beat['slot']): Bi
   if (kind === 'person') return say(`你的${meaning}`, `your ${form}`);
   if (kind === 'place' || kind === 'furniture') return say(meaning, `the ${form}`);
   if (kind === 'activity' || kind === 'chore') return say(meaning, second.replace(' my ', ' your '));
-  if (kind === 'transport' || kind === 'weather') return say(meaning, first);
+  if (['transport', 'weather', 'colour', 'size'].includes(kind)) return say(meaning, first);
   const [lead = ''] = text.toLowerCase().split(form.toLowerCase());
   const before =
     lead

@@ -2,11 +2,11 @@ import type { AskModel } from '@/server/tutor/mode';
 import { NEEDS_NEUTRAL_PROMPT } from '@/server/tutor/safety';
 import { say } from '@/shared/language';
 import { advance, isInEnglish } from './advance';
-import type { Heard } from './listen';
+import { isPrivateTurn, type Heard } from './listen';
 import { INSTRUCTIONS, ModelReply, promptFor } from './prompt';
 import { joined, react } from './react';
 import { faultIn, withModelsHearing } from './review';
-import { currentBeat, type DialogueState } from './state';
+import type { DialogueState } from './state';
 
 interface Spoken {
   next: DialogueState;
@@ -31,7 +31,7 @@ export async function speak(
   nickname: string,
   ask: AskModel,
 ): Promise<Spoken | null> {
-  const isForModel = (isInEnglish(heard) || heard.kind === 'chinese') && currentBeat(state).expects !== 'name';
+  const isForModel = (isInEnglish(heard) || heard.kind === 'chinese') && !isPrivateTurn(state, heard);
   if (!isForModel) return { next: advance(state, heard) };
   const result = await ask({ ...REQUEST, input: promptFor(state, heard, nickname) });
   if (result.kind === 'down') return null;

@@ -17,7 +17,7 @@ export interface Line {
   text: Bilingual;
   /** The child's words, when they were English. */
   heard?: string;
-  /** The words answered a question about the child's name, so the model never sees them. */
+  /** The words may hold the child's name, so the model never sees them. */
   isPrivate?: boolean;
   praise?: Bilingual;
   advice?: Advice;

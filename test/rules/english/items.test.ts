@@ -10,6 +10,12 @@ const sorted = (words) => words.map((word) => word.toLowerCase()).sort();
 const ofKind = (items, kind) => items.filter(({ answer }) => answer.kind === kind);
 
 describe('every English item', () => {
+  test('that is put in order explains the order', () => {
+    const lacksOrder = ({ type, answer, explanation }) =>
+      type === 'reorder' && !explanation.en.includes(`Use all ${answer.tiles.length} words`);
+    expect(faults(({ items }) => items.filter(lacksOrder))).toEqual([]);
+  });
+
   test('has three different options, of which the marker takes only the right one', () => {
     const isSound = ({ answer }) =>
       new Set(answer.options.map(({ label }) => label)).size === 3 &&

@@ -3,6 +3,7 @@ import { finish } from '@/content/maths/kit/finish';
 import { longDivision } from '@/content/maths/methods/long-division';
 import { summarise } from '@/server/tutor/maths/rules/summary';
 import { draw } from '@/server/tutor/maths/rules/tasks';
+import { cuesIn } from '@/server/tutor/maths/rules/terms';
 import { say } from '@/shared/language';
 import { seededRandom } from '@/shared/random';
 import { generateExample } from '@/test/support/generate-example';
@@ -100,6 +101,8 @@ describe('the summary', () => {
     ['a whole problem solved unaided', ['72'], 1],
     ["a problem solved in the tutor's steps", ['12', '60', '72'], 0],
     ['an admitted guess', ['72', '我瞎蒙的'], 0],
+    ['a random tap', ['72', '我瞎按的'], 0],
+    ['a denied random tap', ['72', '不是瞎按的'], 1],
     ['a denied guess', ['72', '不是瞎蒙的'], 1],
   ])('counts %s (%j) as %i solved alone', async (_, turns, expected) => {
     const lesson = lessonAt();
@@ -126,4 +129,25 @@ it('the next problem does not repeat the calculation just solved', () => {
     );
   const { routes } = drawAfter(CRAYONS);
   expect(drawAfter({ ...CRAYONS, routes }).routes).not.toEqual(routes);
+});
+
+it.each(['我瞎按的', '乱点的', '随便选的', '哼', '切', '懒得算'])('%s after a miss is understood', async (text) => {
+  const lesson = lessonAt({ language: 'zh' });
+  expect((await getLastReply(lesson, '9', text)).text).not.toMatch(/没太明白|没听|没看懂|回到题/);
+});
+
+it('a miss that was a guess records no misconception', async () => {
+  const lesson = lessonAt();
+  await sayAll(lesson, '9');
+  lesson.state.task.firstMiss.misconceptionId = 'any-misconception';
+  await sayAll(lesson, '我瞎按的');
+  expect(lesson.state.task.firstMiss.misconceptionId).toBeUndefined();
+});
+
+it.each([
+  ['因为毫米小，所以数就多', 1],
+  ['单位变小了', 1],
+  ['小猫很可爱', 0],
+])('%s matches the cue 越小 %i times', (text, expected) => {
+  expect(cuesIn(text, ['越小'])).toBe(expected);
 });

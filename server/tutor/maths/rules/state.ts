@@ -87,7 +87,7 @@ export interface Task {
   ownLines: string[];
   attempt: Attempt;
   wasHelped: boolean;
-  /** Set by any miss. `given` is the first wrong answer to the problem itself. */
+  /** Set by any miss. `given` is the wrong final answer that shows `misconceptionId`, or else the first one. */
   firstMiss: Pick<Finding, 'given' | 'misconceptionId'> | null;
   outcome: Outcome | null;
   /** The step that was open when the problem ended. */

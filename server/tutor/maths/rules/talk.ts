@@ -6,6 +6,7 @@ import type { Turn } from '@/server/tutor/mode';
 import { type Intent, readIntent } from '@/shared/marking';
 import { checkWorking } from '@/shared/marking/check-working';
 import { plainText } from '@/shared/plain-text';
+import { withdrawMisconception } from './admitted-guess';
 import { answersTo, BARE_WHY, isOnTopic } from './child-questions';
 import * as cues from './cues';
 import { fewerAnswers, helpFrom, helpMove, HINTS, SIMPLER_STEPS } from './help';
@@ -114,7 +115,7 @@ export function hearTalk(before: LessonState, turn: Turn): Moves {
   const text = plainText(turn.text);
   if (cues.ASKS_HOW_TO_GO_ON.test(text)) return [askedHint(state), ...answersTo(state, text)];
   if (cues.ASKS_TO_SKIP.test(text)) return [hint(state, help.ONE_MORE_TRY, SIMPLER_STEPS)];
-  if (cues.ADMITS_GUESS.test(text)) return [hearMethod(state, text)];
+  if (cues.ADMITS_GUESS.test(text)) return [hearMethod(withdrawMisconception(state), text)];
   if (cues.AWAITS_VERDICT.test(text) && (misses.length === 0 || intentOf(turn) !== 'question'))
     return [aside(state, 'invite', words.TELL_ME_FIRST)];
   if (cues.TELLS_RESULT.test(text) && currentQuestion(state.task).answer.kind === 'choice')

@@ -27,6 +27,15 @@ export function sharedTerms(text: string, other: string): number {
   return [...termsOf(text)].filter((term) => known.has(term)).length;
 }
 
+/** A cue such as 越小 is also met by the same relation in a child's words: 毫米小，所以数就多. */
+function statesRelation(text: string, cue: string): boolean {
+  const adjective = /^越([大小多少远])$/.exec(cue)?.[1];
+  return (
+    adjective !== undefined &&
+    new RegExp(`(?:更|比较|变)${adjective}|${adjective}[了, ]*(?:所以|[^,]{0,4}就)`).test(text)
+  );
+}
+
 /** How many of the cues the text holds. An English cue must start a word: "ten" is not in "often". */
 export function cuesIn(text: string, cues: string[]): number {
   const plain = plainText(text).toLowerCase();
@@ -35,5 +44,7 @@ export function cuesIn(text: string, cues: string[]): number {
       .split(cue)
       .slice(0, -1)
       .some((before) => !/[a-z]$/.test(before));
-  return cues.filter((cue) => (/^[a-z]/.test(cue) ? startsWord(cue) : plain.includes(cue))).length;
+  return cues.filter((cue) =>
+    /^[a-z]/.test(cue) ? startsWord(cue) : plain.includes(cue) || statesRelation(plain, cue),
+  ).length;
 }

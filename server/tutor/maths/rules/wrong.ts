@@ -80,7 +80,9 @@ function countMiss(before: LessonState, turn: Turn, reading: string, misconcepti
     wasAskedHow: false,
     openHint: undefined,
   });
-  const given = firstMiss?.given ?? (currentQuestion(before.task).isFinal ? reading : undefined);
+  const finalAnswer = currentQuestion(before.task).isFinal ? reading : undefined;
+  const showsFirstMisconception = misconceptionId !== undefined && !firstMiss?.misconceptionId;
+  const given = showsFirstMisconception ? (finalAnswer ?? firstMiss?.given) : (firstMiss?.given ?? finalAnswer);
   const noted = withTask(missed, {
     wasHelped: true,
     firstMiss: { given, misconceptionId: firstMiss?.misconceptionId ?? misconceptionId },

@@ -22,7 +22,10 @@ export const INTRODUCTIONS: Record<Purpose, (point: Bilingual) => Bank> = {
     say('先复习一道学过的题。', 'First, a quick warm-up.'),
   ],
   lastMistake: ({ zh, en }) => [
-    say(`上次“${zh}”有道题绊了你一下，先用它热热身。`, `“${en}” tripped you up last time, so let's warm up with that.`),
+    say(
+      `上次“${zh}”有道题绊了你一下，先用一道同类的新题热热身。`,
+      `“${en}” tripped you up last time, so let's warm up with a new one like it.`,
+    ),
   ],
   weakPoint: ({ zh, en }) => [say(`先热热身，把“${zh}”练得更稳些。`, `Let's warm up by getting steadier at “${en}”.`)],
   story: () => [

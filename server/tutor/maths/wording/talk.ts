@@ -82,7 +82,7 @@ export const THANKS_FOR_METHOD: Bank = [
 /** Ways of working that children name, the most telling first. */
 export const METHODS: { cue: RegExp; reply: Bilingual }[] = [
   {
-    cue: /猜|蒙|随便|乱[写选填]|guess|random/i,
+    cue: /猜|蒙|随[便手]|[瞎乱][按点选写填说打输]|guess|random/i,
     reply: say('谢谢你告诉我是猜的。', 'Thanks for telling me it was a guess.'),
   },
   {
