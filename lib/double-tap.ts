@@ -1,5 +1,5 @@
-/** Children double-tap far more slowly than the platforms' own timeout of about 300 ms. */
-const DOUBLE_TAP_TIMEOUT_MS = 800;
+/** A child's double tap can exceed the platforms' 300 ms, but a deliberate second tap can come after 600 ms. */
+const DOUBLE_TAP_TIMEOUT_MS = 500;
 const DOUBLE_TAP_RADIUS = 32;
 
 interface Tap {

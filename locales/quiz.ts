@@ -4,6 +4,9 @@ export const quiz = defineStrings({
   en: {
     title: 'Quiz',
     ready: 'Ready to try on your own?',
+    startGuide: 'Tap the button with the triangle to start.',
+    nextGuide: 'When your answer is ready, tap the big button at the bottom.',
+    redoGuide: 'Tap the round arrow to learn it again, or the little map to go on.',
     readyDetail: 'No hints this time. You can go back and change an answer.',
     questions: 'Questions',
     minutes: 'Minutes',
@@ -44,6 +47,9 @@ export const quiz = defineStrings({
   zh: {
     title: '课后小测',
     ready: '准备好自己试一试了吗？',
+    startGuide: '点有小三角的按钮，就开始啦。',
+    nextGuide: '答好了，就点最下面的大按钮。',
+    redoGuide: '想再学一遍，就点转圈的箭头。想往下学，就点小地图。',
     readyDetail: '这次没有提示，交卷前可以改答案。',
     questions: '道题',
     minutes: '分钟',

@@ -17,7 +17,8 @@ import { CatalogueCard } from './catalogue-card';
 const INITIAL_CARD_COUNT = 2;
 
 function CourseList({ courses }: { courses: CourseCard[] }) {
-  return useIncrementalList(courses, INITIAL_CARD_COUNT).map((course) => (
+  const unlockedFirst = [...courses].sort((first, second) => Number(first.locked) - Number(second.locked));
+  return useIncrementalList(unlockedFirst, INITIAL_CARD_COUNT).map((course) => (
     <CatalogueCard key={course.id} course={course} />
   ));
 }

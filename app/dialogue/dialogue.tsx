@@ -10,6 +10,7 @@ import { Chip } from '@/components/ui/chip';
 import { Confetti } from '@/components/ui/confetti';
 import { Header } from '@/components/ui/header';
 import { Frame } from '@/components/ui/screen';
+import { SpokenCue } from '@/components/ui/spoken-cue';
 import { useGoBack } from '@/hooks/use-go-back';
 import type { TutorMessage, TutorSession } from '@/shared/contracts/tutor';
 import { LIMITS } from '@/shared/limits';
@@ -59,6 +60,13 @@ export function Dialogue({ opened, reopen }: { opened: TutorSession; reopen: () 
           <TalkBar talk={talk} help={scene.help} play={dialogue.play} />
         )}
       </View>
+      {talk.isIdle && !talk.isTyping && !scene.needsCare && (
+        <SpokenCue
+          isImmediate={scene.turns === 0}
+          text={t(talk.helpShown === 'starter' ? 'dialogue.exampleGuide' : 'dialogue.turnGuide')}
+        />
+      )}
+      {talk.isIdle && talk.canSubmit && <SpokenCue text={t('answer.sendGuide')} debounceKey={talk.words} />}
       {summary?.goals.every(({ isReached }) => isReached) && !scene.needsCare && <Confetti />}
       {overlay?.kind === 'report' && <ReportSheet sessionId={session.id} message={overlay.message} onClose={close} />}
       {overlay?.kind === 'finish' && !summary && (

@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useCheer } from '@/hooks/use-cheer';
 import { useConversation, type SendTurn } from '@/hooks/use-conversation';
 import { useOnceFor } from '@/hooks/use-once-for';
@@ -6,10 +7,11 @@ import { useAppDispatch } from '@/hooks/use-store';
 import { useIsVoiceOn, useMayNotReadYet, useReadToYoungChild, useSpeak } from '@/hooks/use-voice';
 import { dialogueApi } from '@/lib/api/dialogue';
 import { speaker } from '@/lib/audio/speaker';
-import { latestReply } from '@/lib/conversation';
-import type { TutorSession } from '@/shared/contracts/tutor';
+import { latestReply, notesOn } from '@/lib/conversation';
+import type { TutorMessage, TutorSession } from '@/shared/contracts/tutor';
 
 export function useDialogue(opened: TutorSession, reopen: () => void) {
+  const { t } = useTranslation();
   const conversation = useConversation(opened, reopen);
   const { id, messages, scene } = conversation.session;
   const [endDialogue, ending] = dialogueApi.useEndDialogueMutation();
@@ -22,14 +24,26 @@ export function useDialogue(opened: TutorSession, reopen: () => void) {
   const caringWords = scene?.needsCare ? scene.notes.at(-1)?.chinese : undefined;
   const mayNotReadYet = useMayNotReadYet();
   const readOut = useReadToYoungChild();
-  const readSummary = () => summary && readOut(summary.feedback);
+  const readSummary = () => summary && readOut(`${summary.feedback}\n${t('dialogue.summaryGuide')}`);
+
+  /** A model sentence precedes the line that asks for it. A child who may not read yet hears corrections too. */
+  function speakReply(message: TutorMessage) {
+    const suggestion = notesOn(message, conversation.session)?.suggestion;
+    const speakLine = () => speak(message.text, { language: 'en', onEnd: readSummary });
+    if (!suggestion) return speakLine();
+    const speakSentence = () => speak(suggestion.sentence, { language: 'en', onEnd: speakLine });
+    if (mayNotReadYet) speak(suggestion.tip, { onEnd: speakSentence });
+    else if (suggestion.said === null) speakSentence();
+    else speakLine();
+  }
+
   useOnceFor(latest?.id, () => {
     if (!latest || !isVoiceOn) return;
     if (caringWords) speak(caringWords, { language: 'zh' });
     else if (mayNotReadYet && scene && messages.length === 1) {
       const mission = [scene.mission, ...scene.goals.map(({ text }) => text)].join('\n');
       speak(mission, { onEnd: () => play(latest.text) });
-    } else speak(latest.text, { language: 'en', onEnd: readSummary });
+    } else speakReply(latest);
   });
   useOnceFor(ending.data, () => ending.data && readSummary());
 

@@ -28,17 +28,19 @@ export function useTalkBar({ session, isWaiting, pause, summary, send }: Dialogu
   });
 
   const isChildsTurn = !isWaiting && !pause && !summary && !hasSheetOpen;
-  const mayNudge = isChildsTurn && !scene?.wasNudged && !scene?.needsCare;
+  const isTyping = input.prefersTyping || input.mustType;
+  const hasPendingInput = isTyping && words.trim() !== '';
+  const mayNudge = isChildsTurn && !hasPendingInput && !scene?.wasNudged && !scene?.needsCare;
   useIdleNudge({ isHeld: !mayNudge, dictation, activity: `${words} ${helpShown}`, send });
 
-  const canSubmit = words.trim() !== '' && !isWaiting;
+  const canSubmit = hasPendingInput && !isWaiting;
   const [hasTyped, setHasTyped] = useState(false);
-  const isTyping = input.prefersTyping || input.mustType;
   return {
     ...input,
     // Once the child has typed a turn, they know why, and the chat needs the room.
     problem: isTyping && hasTyped ? undefined : input.problem,
     isTyping,
+    isIdle: isChildsTurn && !dictation.isRecording && !dictation.isTranscribing,
     // The button rests while the partner thinks, as it does while words are being made out.
     dictation: { ...dictation, isTranscribing: dictation.isTranscribing || isWaiting },
     words,

@@ -6,6 +6,7 @@ import { ClipButtons } from '@/components/answer/clip-buttons';
 import { Picture } from '@/components/answer/picture';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { SpokenCue } from '@/components/ui/spoken-cue';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { Pill, Tinted } from '@/components/ui/tinted';
@@ -111,6 +112,7 @@ export function CardStep({ run, word, example }: { run: SectionRun; word: Word; 
       <View className="-mb-3 items-center">
         <ClipButtons text={word.heard} />
       </View>
+      <SpokenCue isImmediate={run.position === 1} text={t(turns === 0 ? 'english.flipGuide' : 'english.recallGuide')} />
     </StepPage>
   );
 }

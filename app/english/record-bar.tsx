@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MicButton } from '@/components/answer/mic-button';
 import { SideButton } from '@/components/answer/side-button';
+import { SpokenCue } from '@/components/ui/spoken-cue';
 import { Text } from '@/components/ui/text';
 import { SPEAKING_PASS_SCORE } from '@/shared/english';
 import type { ReadingTurn } from './use-reading';
@@ -34,6 +35,7 @@ export function RecordBar({ turn, onKeep }: { turn: ReadingTurn; onKeep: (score:
           )}
         </View>
       </View>
+      {isIdle && <SpokenCue text={t(reading ? 'english.recordedGuide' : 'answer.microphoneGuide')} />}
       <Text variant="tag" color="muted" className="text-center">
         {t(dictation.isRecording ? 'answer.listening' : reading ? 'english.holdAgain' : 'answer.holdToSpeak')}
       </Text>

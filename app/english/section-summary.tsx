@@ -55,7 +55,7 @@ export function SectionSummary({ unit, section }: { unit: EnglishUnit; section: 
 
   useOnceFor(section, () => {
     void cheer('finished');
-    readOut(heading);
+    readOut(`${heading}\n${t('common.nextGuide')}`);
   });
 
   return (

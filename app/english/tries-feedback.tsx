@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SpokenCue } from '@/components/ui/spoken-cue';
 import { Text } from '@/components/ui/text';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useLanguage } from '@/hooks/use-store';
@@ -18,7 +19,7 @@ interface TriesFeedbackProps {
 }
 
 /** The hint after a miss is the wrong letters, the pattern's rule or the clip slowed down. */
-export function TriesFeedback({ item, rule, tries: { stage, isOver, lastTry, canCheck, check } }: TriesFeedbackProps) {
+export function TriesFeedback({ item, rule, tries: { stage, isOver, lastTry, canCheck, given } }: TriesFeedbackProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const play = usePlayClip();
@@ -41,6 +42,9 @@ export function TriesFeedback({ item, rule, tries: { stage, isOver, lastTry, can
 
   return (
     <View className="-mb-5 mt-auto">
+      {(isOver || canCheck) && (
+        <SpokenCue text={t(isOver ? 'common.nextGuide' : 'answer.checkGuide')} debounceKey={given} />
+      )}
       {stage === 'retrying' && (
         <Feedback isRight={false} title={nudge}>
           {isWritten && <MarkedLetters given={lastTry} expected={answer} />}

@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useOpenUnitMutation } from '@/lib/api/english';
 import { fetchPicturesAhead } from '@/lib/api/pictures';
 import { holdFreshQuiz, sendQuizzes } from '@/lib/store/quiz-sync';
-import { findQuizFor, isStarted } from '@/lib/store/quizzes';
+import { findQuizFor, isUnderWay } from '@/lib/store/quizzes';
 import { useUnit } from './use-unit';
 
 /** Puts the unit in progress, and fetches its quiz and pictures now in case the connection is gone by the end. */
@@ -17,7 +17,7 @@ export function useOpenedUnit(lessonId: string) {
   const quiz = useAppSelector((state) => findQuizFor(state.quizzes.held, { childId, lessonId }));
 
   useOnceFor(lessonId, async () => {
-    if (quiz && isStarted(quiz)) return open({ name: 'Quiz', params: { lessonId } }, 'instead');
+    if (quiz && isUnderWay(quiz)) return open({ name: 'Quiz', params: { lessonId } }, 'instead');
     // The quiz that unlocks this unit may still be on the phone.
     await dispatch(sendQuizzes());
     const { error } = await openUnit({ childId, unitId: lessonId });

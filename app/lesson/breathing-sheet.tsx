@@ -4,6 +4,7 @@ import { Animated, View } from 'react-native';
 import { TeacherBadge } from '@/components/teacher/teacher';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { SpokenCue } from '@/components/ui/spoken-cue';
 import { Text } from '@/components/ui/text';
 import { useCycle } from '@/hooks/use-cycle';
 import { useGoBack } from '@/hooks/use-go-back';
@@ -35,7 +36,8 @@ export function BreathingSheet({ onReady }: { onReady: () => void }) {
       <Text variant="heading" color="successInk" aria-live="polite" className="text-center">
         {t(isBreathingIn ? 'lesson.breathing.in' : 'lesson.breathing.out')}
       </Text>
-      <Button label={t('lesson.breathing.ready')} onPress={onReady} />
+      <SpokenCue isImmediate text={`${t('lesson.breathing.guide')}\n${t('common.confirmGuide')}`} />
+      <Button icon="play-arrow" label={t('lesson.breathing.ready')} onPress={onReady} />
       <Button variant="secondary" label={t('lesson.breathing.stop')} onPress={goBack} />
       <Text variant="caption" color="muted" className="text-center">
         {t('lesson.placeSaved')}

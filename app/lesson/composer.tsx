@@ -7,6 +7,7 @@ import { Keypad } from '@/components/answer/keypad';
 import { MicButton } from '@/components/answer/mic-button';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { SpokenCue } from '@/components/ui/spoken-cue';
 import { TextBox } from '@/components/ui/text-field';
 import { Callout } from '@/components/ui/tinted';
 import { useIsKeyboardVisible } from '@/hooks/use-keyboard-visible';
@@ -16,14 +17,11 @@ import { LIMITS } from '@/shared/limits';
 import { OptionScroller } from './option-scroller';
 import { ReplyChips } from './reply-chips';
 import { useComposer, type ComposerOptions } from './use-composer';
-import { useSpokenCue } from './use-spoken-cue';
 
 /** So many keys fit in a row beside the replies. */
 const KEYS_BESIDE_CHIPS = 3;
 /** The Check button with the composer's padding. */
 const CHECK_ROW_HEIGHT = 66;
-const EXPAND_CUE_DELAY_MS = 400;
-const CHECK_CUE_DELAY_MS = 4000;
 
 interface ComposerProps extends ComposerOptions {
   offer: LessonStage['offer'];
@@ -50,6 +48,7 @@ export function Composer(props: ComposerProps) {
     dictation,
     speechNote,
     noteTouch,
+    isIdle,
     canSubmit,
     submit,
   } = useComposer(props);
@@ -64,21 +63,6 @@ export function Composer(props: ComposerProps) {
     disabled: !canSubmit,
     onPress: submit,
   } as const;
-
-  const isIdle = !isWaiting && !props.isBusyElsewhere && !dictation?.isRecording;
-  useSpokenCue({
-    text: t('lesson.startAnswerGuide'),
-    isEnabled: isIdle && isCollapsed && awaiting.kind !== 'continue',
-    delayMs: EXPAND_CUE_DELAY_MS,
-    cueKey: props.session.messages.at(-1)?.id ?? awaiting.key,
-  });
-  useSpokenCue({
-    text: t('lesson.checkGuide'),
-    isEnabled: isIdle && !isCollapsed && input !== null && canSubmit,
-    delayMs: CHECK_CUE_DELAY_MS,
-    cueKey: awaiting.key,
-    debounceKey: answer,
-  });
 
   // A short screen gives every row that it can spare to the board, and the whole keypad to a figure that takes the answer.
   const [wantsKeypad, setWantsKeypad] = useState(false);
@@ -114,9 +98,21 @@ export function Composer(props: ComposerProps) {
     />
   );
 
+  function getCueText() {
+    if (continueButton) return t('common.nextGuide');
+    if (isCollapsed) return t('lesson.startAnswerGuide');
+    if (canSubmit) return t(isInWords ? 'answer.sendGuide' : 'answer.checkGuide');
+    return isInWords && dictation && t('answer.microphoneGuide');
+  }
+  const cueText = isIdle && getCueText();
+  const cue = cueText && (
+    <SpokenCue text={cueText} isImmediate={isCollapsed && !continueButton} debounceKey={answer + words} />
+  );
+
   if (isCollapsed) {
     return (
       <View className="flex-row gap-1 px-3 py-1.5">
+        {cue}
         {chips}
         {continueButton || (
           <Button
@@ -202,6 +198,7 @@ export function Composer(props: ComposerProps) {
         </View>
       )}
       {continueButton}
+      {cue}
     </ScrollView>
   );
 }

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { ProgressHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Frame } from '@/components/ui/screen';
+import { SpokenCue } from '@/components/ui/spoken-cue';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import type { TutorMessage, TutorSession } from '@/shared/contracts/tutor';
 import { BoardPanel } from './board-panel';
@@ -49,6 +50,8 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
   if (stage.summary && overlay?.kind === 'summary') return <Summary session={session} summary={stage.summary} />;
 
   const { awaiting } = stage;
+  // The verdict stamp must not ask for another try beside the solution.
+  const isAnswerRevealed = lesson.lastTurn?.verdict === 'wrong' && awaiting?.kind === 'continue';
   // On a short screen the toggle is in the header, which leaves the prompt the board's full width.
   const scratchToggle = (
     <ScratchToggle
@@ -60,7 +63,7 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
     <BoardPanel
       board={board}
       part={stage.part}
-      lastTurn={lesson.lastTurn}
+      lastTurn={isAnswerRevealed ? undefined : lesson.lastTurn}
       layout={layout.board}
       isScratching={isScratching}
       cornerButton={!isShort && scratchToggle}
@@ -102,6 +105,7 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
                 onPress={() => setOverlay({ kind: 'summary' })}
               />
             )}
+            {stage.summary && !overlay && <SpokenCue text={t('common.nextGuide')} />}
             {!pause && awaiting && (
               <Composer
                 key={awaiting.key}

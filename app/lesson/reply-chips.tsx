@@ -33,10 +33,12 @@ export function ReplyChips({
   const { t } = useTranslation();
 
   const Reply = asIcons ? IconReply : Chip;
+  // Four labelled chips overflow a phone's width.
+  const SecondaryReply = offer ? IconReply : Reply;
 
-  function saying(action: 'hint' | 'repeat' | 'stillThinking' | 'skip', icon: IconName) {
+  function saying(action: 'hint' | 'repeat' | 'stillThinking' | 'skip', icon: IconName, Control = Reply) {
     const text = t(`lesson.${action}`);
-    return <Reply icon={icon} label={text} disabled={isWaiting} onPress={() => send({ action, text })} />;
+    return <Control icon={icon} label={text} disabled={isWaiting} onPress={() => send({ action, text })} />;
   }
 
   return (
@@ -50,11 +52,11 @@ export function ReplyChips({
       {offer === 'stillThinking' && saying('stillThinking', 'hourglass-top')}
       {offer === 'break' && <Reply icon="self-improvement" label={t('lesson.takeBreak')} onPress={onBreak} />}
       {kind !== 'continue' && saying('hint', 'lightbulb')}
-      {saying('repeat', 'replay')}
+      {saying('repeat', 'replay', SecondaryReply)}
       {kind === 'explanation' ? (
-        saying('skip', 'skip-next')
+        saying('skip', 'skip-next', SecondaryReply)
       ) : (
-        <Reply
+        <SecondaryReply
           icon={isInWords ? 'dialpad' : 'keyboard'}
           label={t(isInWords ? 'lesson.backToAnswer' : 'lesson.ask')}
           onPress={onToggleWords}

@@ -72,7 +72,7 @@ export function Summary({
 
   useOnceFor(id, () => {
     void cheer('finished');
-    readOut([heading, ...summary.highlights].join('\n'));
+    readOut([heading, ...summary.highlights, t('common.nextGuide')].join('\n'));
     if (!lessonId) void endSession(id);
   });
 

@@ -1,14 +1,20 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAfterSilence } from '@/hooks/use-after-silence';
 import type { SendTurn } from '@/hooks/use-conversation';
 import { useDictation, type DictationProblem } from '@/hooks/use-dictation';
 import { useDraftText } from '@/hooks/use-draft';
 import { useIdleNudge } from '@/hooks/use-idle-nudge';
+import { useIsKeyboardVisible } from '@/hooks/use-keyboard-visible';
 import { useOnceFor } from '@/hooks/use-once-for';
 import { useLanguage } from '@/hooks/use-store';
-import { useSpeechOptions } from '@/hooks/use-voice';
+import { useMayNotReadYet, useReadToYoungChild, useSpeechOptions } from '@/hooks/use-voice';
 import type { Awaiting, TutorSession } from '@/shared/contracts/tutor';
 import { LIMITS } from '@/shared/limits';
 import type { BoardAnswer } from './use-board';
+
+/** The time after the read-back in which the child can record again. */
+const AUTO_SUBMIT_DELAY_MS = 1200;
 
 export interface ComposerOptions {
   session: TutorSession;
@@ -34,6 +40,10 @@ export function useComposer({
   onExpand,
   send,
 }: ComposerOptions) {
+  const { t } = useTranslation();
+  const readOut = useReadToYoungChild();
+  const mayNotReadYet = useMayNotReadYet();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const editedFigure = boardAnswer?.key === awaiting.key ? boardAnswer.made : undefined;
   const [answer, setAnswer] = useDraftText(session, 'answer', awaiting.key, editedFigure);
   const [words, setWords] = useDraftText(session, 'message', awaiting.key);
@@ -50,11 +60,13 @@ export function useComposer({
       setWords(transcript.slice(0, LIMITS.messageLength));
       setIsInWords(true);
       setSpeechNote('heard');
+      readOut(t('answer.readBack', { transcript }));
     },
     onProblem: setSpeechNote,
   });
 
-  const isHeld = awaiting.kind === 'continue' || isWaiting || wasNudged || isBusyElsewhere;
+  const hasPendingInput = (answer + words).trim() !== '';
+  const isHeld = awaiting.kind === 'continue' || hasPendingInput || isWaiting || wasNudged || isBusyElsewhere;
   useIdleNudge({ isHeld, dictation, activity: `${touches} ${answer} ${words}`, send });
 
   const draft = (isInWords ? words : answer).trim();
@@ -69,16 +81,24 @@ export function useComposer({
     setSpeechNote(undefined);
   }
 
+  const isIdle = !isWaiting && !isBusyElsewhere && !dictation.isRecording && !dictation.isTranscribing;
+  const shouldAutoSubmit = mayNotReadYet && speechNote === 'heard' && isInWords && isIdle && !isKeyboardVisible;
+  useAfterSilence({ isEnabled: shouldAutoSubmit, delayMs: AUTO_SUBMIT_DELAY_MS, debounceKey: words }, submit);
+
   return {
     answer,
     setAnswer,
     words,
-    setWords,
+    setWords(text: string) {
+      setWords(text);
+      if (speechNote === 'heard') setSpeechNote(undefined);
+    },
     isInWords,
     toggleWords: () => setIsInWords(!isInWords),
     dictation: canTranscribe && speechNote !== 'denied' ? dictation : null,
     speechNote,
     noteTouch: () => setTouches(touches + 1),
+    isIdle,
     canSubmit: draft !== '' && !isWaiting,
     submit,
   };

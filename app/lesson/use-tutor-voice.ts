@@ -4,7 +4,7 @@ import { useOnceFor } from '@/hooks/use-once-for';
 import { useLanguage } from '@/hooks/use-store';
 import { useIsVoiceOn, useMayNotReadYet, useSpeak } from '@/hooks/use-voice';
 import { speaker } from '@/lib/audio/speaker';
-import { spokenChoices } from '@/lib/spoken-choices';
+import { getSpokenQueueEnds, spokenChoices } from '@/lib/spoken-choices';
 import type { ChildTurn, LessonStage, TutorMessage } from '@/shared/contracts/tutor';
 import { activityOn } from '@/shared/figures/hands-on';
 
@@ -21,7 +21,8 @@ export function useTutorVoice(reply: TutorMessage[], stage: LessonStage | null) 
   function waysToAnswer() {
     if (stage?.awaiting?.kind !== 'answer') return [];
     const activity = stage.awaiting.handsOn && stage.board?.figure && activityOn(stage.board.figure);
-    return activity ? [t(`board.cues.${activity.cue}`)] : spokenChoices(stage.awaiting.input, language);
+    if (activity) return [t(`board.cues.${activity.cue}`)];
+    return [...getSpokenQueueEnds(stage.board?.figure, language), ...spokenChoices(stage.awaiting.input, language)];
   }
 
   useOnceFor(reply[0]?.id, () => {

@@ -32,6 +32,7 @@ export function MapScreen({ route }: ScreenProps<'CourseMap'>) {
   const [lockedLesson, setLockedLesson] = useState<MapLesson>();
   const open = useOpen();
   const course = map.currentData;
+  const subtitle = course?.editionName === course?.title ? undefined : course?.editionName;
   const currentLessonId = course && getCurrentPosition(course).lesson?.id;
   const { height: windowHeight } = useWindowDimensions();
   const { isNarrow } = useScreenSize();
@@ -55,7 +56,7 @@ export function MapScreen({ route }: ScreenProps<'CourseMap'>) {
     <Screen
       scrollRef={page}
       header={
-        <Header title={course?.title ?? t('map.title')} detail={course?.editionName ?? undefined}>
+        <Header title={course?.title ?? t('map.title')} detail={subtitle ?? undefined}>
           {course?.units.some(({ pageStart }) => pageStart !== null) &&
             (isHeaderCompact ? <IconButton {...pageSearch} color="primaryInk" /> : <Chip {...pageSearch} />)}
           {course && <MapGuide course={course} isPaused={isFindingPage || lockedLesson !== undefined} />}

@@ -4,6 +4,7 @@ import { ItemQuestion } from '@/components/answer/item-question';
 import { Button } from '@/components/ui/button';
 import { ProgressHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
+import { SpokenCue } from '@/components/ui/spoken-cue';
 import { Callout, ErrorCallout } from '@/components/ui/tinted';
 import { SUBJECT_TONES } from '@/constants/theme';
 import type { Subject } from '@/shared/enums';
@@ -24,6 +25,7 @@ export function Review({ subject, entries, onClose }: ReviewProps) {
   const { index, entry, item, similar, given, verdict, isBusy } = review;
   const isMarked = verdict === 'right' || verdict === 'wrong';
   const isLast = index === entries.length - 1;
+  const retryText = t(verdict === 'form' ? 'mistakes.almost' : 'mistakes.noAnswer');
 
   const actions = isMarked ? (
     <>
@@ -70,6 +72,9 @@ export function Review({ subject, entries, onClose }: ReviewProps) {
             <Callout tone="warning" icon="cloud-off" text={t('mistakes.savedOffline')} />
           )}
           {actions}
+          {given !== '' && !isBusy && (
+            <SpokenCue text={t(isMarked ? 'common.nextGuide' : 'answer.checkGuide')} debounceKey={given} />
+          )}
         </>
       }
     >
@@ -85,11 +90,10 @@ export function Review({ subject, entries, onClose }: ReviewProps) {
             }
           />
           {verdict && (
-            <Callout
-              tone="primary"
-              icon="auto-fix-high"
-              text={t(verdict === 'form' ? 'mistakes.almost' : 'mistakes.noAnswer')}
-            />
+            <>
+              <Callout tone="primary" icon="auto-fix-high" text={retryText} />
+              <SpokenCue isImmediate text={retryText} />
+            </>
           )}
           <AnswerEntry
             input={inputFor(item.answer, item.prompt)}

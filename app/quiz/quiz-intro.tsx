@@ -15,7 +15,7 @@ export function QuizIntro({ quiz }: { quiz: Quiz }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const readOut = useReadToYoungChild();
-  useOnceFor(quiz.id, () => readOut(t('quiz.ready')));
+  useOnceFor(quiz.id, () => readOut([t('quiz.ready'), t('quiz.readyDetail'), t('quiz.startGuide')].join('\n')));
   return (
     <Screen
       header={<Header title={t('quiz.title')} detail={quiz.title} />}

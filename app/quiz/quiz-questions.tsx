@@ -9,6 +9,7 @@ import { ProgressHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Appear } from '@/components/ui/motion';
 import { Screen } from '@/components/ui/screen';
+import { SpokenCue } from '@/components/ui/spoken-cue';
 import { SUBJECT_TONES } from '@/constants/theme';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useAppDispatch } from '@/hooks/use-store';
@@ -27,6 +28,7 @@ export function QuizQuestions({ held }: { held: HeldQuiz }) {
     itemIndex,
   } = held;
   const item = items[itemIndex];
+  const currentAnswer = answers[itemIndex] ?? '';
   const isLast = itemIndex === items.length - 1;
   const unanswered = answers.filter((answer) => answer === null).length;
 
@@ -83,10 +85,13 @@ export function QuizQuestions({ held }: { held: HeldQuiz }) {
           </Appear>
           <AnswerEntry
             input={inputFor(item.answer, item.prompt)}
-            value={answers[itemIndex] ?? ''}
+            value={currentAnswer}
             onChange={saveAnswer}
             onSubmit={goOn}
           />
+          {currentAnswer !== '' && !asking && (
+            <SpokenCue key={item.id} text={t('quiz.nextGuide')} debounceKey={currentAnswer} />
+          )}
         </>
       )}
       {asking === 'leave' && (

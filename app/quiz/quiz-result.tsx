@@ -12,6 +12,7 @@ import { Spring } from '@/components/ui/motion';
 import { ProgressRing } from '@/components/ui/progress';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
+import { SpokenCue } from '@/components/ui/spoken-cue';
 import { Stars } from '@/components/ui/stars';
 import { Text } from '@/components/ui/text';
 import { Callout } from '@/components/ui/tinted';
@@ -148,6 +149,7 @@ export function QuizResult({ held }: { held: HeldQuiz }) {
           </Section>
         )}
       </Screen>
+      <SpokenCue text={t(passed ? 'common.nextGuide' : 'quiz.redoGuide')} />
       {passed && <Confetti />}
     </>
   );

@@ -9,7 +9,7 @@ import { useScreenSize } from '@/hooks/use-screen-size';
 import { useLanguage } from '@/hooks/use-store';
 import { useReadToYoungChild, useSpeak } from '@/hooks/use-voice';
 import { asksForColumnResult } from '@/lib/column-question';
-import { spokenChoices } from '@/lib/spoken-choices';
+import { getSpokenQueueEnds, spokenChoices } from '@/lib/spoken-choices';
 import { isEnglishItem } from '@/shared/english';
 import type { Figure } from '@/shared/figures';
 import { activityOn } from '@/shared/figures/hands-on';
@@ -43,7 +43,7 @@ function MathsQuestion({ item, caption, onAnswer, editedFigure, onFigureEdit }: 
   const activity = figure && figureInput && activityOn(figure);
   const typingCue = asksForColumnResult(item) && t('board.typeLeftToRight');
   const cue = activity ? t(`board.cues.${activity.cue}`) : typingCue;
-  const instructions = cue ? [cue] : [];
+  const instructions = cue ? [cue] : getSpokenQueueEnds(figure, language);
   const spoken = [prompt, ...instructions, ...spokenChoices(item.answer, language)].join('\n');
   useOnceFor(item.id, () => readOut(spoken));
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
+import { SpokenCue } from '@/components/ui/spoken-cue';
 import { IconTile } from '@/components/ui/tinted';
 import { errorText, isOffline } from '@/lib/api/errors';
 import type { Pause } from '@/lib/conversation';
@@ -21,6 +22,7 @@ export function PauseNotice({ pause, onRetry }: { pause: Pause; onRetry: () => v
         title={title}
         detail={t('lesson.placeSaved')}
       />
+      <SpokenCue isImmediate text={`${title}\n${t('common.failureGuide')}`} />
       <Button icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />
     </View>
   );

@@ -128,6 +128,19 @@ test('45 seconds of silence bring one nudge, which offers more time', async ({ p
   ]);
 });
 
+test('an unsent message does not count as silence', async ({ page, t, signIn }) => {
+  await page.clock.install();
+  const lesson = await openLesson(page, t, await signIn());
+  await button(page, 'Turn the voice off').click();
+  await button(page, 'Ask').click();
+  await page.getByRole('textbox', { name: 'Your message' }).fill('why?');
+
+  await page.clock.fastForward(120_000);
+  await lesson.send('Send');
+
+  expect(childMessages(await lesson.read()).map(({ text }) => text)).toEqual(['why?']);
+});
+
 test('what the microphone heard is shown, and counts only once the child has corrected and sent it', async ({
   page,
   context,

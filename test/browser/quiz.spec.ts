@@ -205,8 +205,8 @@ test.describe('on a touch screen', () => {
     const session = await context.newCDPSession(page);
     const startSeconds = Date.now() / 1000 + 1;
 
-    // Explicit timestamps keep the 600 ms interval independent of the machine's speed.
-    for (const timestamp of [startSeconds, startSeconds + 0.6]) {
+    // Explicit timestamps keep the 450 ms interval independent of the machine's speed.
+    for (const timestamp of [startSeconds, startSeconds + 0.45]) {
       await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
       await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
       await expect(shown(page, '4/5')).toBeVisible();

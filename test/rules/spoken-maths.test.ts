@@ -19,6 +19,11 @@ it.each([
   ['2 : 3', '二比三', 'two to three'],
   ['10,050', '一万零五十', 'ten thousand and fifty'],
   ['5² ≈ 8π', '五的平方约等于八派', 'five squared is about eight pi'],
+  ['←', '向左', 'left'],
+  ['↑', '向上', 'up'],
+  ['↓', '向下', 'down'],
+  ['→', '向右', 'right'],
+  ['9 → 3 → 1', '九到三到一', 'nine to three to one'],
   ['□/8', '八分之几', 'what over eight'],
 ])('%s is said as a teacher says it', (written, zh, en) => {
   expect([spokenMaths(written, 'zh'), spokenMaths(written, 'en')]).toEqual([zh, en]);

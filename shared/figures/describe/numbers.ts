@@ -16,9 +16,12 @@ export const NUMBER_DESCRIPTIONS = {
       ),
       brace && say(`大括号旁写着 ${brace}`, `a brace round them all says ${brace}`),
     ),
-  queue: ({ items, ends, look }, { say, headed, list, one, words, entry }) =>
+  queue: ({ items, ends, look, perRow }, { say, headed, list, one, words, entry }) =>
     headed(
-      look ? say('架子上从左往右', 'On shelves, from the left') : say('从左往右', 'From the left'),
+      list([
+        perRow === 1 ? say('从上往下', 'From the top') : say('从左往右', 'From the left'),
+        look && say('在架子上', 'on shelves'),
+      ]),
       list(
         items.map((item) => {
           if (item === '?' || item === '…') return entry(item);

@@ -5,13 +5,13 @@ const at = (timestamp, more = {}) => ({ pageX: 100, pageY: 700, timestamp, repea
 
 test.each([
   ['a double tap counts once', [at(0), at(150, { pageX: 110 })], [true, false]],
-  ['a slow double tap counts once', [at(0), at(750)], [true, false]],
+  ['a slow double tap counts once', [at(0), at(450)], [true, false]],
   [
     'a touch in a browser is timed, whatever its click count',
     [at(0, { pointerType: 'touch', detail: 1 }), at(419, { pointerType: 'touch', detail: 1 })],
     [true, false],
   ],
-  ['two separate taps count', [at(0), at(850)], [true, true]],
+  ['a deliberate tap 600 ms later counts', [at(0), at(600)], [true, true]],
   ['quick taps in two places count', [at(0), at(150, { pageY: 500 })], [true, true]],
   ['a key types 11', [at(0, { repeats: true }), at(100, { repeats: true })], [true, true]],
   ['a key that comes up under a double tap types nothing', [at(0), at(100, { repeats: true })], [true, false]],
