@@ -22,6 +22,8 @@ export interface Item {
   /** The same question always has the same id. */
   id: string;
   knowledgePointId: string;
+  /** The case of a maths point that it tests, such as "unlike" denominators. */
+  focus?: string;
   type: 'choice' | 'fill' | 'open' | 'listen' | 'speak' | 'reorder';
   prompt: Bilingual;
   figure?: Figure;
@@ -78,7 +80,6 @@ export interface ExplainBack {
 export interface Problem extends Item {
   generatorId: string;
   difficulty: Difficulty;
-  focus?: string;
   steps: Step[];
   /** The figure once the problem is solved, where that differs: the column sum filled in. */
   solvedFigure?: Figure;

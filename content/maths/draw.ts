@@ -94,8 +94,19 @@ export function drawProblems(wishes: { point: MathsPoint; wish: Wish }[]): Probl
 
 /** The question without the tutor's steps. */
 export function itemOf(problem: Problem): Item {
-  const { id, knowledgePointId, type, prompt, answer, traps, explanation, isNewType } = problem;
-  return { id, knowledgePointId, type, prompt, ...getStandaloneFigure(problem), answer, traps, explanation, isNewType };
+  const { id, knowledgePointId, focus, type, prompt, answer, traps, explanation, isNewType } = problem;
+  return {
+    id,
+    knowledgePointId,
+    focus,
+    type,
+    prompt,
+    ...getStandaloneFigure(problem),
+    answer,
+    traps,
+    explanation,
+    isNewType,
+  };
 }
 
 /** The first item settles the nerves, and the last routine one stretches. */

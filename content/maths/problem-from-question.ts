@@ -1,14 +1,25 @@
-import { formatDecimal, formatExpression, literalsOf, nodesOf, evaluate, type Expression } from '@/shared/arithmetic';
+import {
+  formatDecimal,
+  formatExpression,
+  literalsOf,
+  nodesOf,
+  evaluate,
+  type Expression,
+  type NumberLiteral,
+} from '@/shared/arithmetic';
 import { figureFaults } from '@/shared/figures/faults';
 import type { Problem } from '@/shared/item';
-import { placeOf, withFormSettled } from './classify';
+import { say } from '@/shared/language';
+import { decimalPlaces } from '@/shared/numbers';
+import { placeOf, readAnsweredQuestion } from './classify';
 import { generateProblem } from './generate';
-import { skill } from './kit';
+import { lcm, skill } from './kit';
 import { calculate, compare, compareMeasures, convertUnits, rewriteAs, roundTo, solveFor, workOut } from './methods';
 import type { Exercise } from './methods';
 import { findMathsPoint } from './points';
+import { findRatioValue } from './points/proportion/meaning-of-ratio';
+import { simplifyRatio } from './points/proportion/simplifying-ratios';
 import type { AskedForm, WrittenQuestion } from './written/question';
-import { readQuestion } from './written/read-question';
 
 const MOST_NUMBERS = 8;
 const MOST_DIGITS = 7;
@@ -26,6 +37,10 @@ function isTeachable(...sides: Expression[]): boolean {
   return isShort && !sides.flatMap(nodesOf).some((node) => evaluate(node)?.lt(0));
 }
 
+/** The multiplier that makes a ratio's term whole. */
+const getScale = ({ form, text, value }: NumberLiteral) =>
+  form === 'decimal' ? 10 ** decimalPlaces(text) : Number(value.d);
+
 function exerciseOn(question: WrittenQuestion): Exercise | false | undefined {
   switch (question.kind) {
     case 'sum': {
@@ -36,9 +51,19 @@ function exerciseOn(question: WrittenQuestion): Exercise | false | undefined {
       );
     }
     case 'rewrite': {
-      const { number, form = USUAL_FORMS[number.form] } = question;
+      const { number, form: askedForm = USUAL_FORMS[number.form] } = question;
+      const form = askedForm === 'fraction' && number.form !== 'percent' ? USUAL_FORMS[number.form] : askedForm;
+      const isAlreadyInForm =
+        form === number.form || (form === 'simplest' && number.text === number.value.toFraction());
+      if (isAlreadyInForm) return undefined;
       const isExact = formatDecimal(number.value) !== null || (form !== 'decimal' && form !== 'percent');
       return form && isExact && isTeachable(number) && rewriteAs(number.text, form);
+    }
+    case 'ratio': {
+      const { first, second, form } = question;
+      if (!isTeachable(first, second)) return undefined;
+      if (form === 'value') return findRatioValue(first.text, second.text);
+      return simplifyRatio(first.text, second.text, lcm(getScale(first), getScale(second)));
     }
     case 'equation':
       return isTeachable(question.left, question.right) && solveFor(question.text);
@@ -77,12 +102,17 @@ function fittedToBoard(exercise: Exercise): Exercise {
   return { ...exercise, figure: undefined, solvedFigure: undefined, steps };
 }
 
-/** The very calculation from a paper, as a problem that the tutor can teach. Null for a question in words. */
-export function problemFromQuestion(printed: string, grade?: number): Problem | null {
-  const question = withFormSettled(readQuestion(printed), grade);
+/**
+ * The very calculation from a paper, as a problem that the tutor can teach. Null for a question in words. If `printed`
+ * names no form, as in "3/4=", the child's `answer` shows which one the paper's heading asked for.
+ */
+export function problemFromQuestion(printed: string, grade?: number, answer = ''): Problem | null {
+  const { question } = readAnsweredQuestion(printed, answer, grade);
   const { id, focus } = placeOf(question, grade);
   const [point, exercise] = [id && findMathsPoint(id), exerciseOn(question)];
   if (!point || !exercise) return null;
-  const generator = skill('from-paper', () => fittedToBoard(exercise));
+  // `convertUnits` would restate "2/5千米" as "0.4千米", which is half of the question done.
+  const prompt = question.kind === 'conversion' && printed.includes('/') ? say(printed, printed) : exercise.prompt;
+  const generator = skill('from-paper', () => fittedToBoard({ ...exercise, prompt }));
   return { ...generateProblem(point, generator, { seed: 1, difficulty: 2, focus }), focus };
 }

@@ -2,6 +2,7 @@ import { gcd, sentences, signBetween, t } from '@/content/maths/kit';
 import { stopsReducingEarly } from '@/content/maths/misconceptions';
 import type { Misconception } from '@/content/maths/misconceptions/misconception';
 import { sharedMisconceptions, slipsOn, type Prediction } from '@/content/maths/misconceptions/predict';
+import { reversesRatio } from '@/content/maths/points/proportion/ratios';
 import { inTwoUnits, rateBetween, totalIn } from '@/content/maths/written/measures';
 import { missingNumber, undoing } from '@/content/maths/written/missing-number';
 import type { Side, WrittenQuestion } from '@/content/maths/written/question';
@@ -26,7 +27,7 @@ import {
 import type { Expression, Operator } from '@/shared/arithmetic';
 import { UNITS } from '@/shared/units';
 
-type Cause = Pick<Prediction, 'misconception' | 'parting'>;
+type Cause = Pick<Prediction, 'misconception' | 'parting' | 'assumedAnswer'>;
 
 const keyOf = (answer: string) => exactValue(answer)?.toFraction() ?? answer;
 
@@ -45,6 +46,8 @@ function rightAnswers(question: WrittenQuestion): string[] {
     }
     case 'rewrite':
       return [question.number.text];
+    case 'ratio':
+      return [question.first.value.div(question.second.value).toFraction()];
     case 'equation':
       return [solveEquation(question.text)?.toFraction() ?? ''];
     case 'comparison': {
@@ -119,8 +122,23 @@ function unreduced(question: WrittenQuestion, answer: string): Cause | undefined
   return gcd(top, bottom) > 1 ? { misconception: stopsReducingEarly, parting } : undefined;
 }
 
+function findReversedRatio(
+  { first, second }: Extract<WrittenQuestion, { kind: 'ratio' }>,
+  answer: string,
+): Cause | undefined {
+  const givenValue = exactValue(answer.replace(/^(.+):(.+)$/, '($1)÷($2)'));
+  if (first.value.equals(second.value) || !givenValue?.equals(second.value.div(first.value))) return undefined;
+  const parting = t`前项是${first.text}，后项是${second.text}，孩子做成了${second.text} : ${first.text}。
+    | ${first.text} comes first and ${second.text} second. The child’s answer is for ${second.text} : ${first.text}.`;
+  return { misconception: reversesRatio, parting };
+}
+
 /** The likeliest misconception that gives this answer, which is in plain notation: "75", "3/4", "6……8", "<". */
 export function causeOf(question: WrittenQuestion, answer: string, grade?: number): Cause | undefined {
+  if (question.kind === 'ratio') return findReversedRatio(question, answer);
+  // The rules for rewriting all presume a change of form, and "0.60=0.6" has none.
+  if (question.kind === 'rewrite' && question.form === 'decimal' && question.number.form === 'decimal')
+    return undefined;
   const key = keyOf(answer);
   if (rightAnswers(question).some((right) => keyOf(right) === key)) return unreduced(question, answer);
   const suspects = sharedMisconceptions.filter(({ fromGrade = 1 }) => !grade || grade >= fromGrade);

@@ -1,7 +1,8 @@
 import type { Measure, Side, WrittenQuestion } from '@/content/maths/written/question';
-import { isFractional, isStrong, partsOf } from '@/content/maths/written/sums';
-import { literalsOf, operationsOf, type Equation, type NumberLiteral } from '@/shared/arithmetic';
+import { isFractional, partsOf } from '@/content/maths/written/sums';
+import { literalsOf, operationsOf, type NumberLiteral } from '@/shared/arithmetic';
 import { UNITS, type UnitId } from '@/shared/units';
+import { getEquationPoint } from './equation-points';
 import { firstThatHolds, type Placing } from './placing';
 import { pointByTerms } from './point-by-terms';
 import { sumPoint } from './sum-points';
@@ -50,24 +51,6 @@ function comparisonPoint(sides: Side[], grade?: number): Placing {
   });
 }
 
-function equationPoint(text: string, { left, right }: Equation): Placing {
-  const operations = [left, right].flatMap(operationsOf);
-  const numbers = [left, right].flatMap(literalsOf);
-  const multiplies = operations.some(({ operator }) => isStrong(operator));
-  const isOnlyFractions = /□ ?\/|\/ ?□/.test(text) && !/[-+×÷]/.test(text);
-  return firstThatHolds('parts-of-sums:missing', {
-    'solving-proportions': text.includes(':'),
-    'solving-equations': /[a-z]/.test(text),
-    'improper-fractions:converting': isOnlyFractions && numbers.some(({ form }) => form === 'mixed'),
-    'equivalent-fractions': isOnlyFractions,
-    'dividing-by-fraction': multiplies && numbers.some(isFractional),
-    'adding-fractions': numbers.some(isFractional),
-    'times-table-chart': multiplies && largestOf(numbers) <= 81,
-    'multiply-divide-inverses': multiplies,
-    'fact-tables:families': largestOf(numbers) <= 20,
-  });
-}
-
 export function pointOf(question: WrittenQuestion, grade?: number): Placing | undefined {
   switch (question.kind) {
     case 'sum':
@@ -75,14 +58,19 @@ export function pointOf(question: WrittenQuestion, grade?: number): Placing | un
     case 'comparison':
       return comparisonPoint([question.left, question.right], grade);
     case 'equation':
-      return equationPoint(question.text, question);
+      return getEquationPoint(question.text, question, grade);
+    case 'ratio':
+      return question.form === 'value' ? 'meaning-of-ratio:value' : 'simplifying-ratios';
     case 'conversion':
       return unitsPoint(question.from, question.to);
     case 'estimate': {
       const numbers = literalsOf(question.expression);
       const operators = operationsOf(question.expression).map(({ operator }) => operator);
+      const hasDecimal = numbers.some(({ form }) => form === 'decimal');
       return firstThatHolds('adding-hundreds:estimating', {
-        'rounding-results': numbers.some(({ form }) => form === 'decimal'),
+        'rounding-results:quotients': hasDecimal && operators.includes('÷'),
+        'rounding-results:products': hasDecimal && operators.includes('×'),
+        'estimating-with-decimals': hasDecimal,
         'mental-division:estimating': operators.includes('÷'),
         'estimating-products': operators.includes('×') && numbers.some(({ value }) => value.lt(10)),
         'estimating-large-products': operators.includes('×'),
@@ -92,6 +80,7 @@ export function pointOf(question: WrittenQuestion, grade?: number): Placing | un
       const forms = [question.number.form, question.form];
       return firstThatHolds('simplifying-fractions', {
         'meaning-of-percent:converting': forms.includes('percent'),
+        'comparing-decimals:trailing-zeros': forms.every((form) => form === 'decimal'),
         'fractions-and-decimals': forms.includes('decimal'),
         'improper-fractions:converting': forms.includes('mixed'),
       });

@@ -8,7 +8,7 @@ import { additionPoint, productPoint, quotientPoint, subtractionPoint } from './
 const WHOLE_NUMBER_POINTS = { '+': additionPoint, '-': subtractionPoint, '×': productPoint, '÷': quotientPoint };
 
 function fractionPoint({ a, operator, b }: SimpleSum, grade = 3): Placing {
-  const bottoms = new Set([a, b].filter(({ text }) => text !== '1').map((number) => partsOf(number).bottom));
+  const bottoms = new Set([a, b].filter(({ form }) => form !== 'whole').map((number) => partsOf(number).bottom));
   const hasWhole = a.form === 'whole' || b.form === 'whole';
   return firstThatHolds('adding-fractions:unlike', {
     'fraction-times-whole': operator === '×' && hasWhole,
@@ -42,26 +42,37 @@ function suitsDistributiveLaw(expression: Expression): boolean {
   return !isStrong(expression.operator) && factors.length === 4 && new Set(factors.map(({ text }) => text)).size < 4;
 }
 
+/** True if two of `values` combine to a multiple of 10, so that a law of arithmetic gives a shortcut. */
+const hasRoundPair = (values: number[], combine: (a: number, b: number) => number[]) =>
+  values.some((a, index) => values.slice(index + 1).some((b) => combine(a, b).some((result) => result % 10 === 0)));
+
 function severalStepsPoint(expression: Expression, grade?: number): Placing {
   const [numbers, operations] = [literalsOf(expression), operationsOf(expression)];
-  const largest = Math.max(...numbers.map(({ value }) => value.valueOf()));
+  const values = numbers.map(({ value }) => value.valueOf());
+  const largest = Math.max(...values);
   const likelyGrade = grade ?? (largest > 20 ? 4 : 3);
   const strong = operations.filter(({ operator }) => isStrong(operator));
   const hasBrackets = operations.some(({ bracketed }) => bracketed);
   const isChain = strong.length === 0 && !hasBrackets;
   const hasDecimal = numbers.some(({ form }) => form !== 'whole');
+  const hasPercent = numbers.some(({ form }) => form === 'percent');
+  const isProduct = operations.every(({ operator }) => operator === '×');
   return firstThatHolds('two-level-operations', {
     'adding-fractions:mixed': numbers.some(isFractional) && strong.length === 0,
     'fraction-mixed-operations': numbers.some(isFractional),
+    'meaning-of-percent:converting': hasPercent && strong.length === 0,
+    'percent-of-a-number': hasPercent,
     'adding-decimals:mixed': hasDecimal && strong.length === 0,
     'decimal-mixed-operations': hasDecimal,
     'three-number-sums': isChain && largest <= 10,
     'chain-sums-to-100': isChain && largest <= 100 && likelyGrade < 3,
-    'chain-sums-to-1000': isChain && largest > 100 && likelyGrade < 4,
-    'addition-laws': strong.length === 0 && largest > 100 && likelyGrade >= 4,
-    'multiplication-laws': operations.every(({ operator }) => operator === '×') && likelyGrade >= 4,
+    'chain-sums-to-1000': isChain && largest > 100 && largest <= 1000 && likelyGrade < 4,
+    'addition-laws':
+      strong.length === 0 && largest > 100 && likelyGrade >= 4 && hasRoundPair(values, (a, b) => [a + b, a - b]),
+    'multiplication-laws': isProduct && likelyGrade >= 4 && hasRoundPair(values, (a, b) => [a * b]),
     'distributive-law': suitsDistributiveLaw(expression) && numbers.length <= 4 && likelyGrade >= 4,
     'same-level-operations': isChain || (strong.length === operations.length && !hasBrackets),
+    'nested-brackets:three-steps': operations.length > 2 && !hasBrackets,
     'nested-brackets': operations.length > 2,
     brackets: hasBrackets,
     'multiply-then-add': likelyGrade < 3 && strong.every(({ operator }) => operator === '×'),

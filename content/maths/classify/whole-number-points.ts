@@ -52,7 +52,10 @@ export function subtractionPoint(a: number, b: number): Placing {
     'facts-of-ten:subtract': a === 10,
     'teen-facts': a < 20 && borrowing.length === 0,
     'teens-minus-9': a < 20 && b === 9,
-    'subtracting-across-ten': a < 20,
+    'subtracting-across-ten:eight': a < 20 && b === 8,
+    'subtracting-across-ten:seven': a < 20 && b === 7,
+    'subtracting-across-ten:six': a < 20 && b === 6,
+    'subtracting-across-ten:small': a < 20,
     'adding-tens:tens': a <= 100 && areRound(a, b),
     'adding-hundreds': areRound(a, b),
     'mental-subtraction:exchange': a < 100 && b < 10 && borrowing.length > 0,
@@ -89,6 +92,7 @@ export function productPoint(a: number, b: number): Placing {
 export function quotientPoint(dividend: number, divisor: number): Placing {
   const [quotient, isExact] = [Math.floor(dividend / divisor), dividend % divisor === 0];
   return firstThatHolds('short-division', {
+    'product-patterns:quotients': divisor >= 100 && isTens(divisor) && isTens(dividend),
     'long-division:mental': divisor >= 10 && isTens(divisor) && isExact && quotient < 10,
     'long-division:by-tens': divisor >= 10 && isTens(divisor),
     'long-division:two-digit-quotient': divisor >= 10 && quotient >= 10,

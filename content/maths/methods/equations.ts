@@ -6,6 +6,7 @@ import { INVERSE, missingNumber, undoing, type MissingNumber } from '@/content/m
 import { knownValue, parsed, writtenLike } from '@/content/maths/written/sums';
 import { evaluate, formatExpression, literalsOf, parseEquation, solveEquation, unknownsOf } from '@/shared/arithmetic';
 import type { Equation, Expression, Operator } from '@/shared/arithmetic';
+import { spacedSum } from '@/shared/spaced-sum';
 import type { Exercise } from './present';
 import { onBoard } from './signs';
 
@@ -30,6 +31,9 @@ const RELATIONS: Record<Operator, [first: Bilingual, second: Bilingual]> = {
     t`知道被除数和商，怎样求除数？ | You know the dividend and the quotient. How do you find the divisor?`,
   ],
 };
+
+/** A ratio, or a fraction that holds the unknown. `written` would show either with "÷". */
+const PARSED_AS_DIVISION = /:|[□a-z]\/|\/[□a-z]/;
 
 const written = (expression: Expression) =>
   formatExpression({ ...expression, bracketed: false }).replace(/(?<![\d/])([\d.]+) × ([a-z])/g, '$1$2');
@@ -108,7 +112,9 @@ export function solveFor(text: string): Exercise {
   const unknown = nth(sides.flatMap(unknownsOf), 0).text;
   const missing = missingNumber(equation);
   const steps = missing ? undoingSteps(missing, write) : gatheringSteps(equation, unknown, write);
-  const shown = sides.map(written).join(' = ');
+  const shown = PARSED_AS_DIVISION.test(text)
+    ? spacedSum(text).replace(/ ?: ?/g, ' : ')
+    : sides.map(written).join(' = ');
   const lines = clauses(steps.map(({ writes }) => writes));
   return {
     prompt:

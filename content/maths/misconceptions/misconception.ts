@@ -8,6 +8,8 @@ export interface Slip {
   given: Value;
   ask?: Bilingual;
   parting?: Bilingual;
+  /** The right answer that a rule infers from a story's key words, which may misread the story. */
+  assumedAnswer?: string;
   /** A rarer way for the misconception to show. It gives way to any rule that yields the same answer. */
   isRare?: boolean;
 }

@@ -14,7 +14,7 @@ export const sharedMisconceptions: Misconception[] = [
 
 export const RARE_RANK = 2;
 
-export type Prediction = TrapSketch & { given: string };
+export type Prediction = TrapSketch & { given: string; assumedAnswer?: string };
 
 /** What each misconception would make of the question. With some numbers, that is the right answer after all. */
 export function slipsOn(question: WrittenQuestion, suspects = sharedMisconceptions): Prediction[] {
@@ -22,10 +22,10 @@ export function slipsOn(question: WrittenQuestion, suspects = sharedMisconceptio
   for (const misconception of suspects) {
     const slips = misconception.rule?.(question);
     if (!slips) continue;
-    for (const { given: value, ask, parting, isRare } of listed(slips)) {
+    for (const { given: value, ask, parting, assumedAnswer, isRare } of listed(slips)) {
       const given = show(value);
       if (!/-|NaN|Infinity|e\+/.test(given))
-        predictions.push({ misconception, given, ask, parting, rank: isRare ? RARE_RANK : 1 });
+        predictions.push({ misconception, given, ask, parting, assumedAnswer, rank: isRare ? RARE_RANK : 1 });
     }
   }
   return predictions;

@@ -110,6 +110,7 @@ export function instead(worked: string, needed: string): Slip | undefined {
   if (!wrong || !right || wrong.equals(right)) return undefined;
   return {
     given: formatValue(wrong),
+    assumedAnswer: formatValue(right),
     parting: t`这道题应算${needed}，孩子算成了${worked}。 | This needs ${needed}. The child worked out ${worked}.`,
   };
 }

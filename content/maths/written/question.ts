@@ -21,6 +21,8 @@ export type WrittenQuestion =
   | { kind: 'estimate'; expression: Expression }
   /** 12/18=, 把2/5化成小数 */
   | { kind: 'rewrite'; number: NumberLiteral; form?: AskedForm }
+  /** 12:18=. `form` is whether it asks for the simplest ratio or for the ratio's value. */
+  | { kind: 'ratio'; first: NumberLiteral; second: NumberLiteral; form?: 'simplest' | 'value' }
   /** 8+4=( )+5, x+7=15 */
   | ({ kind: 'equation'; text: string } & Equation)
   /** 0.8( )0.75. With `picks`, the answer is one of the two sides instead of a sign. */

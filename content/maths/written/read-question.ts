@@ -15,6 +15,8 @@ const NUMBERS = pattern('g')`(?<![a-z第])${AMOUNT}`;
 const ASKS_FOR_FORM =
   /^(?:把|将|write )?(.+?) ?(?:[化写]成|改写[成为]|化为|用|as an? |in |(?=约分))(.+?)(?:表示)?(?:是|=)? ?[□.。]*$/;
 
+const ASKS_ABOUT_RATIO = pattern()`^(?:化简比?|求比值|求|把)?[ :]*(${AMOUNT}) ?: ?(${AMOUNT}) ?(?:化成最简单?的?整数比|的比值)?[是=]? ?□?$`;
+
 const FORMS: [RegExp, AskedForm][] = [
   [/约分|最简|lowest|simplest/, 'simplest'],
   [/假分数|improper/, 'improper'],
@@ -53,6 +55,13 @@ const readForm: Reader = (text) => {
     ASKS_FOR_FORM.exec(text.replace(/^(?:约分|化简|simplify)[ :]*(.+?)=?$/, '$1约分')) ?? [];
   const form = FORMS.find(([words]) => words.test(wanted))?.[1];
   return form && toWorkOut(knownSum(subject), form);
+};
+
+const readRatio: Reader = (text) => {
+  const [first, second] = (ASKS_ABOUT_RATIO.exec(text) ?? []).slice(1).map(knownSum);
+  if (first?.kind !== 'number' || second?.kind !== 'number' || !first.value.mul(second.value).gt(0)) return undefined;
+  if (text.includes('比值')) return { kind: 'ratio', first, second, form: 'value' };
+  return { kind: 'ratio', first, second, form: text.includes('简') ? 'simplest' : undefined };
 };
 
 const readComparison: Reader = (text) => {
@@ -100,7 +109,7 @@ const readNumeral: Reader = (text) => {
   return /^\d{1,12}$/.test(digits) && { kind: 'numeral', value: Number(digits) };
 };
 
-const READERS = [readSum, readComparison, readMeasures, readEquation, readRounding, readNumeral, readForm];
+const READERS = [readSum, readRatio, readComparison, readMeasures, readEquation, readRounding, readNumeral, readForm];
 
 /** Makes out a question as it is printed or typed. What is no bare calculation is a question in words. */
 export function readQuestion(printed: string): WrittenQuestion {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isInPointScope } from '@/content/maths/classify/point-scope';
 import { mathsPoints } from '@/content/maths/points';
 import type { LanguageModel } from '@/server/adapters/language-model';
 import { isLawAppliedCorrectly } from '@/server/papers/report/diagnose-question';
@@ -12,6 +13,9 @@ Reply with json only, such as {"picks":[{"id":"1-4","point":"times-as-many"},{"i
 const Reply = z.object({ picks: z.array(z.object({ id: z.string(), point: z.string().nullable() })) });
 
 const TOKENS_PER_QUESTION = 30;
+
+const isValidPick = (question: DiagnosedQuestion, pointId: string) =>
+  isInPointScope(question.text, pointId) && !isLawAppliedCorrectly(question, pointId);
 
 /** Lets the model place the questions that code could not. If it fails, or names no listed point, they stay unplaced. */
 export async function withPickedPoints(
@@ -43,7 +47,7 @@ export async function withPickedPoints(
     ...question,
     knowledgePointId:
       question.knowledgePointId ??
-      picks.find(({ id, point }) => id === question.id && !isLawAppliedCorrectly(question, point ?? ''))?.point ??
+      picks.find(({ id, point }) => id === question.id && isValidPick(question, point ?? ''))?.point ??
       null,
   }));
 }

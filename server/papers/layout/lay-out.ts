@@ -13,7 +13,7 @@ import { detectUnreadSum, oneLineSum } from './one-line';
 import { findParagraphs, isHeading, type Paragraph } from './paragraphs';
 import { inReadingOrder } from './reading-order';
 import { hasWords, splitSums } from './split';
-import { equation, steps } from './steps';
+import { BARE_SOLUTION, equation, steps } from './steps';
 import { wordProblem } from './word-problem';
 
 /** Forms that take several lines come first, or their working would be read as sums of its own. */
@@ -36,8 +36,11 @@ const isLegible = ({ parts }: Draft) =>
 /** Among handwritten answers, a sum with a printed answer is a worked example. */
 function withoutExamples(drafts: Draft[]): Draft[] {
   const answered = drafts.filter(({ blanks }) => blanks.some(({ glyphs }) => glyphs.length > 0));
-  const printed = answered.filter(({ lines }) =>
-    lines.every(({ glyphs }) => glyphs.every(({ isHandwritten }) => !isHandwritten)),
+  // A worked example of an equation shows its steps, so a solution directly below one is the child's.
+  const printed = answered.filter(
+    ({ lines }) =>
+      !BARE_SOLUTION.test(lines[1]?.text ?? '') &&
+      lines.every(({ glyphs }) => glyphs.every(({ isHandwritten }) => !isHandwritten)),
   );
   // A neat hand passes for print, so a sum that stands in a column of others is kept.
   const isListed = ({ form, lines }: Draft) =>

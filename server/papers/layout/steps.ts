@@ -5,6 +5,7 @@ import { linesBelow } from './neighbours';
 import { SUM } from './one-line';
 
 const ROW_REACH = 4;
+export const BARE_SOLUTION = /^[x×]=[\d./ ]+$/;
 
 /** What follows a line's last equals sign, without its unit. */
 export function resultOf({ text, glyphs }: Line): Blank {
@@ -59,7 +60,9 @@ export function equation(head: Line, lines: Line[]): Draft | null {
   const hasUnknown = (line: Line) =>
     line.text.includes('=') && withUnknown(line).some(({ character }) => character === 'x');
   if (!hasUnknown(head) || !/^[\d(x×][^=]+=[^=]+$/.test(head.text)) return null;
-  const below = linesBelow(head, lines, ROW_REACH, (line) => hasUnknown(line) && isWrittenByHand(line.glyphs));
+  // A neat "x=7" passes for print, but it is never a question of its own.
+  const isWorking = (line: Line) => BARE_SOLUTION.test(line.text) || (hasUnknown(line) && isWrittenByHand(line.glyphs));
+  const below = linesBelow(head, lines, ROW_REACH, isWorking);
   const solving = below.slice(0, below.findIndex(({ text }) => /^[^\d+÷-]*[x×]=[\d./ ]+$/.test(text)) + 1 || undefined);
   const last = solving.at(-1);
   if (!last && (isWrittenByHand(head.glyphs) || !head.text.includes('x'))) return null;

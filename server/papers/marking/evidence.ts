@@ -73,6 +73,7 @@ function alphabetFor(form: QuestionForm, seen: string) {
   if (form === 'choice') return ALPHABETS.letter;
   if (form === 'judge') return ALPHABETS.judgement;
   if (form === 'compare' || (form === 'missing' && /^[-+×÷]$/.test(seen))) return ALPHABETS.sign;
+  if (/^\d+:\d+$/.test(seen)) return ALPHABETS.ratio;
   return /\d\)?[-+×÷:]\(?\d|^-/.test(seen) ? ALPHABETS.sum : ALPHABETS.number;
 }
 

@@ -10,6 +10,7 @@ import { asWritten } from './answers';
 import { checkAnswer, checkText, inTurn, tidyAnswer } from './evidence';
 import { markQuestion, workOutKey, type Outcome, type ReadQuestion } from './mark-question';
 import { asDivisions, otherReadings } from './other-readings';
+import { findSlashReading } from './slash-fractions';
 import { checkWord } from './word-evidence';
 import { excludeAnswerLine, findFirstWrongLine } from './working';
 
@@ -112,10 +113,12 @@ export async function markDraft(sheet: Sheet, draft: Draft, setting: Setting): P
   const isUnreadSum = glance.text === UNREAD_SUM_TEXT;
   const isForFamily = isUnreadSum || (outcome.doubt === 'key' && !outcome.expected && draft.form === 'word');
   const isClear = draft.blanks.every(({ glyphs }) => glyphs.every((glyph) => confidenceOf(glyph) > CLEAR_AT_A_GLANCE));
-  const question =
+  const marked =
     (outcome.mark === 'right' && isClear) || isForFamily
       ? { ...glance, ...outcome }
       : await markCarefully(sheet, draft, setting);
+  const slashReading = findSlashReading(marked, setting.grade);
+  const question = slashReading ? { ...marked, ...IN_DOUBT, answer: slashReading } : marked;
 
   const isGuess = draft.blanks.some(({ glyphs }) =>
     glyphs.some((glyph) => glyph.isRinged && confidenceOf(glyph) < 0.5),

@@ -28,12 +28,17 @@ const division: KeyFinder = ({ text, answers: [answer = ''], grade = 0 }) => {
   return isDue || /…|\.\.|余|r/.test(answer) ? [{ kind: 'remainder', quotient, remainder }] : null;
 };
 
+const simplestRatio: KeyFinder = ({ text, answers: [answer = ''] }) => {
+  const [, first, second] = /^([\d./]+):([\d./]+)=_$/.exec(text) ?? [];
+  const value = first && answer.includes(':') ? exactValue(`(${first})÷(${second})`) : null;
+  return value && [{ kind: 'ratio', terms: [`${value.n}`, `${value.d}`], simplest: true }];
+};
+
 const reduction: KeyFinder = ({ text, answers: [answer = ''] }) => {
-  const [, top, sign, bottom] = /^(\d+)([/:])([1-9]\d*)=_$/.exec(text) ?? [];
-  if (!sign) return null;
+  const [, top, bottom] = /^(\d+)\/([1-9]\d*)=_$/.exec(text) ?? [];
+  // A decimal or a percentage answers a heading that asks for a conversion.
+  if (!top || /[.%]/.test(answer)) return null;
   const value = new Fraction(`${top}/${bottom}`);
-  if (sign === ':')
-    return answer.includes(':') ? [{ kind: 'ratio', terms: [`${value.n}`, `${value.d}`], simplest: true }] : null;
   // A larger denominator is the first step of adding fractions.
   const isExpanded = Number(answer.split('/')[1]) > Number(bottom);
   return isExpanded ? null : [{ kind: 'number', value: value.toFraction(), form: 'simplest' }];
@@ -122,6 +127,7 @@ const estimate: KeyFinder = ({ text, answers: [answer = ''] }) => {
 
 const FINDERS = [
   division,
+  simplestRatio,
   reduction,
   comparison,
   missingOperator,

@@ -10,6 +10,7 @@ const unframed = (alphabet: Alphabet): Alphabet =>
 
 export const ALPHABETS = {
   number: unframed(alphabetOf(...DIGITS, '.,，、·．', '%', '…')),
+  ratio: unframed(alphabetOf(...DIGITS, '.,·．', ':：')),
   sum: alphabetOf(...DIGITS, ...SIGNS, '.,·．', '%', ':：', '=＝二', '≈', '(（', ')）', '[', ']', '…'),
   sign: alphabetOf('<＜', '>＞', '=＝二', ...SIGNS),
   letter: unframed(alphabetOf('A', 'B', 'Cc', 'D')),

@@ -4,7 +4,7 @@ import { findMathsPoint } from '@/content/maths/points';
 import { parseExpression } from '@/shared/arithmetic';
 import type { DiagnosedQuestion, Diagnosis } from '@/shared/diagnosis';
 import { say, type Bilingual } from '@/shared/language';
-import { FORMS_IN_WORDS, type QuestionForm } from '@/shared/paper';
+import { isInWords, isWordProblem } from './question-kinds';
 import { groupedBy, shareOf, tallyOf } from './tallies';
 
 /** The Chinese names are the national curriculum's own. */
@@ -35,16 +35,18 @@ const ENGLISH_AREAS = {
 /** A point's lessons may build reasoning or the use of pictures, but a bare sum on a paper shows only these. */
 const SHOWN_BY_SUMS: Competency[] = ['calculation', 'numberSense', 'quantitySense', 'symbolAwareness'];
 
-const abilitiesFor = (pointId: string, form: QuestionForm): Bilingual[] =>
+const abilitiesFor = (pointId: string, question: DiagnosedQuestion): Bilingual[] =>
   findMathsPoint(pointId)
-    ?.competencies.filter((competency) => FORMS_IN_WORDS.includes(form) || SHOWN_BY_SUMS.includes(competency))
+    ?.competencies.filter((competency) => isInWords(question) || SHOWN_BY_SUMS.includes(competency))
     .map((competency) => COMPETENCIES[competency]) ?? [ENGLISH_AREAS[areaOfPoint(pointId)]];
 
-/** A bare sum or a calculation error shows calculation, whatever its knowledge point. */
-function listAbilities({ knowledgePointId, form, text, errorType }: DiagnosedQuestion): Bilingual[] {
-  const abilities = new Set(knowledgePointId ? abilitiesFor(knowledgePointId, form) : []);
+/** A bare sum or a calculation error shows calculation, and a word problem application, whatever its point. */
+function listAbilities(question: DiagnosedQuestion): Bilingual[] {
+  const { knowledgePointId, text, errorType } = question;
+  const abilities = new Set(knowledgePointId ? abilitiesFor(knowledgePointId, question) : []);
   const isBareSum = parseExpression(text.replace(/=$/, ''))?.kind === 'operation';
   if (isBareSum || errorType === 'calculation') abilities.add(COMPETENCIES.calculation);
+  if (isWordProblem(question)) abilities.add(COMPETENCIES.application);
   return [...abilities];
 }
 

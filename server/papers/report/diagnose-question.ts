@@ -1,17 +1,23 @@
+import { isDeepStrictEqual } from 'node:util';
 import { findKnowledgePoint } from '@/content/catalogue';
 import { classify } from '@/content/maths/classify';
 import { itemOf } from '@/content/maths/draw';
 import { sentences } from '@/content/maths/kit';
 import { wrongOperation } from '@/content/maths/misconceptions';
+import { findMathsPoint } from '@/content/maths/points';
 import { likelyErrorType, mistakeOn } from '@/server/mistakes/cause';
 import { classifyEnglish } from '@/server/papers/marking/classify-english';
 import { correctQuestion } from '@/server/papers/marking/correct';
 import { checkLine, findFalseLineIndex } from '@/server/papers/marking/working';
+import type { Answer } from '@/shared/answer';
 import type { DiagnosedQuestion, PlacedQuestion } from '@/shared/diagnosis';
 import type { ErrorType } from '@/shared/enums';
 import type { Item } from '@/shared/item';
+import { markAnswer } from '@/shared/marking';
 import { matchTrap } from '@/shared/marking/match-trap';
-import { findProblemToTeach, plainItem, problemOn } from './question-item';
+import { ANSWER_SEPARATOR } from '@/shared/paper';
+import { findProblemToTeach, keyOf, plainItem, problemOn } from './question-item';
+import { isWordProblem } from './question-kinds';
 import { listRestatements, type AnsweredText } from './restatements';
 import { known } from './tallies';
 import { findFaultyOperation, wrongSteps } from './wrong-step';
@@ -22,19 +28,36 @@ const OPERATOR = /[-−+×÷]/;
 
 const unexplained = (errorType: ErrorType | null): Fault => ({ errorType, misconceptionId: null, parting: null });
 
-function causeIn({ text, answer }: AnsweredText, grade: number): Fault[] {
-  const { errorType, misconception, parting } = classify(text, answer, grade);
+function causeIn({ text, answer }: AnsweredText, expected: Answer | null, grade: number): Fault[] {
+  const { errorType, misconception, parting, assumedAnswer } = classify(text, answer, grade);
+  // A rule that presumes another right answer has misread the story.
+  if (assumedAnswer && expected && markAnswer(expected, assumedAnswer).verdict === 'wrong') return [];
   return misconception ? [{ errorType, misconceptionId: misconception, parting }] : [];
 }
 
+/** The error type of a wrong answer that no misconception or line of working explains. */
+function inferErrorType(question: PlacedQuestion, grade: number): ErrorType {
+  const { text, answer, expected } = question;
+  if (!expected) return 'concept';
+  const missedIndex = keyOf(question, grade).findIndex((part) => isDeepStrictEqual(part, expected));
+  const errorType = likelyErrorType(expected, answer.split(ANSWER_SEPARATOR)[missedIndex] ?? answer);
+  const point = findMathsPoint(classify(text, answer, grade).knowledgePointId ?? '');
+  const needsCalculation =
+    isWordProblem(question) ||
+    /\d:\d/.test(text) ||
+    listRestatements(question).some((restatement) => OPERATOR.test(restatement.text)) ||
+    (point?.competencies.includes('calculation') ?? true);
+  return errorType === 'calculation' && !needsCalculation ? 'concept' : errorType;
+}
+
 function faultIn(question: PlacedQuestion, grade: number): Fault {
-  const { text, mark, form, answer, expected, firstWrongLine } = question;
+  const { text, mark, form, expected, firstWrongLine } = question;
   if (mark !== 'wrong') return unexplained(null);
   const steps = wrongSteps(question);
   const [step] = steps;
   // Once the working has taken its own way, a misconception that gives the same final answer does so by chance.
   const suspects = step && firstWrongLine !== 0 ? steps : [...listRestatements(question), ...steps];
-  const [cause] = suspects.flatMap((written) => causeIn(written, grade));
+  const [cause] = suspects.flatMap((written) => causeIn(written, expected, grade));
   if (step)
     return { ...(cause ?? unexplained('calculation')), parting: sentences(step.parting, cause?.parting ?? false) };
   // A sum in words prints no sign to misread, so only the error type applies.
@@ -43,7 +66,7 @@ function faultIn(question: PlacedQuestion, grade: number): Fault {
   if (firstWrongLine !== null) return unexplained('calculation');
   // If no sum in the story is false, the fault lies in which sums were chosen.
   if (form === 'word') return unexplained(findFalseLineIndex(question) < 0 ? 'method' : 'calculation');
-  return unexplained(expected ? likelyErrorType(expected, answer) : 'concept');
+  return unexplained(inferErrorType(question, grade));
 }
 
 const LAW_POINT_IDS = ['addition-laws', 'multiplication-laws', 'distributive-law'];
@@ -90,7 +113,7 @@ function asOwnItem({ mark, answer }: PlacedQuestion, item: Item) {
     misconceptionId,
     parting: (misconceptionId && matchTrap(item.answer, item.traps, answer)?.parting) || item.explanation,
     knowledgePointId: item.knowledgePointId,
-    focus: null,
+    focus: item.focus ?? null,
     item: mark === 'wrong' ? item : null,
     canTeach: false,
   };

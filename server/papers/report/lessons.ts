@@ -48,7 +48,7 @@ function lessonOn({ knowledgePointId, focuses = [] }: Target, lessons: Lesson[])
 
 /**
  * A lesson for each weak point, from the child's own book or else the nearest term of its series, and one on what the
- * weakest rests on if the paper did not test that. They come in the order of teaching, so prerequisites come first.
+ * weakest rests on if the paper did not test that. The point that cost most comes first, and the untested one last.
  */
 export function recommendLessons(targets: Target[], mastery: PointLevel[], editionId: string): string[] {
   const own = findEdition(editionId);
@@ -63,8 +63,9 @@ export function recommendLessons(targets: Target[], mastery: PointLevel[], editi
   const groundwork = (findMathsPoint(weakest?.knowledgePointId ?? '')?.prerequisites ?? [])
     .filter((id) => !mastery.some(({ knowledgePointId }) => knowledgePointId === id))
     .flatMap((knowledgePointId) => lessonOn({ knowledgePointId }, lessonsIn([own])));
-  const chosen = new Set([...groundwork.slice(0, 1), ...targets.flatMap((target) => lessonOn(target, nearestFirst))]);
-  return lessonsIn(series)
-    .filter((lesson) => chosen.has(lesson))
-    .map(({ id }) => id);
+  const costliestTargets = mastery
+    .toSorted(costliestFirst)
+    .flatMap((point) => targets.filter(({ knowledgePointId }) => knowledgePointId === point.knowledgePointId));
+  const lessons = [...costliestTargets.flatMap((target) => lessonOn(target, nearestFirst)), ...groundwork.slice(0, 1)];
+  return [...new Set(lessons.map(({ id }) => id))];
 }

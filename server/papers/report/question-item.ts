@@ -6,6 +6,7 @@ import { asWritten } from '@/server/papers/marking/answers';
 import { splitOptions } from '@/server/papers/marking/choice-keys';
 import { workOutKey } from '@/server/papers/marking/mark-question';
 import type { Answer } from '@/shared/answer';
+import { exactValue, formatValue } from '@/shared/arithmetic';
 import type { DiagnosedQuestion } from '@/shared/diagnosis';
 import type { Problem } from '@/shared/item';
 import { say, type Bilingual } from '@/shared/language';
@@ -13,10 +14,13 @@ import { markAnswer, showAnswer } from '@/shared/marking';
 import { BLANK, type MarkedQuestion } from '@/shared/paper';
 import { findFaultyOperation } from './wrong-step';
 
+/** A fraction of the exact value. */
+const ESTIMATE_TOLERANCE = 0.15;
+
 /** A wrongly answered question as the tutor would teach it, provided that the tutor comes to the paper's own answer. */
-export function problemOn({ text, mark, expected }: MarkedQuestion, grade: number): Problem | null {
+export function problemOn({ text, answer, mark, expected }: MarkedQuestion, grade: number): Problem | null {
   if (mark !== 'wrong' || !expected) return null;
-  const problem = problemFromQuestion(text, grade);
+  const problem = problemFromQuestion(text, grade, answer);
   return problem && markAnswer(expected, showAnswer(problem.answer, 'zh')).verdict === 'right' ? problem : null;
 }
 
@@ -45,11 +49,31 @@ function askingOneThing({ text, expected, form }: MarkedQuestion, key: Answer[])
   return say(filled, filled);
 }
 
-/** On the paper the instruction is a section heading. An English item carries it as its prompt's first line. */
-function prependInstruction({ zh, en }: Bilingual, expected: Answer): Bilingual {
-  const instruction =
-    expected.kind === 'choice' ? say('选一选。', 'Choose the answer.') : say('填一填。', 'Fill in the blank.');
-  return say(`${instruction.zh}\n${zh}`, `${instruction.en}\n${en}`);
+/** On the paper the instruction is a section heading. An item carries it as its prompt's first line. */
+function findInstruction({ text, form, subject }: MarkedQuestion, expected: Answer): Bilingual | undefined {
+  if (form === 'judge') return say('判断对错。', 'True or false?');
+  if (expected.kind === 'choice') return say('选一选。', 'Choose the answer.');
+  if (subject === 'english') return say('填一填。', 'Fill in the blank.');
+  if (expected.kind === 'comparison') return say('比较大小。', 'Compare.');
+  if (expected.kind === 'estimate') return say('估一估。', 'Estimate.');
+  if (/[<>]/.test(text) && !/\p{L}/u.test(text))
+    return say('括号里最大能填几？', 'What is the largest whole number that fits?');
+  if (/^[\d./%]+=$/.test(text)) return say('换一种写法，大小不变。', 'Write the same value in another way.');
+  return undefined;
+}
+
+/** An estimate's key is only one of its usual roundings, so a retry accepts a range around the exact value. */
+function widenEstimate({ text }: MarkedQuestion, expected: Answer): Answer {
+  const exact = exactValue(/^(.*[-+×÷].*)≈(?:\( \))?$/.exec(text)?.[1] ?? '');
+  const rounded = expected.kind === 'number' && exactValue(expected.value);
+  if (!exact || !rounded) return expected;
+  const margin = exact.mul(ESTIMATE_TOLERANCE).add(exact.sub(rounded).abs());
+  return {
+    kind: 'estimate',
+    value: expected.value,
+    low: formatValue(exact.sub(margin)),
+    high: formatValue(exact.add(margin)),
+  };
 }
 
 /** `parting` describes the answer on the paper, which a later retry need not repeat. */
@@ -60,14 +84,15 @@ function explainAnswer(expected: Answer, parting?: Bilingual | null): Bilingual 
 
 /** A wrongly answered question that the tutor has no working for, in its own words. */
 export function plainItem(question: MarkedQuestion, grade: number, why?: Bilingual | null): DiagnosedQuestion['item'] {
-  const { mark, expected } = question;
-  if (mark !== 'wrong' || !expected) return null;
+  if (question.mark !== 'wrong' || !question.expected) return null;
+  const expected = widenEstimate(question, question.expected);
   const isEnglish = question.subject === 'english';
   const prompt = askingOneThing(question, keyOf(question, grade));
+  const instruction = findInstruction(question, expected);
   return {
     id: plainHash(`${prompt.zh} ${showAnswer(expected, 'zh')}`),
     type: expected.kind === 'choice' ? 'choice' : 'fill',
-    prompt: isEnglish ? prependInstruction(prompt, expected) : prompt,
+    prompt: instruction ? say(`${instruction.zh}\n${prompt.zh}`, `${instruction.en}\n${prompt.en}`) : prompt,
     answer: expected,
     traps: [],
     explanation: isEnglish && why ? why : explainAnswer(expected, why),

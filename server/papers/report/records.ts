@@ -24,6 +24,7 @@ export function recordsOf(questions: DiagnosedQuestion[]) {
     const faultyOperation = getFaultyInnerOperation(question);
     const item = question.item && {
       ...question.item,
+      ...(faultyOperation && { focus: question.focus ?? undefined }),
       faultyOperation,
       knowledgePointId: knowledgePointId ?? UNKNOWN_POINT,
     };

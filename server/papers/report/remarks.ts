@@ -1,11 +1,11 @@
 import { findKnowledgePoint } from '@/content/catalogue';
 import { sentences, t } from '@/content/maths/kit';
 import { findMisconception } from '@/content/maths/misconceptions/catalogue';
-import { findMathsPoint } from '@/content/maths/points';
 import type { DiagnosedQuestion, Diagnosis, PointLevel } from '@/shared/diagnosis';
 import { say, type Bilingual } from '@/shared/language';
 import { costliestFirst } from '@/shared/mastery';
 import { spacedSum } from '@/shared/spaced-sum';
+import { mayBeWordProblem, mayTestShapes } from './question-kinds';
 
 type Findings = Pick<Diagnosis, 'subject' | 'right' | 'total' | 'mastery' | 'errorGroups'> & {
   questions: DiagnosedQuestion[];
@@ -17,11 +17,18 @@ const LONGEST_QUOTE = 24;
 
 const nameOf = ({ knowledgePointId }: PointLevel) => findKnowledgePoint(knowledgePointId)?.name ?? '';
 
+/** Cuts after a whole word or number, since half of either would misquote the paper. */
+function truncateQuote(text: string): string {
+  const restOfToken = /^[\w./%’]*/.exec(text.slice(LONGEST_QUOTE))?.[0] ?? '';
+  const start = text.slice(0, LONGEST_QUOTE) + restOfToken;
+  return start === text ? text : `${start.replace(/[\s,.，。]+$/, '')}…`;
+}
+
 function quoted({ text, subject, mark, focus }: DiagnosedQuestion): string {
   if (subject === 'english' && focus && mark !== 'blank') return `“${focus}”`;
   // A bar would be taken for the one that parts a sentence's two languages.
-  const characters = [...text.replace(/[=。.?？]$|\|/g, '')];
-  return spacedSum(characters.slice(0, LONGEST_QUOTE).join('')) + (characters.length > LONGEST_QUOTE ? '…' : '');
+  const question = spacedSum(text.replace(/[=。.?？]$|\|/g, ''));
+  return /\p{sc=Han}|[a-z]{3}/iu.test(question) ? `“${truncateQuote(question)}”` : question;
 }
 
 const strongest = ({ mastery }: Findings) =>
@@ -133,10 +140,9 @@ function plan({ subject, mastery, right, total }: Findings) {
 function untested({ subject, questions }: Findings): Bilingual {
   if (subject === 'english')
     return t`笔试看不出听力和口语怎么样。 | A written paper can’t show how you listen or speak.`;
-  const themes = questions.map(({ knowledgePointId }) => findMathsPoint(knowledgePointId ?? '')?.theme);
   const absent = [
-    ...(themes.includes('shapesAndMeasuring') || themes.includes(undefined) ? [] : [say('图形', 'shapes')]),
-    ...(questions.some(({ form }) => form === 'word') ? [] : [say('解决问题', 'word problems')]),
+    ...(questions.some(mayTestShapes) ? [] : [say('图形', 'shapes')]),
+    ...(questions.some(mayBeWordProblem) ? [] : [say('解决问题', 'word problems')]),
   ];
   if (absent.length === 0) return t`一份试卷只反映这一次的情况。 | One paper shows only how one day went.`;
   const topics = say(absent.map(({ zh }) => zh).join('和'), absent.map(({ en }) => en).join(' or '));

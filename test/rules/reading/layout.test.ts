@@ -36,6 +36,7 @@ test.each([
     ['16+27={43}', '37-25=12', '68-13={55}'],
     ['line 16+27= → 43', 'line 37-25= → 12', 'line 68-13= → 55'],
   ],
+  ['a neat solution that passes for print', ['2x+6=20', '×=7'], ['steps 2x+6=20 → 7']],
   ['missing numbers', ['7×({8})=56     {5}+9=14'], ['missing 7×( )=56 → 8', 'missing ( )+9=14 → 5']],
   ['one blank, after a number and before print that looks written', ['17({3})×6={18}'], ['missing ( )×6=18 → 3']],
   ['comparisons', ['3分米{>}3厘米     45○54'], ['compare 3分米( )3厘米 → >', 'compare 45( )54 → ']],

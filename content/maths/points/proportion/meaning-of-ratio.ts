@@ -23,7 +23,7 @@ import {
   twoOf,
 } from '@/content/maths/kit';
 import type { Bilingual, MathsPoint, Random, Recipe, Sketch, Value, Working } from '@/content/maths/kit';
-import { giving, onBoard, over, portionBar, solvedBy } from '@/content/maths/methods';
+import { giving, onBoard, over, portionBar, solvedBy, type Exercise } from '@/content/maths/methods';
 import { ratioTermAsTotal } from '@/content/maths/misconceptions';
 import { tidy } from '@/shared/numbers';
 import { keepsDifference, rectangleAt, reversesRatio, simplestTerms } from './ratios';
@@ -122,15 +122,17 @@ function valueOfRatio(a: Value, b: Value, form: 'fraction' | 'decimal'): Working
   };
 }
 
+export const findRatioValue = (first: Value, second: Value): Exercise => ({
+  ...valueOfRatio(first, second, 'fraction'),
+  prompt: t`求${first} : ${second}的比值。 | Find the value of the ratio ${first} : ${second}.`,
+});
+
 const findValue = skill('find-value', (recipe) => {
   const [[a, b], scale] = [
     simplestTerms(recipe),
     recipe.level(2, recipe.random.int(3, 8), recipe.random.pick([0.2, 0.3, 0.4])),
   ];
-  return {
-    ...valueOfRatio(a * scale, b * scale, 'fraction'),
-    prompt: t`求${a * scale} : ${b * scale}的比值。 | Find the value of the ratio ${a * scale} : ${b * scale}.`,
-  };
+  return findRatioValue(a * scale, b * scale);
 });
 
 const slide = story('slide', ({ random }) => {

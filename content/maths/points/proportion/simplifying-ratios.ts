@@ -19,7 +19,7 @@ import {
 } from '@/content/maths/kit';
 import type { MathsPoint, Recipe, Sketch, StepSketch, Working } from '@/content/maths/kit';
 import { isPresent } from '@/content/maths/kit/text';
-import { giving, onBoard, solvedBy } from '@/content/maths/methods';
+import { giving, onBoard, solvedBy, type Exercise } from '@/content/maths/methods';
 import { ignoresUnits, stopsAfterOneStep } from '@/content/maths/misconceptions';
 import { fractionPair } from '@/content/maths/points/fractions/proper-fractions';
 import { tidy } from '@/shared/numbers';
@@ -65,6 +65,13 @@ function madeWhole(first: string, second: string, scale: number): Working {
   });
 }
 
+/** `scale` is the multiplier that makes both terms whole. */
+export const simplifyRatio = (first: string, second: string, scale: number): Exercise => ({
+  ...(scale > 1 ? madeWhole(first, second, scale) : reduced(+first, +second)),
+  figure: onBoard(`${first} : ${second}`),
+  prompt: t`把${first} : ${second}化成最简整数比。 | Write ${first} : ${second} in its simplest form.`,
+});
+
 function simplify(recipe: Recipe): Sketch {
   const { random, level } = recipe;
   const [[a, b], times] = [simplestTerms(recipe), random.pick([3, 4, 6, 8, 12, 15])];
@@ -75,11 +82,7 @@ function simplify(recipe: Recipe): Sketch {
     [top.text, under.text, lcm(top.bottom, under.bottom)],
   ];
   const [first, second, scale] = random.pick(kinds.slice(level(0, 0, 1), level(1, 2, 3)));
-  return {
-    ...(scale > 1 ? madeWhole(first, second, scale) : reduced(+first, +second)),
-    figure: onBoard(`${first} : ${second}`),
-    prompt: t`把${first} : ${second}化成最简整数比。 | Write ${first} : ${second} in its simplest form.`,
-  };
+  return simplifyRatio(first, second, scale);
 }
 
 function mixedUnits({ random }: Recipe): Sketch {
