@@ -20,7 +20,7 @@ export function maskThings(text: string, kind: string): string {
   if (!form) return text;
   const index = text.search(new RegExp(`\\b${form}\\b`, 'i'));
   const mention = thingIn(form, kind);
-  const isDrink = thingIn(form, 'drink') !== undefined;
+  const isDrink = thingIn(form, 'drink')?.form === form;
   const isOfKind = mention !== undefined && isDrink === (kind === 'drink');
   return text.slice(0, index) + (isOfKind ? '~' : form) + maskThings(text.slice(index + form.length), kind);
 }

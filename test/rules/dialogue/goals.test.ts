@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { scenarios, type Scenario } from '@/content/dialogue';
+import { thingsOf } from '@/content/dialogue/things';
 import { advance } from '@/server/tutor/dialogue/advance';
 import { listen } from '@/server/tutor/dialogue/listen';
 import { summarise } from '@/server/tutor/dialogue/scene';
@@ -47,6 +48,13 @@ describe.each(scenarios)('$id', (scenario) => {
 
   test("a goal's sentence reaches that goal, and no other, at every beat", () => {
     expect(getLabels(results.filter(({ reached, goalIndex }) => reached.join() !== `${goalIndex}`))).toEqual([]);
+  });
+
+  test('in its own turn, a goal takes any bare thing of its kind', () => {
+    const replies = scenario.beats.flatMap(({ goal, slot }, index) =>
+      goal && slot ? thingsOf(slot.thing.kind).map(({ first }) => sayAtBeat(scenario, index, first)) : [],
+    );
+    expect(getLabels(replies.filter(({ reached, beatIndex }) => !reached.includes(beatIndex)))).toEqual([]);
   });
 
   test('the partner does not ask for a goal that was just reached', () => {

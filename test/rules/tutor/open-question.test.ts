@@ -151,3 +151,9 @@ it.each([
 ])('%s matches the cue 越小 %i times', (text, expected) => {
   expect(cuesIn(text, ['越小'])).toBe(expected);
 });
+
+it('admitting a guess is not praised as sharing a method', async () => {
+  const lesson = lessonAt();
+  await sayAll(lesson, '9', '我瞎按的');
+  expect(lesson.state.habits).not.toContain('toldMethod');
+});

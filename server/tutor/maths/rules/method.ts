@@ -2,6 +2,7 @@ import { newLine, type Phrase } from '@/server/tutor/maths/wording/phrasing';
 import * as words from '@/server/tutor/maths/wording/talk';
 import { markAnswer } from '@/shared/marking';
 import { checkWorking } from '@/shared/marking/check-working';
+import { ADMITS_GUESS } from './cues';
 import { helpFrom, helpMove, HINTS } from './help';
 import type { Move } from './move';
 import { currentQuestion, givesAway } from './question';
@@ -22,10 +23,6 @@ export function remarkOnWorking(state: LessonState, text: string): Phrase | null
 export function hearMethod(state: LessonState, text: string): Move {
   const named = words.METHODS.find(({ cue }) => cue.test(text))?.reply;
   const remark = remarkOnWorking(state, text) ?? ((named && newLine(state, [named])) || words.THANKS_FOR_METHOD);
-  return helpMove(
-    'useTheirMethod',
-    [remark],
-    helpFrom(withHabit(state, 'toldMethod'), HINTS),
-    'they say how they worked',
-  );
+  const credited = ADMITS_GUESS.test(text) ? state : withHabit(state, 'toldMethod');
+  return helpMove('useTheirMethod', [remark], helpFrom(credited, HINTS), 'they say how they worked');
 }
