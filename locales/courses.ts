@@ -13,7 +13,7 @@ export const courses = defineStrings({
     free: 'Free',
     unlocked: 'Unlocked',
     locked: 'Locked',
-    why: 'Picked for you: practise {{name}}',
+    why: 'Picked for you: practise “{{name}}”',
     peek: 'See the lessons',
     guide: 'Tap a picture to open its lessons. For one with a yellow lock, ask a grown-up.',
     noneTitle: 'No course for this grade',

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Chip } from '@/components/ui/chip';
@@ -34,7 +35,8 @@ export function ReplyChips({
 
   const Reply = asIcons ? IconReply : Chip;
   // Four labelled chips overflow a phone's width.
-  const SecondaryReply = offer ? IconReply : Reply;
+  const hasFourReplies = Boolean(offer) && kind !== 'continue';
+  const SecondaryReply = hasFourReplies ? IconReply : Reply;
 
   function saying(action: 'hint' | 'repeat' | 'stillThinking' | 'skip', icon: IconName, Control = Reply) {
     const text = t(`lesson.${action}`);
@@ -46,7 +48,7 @@ export function ReplyChips({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className={asIcons ? 'grow-0' : '-mx-3 -mb-1 grow-0'}
+      className={clsx('grow-0', !asIcons && ['-mx-3', !hasFourReplies && '-mb-1'])}
       contentContainerClassName={asIcons ? 'gap-1' : 'gap-1.5 px-3'}
     >
       {offer === 'stillThinking' && saying('stillThinking', 'hourglass-top')}
