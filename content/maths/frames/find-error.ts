@@ -11,7 +11,6 @@ import { plainWordsFor } from './slip-words';
 import { slipsOf, type Slip } from './slips';
 
 const NO_MISTAKE = t`没有错，做对了 | Makes no mistake`;
-const PICTURED = t`标着名字的那幅图 | the picture with the name under it`;
 const FULL_STOP = t`。 | .`;
 const ASKED_MEASURE_WORD = /(?:几|多少)([万亿片个只]|积分|点钟方向)[^。？]*？$/;
 const SENTENCE_END = /[。？！.?!]([”)）]| ?[(（].*[)）])?$/;
@@ -32,16 +31,20 @@ function formatNumber(answer: NumberAnswer, prompt: Bilingual, language: Languag
   return needsMeasureWord ? text + (ASKED_MEASURE_WORD.exec(prompt.zh)?.[1] ?? '') : text;
 }
 
-const asWritten = (given: string, answer: Answer, prompt: Bilingual) =>
+const asWritten = (given: string, answer: Answer, prompt: Bilingual, child: Bilingual) =>
   inBoth((language) => {
     const [quotient, remainder] = given.split('……').map(Number);
     if (quotient !== undefined && remainder) return showAnswer({ kind: 'remainder', quotient, remainder }, language);
     if (answer.kind === 'number') return formatNumber({ ...answer, value: given }, prompt, language);
     if (answer.kind === 'comparison') return `“${given}”`;
     const option = optionAt(given, answer);
-    if (option?.figure) return PICTURED[language];
+    if (option?.figure) return t`标着“${child}”的那幅图 | the picture marked “${child}”`[language];
     return option ? `“${inLanguage(option.label, language)}”` : given;
   });
+
+/** Reducing a wrong fraction hides its cause: 3/7 × 3 = 9/21 would read as 3/7. */
+const dropSimplestForm = (answer: Answer): Answer =>
+  answer.kind === 'number' && answer.form === 'simplest' ? { ...answer, form: undefined } : answer;
 
 const asSentence = (prompt: Bilingual) =>
   inBoth((language) => prompt[language] + (SENTENCE_END.test(prompt[language]) ? '' : FULL_STOP[language]));
@@ -85,7 +88,9 @@ function listSlipsAndDistractors(sketch: Sketch, random: Random, maxAnswer?: num
 function describeVerdict(slip: Slip | undefined, child: Bilingual): Bilingual {
   if (!slip) return t`${child}做对了。 | ${child} is right.`;
   const cause = plainWordsFor(slip.cause);
-  const verdict = slip.parting ?? t`${child}错在这里：${cause}。 | This is ${child}’s slip: “${cause}”.`;
+  // The English verdict quotes the cause, so quotation marks inside it become single.
+  const nestedCause = cause.en.replace(/“(.*?)”/g, '‘$1’');
+  const verdict = slip.parting ?? t`${child}错在这里：${cause}。 | This is ${child}’s slip: “${nestedCause}”.`;
   return inBoth((language) => verdict[language].replace(/孩子|[Tt]he child/g, child[language]));
 }
 
@@ -106,7 +111,8 @@ export const findError = (id: string, write: Writer, { maxAnswer }: { maxAnswer?
     const slip = random.chance(1 / (slips.length + 2)) ? undefined : nth(slips, 0);
     const given = slip ? wrong : correct;
     const child = random.pick(CHILDREN.filter(({ zh }) => !sketch.prompt.zh.includes(zh)));
-    const written = asWritten(given, answer, sketch.prompt);
+    const offersCauses = slips.length > 1;
+    const written = asWritten(given, slip && offersCauses ? dropSimplestForm(answer) : answer, sketch.prompt, child);
     const figure = withResult(sketch, given, answer, child);
     const explanation = sentences(describeVerdict(slip, child), sketch.explanation);
 
@@ -117,12 +123,11 @@ export const findError = (id: string, write: Writer, { maxAnswer }: { maxAnswer?
       return { ...sketch, prompt: sentences(asSentence(sketch.prompt), ask), figure, explanation };
     }
 
-    const offersCauses = slips.length > 1;
     // When the work is wrong, the first finding is the true one.
     const findings = offersCauses
       ? slips.map(({ cause }) => plainWordsFor(cause))
       : [slip ? correct : wrong, nth(distractors, 0)].map((value) =>
-          createCorrection(asWritten(value, answer, sketch.prompt)),
+          createCorrection(asWritten(value, answer, sketch.prompt, child)),
         );
     const ask = t`${child}的答案是${written}。帮${child.him}检查一下，你发现了什么？
       | ${child}’s answer is ${written}. Check ${child.his} work. What do you find?`;

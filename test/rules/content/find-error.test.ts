@@ -109,6 +109,10 @@ describe("checking another child's work", () => {
     expect(questions.map((question) => question.prompt.zh).join()).toContain(`答案是${expected}。`);
   });
 
+  it('leaves a wrong fraction unreduced when its cause is asked for', () => {
+    expect(questionsOn(calculate(workOut('3/7 × 3'))).map(({ given }) => given)).toContain('9/21');
+  });
+
   it('shows no decimal to a child who is learning remainders', () => {
     for (const { given } of questionsOn(calculate(workOut('17 ÷ 6')))) expect(given).not.toContain('.');
   });

@@ -46,7 +46,7 @@ function bigNumber({ random, focus, level }: Recipe) {
 type BigNumber = ReturnType<typeof bigNumber>;
 
 function rewriting({ place, units, unit, name, whole }: BigNumber): Sketch {
-  const prompt = t`把${whole}改写成用“${name}”作单位的数，是多少${name}？ | Write ${whole} in ${name}. How many is it?`;
+  const prompt = t`把${whole}改写成用“${name}”作单位的数，是多少${name}？ | How many ${name} are there in ${whole}?`;
   return {
     prompt,
     answer: units,

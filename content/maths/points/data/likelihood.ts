@@ -62,7 +62,7 @@ const howSure =
     const ifAny = size === all ? certain : possible;
     const [verdict, ask] = [
       size === 0 ? impossible : ifAny,
-      t`“结果是${wanted.name}色”这件事用哪个词说最准确？ | Which best describes getting ${wanted.name}?`,
+      t`结果会是${wanted.name}色吗？用哪个词说最准确？ | Which best describes getting ${wanted.name}?`,
     ];
     return {
       prompt: sentences(game.scene, ask),
@@ -214,7 +214,7 @@ const whichBag = skill('which-bag', (recipe) => {
 
 function nextDraw(recipe: Recipe): Sketch {
   const [{ often, seldom, comparing, figure, scene }, child] = [record(recipe), recipe.random.pick(CHILDREN)];
-  const ask = t`轮到${child}再摸一次，结果可能会怎样？ | ${child} draws next. What can you say about the result?`;
+  const ask = t`轮到${child}再摸一次，结果怎样说才准确？ | ${child} draws next. What can you say about the result?`;
   return {
     prompt: sentences(scene, ask),
     figure,

@@ -60,7 +60,7 @@ function spreading(all: number, holes: number, hole: Noun, { measure }: Noun): W
         pointer: t`${holes}乘几接近${all}，又不超过它？ | ${holes} times what comes close to ${all} without passing it?`,
       },
       {
-        ask: t`余下的也分完，最多的一处至少是几？ | Once the rest are placed, the fullest has at least how many?`,
+        ask: t`余下的也分完，最多的一处至少是几？ | Once the rest are placed, at least how many must be in the fullest?`,
         figure: holes <= 10 ? { kind: 'groups', groups: holes, each, leftOver: left } : undefined,
         sum: `${each} + 1`,
         nudge: t`余下的怎样放，才最分散？ | How can the rest be spread most thinly?`,
@@ -76,7 +76,7 @@ function intoNests({ random, level }: Recipe): Sketch {
   const all = holes * level(1, 2, 3) + random.int(level(1, 2, 2), holes - 1);
   return {
     ...spreading(all, holes, noun('个', '鸟巢', 'nest'), drawn('bird')),
-    prompt: t`${all}只鸟飞进${holes}个鸟巢。不管怎样飞，鸟最多的那个巢里至少有几只？ | ${all} birds fly into ${holes} nests. Whatever they do, the fullest nest holds at least how many?`,
+    prompt: t`${all}只鸟飞进${holes}个鸟巢。不管怎样飞，鸟最多的那个巢里至少有几只？ | ${all} birds fly into ${holes} nests. Whichever nests they pick, at least how many birds must be in the fullest nest?`,
     figure: toShare('bird', all, holes),
   };
 }
