@@ -65,7 +65,7 @@ export function headlineOf(findings: Findings): Diagnosis['headline'] {
 
   const [strength, cause] = [strongest(findings), costliestCause(findings)];
   const title = strength
-    ? t`你的强项：${nameOf(strength)} | Your strength: ${nameOf(strength)}`
+    ? t`强项：${nameOf(strength)} | Strongest: ${nameOf(strength)}`
     : t`找到该练的地方了 | Now we know what to practise`;
   if (!cause?.isHabit)
     return { title, detail: t`有${missed}题值得再看一看。 | ${missed} question(s) {is/are} worth another look.` };

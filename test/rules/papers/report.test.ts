@@ -203,8 +203,8 @@ test('a missed choice is asked again with its options shown once', () => {
 });
 
 test('a point that an unsure answer could still pull down is not called a strength', () => {
-  expect(reportOn(RIGHT, '16×5=|80', '9+4=|12').headline.title.en).toContain('Your strength');
-  expect(reportOn(RIGHT, '16×5=|80', '9+4=|12', UNSURE).headline.title.en).not.toContain('Your strength');
+  expect(reportOn(RIGHT, '16×5=|80', '9+4=|12').headline.title.en).toContain('Strongest');
+  expect(reportOn(RIGHT, '16×5=|80', '9+4=|12', UNSURE).headline.title.en).not.toContain('Strongest');
 });
 
 test('bare sums say nothing of reasoning or of thinking in pictures', () => {

@@ -23,8 +23,8 @@ export const INTRODUCTIONS: Record<Purpose, (point: Bilingual) => Bank> = {
   ],
   lastMistake: ({ zh, en }) => [
     say(
-      `上次“${zh}”有道题绊了你一下，先用一道同类的新题热热身。`,
-      `“${en}” tripped you up last time, so let's warm up with a new one like it.`,
+      `上次“${zh}”有道题绊了你一下，先用这方面的一道新题热热身。`,
+      `“${en}” tripped you up last time, so let's warm up with a new question on it.`,
     ),
   ],
   weakPoint: ({ zh, en }) => [say(`先热热身，把“${zh}”练得更稳些。`, `Let's warm up by getting steadier at “${en}”.`)],

@@ -11,7 +11,7 @@ export function tally(alone: number, withHelp: number): Bilingual {
   if (alone === 0) return say(`今天我们一起做出了${withHelp}道题。`, `Today we solved ${problems(withHelp)} together.`);
   return say(
     `今天你自己做出了${alone}道题，还有${withHelp}道是我们一起完成的。`,
-    `Today you solved ${problems(alone)} by yourself, and ${withHelp} with some help.`,
+    `Today you solved ${problems(alone)} by yourself, and we did ${withHelp} together.`,
   );
 }
 
