@@ -25,7 +25,7 @@ export const answer = defineStrings({
     sendGuide: 'To send it, tap the little arrow on the right.',
     microphoneGuide: 'Hold the microphone and speak, then let go.',
     readBack: 'I heard: {{transcript}}',
-    heard: 'This is what I heard. Fix it if needed, then send it.',
+    heard: 'This is what I heard. You can fix it before it is sent.',
     problems: {
       denied: 'The microphone is switched off, so type your answer instead.',
       failed: 'I can’t listen just now. Please type it.',
@@ -57,7 +57,7 @@ export const answer = defineStrings({
     sendGuide: '点右边的小箭头，就能发出去。',
     microphoneGuide: '按住话筒说，说完再松手。',
     readBack: '我听到的是：{{transcript}}',
-    heard: '我听到的是这样。没错就点箭头发送，错了可以改。',
+    heard: '我听到的是这样。发送前可以改一改。',
     problems: {
       denied: '麦克风没有打开，我们打字回答吧。',
       failed: '现在听不了语音，请打字告诉我。',

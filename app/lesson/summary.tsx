@@ -137,7 +137,7 @@ export function Summary({
           ))}
         </Section>
       </Screen>
-      <Confetti />
+      {summary.alone + summary.withHelp > 0 && <Confetti />}
     </>
   );
 }

@@ -76,7 +76,7 @@ export const choosesWrongOperation: Misconception = {
   id: 'chooses-wrong-operation',
   name: t`数量关系不清 | Picks the wrong operation for the story`,
   errorType: 'concept',
-  ask: t`用自己的话说说这件事。你的算法讲的是同一件事吗？ | Tell the story in your own words. Does your working tell the same story?`,
+  ask: t`用自己的话说说这件事。你的算式和故事说的一样吗？ | Tell the story in your own words. Does your working tell the same story?`,
   habit: t`没有弄清数量之间的关系，就选了一种运算。 | An operation is chosen before it is clear how the amounts are related.`,
 };
 

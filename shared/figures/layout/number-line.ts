@@ -100,7 +100,9 @@ export const numberLine: Layout<NumberLineFigure> = (figure, sheet) => {
     );
     // A flag stands on its pole, which is at the left of its picture.
     const offset = point.thing === 'flag' ? (size * 11) / 32 : 0;
-    return [10, 30, 50].map((lift) => [
+    // The pin may start on this point, and would cover a lower picture.
+    const lifts = sheet.isTouchable && point.thing ? [44] : [10, 30, 50];
+    return lifts.map((lift) => [
       spot(`point:${index}`, beside([x(point.at) + offset, 0], UP, flag, lift)),
       lift > 10 && flag.length > 0 && occupying(NOWHERE, line(upright(x(point.at), 3 - lift, -8), FAINT)),
     ]);

@@ -22,6 +22,7 @@ export const hopping = (draw: DrawSum) =>
       to: Math.ceil(high / 5) * 5,
       step: 1,
       points: [{ at: a, thing: 'rabbit' }],
+      pin: stops.at(-1) ?? a,
       jumps: stops.map((to, at) => ({ from: stops[at - 1] ?? a, to })),
     });
     return {

@@ -50,6 +50,7 @@ const jumpOn = newType('handsOn', 'jump-on', ({ random, focus }) => {
       step: 0.1,
       labels: [whole, whole + 1, whole + 2],
       points: [{ at: +start, thing: 'rabbit' }],
+      pin: +start,
     },
     ...solvedBy([`${start} + ${jump}`]),
     traps: [trap(noCarryOverPoint, `${whole}.${a + b}`)],

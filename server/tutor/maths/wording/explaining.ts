@@ -29,7 +29,7 @@ export const quoted = ({ zh, en }: Bilingual) => say(`“${zh}”`, `“${en}”
 
 export const PICKED_WELL = say('对，这正是关键。', "Yes, that's the reason that matters.");
 export const PICKED_WEAK_REASON = say(
-  '不少同学也这样想，不过这个理由站不住。',
+  '不少同学也这样想，不过道理不是这样的。',
   "Lots of children think that, but it isn't a good reason.",
 );
 export const BETTER_REASON = say('更好的理由是：', 'Here is the better reason:');
