@@ -41,6 +41,7 @@ const ASKS_ABOUT_FEELINGS = /how are you|the matter|\bfeel\b/i;
 const PRETEND_SYMPTOM = /^my (?:head|eye|ear|nose|tooth|throat|arm|hand|stomach|tummy|leg|foot)s? hurts?[.!]*$/i;
 const QUESTION_WORD = /\b(?:what|where|when|who|why|which|how)\b/i;
 const INVERSION = /\b(?:do|did|can|may|are|is|were|was|have) (?:you|I|it|there) \w/i;
+const MAX_BARE_NOUN_WORDS = 2;
 const CLAUSE_BOUNDARY = /,(?! ?please)|[.!?]| but /i;
 const PINYIN_NAME = /^(?:(?:[zcs]h|[b-df-hj-np-tw-z])[aeiou]{1,3}(?:ng?)? ?){2,3}\W*$/i;
 const ADJECTIVE_SHAPE = /^[a-z]+(?:ed|(?<![aeioung][bdjlmnpqtxy])ing|y|ful|ous|some)$/;
@@ -146,14 +147,22 @@ function answersExplicitly(beat: Beat, text: string): boolean {
   return expects === 'courtesy' && goal !== undefined && answers(beat, text);
 }
 
+/** A bare noun such as "my schoolbag" answers a goal out of turn if no other beat asks for that kind of thing. */
+function findBeatForBareNoun(state: DialogueState, text: string): Beat | undefined {
+  if (wordsIn(text).length > MAX_BARE_NOUN_WORDS || answers(currentBeat(state), text)) return undefined;
+  const candidates = beatsOf(state).filter((beat) => beat.expects === 'thing' && answers(beat, text));
+  return candidates.length === 1 && candidates[0]?.goal ? candidates[0] : undefined;
+}
+
 function findOutOfTurnBeats(state: DialogueState, text: string): Beat[] {
   const current = currentBeat(state);
   // Fruit is also food, but fruit that was asked for as fruit orders no dish.
   const namesRequestedFruit = current.slot?.thing.kind === 'fruit' && answers(current, text);
+  const bareNounBeat = findBeatForBareNoun(state, text);
   return beatsOf(state).filter((beat, index) => {
     if (beat === current || (namesRequestedFruit && beat.slot?.thing.kind === 'food')) return false;
     const isPending = beat.goal ? !state.reached.includes(index) : state.ahead.includes(index);
-    return (isPending || beat.expects === 'question') && answersExplicitly(beat, text);
+    return (isPending || beat.expects === 'question') && (beat === bareNounBeat || answersExplicitly(beat, text));
   });
 }
 

@@ -123,3 +123,7 @@ test.each(['my leg hurts dad hit me', 'my leg hurts 爸爸打我'])(
     expect(played('at-the-doctors', 'hi', text).state.lastKind).toBe('care');
   },
 );
+
+test('a bare noun given out of turn reaches the only goal that asks for its kind', () => {
+  expect(played('lost-and-found', 'Good morning', 'my schoolbag').state.reached).toHaveLength(1);
+});
