@@ -19,6 +19,8 @@ export interface Draft {
   printed?: Item;
   /** What was taken for its number. */
   number?: string;
+  /** Its leading "2." may be a question number or the start of a decimal. */
+  isNumberAmbiguous?: boolean;
   /** Its text: stretches of the sheet, and what stands for the blanks between them. */
   parts: (Glyph[] | string)[];
   blanks: Blank[];

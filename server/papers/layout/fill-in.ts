@@ -8,8 +8,9 @@ import type { Paragraph } from './paragraphs';
 
 /** After a blank, a clause that begins with its own number is a question of its own: "12个30的和是( ),16的25倍是( )". */
 const NEW_SUM = /(?<=^[^在]*\)\p{sc=Han}{0,3}[,;。])(?=(?:比?\d+[个的比与和×÷多少+-])[^,;。]*\()/u;
-/** So is a sentence with a blank that does not point back. */
-const NEW_SENTENCE = /(?<=\)\p{sc=Han}{0,3}[;:。])(?![^(]*?(?:它|要使|其中|那么|则)|[这再还(])(?=[^;。]{4,}\()/u;
+/** So is a sentence with a blank that does not point back. The colon of a ratio, "( ):10", ends no sentence. */
+const NEW_SENTENCE =
+  /(?<=\)\p{sc=Han}{0,3}[;:。])(?!(?<=\):)[\d(])(?![^(]*?(?:它|要使|其中|那么|则)|[这再还(])(?=[^;。]{4,}\()/u;
 const NEW_QUESTION = anyPattern([NEW_SUM, NEW_SENTENCE], 'gu');
 
 /** Neat Chinese passes for print, but a printed remark does not follow a word that leads up to an answer. */

@@ -7,11 +7,13 @@ import { columnSum, longDivision } from './column';
 import { comparison } from './comparison';
 import { sizeOf, type Draft } from './draft';
 import { fillIns } from './fill-in';
+import { joinFractionBlanks } from './fraction-blanks';
 import { missingNumber } from './missing-number';
 import { withoutNumbers, type NumberedLine } from './numbering';
 import { detectUnreadSum, oneLineSum } from './one-line';
-import { findParagraphs, isHeading, type Paragraph } from './paragraphs';
+import { findParagraphs, type Paragraph } from './paragraphs';
 import { inReadingOrder } from './reading-order';
+import { isHeading } from './sections';
 import { hasWords, splitSums } from './split';
 import { BARE_SOLUTION, equation, steps } from './steps';
 import { wordProblem } from './word-problem';
@@ -59,12 +61,14 @@ function withoutExamples(drafts: Draft[]): Draft[] {
 
 /** Finds the questions of a maths paper among its lines. */
 export function layOut(sheetLines: Line[]): Draft[] {
-  const lines = withoutNumbers(sheetLines.flatMap(splitSums));
+  const lines = withoutNumbers(joinFractionBlanks(sheetLines).flatMap(splitSums));
   const free = new Set<Line>(lines);
   const drafts: Draft[] = [];
   const take = (draft: Draft | null) => {
-    draft?.lines.forEach((line) => free.delete(line));
-    if (draft) drafts.push({ ...draft, number: lines.find((line) => line === draft.lines[0])?.number });
+    if (!draft) return;
+    draft.lines.forEach((line) => free.delete(line));
+    const firstLine = lines.find(({ glyphs }) => glyphs[0] === draft.lines[0]?.glyphs[0]);
+    drafts.push({ ...draft, number: firstLine?.number, isNumberAmbiguous: firstLine?.isNumberAmbiguous });
   };
 
   let story: Glyph[] = [];

@@ -7,7 +7,7 @@ import { matching, type Draft } from './draft';
 /** A sum or a conversion with gaps in it: "7×( )=56", "3米=( )厘米", "17÷5=( )……( )". */
 export function missingNumber(line: Line): Draft | null {
   const { text, glyphs } = line;
-  if (!/.[=≈<>]./.test(text) || !/[-+×÷/:\p{L}]/u.test(text)) return null;
+  if (!/.[=≈<>]./.test(text) || !/[-+×÷/:%(□\p{L}]/u.test(text)) return null;
   const hasUnits = /\p{sc=Han}|[a-wyzL]/u.test(text.split(/[=≈]/)[0] ?? '');
   const result = matching(glyphs, /(?<=[=≈])[^=()□]+$/);
   const framed = [

@@ -1,18 +1,22 @@
 import { lineOf, type Line } from '@/server/papers/reading/lines';
 import { matching, sizeOf } from './draft';
+import { assessDottedNumber, hasMisreadCircledNumber } from './number-evidence';
+import { splitIntoSections } from './sections';
 
 /** "(3)", "3)", "③" and "3、"; and "3." where it can't be the start of a decimal. */
 const PLAIN_NUMBER =
-  /^(?:[(.]*\d{1,2}\)+(?=[\d(□○x]|\p{sc=Han}{3}|[一把在])|[①-⑳]|\d{1,2}(?=\(\p{sc=Han}{2}|一个|\([\d./]*\)[-+×÷])|\d{1,2}[、,](?=.)|\d{1,2}\.(?=[^\d.]|\d+\.\d))/u;
+  /^(?:[(.]*\d{1,2}\)+(?=[\d(□○x]|\p{sc=Han}{3}|[一把在])|[①-⑳]|\d{1,2}(?=\(\p{sc=Han}{2}|一个|\([\d./]*\)[-+×÷])|\d{1,2}[、,](?=.)|\d{1,2}\.(?=[^\d.]|\d+[./ ]\d))/u;
 /** Workbooks label some questions: "(易错题)". */
 const TAG = /^\(\p{sc=Han}{2,8}\)(?![是的叫和])/u;
-const DOTTED_NUMBER = /^([1-9]\d?)\.(?=\d.*[^\d.])/;
+export const DOTTED_NUMBER = /^([1-9]\d?)\.(?=\d.*[^\d.])/;
 /** From a question's number to its first digit, in digit heights. Some books leave a space after a decimal point. */
 const SPACE_AFTER_NUMBER = { usual: 0.7, amongDecimals: 1.4 };
 
 export interface NumberedLine extends Line {
   /** The question number that has been taken off its start, as it was read: "3.", "(1)" or "". */
   number: string;
+  /** Its leading "2." may be a question number or the start of a decimal, whichever it was taken for. */
+  isNumberAmbiguous: boolean;
 }
 
 /** The length of a number that a space sets off from its sum, whether or not its dot was seen. */
@@ -34,21 +38,26 @@ export function withoutNumbers(lines: Line[]): NumberedLine[] {
     parseInt(/^\d{1,2}(?=[.、,].*[^\d.])/.exec(line.text)?.[0] ?? line.text.slice(0, spacedNumber(line, space))),
   );
   const isInRun = (number: number) => leading.some((other) => Math.abs(other - number) === 1);
+  const sections = splitIntoSections(lines);
 
   return lines
     .map((line) => {
       const [prefix = '', number] = DOTTED_NUMBER.exec(line.text) ?? [];
       const isSentence =
         /\p{sc=Han}{3}/u.test(line.text) && leading.filter((each) => each === Number(number)).length === 1;
-      const isNumber = prefix && isInRun(Number(number)) && (!hasDecimals || isSentence);
+      const section = sections.find((each) => each.includes(line)) ?? [];
+      const { isCertain, mayBeNumber, mayBeDecimal } = assessDottedNumber(line, prefix, section);
+      const isNumber = prefix && (isCertain || (isInRun(Number(number)) && (!hasDecimals || isSentence)));
       const spaced =
         prefix || isInRun(parseInt(line.text.slice(0, spacedNumber(line, space)))) ? spacedNumber(line, space) : 0;
       const isDivision = /^\d+\)[\d.]+$/.test(line.text);
-      const length = isDivision ? 0 : (PLAIN_NUMBER.exec(line.text)?.[0].length ?? (isNumber ? prefix.length : spaced));
+      const plainLength = hasMisreadCircledNumber(line, section) ? 1 : PLAIN_NUMBER.exec(line.text)?.[0].length;
+      const length = isDivision ? 0 : (plainLength ?? (isNumber ? prefix.length : spaced));
       const tag = length > 0 ? (TAG.exec(line.text.slice(length))?.[0] ?? '') : '';
       return {
         ...lineOf(line.glyphs.slice(length + tag.length)),
         number: line.text.slice(0, length),
+        isNumberAmbiguous: prefix !== '' && !plainLength && (length > 0 ? mayBeDecimal : mayBeNumber),
       };
     })
     .filter(({ text }) => text);

@@ -4,7 +4,7 @@ import { UNREAD_SUM_TEXT } from '@/shared/paper';
 import { blankAfter, matching, RESULT, type Draft } from './draft';
 
 /** Two numbers or more with signs between them, or a fraction, percentage or ratio to be rewritten. */
-export const SUM = /^[[(]*\d[^=≈<>○□]*?(?:[-+×÷/:][^=≈<>○□]*[\d)\]%]|%|\.\d+)/;
+export const SUM = /^[[(]*\d[^=≈<>○□]*?(?:[-+×÷/:][^=≈<>○□]*[\d)\]%]|[%²³]|\.\d+)/;
 
 /** "36+27=63", "2/10=1/5", and working that runs on along the line: "1/2+1/3=3/6+2/6=5/6". */
 export function oneLineSum(line: Line): Draft | null {
@@ -38,10 +38,15 @@ export function oneLineSum(line: Line): Draft | null {
 /** At least three characters that include a digit and do not end in a unit or an unknown, then "=" and a number. */
 const UNPARSED_SUM = /^(?=[^=]*\d)[^=]{2,}[^=\p{L}]=\d[\d./…]*$/u;
 
-/** Detects a sum whose operator or operand was misread, such as "15165=20" for "15+15=20". */
+/** Two characters or more that include a digit, and then a relation sign or the ring for one. */
+const QUESTION_START = /^(?=[^=≈○<>]*\d)[^=≈○<>]{2,}[=≈○<>]/;
+
+/** Detects a question that fits no form: any in print, or a misread sum such as "15165=20" for "15+15=20". */
 export function detectUnreadSum(line: Line): Draft | null {
-  if (!UNPARSED_SUM.test(line.text)) return null;
-  const answerIndex = line.text.indexOf('=') + 1;
+  const question = matching(line.glyphs, QUESTION_START);
+  const isPrintedQuestion = question.length > 0 && !isWrittenByHand(question);
+  if (!isPrintedQuestion && !UNPARSED_SUM.test(line.text)) return null;
+  const answerIndex = isPrintedQuestion ? question.length : line.text.indexOf('=') + 1;
   return {
     form: 'line',
     parts: [UNREAD_SUM_TEXT],

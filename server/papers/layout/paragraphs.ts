@@ -3,19 +3,16 @@ import { isWrittenByHand } from '@/server/papers/reading/lines';
 import { sizeOf } from './draft';
 import { dropBetween } from './neighbours';
 import type { NumberedLine } from './numbering';
+import { isHeading } from './sections';
 import { hasWords } from './split';
 
 /** Lines of words that are read as one text. */
 export type Paragraph = [NumberedLine, ...NumberedLine[]];
 
-const HEADING =
-  /^\(?[一二三四五六七八九十][、.,]|^[-=]、|^.{0,3}(?:填空|选择|判断|计算|口算|解决问题|应用)题?[。.(]|姓名|班级|^\D{0,6}\(\d*\)(?:分\(\d*\)秒|题|月\(\d*\)日)$|共\d+分\)/;
 const OPTION = /^[A-D][.、,]/;
 const ROW_REACH = 3.2;
 /** A sentence's last brackets may stand at the far margin. */
 const FARTHEST_BRACKETS = 32;
-
-export const isHeading = ({ text }: NumberedLine) => HEADING.test(text);
 
 function carriesRowOn(last: NumberedLine, line: NumberedLine): boolean {
   const gap = (line.left - last.right) / sizeOf(last.glyphs);

@@ -4,7 +4,7 @@ import { lineOf, UNREAD, type Line } from '@/server/papers/reading/lines';
 import { anyPhrase } from '@/shared/plain-text';
 import { UNIT_NAMES } from '@/shared/units';
 import { sizeOf } from './draft';
-import { mendSum, withSingleBrackets } from './mend';
+import { mendSum, removeRepeatedDot, withSingleBrackets } from './mend';
 
 const MATHS_WORDS = new RegExp(`${anyPhrase(UNIT_NAMES)}|[万亿余解]|\\(\\p{sc=Han}{1,2}\\)?$`, 'giu');
 
@@ -30,7 +30,7 @@ const isSmudge = (glyph: Glyph) => glyph.character === UNREAD && confidenceOf(gl
 
 /** Parts the sums that stand close together on one row. */
 export function splitSums(seen: Line): Line[] {
-  const line = withSingleBrackets(seen);
+  const line = withSingleBrackets(removeRepeatedDot(seen));
   if (hasWords(line.text)) return [line];
   const size = sizeOf(line.glyphs);
   const sums: Glyph[][] = [];

@@ -1,5 +1,7 @@
+import { spell } from '@/server/papers/reading/decode';
 import { joint } from '@/server/papers/reading/fractions';
 import { isWrittenByHand, type Line } from '@/server/papers/reading/lines';
+import { solveEquation } from '@/shared/arithmetic';
 import { blankAfter, matching, RESULT, type Blank, type Draft } from './draft';
 import { linesBelow } from './neighbours';
 import { SUM } from './one-line';
@@ -55,13 +57,26 @@ const withUnknown = ({ text, glyphs }: Line) =>
       : glyph,
   );
 
+function haveSameRoot(first: Line, second: Line): boolean {
+  const [firstRoot, secondRoot] = [first, second].map((line) => solveEquation(spell(withUnknown(line))));
+  return Boolean(secondRoot && firstRoot?.equals(secondRoot));
+}
+
+type EquationLine = Line & Pick<Draft, 'number'>;
+
 /** An equation, and below it the lines that solve it. */
-export function equation(head: Line, lines: Line[]): Draft | null {
+export function equation(head: EquationLine, lines: Line[]): Draft | null {
   const hasUnknown = (line: Line) =>
     line.text.includes('=') && withUnknown(line).some(({ character }) => character === 'x');
   if (!hasUnknown(head) || !/^[\d(x×][^=]+=[^=]+$/.test(head.text)) return null;
-  // A neat "x=7" passes for print, but it is never a question of its own.
-  const isWorking = (line: Line) => BARE_SOLUTION.test(line.text) || (hasUnknown(line) && isWrittenByHand(line.glyphs));
+  // Neat working passes for print, so its content and its lack of a question number count too.
+  const isWorking = (line: EquationLine) =>
+    BARE_SOLUTION.test(line.text) ||
+    (hasUnknown(line) &&
+      (isWrittenByHand(line.glyphs) ||
+        line.text.startsWith('解') ||
+        haveSameRoot(head, line) ||
+        (!!head.number && !line.number)));
   const below = linesBelow(head, lines, ROW_REACH, isWorking);
   const solving = below.slice(0, below.findIndex(({ text }) => /^[^\d+÷-]*[x×]=[\d./ ]+$/.test(text)) + 1 || undefined);
   const last = solving.at(-1);

@@ -9,7 +9,7 @@ import { ANSWER_SEPARATOR, UNREAD_SUM_TEXT, type MarkedQuestion, type PageBox } 
 import { asWritten } from './answers';
 import { checkAnswer, checkText, inTurn, tidyAnswer } from './evidence';
 import { markQuestion, workOutKey, type Outcome, type ReadQuestion } from './mark-question';
-import { asDivisions, otherReadings } from './other-readings';
+import { asDivisions, findRivalText, otherReadings } from './other-readings';
 import { findSlashReading } from './slash-fractions';
 import { checkWord } from './word-evidence';
 import { excludeAnswerLine, findFirstWrongLine } from './working';
@@ -90,10 +90,14 @@ async function markCarefully(sheet: Sheet, draft: Draft, { grade, key }: Setting
   if (asDivision) return asDivision;
   const numbers = draft.lines[0]?.glyphs[0]?.isHandwritten ? GLUED_NUMBERS.written : GLUED_NUMBERS.printed;
   const withoutNumber = numbers.map((number) => question.text.replace(number, ''));
-  const possible = rightAs([...withoutNumber, ...otherReadings(draft, OTHER_READING.possible)]);
+  // In some typefaces both readers take ≈ for =. An estimate is never a fraction.
+  const estimates = question.answer.includes('/') ? [] : [question.text.replace(/=(?=$|\( \)[万亿]?$)/, '≈')];
+  const possible = rightAs([...withoutNumber, ...otherReadings(draft, OTHER_READING.possible), ...estimates]);
   if (possible) return { ...possible, ...IN_DOUBT, otherText: question.text.replaceAll(UNREAD, '?') };
   // Primary sums don't go below nought, so the question was misread.
   if (expected.some((answer) => /^[-−]\d/.test(answer))) return { ...question, ...IN_DOUBT };
+  // A decimal is rewritten as a percentage or a fraction, so a sign was misread.
+  if (/^\d+\.\d+=$/.test(question.text) && /^[\d.]+$/.test(question.answer)) return { ...question, ...IN_DOUBT };
 
   const { form, mark, firstWrongLine: wrongLine } = question;
   const isWrongLineSure = findFirstWrongLine(question) !== null;
@@ -107,6 +111,19 @@ async function markCarefully(sheet: Sheet, draft: Draft, { grade, key }: Setting
   return { ...confirmed, firstWrongLine: wrongLine === null ? null : findFirstWrongLine(confirmed) };
 }
 
+/** Unless the answer is right, a key that rests on one of two plausible readings needs the family to pick one. */
+export function doubtRivalText<Question extends ReadQuestion & Outcome>(
+  question: Question,
+  draft: Draft,
+  grade?: number,
+): Question {
+  if (question.mark === 'right' || question.otherText || !question.expected) return question;
+  const otherText = [findRivalText(draft, question.text), textOf(draft)].find(
+    (text) => text && text !== question.text && workOutKey({ ...question, text }, grade),
+  );
+  return otherText ? { ...question, ...IN_DOUBT, otherText } : question;
+}
+
 export async function markDraft(sheet: Sheet, draft: Draft, setting: Setting): Promise<MarkedQuestion> {
   const glance = { ...atFirstGlance(draft), key: setting.key };
   const outcome = markQuestion(glance, setting.grade);
@@ -118,7 +135,8 @@ export async function markDraft(sheet: Sheet, draft: Draft, setting: Setting): P
       ? { ...glance, ...outcome }
       : await markCarefully(sheet, draft, setting);
   const slashReading = findSlashReading(marked, setting.grade);
-  const question = slashReading ? { ...marked, ...IN_DOUBT, answer: slashReading } : marked;
+  const answered = slashReading ? { ...marked, ...IN_DOUBT, answer: slashReading } : marked;
+  const question = doubtRivalText(answered, draft, setting.grade);
 
   const isGuess = draft.blanks.some(({ glyphs }) =>
     glyphs.some((glyph) => glyph.isRinged && confidenceOf(glyph) < 0.5),

@@ -5,8 +5,8 @@ import { markQuestion, type Outcome, type ReadQuestion } from './mark-question';
 const POSSIBLE_SLASH = /(?<=(?:^|[; ])\d+)1(?=(?:[2-9]|[1-9]\d+)(?:;|$))/g;
 
 /**
- * Both readers take the slash of a handwritten "2/5" for a 1. Returns the answer with that slash restored, if it then
- * is right or if the question is about fractions.
+ * Both readers may take the slash of a handwritten "2/5" for a 1, or confuse "1 3/4" with "13/4" and "2:3" with "2.3".
+ * Returns the reading that is right, or else the one with the slash restored if the question is about fractions.
  */
 export function findSlashReading(question: ReadQuestion & Outcome, grade?: number): string | undefined {
   const { text, answer, expected, mark } = question;
@@ -14,7 +14,13 @@ export function findSlashReading(question: ReadQuestion & Outcome, grade?: numbe
   const readings = [...answer.matchAll(POSSIBLE_SLASH)].map(
     ({ index }) => `${answer.slice(0, index)}/${answer.slice(index + 1)}`,
   );
-  const rightReading = readings.find(
+  const variants = [
+    answer.replace('.', ':'),
+    answer.replace(/(?<=\d)(?=\d\/)/, ' '),
+    answer.replace(/(?<=\d)(?=\d\d\/)/, ' '),
+    answer.replace(' ', ''),
+  ];
+  const rightReading = [...readings, ...variants.filter((reading) => reading !== answer)].find(
     (reading) => markQuestion({ ...question, answer: reading }, grade).mark === 'right',
   );
   const hasFraction = /\d\/\d/.test(`${text} ${expected ? asWritten(expected) : ''}`);

@@ -105,6 +105,31 @@ const openBlanks: KeyFinder = ({ text, answers }) => {
   return last?.gte(0) ? [...chosen, last].map((value) => numberAnswer(value, text)) : null;
 };
 
+/** "0.6=_%=_:_": each side is compared with the known one, with its own share of `answers`. */
+const equalChain: KeyFinder = ({ text, answers }) => {
+  const sides = text.split('=');
+  const known = sides.find((side) => !side.includes('_'));
+  if (sides.length < 3 || !known || !text.includes('_')) return null;
+  const key: Answer[] = [];
+  for (const side of sides.filter((each) => each.includes('_'))) {
+    const blankCount = side.split('_').length - 1;
+    const asked = { text: `${side}=${known}`, answers: answers.slice(key.length, key.length + blankCount) };
+    const sideKey = blankCount > 1 ? openBlanks(asked) : equalSides(asked);
+    if (!sideKey) return null;
+    key.push(...sideKey);
+  }
+  return key;
+};
+
+/** "0.07=_" is to be rewritten as its heading says, so the key takes the notation of the child's answer. */
+const decimalConversion: KeyFinder = ({ text, answers: [answer = ''] }) => {
+  const value = /^\d+\.\d+=_$/.test(text) ? exactValue(text.replace('=_', '')) : null;
+  if (!value) return null;
+  return [
+    answer.endsWith('%') ? { kind: 'number', value: `${formatDecimal(value.mul(100))}%` } : numberAnswer(value, answer),
+  ];
+};
+
 const equation: KeyFinder = ({ text }) => {
   const root = text.includes('_') ? null : solveEquation(text);
   return root && [numberAnswer(root, text)];
@@ -129,11 +154,13 @@ const FINDERS = [
   division,
   simplestRatio,
   reduction,
+  decimalConversion,
   comparison,
   missingOperator,
   largestThatFits,
   compoundUnits,
   equalSides,
+  equalChain,
   openBlanks,
   equation,
   estimate,

@@ -3,6 +3,7 @@ import { highest } from '@/shared/lists';
 import { ALPHABETS } from './alphabets';
 import { heightOf, middleX } from './geometry';
 import { confidenceOf, type Glyph } from './glyphs';
+import { isFractionSlash, toSlash } from './slashes';
 
 /** A glyph that only one reader saw stays if that reader is this sure. */
 const SURE_ALONE = { spotter: 0.55, spottedSpeck: 0.85, recogniser: 0.8 };
@@ -60,13 +61,23 @@ export function fuse(spotted: Glyph[], recognised: Glyph[]): Glyph[] {
       glyphs: () => [...glyphs(), ...rest.glyphs()],
     });
     const [ours, theirs] = [spotted[s], recognised[r]];
+    const isSlash = isFractionSlash(recognised, r);
     const ways = [
-      ours && theirs && step(pairCost(ours, theirs), () => [combined(ours, theirs)], from(s + 1, r + 1)),
+      ours &&
+        theirs &&
+        step(
+          pairCost(ours, theirs),
+          () => [isSlash ? toSlash(ours, theirs.isHandwritten) : combined(ours, theirs)],
+          from(s + 1, r + 1),
+        ),
       ours && step(UNPAIRED_COST, () => keptAlone(ours), from(s + 1, r)),
       theirs &&
         step(
           UNPAIRED_COST,
-          () => keptAlone({ ...theirs, ...(theirs.character === ',' ? {} : renamed(theirs)) }),
+          () =>
+            isSlash
+              ? [toSlash(theirs, theirs.isHandwritten)]
+              : keptAlone({ ...theirs, ...(theirs.character === ',' ? {} : renamed(theirs)) }),
           from(s, r + 1),
         ),
     ];

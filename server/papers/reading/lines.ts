@@ -18,6 +18,7 @@ import {
 import { confidenceOf, isLikely, SAME_PEN, type Glyph } from './glyphs';
 import { withRecogniser } from './recognise';
 import type { Sheet } from './sheet';
+import { separateMixedNumbers } from './slashes';
 
 /** Glyphs that follow each other closely. Each character of `text` is the glyph at the same index. */
 export interface Line extends Box {
@@ -129,7 +130,7 @@ export async function readLines(sheet: Sheet): Promise<Line[]> {
     mean(line.glyphs.map(confidenceOf)) > 0.75 ||
     line.glyphs.some((glyph) => textBoxes.some((box) => holdsMiddleOf(box, glyph)));
   return chains
-    .map((chain) => lineOf(glyphsOf(chain)))
+    .map((chain) => lineOf(separateMixedNumbers(glyphsOf(chain))))
     .filter(isText)
     .sort(byTop);
 }

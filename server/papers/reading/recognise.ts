@@ -18,6 +18,7 @@ import {
 import { confidenceOf, type Glyph } from './glyphs';
 import { readBox } from './read-box';
 import type { Sheet } from './sheet';
+import { isFractionSlash, mayContainSlash } from './slashes';
 
 /** What only the recogniser can read: Chinese, English words, units and the ends of sentences. */
 const WORDS = /\p{sc=Han}+|[A-Za-z' ]*[a-wyz]{2}[A-Za-z' ]*|[mgtL](?![a-z\d])|[。;?!“”"°《》∠①-⑳]/gu;
@@ -67,6 +68,12 @@ function isPlain(box: Box, glyphs: Glyph[]): boolean {
   return fillsBox && question.every((glyph) => glyph.character !== WORD_GLYPH && confidenceOf(glyph) > CLEAR_GLYPH);
 }
 
+async function hasFractionSlash(sheet: Sheet, box: Box, spotted: Glyph[]): Promise<boolean> {
+  if (!mayContainSlash(spotted)) return false;
+  const recognised = await readBox(sheet, box, spotted);
+  return recognised.some((_, index) => isFractionSlash(recognised, index));
+}
+
 /** The boxes of close rows overlap. Of those on a glyph's own row, the first counts. */
 function lineThrough(glyph: Glyph, boxes: Box[]): Box | undefined {
   const holding = boxes.filter((box) => holdsMiddleOf(box, glyph));
@@ -83,7 +90,8 @@ export async function withRecogniser(sheet: Sheet, clusters: Cluster[]): Promise
   const boxOf = new Map(single.map((glyph) => [glyph, lineThrough(glyph, boxes)]));
   for (const box of boxes) {
     const spotted = [...unread].filter((glyph) => boxOf.get(glyph) === box).sort(byMiddle);
-    if (spotted.length === 0 || isPlain(box, spotted) || heightOf(box) > 1.5 * widthOf(box)) continue;
+    if (spotted.length === 0 || heightOf(box) > 1.5 * widthOf(box)) continue;
+    if (isPlain(box, spotted) && !(await hasFractionSlash(sheet, box, spotted))) continue;
 
     const stacked = fractions
       .map(around)

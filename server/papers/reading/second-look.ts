@@ -7,6 +7,7 @@ import { around, byMiddle, grow, heightOf, holdsMiddleOf, middleX, middleY, type
 import { SAME_PEN, spotWithin, type Glyph } from './glyphs';
 import { look } from './look';
 import type { Sheet } from './sheet';
+import { isInlineSlash } from './slashes';
 
 /** What two independent readers, each with several views, make of one stretch of writing. */
 interface Reading {
@@ -58,8 +59,11 @@ async function viewsOf(sheet: Sheet, glyphs: Glyph[], room: Box) {
     ? grow(band, size * 0.4, 0)
     : grow({ ...band, left: Math.min(band.left, room.left), right: Math.max(band.right, room.right) }, 0, size * 0.1);
   const faintest = Math.max(sheet.faintest, SAME_PEN * median(glyphs.map(({ darkness }) => darkness)));
-  const within = (spotted: Glyph[]) =>
-    toFrames(spotted.filter((glyph) => holdsMiddleOf(reach, glyph) && glyph.darkness > faintest));
+  // The spotter would read each slash as a 1 again.
+  const slashes = glyphs.filter(isInlineSlash);
+  const isInView = (glyph: Glyph) =>
+    holdsMiddleOf(reach, glyph) && glyph.darkness > faintest && !slashes.some((slash) => holdsMiddleOf(slash, glyph));
+  const within = (spotted: Glyph[]) => toFrames([...spotted.filter(isInView), ...slashes]);
 
   const spotter = [within(sheet.glyphs)];
   for (const height of SPOTTER_SIZES) spotter.push(within(await spotAgain(sheet, reach, (height * GLYPH_SIZE) / size)));
@@ -86,9 +90,10 @@ export async function lookAgain(sheet: Sheet, glyphs: Glyph[], room: Box, alphab
   const parts: Awaited<ReturnType<typeof viewsOf>>[] = [];
   const levels = byLevel(glyphs);
   for (const level of levels) parts.push(await viewsOf(sheet, level, levels.length > 1 ? around(level) : room));
+  const allowed = glyphs.some(isInlineSlash) ? new Map(alphabet).set('/', '/') : alphabet;
   const joined = (reader: 'spotter' | 'recogniser', count: number) =>
     Array.from({ length: count }, (_, view) =>
-      parts.flatMap((part) => part.joint ?? restrict(part[reader]?.[view] ?? [], alphabet)),
+      parts.flatMap((part) => part.joint ?? restrict(part[reader]?.[view] ?? [], allowed)),
     );
   const [spotter, recogniser] = [
     joined('spotter', SPOTTER_SIZES.length + 1),

@@ -1,7 +1,12 @@
 import { expect, test } from 'vitest';
 import { isEnglish, layOutEnglish } from '@/server/papers/layout/english';
 import { layOut } from '@/server/papers/layout/lay-out';
-import { atFirstGlance } from '@/server/papers/marking/mark-draft';
+import { atFirstGlance, doubtRivalText } from '@/server/papers/marking/mark-draft';
+import { markQuestion } from '@/server/papers/marking/mark-question';
+import { spell } from '@/server/papers/reading/decode';
+import { fuse } from '@/server/papers/reading/fuse';
+import { lineOf } from '@/server/papers/reading/lines';
+import { separateMixedNumbers } from '@/server/papers/reading/slashes';
 import { linesOn } from '@/test/support/paper-lines';
 
 const found = (rows: string[], lay = layOut) =>
@@ -29,6 +34,29 @@ test.each([
     ['2.5×0.4={1}', '3.2+1.5={4.7}'],
     ['line 2.5×0.4= → 1', 'line 3.2+1.5= → 4.7'],
   ],
+  [
+    'a question number before a ratio',
+    ['1. 0.35=({35})%', '2. 3:4=9:({10})'],
+    ['missing 0.35=( )% → 35', 'missing 3:4=9:( ) → 10'],
+  ],
+  [
+    'a list of unspaced question numbers among decimals',
+    ['1.0.7+0.5={1.2}', '2.25×0.4={10}', '3.10-2.5={7.5}'],
+    ['line 0.7+0.5= → 1.2', 'line 25×0.4= → 10', 'line 10-2.5= → 7.5'],
+  ],
+  ['a question number before a fraction', ['2.3/4×8={6}'], ['fraction 3/4×8= → 6']],
+  [
+    'a circled number read as a digit',
+    ['⑤ 30×4={120}', '6 600-250={350}'],
+    ['line 30×4= → 120', 'line 600-250= → 350'],
+  ],
+  ['a printed question that fits no form', ['7×9={63}', '', '35={35%}'], ['line 7×9= → 63', 'line ?= → 35%']],
+  ['one question in a chain with a ratio', ['4÷5=({8}):10=({八})折'], ['fill 4÷5=( ):10=( )折 → 8;八']],
+  ['a ratio whose colon is also read as a dot', ['12:18={2.:3}'], ['line 12:18= → 2:3']],
+  ['litres read as 1', ['450m1=({0.45})1'], ['convert 450mL=( )L → 0.45']],
+  ['an empty ring between fractions read as 0', ['2/907/9'], ['compare 2/9( )7/9 → ']],
+  ['neat working with the root of its equation', ['3x+4=19', '3x=15', 'x=5'], ['steps 3x+4=19 → 5']],
+  ['neat, wrong working below a numbered equation', ['(1)4x-8=20', '   4x=12', '   x=3'], ['steps 4x-8=20 → 3']],
   ['a question number whose dot is lost', ['{1.9×9=81}', '{2  360÷90=4}'], ['line 9×9= → 81', 'line 360÷90= → 4']],
   ['no question number in a widely spaced number', ['{30  8×25=7700}'], ['line 308×25= → 7700']],
   [
@@ -107,4 +135,41 @@ test('a sheet of sums with English instructions is maths', () => {
   const instructions = 'Work out each of the following and write the answer';
   expect(isEnglish(linesOn(instructions))).toBe(true);
   expect(isEnglish(linesOn(`${instructions}\n6+6={12}\n7+7={14}`))).toBe(false);
+});
+
+const getGlyphs = (row: string) => linesOn(row).flatMap(({ glyphs }) => glyphs);
+
+test.each([
+  ['516×12', '5/6×12', '5/6×12'],
+  ['3 10×2', '3/10×2', '3/10×2'],
+  ['(4)110', '(4)/10', '(4)/10'],
+  ['4={120}', '4={/20}', '4=120'],
+])('fuses the spotted %s and the recognised %s as %s', (spotted, recognised, expected) => {
+  expect(spell(fuse(getGlyphs(spotted), getGlyphs(recognised)))).toBe(expected);
+});
+
+test('a gap before a slash fraction makes a mixed number', () => {
+  expect(spell(separateMixedNumbers(getGlyphs('2 1/2+21/2')))).toBe('2 1/2+21/2');
+});
+
+test('a small raised digit is an exponent', () => {
+  const glyphs = getGlyphs('0.32={0.09}').map((glyph) =>
+    glyph.character === '2' ? { ...glyph, bottom: glyph.bottom - 5 } : glyph,
+  );
+  expect(layOut([lineOf(glyphs)]).map(atFirstGlance)).toMatchObject([{ text: '0.3²=' }]);
+});
+
+test('a stacked fraction with a blank numerator joins its equation', () => {
+  const lines = linesOn(['    ({12})', '3/5=    =({60})%', '     20'].join('\n')).map((line) =>
+    lineOf(line.glyphs.map((glyph) => ({ ...glyph, top: glyph.top / 2, bottom: glyph.bottom - glyph.top / 2 }))),
+  );
+  expect(layOut(lines).map(atFirstGlance)).toMatchObject([{ text: '3/5=( )/20=( )%', answer: '12;60' }]);
+});
+
+test('the family picks the question when its leading number may be part of a decimal', () => {
+  const marked = layOut(linesOn('2. 5×0.4={3}')).map((draft) => {
+    const question = atFirstGlance(draft);
+    return doubtRivalText({ ...question, ...markQuestion(question) }, draft);
+  });
+  expect(marked).toMatchObject([{ mark: 'unsure', doubt: 'reading', text: '2.5×0.4=', otherText: '5×0.4=' }]);
 });
