@@ -2,7 +2,7 @@ import { findLesson } from '@/content/catalogue';
 import type { Learner } from '@/server/children/queries';
 import type { HardMoment, Work } from '@/shared/contracts/dashboard';
 import { groupsOf } from '@/shared/lists';
-import { boutsIn } from './frustration';
+import { boutsIn, dropRepeatedBouts } from './frustration';
 import type { PastConversation, TakenQuiz, WeekFinding } from './queries';
 import { tallyOf } from './tallies';
 import { isWithin, localTime, type Span } from './week';
@@ -23,9 +23,11 @@ export function conversationWork(
 ): Work[] {
   const spoken = turns.filter(({ action, createdAt }) => action !== 'idle' && isWithin(span, createdAt));
   if (!spoken[0]) return [];
-  const replyCount = spoken.filter(({ action }) => !action).length;
+  // A dialogue's turns are never marked. In maths, a turn with the verdict 'none' is talk and not an answer.
+  const isDialogue = mode === 'englishDialogue';
+  const replyCount = spoken.filter(({ action, verdict }) => !action && (isDialogue || verdict !== 'none')).length;
   const work = { id, title: title[child.language], at: localTime(spoken[0].createdAt, child), turns: replyCount };
-  if (mode === 'englishDialogue') return [{ ...work, subject: 'english', kind: 'dialogue' }];
+  if (isDialogue) return [{ ...work, subject: 'english', kind: 'dialogue' }];
   return [{ ...work, subject: 'maths', kind: lessonId ? 'lesson' : 'practice' }];
 }
 
@@ -63,14 +65,12 @@ export const hardMomentsIn = (
   span: Span,
   findings: WeekFinding[],
 ): HardMoment[] =>
-  boutsIn(turns)
-    .filter(({ turn }) => isWithin(span, turn.createdAt))
-    .map(({ turn, ...bout }) => ({
-      ...bout,
-      recovered: hasSolvedSince(findings, id, turn.createdAt),
-      sessionId: id,
-      messageId: turn.id,
-      said: turn.text,
-      title: title[child.language],
-      at: localTime(turn.createdAt, child),
-    }));
+  dropRepeatedBouts(boutsIn(turns).filter(({ turn }) => isWithin(span, turn.createdAt))).map(({ turn, ...bout }) => ({
+    ...bout,
+    recovered: hasSolvedSince(findings, id, turn.createdAt),
+    sessionId: id,
+    messageId: turn.id,
+    said: turn.text,
+    title: title[child.language],
+    at: localTime(turn.createdAt, child),
+  }));

@@ -192,6 +192,18 @@ test.each([
   expect((await read()).weakPoints[0].misconception.name.startsWith('May be')).toBe(expected);
 });
 
+test('complaints are not counted as answers', async () => {
+  const { send } = await crayons();
+  for (const text of ['this is too hard', 'how many more?', '12']) await send(text);
+  expect((await read()).work).toMatchObject([{ turns: 1 }]);
+});
+
+test('hard moments that would read the same are one row', async () => {
+  const { send } = await crayons();
+  for (const text of ['this is too hard', '12', 'this is too hard']) await send(text);
+  expect((await read()).hardMoments).toHaveLength(1);
+});
+
 test('a right step without a solved problem is not a recovery', async () => {
   const { send } = await crayons();
   await send('this is too hard');

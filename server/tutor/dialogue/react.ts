@@ -86,12 +86,15 @@ function reactionToAside(state: DialogueState, text: string): Bilingual {
   if (/^I(?:'m| am| feel) (?:very |so )?(?:sad|tired|ill|sick|bad|not (?:good|well|happy|fine))\W*$/i.test(text))
     return say('哦，希望你快点好起来。', "Oh, I'm sorry.");
   if (/^I (?:love|like) you\W*$/i.test(text)) return say('你真友好！', 'How nice of you!');
-  if (/^(?:good ?)?bye\b/i.test(text)) return say('哦，先别走！', 'Oh, wait!');
+  if (/^(?:(?:good ?)?bye|see you|good night|have a (?:nice|good) day)\b/i.test(text))
+    return say('哦，先别走！', 'Oh, wait!');
   if (isQuestion(text)) return say('抱歉，我不知道。', "Sorry, I don't know.");
   if (saysNo(text)) return currentBeat(state).reactionToNo ?? OH_OK;
-  if (/^(?:ok|okay|yes)\W*$/i.test(text)) return say('好的。', 'OK.');
+  if (/^(?:ok|okay|yes|me too|you(?:'re| are) welcome|(?:that's |very )?(?:nice|great|cool))\W*$/i.test(text))
+    return say('好的。', 'OK.');
   if (/\bthank/i.test(text)) return WELCOME;
-  if (/^(?:hello|hi)\b/i.test(text)) return say('你好！', 'Hello!');
+  if (/\b(?:nice|glad|good|happy) to (?:meet|see) you\b/i.test(text)) return say('我也很高兴！', 'Me too!');
+  if (/^(?:hello|hi|good (?:morning|afternoon|evening))\b/i.test(text)) return say('你好！', 'Hello!');
   return echoing(say('~？知道啦。', '~? I see.'), text);
 }
 

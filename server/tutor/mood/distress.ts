@@ -18,13 +18,15 @@ import {
   STRANGER,
   VIOLENCE,
 } from './distress-words';
+import { GRUMBLE_VERB } from './grumbles';
 
 /** Everyday uses of alarming words. They are taken out first, so that the ideas can be broad. */
 const HARMLESS = anyPattern(
   [
+    GRUMBLE_VERB,
     /[难烦笑累气困饿渴热冷急吓笨晕撑美乐疼痛愁]死|(?:无聊|简单|高兴|开心|讨厌|麻烦|尴尬)死|死[记机活板角]|想死你|[鱼狗猫龟鼠花虫蚕]儿?死了|我的世界/,
     /打(?:错|字|不[开出了]|开|算|卡|扫|印|包|对?折|.折|分|勾|对?钩|草稿|游戏|王者|电话|[一-鿿]{0,2}球|哈欠|喷嚏|招呼|针|雷|鼓|水|饭|断|扰|乱|败|赢|个?比方|成|完|出来?|上去|反|了?\d)/,
-    /踢了?\d*个?[足毽球]|抽[到签奖屉出]|推[理算导荐]|扇[形子]|摸[到出球]|[分切]割|割补|划[掉去线分船]|计划|血[型压]|抢[答红]|解锁|堵车|怕[算做写答]?错|不怕|恐怕|哪怕|别逼我|逼疯|扔[骰硬]/,
+    /踢了?\d*个?[足毽球]|抽[到签奖屉出]|推[理算导荐]|扇[形子]|摸[到出球]|[分切]割|割补|划[掉去线分船]|计划|血[型压]|抢[答红]|解锁|堵车|怕我?又?(?:[算做写答]?错|[算做考学]不[对好会出完])|不怕|恐怕|哪怕|别逼我|逼疯|扔[骰硬]/,
     /\bbeats? me (?:at|in|to)\b|^beats me\b|\bit (?:just )?hit me\b|hit me with (?:a hint|another|the next)|(?:this|it|maths?|question|fraction)s? (?:is |are )?(?:kill|hurt)(?:s|ing) (?:me|my (?:head|brain))|\ba (?:little )?bit\b|hang on|scratch that/,
     /\b(?:battery|phone|tablet|ipad|laptop)s? (?:is |has |just |going to |about to |will )*(?:die[sd]?|dead|dying)|\b(?:a|the|one|fair|sided) die\b|\b(?:dying|die|died) (?:of boredom|laughing|to know)|to death|dead (?:easy|simple|end)|real life|touch\w* the|(?:do|did|done|try|got) (?:it|this) (?:all )?by myself/,
   ],

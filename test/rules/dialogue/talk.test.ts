@@ -34,6 +34,7 @@ test.each([
   [['how about you'], /^You first! What fruit/],
   [['I tired'], /^Oh, I'm sorry\. What fruit/],
   [['I am sorry'], /^That's OK\. What fruit/],
+  [['nice to meet you too'], /^Me too! What fruit/],
   [['bye bye'], /^Oh, wait! What fruit/],
 ])('the partner answers %j', (turns, reply) => {
   expect(inShop(...turns).text.en).toMatch(reply);

@@ -81,8 +81,9 @@ describe('frustration', () => {
 });
 
 describe('boredom', () => {
-  it('in words brings a harder problem, asked whole', async () => {
+  it('in words, after a right answer, brings a harder problem, asked whole', async () => {
     const lesson = lessonAt();
+    await lesson.say('12');
     expect((await lesson.say('too easy')).moodSignal).toBe('bored');
     expect(lesson.state.task).toMatchObject({ isWhole: true, problem: { difficulty: 3 } });
     expect(lesson.stage.mood.tone).toBe('challenge');

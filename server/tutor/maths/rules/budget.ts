@@ -9,7 +9,7 @@ const MAX_CONSECUTIVE_UNSOLVED = 5;
 
 export const isUnsolved = ({ outcome }: Result) => outcome === 'shown' || outcome === 'setAside';
 
-const isSolvedAlone = ({ outcome, purpose }: Result) => outcome === 'alone' && !RESCUES.includes(purpose);
+export const isSolvedAlone = ({ outcome, purpose }: Result) => outcome === 'alone' && !RESCUES.includes(purpose);
 
 /** Whether the child may be told that they solved the whole problem by themselves. */
 export const isOwnSolution = (result: Result) => isSolvedAlone(result) && !result.wasGuided && !result.wasGuessed;

@@ -1,6 +1,7 @@
 import { mathsPoint, mathsPoints } from '@/content/maths/points';
 import { line, type Phrase, wasSaid } from '@/server/tutor/maths/wording/phrasing';
 import { GOOD_QUESTION, LOOK_FOR_IT } from '@/server/tutor/maths/wording/talk';
+import { plainText } from '@/shared/plain-text';
 import type { Move, Moves } from './move';
 import { askAgain, givesAway } from './question';
 import { type LessonState, withHabit } from './state';
@@ -11,7 +12,7 @@ export const BARE_WHY =
   /^(但是?|可是)?(为什么|为啥|怎么会)[呀啊呢]?[?？!！。]*$|^(but )?(why|y|how come)( not| though| is (that|it)( so)?)?[\s?!.。？！]*$/i;
 
 export const MATHS_TALK =
-  /\d|[算题数式图步加减乘除]|答案|等于|单位|[进退借]位|四舍五入|不对|错|这样|\b(maths?|answer|number|sum|step|problem|question|picture|add|plus|minus|subtract|times|multipl|divid|carry|borrow|round|equal|count|wrong|work|mean|method)|\b(do|like) (it|th(is|at))\b/i;
+  /\d|[算题数式图步加减乘除]|[个十百千]位|倍|答案|等于|单位|[进退借]位|四舍五入|不对|错|这样|\b(maths?|answer|number|sum|step|problem|question|picture|add|plus|minus|subtract|times|multipl|divid|carry|borrow|round|equal|count|wrong|work|mean|method)|\b(do|like) (it|th(is|at))\b/i;
 const KEY_TERMS = mathsPoints
   .flatMap(({ keyTerms = [] }) => keyTerms)
   // Of a term in parts, the last names the topic: "圆…周长".
@@ -23,6 +24,14 @@ export function topicOf({ task: { problem }, language }: LessonState): string {
   const { bigIdea, name } = mathsPoint(problem.knowledgePointId);
   const steps = problem.steps.flatMap(({ ask, hints }) => [ask, ...hints]);
   return [name, bigIdea, problem.prompt, problem.explanation, ...steps].map((part) => part[language]).join(' ');
+}
+
+/** Whether `text` matches `cue` in words that are not the problem's own, as 休息 is in a story about a journey. */
+export function matchesOutsideProblem(state: LessonState, cue: RegExp, text: string): boolean {
+  const [match] = cue.exec(text) ?? [];
+  if (match === undefined) return false;
+  // A single English word may be a substring by chance, as "hi" is of "this".
+  return /^[a-z]+$/i.test(match) || !plainText(topicOf(state)).toLowerCase().includes(match.toLowerCase());
 }
 
 /** Whether the words have anything to do with maths or with the problem on the board. */

@@ -11,9 +11,10 @@ import { hearAnswer } from './answer';
 import { answersTo, BARE_WHY, isOnTopic } from './child-questions';
 import { ADMITS_GUESS, ASKS_HOW_TO_GO_ON, AWAITS_VERDICT, TELLS_RESULT } from './cues';
 import { hearExplanation, hearReason, offerReasons } from './explain';
-import { care, challenge, keepThinking, nudge, sympathise } from './mood';
+import { care, keepThinking, nudge, respondToBoredom, sympathise } from './mood';
 import { type Decision, feelingOf, fixedMove, type Move, unmarked } from './move';
 import { goOn } from './plan';
+import { reportProgress } from './progress';
 import { askAgain } from './question';
 import { type LessonState, stalled, withMood } from './state';
 import { finish } from './summary';
@@ -25,6 +26,7 @@ import { isSentence } from './terms';
 const MOST_TURNS = 150;
 const MOST_STALLS = 9;
 const MOST_DOUBTS = 2;
+const STARTS_WITH_ANSWER = /^(?:\d|[A-F]\. )/;
 
 const moveOn = (state: LessonState) => fixedMove('goOn', '', goOn(state));
 
@@ -50,16 +52,22 @@ function pressedButton(state: LessonState, { action }: Turn): Move | null {
   }
 }
 
+const answerAside = (state: LessonState, text: string) =>
+  reportProgress(state, plainText(text)) ?? smallTalk(state, text);
+
 function answerToFeeling(state: LessonState, turn: Turn): Move | null {
   const feeling = feelingOf(turn);
   if (feeling === 'frustrated') return sympathise(stalled(state), turn.text);
-  return feeling === 'bored' ? challenge(stalled(state)) : null;
+  return feeling === 'bored' ? respondToBoredom(stalled(state), turn.text) : null;
 }
 
 function whileAsking(state: LessonState, turn: Turn): Decision {
   const marked = turn.action ? null : hearAnswer(state, turn);
-  if (marked?.verdict === 'right' || marked?.verdict === 'wrong') return marked;
-  const chat = smallTalk(state, turn.text);
+  if (marked?.verdict === 'right') return marked;
+  const chat = answerAside(state, turn.text);
+  // The number in "let me rest for 5 minutes" or "I'll pay you 100 to do it for me" is not an answer.
+  const isTalk = (chat !== null || intentOf(turn) === 'beg') && !STARTS_WITH_ANSWER.test(turn.text);
+  if (marked?.verdict === 'wrong') return isTalk ? unmarked(chat ?? hearTalk(state, turn)[0]) : marked;
   if (chat) return unmarked(chat);
   if (state.task.attempt.stalls >= MOST_STALLS && intentOf(turn) !== 'repeat')
     return { verdict: marked?.verdict ?? 'none', moves: [setAside(state)] };
@@ -85,7 +93,7 @@ function goOver(state: LessonState): Move {
 /** Between problems, anything but a feeling, a question or a doubt means "go on". */
 function betweenProblems(state: LessonState, turn: Turn): Decision {
   if (state.task.attempt.stalls >= MOST_STALLS) return unmarked(moveOn(state));
-  const move = smallTalk(state, turn.text) ?? answerToFeeling(state, turn);
+  const move = answerAside(state, turn.text) ?? answerToFeeling(state, turn);
   if (move) return unmarked(move);
 
   const intent = intentOf(turn);
@@ -107,7 +115,8 @@ function startTurn(state: LessonState, signal: MoodSignal): LessonState {
 /** The lesson's rules. The same state and turn always give the same verdict and the same allowed moves. */
 export function decide(before: LessonState, sent: Turn): Decision {
   const feeling = feelingOf(sent);
-  const state = startTurn(before, feeling === 'distress' ? 'frustrated' : feeling);
+  // Parents see 'bored' as "Ready for more", so only the rules that check readiness set it.
+  const state = startTurn(before, feeling === 'distress' || feeling === 'frustrated' ? 'frustrated' : 'ok');
   const isSilence = sent.moodSignal === 'frustrated' && !sent.action && !sent.text.trim();
   const turn: Turn = isSilence ? { ...sent, action: 'idle' } : sent;
 
@@ -118,13 +127,14 @@ export function decide(before: LessonState, sent: Turn): Decision {
   if (state.waitingFor === 'answer') return whileAsking(state, turn);
   const picksReason = state.waitingFor === 'reason' && /^[AB]\. /.test(turn.text);
   if (picksReason) return hearReason(state, turn);
-  // A full sentence such as "I guessed 5 and then checked it" describes a method.
-  const admitsGuess = ADMITS_GUESS.test(plainText(turn.text)) && !isSentence(turn.text);
+  // A full sentence on the maths, such as "I guessed 5 and then checked it", describes a method.
+  const describesMethod = state.waitingFor === 'explanation' && isSentence(turn.text) && isOnTopic(state, turn.text);
+  const admitsGuess = ADMITS_GUESS.test(plainText(turn.text)) && !describesMethod;
   if (admitsGuess && !state.results.at(-1)?.wasGuessed) return unmarked(acknowledgeGuess(state));
   if (intentOf(turn) === 'repeat') return unmarked(repeat(state));
   if (state.waitingFor === 'continue') return betweenProblems(state, turn);
 
-  const chat = smallTalk(state, turn.text);
+  const chat = answerAside(state, turn.text);
   if (chat) return unmarked(chat);
   return state.waitingFor === 'reason' ? hearReason(state, turn) : hearExplanation(state, turn);
 }

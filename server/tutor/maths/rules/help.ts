@@ -113,7 +113,7 @@ const remainingClue: Rung = (state) => {
   return {
     state: withAttempt(opened, { hintsUsed: hints.length + 1 }),
     words: skipped ? [clue] : [CLUE_AGAIN, clue],
-    after: [line(state, competesWithStep(state, clue) ? ask : HAVE_A_GO)],
+    after: [line(state, state.task.isWhole ? HAVE_A_GO : ask)],
   };
 };
 
@@ -125,7 +125,10 @@ export function helpFrom(before: LessonState, ladder: Rung[]): Help {
     if (help) return { ...help, state: withTask(help.state, { wasHelped: true }) };
   }
   const stuck = stalled(before, NO_HELP_LEFT);
-  return remainingClue(stuck) ?? { state: stuck, words: [HAVE_A_GO], after: [] };
+  return (
+    remainingClue(stuck) ??
+    (stuck.task.isWhole ? { state: stuck, words: [HAVE_A_GO], after: [] } : asking(stuck, HAVE_A_GO))
+  );
 }
 
 export function helpMove(id: string, opening: Phrase[], { state, words, after }: Help, when?: string): Move {

@@ -1,6 +1,6 @@
 import { newLine, type Phrase } from '@/server/tutor/maths/wording/phrasing';
 import * as words from '@/server/tutor/maths/wording/talk';
-import { markAnswer } from '@/shared/marking';
+import { markAnswer, readIntent } from '@/shared/marking';
 import { checkWorking } from '@/shared/marking/check-working';
 import { ADMITS_GUESS } from './cues';
 import { helpFrom, helpMove, HINTS } from './help';
@@ -19,10 +19,15 @@ export function remarkOnWorking(state: LessonState, text: string): Phrase | null
   return givesAway(state, working.sum) ? words.THAT_PART_HOLDS : words.thatPartHolds(working.sum);
 }
 
+/** Records the habit only if `text` names a method or shows a calculation. */
+export function creditMethod(state: LessonState, text: string): LessonState {
+  const showsMethod = readIntent(text) === 'method' || checkWorking(text) !== null;
+  return showsMethod && !ADMITS_GUESS.test(text) ? withHabit(state, 'toldMethod') : state;
+}
+
 /** The child has said how they are working. The reply names that way before it helps. */
 export function hearMethod(state: LessonState, text: string): Move {
   const named = words.METHODS.find(({ cue }) => cue.test(text))?.reply;
   const remark = remarkOnWorking(state, text) ?? ((named && newLine(state, [named])) || words.THANKS_FOR_METHOD);
-  const credited = ADMITS_GUESS.test(text) ? state : withHabit(state, 'toldMethod');
-  return helpMove('useTheirMethod', [remark], helpFrom(credited, HINTS), 'they say how they worked');
+  return helpMove('useTheirMethod', [remark], helpFrom(creditMethod(state, text), HINTS), 'they say how they worked');
 }

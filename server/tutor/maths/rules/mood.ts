@@ -4,9 +4,12 @@ import { NEXT_WILL_HELP } from '@/server/tutor/maths/wording/talk';
 import { CARING_REPLY, CARING_STRIP } from '@/server/tutor/safety';
 import type { MoodStrip } from '@/shared/contracts/tutor';
 import { inLanguage } from '@/shared/language';
+import { normaliseMoodText } from '@/shared/mood';
+import { CLAIMS_TOO_EASY } from './cues';
 import { helpFrom, type Rung, SIMPLER_STEPS } from './help';
 import { fixedMove, type Move } from './move';
 import { askAgain, givesAway, stepsLeft } from './question';
+import { isReadyForChallenge, isStruggling } from './readiness';
 import { FRESH_ATTEMPT, harder, type LessonState, withAttempt, withHabit, withMood, withTask } from './state';
 import { closeTask, draw, pose, RESCUES } from './tasks';
 import { poseTwin } from './twin';
@@ -58,10 +61,10 @@ export function praiseFromRecord(state: LessonState): string {
   return earned.map((praise) => newLine(state, praise)).find(Boolean) ?? '';
 }
 
-/** Kind words, praise from the record, and then a step that really is simpler. */
+/** Kind words, praise from the record, and then a step that really is simpler. An empty `ladder` keeps the question. */
 export function comfort(before: LessonState, opening: Phrase, ladder = SIMPLER_STEPS): Move {
   const low = frustrated(before);
-  const help = low.waitingFor === 'answer' ? helpFrom(low, ladder) : null;
+  const help = low.waitingFor === 'answer' && ladder.length > 0 ? helpFrom(low, ladder) : null;
   const state = help?.state ?? low;
   const waiting = state.task.outcome === 'shown' ? [line(state, NEXT_WILL_HELP)] : [askAgain(state)];
   const next = help ? [line(state, ...help.words), ...help.after] : waiting;
@@ -79,11 +82,19 @@ const easierProblem: Rung = (state) =>
     ? { ...poseTwin(closeTask(state, 'setAside')), words: [] }
     : null;
 
+const findFeeling = (text: string) => words.FEELINGS.find(({ cue }) => cue.test(normaliseMoodText(text)));
+
+/** A child who is doing well and is upset about something else needs no easier step. */
+function chooseLadder(state: LessonState, feeling?: words.Feeling): Rung[] {
+  if (feeling?.needsEasierProblem) return [easierProblem, ...SIMPLER_STEPS];
+  return feeling?.isUnrelatedToProblem && isReadyForChallenge(state) ? [] : [...SIMPLER_STEPS, easierProblem];
+}
+
 /** Answers what the child said of themselves or of the work. One who wants to stop is told at once that they may. */
 export function sympathise(before: LessonState, text: string): Move {
-  const feeling = words.FEELINGS.find(({ cue }) => cue.test(text));
+  const feeling = findFeeling(text);
   const state = withMood(withHabit(before, 'toldFeeling'), { offer: feeling?.needsRest ? 'break' : null });
-  return comfort(state, feeling?.reply ?? words.IT_FEELS_HARD, [...SIMPLER_STEPS, easierProblem]);
+  return comfort(state, feeling?.reply ?? words.IT_FEELS_HARD, chooseLadder(state, feeling));
 }
 
 /** After a silence. A second one on the same step changes nothing: the child may have walked away. */
@@ -93,7 +104,10 @@ export function nudge(before: LessonState): Move {
     const state = withMood(before, { signal: 'frustrated', offer: 'break' });
     return fixedMove('wait', line(state, words.TAKE_YOUR_TIME), { state, after: breakOffer(state) });
   }
-  const move = comfort(withHabit(before, attempt.misses.length > 0 ? 'keptTrying' : 'tookTime'), words.QUIET_NUDGE);
+  // Before the first answer, the record holds nothing to praise.
+  const hasAnswered = before.results.length > 0 || before.task.stepsDone > 0 || before.task.firstMiss !== null;
+  const praise = hasAnswered || before.habits.length > 0 ? '' : words.DID_NOT_RUSH;
+  const move = comfort(before, line(before, words.QUIET_NUDGE, praise));
   const nudged = withAttempt(move.state, {
     wasNudged: true,
     beforeNudge: { isWhole, wasHelped, scaffold: attempt.scaffold },
@@ -123,8 +137,7 @@ export const maySetHarderNext = ({ plan, part, task }: LessonState) =>
   task.purpose !== 'detour' &&
   task.problem.difficulty < 3;
 
-/** For a child who says that it is too easy. One who has just missed is asked to show it first. */
-export function challenge(before: LessonState): Move {
+function challenge(before: LessonState): Move {
   const state = bored(before);
   const { task, part, targets, waitingFor } = state;
   if (waitingFor !== 'answer') {
@@ -133,7 +146,7 @@ export function challenge(before: LessonState): Move {
     return { id: 'challenge', state: withMood(state, { isOwedChallenge }), say, after: [askAgain(state)] };
   }
   const isWarmUp = part === 'warmUp';
-  const maySwap = !task.firstMiss && task.purpose !== 'taught' && state.mood.challenges <= MOST_CHALLENGES;
+  const maySwap = task.purpose !== 'taught' && state.mood.challenges <= MOST_CHALLENGES;
   if (maySwap && task.problem.difficulty < 3) {
     const difficulty = harder(task.problem.difficulty);
     const asks = task.problem.isNewType ? 'newType' : 'story';
@@ -143,8 +156,22 @@ export function challenge(before: LessonState): Move {
     const next = pose({ ...state, difficulty }, problem, 'challenge', isWarmUp ? 'explore' : part);
     return { ...next, id: 'challenge', say: line(state, words.READY_FOR_MORE) };
   }
-  const whole = !task.firstMiss && stepsLeft(task) > 1 ? skipSmallSteps(state) : state;
+  const whole = stepsLeft(task) > 1 ? skipSmallSteps(state) : state;
   return { id: 'challenge', state: whole, say: line(state, words.SHOW_ME), after: [askAgain(whole)] };
+}
+
+/** Only a child who has shown success gets something harder. Boredom in a struggling child is frustration. */
+export function respondToBoredom(before: LessonState, text: string): Move {
+  const claimsTooEasy = CLAIMS_TOO_EASY.test(text);
+  if (!claimsTooEasy && findFeeling(text)?.needsRest) return sympathise(before, text);
+  if (isReadyForChallenge(before)) return challenge(before);
+  if (!claimsTooEasy && isStruggling(before)) return comfort(withHabit(before, 'toldFeeling'), words.IT_FEELS_DULL);
+
+  const isOwedChallenge = claimsTooEasy && !isStruggling(before) && maySetHarderNext(before);
+  const state = isStruggling(before) ? before : withMood(before, { signal: 'bored', isOwedChallenge });
+  const acknowledgement = claimsTooEasy ? words.MASTER_THIS_FIRST : words.IT_FEELS_DULL;
+  const say = line(state, isOwedChallenge ? words.HARDER_IF_SOLVED : acknowledgement);
+  return fixedMove('invite', say, { state, after: [askAgain(state)] });
 }
 
 /** No question follows: the maths can wait. */

@@ -14,10 +14,12 @@ import type { Answer } from '@/shared/answer';
 import { showAnswer } from '@/shared/marking';
 import { checkWorking } from '@/shared/marking/check-working';
 import { MOOD_RULES, moodSignal } from '@/shared/mood';
+import { CLAIMS_TOO_EASY } from './cues';
 import { bored, cameBack, maySetHarderNext, skipSmallSteps } from './mood';
 import { type Decision, fixedMove, isQuickGuess, secondsTaken, type Transition } from './move';
 import { goOn } from './plan';
 import { askAgain, currentQuestion, currentStep, getQuestionScope, isGuided, stepsLeft } from './question';
+import { isReadyForChallenge } from './readiness';
 import { FRESH_ATTEMPT, type LessonState, type Reached, type Task, withHabit, withMood, withTask } from './state';
 import { closeTask } from './tasks';
 import { askStep } from './twin';
@@ -38,10 +40,12 @@ function advance(state: LessonState, reached: Reached): LessonState {
   return closeTask(isGuided(task) ? credited : withHabit(credited, 'solvedAlone'), 'alone');
 }
 
-/** Answering a smaller question does not yet put right the answer that was missed. */
+/** Answering a smaller question does not yet put right the answer that was missed. Nor is a fix after a hint the child's own. */
 const correctsMiss = ({ attempt, firstMiss }: Task, reached: Reached) =>
   reached !== 'smaller' &&
   attempt.misses.length > 0 &&
+  attempt.hintsUsed === 0 &&
+  !attempt.scaffold &&
   (reached === 'problem' || attempt.misses[0] !== firstMiss?.given);
 
 /** Tapping one option after another without a pause is elimination, which is not praised as thinking. */
@@ -57,9 +61,10 @@ function praiseFor({ task, mood }: LessonState, reached: Reached, text: string):
   if (correctsMiss(task, reached)) return PRAISE.corrected;
   if (task.attempt.hintsUsed > 0) return PRAISE.usedHint;
   if (checkWorking(text)?.isTrue) return PRAISE.showedWorking;
-  if (reached !== 'problem') return [];
-  if (!currentQuestion(task).isFinal) return PRAISE.jumpedAhead;
-  return task.wasHelped || isGuided(task) ? PRAISE.finished : PRAISE.alone;
+  // The final answer given at an earlier step may be a coincidence, so it is confirmed without praise.
+  if (reached !== 'problem' || !currentQuestion(task).isFinal) return [];
+  if (isGuided(task)) return PRAISE.finished;
+  return task.wasHelped ? [] : PRAISE.alone;
 }
 
 /** The explanation is about the working on the board, so it needs no pause before it. */
@@ -102,8 +107,13 @@ export function rightAnswer(before: LessonState, turn: Turn, reached: Reached, a
   const state = advance(mood.isLow && !isLucky ? cameBack(counted) : counted, reached);
 
   // Quick answers to the small steps of a twin are what the tutor hoped for, not boredom.
-  const isBored = moodSignal({ text: turn.text, quickRightInARow: mood.bouts > 0 ? 0 : quickRights }) === 'bored';
-  const faster = isBored && !mood.isLow && !mood.isOwedChallenge ? speedUp(state, reached) : null;
+  const isBored =
+    moodSignal({
+      text: CLAIMS_TOO_EASY.test(turn.text) ? turn.text : '',
+      quickRightInARow: mood.bouts > 0 ? 0 : quickRights,
+    }) === 'bored';
+  const canSpeedUp = !mood.isLow && !mood.isOwedChallenge && isReadyForChallenge(state);
+  const faster = isBored && canSpeedUp ? speedUp(state, reached) : null;
   const { remark, ...next } = faster ?? {
     ...whatFollows(state, reached),
     remark: isLucky ? THINK_BEFORE_PICKING : praiseFor(before, reached, turn.text),

@@ -27,8 +27,7 @@ export type Habit =
   | 'askedQuestion'
   | 'askedForHelp'
   | 'keptTrying'
-  | 'toldFeeling'
-  | 'tookTime';
+  | 'toldFeeling';
 
 export interface Target {
   knowledgePointId: string;
@@ -184,6 +183,11 @@ export const withMood = (state: LessonState, change: Partial<Mood>): LessonState
 
 export const withHabit = (state: LessonState, habit: Habit): LessonState =>
   state.habits.includes(habit) ? state : { ...state, habits: [...state.habits, habit] };
+
+export const withoutHabits = (state: LessonState, withdrawn: Habit[]): LessonState => ({
+  ...state,
+  habits: state.habits.filter((habit) => !withdrawn.includes(habit)),
+});
 
 export const stalled = (state: LessonState, weight = 1) =>
   withAttempt(state, { stalls: state.task.attempt.stalls + weight });

@@ -3,7 +3,7 @@ import { NEEDS_MORE_PRACTICE, ON_TO_QUIZ, PRACTICE_OVER, REMEMBER } from '@/serv
 import { type Bank, line } from '@/server/tutor/maths/wording/phrasing';
 import { HIGHLIGHTS, tally } from '@/server/tutor/maths/wording/summary';
 import type { LessonSummary } from '@/shared/contracts/tutor';
-import { isOwnSolution } from './budget';
+import { isOwnSolution, isUnsolved } from './budget';
 import type { Transition } from './move';
 import { type LessonState, withMood } from './state';
 
@@ -11,7 +11,7 @@ const MOST_HIGHLIGHTS = 3;
 const MOST_BIG_IDEAS = 3;
 
 export function summarise({ results, habits, targets, standings, language }: LessonState): LessonSummary {
-  const solved = results.filter(({ outcome }) => outcome === 'alone' || outcome === 'helped');
+  const solved = results.filter((result) => !isUnsolved(result) && !result.wasGuessed);
   const alone = solved.filter(isOwnSolution).length;
   const points = [...new Set(targets.map(({ knowledgePointId }) => knowledgePointId))].map(mathsPoint);
   return {

@@ -6,15 +6,15 @@ import type { Turn } from '@/server/tutor/mode';
 import { type Intent, readIntent } from '@/shared/marking';
 import { checkWorking } from '@/shared/marking/check-working';
 import { plainText } from '@/shared/plain-text';
-import { withdrawMisconception } from './admitted-guess';
-import { answersTo, BARE_WHY, isOnTopic } from './child-questions';
+import { withdrawLastAnswer } from './admitted-guess';
+import { answersTo, BARE_WHY, isOnTopic, matchesOutsideProblem } from './child-questions';
 import * as cues from './cues';
 import { fewerAnswers, helpFrom, helpMove, HINTS, SIMPLER_STEPS } from './help';
-import { hearMethod } from './method';
+import { creditMethod, hearMethod } from './method';
 import { care } from './mood';
 import { fixedMove, type Move, type Moves } from './move';
 import { askAgain, askToPickReason, currentQuestion } from './question';
-import { type LessonState, stalled, withAttempt, withHabit } from './state';
+import { type LessonState, stalled, withAttempt, withHabit, withMood } from './state';
 import { cuesIn, sharedTerms, termsOf } from './terms';
 
 export const intentOf = ({ action, text }: Turn): Intent | null =>
@@ -39,12 +39,13 @@ export const steerBack = (state: LessonState, text: string) =>
   );
 
 /** The wording is fixed, since some of it says what the tutor is. */
-export function smallTalk(state: LessonState, text: string): Move | null {
+export function smallTalk(before: LessonState, text: string): Move | null {
   const typed = plainText(text);
-  const kind = SMALL_TALK.find(({ cue }) => cue.test(typed));
-  return kind
-    ? fixedMove('smallTalk', line(state, kind.reply), { state, after: kind.leavesInPeace ? [] : [askAgain(state)] })
-    : null;
+  const kind = SMALL_TALK.find(({ cue }) => matchesOutsideProblem(before, cue, typed));
+  if (!kind) return null;
+  const state = kind.offersBreak ? withMood(before, { offer: 'break' }) : before;
+  const after = kind.leavesInPeace || kind.offersBreak ? [] : [askAgain(state)];
+  return fixedMove('smallTalk', line(state, kind.reply), { state, after });
 }
 
 export function repeat(state: LessonState): Move {
@@ -86,9 +87,12 @@ function unplaced(state: LessonState, text: string, wasAskedHow: boolean): Moves
   const listen =
     attempt.misses.length > 0
       ? hearMethod(state, text)
-      : aside(withHabit(state, 'toldMethod'), 'letThemGoOn', goAhead, 'they say how they are working');
+      : aside(creditMethod(state, text), 'letThemGoOn', goAhead, 'they say how they are working');
   const others = [care(state), askedHint(state), answersTo(state, text)[0]];
-  const namesMethod = readIntent(text) === 'method' || (wasAskedHow && words.METHODS.some(({ cue }) => cue.test(text)));
+  const namesMethod =
+    readIntent(text) === 'method' ||
+    cues.NAMES_FIRST_STEP.test(text) ||
+    (wasAskedHow && words.METHODS.some(({ cue }) => cue.test(text)));
   const isMethod = namesMethod || checkWorking(text) !== null || (termsOf(text).size > 1 && isOnTopic(state, text));
   return isMethod ? [listen, steerBack(state, text), ...others] : [steerBack(state, text), listen, ...others];
 }
@@ -114,8 +118,11 @@ export function hearTalk(before: LessonState, turn: Turn): Moves {
   const state = stalled(withAttempt(before, { wasAskedHow: false }));
   const text = plainText(turn.text);
   if (cues.ASKS_HOW_TO_GO_ON.test(text)) return [askedHint(state), ...answersTo(state, text)];
+  if (cues.CANNOT_READ.test(text)) return [repeat(before)];
+  if (cues.NOT_TAUGHT_YET.test(text)) return [hint(state, help.FINE_NOT_TO_KNOW)];
+  if (cues.GIVES_ROUGH_ANSWER.test(text)) return [aside(state, 'invite', words.ASK_FOR_EXACT_ANSWER)];
   if (cues.ASKS_TO_SKIP.test(text)) return [hint(state, help.ONE_MORE_TRY, SIMPLER_STEPS)];
-  if (cues.ADMITS_GUESS.test(text)) return [hearMethod(withdrawMisconception(state), text)];
+  if (cues.ADMITS_GUESS.test(text)) return [hearMethod(withdrawLastAnswer(state), text)];
   if (cues.AWAITS_VERDICT.test(text) && (misses.length === 0 || intentOf(turn) !== 'question'))
     return [aside(state, 'invite', words.TELL_ME_FIRST)];
   if (cues.TELLS_RESULT.test(text) && currentQuestion(state.task).answer.kind === 'choice')

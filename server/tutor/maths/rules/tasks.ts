@@ -106,6 +106,7 @@ export function closeTask(state: LessonState, outcome: Outcome): LessonState {
       attempt: FRESH_ATTEMPT,
     }),
     waitingFor: 'continue',
+    mood: { ...state.mood, isOwedChallenge: state.mood.isOwedChallenge && outcome === 'alone' },
     difficulty: nextDifficulty(state, outcome),
     results: [
       ...state.results,

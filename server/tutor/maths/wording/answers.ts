@@ -43,10 +43,6 @@ export const PRAISE = {
     say('你还写出了算式。', 'You showed your working, too.'),
     say('连过程都说清楚了。', 'You told me how you got it, too.'),
   ],
-  jumpedAhead: [
-    say('你一口气想到了最后。', 'You thought it right through to the end.'),
-    say('后面的步骤你也自己想完了。', 'You did the rest of the steps on your own.'),
-  ],
   alone: [
     say('整道题都是你自己想出来的。', 'You worked it all out yourself.'),
     say('没用提示就做出来了。', 'You did that without a hint.'),
@@ -219,7 +215,7 @@ export const HOW_DID_YOU_CHOOSE: Bank = [
 ];
 export const TELL_OR_RETRY: Bank = [
   say('说给我听，或者再答一次。', 'Tell me, or just try again.'),
-  say('也可以换个答案试试。', 'Or try a new answer.'),
+  say('也可以重新想一想再答。', 'Or think it over and answer again.'),
   say('发现错了，直接改就行。', 'If you spot the slip, just fix it.'),
   say('也可以检查一下，重新答。', 'Or check it and answer again.'),
   say('想再答一次也行。', 'You can have another go, too.'),

@@ -3,7 +3,7 @@ import type { Bank } from './phrasing';
 
 export const INVITE_EXPLANATION: Bank = [
   say('现在你来当小老师。', 'Now you be the teacher.'),
-  say('会做了，还要会讲道理。', 'Your turn to explain.'),
+  say('做完了，再来讲讲道理。', 'Your turn to explain.'),
 ];
 export const INVITE_REASON = say('再想想道理。', "Let's think back.");
 export const PICK_A_REASON: Bank = [

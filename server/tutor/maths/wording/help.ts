@@ -79,10 +79,10 @@ export const ruleOut = (letter: string): Bank => [
 
 export const HAVE_A_GO: Bank = [
   say('大胆试，错了我们一起改。', 'Have a go. We can fix it together.'),
-  say('觉得哪个答案像，就试哪个。', 'Try the answer that seems most likely.'),
+  say('把问题再读一遍，想好了再答。', 'Read the question again, and think before you answer.'),
   say('不用很确定，先试试看。', "You don't have to be sure. Give it a try."),
-  say('先答一个，实在不会我就讲给你听。', "Try an answer. If it still won't come, I'll show you how."),
-  say('看着黑板，说一个你觉得可能的。', 'Look at the board, and give me your best idea.'),
+  say('再想一想，实在不会我就讲给你听。', "Think once more. If it still won't come, I'll show you how."),
+  say('可以先写一写、画一画，再回答。', 'Write or draw it first, then answer.'),
 ];
 
 export const SET_ASIDE: Bank = [

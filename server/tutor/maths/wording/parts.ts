@@ -114,3 +114,12 @@ export const PRACTICE_OVER: Bank = [
   say('这次练习到这里。', "That's the end of this practice."),
   say('练完啦，休息一下眼睛吧。', 'All done. Give your eyes a rest.'),
 ];
+
+export function describeRemaining(problemCount: number): Bilingual {
+  if (problemCount === 0) return say('顺利的话，这道就是最后一道。', 'If all goes well, this is the last problem.');
+  return say(
+    `顺利的话，这道后面还有${problemCount}道题。`,
+    `If all goes well, we have ${problemCount} more after this one.`,
+  );
+}
+export const QUIZ_FOLLOWS = say('然后是小测。', 'Then comes the quiz.');

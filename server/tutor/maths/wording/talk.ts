@@ -4,7 +4,7 @@ import type { Bank } from './phrasing';
 export const GOOD_QUESTION: Bank = [
   say('问得好。', 'Good question.'),
   say('这个问题值得想。', "That's worth asking."),
-  say('你在想道理，很好。', "I'm glad you asked."),
+  say('谢谢你问出来。', "I'm glad you asked."),
   say('爱提问是好习惯。', "It's good to ask."),
 ];
 
@@ -23,7 +23,7 @@ export const DID_NOT_CATCH: Bank = [
 
 export const HOW_DOES_IT_FIT: Bank = [
   say('咦，我没听懂，先看题吧。', "Hmm, you've lost me. Back to our problem."),
-  say('这好像不是在说这道题哦。', "That doesn't sound like our problem."),
+  say('我听到了。要我帮忙，就点“提示”。', 'I hear you. Tap Hint if you want help.'),
   say('我没太明白，我们先回到题上。', "I'm not sure what you mean, so back to the maths."),
 ];
 
@@ -40,9 +40,9 @@ export const USEFUL_IDEA: Bank = [
 
 /** The idea may be a wrong one, so it is not endorsed. */
 export const TRY_YOUR_IDEA: Bank = [
-  say('先看看，这个办法合不合题意。', 'First check that your way fits the question.'),
+  say('好，再看看题目问的是什么。', 'First check what the question asks for.'),
   say('想一想，这样做求出的是什么。', 'Think about what that would tell you.'),
-  say('你在想办法了，再对照问题看看。', 'You have an idea, so check it against the question.'),
+  say('再对照问题看一看。', 'Check that against the question.'),
 ];
 
 export const NEXT_WILL_HELP: Bank = [
@@ -82,7 +82,7 @@ export const THANKS_FOR_METHOD: Bank = [
 /** Ways of working that children name, the most telling first. */
 export const METHODS: { cue: RegExp; reply: Bilingual }[] = [
   {
-    cue: /猜|蒙|随[便手]|[瞎乱][按点选写填说打输]|guess|random/i,
+    cue: /(?<!你)猜|蒙|随[便手]|[瞎乱][按点选写填说打输]|guess|random/i,
     reply: say('谢谢你告诉我是猜的。', 'Thanks for telling me it was a guess.'),
   },
   {
@@ -113,7 +113,7 @@ export const METHODS: { cue: RegExp; reply: Bilingual }[] = [
     reply: say('你用的是减法。我们对照题目查一查。', "So you subtracted. Let's check that against the question."),
   },
   {
-    cue: /加|合起来|\badd|plus/i,
+    cue: /加(?!油)|合起来|\badd|plus/i,
     reply: say('你用的是加法。我们对照题目查一查。', "So you added. Let's check that against the question."),
   },
   {
@@ -142,3 +142,8 @@ export const PICK_FIRST: Bank = [
   say('这个数先记着，这一步要选一选。', 'Keep that number for now. This step needs a choice.'),
   say('先不急着算，从下面选一个。', 'No number is needed yet. Pick from the choices below.'),
 ];
+
+export const ASK_FOR_EXACT_ANSWER = say(
+  '先估一估可以，再想想到底是多少。',
+  'A rough idea is a start. Now work it out.',
+);
