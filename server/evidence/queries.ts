@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import { evidence } from '@/drizzle/schema/evidence';
 import type { Database } from '@/server/database/connection';
 
@@ -43,6 +43,13 @@ export function replaceEvidence(db: Database, sitting: Sitting, findings: Findin
     await transaction.delete(evidence).where(eq(evidence.sourceId, sitting.sourceId));
     await recordEvidence(transaction, sitting, findings);
   });
+}
+
+/** Removes the credit for a problem. A miss on it stays. */
+export async function deleteSolvedEvidence(db: Database, sourceId: string, problemId: string): Promise<void> {
+  await db
+    .delete(evidence)
+    .where(and(eq(evidence.sourceId, sourceId), eq(evidence.problemId, problemId), ne(evidence.outcome, 'missed')));
 }
 
 export async function seenProblemIds(db: Database, childId: string, pointIds: string[]): Promise<string[]> {

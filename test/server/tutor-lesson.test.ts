@@ -100,6 +100,14 @@ describe('a maths lesson', () => {
     expect((await again.state()).metBefore).toContain(missed.id);
   });
 
+  it('deletes the evidence for a right answer that the child then calls a guess', async () => {
+    const lesson = await openCrayons(server);
+    await lesson.send('72');
+    expect(await evidenceOf(lesson.child.id)).toHaveLength(1);
+    await lesson.send('I guessed');
+    expect(await evidenceOf(lesson.child.id)).toEqual([]);
+  });
+
   it('avoids the problems of a quiz that is fetched after the lesson opens', async () => {
     const lesson = await newLesson();
     const quiz = (await lesson.parent.post('/quizzes', { childId: lesson.child.id, lessonId: LESSON })).body;

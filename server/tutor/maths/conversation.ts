@@ -1,6 +1,6 @@
 import type { SessionRow } from '@/drizzle/schema/tutor';
 import type { Learner } from '@/server/children/queries';
-import { createEvidenceRows, recordEvidence, type Sitting } from '@/server/evidence/queries';
+import { createEvidenceRows, deleteSolvedEvidence, recordEvidence, type Sitting } from '@/server/evidence/queries';
 import type { Conversation, Speech } from '@/server/tutor/mode';
 import { withoutIdentity } from '@/server/tutor/safety';
 import { standingsOn } from './pupil';
@@ -26,8 +26,12 @@ export function mathsConversation(stored: LessonState, child: Child): Conversati
   const isOver = state.part === 'summary';
   const next = (changed: LessonState) => mathsConversation(changed, child);
 
+  const lastResult = state.results.at(-1);
+  const guessedProblemId = lastResult?.wasGuessed ? lastResult.problemId : undefined;
+
   const record: Conversation['record'] = async (store, session) => {
     await recordEvidence(store.db, getEvidenceSource(session, store.clock.now()), state.findings);
+    if (guessedProblemId) await deleteSolvedEvidence(store.db, session.id, guessedProblemId);
     const after = await standingsOn(store, session.childId, state.targets);
     return next({ ...state, findings: [], standings: { ...state.standings, after } });
   };
@@ -35,7 +39,7 @@ export function mathsConversation(stored: LessonState, child: Child): Conversati
   return {
     state,
     isOver,
-    record: isOver ? record : undefined,
+    record: isOver || guessedProblemId ? record : undefined,
     extractEvidence: (session, createdAt) => ({
       conversation: next({ ...state, findings: [] }),
       evidenceRows: createEvidenceRows(getEvidenceSource(session, createdAt), state.findings),
