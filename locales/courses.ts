@@ -20,8 +20,8 @@ export const courses = defineStrings({
     noneDetail: 'Try the other subject, or carry on with your textbook.',
   },
   zh: {
-    topic: { title: '专题课', detail: '练好一项本领', intro: '挑一项本领，我们一起把它练扎实。' },
-    holiday: { title: '假期课', detail: '寒假计划', intro: '每天一小课，上学期的本领忘不掉。' },
+    topic: { title: '专题课', detail: '练好一项本领', intro: '挑一项本领，一起练扎实。' },
+    holiday: { title: '假期课', detail: '寒假计划', intro: '每天一小课，学过的忘不掉。' },
     lessons_one: '{{count}} 课',
     lessons_other: '{{count}} 课',
     free: '免费',

@@ -46,7 +46,7 @@ export const subscription = defineStrings({
     topicsDetail: '分数、应用题、自然拼读等',
     holidays: '全部假期课',
     holidaysDetail: '按孩子的课本做寒假复习',
-    alwaysFree: '课本同步课、拍试卷和错题本始终免费。到期不会自动续费。',
+    alwaysFree: '课本同步课、拍试卷和错题本始终免费。\n到期不会自动续费。',
     seePlans: '请家长查看套餐',
     choose: '选择套餐',
     plan: { month: '月卡', term: '学期卡', year: '年卡' },

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ViewProps } from 'react-native';
@@ -110,13 +111,14 @@ export function Composer(props: ComposerProps) {
   );
 
   if (isCollapsed) {
+    const isRowFull = isNarrow && Boolean(offer);
     return (
-      <View className="flex-row gap-1 px-3 py-1.5">
+      <View className={clsx('flex-row gap-1 py-1.5', isRowFull ? 'px-1.5' : 'px-3')}>
         {cue}
         {chips}
         {continueButton || (
           <Button
-            icon={offer && isNarrow ? undefined : 'expand-less'}
+            icon={isRowFull ? undefined : 'expand-less'}
             label={t('lesson.startAnswer')}
             onPress={onExpand}
             className="grow"

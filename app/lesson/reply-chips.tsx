@@ -5,6 +5,7 @@ import { Chip } from '@/components/ui/chip';
 import type { IconName } from '@/components/ui/icon';
 import { IconButton, type IconButtonProps } from '@/components/ui/icon-button';
 import type { SendTurn } from '@/hooks/use-conversation';
+import { useScreenSize } from '@/hooks/use-screen-size';
 import type { Awaiting, LessonStage } from '@/shared/contracts/tutor';
 
 const IconReply = (props: IconButtonProps) => <IconButton tone="primary" {...props} />;
@@ -32,6 +33,7 @@ export function ReplyChips({
   send,
 }: ReplyChipsProps) {
   const { t } = useTranslation();
+  const { isNarrow } = useScreenSize();
 
   const Reply = asIcons ? IconReply : Chip;
   // Four labelled chips overflow a phone's width.
@@ -53,7 +55,7 @@ export function ReplyChips({
     >
       {offer === 'stillThinking' && saying('stillThinking', 'hourglass-top')}
       {offer === 'break' && <Reply icon="self-improvement" label={t('lesson.takeBreak')} onPress={onBreak} />}
-      {kind !== 'continue' && saying('hint', 'lightbulb')}
+      {kind !== 'continue' && saying('hint', 'lightbulb', isNarrow ? SecondaryReply : Reply)}
       {saying('repeat', 'replay', SecondaryReply)}
       {kind === 'explanation' ? (
         saying('skip', 'skip-next', SecondaryReply)

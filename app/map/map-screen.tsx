@@ -13,6 +13,8 @@ import { useOpen } from '@/hooks/use-open';
 import { useScreenSize } from '@/hooks/use-screen-size';
 import { useMayNotReadYet } from '@/hooks/use-voice';
 import { useCourseMapQuery } from '@/lib/api/courses';
+import { dotted } from '@/lib/dotted';
+import { gradeText } from '@/lib/school-year';
 import type { CourseMap, MapLesson } from '@/shared/contracts/courses';
 import { LockedLessonSheet } from './locked-lesson-sheet';
 import { MapGuide } from './map-guide';
@@ -25,14 +27,21 @@ const CURRENT_LESSON_OFFSET = 0.4;
 
 export function MapScreen({ route }: ScreenProps<'CourseMap'>) {
   const { t } = useTranslation();
-  const map = useCourseMapQuery({ childId: useChild().id, courseId: route.params.courseId });
+  const child = useChild();
+  const map = useCourseMapQuery({ childId: child.id, courseId: route.params.courseId });
   const page = useRef<ScrollView>(null);
   const scrolledLessonId = useRef<string>(undefined);
   const [isFindingPage, setIsFindingPage] = useState(false);
   const [lockedLesson, setLockedLesson] = useState<MapLesson>();
   const open = useOpen();
   const course = map.currentData;
-  const subtitle = course?.editionName === course?.title ? undefined : course?.editionName;
+  const heading =
+    course && course.id === child[`${course.subject}EditionId`]
+      ? {
+          title: dotted(t(`common.subject.${course.subject}`), gradeText(child.grade)),
+          detail: dotted(course.editionName, t(`common.term.${child.term}`)),
+        }
+      : { title: course?.title ?? t('map.title') };
   const currentLessonId = course && getCurrentPosition(course).lesson?.id;
   const { height: windowHeight } = useWindowDimensions();
   const { isNarrow } = useScreenSize();
@@ -56,7 +65,7 @@ export function MapScreen({ route }: ScreenProps<'CourseMap'>) {
     <Screen
       scrollRef={page}
       header={
-        <Header title={course?.title ?? t('map.title')} detail={subtitle ?? undefined}>
+        <Header {...heading}>
           {course?.units.some(({ pageStart }) => pageStart !== null) &&
             (isHeaderCompact ? <IconButton {...pageSearch} color="primaryInk" /> : <Chip {...pageSearch} />)}
           {course && <MapGuide course={course} isPaused={isFindingPage || lockedLesson !== undefined} />}

@@ -93,6 +93,19 @@ test('An English quiz', async ({ page, t, shot, signIn }) => {
   await shot('english-quiz-review');
 });
 
+test('A finished English unit and its book', async ({ page, t, shot, signIn }) => {
+  const family = await signIn();
+  const unit = await englishUnit(page, t, family);
+  await family.completeLesson(unit.id);
+  await page.goto(unit.address);
+  await expect(page.getByRole('img', { name: t('common.stars', { count: 3 }) }).first()).toBeInViewport();
+  await shot('english-unit-finished');
+
+  await page.goto(`/app/courses/${family.child.englishEditionId}`);
+  await expect(page.getByRole('heading', { name: t('common.subject.english') })).toBeVisible();
+  await shot('english-map');
+});
+
 test('English in grade 1', async ({ page, t, shot, signIn }) => {
   const unit = await englishUnit(page, t, await signIn({ grade: 1 }));
   for (const [name, address] of [

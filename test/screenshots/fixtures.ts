@@ -65,9 +65,12 @@ export const test = base.extend<Fixtures>({
         await page.goto(address);
         await arrive?.();
         await expect(sign.first()).toBeVisible();
+        // Otherwise a successful health probe ends the offline state during the screenshot.
+        await page.context().setOffline(name === 'offline');
         await shot(`${screen}-${name}`);
       }
       await page.goto('about:blank');
+      await page.context().setOffline(false);
       await page.unrouteAll({ behavior: 'ignoreErrors' });
     }),
 });
