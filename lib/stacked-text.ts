@@ -4,7 +4,7 @@ export type Piece = string | { top: string; bottom: string };
 
 /** A line break, or what must stay on one line: a fraction, a Latin word or one other character, with its punctuation. */
 const WORD = new RegExp(
-  String.raw`\n|[(（“‘[]*(?:(?:\d+ )?${FRACTION.source}|[A-Za-z\d'’%-]+(?:[.,:]\d+)*|.)[,.!?;:)\]，。！？；：、）”]* *`,
+  String.raw`\n|[(（“‘[]*(?:(?:\d+ )?${FRACTION.source}|[A-Za-z\d'’%-]+(?:[.,:]\d+|, \w+(?=\)))*|.)[,.!?;:)\]，。！？；：、）”]* *`,
   'gu',
 );
 
@@ -22,4 +22,5 @@ export function splitForStacking(text: string): Piece[][] | null {
   return FRACTION.test(text) ? (text.match(WORD) ?? []).map(toPieces) : null;
 }
 
-export const keepSumsTogether = (text: string) => text.replace(/ ([+−×÷-]) /g, '\u00a0$1\u00a0');
+export const keepSumsTogether = (text: string) =>
+  text.replace(/ ([+−×÷-]) /g, '\u00a0$1\u00a0').replace(/(\(\w+,) (?=\w+\))/g, '$1\u00a0');

@@ -1,4 +1,4 @@
-import type { ErrorCause, Remark, ReportPage } from './contracts/papers';
+import type { ErrorCause, ErrorGroup, Remark, ReportPage } from './contracts/papers';
 import type { ErrorType, Subject } from './enums';
 import type { Item } from './item';
 import type { Bilingual } from './language';
@@ -19,7 +19,7 @@ export interface DiagnosedQuestion extends PlacedQuestion {
   knowledgePointId: string | null;
   /** The case of a maths point, or the English word that was asked for. */
   focus: string | null;
-  /** Set for every wrong or blank answer, and for no other. */
+  /** Set for a blank answer, and for a wrong one unless nothing shows its cause. */
   errorType: ErrorType | null;
   misconceptionId: string | null;
   parting: Bilingual | null;
@@ -41,7 +41,7 @@ export interface Diagnosis extends Tally {
   subject: Subject;
   headline: Record<'title' | 'detail', Bilingual>;
   mastery: PointLevel[];
-  errorGroups: { type: ErrorType; questionTexts: string[]; causes: Cause[] }[];
+  errorGroups: { type: ErrorGroup['type']; questionTexts: string[]; causes: Cause[] }[];
   abilities: (Tally & { name: Bilingual })[];
   abilitySummary: { about: Remark['about']; text: Bilingual }[];
   recommendedLessonIds: string[];

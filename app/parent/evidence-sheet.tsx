@@ -76,6 +76,9 @@ export function EvidenceSheet({
         onPress={() => practise([point])}
       />
       <Section title={t('parent.evidence')}>
+        <Text variant="caption" color="muted">
+          {t('parent.evidenceScope')}
+        </Text>
         <Card className="gap-4">
           {problems.map((problem, index) => (
             <ProblemRow key={index} {...problem} />

@@ -11,7 +11,6 @@ import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { IconTile, Pill } from '@/components/ui/tinted';
 import type { ErrorCause, ErrorGroup, ReportQuestion } from '@/shared/contracts/papers';
-import type { ErrorType } from '@/shared/enums';
 import { ShowMore } from './show-more';
 import { useReport } from './use-report';
 import { causeText, questionsOf } from './wording';
@@ -19,7 +18,7 @@ import { Working, WrittenAnswer } from './written-answer';
 
 const SHOWN_AT_FIRST = 2;
 
-const ICONS: Record<ErrorType, IconName> = {
+const ICONS: Record<ErrorGroup['type'], IconName> = {
   calculation: 'calculate',
   concept: 'lightbulb',
   method: 'alt-route',
@@ -29,6 +28,7 @@ const ICONS: Record<ErrorType, IconName> = {
   vocabulary: 'translate',
   grammar: 'rule',
   unanswered: 'edit-off',
+  unknown: 'search',
 };
 
 function MissedQuestion({ question }: { question: ReportQuestion }) {

@@ -30,7 +30,7 @@ export function causeText(
 ): string | null {
   if (name) return t(isHabit ? 'report.habit' : 'report.maybe', { name });
   if (type === 'unanswered') return t('report.tryBlanks');
-  return subject === 'maths' ? t('report.noCause') : null;
+  return subject === 'maths' && type !== 'unknown' ? t('report.noCause') : null;
 }
 
 export const questionsOf = ({ questions }: DiagnosisReport, { questionIds }: ErrorCause) =>

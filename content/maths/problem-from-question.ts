@@ -111,8 +111,9 @@ export function problemFromQuestion(printed: string, grade?: number, answer = ''
   const { id, focus } = placeOf(question, grade);
   const [point, exercise] = [id && findMathsPoint(id), exerciseOn(question)];
   if (!point || !exercise) return null;
-  // `convertUnits` would restate "2/5千米" as "0.4千米", which is half of the question done.
-  const prompt = question.kind === 'conversion' && printed.includes('/') ? say(printed, printed) : exercise.prompt;
+  // `exercise.prompt` would restate "2/5千米" as "0.4千米" and "5²" as "5 × 5", which is half of the question done.
+  const keepsPrintedText = /[²³]/.test(printed) || (question.kind === 'conversion' && printed.includes('/'));
+  const prompt = keepsPrintedText ? say(printed, printed) : exercise.prompt;
   const generator = skill('from-paper', () => fittedToBoard({ ...exercise, prompt }));
   return { ...generateProblem(point, generator, { seed: 1, difficulty: 2, focus }), focus };
 }

@@ -22,7 +22,9 @@ function commonestMisconception(problems: EvidenceRow[], language: Language): Ev
   const [{ id, name, habit }] = matches;
   const isHabit = countOccurrences(problems.filter(({ misconceptionId }) => misconceptionId === id)) >= HABIT_COUNT;
   const shown = isHabit ? name : say(`可能是：${name.zh}`, `May be: ${name.en}`);
-  return { id, name: shown[language], habit: habit[language] };
+  // `habit` states the error and then the rule. Without a label, the error reads as a rule too.
+  const description = say(`错在哪儿：${habit.zh}`, `What goes wrong: ${habit.en}`);
+  return { id, name: shown[language], habit: description[language] };
 }
 
 /** Spelling, listening and speaking are in every unit, so the latest one serves for them. */

@@ -10,7 +10,14 @@ import { isWithin, localTime, type Span } from './week';
 /** An English item's id starts with its lesson's. */
 export const englishLessonOf = ({ problemId }: WeekFinding) => problemId.replace(/\..*/, '');
 
-export const newestFirst = (a: { at: string }, b: { at: string }) => b.at.localeCompare(a.at);
+/** An entry's `at` is truncated to the minute, so entries are sorted by `timestamp`. */
+interface Timestamped {
+  timestamp: Date;
+}
+
+export const newestFirst = (a: Timestamped, b: Timestamped) => b.timestamp.getTime() - a.timestamp.getTime();
+
+const getTimeFields = (timestamp: Date, child: Learner) => ({ timestamp, at: localTime(timestamp, child) });
 
 /** Null for a lesson that has since left its book. */
 const titleOf = (lessonId: string, { language }: Learner) => findLesson(lessonId)?.lesson.title[language] ?? null;
@@ -20,26 +27,26 @@ export function conversationWork(
   { id, mode, lessonId, title, turns }: PastConversation,
   child: Learner,
   span: Span,
-): Work[] {
+): (Work & Timestamped)[] {
   const spoken = turns.filter(({ action, createdAt }) => action !== 'idle' && isWithin(span, createdAt));
   if (!spoken[0]) return [];
   // A dialogue's turns are never marked. In maths, a turn with the verdict 'none' is talk and not an answer.
   const isDialogue = mode === 'englishDialogue';
   const replyCount = spoken.filter(({ action, verdict }) => !action && (isDialogue || verdict !== 'none')).length;
-  const work = { id, title: title[child.language], at: localTime(spoken[0].createdAt, child), turns: replyCount };
+  const work = { id, title: title[child.language], ...getTimeFields(spoken[0].createdAt, child), turns: replyCount };
   if (isDialogue) return [{ ...work, subject: 'english', kind: 'dialogue' }];
   return [{ ...work, subject: 'maths', kind: lessonId ? 'lesson' : 'practice' }];
 }
 
-export const quizWork = (quiz: TakenQuiz, child: Learner): Work => ({
+export const quizWork = (quiz: TakenQuiz, child: Learner): Work & Timestamped => ({
   ...quiz,
   kind: 'quiz',
   title: titleOf(quiz.lessonId, child),
-  at: localTime(quiz.at, child),
+  ...getTimeFields(quiz.at, child),
 });
 
 /** One entry for each English unit and day. */
-export function exerciseWork(findings: WeekFinding[], child: Learner, dayStarts: Date[]): Work[] {
+export function exerciseWork(findings: WeekFinding[], child: Learner, dayStarts: Date[]): (Work & Timestamped)[] {
   const keyOf = (finding: WeekFinding) =>
     `${englishLessonOf(finding)}/${dayStarts.findLastIndex((start) => start <= finding.createdAt)}`;
   const exercises = findings.filter(({ subject, source }) => subject === 'english' && source === 'lesson');
@@ -49,7 +56,7 @@ export function exerciseWork(findings: WeekFinding[], child: Learner, dayStarts:
     kind: 'exercises',
     subject: 'english',
     title: titleOf(englishLessonOf(group[0]), child),
-    at: localTime(group[0].createdAt, child),
+    ...getTimeFields(group[0].createdAt, child),
   }));
 }
 
@@ -64,7 +71,7 @@ export const hardMomentsIn = (
   child: Learner,
   span: Span,
   findings: WeekFinding[],
-): HardMoment[] =>
+): (HardMoment & Timestamped)[] =>
   dropRepeatedBouts(boutsIn(turns).filter(({ turn }) => isWithin(span, turn.createdAt))).map(({ turn, ...bout }) => ({
     ...bout,
     recovered: hasSolvedSince(findings, id, turn.createdAt),
@@ -72,5 +79,5 @@ export const hardMomentsIn = (
     messageId: turn.id,
     said: turn.text,
     title: title[child.language],
-    at: localTime(turn.createdAt, child),
+    ...getTimeFields(turn.createdAt, child),
   }));

@@ -1,6 +1,7 @@
-import { and, asc, desc, eq, inArray, isNotNull, lt, lte } from 'drizzle-orm';
+import { and, asc, between, desc, eq, inArray, isNotNull, lt, lte, ne, notInArray, or } from 'drizzle-orm';
 import { findKnowledgePoint } from '@/content/catalogue';
 import { childProfiles, type ChildRow } from '@/drizzle/schema/children';
+import { evidence } from '@/drizzle/schema/evidence';
 import { mistakeEntries } from '@/drizzle/schema/mistakes';
 import { diagnosisReports, paperUploads, type PaperUpload, type ReportRow } from '@/drizzle/schema/papers';
 import type { Caller } from '@/server/auth/tokens';
@@ -8,7 +9,7 @@ import { ownedChild, type Learner } from '@/server/children/queries';
 import type { Database } from '@/server/database/connection';
 import { found } from '@/server/http/api-error';
 import type { Store } from '@/server/services';
-import { SECOND, shifted } from '@/server/time';
+import { DAY, SECOND, shifted } from '@/server/time';
 import type { PaperSummary } from '@/shared/contracts/papers';
 import type { PointLevel } from '@/shared/diagnosis';
 import type { Item } from '@/shared/item';
@@ -19,6 +20,7 @@ import { asPrinted } from './as-printed';
 /** More than a school year of weekly tests in both subjects. */
 const LISTED_PAPERS = 100;
 const REMEMBERED_WORKSHEETS = 10;
+const HABIT_WINDOW = 90 * DAY;
 
 export interface OwnedPaper {
   child: Learner;
@@ -146,6 +148,25 @@ export async function earlierLevels(db: Database, { childId, createdAt }: PaperU
     .orderBy(desc(paperUploads.createdAt))
     .limit(LISTED_PAPERS);
   return reports.flatMap(({ mastery }) => mastery);
+}
+
+/**
+ * The misconceptions in the child's evidence within `HABIT_WINDOW` before `upload`. Paper evidence on `problemIds` is
+ * excluded, because it may come from another photo of the same paper.
+ */
+export async function listRecentMisconceptionIds(db: Database, upload: PaperUpload, problemIds: string[]) {
+  const rows = await db
+    .selectDistinct({ misconceptionId: evidence.misconceptionId })
+    .from(evidence)
+    .where(
+      and(
+        eq(evidence.childId, upload.childId),
+        between(evidence.createdAt, shifted(upload.createdAt, -HABIT_WINDOW), upload.createdAt),
+        ne(evidence.sourceId, upload.id),
+        or(ne(evidence.source, 'paper'), notInArray(evidence.problemId, problemIds)),
+      ),
+    );
+  return rows.flatMap(({ misconceptionId }) => misconceptionId ?? []);
 }
 
 export async function listPapers(

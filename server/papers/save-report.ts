@@ -4,7 +4,7 @@ import { replaceEvidence, type Sitting } from '@/server/evidence/queries';
 import { addMistakes } from '@/server/mistakes/queries';
 import { withdrawMistakes } from '@/server/mistakes/withdraw';
 import type { Subject } from '@/shared/enums';
-import { booksOf, putReport } from './queries';
+import { booksOf, listRecentMisconceptionIds, putReport } from './queries';
 import { diagnose } from './report/diagnose';
 import { recordsOf } from './report/records';
 
@@ -23,11 +23,13 @@ export async function saveReport(
   { pages, questions }: Pick<ReportRow, 'pages' | 'questions'>,
   changedQuestionId?: string,
 ): Promise<void> {
-  const diagnosis = diagnose(questions, await booksOf(transaction, upload.childId));
+  const { findings, mistakes } = recordsOf(questions);
+  const problemIds = findings.map(({ problemId }) => problemId);
+  const recentMisconceptionIds = await listRecentMisconceptionIds(transaction, upload, problemIds);
+  const diagnosis = diagnose(questions, await booksOf(transaction, upload.childId), recentMisconceptionIds);
   await putReport(transaction, { ...diagnosis, pages, questions, uploadId: upload.id, childId: upload.childId });
 
   const sitting = sittingOf(upload, diagnosis.subject);
-  const { findings, mistakes } = recordsOf(questions);
   // A correction leaves the other questions' entries as they are, with whatever reviews they have had since.
   const isAffected = ([questionId]: [string, unknown]) => !changedQuestionId || questionId === changedQuestionId;
   const kept = [...mistakes].filter((entry) => !isAffected(entry)).map(([, { item }]) => item.id);

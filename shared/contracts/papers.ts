@@ -74,14 +74,15 @@ export const ErrorCause = z.object({
   /** The misconception's id and name are null where none fits. */
   misconceptionId: z.string().nullable(),
   name: z.string().nullable(),
-  /** It showed at least twice. Once is only a "may be". */
+  /** It showed twice on this paper, or also in the child's recent evidence. Otherwise it is a "may be". */
   isHabit: z.boolean(),
   questionIds: z.array(z.string()),
 });
 export type ErrorCause = z.infer<typeof ErrorCause>;
 
 export const ErrorGroup = z.object({
-  type: z.enum(ERROR_TYPES),
+  /** 'unknown' holds the wrong answers whose cause nothing on the paper shows. */
+  type: z.enum([...ERROR_TYPES, 'unknown']),
   questionTexts: z.array(z.string()),
   causes: z.array(ErrorCause),
 });

@@ -255,3 +255,12 @@ test('a dialogue is listed under English', async () => {
     .where(eq(tutorSessions.id, session.id));
   expect((await read()).work).toMatchObject([{ id: session.id, kind: 'dialogue', subject: 'english', turns: 1 }]);
 });
+
+test('work begun within one minute is listed newest first', async () => {
+  on(7, '20:00');
+  await takeQuiz(family, family.lessons[0].id, 5);
+  server.clock.set('2027-03-07T20:00:30+08:00');
+  const { send } = await crayons();
+  await send('12');
+  expect((await read()).work.map(({ kind }) => kind)).toEqual(['practice', 'quiz']);
+});

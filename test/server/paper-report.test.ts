@@ -181,3 +181,16 @@ test('an English paper’s worksheet holds the questions of its practice', async
 test('an English paper with nothing missed offers no practice', async () => {
   expect((await familyWithPaper(['苹果( )|apple'])).report.canPractise).toBe(false);
 });
+
+test('one slip is a habit when recent evidence holds the same misconception', async () => {
+  const { check } = await familyWithPaper();
+  const { report } = await check(['27×3=|61']);
+  expect(report.errorGroups).toMatchObject([{ causes: [{ isHabit: true }] }]);
+  expect(report.abilitySummary).toContain('Your recent work shows it too');
+});
+
+test('a second photo of the same slip does not make it a habit', async () => {
+  const { check } = await familyWithPaper(['24×3=|62']);
+  const { report } = await check(['24×3=|62']);
+  expect(report.errorGroups).toMatchObject([{ causes: [{ isHabit: false }] }]);
+});

@@ -97,7 +97,10 @@ export function pointOf(question: WrittenQuestion, grade?: number): Placing | un
         'numbers-to-10000:read-write': question.value <= 10000,
         'large-numbers:writing': question.value < 1e8,
       });
-    case 'words':
-      return pointByTerms(question.text, grade);
+    case 'words': {
+      const pointId = pointByTerms(question.text, grade);
+      const hasNineDigits = /亿[位级]|\d个[十百千]?亿|\d{9}|九位数/.test(question.text);
+      return pointId === 'large-numbers' && hasNineDigits ? 'numbers-beyond-100-million:read-write' : pointId;
+    }
   }
 }

@@ -6,6 +6,8 @@ import { splitIntoSections } from './sections';
 /** "(3)", "3)", "③" and "3、"; and "3." where it can't be the start of a decimal. */
 const PLAIN_NUMBER =
   /^(?:[(.]*\d{1,2}\)+(?=[\d(□○x]|\p{sc=Han}{3}|[一把在])|[①-⑳]|\d{1,2}(?=\(\p{sc=Han}{2}|一个|\([\d./]*\)[-+×÷])|\d{1,2}[、,](?=.)|\d{1,2}\.(?=[^\d.]|\d+[./ ]\d))/u;
+/** The section numbers "二、" and "三、" read stroke by stroke, such as "-=、". */
+const MISREAD_SECTION_NUMBER = /^[-=一二三]{2,3}、/;
 /** Workbooks label some questions: "(易错题)". */
 const TAG = /^\(\p{sc=Han}{2,8}\)(?![是的叫和])/u;
 export const DOTTED_NUMBER = /^([1-9]\d?)\.(?=\d.*[^\d.])/;
@@ -51,7 +53,8 @@ export function withoutNumbers(lines: Line[]): NumberedLine[] {
       const spaced =
         prefix || isInRun(parseInt(line.text.slice(0, spacedNumber(line, space)))) ? spacedNumber(line, space) : 0;
       const isDivision = /^\d+\)[\d.]+$/.test(line.text);
-      const plainLength = hasMisreadCircledNumber(line, section) ? 1 : PLAIN_NUMBER.exec(line.text)?.[0].length;
+      const plainNumber = PLAIN_NUMBER.exec(line.text) ?? MISREAD_SECTION_NUMBER.exec(line.text);
+      const plainLength = hasMisreadCircledNumber(line, section) ? 1 : plainNumber?.[0].length;
       const length = isDivision ? 0 : (plainLength ?? (isNumber ? prefix.length : spaced));
       const tag = length > 0 ? (TAG.exec(line.text.slice(length))?.[0] ?? '') : '';
       return {

@@ -36,9 +36,8 @@ function causeIn({ text, answer }: AnsweredText, expected: Answer | null, grade:
 }
 
 /** The error type of a wrong answer that no misconception or line of working explains. */
-function inferErrorType(question: PlacedQuestion, grade: number): ErrorType {
-  const { text, answer, expected } = question;
-  if (!expected) return 'concept';
+function inferErrorType(question: PlacedQuestion, expected: Answer, grade: number): ErrorType {
+  const { text, answer } = question;
   const missedIndex = keyOf(question, grade).findIndex((part) => isDeepStrictEqual(part, expected));
   const errorType = likelyErrorType(expected, answer.split(ANSWER_SEPARATOR)[missedIndex] ?? answer);
   const point = findMathsPoint(classify(text, answer, grade).knowledgePointId ?? '');
@@ -64,9 +63,10 @@ function faultIn(question: PlacedQuestion, grade: number): Fault {
   if (cause?.misconceptionId === wrongOperation.id && !OPERATOR.test(text)) return unexplained(cause.errorType);
   if (cause) return cause;
   if (firstWrongLine !== null) return unexplained('calculation');
+  if (!expected) return unexplained(null);
   // If no sum in the story is false, the fault lies in which sums were chosen.
   if (form === 'word') return unexplained(findFalseLineIndex(question) < 0 ? 'method' : 'calculation');
-  return unexplained(inferErrorType(question, grade));
+  return unexplained(inferErrorType(question, expected, grade));
 }
 
 const LAW_POINT_IDS = ['addition-laws', 'multiplication-laws', 'distributive-law'];
@@ -96,7 +96,7 @@ function asEnglish(question: PlacedQuestion, grade: number) {
   const { knowledgePointId, errorType, why } = classifyEnglish(question);
   const { expected } = question;
   return {
-    ...unexplained(errorType),
+    ...unexplained(expected ? errorType : null),
     parting: why,
     knowledgePointId,
     focus: (expected?.kind === 'words' && expected.accepted[0]) || null,
@@ -106,7 +106,8 @@ function asEnglish(question: PlacedQuestion, grade: number) {
 }
 
 /** A worksheet's own item knows its point and its traps, and keeps its figure in the Mistake Book. */
-function asOwnItem({ mark, answer }: PlacedQuestion, item: Item) {
+function asOwnItem(question: PlacedQuestion, item: Item, grade: number) {
+  const { mark, answer } = question;
   const { errorType, misconceptionId = null } = mistakeOn(item, answer);
   return {
     errorType,
@@ -115,7 +116,7 @@ function asOwnItem({ mark, answer }: PlacedQuestion, item: Item) {
     knowledgePointId: item.knowledgePointId,
     focus: item.focus ?? null,
     item: mark === 'wrong' ? item : null,
-    canTeach: false,
+    canTeach: findProblemToTeach(question, grade) !== null,
   };
 }
 
@@ -126,7 +127,7 @@ export function diagnoseQuestion(
   knownPointId?: string | null,
 ): DiagnosedQuestion {
   const asSubject = question.subject === 'english' ? asEnglish : asMaths;
-  const diagnosis = question.printed ? asOwnItem(question, question.printed) : asSubject(question, grade);
+  const diagnosis = question.printed ? asOwnItem(question, question.printed, grade) : asSubject(question, grade);
   const ticked = (mark: 'right' | 'wrong') => correctQuestion(question, { mark }, grade).mark;
   const pointId = (findFaultyOperation(question) ? null : knownPointId) ?? diagnosis.knowledgePointId ?? '';
   return {

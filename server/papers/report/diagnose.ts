@@ -5,12 +5,17 @@ import { recommendLessons, weakTargets } from './lessons';
 import { headlineOf, remarksOn } from './remarks';
 import { errorGroupsOf, masteryOf, tallyOf } from './tallies';
 
-/** The whole report, from the questions and the ids of the child's books alone. A correction simply runs it again. */
-export function diagnose(questions: DiagnosedQuestion[], books: Record<Subject, string>): Diagnosis {
+/** The whole report, as a pure function. `recentMisconceptionIds` come from the child's other recent work. */
+export function diagnose(
+  questions: DiagnosedQuestion[],
+  books: Record<Subject, string>,
+  recentMisconceptionIds: string[] = [],
+): Diagnosis {
   const english = questions.filter((question) => question.subject === 'english');
   const subject: Subject = english.length > questions.length / 2 ? 'english' : 'maths';
   const mastery = masteryOf(questions);
-  const counted = { subject, ...tallyOf(questions), mastery, errorGroups: errorGroupsOf(questions) };
+  const errorGroups = errorGroupsOf(questions, recentMisconceptionIds);
+  const counted = { subject, ...tallyOf(questions), mastery, errorGroups };
   return {
     ...counted,
     headline: headlineOf({ ...counted, questions }),

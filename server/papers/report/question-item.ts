@@ -24,10 +24,15 @@ export function problemOn({ text, answer, mark, expected }: MarkedQuestion, grad
   return problem && markAnswer(expected, showAnswer(problem.answer, 'zh')).verdict === 'right' ? problem : null;
 }
 
+/** A worksheet's prompt starts with an instruction, such as "算一算：", which is not part of the sum. */
+const getTextWithoutInstruction = ({ printed, text }: MarkedQuestion) =>
+  printed?.prompt.zh.replace(/^\D+[：\n]/, '') ?? text;
+
 /** When one operation broke the child's own method, that operation is taught instead of the whole question. */
 export function findProblemToTeach(question: MarkedQuestion, grade: number): Problem | null {
   const operation = findFaultyOperation(question);
-  return (operation && problemFromQuestion(operation.text, grade)) ?? problemOn(question, grade);
+  const text = getTextWithoutInstruction(question);
+  return (operation && problemFromQuestion(operation.text, grade)) ?? problemOn({ ...question, text }, grade);
 }
 
 /** The answer to each part of a question. A bare sum has one, which is known already. */

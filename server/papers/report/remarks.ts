@@ -61,7 +61,10 @@ export function headlineOf(findings: Findings): Diagnosis['headline'] {
       detail: t`还有${unsure}题等你确认。 | ${unsure} answer(s) {needs/need} your help.`,
     };
   if (missed === 0)
-    return { title: t`全对，真棒！ | Every one is right!`, detail: t`每一题都做得很仔细。 | That was careful work.` };
+    return {
+      title: t`全对，真棒！ | Every one is right!`,
+      detail: t`这份试卷没有要订正的题。 | There is nothing to correct here.`,
+    };
 
   const [strength, cause] = [strongest(findings), costliestCause(findings)];
   const title = strength
@@ -69,6 +72,8 @@ export function headlineOf(findings: Findings): Diagnosis['headline'] {
     : t`找到该练的地方了 | Now we know what to practise`;
   if (!cause?.isHabit)
     return { title, detail: t`有${missed}题值得再看一看。 | ${missed} question(s) {is/are} worth another look.` };
+  if (cause.cost === 1)
+    return { title, detail: t`最近出现过的一个错误又出现了。 | A slip from your recent work came up again.` };
   if (cause.cost === missed)
     return { title, detail: t`${missed}道错题都是同一个习惯造成的。 | Your ${missed} slips come from one habit.` };
   return {
@@ -85,8 +90,8 @@ function strength(findings: Findings) {
   if (!example) return undefined;
   if (!point)
     return t`你做对了${findings.right}题，比如 ${quoted(example)}。 | You got ${findings.right} right, including ${quoted(example)}.`;
-  return t`“${nameOf(point)}”学得扎实：${point.total}题做对${point.right}题，比如 ${quoted(example)}。
-    | You are sure of “${nameOf(point)}”: ${point.right} of ${point.total} right, including ${quoted(example)}.`;
+  return t`“${nameOf(point)}”这次做得好：${point.total}题做对${point.right}题，比如 ${quoted(example)}。
+    | “${nameOf(point)}” went well on this paper: ${point.right} of ${point.total} right, including ${quoted(example)}.`;
 }
 
 /** English has no catalogue of misconceptions, so there the point that cost most is named. */
@@ -106,20 +111,24 @@ function costliestPoint({ mastery, questions }: Findings) {
 function habit(findings: Findings) {
   if (findings.subject === 'english') return costliestPoint(findings);
   const cause = costliestCause(findings);
+  if (cause?.isHabit && cause.cost === 1) {
+    return t`${quoted(cause.example)} 的错因是“${cause.name}”。最近也这样错过，这个习惯要改一改。
+      | The slip in ${quoted(cause.example)} is “${cause.name}”. Your recent work shows it too, so it is a habit to work on.`;
+  }
   if (cause?.isHabit) {
     return t`丢分最多的习惯是“${cause.name}”，错了${cause.cost}题，比如 ${quoted(cause.example)}。
       | The habit that cost most is “${cause.name}”: ${cause.cost} questions, including ${quoted(cause.example)}.`;
   }
   if (cause) {
-    return t`${quoted(cause.example)} 的错因可能是“${cause.name}”。只出现一次，还不能算习惯。
-      | The slip in ${quoted(cause.example)} may be “${cause.name}”. Once is not yet a habit.`;
+    return t`${quoted(cause.example)} 的错因可能是“${cause.name}”。它在这份试卷上出现了一次。
+      | The slip in ${quoted(cause.example)} may be “${cause.name}”. It shows once on this paper.`;
   }
   const missed =
     findings.questions.find(({ mark }) => mark === 'wrong') ?? findings.questions.find(({ mark }) => mark === 'blank');
   return (
     missed &&
-    t`没有发现固定的错误习惯。把 ${quoted(missed)} 讲给家人听，看看卡在哪一步。
-    | No habit shows. Talk someone through ${quoted(missed)} to find where it gets hard.`
+    t`这份试卷上看不出固定的错误习惯。把 ${quoted(missed)} 讲给家人听，看看卡在哪一步。
+    | No habit shows on this paper. Talk someone through ${quoted(missed)} to find where it gets hard.`
   );
 }
 
@@ -134,7 +143,9 @@ function plan({ subject, mastery, right, total }: Findings) {
   }
   if (right < total)
     return t`这一周把错题遮住答案再做一遍。 | This week, cover your answers and try the missed questions again.`;
-  return total > 0 ? t`这一周可以放心学新课了。 | This week you are ready for your next lesson.` : undefined;
+  return total > 0
+    ? t`批改过的题都不用重做，这一周接着学新课吧。 | No marked answer needs redoing, so carry on with your lessons.`
+    : undefined;
 }
 
 function untested({ subject, questions }: Findings): Bilingual {

@@ -1,3 +1,4 @@
+import type { ErrorGroup } from '@/shared/contracts/papers';
 import type { DiagnosedQuestion, Diagnosis, PointLevel } from '@/shared/diagnosis';
 import { HABIT_COUNT, masteryLevel, type Tally } from '@/shared/mastery';
 
@@ -30,8 +31,14 @@ export const masteryOf = (questions: DiagnosedQuestion[]): PointLevel[] =>
     .filter(({ total }) => total > 0)
     .sort((a, b) => shareOf(a) - shareOf(b) || b.total - a.total);
 
-export const errorGroupsOf = (questions: DiagnosedQuestion[]): Diagnosis['errorGroups'] =>
-  groupedBy(questions, ({ errorType }) => known(errorType))
+const getGroupType = ({ errorType, mark }: DiagnosedQuestion): ErrorGroup['type'] | null =>
+  errorType ?? (mark === 'wrong' ? 'unknown' : null);
+
+export const errorGroupsOf = (
+  questions: DiagnosedQuestion[],
+  recentMisconceptionIds: string[],
+): Diagnosis['errorGroups'] =>
+  groupedBy(questions, (question) => known(getGroupType(question)))
     .sort(([a], [b]) => Number(a === 'unanswered') - Number(b === 'unanswered'))
     .map(([type, missed]) => ({
       type,
@@ -40,7 +47,9 @@ export const errorGroupsOf = (questions: DiagnosedQuestion[]): Diagnosis['errorG
         .sort(([a], [b]) => Number(a === null) - Number(b === null))
         .map(([misconceptionId, alike]) => ({
           misconceptionId,
-          isHabit: misconceptionId !== null && alike.length >= HABIT_COUNT,
+          isHabit:
+            misconceptionId !== null &&
+            (alike.length >= HABIT_COUNT || recentMisconceptionIds.includes(misconceptionId)),
           questionIds: alike.map(({ id }) => id),
         })),
     }));

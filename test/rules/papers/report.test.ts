@@ -138,7 +138,7 @@ test('a misapplied law counts against the law', () => {
 });
 
 test('a calculation error in a story without a knowledge point counts as calculation', () => {
-  const story = diagnoseCorrection({ ...MISREAD_STORY, unsureLineIndexes: [1] }, { mark: 'wrong' });
+  const story = diagnoseCorrection({ ...MISREAD_STORY, unsureLineIndexes: [] }, { mark: 'wrong' });
   expect(diagnose([story, ...questionsOn(LOST_CARRY)], BOOKS).abilities).toMatchObject([
     { name: { en: 'Calculating' }, total: 2 },
   ]);

@@ -134,3 +134,27 @@ test('a story is quoted in quotation marks and cut after a whole word', () => {
   const question = diagnoseText('Grandma roasts 6 kg of peanuts. How many bags?', '5', { key });
   expect(getRemark(diagnose([question], BOOKS), 'habit')).toContain('“Grandma roasts 6 kg of peanuts…”');
 });
+
+test.each([
+  ['2/3÷3/4=', '1/2'],
+  ['0.2×2=', '4'],
+  ['x+3=8', '11'],
+])('%s can be taught when missed on our worksheet', (text, answer) => {
+  const { item, knowledgePointId } = diagnoseText(text, answer);
+  const printed = { ...item, knowledgePointId };
+  expect(diagnoseText(printed.prompt.en, answer, { printed, key: [printed.answer] }).canTeach).toBe(true);
+});
+
+test('a square enters the Mistake Book as printed', () => {
+  expect(diagnoseText('3.14×5²=', '31.4').item.prompt.en).toContain('5²');
+});
+
+test('a wrong answer with no known right answer is given no error type', () => {
+  const ticked = { ...markText('这件衣服打折后是( )元', '40'), mark: 'wrong' };
+  expect(diagnose([diagnoseQuestion(ticked, GRADE)], BOOKS).errorGroups).toMatchObject([{ type: 'unknown' }]);
+});
+
+test('a nine-digit number in words counts as beyond a hundred million', () => {
+  const question = diagnoseText('一个数的亿位是5，十万位是8，其余各位是0，这个数写作( )', '500080000');
+  expect(question.knowledgePointId).toBe('numbers-beyond-100-million');
+});

@@ -10,7 +10,7 @@ export const swapsColumnAndRow: Misconception = {
   name: t`数对的列和行写反 | Swaps column and row`,
   errorType: 'notation',
   ask: t`数对里的第一个数，表示的是什么？ | What does the first number of a pair tell you?`,
-  habit: t`把行写在了前面；数对要先写列，再写行。 | The row is written first. A pair gives the column first, then the row.`,
+  habit: t`把行写在了前面；数对要先写列，再写行。 | The row is written first, but the column should come first.`,
 };
 
 export const pairOf = ([column, row]: Point) => t`（${column}，${row}） | (${column}, ${row})`;
