@@ -53,7 +53,7 @@ export const lesson = defineStrings({
     summary: {
       open: 'See how I did',
       title: 'You thought it through!',
-      helpedTitle: 'We worked it out together!',
+      helpedTitle: 'We got through it together!',
       unsolvedTitle: 'You stayed to the end!',
       practiceTitle: 'Practice done!',
       alone: 'By yourself',
@@ -117,7 +117,7 @@ export const lesson = defineStrings({
     summary: {
       open: '看看我的收获',
       title: '你自己想明白了！',
-      helpedTitle: '我们一起想明白了！',
+      helpedTitle: '我们一起学完了这一课！',
       unsolvedTitle: '你坚持到了最后！',
       practiceTitle: '练习完成！',
       alone: '自己做对',

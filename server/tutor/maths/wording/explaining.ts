@@ -51,4 +51,4 @@ export const THINK_FURTHER: Bank = [
 export const THANKS_FOR_TRYING = say('你愿意试着讲，这很好。', 'Thank you for trying to put it into words.');
 export const ADD_IDEA = say('还可以再加一句：', 'You could add:');
 export const GIVE_IDEA = say('我们可以这样说：', "Here's a way to say it:");
-export const ON_TO_PRACTICE = say('准备好了，我们就去练一练。', "When you're ready, we'll practise.");
+export const ON_TO_PRACTICE = say('准备好了，我们就继续。', "When you're ready, we'll go on.");

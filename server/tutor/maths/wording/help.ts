@@ -106,10 +106,10 @@ export const HINT_ANSWERED: Bank = [
 /** Each line is true whether `given` answers the hint rightly, answers it wrongly or was meant for the step. */
 export const unverifiedHintReply = (given: string): Bank => [
   say(
-    `你想到了${given}，谢谢你跟着想。再来试试这个问题。`,
-    `You thought of ${given}. Thanks for thinking along. Now try this question.`,
+    `${given}还不是这一步的答案。如果你是在回答提示，就接着往下想。`,
+    `${given} isn't this step's answer yet. If it was for my hint, think on from there.`,
   ),
-  say(`好，我听到${given}啦。我们回到刚才的问题。`, `Okay, I heard ${given}. Now back to our question.`),
+  say(`这一步要找的数不是${given}。顺着提示再想想。`, `This step needs something other than ${given}. Keep following the hint.`),
 ];
 
 export const CLUE_AGAIN: Bank = [

@@ -23,7 +23,7 @@ export const DID_NOT_CATCH: Bank = [
 
 export const HOW_DOES_IT_FIT: Bank = [
   say('咦，我没听懂，先看题吧。', "Hmm, you've lost me. Back to our problem."),
-  say('我听到了。要我帮忙，就点“提示”。', 'I hear you. Tap Hint if you want help.'),
+  say('我听到了。要我帮忙，就告诉我。', 'I hear you. Tell me if you want help.'),
   say('我没太明白，我们先回到题上。', "I'm not sure what you mean, so back to the maths."),
 ];
 
