@@ -26,6 +26,7 @@ const CHECK_ROW_HEIGHT = 66;
 
 interface ComposerProps extends ComposerOptions {
   offer: LessonStage['offer'];
+  hasBoardFigure: boolean;
   /** Shows only the quick replies and one button. */
   isCollapsed: boolean;
   /** The most height that the composer can take without hiding part of the question. */
@@ -86,7 +87,7 @@ export function Composer(props: ComposerProps) {
     />
   );
   const answerEntry = input && input.kind !== 'keypad' && (
-    <AnswerEntry input={input} value={answer} onChange={setAnswer} onSubmit={submit} isCompact />
+    <AnswerEntry input={input} value={answer} onChange={setAnswer} onSubmit={submit} isCompact={props.hasBoardFigure} />
   );
   const continueButton = awaiting.kind === 'continue' && !isInWords && (
     <Button

@@ -113,6 +113,7 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
                 session={session}
                 awaiting={awaiting}
                 offer={stage.offer}
+                hasBoardFigure={Boolean(stage.board?.figure)}
                 wasNudged={stage.wasNudged}
                 boardAnswer={boardAnswer}
                 isWaiting={lesson.isWaiting}

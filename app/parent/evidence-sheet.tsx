@@ -31,7 +31,12 @@ function ProblemRow({ question, given, outcome, source, at }: WorkedProblem) {
       <View className="flex-1 gap-0.5">
         <MathsText>{question}</MathsText>
         <MathsText variant="tag" color={mark.color}>
-          {dotted(t(`parent.outcome.${outcome}`), given && outcome !== 'alone' && t('parent.answered', { given }))}
+          {dotted(
+            t(`parent.outcome.${outcome}`),
+            given &&
+              outcome !== 'alone' &&
+              t(outcome === 'helped' ? 'parent.answeredEarlier' : 'parent.answered', { given }),
+          )}
         </MathsText>
         <Text variant="caption" color="muted">
           {dotted(t(source === 'lesson' ? 'parent.lessonOrPractice' : `parent.kind.${source}`), shortDayText(at))}

@@ -45,7 +45,7 @@ export const FIRST_GRAMMAR = {
     name: say('a、an 和 the', 'a, an and the'),
     frame: 'a cat / an apple / the sun',
     tip: say(
-      '听开头的音：像 apple、egg 这样是元音的用 an，其他用 a。乐器和独一无二的东西用 the。',
+      '“一个”多用 a；apple、egg 这样元音开头的词用 an；太阳、乐器前面用 the。',
       'Use an before a vowel sound and a before other sounds. Use the for instruments and things that are the only one.',
     ),
   },

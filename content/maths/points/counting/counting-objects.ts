@@ -71,7 +71,7 @@ const onTheFarm = story('on-the-farm', (recipe) => {
   const strangers = random.int(1, Math.min(3, most - all));
   const sorted = [...range(all).map(() => wanted.thing), ...range(strangers).map(() => other.thing)];
   const items = most === 5 ? sorted : random.shuffle(sorted);
-  const portrait = ({ zh, one, thing }: Drawn) => ({ label: t`一只${zh} | A ${one}`, figure: pile(thing, 1) });
+  const portrait = ({ zh, one, thing }: Drawn) => ({ label: t`${zh} | The ${one}`, figure: pile(thing, 1) });
   return {
     prompt: t`农场真热闹！有几只${wanted}？ | What a busy farm! How many ${wanted}?`,
     figure: { kind: 'queue', items, perRow: 5 },

@@ -73,7 +73,7 @@ export const PICK_A_VALUE: Bank = [
 ];
 
 export const ruleOut = (letter: string): Bank => [
-  say(`我帮你排除${letter}。`, `We can rule out option ${letter}.`),
+  say(`不是${letter}哦，从剩下的里面选一个。`, `We can rule out option ${letter}.`),
   say(`不是${letter}，只看剩下的就好。`, `It isn't option ${letter}, so look only at the rest.`),
 ];
 
@@ -109,7 +109,10 @@ export const unverifiedHintReply = (given: string): Bank => [
     `${given}还不是这一步的答案。如果你是在回答提示，就接着往下想。`,
     `${given} isn't this step's answer yet. If it was for my hint, think on from there.`,
   ),
-  say(`这一步要找的数不是${given}。顺着提示再想想。`, `This step needs something other than ${given}. Keep following the hint.`),
+  say(
+    `这一步要找的数不是${given}。顺着提示再想想。`,
+    `This step needs something other than ${given}. Keep following the hint.`,
+  ),
 ];
 
 export const CLUE_AGAIN: Bank = [
