@@ -192,7 +192,13 @@ const willItFit = story('will-it-fit', ({ random }) => {
       laidUnits(feet, feet * 2, 0, 'laid', 'green'),
     ),
     answer: whether(fits, t`放得下 | Yes`, t`放不下 | No`),
-    traps: [trap(ignoresUnits, t`放不下 | No`)],
+    traps: [
+      trap(
+        ignoresUnits,
+        t`放不下 | No`,
+        t`${feet}个脚长，就是${feet}厘米吗？ | Are ${feet} foot lengths the same as ${feet} cm?`,
+      ),
+    ],
     steps: [
       {
         ask: t`空地大约宽多少厘米？ | About how many centimetres wide is the gap?`,
@@ -221,7 +227,13 @@ const fewestTimes = newType('realLifeData', 'fewest-times', ({ random }) => {
     prompt: t`这是${child}的身体尺。用它们量同一根长绳，哪种量的次数${extreme}？ | These are ${child}'s body rulers. Each is used on the same long rope. Which gives the ${extreme} count?`,
     figure: bodyTable(random.int(12, 15), random.pick([40, 45, 50])),
     answer: oneOf([SPAN, FOOT, PACE, ARMS], right),
-    traps: [trap(biggerCountIsLonger, opposite)],
+    traps: [
+      trap(
+        biggerCountIsLonger,
+        opposite,
+        t`用的身体尺越长，量的次数会怎样？ | What happens to the count when the body ruler is longer?`,
+      ),
+    ],
     steps: [
       {
         ask: t`要让次数${extreme}，该找什么样的尺？ | What kind of ruler gives the ${extreme} count?`,

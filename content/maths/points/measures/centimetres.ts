@@ -111,7 +111,10 @@ const brokenRuler = story('broken-ruler', ({ random, level }) => {
     prompt: t`${child}的尺子断了。从刻度${from}起画一条${length}厘米长的线，要画到刻度几？ | ${child}'s ruler is broken. ${child.he} starts a line ${length} cm long at the mark ${from}. At which mark must it end?`,
     figure: { kind: 'ruler', from, to: from + 10 },
     answer: from + length,
-    traps: [trap(readsRulerEnd, length), trap(countsRulerMarks, from + length - 1)],
+    traps: [
+      trap(readsRulerEnd, length, t`这条线是从刻度0开始画的吗？ | Does this line start at the mark 0?`),
+      trap(countsRulerMarks, from + length - 1),
+    ],
     steps: [
       {
         ask: t`先画1厘米，画到刻度几？ | Draw just 1 cm first. Which mark do you reach?`,

@@ -97,9 +97,14 @@ const metreStick = story('metre-stick', ({ random, focus }) => {
     ),
     answer: choice(
       right,
-      trap(ignoresUnits, count(whole + extra, 'cm')),
+      trap(ignoresUnits, count(whole + extra, 'cm'), t`一把米尺，只有1厘米长吗？ | Is a metre stick only 1 cm long?`),
       trap(wrongUnitRate, count(whole * 10 + extra, 'cm')),
-      extra > 0 && trap(ignoresUnits, count(whole + extra, 'm')),
+      extra > 0 &&
+        trap(
+          ignoresUnits,
+          count(whole + extra, 'm'),
+          t`最后那一小段，用的是什么单位？ | What unit is the last short piece measured in?`,
+        ),
     ),
     steps: [
       {

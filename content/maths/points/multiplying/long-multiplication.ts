@@ -47,7 +47,13 @@ function bySplitting(each: number, groups: number): Working {
     figure: model('?', '?'),
     answer: each * groups,
     routes: [`${each} × ${groups}`, `${each} × 10 + ${each} × ${ones}`],
-    traps: [trap(distributesToOneTerm, each * 10 + ones)],
+    traps: [
+      trap(
+        distributesToOneTerm,
+        each * 10 + ones,
+        t`看图里的两块，每一块都乘${each}了吗？ | Look at both parts of the picture. Did you multiply each by ${each}?`,
+      ),
+    ],
     steps: [
       {
         ask: t`把${groups}个${each}分成两块。先算10个${each}，是多少？
@@ -133,8 +139,16 @@ const cutOtherWay = severalMethods('cut-the-other-way', (recipe) => {
     figure: { kind: 'areaModel', columns: [10, ones], rows: [groups] },
     right: `10 × ${groups} + ${ones} × ${groups}`,
     wrong: [
-      trap(multipliesColumnByColumn, `10 × 10 + ${ones} × ${groups - 10}`),
-      trap(distributesToOneTerm, `10 × ${groups} + ${ones}`),
+      trap(
+        multipliesColumnByColumn,
+        `10 × 10 + ${ones} × ${groups - 10}`,
+        t`图里的每一块，是几乘几？和你选的算式对得上吗？ | What are the sides of each part of the picture? Do they match your choice?`,
+      ),
+      trap(
+        distributesToOneTerm,
+        `10 × ${groups} + ${ones}`,
+        t`拆出来的两个数，都乘${groups}了吗？ | Have both parts been multiplied by ${groups}?`,
+      ),
       `10 × ${groups} × ${ones}`,
     ],
     steps: [

@@ -52,7 +52,11 @@ const oneFact = connectIdeas('one-fact', ({ random, focus, level }) => {
     figure: onBoard(...sums),
     right: t`用同一句口诀，只是计数单位不同 | The same table fact, counting different units`,
     wrong: [
-      trap(losesEndZero, t`0表示没有，所以得数都一样 | Zero is nothing, so the results are all equal`),
+      trap(
+        losesEndZero,
+        t`0表示没有，所以得数都一样 | Zero is nothing, so the results are all equal`,
+        t`${digit}和${digit * 10}一样大吗？乘同一个数，得数会一样吗？ | Are ${digit} and ${digit * 10} equal? Multiplied by the same number, could they give the same result?`,
+      ),
       t`得数的末尾都要添一个0 | Every result gets a single extra zero`,
       t`都是把两个数加起来 | Each adds its numbers together`,
     ],

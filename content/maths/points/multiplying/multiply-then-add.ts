@@ -128,7 +128,15 @@ const pretendFull = severalMethods('pretend-it-is-full', (recipe) => {
     subject: `${each} × ${full} + ${spare}`,
     figure: plates([each, full], food, spare),
     right: `${filled} - ${short}`,
-    wrong: [trap(stopsAfterOneStep, filled), `${filled} + ${short}`, `${each} × ${full} - ${short}`],
+    wrong: [
+      trap(
+        stopsAfterOneStep,
+        filled,
+        t`盘外的那些，真的够装满一盘吗？ | Are there really enough loose ones to fill a plate?`,
+      ),
+      `${filled} + ${short}`,
+      `${each} × ${full} - ${short}`,
+    ],
     steps: [
       {
         ask: t`盘外的再添几${food.measure}，就满一盘？ | How many more would make the loose pile a full plate?`,

@@ -39,7 +39,11 @@ const whyTheZero = explainMethod('why-the-zero', (recipe) => {
     figure: onBoard(`${each} × ${digit} = ${first}`, `${each} × {tens:${tens}} = ${first * 10}`),
     right: t`乘的是${digit}个十，得到${first}个十 | Multiplying by ${digit} tens gives ${first} tens`,
     wrong: [
-      trap(losesEndZero, t`0表示没有，添不添都一样 | Zero is nothing, so it makes no difference`),
+      trap(
+        losesEndZero,
+        t`0表示没有，添不添都一样 | Zero is nothing, so it makes no difference`,
+        t`读一读${first}和${first * 10}，它们一样大吗？ | Read ${first} and ${first * 10} aloud. Are they equal?`,
+      ),
       t`添一个0，就是再加上10 | Putting a 0 on the end adds 10`,
       t`乘两位数，积的末尾都有0 | Multiplying by any two-digit number ends in 0`,
     ],

@@ -59,7 +59,12 @@ const timesOrPlus = skill('times-or-plus', ({ random, level }) => {
     figure: onBoard(`${left} ○ ${right}`),
     answer: signBetween(left, right),
     traps: [
-      big > small && trap(timesZeroKeepsNumber, signBetween(right, left)),
+      big > small &&
+        trap(
+          timesZeroKeepsNumber,
+          signBetween(right, left),
+          t`${product}就像${big}个空盘子。盘子里有桃子吗？ | ${product} is like ${big} empty plates. Are there any peaches on them?`,
+        ),
       big > small && trap(zeroWipesOutSum, '='),
     ],
     steps: [
@@ -153,7 +158,15 @@ const whyZero = explainFigure('why-zero', ({ random }) => {
     steps: [
       {
         ask: t`把0 × ${plates}改写成加法，是哪一个？ | Which is 0 × ${plates} written as adding?`,
-        answer: choice(adding, trap(wrongOperation, `0 + ${plates}`), `${plates} + ${plates}`),
+        answer: choice(
+          adding,
+          trap(
+            wrongOperation,
+            `0 + ${plates}`,
+            t`乘法是几个相同的数相加。你选的加数相同吗？ | Multiplying adds the same number again and again. Are the numbers in your choice the same?`,
+          ),
+          `${plates} + ${plates}`,
+        ),
         nudge: t`每盘有几个？有这样的几盘？ | How many are on each plate, and how many plates are there?`,
         pointer: lit(t`每个盘子写一个加数。 | Write a number for every plate.`, 'group:0'),
       },
@@ -183,7 +196,11 @@ const zeroInProduct = newType('guessAndTest', 'zero-in-product', ({ random, leve
     answer: choice(
       staysZero ? kept : carried,
       staysZero ? carried : kept,
-      trap(timesZeroKeepsNumber, copied),
+      trap(
+        timesZeroKeepsNumber,
+        copied,
+        t`${by}个0加起来，会是${by}吗？ | If you add up ${by} zeros, do you get ${by}?`,
+      ),
       t`是0，因为0总是照抄下来 | It is 0, as a 0 is always copied down`,
     ),
     steps: [

@@ -23,7 +23,13 @@ export function shareOfEnergy(shares: Share[], all: number, row: number): Workin
   return {
     figure: energyTable(shares, all),
     ...solvedBy([`${part} ÷ (${sum})`], undefined, 'percent'),
-    traps: [trap(partOverPart, `${+((rate * 100) / (100 - rate)).toFixed(1)}%`)],
+    traps: [
+      trap(
+        partOverPart,
+        `${+((rate * 100) / (100 - rate)).toFixed(1)}%`,
+        t`你用的总能量里，算上${name}的了吗？ | Does the total that you used include ${name}?`,
+      ),
+    ],
     steps: [
       {
         ask: t`总能量是多少千卡？ | How many kcal is the total energy?`,

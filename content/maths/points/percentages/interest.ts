@@ -107,13 +107,26 @@ const rollOver = skill('roll-over', (recipe) => {
       | ${money} yuan is saved for a year. The deposit and its interest are then saved for another year at the same rate. How many yuan of interest is that in all?`,
     figure,
     ...solvedBy([`${first} + ${second}`], 'yuan'),
-    traps: [trap(wrongBaseForChange, +first * 2), trap(stopsAfterOneStep, calc(second))],
+    traps: [
+      trap(
+        wrongBaseForChange,
+        +first * 2,
+        t`“连本带息”再存，第二年的本金还和第一年一样吗？ | The interest is saved too. Is the second deposit the same as the first?`,
+      ),
+      trap(stopsAfterOneStep, calc(second)),
+    ],
     steps: [
       shareStep(t`第一年的利息是多少元？ | How many yuan does the first year earn?`, money, short, 'yuan'),
       {
         ask: t`第二年的利息是多少元？ | How many yuan does the second year earn?`,
         ...giving(second, 'yuan'),
-        traps: [trap(wrongBaseForChange, first)],
+        traps: [
+          trap(
+            wrongBaseForChange,
+            first,
+            t`第一年的利息，后来去哪儿了？ | What happened to the first year's interest?`,
+          ),
+        ],
         nudge: t`第二次存进去的钱，还是${money}元吗？ | Is the second deposit still ${money} yuan?`,
         pointer: lit(
           t`本金多了${first}元，利率还看这一行。 | The deposit has grown by ${first} yuan, and this row still gives the rate.`,

@@ -36,7 +36,13 @@ function outOfHundred(part: number, whole: number): Working {
     figure: shapesOf({ shape: 'grid', parts: whole, shaded: part }),
     answer: inForm('percent', `${rate}%`),
     routes: [`${part} ÷ ${whole}`],
-    traps: [trap(percentAsAmount, `${part}%`)],
+    traps: [
+      trap(
+        percentAsAmount,
+        `${part}%`,
+        t`${whole}里的${part}，和100里的${part}，占得一样多吗？ | Is ${part} out of ${whole} the same share as ${part} out of 100?`,
+      ),
+    ],
     steps: [
       {
         ask: t`要看每100里有多少。几个${whole}合起来是100？
@@ -92,14 +98,24 @@ const whatItSays = meaningOfStep('what-it-says', (recipe) => {
     right: t`步行人数是全校人数的${rate}/100 | Walkers are ${rate}/100 of all the pupils`,
     wrong: [
       trap(percentAsAmount, t`全校正好有${rate}人步行 | Exactly ${rate} pupils walk`),
-      trap(partOverPart, t`步行人数是其他人数的${rate}/100 | Walkers are ${rate}/100 of the other pupils`),
+      trap(
+        partOverPart,
+        t`步行人数是其他人数的${rate}/100 | Walkers are ${rate}/100 of the other pupils`,
+        t`再读读校报上的话。步行的同学是在和谁比？ | Read the report again. Who are the walkers being compared with?`,
+      ),
     ],
     steps: [
       {
         ask: t`整张图表示全校。假如全校有${pupils}人，每一小格是几人？
           | The grid is the whole school. If it has ${pupils} pupils, how many does each cell stand for?`,
         ...giving(`${pupils} ÷ 100`, PERSON),
-        traps: [trap(percentAsAmount, 1)],
+        traps: [
+          trap(
+            percentAsAmount,
+            1,
+            t`照你的答案，整张图一共是多少人？和全校人数一样吗？ | With your answer, how many pupils would the grid hold? Is that the whole school?`,
+          ),
+        ],
         nudge: t`全校人数被平均分成了多少份？ | Into how many equal parts is the school divided?`,
         pointer: t`把${pupils}人平均放进100格。 | Share ${pupils} pupils among the 100 cells.`,
       },

@@ -55,14 +55,24 @@ function rateOf([good, bad]: [number, number], name: Bilingual): Working {
     },
     ...solvedBy([`${good} ÷ (${good} + ${bad})`], undefined, 'percent'),
     traps: [
-      trap(partOverPart, calc(`(${good} - ${bad}) ÷ ${good}`, 'percent')),
+      trap(
+        partOverPart,
+        calc(`(${good} - ${bad}) ÷ ${good}`, 'percent'),
+        t`求${name}，该用哪个数量和哪个数量比？ | For the ${name}, which amount is compared with which?`,
+      ),
       trap(choosesWrongOperation, calc(`${bad} ÷ ${all}`, 'percent')),
     ],
     steps: [
       {
         ask: t`求${name}，作为单位“1”的总数是多少？ | For the ${name}, what total do we compare with?`,
         ...giving(`${good} + ${bad}`),
-        traps: [trap(partOverPart, good)],
+        traps: [
+          trap(
+            partOverPart,
+            good,
+            t`图里有两部分，你都算进总数了吗？ | The picture has two parts. Are both in your total?`,
+          ),
+        ],
         nudge: t`题里直接告诉总数了吗？ | Does the question give the total itself?`,
         pointer: lit(t`两段合起来才是全部。 | It takes both pieces to make the whole.`, 'bar:0'),
       },

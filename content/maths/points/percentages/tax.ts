@@ -51,7 +51,11 @@ const shopTax = skill('shop-tax', ({ random, level }) => {
         ask: t`收入、税率和税额，有什么关系？ | How are income, rate and tax related?`,
         answer: choice(
           t`收入 × 税率 = 税额 | income × rate = tax`,
-          trap(wrongBaseForChange, t`税额 × 税率 = 收入 | tax × rate = income`),
+          trap(
+            wrongBaseForChange,
+            t`税额 × 税率 = 收入 | tax × rate = income`,
+            t`税额和收入，哪个是另一个的一部分？ | Of the tax and the income, which is a part of the other?`,
+          ),
           t`收入 - 税率 = 税额 | income - rate = tax`,
         ),
         nudge: t`税率是把谁看作单位“1”的？ | Which amount is the whole for the rate?`,

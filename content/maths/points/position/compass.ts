@@ -111,7 +111,14 @@ export const whichWay =
       steps: [
         {
           ask: t`要站在哪里看？ | Where should you imagine standing?`,
-          answer: choice(capital(from), trap(looksFromWrongPlace, capital(to))),
+          answer: choice(
+            capital(from),
+            trap(
+              looksFromWrongPlace,
+              capital(to),
+              t`说“我在你的旁边”，是以谁为中心？再读读题目。 | In "I am beside you", who is at the centre? Now read the question again.`,
+            ),
+          ),
           writes: t`站在${from}看 | Stand at the ${from}`,
           nudge: t`说“在谁的哪面”，就站在谁那里。 | The word "from" tells you where to stand.`,
           pointer: t`再读一遍，“的”字前面是哪个地方？ | Read it again. Which place comes after "from"?`,
@@ -209,7 +216,11 @@ export const wayBack =
       figure,
       answer: choice(
         said(second + 4, first + 4),
-        trap(looksFromWrongPlace, said(first, second)),
+        trap(
+          looksFromWrongPlace,
+          said(first, second),
+          t`这是去时的走法，还是回来的走法？ | Is that the way there, or the way back?`,
+        ),
         said(first + 4, second + 4),
         said(second + 4, first),
       ),

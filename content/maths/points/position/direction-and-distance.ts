@@ -161,7 +161,14 @@ function lookingBack(heading: Heading, here: Bilingual, there: Bilingual): Worki
     steps: [
       {
         ask: t`现在的观测点是哪里？ | Where are you looking from now?`,
-        answer: choice(capital(there), trap(looksFromWrongPlace, capital(here))),
+        answer: choice(
+          capital(there),
+          trap(
+            looksFromWrongPlace,
+            capital(here),
+            t`${here}是要找的目标，还是我们站的地方？ | Is the ${here} what we are looking for, or where we stand?`,
+          ),
+        ),
         nudge: t`观测点不一定是图的中心。 | It need not be the middle of the plan.`,
         pointer: t`再读一遍问题，是从哪里往哪里？ | Read the question again. From where, to where?`,
       },

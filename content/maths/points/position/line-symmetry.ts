@@ -129,7 +129,11 @@ const leaningShape = explainFigure('leaning-shape', ({ random }) => {
     right: t`对折后两边不能重合 | The halves do not match when folded`,
     wrong: [
       t`两块的大小不一样 | The pieces are different sizes`,
-      trap(copiesInsteadOfMirroring, t`应该沿对角线折才对 | The real line of symmetry is a diagonal`),
+      trap(
+        copiesInsteadOfMirroring,
+        t`应该沿对角线折才对 | The real line of symmetry is a diagonal`,
+        t`想象沿对角线折一折，另外两个顶点碰得上吗？ | Picture a fold along a diagonal. Do the other corners meet?`,
+      ),
     ],
     steps: [
       {

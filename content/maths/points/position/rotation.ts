@@ -30,6 +30,8 @@ const quarter = (isClockwise: boolean) => (isClockwise ? -90 : 90);
 const turnOf = (isClockwise: boolean, degrees: number) =>
   t`${wayOf(isClockwise)}旋转${degrees}° | ${degrees}° ${wayOf(isClockwise)}`;
 
+const CHECK_TURNING_WAY = t`用手指学时针转一圈。你转的方向，和题目说的一样吗？ | Move your finger like a clock hand. Did you turn the way the question says?`;
+
 const turnTheHand: Writer = ({ random, level }) => {
   const [hour, spaces, isClockwise] = [
     random.int(1, 11),
@@ -42,7 +44,7 @@ const turnTheHand: Writer = ({ random, level }) => {
     prompt: t`把时针从${hour}起，绕中心${turnOf(isClockwise, spaces * 30)}。它会指向几？ | The hour hand starts at ${hour} and is turned ${turnOf(isClockwise, spaces * 30)}. Which number does it point to?`,
     figure: { kind: 'clock', hour, minute: 0 },
     answer: after(steps),
-    traps: [trap(swapsClockwise, after(-steps))],
+    traps: [trap(swapsClockwise, after(-steps), CHECK_TURNING_WAY)],
     steps: [
       {
         ask: t`${spaces * 30}°是钟面上的几大格？ | How many big spaces on the clock is ${spaces * 30}°?`,
@@ -121,7 +123,7 @@ const whereItLands: Writer = ({ random, level }) => {
     prompt: t`线段OP绕点O${turnOf(isClockwise, 90)}，点P会到哪里？ | OP turns ${turnOf(isClockwise, 90)} about O. Where does P go?`,
     figure,
     answer: among(0),
-    traps: [trap(swapsClockwise, pointOption(nth(letters, 1)))],
+    traps: [trap(swapsClockwise, pointOption(nth(letters, 1)), CHECK_TURNING_WAY)],
     steps: [
       {
         ask: t`哪个点和O连起来，与OP不垂直？ | Which point, joined to O, is not at right angles to OP?`,
@@ -156,12 +158,17 @@ const pinnedSail = story('pinned-sail', ({ random }) => {
   return {
     prompt: t`${child}做风车，把三角形叶片绕红色图钉${turnOf(isClockwise, 90)}。转完是什么样？ | Making a pinwheel, ${child} turns this blade ${turnOf(isClockwise, 90)} about the red pin. What does it look like then?`,
     figure: picture(0),
-    answer: choice(option(turn), trap(swapsClockwise, option(-turn)), option(turn, scaled(WEDGE, -1, 1)), option(180)),
+    answer: choice(
+      option(turn),
+      trap(swapsClockwise, option(-turn), CHECK_TURNING_WAY),
+      option(turn, scaled(WEDGE, -1, 1)),
+      option(180),
+    ),
     steps: [
       {
         ask: t`先转较长的直角边。它从图钉出发，转完朝哪边？ | Turn the longer arm of the right angle first. Which way will it point from the pin?`,
         answer: oneOf(POINTING, pointing(turn)),
-        traps: [trap(swapsClockwise, pointing(-turn))],
+        traps: [trap(swapsClockwise, pointing(-turn), CHECK_TURNING_WAY)],
         nudge: t`把这条边想成钟表的指针。 | Think of that side as a clock hand.`,
         pointer: lit(
           t`让它${wayOf(isClockwise)}转过一个直角。 | Swing it ${wayOf(isClockwise)} through a quarter turn.`,
@@ -233,7 +240,7 @@ const jigsawGame = story('jigsaw-game', (recipe) => {
     prompt: t`${child}玩拼图，只有两个键：“绕红点顺时针转90°”和“右移1格”。把蓝块放进虚线框，最少按几次？ | ${child}'s puzzle has two buttons: "turn 90° clockwise about the dot" and "move 1 square right". What is the smallest number of presses that puts the blue piece in the dashed space?`,
     figure,
     answer: presses + across,
-    traps: [trap(swapsClockwise, 4 - presses + across)],
+    traps: [trap(swapsClockwise, 4 - presses + across, CHECK_TURNING_WAY)],
     steps: [
       turning,
       {

@@ -64,7 +64,11 @@ const whichFlag: Writer = ({ random }) => {
         ask: t`平移的时候，什么会变？ | What changes in a slide?`,
         answer: choice(
           t`所在的位置 | Where it is`,
-          trap(turnAsSlide, t`旗尖的朝向 | The way it points`),
+          trap(
+            turnAsSlide,
+            t`旗尖的朝向 | The way it points`,
+            t`把铅笔在桌上直直地推一推，看看笔尖。你发现了什么？ | Push a pencil straight along the desk, and watch its tip. What do you notice?`,
+          ),
           t`小旗的大小 | Its size`,
         ),
         writes: t`平移：朝向不变 | A slide keeps the way it points`,

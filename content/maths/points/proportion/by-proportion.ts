@@ -58,7 +58,11 @@ export function inversely({ names, fixed, counted }: Pairing, a: number, b: numb
         answer: choice(
           `${c}x = ${a} × ${b}`,
           trap(wrongVariation, `${a} : ${b} = ${c} : x`),
-          trap(keepsDifference, `${c} + x = ${a} + ${b}`),
+          trap(
+            keepsDifference,
+            `${c} + x = ${a} + ${b}`,
+            t`把这两种量加起来，能表示${fixed}吗？ | Does adding these two kinds of amount give ${fixed}?`,
+          ),
         ),
         nudge: t`等号两边都要表示${fixed}。 | Both sides must stand for ${fixed}.`,
         pointer: lit(

@@ -64,12 +64,13 @@ export function solveProportion(terms: Terms, hidden: number, counted?: Counted)
 export function setUpProportion(terms: Terms, counted: Counted): Working {
   const [a, b, c, x] = terms;
   const working = solveProportion(terms, 3, counted);
+  const checkOrder = t`等号两边的比，两种量的先后顺序一样吗？ | Are the kinds of amount in the same order in both ratios?`;
   const choosing = {
     ask: t`把要求的量设为x，哪个比例是对的？ | Call the unknown x. Which proportion is right?`,
     answer: choice(
       proportionWith(terms, 3),
-      trap(reversesRatio, proportionWith([a, b, x, c], 2)),
-      trap(reversesRatio, proportionWith([b, a, c, x], 3)),
+      trap(reversesRatio, proportionWith([a, b, x, c], 2), checkOrder),
+      trap(reversesRatio, proportionWith([b, a, c, x], 3), checkOrder),
     ),
     nudge: t`两个比里，同一种量要写在同样的位置。 | In both ratios, the same kind of amount goes in the same place.`,
     pointer: t`${a}和${c}是同一种量，x和谁是同一种？ | ${a} and ${c} are the same kind of amount. Which matches x?`,

@@ -51,6 +51,8 @@ function shapes({ random, level }: Recipe) {
   return { times, length, width, small: onGrid(small), large: onGrid(large), both: onGrid(small, large) };
 }
 
+const WHICH_TERM_IS_NEW = t`这个比里，哪一项表示新图形？它比另一项大还是小？ | Which term stands for the new shape? Is it larger or smaller than the other?`;
+
 function newLength(from: number, times: number, grows: boolean, counted: Counted): Working {
   const scale = grows ? `${times} : 1` : `1 : ${times}`;
   const sum = `${from} ${grows ? '×' : '÷'} ${times}`;
@@ -60,13 +62,16 @@ function newLength(from: number, times: number, grows: boolean, counted: Counted
   ];
   return {
     ...solvedBy([sum], counted),
-    traps: [trap(keepsDifference, grows ? from + times : from - times), !grows && trap(reversesRatio, from * times)],
+    traps: [
+      trap(keepsDifference, grows ? from + times : from - times),
+      !grows && trap(reversesRatio, from * times, WHICH_TERM_IS_NEW),
+    ],
     steps: [
       {
         ask: t`按${scale}画，各边会怎样变？ | What does drawing at ${scale} do to the sides?`,
         answer: choice(
           grows ? longer : shorter,
-          trap(reversesRatio, grows ? shorter : longer),
+          trap(reversesRatio, grows ? shorter : longer, WHICH_TERM_IS_NEW),
           trap(
             keepsDifference,
             t`每条边都${grows ? '加' : '减'}${times} | Every side ${grows ? 'gains' : 'loses'} ${times}`,

@@ -41,7 +41,13 @@ const measured = (length?: number): Figure => ({
 const eachCentimetre = ({ unit, rate, scale }: Mapped): StepSketch => ({
   ask: t`按1 : ${scale}，图上1厘米表示实际${howMany(unit)}？ | At 1 : ${scale}, ${howMany(unit)} does 1 cm stand for?`,
   ...giving(`${scale} ÷ ${rate}`, unit),
-  traps: [trap(ignoresUnits, scale)],
+  traps: [
+    trap(
+      ignoresUnits,
+      scale,
+      t`这个${scale}的单位是什么？题目问的又是什么单位？ | What unit is that ${scale} in? Which unit are you asked for?`,
+    ),
+  ],
   nudge: t`比例尺的前项和后项，单位是相同的。 | Both terms of a scale are in the same unit.`,
   pointer: t`实际是${scale}厘米，而${count(1, unit)}是${rate}厘米。
     | It is really ${scale} cm, and ${count(1, unit)} is ${rate} cm.`,
@@ -51,7 +57,14 @@ function scaleOf({ unit, rate, each, drawnLength, real, scale }: Mapped): Workin
   return {
     figure: measured(drawnLength),
     answer: ratio(1, scale),
-    traps: [trap(ignoresUnits, `1 : ${each}`), trap(reversesRatio, `${scale}:1`)],
+    traps: [
+      trap(ignoresUnits, `1 : ${each}`),
+      trap(
+        reversesRatio,
+        `${scale}:1`,
+        t`比例尺的前项，表示的是哪一种距离？ | Which distance does the first term of a scale stand for?`,
+      ),
+    ],
     steps: [
       {
         ask: t`图上1厘米表示实际${howMany(unit)}？ | ${howMany(unit)} does 1 cm stand for?`,
@@ -101,7 +114,14 @@ function realDistance(map: Mapped): Working {
   return {
     figure: measured(drawnLength),
     ...solvedBy([`${drawnLength} × ${scale} ÷ ${rate}`], unit),
-    traps: [trap(ignoresUnits, drawnLength * scale), trap(wrongUnitRate, real * 10)],
+    traps: [
+      trap(
+        ignoresUnits,
+        drawnLength * scale,
+        t`你算出的数是什么单位？题目问的又是什么单位？ | What unit is your result in? Which unit are you asked for?`,
+      ),
+      trap(wrongUnitRate, real * 10),
+    ],
     steps: [
       eachCentimetre(map),
       {

@@ -19,7 +19,7 @@ import {
 import type { Bilingual, MathsPoint, Recipe, StepSketch } from '@/content/maths/kit';
 import { giving, onBoard } from '@/content/maths/methods';
 import { multipliesWrongTerms, solveProportion } from './cross-products';
-import { keepsDifference, rectangleAt, reversesRatio, simplestTerms, twoRows } from './ratios';
+import { keepsDifference, rectangleAt, reversesRatio, simplestTerms, twoRows, WHICH_TERM_IS_DIVIDED } from './ratios';
 
 function equalRatios(recipe: Recipe) {
   const [[a, b], [first, second]] = [simplestTerms(recipe, 2), twoOf(recipe.random, [2, 3, 4, 5])];
@@ -36,7 +36,7 @@ const distinctTerms = (recipe: Recipe) =>
 const valueStep = (a: number, b: number): StepSketch => ({
   ask: t`${a} : ${b}的比值是多少？ | What is the value of ${a} : ${b}?`,
   ...giving(`${a} ÷ ${b}`, undefined, 'fraction'),
-  traps: [trap(reversesRatio, fraction(b, a))],
+  traps: [trap(reversesRatio, fraction(b, a), WHICH_TERM_IS_DIVIDED)],
   nudge: t`比值是哪一项除以哪一项？ | Which term is divided by which?`,
   pointer: t`把${a}作分子，${b}作分母，再约分。 | Put ${a} over ${b}, then simplify.`,
 });
@@ -46,7 +46,15 @@ const findPartner = skill('find-partner', (recipe) => {
   const prompt = t`哪个比能和${a} : ${b}组成比例？ | Which ratio makes a proportion with ${a} : ${b}?`;
   return {
     prompt,
-    answer: choice(`${c} : ${d}`, trap(reversesRatio, `${d} : ${c}`), trap(keepsDifference, `${a + 3} : ${b + 3}`)),
+    answer: choice(
+      `${c} : ${d}`,
+      trap(
+        reversesRatio,
+        `${d} : ${c}`,
+        t`两个比里，都是前项大，或者都是后项大吗？ | Is the larger term in the same place in both ratios?`,
+      ),
+      trap(keepsDifference, `${a + 3} : ${b + 3}`),
+    ),
     steps: [
       valueStep(a, b),
       {
@@ -116,7 +124,11 @@ const whyDistorted = explainMethod('why-distorted', (recipe) => {
     },
     right: t`宽与长的比值变了 | The ratio of width to length has changed`,
     wrong: [
-      trap(keepsDifference, t`长与宽的差变了 | The difference between the sides has changed`),
+      trap(
+        keepsDifference,
+        t`长与宽的差变了 | The difference between the sides has changed`,
+        t`算一算，增加前后，长与宽的差真的变了吗？ | Work out the difference before and after. Has it really changed?`,
+      ),
       t`只要变大，形状就会变 | Making it bigger always changes the shape`,
     ],
     steps: [valueStep(width, length), valueStep(wide, squashed)],
@@ -200,7 +212,11 @@ const buildOne = newType('openEnded', 'build-one', (recipe) => {
     answer: choice(
       right,
       trap(multipliesWrongTerms, listOf([`${a} : ${d}`, `${b} : ${c}`])),
-      trap(reversesRatio, listOf([`${a} : ${b}`, `${d} : ${c}`])),
+      trap(
+        reversesRatio,
+        listOf([`${a} : ${b}`, `${d} : ${c}`]),
+        t`算一算，你选的两个比，比值相等吗？ | Work out the ratios that you chose. Are their values equal?`,
+      ),
     ),
     steps: [
       {

@@ -26,7 +26,7 @@ import type { Bilingual, MathsPoint, Random, Recipe, Sketch, Value, Working } fr
 import { giving, onBoard, over, portionBar, solvedBy, type Exercise } from '@/content/maths/methods';
 import { ratioTermAsTotal } from '@/content/maths/misconceptions';
 import { tidy } from '@/shared/numbers';
-import { keepsDifference, rectangleAt, reversesRatio, simplestTerms } from './ratios';
+import { keepsDifference, rectangleAt, reversesRatio, simplestTerms, WHICH_TERM_IS_DIVIDED } from './ratios';
 
 function ratioOf(random: Random, [first, second]: [Bilingual, Bilingual], [a, b]: [number, number], whole: Bilingual) {
   const toWhole = random.chance(0.5);
@@ -34,7 +34,14 @@ function ratioOf(random: Random, [first, second]: [Bilingual, Bilingual], [a, b]
   const ask = t`${first}与${other}的比是多少？ | What is the ratio of ${first} to ${other}?`;
   const working: Working = {
     answer: ratio(a, size),
-    traps: [trap(reversesRatio, `${size} : ${a}`), trap(ratioTermAsTotal, `${a} : ${toWhole ? b : a + b}`)],
+    traps: [
+      trap(reversesRatio, `${size} : ${a}`),
+      trap(
+        ratioTermAsTotal,
+        `${a} : ${toWhole ? b : a + b}`,
+        t`题目是让${first}和谁比？你的后项表示的是它吗？ | What does the question compare ${first} with? Is that your second term?`,
+      ),
+    ],
     steps: [
       {
         ask: t`这个比的后项，对应的数量是多少？ | What amount goes in the second place of this ratio?`,
@@ -102,11 +109,11 @@ function valueOfRatio(a: Value, b: Value, form: 'fraction' | 'decimal'): Working
   const sum = `${first} ÷ ${second}`;
   return {
     ...solvedBy([sum], undefined, form),
-    traps: [trap(reversesRatio, calc(`${second} ÷ ${first}`, form))],
+    traps: [trap(reversesRatio, calc(`${second} ÷ ${first}`, form), WHICH_TERM_IS_DIVIDED)],
     steps: [
       {
         ask: t`${first}比${second}，相当于哪个算式？ | Which calculation matches the ratio of ${first} to ${second}?`,
-        answer: choice(sum, trap(reversesRatio, `${second} ÷ ${first}`), `${first} × ${second}`),
+        answer: choice(sum, trap(reversesRatio, `${second} ÷ ${first}`, WHICH_TERM_IS_DIVIDED), `${first} × ${second}`),
         nudge: t`比号相当于哪个运算符号？ | Which operation does the ratio sign stand for?`,
         pointer: t`后项是标准，就像分数里的分母。 | The second term is the standard, like a fraction’s denominator.`,
       },
@@ -167,13 +174,29 @@ const threeWays = connectIdeas('three-ways', (recipe) => {
     figure: onBoard(`${a} : ${b}`, `${a} ÷ ${b}`, `${a}/${b}`),
     right: t`都表示一个数是另一个的几倍或几分之几 | Each tells how many times, or what part, a number is of another`,
     wrong: [
-      trap(keepsDifference, t`都表示两个数相差多少 | Each tells how far apart the numbers are`),
-      trap(reversesRatio, t`两个数都可以交换位置 | In each, the numbers may be swapped`),
+      trap(
+        keepsDifference,
+        t`都表示两个数相差多少 | Each tells how far apart the numbers are`,
+        t`求相差多少要用什么运算？这三种写法里有它吗？ | Which operation finds a difference? Is it in any of these forms?`,
+      ),
+      trap(
+        reversesRatio,
+        t`两个数都可以交换位置 | In each, the numbers may be swapped`,
+        t`把除法里的两个数交换位置，商还一样吗？ | If you swap the numbers in the division, is the result the same?`,
+      ),
     ],
     steps: [
       {
         ask: t`比的后项，相当于分数的什么？ | Which part of a fraction matches a ratio’s second term?`,
-        answer: choice(t`分母 | The denominator`, trap(reversesRatio, t`分子 | The numerator`), t`分数线 | The bar`),
+        answer: choice(
+          t`分母 | The denominator`,
+          trap(
+            reversesRatio,
+            t`分子 | The numerator`,
+            t`先把比写成除法。后项成了被除数，还是除数？ | Write the ratio as a division. Is the second term the dividend, or the divisor?`,
+          ),
+          t`分数线 | The bar`,
+        ),
         nudge: t`先想它在除法里是什么。 | First think what it is in the division.`,
         pointer: lit(t`在三行里找一找${b}的位置。 | Find the ${b} in each line.`, 'line:0', 'line:2'),
       },
@@ -210,16 +233,25 @@ const nearGolden = skill('near-golden', ({ random }) => {
 const onStage = story('on-stage', ({ random }) => {
   const [width, child] = [random.int(8, 20), random.pick(CHILDREN)];
   const sum = `${width} × ${GOLDEN}`;
+  const quotientOrDifference = t`比值说的是相差多少米，还是占全宽的多少？ | Does the ratio give a difference in metres, or a share of the width?`;
   return {
     prompt: t`${child}主持节目，站的位置把${width}米宽的舞台分成两段，较长一段与全宽的比值是${GOLDEN}。较长一段是多少米？
       | ${child} hosts a show on a stage ${width} m wide, standing so that the ratio of the longer part to the whole is ${GOLDEN}. How many metres is the longer part?`,
     figure: portionBar(over(618, 1000), count(width, 'm'), '?'),
     ...solvedBy([sum], 'm'),
-    traps: [trap(keepsDifference, width - GOLDEN)],
+    traps: [trap(keepsDifference, width - GOLDEN, quotientOrDifference)],
     steps: [
       {
         ask: t`知道比值和后项，怎样求前项？ | You know the value and the second term. How do you find the first?`,
-        answer: choice(sum, trap(reversesRatio, `${width} ÷ ${GOLDEN}`), trap(keepsDifference, `${width} - ${GOLDEN}`)),
+        answer: choice(
+          sum,
+          trap(
+            reversesRatio,
+            `${width} ÷ ${GOLDEN}`,
+            t`估一估，这样算出的一段，比整个舞台长还是短？ | Estimate it. Would that part be longer or shorter than the whole stage?`,
+          ),
+          trap(keepsDifference, `${width} - ${GOLDEN}`, quotientOrDifference),
+        ),
         nudge: t`比值说明较长一段是全宽的多少？ | What does the value say about the longer part and the whole?`,
         pointer: lit(t`想：□ ÷ ${width} = ${GOLDEN}。 | Think of □ ÷ ${width} = ${GOLDEN}.`, 'segment:0,0'),
       },

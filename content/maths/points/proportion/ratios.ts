@@ -53,3 +53,5 @@ export const rectangleAt = (
     [left, height],
   ],
 });
+
+export const WHICH_TERM_IS_DIVIDED = t`求比值，该用哪一项除以哪一项？ | To find the value of a ratio, which term is divided by which?`;

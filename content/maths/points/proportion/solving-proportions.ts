@@ -71,7 +71,11 @@ const byScaling = severalMethods('by-scaling', (recipe) => {
     right: `${stickers} × (${many} ÷ ${stars})`,
     wrong: [
       trap(keepsDifference, `${stickers} + (${many} - ${stars})`),
-      trap(multipliesWrongTerms, `${many} × ${stars} ÷ ${stickers}`),
+      trap(
+        multipliesWrongTerms,
+        `${many} × ${stars} ÷ ${stickers}`,
+        t`在这个比例里，x应该和哪个数相乘？ | In this proportion, which number multiplies x?`,
+      ),
     ],
     steps: [
       {

@@ -111,7 +111,11 @@ const sameShape = connectIdeas('same-shape', ({ random }) => {
     right: t`排在两端的那一种多1个 | The kind at both ends has 1 extra`,
     wrong: [
       t`个头大的那一种多1个 | The bigger kind of thing has 1 extra`,
-      trap(ignoresEnds, t`只要间隔排列，就一定差1个 | Things that take turns always differ by 1`),
+      trap(
+        ignoresEnds,
+        t`只要间隔排列，就一定差1个 | Things that take turns always differ by 1`,
+        t`如果两种东西一个隔一个围成一圈，还会差1个吗？ | If the things took turns round a ring, would they still differ by 1?`,
+      ),
     ],
     steps: [pairOffStep(drawn('tree'), drawn('flag'), 'alike')],
     pointer: t`晾手帕时，最左和最右各是什么？ | On the washing line, what comes first and last?`,

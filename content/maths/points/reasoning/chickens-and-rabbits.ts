@@ -207,9 +207,17 @@ const whatIsTheGap = meaningOfStep('what-is-the-gap', (recipe) => {
     subject: `${parts} - 2 × ${all}`,
     right: t`把兔当成鸡，少算的腿数 | The legs missed by counting rabbits as chickens`,
     wrong: [
-      trap(swapsByWholeAmount, t`笼子里所有兔的腿数 | All the legs of the rabbits in the pen`),
+      trap(
+        swapsByWholeAmount,
+        t`笼子里所有兔的腿数 | All the legs of the rabbits in the pen`,
+        t`假设全是鸡时，兔的腿是不是已经算了一部分？ | When all were taken for chickens, were some of the rabbits' legs already counted?`,
+      ),
       t`笼子里所有鸡的腿数 | All the legs of the chickens in the pen`,
-      trap(stopsAfterOneStep, t`笼子里兔的只数 | The number of rabbits in the pen`),
+      trap(
+        stopsAfterOneStep,
+        t`笼子里兔的只数 | The number of rabbits in the pen`,
+        t`相减的两个数，数的是腿，还是头？ | Do the amounts being subtracted count legs, or heads?`,
+      ),
     ],
     steps: [supposeStep(given), swapStep(given)],
     pointer: t`假设时，每只兔只算了几条腿？ | In supposing, how many legs did each rabbit get?`,

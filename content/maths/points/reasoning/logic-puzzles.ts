@@ -198,7 +198,13 @@ const returnedBook = story('returned-book', ({ random, level }) => {
     prompt: t`${returned}号书被放在了最右边。${child}每次只交换相邻的两本，至少换几次，才能从小到大排好？ | Book ${returned} was put back on the far right. ${child} may only swap neighbours. What is the least number of swaps that puts the shelf in order?`,
     figure: bookshelf([...others, returned]),
     answer: bigger.length,
-    traps: [trap(countsStartNumber, bigger.length + 1)],
+    traps: [
+      trap(
+        countsStartNumber,
+        bigger.length + 1,
+        t`这本书要和哪些书交换？它要和自己换吗？ | Which books must it swap with? Does it swap with itself?`,
+      ),
+    ],
     steps: [
       {
         ask: t`${returned}号要越过哪几号书？ | Which books must book ${returned} get past?`,

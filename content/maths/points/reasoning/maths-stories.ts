@@ -135,7 +135,14 @@ const misread = (event: Event, item: Noun) => eventOf(OPPOSITE[event.sign], even
 
 const meaningStep = (subject: Piece, { sign }: Event): StepSketch => ({
   ask: t`“${subject}”是怎样的事？ | What kind of thing is “${subject}”?`,
-  answer: choice(MEANINGS[sign], trap(choosesWrongOperation, MEANINGS[OPPOSITE[sign]])),
+  answer: choice(
+    MEANINGS[sign],
+    trap(
+      choosesWrongOperation,
+      MEANINGS[OPPOSITE[sign]],
+      t`用小棒摆一摆“${subject}”。和你选的是一回事吗？ | Act out “${subject}” with counters. Does it match your choice?`,
+    ),
+  ),
   nudge: t`用手比划比划。 | Act it out with your hands.`,
   pointer: t`东西是怎样变的？ | What happens to the fruit?`,
 });
@@ -188,7 +195,11 @@ const drawLastFrame = skill('draw-last-frame', (recipe) => {
     figure: frames(tale, true),
     answer: choice(
       capital(second.told),
-      trap(choosesWrongOperation, capital(misread(second, tale.item).told)),
+      trap(
+        choosesWrongOperation,
+        capital(misread(second, tale.item).told),
+        t`算式最后一步是什么运算？和你选的是一回事吗？ | What is the last operation in the calculation? Does it match your choice?`,
+      ),
       capital(eventOf(second.sign, first.by, tale.item).told),
     ),
     steps: [
@@ -219,7 +230,13 @@ const askIt = poseProblem('ask-it', (recipe) => {
     subject: isWhole ? sum : applied(tale.start, tale.events[0]),
     right: isWhole ? tale.question : halfway,
     wrong: [
-      isWhole ? trap(stopsAfterOneStep, halfway) : tale.question,
+      isWhole
+        ? trap(
+            stopsAfterOneStep,
+            halfway,
+            t`回答你选的问题，用得着算式的最后一步吗？ | Does the question that you chose need the last step of the calculation?`,
+          )
+        : tale.question,
       t`一开始有几个？ | How many are there at first?`,
     ],
     steps: [

@@ -145,7 +145,11 @@ const likeFolding = connectIdeas('like-folding', ({ random }) => {
     figure: record(2),
     right: t`每一次，原有的每一个都变成两个 | Each time, every one becomes two`,
     wrong: [
-      trap(addsInsteadOfDoubling, t`每一次，都比上一次多两个 | Each time, there are two more than before`),
+      trap(
+        addsInsteadOfDoubling,
+        t`每一次，都比上一次多两个 | Each time, there are two more than before`,
+        t`拿一张纸多对折几次，每次都只多两层吗？ | Fold a sheet in half several times. Does each fold add only two layers?`,
+      ),
       t`最后的个数，总是次数的两倍 | The final count is twice the number of goes`,
     ],
     steps: [knowStep(times)],

@@ -47,7 +47,11 @@ function spreading(all: number, holes: number, hole: Noun, { measure }: Noun): W
         ask: t`想让最多的一处尽量少，该怎样分？ | How would you keep the fullest ${hole.one} as empty as possible?`,
         answer: choice(
           t`尽量平均分 | Spread them evenly`,
-          trap(countsOnLuck, t`先集中在一处 | Pile them in a single place`),
+          trap(
+            countsOnLuck,
+            t`先集中在一处 | Pile them in a single place`,
+            t`都集中在一处，那一处是变多了，还是变少了？ | If they all go in the same place, does that place hold more, or fewer?`,
+          ),
         ),
         nudge: t`一处少了，别处会怎样？ | If a place gets fewer, what happens elsewhere?`,
         pointer: t`试着让哪一处都不比别处多太多。 | Try to let no place get far ahead.`,
@@ -166,7 +170,11 @@ const whyCertain = explainMethod('why-certain', ({ random }) => {
     figure: toShare('pencil', holes + 1, holes),
     right: t`每个最多放1支，就放不完 | With at most 1 in each, they do not all fit`,
     wrong: [
-      trap(countsOnLuck, t`我试了一种放法，正好是这样 | I tried a way, and it turned out so`),
+      trap(
+        countsOnLuck,
+        t`我试了一种放法，正好是这样 | I tried a way, and it turned out so`,
+        t`只试一种放法，能说明别的放法也这样吗？ | Does trying a single way tell you about all the others?`,
+      ),
       t`每个笔筒里都一定有2支 | Every pot is bound to hold 2`,
     ],
     steps: [

@@ -219,7 +219,11 @@ const fromTheMiddle = meaningOfStep('from-the-middle', ({ random }) => {
     ),
     right: t`中间多算的一个周角 | The extra full turn in the middle`,
     wrong: [
-      trap(wrongAngleSum, t`这个多边形的内角和 | The polygon's own angle sum`),
+      trap(
+        wrongAngleSum,
+        t`这个多边形的内角和 | The polygon's own angle sum`,
+        t`算式要把360°减掉。图里哪些角不是多边形的内角？ | The 360° is taken away. Which angles in the picture are not angles of the polygon?`,
+      ),
       t`一个三角形的内角和 | The angle sum of a triangle`,
     ],
     steps: [

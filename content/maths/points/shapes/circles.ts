@@ -96,7 +96,11 @@ const setCompasses: Writer = ({ random, level }) => {
         ask: t`圆规两脚间的距离，是圆的什么？ | What part of the circle is the gap between the compass points?`,
         answer: choice(
           t`半径 | The radius`,
-          trap(diameterAsRadius, t`直径 | The diameter`),
+          trap(
+            diameterAsRadius,
+            t`直径 | The diameter`,
+            t`画圆时，圆规的针尖在哪里？笔尖又在哪里？ | As you draw a circle, where is the compass point? Where is the pencil?`,
+          ),
           t`一圈的长 | The distance round it`,
         ),
         nudge: t`画圆时，针尖在哪里，笔尖在哪里？ | Where is the needle as you draw? Where is the pencil?`,
@@ -173,7 +177,13 @@ const biggestCircle = story('biggest-circle', ({ random, level }) => {
     prompt: t`${child}要从这张卡纸上剪一个最大的圆做团扇。圆的半径是多少厘米？ | ${child} cuts the biggest possible circle from this card, for a round fan. What is its radius?`,
     figure: plane(sized(length, width, 'cm')),
     answer: amount(width / 2, 'cm'),
-    traps: [trap(diameterAsRadius, width)],
+    traps: [
+      trap(
+        diameterAsRadius,
+        width,
+        t`用这么长的半径画圆，整个圆有多宽？卡纸放得下吗？ | With that radius, how wide is the whole circle? Does it fit on the card?`,
+      ),
+    ],
     steps: [
       {
         ask: t`这个圆的直径最大是多少？ | What is the biggest its diameter can be?`,

@@ -39,7 +39,7 @@ const tracesWrongFace: Misconception = {
   id: 'traces-wrong-face',
   name: t`看错了面 | Looks at the wrong face`,
   errorType: 'concept',
-  ask: t`摸一摸你选的那个面。它朝着哪里？ | Touch the face you chose. Which way does it point?`,
+  ask: t`贴着纸的是哪个面？你看的是那个面吗？ | Which face touches the paper? Is that the face you looked at?`,
   habit: t`没有找准要描的面；印出的图形和贴着纸的那个面一样。 | The wrong face is pictured. A print matches the face that touches the paper.`,
 };
 
@@ -110,7 +110,16 @@ const sandPrint = story('sand-print', (recipe) => {
       shape(oblong(6, 3.6, [-3, -1.8]), { name: 'sand', tint: 'orange' }),
       flatAt(block.base, [0, 0], 0, { tint: 'grey' }),
     ),
-    answer: choice(option(block), ...others.map((other) => trap(tracesWrongFace, option(other)))),
+    answer: choice(
+      option(block),
+      ...others.map((other) =>
+        trap(
+          tracesWrongFace,
+          option(other),
+          t`你选的积木上，有和这个印一样的面吗？ | Does the block that you chose have a face like this print?`,
+        ),
+      ),
+    ),
     steps: [
       {
         ask: t`这个印是什么图形？ | What shape is the print?`,

@@ -7,7 +7,7 @@ export const mixesFlatShapes: Misconception = {
   id: 'mixes-flat-shapes',
   name: t`相像的图形分不清 | Mixes up shapes that look alike`,
   errorType: 'concept',
-  ask: t`沿着它的边描一圈。有几条边？都一样长吗？ | Trace round it. How many sides are there? Are they all the same length?`,
+  ask: t`用手指画一画它，再画一画你选的图形。哪里不一样？ | Draw it with your finger, then draw the shape that you chose. How do they differ?`,
   habit: t`只凭大概的样子认图形；要数一数边，再比一比边。 | A shape is named from its rough look. Its sides should be counted and compared.`,
 };
 
@@ -74,7 +74,13 @@ export function countingFlats(kind: Flat, found: number): Working {
         ask: t`${name}是什么样子的？ | What is a ${name} like?`,
         answer: choice(
           described(kind),
-          ...(['triangle', 'circle', 'rectangle'] as const).map((other) => trap(mixesFlatShapes, described(other))),
+          ...(['triangle', 'circle', 'rectangle'] as const).map((other) =>
+            trap(
+              mixesFlatShapes,
+              described(other),
+              t`照你选的话画一画，画出来的是${name}吗？ | Draw what your choice describes. Is it a ${name}?`,
+            ),
+          ),
         ),
         nudge: t`用手指在空中画一个。 | Draw it in the air with your finger.`,
         pointer: lit(t`看看亮起来的图形的边。 | Look at the sides of what is lit.`, kind),

@@ -59,7 +59,13 @@ const restOfAngle = skill('rest-of-angle', ({ random, level }) => {
         ask: t`一个${name}是多少度？ | How many degrees are in a ${name}?`,
         answer: amount(degrees, 'degree'),
         writes: t`${name}：${degrees}° | A ${name}: ${degrees}°`,
-        traps: WHOLES.map((whole) => trap(wrongWholeAngle, whole.degrees)),
+        traps: WHOLES.map((whole) =>
+          trap(
+            wrongWholeAngle,
+            whole.degrees,
+            t`用两只手臂比一个${name}，再比出你说的度数。一样大吗？ | Make a ${name} with your arms, then the angle that you gave. Are they the same?`,
+          ),
+        ),
         nudge: t`它是转了多少圈得到的？ | How much of a turn is it?`,
         pointer: t`钟面上一大格是30°，它占几大格？ | Each big space on a clock is 30°. How many would it cover?`,
       },
@@ -82,7 +88,14 @@ const clockAngle = story('clock-angle', ({ random, level }) => {
     figure: { kind: 'clock', hour, minute: 0 },
     answer: amount(spaces * 30, 'degree'),
     routes: [`360 ÷ 12 × ${spaces}`],
-    traps: [trap(wrongWholeAngle, spaces * 15), trap(stopsAfterOneStep, 30)],
+    traps: [
+      trap(
+        wrongWholeAngle,
+        spaces * 15,
+        t`钟面上所有的大格合起来，是哪一种角？ | What kind of angle do all the hour spaces make together?`,
+      ),
+      trap(stopsAfterOneStep, 30),
+    ],
     steps: [
       {
         ask: t`钟面上的一大格是多少度？ | How many degrees is each big space on the clock?`,

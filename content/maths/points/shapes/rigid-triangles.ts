@@ -70,12 +70,14 @@ export const facingSide = skill('facing-side', ({ random, level }) => {
   };
 });
 
+const PUSH_A_CORNER = t`想象捏住它的一个角推一推，角的大小会变吗？ | Picture pushing a corner of that frame. Can its angles change?`;
+
 const PUSH_TEST: StepSketch = {
   ask: t`用木条钉成的框架，哪一种推不歪？ | Which frame of pinned strips cannot be pushed out of shape?`,
   answer: choice(
     t`三角形 | A triangle`,
-    trap(anyBarMakesRigid, t`长方形 | A rectangle`),
-    trap(anyBarMakesRigid, t`五边形 | A pentagon`),
+    trap(anyBarMakesRigid, t`长方形 | A rectangle`, PUSH_A_CORNER),
+    trap(anyBarMakesRigid, t`五边形 | A pentagon`, PUSH_A_CORNER),
   ),
   writes: t`三角形具有稳定性 | A triangle is rigid`,
   nudge: t`想想学校的伸缩门为什么能动。 | Think why a folding gate can move.`,
@@ -124,7 +126,11 @@ export const truss = explainFigure('truss', ({ random }) => {
     ),
     right: t`三条边定了，形状就不会变 | Three fixed sides cannot change shape`,
     wrong: [
-      trap(anyBarMakesRigid, t`钢条多就行，什么形状都一样 | Any shape will do with enough bars`),
+      trap(
+        anyBarMakesRigid,
+        t`钢条多就行，什么形状都一样 | Any shape will do with enough bars`,
+        t`如果把钢条都搭成方格，从旁边一推会怎样？ | If the bars made only squares, what would a push from the side do?`,
+      ),
       t`这样容易拉长、缩短 | It can stretch and shrink easily`,
     ],
     steps: [PUSH_TEST],

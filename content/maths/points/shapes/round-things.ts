@@ -164,7 +164,10 @@ export const longestChord: Writer = ({ random, level }) => {
       ]),
     ),
     answer: amount(radius, 'cm'),
-    traps: [trap(anyChordAsDiameter, radius - 1), trap(diameterAsRadius, radius * 2)],
+    traps: [
+      trap(anyChordAsDiameter, radius - 1),
+      trap(diameterAsRadius, radius * 2, t`圆心在这条直径的什么位置？ | Where on the diameter is the centre?`),
+    ],
     steps: [
       {
         ask: t`哪一条是直径？ | Which is the diameter?`,

@@ -119,7 +119,11 @@ const stillAnAngle = explainFigure('still-an-angle', ({ random }) => {
     figure: { kind: 'angle', degrees: isFull ? 360 : 180, start: random.pick([0, 20]) },
     right: t`它有一个顶点和两条边 | It has a vertex and two arms`,
     wrong: [
-      trap(ignoresTheTurn, t`每条线都是一个角 | Every line is an angle`),
+      trap(
+        ignoresTheTurn,
+        t`每条线都是一个角 | Every line is an angle`,
+        t`一个角要有哪几部分？随便画一条线，都有这些吗？ | What parts must an angle have? Does every line have them?`,
+      ),
       t`它的边画得很长 | Its arms are drawn long`,
     ],
     steps: [

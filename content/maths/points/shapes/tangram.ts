@@ -40,7 +40,11 @@ export const twinPiece = skill('twin-piece', ({ random }) => {
       numberedOption(twin + 1),
       numberedOption(7),
       numberedOption(index < 2 ? 4 : 1),
-      trap(mixesFlatShapes, numberedOption(5)),
+      trap(
+        mixesFlatShapes,
+        numberedOption(5),
+        t`想象把这两块叠在一起，能正好重合吗？ | Picture those pieces on top of each other. Do they match exactly?`,
+      ),
     ),
     steps: [
       {

@@ -26,7 +26,7 @@ const wholeWaterAsObject: Misconception = {
   id: 'whole-water-as-object',
   name: t`把水的总体积当成物体的体积 | Takes all the water for the object`,
   errorType: 'concept',
-  ask: t`放进去之前，缸里是不是已经有水了？ | Was there water in the tank before it went in?`,
+  ask: t`放进去之前，里面是不是已经有水了？ | Was there water in the container before it went in?`,
   habit: t`用放入后的水深去算；物体的体积只等于上升的那部分水。 | The final depth is used. The object's volume equals only the part by which the water rose.`,
 };
 

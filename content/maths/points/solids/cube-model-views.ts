@@ -88,7 +88,13 @@ const oneMoreCube = story('one-more-cube', ({ random }) => {
     prompt: t`${child}想在前排从左数第${column + 1}列的积木上再放一块。从前面看到的图形会变吗？ | ${child} adds a cube on top of the front cube in column ${column + 1} from the left. Does the view from the front change?`,
     figure: { kind: 'cubes', heights },
     answer: whether(behind < 2, t`会改变 | It changes`, t`和原来一样 | It stays the same`),
-    traps: [trap(countsHiddenCubes, t`会改变 | It changes`)],
+    traps: [
+      trap(
+        countsHiddenCubes,
+        t`会改变 | It changes`,
+        t`新放的这一块，会比它后面的那一摞高吗？ | Will the new cube stand higher than the stack behind it?`,
+      ),
+    ],
     steps: [
       {
         ask: t`现在从前面看，这一列有几个正方形那么高？ | From the front, how many squares high is that column now?`,

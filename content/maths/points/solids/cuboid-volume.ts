@@ -88,7 +88,11 @@ const scaleUp = newType('guessAndTest', 'scale-up', ({ random, level }) => {
     routes: [`${times} × ${times} × ${times}`],
     traps: [
       trap(lengthRateForArea, times, t`变大的只有一个方向吗？ | Does it grow in only a single direction?`),
-      trap(surfaceForVolume, times ** 2),
+      trap(
+        surfaceForVolume,
+        times ** 2,
+        t`长、宽、高都变大了，每个方向你都算上了吗？ | The length, width and height all grow. Did you count every direction?`,
+      ),
     ],
     steps: [
       {

@@ -72,13 +72,24 @@ const roadRoller = story('road-roller', ({ random, level }) => {
     figure: { ...roundSolid('cylinder', radius, width, 'm', 'diameter'), tint: 'grey' },
     answer: amount(calc(`${each} × ${turns}`), 'm2'),
     routes: [`3.14 × ${radius * 2} × ${width} × ${turns}`],
-    traps: [trap(stopsAfterOneStep, each), trap(perimeterForArea, timesPi(radius * 2 * turns))],
+    traps: [
+      trap(stopsAfterOneStep, each),
+      trap(
+        perimeterForArea,
+        timesPi(radius * 2 * turns),
+        t`压过的路面有长也有宽。滚筒的宽，你用上了吗？ | The rolled road has a length and a width. Did you use the roller's width?`,
+      ),
+    ],
     steps: [
       {
         ask: t`滚一圈压过的路面，等于滚筒的什么？ | What does the ground flattened in a single turn equal?`,
         answer: choice(
           t`侧面积 | The area of its curved side`,
-          trap(countsCoveredFaces, t`整个表面积 | Its whole surface area`),
+          trap(
+            countsCoveredFaces,
+            t`整个表面积 | Its whole surface area`,
+            t`滚筒两头的圆面，会压到路面吗？ | Do the round ends of the roller touch the road?`,
+          ),
           trap(surfaceForVolume, t`体积 | Its volume`),
         ),
         nudge: t`滚筒的哪些地方会碰到地面？ | Which parts of the drum touch the ground?`,

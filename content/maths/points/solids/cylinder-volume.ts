@@ -107,7 +107,11 @@ const sameRule = connectIdeas('same-rule', ({ random }) => {
     right: t`都由一层层相同的薄片叠成 | Both are stacks of identical layers`,
     wrong: [
       t`任何立体图形都能这样算 | It works for every solid`,
-      trap(surfaceForVolume, t`它们的表面积相等 | Their surface areas are equal`),
+      trap(
+        surfaceForVolume,
+        t`它们的表面积相等 | Their surface areas are equal`,
+        t`底面积乘高，算的是外面一层，还是里面占的空间？ | Does base area times height measure the skin outside, or the space inside?`,
+      ),
     ],
     steps: [
       {

@@ -97,7 +97,15 @@ const notACylinder = explainFigure('not-a-cylinder', ({ random }) => {
 
 const ROLLED_EDGE: StepSketch = {
   ask: t`把侧面沿高剪开、铺平。原来绕着底面的那条边，等于底面的什么？ | Cut the side straight down, and lay it flat. What does the edge that went round the base equal?`,
-  answer: choice(t`周长 | The circumference`, t`直径 | The diameter`, trap(perimeterForArea, t`面积 | The area`)),
+  answer: choice(
+    t`周长 | The circumference`,
+    t`直径 | The diameter`,
+    trap(
+      perimeterForArea,
+      t`面积 | The area`,
+      t`一条边的长短，能用面积来表示吗？ | Can the length of an edge be an area?`,
+    ),
+  ),
   writes: t`展开后的长是底面周长 | Its length is the circumference`,
   nudge: t`拿一张纸卷成筒，再打开看看。 | Roll a sheet into a tube, then open it.`,
   pointer: t`卷起来时，这条边正好绕底面一圈。 | Rolled up, that edge goes exactly once round the base.`,

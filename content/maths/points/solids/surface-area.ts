@@ -104,7 +104,11 @@ const whichFaces = meaningOfStep('which-faces', (recipe) => {
     right: name,
     wrong: [
       ...pairs.map(([other]) => other),
-      trap(surfaceForVolume, t`盒子占的空间 | The space that the box takes up`),
+      trap(
+        surfaceForVolume,
+        t`盒子占的空间 | The space that the box takes up`,
+        t`两条棱的长度相乘，得到的是什么？ | What do you get when you multiply the lengths of two edges?`,
+      ),
     ],
     steps: [
       {

@@ -111,7 +111,14 @@ const leapOrNot = skill('leap-or-not', ({ random, level }) => {
       {
         ask: t`判断${year}年，要看它除以几有没有余数？ | What must ${year} be divided by, to test it?`,
         answer: oneOf([2, 4, 400], by),
-        traps: [trap(evenYearIsLeap, 2), trap(evenYearIsLeap, 4)],
+        traps: [
+          trap(evenYearIsLeap, 2, t`闰年是每两年就有一次吗？ | Does a leap year come every other year?`),
+          trap(
+            evenYearIsLeap,
+            4,
+            t`整百的年份，判断方法和别的年份一样吗？ | Is a century year tested like any other year?`,
+          ),
+        ],
         writes: t`除以${by}来判断 | Divide by ${by}`,
         nudge: t`通常几年里有一次2月29日？ | How often does 29 February usually come?`,
         pointer: t`整百的年份有特别的规定。它是吗？ | Whole centuries have a rule of their own. Is this such a year?`,
@@ -138,7 +145,13 @@ const dailyMilk = story('daily-milk', ({ random, level }) => {
   return {
     prompt: t`${child}每天喝一盒牛奶。${year}年的${listOf(months.map(monthName))}，一共要喝多少盒？ | ${child} drinks a carton of milk a day. How many is that in ${listOf(months.map(monthName))} of ${year}?`,
     answer: amount(total(days), noun('盒', '', 'carton')),
-    traps: [trap(evenYearIsLeap, total(days) + (isLeap(year) ? -1 : 1))],
+    traps: [
+      trap(
+        evenYearIsLeap,
+        total(days) + (isLeap(year) ? -1 : 1),
+        t`${year}年是平年还是闰年？你是怎样判断的？ | Is ${year} a leap year? How can you tell?`,
+      ),
+    ],
     steps: [
       monthLengthStep(year, 2),
       {

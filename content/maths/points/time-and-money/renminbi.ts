@@ -73,7 +73,7 @@ const whoHasMore = story('who-has-more', ({ random, level }) => {
     prompt: t`图里是${first}存的钱。${second}只有一张${note}元。谁的钱多？ | These are ${first}'s savings. ${second} has just a ${note} yuan note. Who has more money?`,
     figure: purse(small),
     answer: oneOf([first, second], richer),
-    traps: [trap(countsPieces, first)],
+    traps: [trap(countsPieces, first, t`张数多，钱就一定多吗？ | Does having more notes always mean more money?`)],
     steps: [
       {
         ask: t`图里一共多少元？ | How many yuan are in the picture?`,
@@ -105,7 +105,15 @@ const sameValue = newType('severalMethods', 'same-value', ({ random }) => {
   return {
     prompt,
     figure: purse([note]),
-    answer: choice(purseOption(right), purseOption(wrong), trap(countsPieces, purseOption([nth(right, 0)]))),
+    answer: choice(
+      purseOption(right),
+      purseOption(wrong),
+      trap(
+        countsPieces,
+        purseOption([nth(right, 0)]),
+        t`张数一样，上面写的钱数也一样吗？ | There are as many notes, but do they show the same amount?`,
+      ),
+    ),
     steps: [
       {
         ask: t`这张是多少元？ | How many yuan is this note?`,
