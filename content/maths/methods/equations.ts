@@ -4,6 +4,7 @@ import { sameOperationNotInverse } from '@/content/maths/misconceptions';
 import { slipsOn } from '@/content/maths/misconceptions/predict';
 import { INVERSE, missingNumber, undoing, type MissingNumber } from '@/content/maths/written/missing-number';
 import { knownValue, parsed, writtenLike } from '@/content/maths/written/sums';
+import { UNDO_STEP_ASK } from '@/content/maths/misconceptions/asks';
 import { evaluate, formatExpression, literalsOf, parseEquation, solveEquation, unknownsOf } from '@/shared/arithmetic';
 import type { Equation, Expression, Operator } from '@/shared/arithmetic';
 import { spacedSum } from '@/shared/spaced-sum';
@@ -58,7 +59,7 @@ function undoingSteps(missing: MissingNumber, write: Writer): Line[] {
     ask: t`${inner ? `把${name}看成一个整体。` : ''}怎样求${name}？ | ${inner ? `Treat ${name} as a single amount. ` : ''}How do you find ${name}?`,
     answer: choice(
       sum,
-      trap(sameOperationNotInverse, sumWith(INVERSE[undo])),
+      trap(sameOperationNotInverse, sumWith(INVERSE[undo]), UNDO_STEP_ASK),
       sumWith(undo === '+' || undo === '-' ? '×' : '-'),
     ),
     writes: `${name} = ${sum}`,

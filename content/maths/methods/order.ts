@@ -7,9 +7,12 @@ import { onBoard } from './signs';
 
 const LINES_ON_BOARD = 4;
 
+const findInnermostGroup = (expression: Operation) =>
+  operationsOf(expression).find((operation) => operation.bracketed) ?? expression;
+
 /** Innermost brackets, then multiplying and dividing, then from the left. */
 function nextOperation(expression: Operation): Operation {
-  const inner = operationsOf(expression).find((operation) => operation.bracketed) ?? expression;
+  const inner = findInnermostGroup(expression);
   const ready = operationsOf(inner).filter(({ left, right }) => left.kind === 'number' && right.kind === 'number');
   return ready.find(({ operator }) => isStrong(operator)) ?? nth(ready, 0);
 }
@@ -20,13 +23,22 @@ const written = (expression: Expression) =>
 
 const bare = (operation: Operation) => formatExpression({ ...operation, bracketed: false });
 
-/** Each operator with the numbers on either side of it, as the eye pairs them. */
-const neighbours = (expression: Expression) =>
+/** The misconception of a child who starts `expression` with the operation `chosen`. */
+function diagnoseFirstStep(expression: Operation, chosen: Operation) {
+  if (!operationsOf(findInnermostGroup(expression)).includes(chosen)) return ignoresBrackets;
+  const isSameLevel = isStrong(chosen.operator) === isStrong(nextOperation(expression).operator);
+  return isSameLevel ? grabsRoundPair : strictlyLeftToRight;
+}
+
+/** Each operator that must wait, with the numbers on either side of it. */
+const listWrongFirstSteps = (expression: Operation) =>
   operationsOf(expression)
     .filter(({ left, right }) => left.kind === 'operation' || right.kind === 'operation')
-    .map(
-      ({ left, operator, right }) => `${nth(literalsOf(left), -1).text} ${operator} ${nth(literalsOf(right), 0).text}`,
-    );
+    .map((operation) => {
+      const { left, operator, right } = operation;
+      const pair = `${nth(literalsOf(left), -1).text} ${operator} ${nth(literalsOf(right), 0).text}`;
+      return trap(diagnoseFirstStep(expression, operation), pair);
+    });
 
 function orderRule(expression: Operation) {
   const operations = operationsOf(expression);
@@ -65,7 +77,7 @@ export function stepByStep(expression: Operation): Working {
   const choosing: StepSketch = {
     ask: t`按运算顺序，先算哪一步？ | Following the order of operations, which step comes first?`,
     figure: onBoard(written(expression)),
-    answer: choice(bare(nth(stages, 0).next), ...neighbours(expression).map((pair) => trap(slip, pair))),
+    answer: choice(bare(nth(stages, 0).next), ...listWrongFirstSteps(expression)),
     writes: rule,
     nudge: t`先整体看一看：有没有括号？有哪几种运算？ | Look at the whole of it. Are there brackets? Which operations are there?`,
     pointer: rule,

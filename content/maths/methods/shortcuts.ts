@@ -12,7 +12,7 @@ export interface Shortcut {
   rewritten: string;
   /** The easy sums that `rewritten` is worked in. */
   stages: string[];
-  wrong: (string | [Misconception, string])[];
+  wrong: (string | [cause: Misconception, text: string, ask?: Bilingual])[];
   nudge: Bilingual;
   rule: Bilingual;
 }
@@ -41,6 +41,10 @@ export function takeTogether(start: Value, first: Value, second: Value, sign: '-
   const [a, b, c] = shown(start, first, second);
   const both = `${b} ${sign === '-' ? '+' : '×'} ${c}`;
   const [larger, smaller] = signBetween(b, c) === '<' ? [c, b] : [b, c];
+  const ask =
+    sign === '-'
+      ? t`照你的算法，${b}和${c}都减去了吗？ | Done your way, are both ${b} and ${c} taken away?`
+      : t`照你的算法，是乘了${c}，还是除以${c}？ | Done your way, do you multiply by ${c} or divide by it?`;
   return {
     sum: `${a} ${sign} ${b} ${sign} ${c}`,
     rewritten: `${a} ${sign} (${both})`,
@@ -48,10 +52,10 @@ export function takeTogether(start: Value, first: Value, second: Value, sign: '-
     wrong:
       sign === '-'
         ? [
-            [dropsBracketsAfterMinus, `${a} - (${larger} - ${smaller})`],
-            [dropsBracketsAfterMinus, `${a} - ${both}`],
+            [dropsBracketsAfterMinus, `${a} - (${larger} - ${smaller})`, ask],
+            [dropsBracketsAfterMinus, `${a} - ${both}`, ask],
           ]
-        : [`${a} ÷ (${b} + ${c})`, [ignoresBrackets, `${a} ÷ ${both}`]],
+        : [`${a} ÷ (${b} + ${c})`, [ignoresBrackets, `${a} ÷ ${both}`, ask]],
     nudge: t`后面的两步，能不能并成一步？ | Could the last steps be done in a single go?`,
     rule:
       sign === '-'
@@ -113,12 +117,12 @@ export function splitFactor(factor: Value, partner: Value, rest: Value): Shortcu
 
 const wrongWays = ({ sum, wrong }: Shortcut) =>
   wrong
-    .map((way) => (typeof way === 'string' ? { text: way, cause: undefined } : { text: way[1], cause: way[0] }))
+    .map((way) => (typeof way === 'string' ? { text: way } : { text: way[1], cause: way[0], ask: way[2] }))
     .filter(({ text }) => signBetween(text, sum) !== '=');
 
 /** Rewritings that look right but change the result, as the wrong options of a choice. */
 export const falseShortcuts = (shortcut: Shortcut) =>
-  wrongWays(shortcut).map(({ text, cause }) => (cause ? trap(cause, text) : text));
+  wrongWays(shortcut).map(({ text, cause, ask }) => (cause ? trap(cause, text, ask) : text));
 
 export const SAME_VALUE_POINTER = t`对照原来的算式：每个数是多算了、漏算了，还是正好？ | Check against the original. Is any number used too often, or left out?`;
 
@@ -127,7 +131,9 @@ export function byShortcut(shortcut: Shortcut): Exercise {
   return {
     prompt: t`用简便方法计算：${sum} | Find a quick way: ${sum}`,
     ...solvedBy([sum, rewritten]),
-    traps: wrongWays(shortcut).map(({ text, cause }) => cause && valueOf(text).gt(0) && trap(cause, result(text))),
+    traps: wrongWays(shortcut).map(
+      ({ text, cause, ask }) => cause && valueOf(text).gt(0) && trap(cause, result(text), ask),
+    ),
     steps: [
       {
         ask: t`怎样改写，得数不变又好算？ | Which rewriting keeps the result and makes it easy?`,

@@ -14,7 +14,7 @@ export const longerDecimalLarger: Misconception = {
   id: 'longer-decimal-is-larger',
   name: t`位数多就大 | Thinks the longer decimal is larger`,
   errorType: 'concept',
-  ask: t`把它们都想成几元几角几分，哪个买的东西多？ | Think of each as yuan, jiao and fen. Which buys more?`,
+  ask: t`小数的位数多，就一定大吗？该从哪一位比起？ | Is a longer decimal always larger? Which place do you compare first?`,
   habit: t`把小数部分当整数来比；应该从十分位起，一位一位地比。
     | The digits after the point are compared as whole numbers. They go place by place, from the tenths.`,
   rule: onComparing(
@@ -148,7 +148,7 @@ export const misplacesQuotientPoint: Misconception = {
   name: t`商的小数点点错 | Misplaces the point in a quotient`,
   errorType: 'method',
   fromGrade: 4,
-  ask: t`商的小数点应该和谁对齐？ | What should the point in the quotient line up with?`,
+  ask: t`先估一估商有多大。小数点该点在哪里？ | Estimate the quotient first. Where should its point go?`,
   habit: t`商的数字算对了，小数点却没有和被除数的小数点对齐。
     | The quotient's digits are right, but its point is not above the dividend's.`,
   rule: onPair('÷', (a, b) => {

@@ -72,13 +72,11 @@ export const remainderAsDecimal: Misconception = {
   id: 'remainder-as-decimal',
   name: t`余数当小数 | Writes the remainder after the point`,
   errorType: 'concept',
-  ask: t`剩下的再平均分，每份能分到多少？ | Share out what is left too. How much does each get?`,
+  ask: t`余数能直接写在小数点后面吗？ | Can a remainder go straight after the decimal point?`,
   habit: t`把余数直接写在小数点后面；应该添0继续除。
     | The remainder is written straight after the decimal point. It should be divided further.`,
   rule: onDivision(({ divisor, quotient, remainder }) => ({
     given: `${quotient}.${remainder}`,
-    ask: t`剩下的${remainder}元平均分给${divisor}个人，每人分到多少？
-      | ${divisor} people share the last ${remainder} yuan. What does each get?`,
     parting: t`余下的${remainder}还要继续除以${divisor}，不能直接写在小数点后面。
       | The leftover ${remainder} still has to be divided by ${divisor}. It cannot just go after the point.`,
   })),
@@ -105,7 +103,7 @@ export const dropsRemainder: Misconception = {
   id: 'drops-remainder',
   name: t`漏写余数 | Leaves out the remainder`,
   errorType: 'notation',
-  ask: t`正好分完了吗？还剩多少？ | Did it share out exactly? What is left?`,
+  ask: t`有剩余吗？你的答案把剩余的算上了吗？ | Is anything left over? Does your answer include it?`,
   habit: t`商算对了，却没有写余数。 | The quotient is right, but the remainder is not written.`,
   rule: onDivision(({ dividend, divisor, quotient, remainder }) => ({
     given: quotient,

@@ -43,7 +43,8 @@ export const equalFractionsByAdding: Misconception = {
   id: 'equal-fractions-by-adding',
   name: t`同加当同乘 | Makes equal fractions by adding`,
   errorType: 'concept',
-  ask: t`把每一份再平均分，涂色的份数会怎样变？ | Cut every part up in the same way. What happens to the shaded pieces?`,
+  ask: t`分子、分母加上或减去同一个数，大小还一样吗？画图试试。
+    | Does adding or subtracting the same number, top and bottom, keep the size? Draw it.`,
   habit: t`以为分子、分母同时加上一个数大小不变；应该同时乘或除以同一个数。
     | The same number is added above and below. Only multiplying or dividing both keeps the value.`,
   rule: on('equation', ({ text }) => {

@@ -68,7 +68,7 @@ export const dividesWithoutInverting: Misconception = {
   id: 'divides-without-inverting',
   name: t`除数没变倒数 | Divides without inverting`,
   errorType: 'method',
-  ask: t`除号变成了乘号，除数该跟着怎样变？ | The division became a multiplication. What must happen to the divisor?`,
+  ask: t`把除法改成乘法时，除数该怎样变？ | To turn a division into a multiplication, what must happen to the divisor?`,
   habit: t`把除号改成了乘号，却没有把除数换成它的倒数。
     | The division is turned into a multiplication, but the divisor is not turned into its reciprocal.`,
   rule: onFractions('÷', (a, b) => ({

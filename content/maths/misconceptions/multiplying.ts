@@ -162,7 +162,7 @@ export const timesZeroKeepsNumber: Misconception = {
   id: 'times-zero-keeps-number',
   name: t`乘0得原数 | Treats × 0 like + 0`,
   errorType: 'concept',
-  ask: t`每个盘子都是空的，一共有几个苹果？ | Every plate is empty. How many apples are there?`,
+  ask: t`想象几个空盘子，合起来有几个苹果？ | Picture some empty plates. How many apples do they hold in all?`,
   habit: t`把乘0当成了加0；0和任何数相乘都得0。 | Multiplying by 0 is treated like adding 0. Any number times 0 is 0.`,
   rule: onColumns((top, bottom) => {
     const other = top + bottom;
@@ -175,6 +175,7 @@ export const timesZeroKeepsNumber: Misconception = {
     if (innerZero === undefined || bottom > 9) return undefined;
     return {
       given: (top + 10 ** innerZero) * bottom,
+      ask: t`中间的0乘${bottom}，得多少？ | What is the 0 in the middle times ${bottom}?`,
       parting: t`中间的0 × ${bottom}应得0，孩子算成了${bottom}。
         | The 0 × ${bottom} in the middle makes 0. The child made it ${bottom}.`,
     };

@@ -79,7 +79,7 @@ export const grabsRoundPair: Misconception = {
   id: 'grabs-round-pair',
   name: t`盲目凑整，乱了顺序 | Grabs the easy pair out of turn`,
   errorType: 'method',
-  ask: t`这里没有括号，同一级的运算该从哪边算起？ | There are no brackets here. Which end do you start from?`,
+  ask: t`同一级的运算连在一起，该从哪边算起？ | With operations of the same level, which end do you start from?`,
   habit: t`看到好算的两个数就先算；没有括号的同级运算，应从左往右依次算。
     | A friendly pair is worked first. Without brackets, operations of the same level go from left to right.`,
   rule: on('sum', ({ expression }) => {
@@ -88,8 +88,12 @@ export const grabsRoundPair: Misconception = {
       const before = chain.operators[at - 1];
       if (!before) return undefined;
       const worked = withBrackets(chain, at, at + 1);
+      const hasMixedLevels = isStrong(before) !== isStrong(operator);
       return slipTo(exactValue(worked), expression, {
-        isRare: isStrong(before) !== isStrong(operator),
+        isRare: hasMixedLevels,
+        ask: hasMixedLevels
+          ? t`你先算的是哪一步？按运算顺序，轮到它了吗？ | Which step did you do first? Was it that step’s turn?`
+          : undefined,
         parting: t`孩子算成了${worked}，可题目里没有这个括号。
           | The child worked it as ${worked}, but the question has no such brackets.`,
       });
@@ -102,7 +106,7 @@ export const distributesToOneTerm: Misconception = {
   name: t`分配律漏乘 | Multiplies only part of the bracket`,
   errorType: 'method',
   fromGrade: 4,
-  ask: t`括号里的每个数都乘到了吗？ | Has each number in the brackets been multiplied?`,
+  ask: t`分开来算的每一部分，都乘到了吗？ | When you work in parts, has every part been multiplied?`,
   habit: t`用乘法分配律时，只乘了括号里的一个数；每个数都要乘。
     | In opening a bracket, only one of its numbers is multiplied. Each of them must be.`,
   rule: on('sum', ({ expression }) => {

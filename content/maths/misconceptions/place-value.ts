@@ -28,7 +28,7 @@ export const dropsHoldingZero: Misconception = {
   id: 'drops-holding-zero',
   name: t`漏写占位0 | Drops a zero that holds a place`,
   errorType: 'concept',
-  ask: t`把你写的数读出来，和题目里的一样吗？ | Read your number aloud. Does it sound the same?`,
+  ask: t`什么也没有的那一位，能空着不写吗？ | Can a place with nothing in it be left out?`,
   habit: t`中间哪一位上一个单位也没有，要写0占位，孩子把它漏掉了。
     | An empty place inside a number needs a 0 to hold it, and that 0 is left out.`,
   rule: on('numeral', ({ value }) =>

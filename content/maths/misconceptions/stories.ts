@@ -76,7 +76,7 @@ export const choosesWrongOperation: Misconception = {
   id: 'chooses-wrong-operation',
   name: t`数量关系不清 | Picks the wrong operation for the story`,
   errorType: 'concept',
-  ask: t`用自己的话说说这件事。你的算式和故事说的一样吗？ | Tell the story in your own words. Does your working tell the same story?`,
+  ask: t`用自己的话说说题目的意思。你的想法和它一样吗？ | Say the question in your own words. Does your thinking match it?`,
   habit: t`没有弄清数量之间的关系，就选了一种运算。 | An operation is chosen before it is clear how the amounts are related.`,
 };
 
@@ -100,7 +100,7 @@ export const stopsAfterOneStep: Misconception = {
   id: 'stops-after-one-step',
   name: t`只算一步 | Stops after the first step`,
   errorType: 'misread',
-  ask: t`你算出的数表示什么？题目问的又是什么？ | What does your number tell us? And what was asked?`,
+  ask: t`这样算出的数表示什么？题目问的又是什么？ | What does that result tell us? And what was asked?`,
   habit: t`算出中间的一步就当成了答案，没有回头再看问题。
     | A value on the way is given as the answer, without looking back at the question.`,
   rule: onWords([/找回|应找|还剩|change|left/, /每|各|单价| at |each/], (first, second, third) => {

@@ -73,7 +73,7 @@ const takingMoreLeavesMore: Misconception = {
   id: 'taking-more-leaves-more',
   name: t`以为减得多剩得也多 | Thinks taking more leaves more`,
   errorType: 'concept',
-  ask: t`多吃掉一个，剩下的会变多吗？ | If you eat an extra, are more left?`,
+  ask: t`多拿走一个，剩下的会变多吗？ | If you take an extra away, are more left?`,
   habit: t`减数变大时，以为差也跟着变大。 | When the number taken away grows, the child expects the difference to grow too.`,
 };
 

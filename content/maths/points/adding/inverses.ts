@@ -2,6 +2,7 @@ import { amount, CHILDREN, choice, keyIdea, lit, newType, sentences, t, trap, wh
 import type { Bilingual, Counted, Working, Writer } from '@/content/maths/kit';
 import { onBoard, SAID, type PlusOrMinus } from '@/content/maths/methods';
 import { sameOperationNotInverse } from '@/content/maths/misconceptions';
+import { UNDO_STEP_ASK } from '@/content/maths/misconceptions/asks';
 import type { ExplainBack } from '@/shared/item';
 import { choosingStep, equation, finalStep, mistaken, mixesWholeAndPart, opposite, resultOf, written } from './sums';
 import type { DrawSum, Sum } from './sums';
@@ -82,7 +83,7 @@ export const howToCheck = (draw: DrawSum) =>
       figure: onBoard(equation(sum)),
       answer: choice(
         written(undone(sum)),
-        trap(sameOperationNotInverse, written(mistaken(undone(sum)))),
+        trap(sameOperationNotInverse, written(mistaken(undone(sum))), UNDO_STEP_ASK),
         written([a, '+', result]),
       ),
       steps: [

@@ -1,7 +1,8 @@
 import { choice, nth, t, trap } from '@/content/maths/kit';
 import type { Bilingual, Misconception, Random, Recipe, StepSketch, Working, Writer } from '@/content/maths/kit';
 import { calculate, plusOrMinus, type PlusOrMinus } from '@/content/maths/methods';
-import { choosesWrongOperation } from '@/content/maths/misconceptions';
+import { choosesWrongOperation, sameOperationNotInverse } from '@/content/maths/misconceptions';
+import { UNDO_STEP_ASK } from '@/content/maths/misconceptions/asks';
 import type { Hint } from '@/shared/item';
 
 export type Sum = [a: number, operator: PlusOrMinus, b: number];
@@ -40,7 +41,10 @@ export const practise =
 /** 列式 by tapping, for children who are new to the signs. */
 export const choosingStep = (sum: Sum, nudge: Hint, pointer: Hint, slip = choosesWrongOperation): StepSketch => ({
   ask: t`该用哪个算式？ | Which calculation fits?`,
-  answer: choice(written(sum), trap(slip, written(mistaken(sum)))),
+  answer: choice(
+    written(sum),
+    trap(slip, written(mistaken(sum)), slip === sameOperationNotInverse ? UNDO_STEP_ASK : undefined),
+  ),
   nudge,
   pointer,
 });

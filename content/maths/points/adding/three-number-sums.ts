@@ -2,6 +2,7 @@ import { meaningOfStep } from '@/content/maths/frames';
 import { count, faq, FOODS, skill, story, t, trap, type MathsPoint } from '@/content/maths/kit';
 import { onBoard, SAID, type PlusOrMinus } from '@/content/maths/methods';
 import { stopsAfterOneStep } from '@/content/maths/misconceptions';
+import { SINGLE_STEP_ASK } from '@/content/maths/misconceptions/asks';
 import { CHAIN_EXPLAINING, chainWithin, halves, leftToRight, passengers, type DrawChain } from './chains';
 import { equation, opposite, SIGNS, workingStep, written } from './sums';
 
@@ -27,7 +28,7 @@ const firstStep = meaningOfStep('first-step', (recipe) => {
     figure: onBoard(`{first:${written(first)}} ${next} ${c}`),
     right: t`变了一次以后有几${food.measure} | How many after the first change`,
     wrong: [
-      trap(stopsAfterOneStep, t`最后有几${food.measure} | How many at the end`),
+      trap(stopsAfterOneStep, t`最后有几${food.measure} | How many at the end`, SINGLE_STEP_ASK),
       t`原来有几${food.measure} | How many at the start`,
     ],
     steps: [{ ...workingStep(first), lights: ['first'] }],

@@ -2,6 +2,7 @@ import { findError, meaningOfStep } from '@/content/maths/frames';
 import { allFor, drawn, faq, noun, sentences, skill, story, t, trap, type MathsPoint } from '@/content/maths/kit';
 import type { PlusOrMinus } from '@/content/maths/methods';
 import { stopsAfterOneStep } from '@/content/maths/misconceptions';
+import { SINGLE_STEP_ASK } from '@/content/maths/misconceptions/asks';
 import { CHAIN_EXPLAINING, chainWithin, halves, inTurn, twoPartsGone, type Chain, type DrawChain } from './chains';
 import { bothTogether, comparedBar, knownBar, moreOrLess } from './comparisons';
 import { equation, resultOf, SIGNS, written, type DrawSum } from './sums';
@@ -82,7 +83,7 @@ const hiddenQuestion = meaningOfStep('hidden-question', (recipe) => {
     subject: written(first),
     right: t`中午有多少个 | The rolls there at midday`,
     wrong: [
-      trap(stopsAfterOneStep, t`最后有多少个 | The rolls there at the end`),
+      trap(stopsAfterOneStep, t`最后有多少个 | The rolls there at the end`, SINGLE_STEP_ASK),
       t`全天卖出多少个 | The rolls sold all day`,
       t`下午卖出多少个 | The rolls sold in the afternoon`,
     ],

@@ -3,6 +3,7 @@ import type { Bilingual, Counted, Figure, Misconception, Recipe, StepSketch, Wor
 import { eitherSign, giving, onBoard, SAID } from '@/content/maths/methods';
 import { sameOperationNotInverse } from '@/content/maths/misconceptions';
 import { INVERSE } from '@/content/maths/written/missing-number';
+import { UNDO_STEP_ASK } from '@/content/maths/misconceptions/asks';
 import { valueOf, type Operator } from '@/shared/arithmetic';
 import type { ExplainBack } from '@/shared/item';
 import { substituted } from './letter-rules';
@@ -11,7 +12,7 @@ export const changesOneSide: Misconception = {
   id: 'changes-one-side',
   name: t`只变等式的一边 | Changes only one side`,
   errorType: 'concept',
-  ask: t`只动天平的一边，它还能平衡吗？ | If you change just one pan, will it still balance?`,
+  ask: t`一边变了，另一边要怎样，两边才相等？ | When a side changes, what keeps the sides equal?`,
   habit: t`一边变了，另一边没跟着变；等式两边必须同时做相同的运算。 | A side is changed without the other. Whatever is done to one side must be done to both.`,
 };
 
@@ -45,7 +46,7 @@ function undoOnBothSides(
       ask: t`怎样做，能让左边只剩${simpler}，两边还相等？ | What leaves just ${simpler} on the left, and keeps the sides equal?`,
       answer: choice(
         both(undo),
-        trap(sameOperationNotInverse, both(operator)),
+        trap(sameOperationNotInverse, both(operator), UNDO_STEP_ASK),
         trap(changesOneSide, t`只${changeTo(LEFT_SIDE, undo, by)} | Just ${changeTo(LEFT_SIDE, undo, by)}`),
       ),
       nudge: t`哪种运算能抵消“${SAID[operator]}${by}”？ | Which operation undoes “${SAID[operator]} ${by}”?`,

@@ -19,6 +19,7 @@ import type { Bilingual, Counted, Figure, MathsPoint, Recipe, Sketch, StepSketch
 import { isPresent } from '@/content/maths/kit/text';
 import { eitherSign, giving, plusOrMinus, solvedBy, stepsOf, type PlusOrMinus } from '@/content/maths/methods';
 import { choosesWrongOperation, stopsAfterOneStep } from '@/content/maths/misconceptions';
+import { SINGLE_STEP_ASK } from '@/content/maths/misconceptions/asks';
 import type { BarSegment } from '@/shared/figures/models';
 import { miscountsShares, sharesFigure } from './sum-and-multiple';
 
@@ -229,7 +230,7 @@ const whatIsLeft = meaningOfStep('what-is-left', (recipe) => {
     subject: `${both} ${sign} ${gap}`,
     figure,
     right: double(who),
-    wrong: [double(other), trap(stopsAfterOneStep, t`${who}的张数 | Just what ${who} has`)],
+    wrong: [double(other), trap(stopsAfterOneStep, t`${who}的张数 | Just what ${who} has`, SINGLE_STEP_ASK)],
     steps: [evenUp(both, sign, gap)],
     pointer: t`这时两条线段，都和谁原来的一样长？ | Both bars are now as long as whose was?`,
     explanation: t`${sign === '-' ? '去掉' : '补上'}${gap}张后，两条都和${who}的一样长，所以是${who}张数的2倍。

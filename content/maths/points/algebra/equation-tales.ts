@@ -8,8 +8,8 @@ export const reversesRelation: Misconception = {
   id: 'reverses-equal-relation',
   name: t`等量关系找反 | Gets the relationship the wrong way round`,
   errorType: 'method',
-  ask: t`先说说谁多谁少。你选的式子，两边真的一样多吗？
-    | Say which amount is larger. Are the sides that you chose really equal?`,
+  ask: t`对照题目说一说：谁多谁少？哪两个量才相等？
+    | Check against the question. Which amount is larger, and which amounts are equal?`,
   habit: t`照着字面顺序写等式；要先弄清哪两个量相等。 | The words are copied into symbols in the order they come. First work out which amounts are equal.`,
 };
 

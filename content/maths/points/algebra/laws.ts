@@ -9,8 +9,8 @@ export const mixesUpLaws: Misconception = {
   id: 'mixes-up-laws',
   name: t`运算律分不清 | Mixes up the laws`,
   errorType: 'concept',
-  ask: t`等号两边，是数的位置变了，还是运算的顺序变了？
-    | Across the equals sign, did the numbers move, or did the order of working change?`,
+  ask: t`你选的这条运算律，说的是什么运算、怎样变？题里也是这样吗？
+    | What does the law that you chose change, and in which operation? Does that happen here?`,
   habit: t`只凭样子认运算律；交换律改变位置，结合律改变先算哪两个，分配律含有两种运算。 | The laws are told apart by looks. Commuting moves numbers, associating regroups them, and distributing links two operations.`,
 };
 
@@ -51,7 +51,13 @@ export function fillByLaw(random: Random, sign: Sign, numbers: number[]): Sketch
       {
         ask: t`两边用的是同样的数。右边和左边比，什么变了？ | Both sides use the same numbers. What has changed on the right?`,
         answer: oneOf(CHANGES, CHANGES[c ? 1 : 0]),
-        traps: [trap(mixesUpLaws, CHANGES[c ? 0 : 1])],
+        traps: [
+          trap(
+            mixesUpLaws,
+            CHANGES[c ? 0 : 1],
+            t`从左往右读，两边的数排得一样吗？ | Read from left to right. Do the numbers come in the same order on each side?`,
+          ),
+        ],
         nudge: t`把两边的数按顺序读一读。 | Read the numbers on each side in order.`,
         pointer: lit(
           t`上下对照：看得见的数在哪里？有没有括号？ | Compare the lines. Where are the numbers you can see? Are there brackets?`,

@@ -50,7 +50,13 @@ const flowerBed = story('flower-bed', ({ random, level }) => {
       | There are ${rows} rows of ${columns} flowers at the school gate. If they are set out in rows of ${rows} instead, how many rows will there be?`,
     figure: { kind: 'array', rows, columns, thing: 'flower' },
     ...solvedBy([`${columns} × ${rows} ÷ ${rows}`], ROW),
-    traps: [trap(equalsMeansAnswer, rows * columns)],
+    traps: [
+      trap(
+        equalsMeansAnswer,
+        rows * columns,
+        t`你算出的是盆数，还是行数？ | Have you found the number of pots, or of rows?`,
+      ),
+    ],
     steps: [
       {
         ask: t`先不搬花，走到侧面竖着看。每一列有几盆？ | Before moving any, look from the side. How many are in each column?`,

@@ -21,6 +21,7 @@ import {
 import type { Figure, MathsPoint, Recipe } from '@/content/maths/kit';
 import { calculate, eitherSign, giving, onBoard, wordProblem, workOut } from '@/content/maths/methods';
 import { choosesWrongOperation, ignoresBrackets, stopsAfterOneStep } from '@/content/maths/misconceptions';
+import { MATCH_STORY_ASK } from '@/content/maths/misconceptions/asks';
 
 function sumFor({ random, level, focus }: Recipe): string {
   const small = () => random.int(2, level(5, 7, 9));
@@ -116,7 +117,7 @@ const clubs = story('clubs', ({ random, level }) => {
   const [times, answer] = [random.int(2, 3), random.int(2, 3)];
   const choir = (boys + girls) * times * answer;
   return wordProblem(workOut(`${choir} ÷ [(${boys} + ${girls}) × ${times}]`), {
-    traps: [trap(ignoresBrackets, `${choir} ÷ (${boys} + ${girls}) × ${times}`)],
+    traps: [trap(ignoresBrackets, `${choir} ÷ (${boys} + ${girls}) × ${times}`, MATCH_STORY_ASK)],
     prompt: t`航模组有男生${boys}人、女生${girls}人，美术组人数是航模组的${times}倍。合唱组有${choir}人，是美术组的几倍？
       | The model club has ${boys} boys and ${girls} girls. The art club is ${times} times as big. The choir has ${choir} pupils. How many times as big as the art club is it?`,
     nudge: t`最后一步，要用合唱组的人数除以什么？ | In the last step, what is the choir divided by?`,
@@ -130,7 +131,7 @@ const joinSteps = skill('join-steps', ({ random, level }) => {
   const product = (a + b) * c;
   const start = Math.ceil(product / 100) * 100 + 100;
   return wordProblem(workOut(`${start} - (${a} + ${b}) × ${c}`), {
-    traps: [trap(ignoresBrackets, `${start} - ${a} + ${b} × ${c}`)],
+    traps: [trap(ignoresBrackets, `${start} - ${a} + ${b} × ${c}`, MATCH_STORY_ASK)],
     prompt: t`先求${a}与${b}的和，再乘${c}，最后从${start}里减去所得的积。列综合算式算一算，结果是多少？
       | Add ${a} and ${b}, multiply by ${c}, and take the product from ${start}. Write it as a single calculation. What is the result?`,
     nudge: t`哪一步本来轮不到先算，却要先算？ | Which step must come first, although it normally would not?`,

@@ -24,19 +24,20 @@ const thinkOfNumber = story('think-of-a-number', (recipe) => {
   const isTwoStep = after && times > 1;
   const last = changeTo(isTwoStep ? t`积 | that` : t`它 | it`, operator, by);
   const actions = isTwoStep ? t`把它乘${times}，再${last} | multiply it by ${times}, then ${last}` : last;
+  const readBackAsk = t`把你选的方程读出来，和${child}说的一样吗？ | Read your equation aloud. Is it what ${child} said?`;
   const [working, before] = [solveByBalance(chain), after ? term : 'x'];
   return {
     ...working,
     figure: undefined,
-    prompt: t`猜数游戏。${child}说：“我想了一个数，把它${actions}，得到${right}。”这个数是多少？
+    prompt: t`猜数游戏。${child}说：“我想了一个数，${actions}，得到${right}。”这个数是多少？
       | ${child} says, “I think of a number and ${actions}. I get ${right}.” What is the number?`,
     steps: [
       {
         ask: t`把这个数设为x，方程是哪一个？ | Call the number x. Which equation fits?`,
         answer: choice(
           equation,
-          trap(reversesRelation, `${before} ${INVERSE[operator]} ${by} = ${right}`),
-          trap(reversesRelation, `${before} = ${right} ${operator} ${by}`),
+          trap(reversesRelation, `${before} ${INVERSE[operator]} ${by} = ${right}`, readBackAsk),
+          trap(reversesRelation, `${before} = ${right} ${operator} ${by}`, readBackAsk),
         ),
         nudge: t`列方程不用倒着想，顺着说的写就行。 | For an equation, there is no need to think backwards. Follow the words.`,
         pointer: t`从x写起，做了什么就写什么，最后写得数。 | Start with x, write what is done to it, and end with the result.`,

@@ -15,6 +15,7 @@ import {
 } from '@/content/maths/kit';
 import type { MathsPoint, Recipe, Sketch, StepSketch } from '@/content/maths/kit';
 import { stopsAfterOneStep } from '@/content/maths/misconceptions';
+import { MATCH_STORY_ASK } from '@/content/maths/misconceptions/asks';
 import { findHidden, meaningOfFirstStep } from './two-step-questions';
 import { temptingSum, wrongOrder } from './two-step-sums';
 import {
@@ -55,7 +56,7 @@ function solve(tale: Tale): Sketch {
     figure,
     answer: amount(sum.result, counted),
     routes: [sum.text],
-    traps: [wrongOrder(sum), trap(stopsAfterOneStep, sum.middle)],
+    traps: [wrongOrder(sum, MATCH_STORY_ASK), trap(stopsAfterOneStep, sum.middle)],
     steps: [
       plan(tale),
       findHidden(tale),

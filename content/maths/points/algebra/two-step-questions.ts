@@ -2,6 +2,7 @@ import { findError, meaningOfStep } from '@/content/maths/frames';
 import { amount, capital, choice, lit, sentences, skill, story, t } from '@/content/maths/kit';
 import type { Recipe, Sketch, StepSketch } from '@/content/maths/kit';
 import { workOut } from '@/content/maths/methods';
+import { MATCH_STORY_ASK } from '@/content/maths/misconceptions/asks';
 import { temptingSum, wrongOrder } from './two-step-sums';
 import type { Tale, Teller } from './two-step-tales';
 
@@ -68,7 +69,7 @@ export function orderQuestions(tell: Teller) {
       prompt,
       figure,
       answer: amount(sum.result, counted),
-      traps: [wrongOrder(sum)],
+      traps: [wrongOrder(sum, MATCH_STORY_ASK)],
       steps: [chooseSum, ...working.steps.slice(1)],
       explanation: sentences(
         t`要先求${hidden}，列式是${sum.text}。 | You need ${hidden} first, so write ${sum.text}.`,

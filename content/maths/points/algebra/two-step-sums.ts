@@ -1,10 +1,11 @@
-import { calc, t, trap } from '@/content/maths/kit';
+import { calc, t, trap, type Bilingual } from '@/content/maths/kit';
 import {
   choosesWrongOperation,
   grabsRoundPair,
   ignoresBrackets,
   strictlyLeftToRight,
 } from '@/content/maths/misconceptions';
+import { MATCH_STORY_ASK } from '@/content/maths/misconceptions/asks';
 
 type Sign = '+' | '-' | '×' | '÷';
 
@@ -52,11 +53,13 @@ export function twoStepSum(
 
 export type TwoStepSum = ReturnType<typeof twoStepSum>;
 
-export function wrongOrder({ slip, otherOrder }: TwoStepSum) {
+export function wrongOrder({ slip, otherOrder }: TwoStepSum, ask?: Bilingual) {
   const misordered = calc(otherOrder);
-  return /^\d+$/.test(misordered) && trap(slip, misordered);
+  return /^\d+$/.test(misordered) && trap(slip, misordered, ask);
 }
 
 /** A wrong calculation to offer beside the right one. 6 × (4 ÷ 3) will not do, as it equals 6 × 4 ÷ 3. */
 export const temptingSum = ({ text, result, slip, otherOrder }: TwoStepSum) =>
-  calc(otherOrder) === result ? trap(choosesWrongOperation, text.replace('÷', '×')) : trap(slip, otherOrder);
+  calc(otherOrder) === result
+    ? trap(choosesWrongOperation, text.replace('÷', '×'))
+    : trap(slip, otherOrder, MATCH_STORY_ASK);

@@ -89,7 +89,11 @@ const sprinkler = story('sprinkler', ({ random, level }) => {
         ask: t`转一圈，够得到的地方是个圆。${reach}米是它的什么？ | All the way round, that makes a circle. What part of it is the ${reach} m?`,
         answer: choice(
           t`半径 | The radius`,
-          trap(radiusAsDiameter, t`直径 | The diameter`),
+          trap(
+            radiusAsDiameter,
+            t`直径 | The diameter`,
+            t`喷头在圆的什么位置？水从哪里喷到哪里？ | Where in the circle is the sprinkler? Where does the water reach?`,
+          ),
           t`周长 | The circumference`,
         ),
         nudge: t`固定不动的那一点是圆的什么？ | What part of the circle is the fixed point?`,
@@ -109,7 +113,11 @@ const sameIdea = connectIdeas('same-idea', ({ random }) => ({
   figure: rearranged('πr', 'r'),
   right: t`变成学过的长方形，面积不变 | Each becomes a rectangle of the same area`,
   wrong: [
-    trap(perimeterForArea, t`变成长方形，周长不变 | Each becomes a rectangle of the same perimeter`),
+    trap(
+      perimeterForArea,
+      t`变成长方形，周长不变 | Each becomes a rectangle of the same perimeter`,
+      t`剪拼以后，围一圈的边还是原来那些吗？ | After the pieces move, are the same edges on the outside?`,
+    ),
     random.pick([
       t`剪掉多余的部分不要 | The spare bits are thrown away`,
       t`算完都要再除以2 | Each must be halved at the end`,

@@ -7,7 +7,7 @@ export const radiusAsDiameter: Misconception = {
   id: 'radius-as-diameter',
   name: t`半径当直径 | Takes the radius for the diameter`,
   errorType: 'misread',
-  ask: t`题目给的这条线段，横穿了整个圆吗？ | Does the length you were given go right across the circle?`,
+  ask: t`你拿来乘圆周率的，是半径还是直径？ | Did you multiply pi by the radius or by the diameter?`,
   habit: t`求周长时直接用半径乘圆周率；圆周率是周长与直径的比值。 | The radius is multiplied by pi for the circumference. Pi goes with the diameter.`,
 };
 

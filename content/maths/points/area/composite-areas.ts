@@ -52,7 +52,13 @@ const splitTheEll = skill('split-the-ell', (recipe) => {
         figure: adding(figure, shape(oblong(right, low, [left, 0]), { tint: 'green', name: 'green' })),
         answer: amount(right, 'm'),
         sum: `${length} - ${left}`,
-        traps: [trap(overlapsThePieces, length)],
+        traps: [
+          trap(
+            overlapsThePieces,
+            length,
+            t`绿色那块，横着占满整条边了吗？ | Does the green piece reach all the way across?`,
+          ),
+        ],
         nudge: t`最下面的边被分成了哪两段？ | Which two parts make the bottom edge?`,
         pointer: lit(t`左边那段和这条边一样长。 | The left part is as long as this side.`, 'shape.side:4'),
       },
@@ -132,7 +138,11 @@ const fillItIn = meaningOfStep('fill-it-in', (recipe) => {
     figure,
     right: t`右上角补上去的那一块 | The piece added at the top right`,
     wrong: [
-      trap(overlapsThePieces, t`两块重叠的部分 | The part where two pieces overlap`),
+      trap(
+        overlapsThePieces,
+        t`两块重叠的部分 | The part where two pieces overlap`,
+        t`算式里减去的那一块，在图上的哪里？ | Where in the picture is the piece that is subtracted?`,
+      ),
       t`整个图形的面积 | The area of the whole shape`,
     ],
     steps: [

@@ -103,7 +103,14 @@ const squashedFrame = explainFigure('squashed-frame', ({ random }) => {
       shape(moved(trapezium(base, base, height, 7 - height), [1, 1])),
     ),
     right: t`底没变，高变小了 | The base is the same, but the height is less`,
-    wrong: [t`底变短了 | The base is shorter`, trap(perimeterForArea, t`周长变短了 | The perimeter is shorter`)],
+    wrong: [
+      t`底变短了 | The base is shorter`,
+      trap(
+        perimeterForArea,
+        t`周长变短了 | The perimeter is shorter`,
+        t`木框的哪条边变短了吗？ | Has any side of the frame become shorter?`,
+      ),
+    ],
     steps: [
       {
         ask: t`推过以后，上下两条边相距几格？ | After the push, how many squares apart are the top and bottom?`,

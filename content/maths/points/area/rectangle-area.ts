@@ -89,13 +89,24 @@ const whatItCounts = meaningOfStep('what-it-counts', ({ random }) => {
     subject: asksRows ? width : length,
     figure: plane(sized(length, width, 'cm', { tint: 'grey' }), { cells: pts`0,0 1,0 2,0 0,1` }),
     right: nth(meanings, asksRows ? 0 : 1),
-    wrong: [...meanings, trap(perimeterForArea, t`一周有多长 | How far it is round the edge`)],
+    wrong: [
+      ...meanings,
+      trap(
+        perimeterForArea,
+        t`一周有多长 | How far it is round the edge`,
+        t`在图上指一指，这个数数的是哪些方格？ | Point to the picture. Which squares does this number count?`,
+      ),
+    ],
     steps: [
       {
         ask: t`${length} × ${width}算出的是什么？ | What does ${length} × ${width} count?`,
         answer: choice(
           t`铺满要用的方格数 | The squares that cover it`,
-          trap(perimeterForArea, t`四条边的总长 | The length of its four sides`),
+          trap(
+            perimeterForArea,
+            t`四条边的总长 | The length of its four sides`,
+            t`求四条边的总长，会这样列式吗？ | Is that how you would find the length of all the sides?`,
+          ),
         ),
         nudge: t`量面积用的是什么？ | What do we measure area with?`,
         pointer: t`想象接着往下摆，直到没有空的地方。 | Imagine carrying on until no space is left.`,
@@ -116,7 +127,14 @@ const missingLength = skill('missing-length', ({ random, level }) => {
     prompt: t`长方形的面积是${area}平方米，宽是${width}米。长是多少米？ | A rectangle has an area of ${area} m², and is ${width} m wide. How long is it?`,
     figure: plane(shape(oblong(length, width), { sides: ['?', `${width} m`], label: `${area} m²` })),
     answer: amount(length, 'm'),
-    traps: [trap(choosesWrongOperation, area - width), trap(perimeterForArea, area / 2 - width)],
+    traps: [
+      trap(choosesWrongOperation, area - width),
+      trap(
+        perimeterForArea,
+        area / 2 - width,
+        t`题目给的是周长，还是面积？ | Were you given the perimeter or the area?`,
+      ),
+    ],
     steps: [
       {
         ask: t`用1平方米的方格铺满它，能铺几行？ | If squares of 1 m² cover it, how many rows are there?`,

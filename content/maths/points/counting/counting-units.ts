@@ -26,7 +26,7 @@ const mixesUnits: Misconception = {
   id: 'counts-unlike-units-together',
   name: t`没有看清计数单位 | Loses sight of the counting unit`,
   errorType: 'concept',
-  ask: t`你算出的个数，数的是哪一种单位？ | Which unit does your number count?`,
+  ask: t`这里的个数，数的是哪一种单位？ | Which unit is being counted here?`,
   habit: t`只算了数字，没有想这些数字数的是什么单位。 | The digits are worked with no thought for the unit that they count.`,
 };
 

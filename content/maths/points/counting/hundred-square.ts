@@ -108,7 +108,19 @@ export const columnSecret = newType('guessAndTest', 'column-secret', ({ random }
   return {
     prompt,
     figure: { kind: 'table', headings: 'none', rows: column.map((number) => [number]) },
-    answer: choice(right, trap(swapsPlaces, (top % 10) * 10 + far), trap(rowForColumn, top + 21)),
+    answer: choice(
+      right,
+      trap(
+        swapsPlaces,
+        (top % 10) * 10 + far,
+        t`同一列的数，哪一位上的数字相同？ | Which digit stays the same down a column?`,
+      ),
+      trap(
+        rowForColumn,
+        top + 21,
+        t`在表里找一找，你选的数还在这一列吗？ | Find your number in the square. Is it still in this column?`,
+      ),
+    ),
     steps: [
       {
         ask: t`这些数，哪一位都一样？ | Which digit is the same in them all?`,

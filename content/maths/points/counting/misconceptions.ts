@@ -45,7 +45,7 @@ export const swapsPlaces: Misconception = {
   id: 'swaps-digit-places',
   name: t`数字写错了数位 | Puts digits in the wrong places`,
   errorType: 'concept',
-  ask: t`最右边的一位，数的是什么？ | What does the place on the far right count?`,
+  ask: t`从个位起看一看，数字和数位都对上了吗？ | Check from the right. Does each digit match its place?`,
   habit: t`数字对了，位置却错了；从右边起依次是个位、十位、百位。 | The digits are right but misplaced. From the right, the places are ones, tens, hundreds.`,
 };
 

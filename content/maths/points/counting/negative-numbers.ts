@@ -75,7 +75,13 @@ const coldestCity = story('coldest-city', ({ random, level }) => {
       {
         ask: t`−${mildest}°C再降低1度，是多少？ | What is 1 degree colder than −${mildest}°C?`,
         answer: amount(-mildest - 1, 'celsius'),
-        traps: [trap(ordersBySize, 1 - mildest)],
+        traps: [
+          trap(
+            ordersBySize,
+            1 - mildest,
+            t`变得更冷，是离零度更近，还是更远？ | Is colder than this nearer to zero, or further away?`,
+          ),
+        ],
         writes: t`越冷，离0越远 | Colder is further below 0`,
         nudge: t`变冷时，液柱往哪边走？ | Which way does the liquid move as it gets colder?`,
         pointer: t`已经在0的下面${mildest}格，再往下一格。 | It is ${mildest} below 0 already. Go another step down.`,

@@ -48,7 +48,11 @@ export const nameChoice = (whole: number) =>
       .map((other) => trap(swapsPlaces, inWords(other))),
     digitsOf(whole).includes(0)
       ? trap(miscountsZeros, inWords(Number(`${whole}`.replace('0', ''))))
-      : trap(bundleAsOne, inWords(total(digitsOf(whole)))),
+      : trap(
+          bundleAsOne,
+          inWords(total(digitsOf(whole))),
+          t`不同数位上的数字，能直接加起来读吗？ | Can you read a number by adding up its digits?`,
+        ),
     whole < 100 && inWords(10 + digitAt(whole, 1)),
   );
 

@@ -4,6 +4,7 @@ import type { MathsPoint, Recipe, Sketch } from '@/content/maths/kit';
 import { calculate, pairUp, takeTogether, wordProblem, workOut, type Shortcut } from '@/content/maths/methods';
 import { dropsBracketsAfterMinus, stopsAfterOneStep } from '@/content/maths/misconceptions';
 import { anotherWay, quickStory, quickWay } from '@/content/maths/points/algebra/quick-ways';
+import { MATCH_STORY_ASK } from '@/content/maths/misconceptions/asks';
 import { tidy } from '@/shared/numbers';
 import { inColumns, LINING_UP_BACK, stationery, whyLineUp, type DecimalPair } from './adding-and-taking';
 import { decimalBetween, priceList } from './decimal-numbers';
@@ -56,7 +57,10 @@ const change = story('change', ({ random, level }) => {
     prompt: t`${child}帮妈妈买菜，买鱼用了${a}元，买青菜用了${b}元。付${paid}元，应找回多少元？
       | At the market, ${child} spends ${a} yuan on fish and ${b} yuan on greens, and pays with ${paid} yuan. How many yuan is the change?`,
     counted: 'yuan',
-    traps: [trap(dropsBracketsAfterMinus, `${paid} - ${a} + ${b}`), trap(stopsAfterOneStep, `${a} + ${b}`)],
+    traps: [
+      trap(dropsBracketsAfterMinus, `${paid} - ${a} + ${b}`, MATCH_STORY_ASK),
+      trap(stopsAfterOneStep, `${a} + ${b}`),
+    ],
     figure: {
       kind: 'barModel',
       bars: [

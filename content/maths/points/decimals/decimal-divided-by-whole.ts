@@ -68,7 +68,14 @@ const whatIsLeft = meaningOfStep('what-is-left', ({ random, level, focus }) => {
     subject: left,
     figure: { kind: 'division', dividend: (+dividend).toFixed(1), divisor, filled: 1 },
     right: inPlace(left, -1),
-    wrong: [trap(misplacesQuotientPoint, inPlace(left, 0)), inPlace(left, -2)],
+    wrong: [
+      trap(
+        misplacesQuotientPoint,
+        inPlace(left, 0),
+        t`在竖式里，这个数的末位对着哪一位？ | In the working, which place is its last digit under?`,
+      ),
+      inPlace(left, -2),
+    ],
     steps: [
       {
         ask: t`整数部分${whole}除以${divisor}，余下几个一？ | Divide the whole part, ${whole}, by ${divisor}. How many ones are left?`,

@@ -32,6 +32,7 @@ import {
 import type { Shortcut } from '@/content/maths/methods';
 import { choosesWrongOperation, ignoresBrackets, stopsAfterOneStep } from '@/content/maths/misconceptions';
 import { anotherWay, quickStory, quickWay } from '@/content/maths/points/algebra/quick-ways';
+import { MATCH_STORY_ASK } from '@/content/maths/misconceptions/asks';
 import { tidy } from '@/shared/numbers';
 import { decimalBetween, FRUITS, priceList } from './decimal-numbers';
 
@@ -124,7 +125,10 @@ const notebooks = story('notebooks', ({ random, level }) => {
   const [all, child] = [calc(`${pen} + ${each} × ${many}`), random.pick(CHILDREN)];
   return wordProblem(workOut(`(${all} - ${pen}) ÷ ${many}`, 'decimal'), {
     counted: 'yuan',
-    traps: [trap(stopsAfterOneStep, `${all} - ${pen}`), trap(ignoresBrackets, `${all} - ${pen} ÷ ${many}`)],
+    traps: [
+      trap(stopsAfterOneStep, `${all} - ${pen}`),
+      trap(ignoresBrackets, `${all} - ${pen} ÷ ${many}`, MATCH_STORY_ASK),
+    ],
     prompt: t`${child}买了一支${pen}元的钢笔和${many}本同样的笔记本，共花${all}元。每本笔记本多少元？
       | ${child} spends ${all} yuan on a pen at ${pen} yuan and ${many} identical notebooks. How many yuan is each notebook?`,
     figure: {
@@ -153,7 +157,7 @@ const fromWords = skill('from-words', ({ random, level }) => {
   const [gap, quotient] = [decimalBetween(random, 0.2, level(0.6, 0.9, 1.8)), 2 * random.int(1, level(4, 6, 9)) + 1];
   const [a, b] = [calc(`${gap} × ${(quotient + 1) / 2}`), calc(`${gap} × ${(quotient - 1) / 2}`)];
   return wordProblem(workOut(`(${a} + ${b}) ÷ (${a} - ${b})`, 'decimal'), {
-    traps: [trap(ignoresBrackets, `${a} + ${b} ÷ ${a} - ${b}`)],
+    traps: [trap(ignoresBrackets, `${a} + ${b} ÷ ${a} - ${b}`, MATCH_STORY_ASK)],
     prompt: t`${a}与${b}的和，除以它们的差，商是多少？ | Divide the sum of ${a} and ${b} by their difference. What is the quotient?`,
     nudge: t`最后一步求商。被除数和除数各是什么？ | The last step is a division. What is divided, and by what?`,
     pointer: t`和与差都要先算，怎样在算式里表示出来？ | The sum and the difference both come first. How do you show that?`,

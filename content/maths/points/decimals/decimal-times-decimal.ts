@@ -45,7 +45,13 @@ function byArea([length, width]: [string, string]): Working {
       {
         ask: t`大正方形是1平方米。每一小格是多少平方米？ | The big square is 1 square metre. How many square metres is each cell?`,
         ...giving('1 ÷ 100', 'm2'),
-        traps: [trap(wrongPlacesInProduct, 0.1)],
+        traps: [
+          trap(
+            wrongPlacesInProduct,
+            0.1,
+            t`大正方形一共分成了多少个小格？ | How many small squares make up the big square?`,
+          ),
+        ],
         nudge: t`大正方形被平均分成了多少格？ | Into how many equal cells is the big square cut?`,
         pointer: t`它有10行，每行10格。 | It has 10 rows of 10 cells.`,
       },
@@ -84,7 +90,14 @@ const whatItCounts = meaningOfStep('what-it-counts', (recipe) => {
     subject: cells,
     figure,
     right: lots(0.01),
-    wrong: [trap(wrongPlacesInProduct, lots(0.1)), lots(1)],
+    wrong: [
+      trap(
+        wrongPlacesInProduct,
+        lots(0.1),
+        t`每个小格是大正方形的几分之几？ | What fraction of the big square is each small square?`,
+      ),
+      lots(1),
+    ],
     steps: steps.slice(0, 1),
     explanation,
     pointer: lit(t`${cells}数的是图里的什么？ | What does ${cells} count in the picture?`, 'shaded'),

@@ -42,7 +42,8 @@ const readsAsWhole: Misconception = {
   id: 'reads-decimal-part-as-whole',
   name: t`小数部分按整数读 | Reads the decimal part as a whole number`,
   errorType: 'notation',
-  ask: t`小数点右边，也有“十”和“百”吗？ | Are there tens and hundreds after the point?`,
+  ask: t`小数点右边能像整数那样读吗？每个数字都读到了吗？
+    | Is the part after the point read like a whole number? Is every digit said?`,
   habit: t`把小数部分读成几十几；小数部分要依次读出每个数字，0也要读。 | The decimal part is read as a whole number. Each of its digits is read in turn, zeros too.`,
 };
 

@@ -151,7 +151,10 @@ const clapGame = story('clap-game', ({ random, level }) => {
         ask: t`第一次拍手，是报到几？ | On which number is the first clap?`,
         answer: by,
         writes: t`最小的倍数是${by} | The least multiple is ${by}`,
-        traps: [trap(missesEnds, by * 2), trap(factorForMultiple, 1)],
+        traps: [
+          trap(missesEnds, by * 2, t`报到它之前，还有要拍手的数吗？ | Is there a clap before that number?`),
+          trap(factorForMultiple, 1),
+        ],
         nudge: t`一个数最小的倍数是它的几倍？ | How many times a number is its least multiple?`,
         pointer: t`从乘1开始想。 | Start by multiplying by 1.`,
       },

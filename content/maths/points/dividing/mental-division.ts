@@ -135,7 +135,11 @@ const splitIt = severalMethods('split-it', (recipe) => {
     figure: { kind: 'blocks', rows: [all], sticks: true },
     right: `${first} + ${second}`,
     wrong: [
-      trap(distributesToOneTerm, `${first} + ${small}`),
+      trap(
+        distributesToOneTerm,
+        `${first} + ${small}`,
+        t`拆出的两部分，都平均分了吗？ | Has each of the parts been shared out?`,
+      ),
       trap(faceValue, `${(all - small) / 10} ÷ ${by} + ${second}`),
       `${first} - ${second}`,
     ],

@@ -22,6 +22,7 @@ import {
   stopsAfterOneStep,
   timesZeroKeepsNumber,
 } from '@/content/maths/misconceptions';
+import { UNDO_STEP_ASK } from '@/content/maths/misconceptions/asks';
 
 function family({ random, level }: Recipe) {
   const [by, quotient] = pairWhere(random, [3, 9], [12, level(25, 60, 99)], (_, b) => b % 10 > 0);
@@ -70,7 +71,7 @@ function missingPart(recipe: Recipe): Sketch {
       },
       {
         ask: t`怎样求它？ | How do we find it?`,
-        answer: choice(sum, trap(sameOperationNotInverse, slip), sum.replace(/[×÷]/, '-')),
+        answer: choice(sum, trap(sameOperationNotInverse, slip, UNDO_STEP_ASK), sum.replace(/[×÷]/, '-')),
         writes: rule,
         nudge: t`□是总数，还是份数或每份数？ | Is the box the total, or the size or number of the parts?`,
         pointer: t`求总数要合起来，已知总数要平均分。 | Build up to find a total. Share when the total is known.`,
@@ -144,7 +145,11 @@ const neverByZero = explainMethod('never-by-zero', ({ random }) => {
     figure: onBoard(`${n} ÷ 0 = □`, `□ × 0 = ${n}`),
     right: t`找不到一个数，乘0能得${n} | No number times 0 makes ${n}`,
     wrong: [
-      trap(timesZeroKeepsNumber, t`商还是${n}，不用再算 | It is just ${n} again, so there is no need`),
+      trap(
+        timesZeroKeepsNumber,
+        t`商还是${n}，不用再算 | It is just ${n} again, so there is no need`,
+        t`乘回去看看：${n} × 0能得到${n}吗？ | Multiply back. Does ${n} × 0 give ${n}?`,
+      ),
       t`有0的算式都不能算 | No calculation with a 0 can be done`,
     ],
     steps: [

@@ -25,6 +25,7 @@ import {
 } from '@/content/maths/kit';
 import type { Figure, MathsPoint, Noun, Recipe, Sketch, StepSketch } from '@/content/maths/kit';
 import { choosesWrongOperation, stopsAfterOneStep } from '@/content/maths/misconceptions';
+import { SINGLE_STEP_ASK } from '@/content/maths/misconceptions/asks';
 
 /** Things packed inside other things. */
 interface Nest {
@@ -211,7 +212,7 @@ const firstStep = meaningOfStep('first-step', (recipe) => {
     figure,
     subject: way.sum,
     right: way.means,
-    wrong: [other.means, trap(stopsAfterOneStep, final)],
+    wrong: [other.means, trap(stopsAfterOneStep, final, SINGLE_STEP_ASK)],
     steps: [
       {
         ask: t`${way.sum}得到的数，数的是什么？ | What does the result of ${way.sum} count?`,

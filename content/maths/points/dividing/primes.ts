@@ -33,7 +33,7 @@ const stopsFactorising: Misconception = {
   id: 'leaves-non-prime-factor',
   name: t`分解后还有不是质数的因数 | Leaves a factor that is not prime`,
   errorType: 'method',
-  ask: t`式子里的每个数都是质数吗？ | Is every number in your product a prime?`,
+  ask: t`分出来的每个因数都是质数吗？ | Is every factor a prime?`,
   habit: t`分解质因数时留下了合数或写上了1；每个因数都必须是质数。 | A composite number or a 1 is left in the product. Every factor must be prime.`,
 };
 

@@ -39,7 +39,13 @@ export const finishRecord = skill('finish-record', (recipe) => {
         ask: t`第一次分完，还剩几根？ | How many sticks are left after the first round?`,
         answer: amount(all - used, stick),
         sum: `${all} - ${used}`,
-        traps: [trap(takesAwayOnce, all - first)],
+        traps: [
+          trap(
+            takesAwayOnce,
+            all - first,
+            t`第一次是只分给一个人，还是每人都分了？ | In the first round, did a single person get sticks, or everyone?`,
+          ),
+        ],
         nudge: t`第一次一共分掉了几根？ | How many were handed out in the first round?`,
         pointer: lit(t`把这一行加起来，再从${all}里去掉。 | Add up this row, and take it from ${all}.`, 'row:1'),
       },

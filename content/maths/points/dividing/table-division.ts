@@ -22,7 +22,11 @@ function sameFact([by, quotient]: [number, number]) {
     figure,
     right: fact(by, quotient),
     wrong: [
-      trap(neighbouringFact, fact(by, quotient - 1)),
+      trap(
+        neighbouringFact,
+        fact(by, quotient - 1),
+        t`这句口诀的得数，是被分的那个数吗？ | Does that fact give the number being divided?`,
+      ),
       t`它们的商相同 | They have the same quotient`,
       trap(takesAwayOnce, t`都从${all}里减一次 | Both take away from ${all} once`),
     ],

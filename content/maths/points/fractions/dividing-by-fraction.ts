@@ -38,7 +38,14 @@ const cycling = story('cycling', ({ random, level }) => {
       | ${child}’s dad cycles ${distance} km in ${text} of an hour. At that speed, how many kilometres does he cycle in 1 hour?`,
     figure: portionBar(time, '?', count(distance, 'km')),
     ...solvedBy([`${distance} ÷ ${text}`, `${distance} ÷ ${top} × ${bottom}`], 'km'),
-    traps: [trap(dividesWithoutInverting, calc(`${distance} × ${text}`, 'fraction')), trap(stopsAfterOneStep, each)],
+    traps: [
+      trap(
+        dividesWithoutInverting,
+        calc(`${distance} × ${text}`, 'fraction'),
+        t`骑满一小时，路程该比${distance}千米多还是少？ | In a whole hour, would he ride more than ${distance} km, or less?`,
+      ),
+      trap(stopsAfterOneStep, each),
+    ],
     steps: [
       {
         ask: t`1/${bottom}小时能骑多少千米？ | How far does he go in 1/${bottom} of an hour?`,
@@ -54,7 +61,13 @@ const cycling = story('cycling', ({ random, level }) => {
           | Dividing by ${top} and then multiplying by ${bottom} is multiplying by which fraction?`,
         answer: `${bottom}/${top}`,
         writes: `${distance} ÷ ${text} = ${distance} × ${bottom}/${top}`,
-        traps: [trap(dividesWithoutInverting, text)],
+        traps: [
+          trap(
+            dividesWithoutInverting,
+            text,
+            t`除以的那个数，该写在分子上，还是分母上？ | Does the number that you divide by go on the top, or on the bottom?`,
+          ),
+        ],
         nudge: t`乘一个分数时，哪个数管“除”，哪个数管“乘”？ | In a fraction, which number divides and which multiplies?`,
         pointer: t`算一算1/${top} × ${bottom}。 | Work out 1/${top} × ${bottom}.`,
       },

@@ -22,6 +22,7 @@ import { calculate, eitherSign, factorOut, multiplyOut, pairUp, wordProblem, wor
 import type { Shortcut } from '@/content/maths/methods';
 import { choosesWrongOperation, stopsAfterOneStep, strictlyLeftToRight } from '@/content/maths/misconceptions';
 import { anotherWay, quickStory, quickWay } from '@/content/maths/points/algebra/quick-ways';
+import { MATCH_STORY_ASK } from '@/content/maths/misconceptions/asks';
 import { valueOf } from '@/shared/arithmetic';
 import { fractionPair, properFraction, sizeOf } from './proper-fractions';
 
@@ -72,7 +73,10 @@ const ribbon = story('ribbon', ({ random, level }) => {
     prompt: t`一根彩带长${length}米。做一朵花用${text}米，做了${bows}朵，还剩多少米？
       | A ribbon is ${length} m long. ${bows} flowers are made from it, each using ${text} m. How many metres are left?`,
     counted: 'm',
-    traps: [trap(stopsAfterOneStep, `${text} × ${bows}`), trap(strictlyLeftToRight, `(${length} - ${text}) × ${bows}`)],
+    traps: [
+      trap(stopsAfterOneStep, `${text} × ${bows}`),
+      trap(strictlyLeftToRight, `(${length} - ${text}) × ${bows}`, MATCH_STORY_ASK),
+    ],
     figure: {
       kind: 'barModel',
       bars: [

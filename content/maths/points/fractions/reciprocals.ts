@@ -123,7 +123,11 @@ const whyReciprocal = explainMethod('why-reciprocal', (recipe) => {
     wrong: aboutZero
       ? [
           t`整数都没有倒数 | Whole numbers have no reciprocals`,
-          trap(flipsTheLook, t`0倒过来写还是0 | 0 looks the same upside down`),
+          trap(
+            flipsTheLook,
+            t`0倒过来写还是0 | 0 looks the same upside down`,
+            t`是不是倒数，看的是写法吗？该怎样检验？ | Is a reciprocal about how a number looks? How would you test it?`,
+          ),
         ]
       : [trap(addsUpToOne, t`它们的和是1 | Their sum is 1`), t`一个比1大，一个比1小 | They lie on either side of 1`],
     steps: [

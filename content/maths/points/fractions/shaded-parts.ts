@@ -107,7 +107,13 @@ export const pickPicture = (pick: (recipe: Recipe) => [number, number]) =>
           ask: t`要画出${shaded}/${parts}，应该留下几份不涂色？ | To draw ${shaded}/${parts}, how many parts would you leave unshaded?`,
           answer: parts - shaded,
           sum: `${parts} - ${shaded}`,
-          traps: [trap(partOverPart, parts)],
+          traps: [
+            trap(
+              partOverPart,
+              parts,
+              t`分母数的是全部的份数，还是没涂色的份数？ | Does the bottom number count all the parts, or the unshaded parts?`,
+            ),
+          ],
           nudge: t`分母数的是所有的份，涂色的也在里面。 | The bottom number counts every part, the shaded parts too.`,
           pointer: t`从全部的份数里，去掉涂色的份数。 | Take the shaded parts away from all the parts.`,
         },

@@ -36,7 +36,13 @@ function countPieces(numbers: ReturnType<typeof likeParts>, shape: 'circle' | 'b
     traps: [
       adds && trap(addsTopsAndBottoms, `${end}/${parts * 2}`),
       start === parts && change > 1 && trap(wholeAsOnePart, `${change - 1}/${parts}`),
-      !adds && start + change <= parts && trap(wrongOperation, `${start + change}/${parts}`),
+      !adds &&
+        start + change <= parts &&
+        trap(
+          wrongOperation,
+          `${start + change}/${parts}`,
+          t`去掉一些以后，剩下的应该变多还是变少？ | When some is taken away, should more be left, or less?`,
+        ),
     ],
     steps: [
       {

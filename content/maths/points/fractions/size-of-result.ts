@@ -5,7 +5,8 @@ export const timesAlwaysGrows: Misconception = {
   id: 'times-always-grows',
   name: t`以为越乘越大、越除越小 | Thinks × always grows and ÷ always shrinks`,
   errorType: 'concept',
-  ask: t`乘或除以一个不到1的数，也是这样吗？ | Is that still so when you multiply or divide by a number under 1?`,
+  ask: t`一定越乘越大、越除越小吗？看看乘或除以的是什么数。
+    | Must × always grow a number, and ÷ shrink it? Look at what you multiply or divide by.`,
   habit: t`照整数的经验判断大小；乘比1小的数会变小，除以比1小的数会变大。 | Whole-number habits are carried over. A factor under 1 will shrink a number, and a divisor under 1 will enlarge it.`,
 };
 
