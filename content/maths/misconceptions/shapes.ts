@@ -89,7 +89,8 @@ export const diameterAsRadius: Misconception = {
   id: 'diameter-as-radius',
   name: t`直径当半径 | Takes the diameter for the radius`,
   errorType: 'misread',
-  ask: t`你当作半径的那个长度，是从圆心量到圆上的吗？ | Does the length that you took as the radius run from centre to edge?`,
+  ask: t`这里要用的长度，是从圆心到圆上，还是横穿整个圆？
+    | Do you need the length from centre to edge here, or the length right across?`,
   habit: t`题目给的是直径，却直接当成半径代进了公式。 | A diameter is put into the formula where the radius belongs.`,
   rule: either(
     onWords([/直径|diameter/, ONLY_AREA], (across) => instead(`3.14 × ${+across}²`, `3.14 × ${+across / 2}²`)),

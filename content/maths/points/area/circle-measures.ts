@@ -49,7 +49,14 @@ export const roundTheEdge = (ask: Bilingual, diameter: number, unit: UnitId): St
   ask,
   answer: amount(timesPi(diameter), unit),
   sum: `3.14 × ${diameter}`,
-  traps: [trap(radiusAsDiameter, timesPi(diameter / 2)), trap(diameterAsRadius, timesPi(diameter * 2))],
+  traps: [
+    trap(radiusAsDiameter, timesPi(diameter / 2)),
+    trap(
+      diameterAsRadius,
+      timesPi(diameter * 2),
+      t`横穿整个圆的那一段有多长？还需要再加倍吗？ | How far is it right across the circle? Does that need doubling again?`,
+    ),
+  ],
   nudge: t`圆的周长大约是直径的几倍？ | About how many diameters go round a circle?`,
   pointer: t`直径是${count(diameter, unit)}，用它乘圆周率。 | The diameter is ${count(diameter, unit)}. Multiply it by pi.`,
 });
