@@ -1,13 +1,13 @@
 import { textOf, type Blank, type Draft } from '@/server/papers/layout/draft';
 import { spell } from '@/server/papers/reading/decode';
-import { around, grow } from '@/server/papers/reading/geometry';
+import { around, grow, heightOf, type Box } from '@/server/papers/reading/geometry';
 import { confidenceOf } from '@/server/papers/reading/glyphs';
 import { UNREAD } from '@/server/papers/reading/lines';
 import { liftedShare, type Sheet } from '@/server/papers/reading/sheet';
 import type { Answer } from '@/shared/answer';
 import { ANSWER_SEPARATOR, UNREAD_SUM_TEXT, type MarkedQuestion, type PageBox } from '@/shared/paper';
 import { asWritten } from './answers';
-import { checkAnswer, checkText, inTurn, tidyAnswer } from './evidence';
+import { checkAnswer, checkText, inTurn, isBare, tidyAnswer } from './evidence';
 import { markQuestion, workOutKey, type Outcome, type ReadQuestion } from './mark-question';
 import { asDivisions, findRivalText, otherReadings } from './other-readings';
 import { findSlashReading } from './slash-fractions';
@@ -26,6 +26,8 @@ const OTHER_READING = { believed: 0.2, possible: 0.03 };
 /** What may be a question's number, and not the start of its sum. */
 const GLUED_NUMBERS = { printed: [/^[1-9]\d?\.(?=[1-9])/], written: [/^[1-9]\.?(?=[1-9])/, /^[1-9]\d\.?(?=[1-9])/] };
 const MOST_LIFTED = 0.05;
+/** From the middle of a numerator to the middle of its denominator, in digit heights. */
+const FRACTION_TERM_OFFSET = 1.5;
 const EDGE_OF_PHOTO = 0.004;
 const IN_DOUBT = { mark: 'unsure', doubt: 'reading', firstWrongLine: null } as const;
 
@@ -41,6 +43,15 @@ const isUnderRedPen = (sheet: Sheet, { parts }: Draft) =>
         /\d/.test(glyph.character) &&
         liftedShare(sheet, grow(glyph, sheet.digitHeight / 2, 0)) > MOST_LIFTED,
     );
+
+/** If the spotter misses a fraction bar, one term is read as an integer and the other is left above or below it. */
+function mayBeFractionTerm(sheet: Sheet, { text, answer }: ReadQuestion, box: Box): boolean {
+  if (!text.includes('/') || !/^\d+$/.test(answer)) return false;
+  const offset = FRACTION_TERM_OFFSET * heightOf(box);
+  return [-offset, offset].some(
+    (shift) => !isBare(sheet, { ...box, top: box.top + shift, bottom: box.bottom + shift }),
+  );
+}
 
 const placeOf = ({ glyphs, room }: Blank) => (glyphs.length > 0 ? around(glyphs) : room);
 
@@ -154,7 +165,10 @@ export async function markDraft(sheet: Sheet, draft: Draft, setting: Setting): P
       isUnreadSum ||
       mayBeInFigure ||
       (question.mark === 'wrong' &&
-        (draft.mayBePartial || isCutOff(sheet.toPage(place)) || isUnderRedPen(sheet, draft)))) &&
+        (draft.mayBePartial ||
+          mayBeFractionTerm(sheet, question, answerPlace) ||
+          isCutOff(sheet.toPage(place)) ||
+          isUnderRedPen(sheet, draft)))) &&
       IN_DOUBT),
     text: question.text.replaceAll(UNREAD, '?'),
     answer: /^;*$/.test(question.answer) ? '' : question.answer.replaceAll(UNREAD, '?'),

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { marked, readPhoto, sample } from '@/test/support/read-photo';
@@ -37,4 +38,9 @@ test('finds no question on bare paper', async () => {
     .png()
     .toBuffer();
   expect((await readPhoto(bare)).questions).toEqual([]);
+});
+
+test('asks about a stacked answer whose fraction bar is not detected', async () => {
+  const { questions } = await readPhoto(readFileSync(new URL('missed-fraction-bar.jpg', import.meta.url)));
+  expect(questions.find(({ text }) => text === '3/4÷2/5=')).toMatchObject({ mark: 'unsure', doubt: 'reading' });
 });
