@@ -126,7 +126,8 @@ test('the rest reminder waits for a quiz, and bedtime closes Home with a goodbye
     api.put('/account/limits', { restReminderMinutes: 5, dailyMinutes: null, bedtime, password }).expect(200);
   await api.put('/account/password', { password });
   await setBedtime(null);
-  await page.clock.install();
+  // The page starts an hour behind, so that fast-forwarding never takes it past the end of bedtime.
+  await page.clock.install({ time: Date.now() - 3_600_000 });
   await page.goto(`/app/lessons/${(await lessonsOf())[0].id}/quiz`);
   await button(page, 'Start quiz').click();
   await expect(page.getByRole('timer')).toBeVisible();

@@ -106,7 +106,8 @@ test("a rest, and the day's end", async ({ page, t, shot, signIn }) => {
   const heading = (name) => expect(page.getByRole('heading', { name })).toBeVisible();
   await api.put('/account/password', { password: PASSWORD });
   await setLimits(null);
-  await page.clock.install();
+  // The page starts an hour behind, so that fast-forwarding never takes it past the end of bedtime.
+  await page.clock.install({ time: Date.now() - 3_600_000 });
   await page.goto(`/app/lessons/${(await lessonsOf())[0].id}`);
   await expect(page.getByRole('log')).toBeVisible();
   for (let step = 0; step < 2; step++) await page.clock.fastForward('03:00');
