@@ -19,7 +19,8 @@ export function useCheer() {
   const isSoundOn = useAppSelector((state) => state.preferences.sound);
   return useCallback(
     async (chime: Chime) => {
-      if (!isSoundOn) return;
+      // A browser rejects sound and vibration until the page has been touched.
+      if (!isSoundOn || navigator.userActivation?.hasBeenActive === false) return;
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
       const player = players?.[chime];
       if (!player?.isLoaded) return;

@@ -68,6 +68,7 @@ export function Summary({
   const readOut = useReadToYoungChild();
   const { isNarrow } = useScreenSize();
   const [endSession] = useEndSessionMutation();
+  const hasSolvedAny = summary.alone + summary.withHelp > 0;
   const heading = t(lessonId ? getSummaryTitleKey(summary) : 'lesson.summary.practiceTitle');
 
   useOnceFor(id, () => {
@@ -105,10 +106,12 @@ export function Summary({
             <Teacher size={isNarrow ? 'medium' : 'large'} expression="pleased" />
           </View>
         </HeroCard>
-        <View className="flex-row flex-wrap gap-3">
-          <StatTile value={summary.alone} label={t('lesson.summary.alone')} />
-          <StatTile value={summary.withHelp} label={t('lesson.summary.withHelp')} />
-        </View>
+        {hasSolvedAny && (
+          <View className="flex-row flex-wrap gap-3">
+            <StatTile value={summary.alone} label={t('lesson.summary.alone')} />
+            <StatTile value={summary.withHelp} label={t('lesson.summary.withHelp')} />
+          </View>
+        )}
         {!lessonId && summary.points.length > 0 && (
           <Section title={t('lesson.summary.points')}>
             {summary.points.map((point) => (
@@ -137,7 +140,7 @@ export function Summary({
           ))}
         </Section>
       </Screen>
-      {summary.alone + summary.withHelp > 0 && <Confetti />}
+      {hasSolvedAny && <Confetti />}
     </>
   );
 }

@@ -65,7 +65,7 @@ describe('a long division', () => {
 describe('the final answer at an earlier step', () => {
   it("is confirmed after the step's own answer", async () => {
     expect((await lessonAt().say('72')).text).toMatch(
-      /^This little question's answer is 12\. The whole problem comes to 72/,
+      /^The smaller question's answer is 12\. The whole problem comes to 72/,
     );
   });
 

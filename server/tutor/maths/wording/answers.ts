@@ -21,7 +21,7 @@ export const yesItIs = (answer: string): Bank => [
 ];
 
 export const stateSkippedAnswer = (answer: string) =>
-  say(`这个小问题的答案是${answer}。`, `This little question's answer is ${answer}.`);
+  say(`这个小问题的答案是${answer}。`, `The smaller question's answer is ${answer}.`);
 export const confirmProblemAnswer = (answer: string) =>
   say(`整道题的答案正是你说的${answer}。`, `The whole problem comes to ${answer}, as you said.`);
 export const confirmStepAnswer = (answer: string) =>

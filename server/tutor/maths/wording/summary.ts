@@ -26,5 +26,5 @@ export const HIGHLIGHTS: [Habit, Bilingual][] = [
   ['toldMethod', say('你说出了自己是怎么想的', 'You shared how you were thinking')],
   ['solvedAlone', say('你不用提示也能做出整道题', 'You solved a whole problem with no hints')],
   ['askedForHelp', say('卡住时，你知道求助', 'You asked for help when you were stuck')],
-  ['keptTrying', say('拿不准的时候，你也敢试', "You had a go even when you weren't sure")],
+  ['keptTrying', say('你不怕出错，敢动手试', 'You had a go, even when it might be wrong')],
 ];
