@@ -90,7 +90,10 @@ export function stepByStep(expression: Operation): Working {
       answer: result,
       sum: bare(next),
       nudge: t`一次只算一步，没算到的照抄下来。 | Do a single step at a time, and copy the rest down.`,
-      pointer: lit(t`现在只看${bare(next)}。 | Look only at ${bare(next)} now.`, 'next'),
+      pointer: lit(
+        t`别的先不管，把${bare(next)}写在纸上慢慢算。 | Leave the rest for now, and work out ${bare(next)} on paper.`,
+        'next',
+      ),
     };
   });
   const sums = clauses(stages.map(({ next, result }) => `${bare(next)} = ${result}`));

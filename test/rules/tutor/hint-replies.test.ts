@@ -82,3 +82,13 @@ it("a right answer to a misconception's question uses no attempt", async () => {
   await sayAll(lesson, '62', '1');
   expect(lesson.stage.wrongInARow).toBe(1);
 });
+
+it('marks a spoken option as a miss, even after a hint that asks for a number', async () => {
+  const hint = say('数一数有几捆。', 'Count the bundles.');
+  const answer = { kind: 'choice', options: [{ label: '4' }, { label: '12' }], correct: 1 };
+  const [firstStep, ...laterSteps] = CRAYONS.steps;
+  const steps = [{ ...firstStep, answer, traps: [], hints: [hint, hint] }, ...laterSteps];
+  const lesson = lessonAt({ problem: { ...CRAYONS, steps } });
+  await lesson.say({ action: 'hint' });
+  expect((await lesson.say('四个')).verdict).toBe('wrong');
+});

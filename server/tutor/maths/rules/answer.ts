@@ -105,7 +105,8 @@ export function hearAnswer(state: LessonState, heard: Turn): Decision | null {
   if (ahead) return rightAnswer(state, turn, ...ahead);
   if (mark.verdict === 'wrong') {
     if (isAboutLastMiss(task, turn.text, mark.reading)) return null;
-    const unfinished = isPick ? null : (middleValue(state, turn.text) ?? exemptColumnEntry(state, turn.text));
+    if (isPick) return wrongAnswer(state, turn, mark);
+    const unfinished = middleValue(state, turn.text) ?? exemptColumnEntry(state, turn.text);
     return unfinished ?? exemptHintReply(state, heard.text) ?? wrongAnswer(state, turn, mark);
   }
   if (mark.reason === 'question') return null;

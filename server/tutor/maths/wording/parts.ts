@@ -23,7 +23,7 @@ export const INTRODUCTIONS: Record<Purpose, (point: Bilingual) => Bank> = {
   ],
   lastMistake: ({ zh, en }) => [
     say(
-      `上次“${zh}”有道题绊了你一下，先用这方面的一道新题热热身。`,
+      `上次“${zh}”有点难，先做道新题热热身。`,
       `“${en}” tripped you up last time, so let's warm up with a new question on it.`,
     ),
   ],
