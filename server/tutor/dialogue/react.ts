@@ -2,7 +2,8 @@ import type { Beat } from '@/content/dialogue/script';
 import { thingIn, thingsOf, withArticle, type Mention } from '@/content/dialogue/things';
 import { say, type Bilingual } from '@/shared/language';
 import { capitalised } from '@/shared/plain-text';
-import { affirmed, isQuestion, saysNo, type Heard } from './listen';
+import { affirmed, isQuestion, saysNo } from './answered-beats';
+import type { Heard } from './listen';
 import { currentBeat, scenarioOf, type DialogueState } from './state';
 import { formFor } from './translate';
 
