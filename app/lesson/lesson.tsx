@@ -84,7 +84,10 @@ export function Lesson({ opened, reopen }: { opened: TutorSession; reopen: () =>
         />
         <VoiceToggle />
       </ProgressHeader>
-      <View onLayout={layout.measurePage} className={clsx('flex-1', isWide && 'mb-4 flex-row pr-4')}>
+      <View
+        onLayout={layout.measurePage}
+        className={clsx('flex-1', isWide && ['mb-4 flex-row pr-4', !boardPanel && 'pl-4'])}
+      >
         {isWide && boardPanel}
         <View className="flex-1">
           <View onLayout={layout.measureShared} className="flex-1">

@@ -5,6 +5,7 @@ import { markup, type Html } from './html';
 const STYLE = `
   @page { size: A4; margin: 16mm }
   body { margin: 0; color: #000; background: #fff; font: 12pt/1.5 Inter, "PingFang SC", "Noto Sans CJK SC", "Microsoft YaHei", sans-serif }
+  :lang(en) body { font-family: Inter, Arial, sans-serif }
   header { display: flex; justify-content: space-between; align-items: baseline; gap: 8mm; border-bottom: 2pt solid }
   h1 { margin: 0 0 2mm; font-size: 19pt }
   h2 { margin: 6mm 0 2mm; font-size: 14pt; break-after: avoid }

@@ -11,8 +11,13 @@ export interface Equation {
 
 const INVERSES: Record<Operator, Operator> = { '+': '-', '-': '+', '×': '÷', '÷': '×' };
 
+const bracketTerm = (term: string) => (/^(?:[\d.]+|[a-z□]|\( *\))$/.test(term.trim()) ? term : `(${term})`);
+
 /** A side of a proportion, "x:4", is a division. */
-const parseSide = (side: string) => parseExpression(side.replace(/^([^:]+):([^:]+)$/, '($1)÷($2)'));
+const parseSide = (side: string) =>
+  parseExpression(
+    side.replace(/^([^:]+):([^:]+)$/, (_ratio, first, second) => `${bracketTerm(first)}÷${bracketTerm(second)}`),
+  );
 
 /** Nothing after the equals sign counts as a blank: "24×3=". */
 export function parseEquation(text: string): Equation | null {

@@ -9,6 +9,7 @@ import {
   solveEquation,
   valueOf,
 } from '@/shared/arithmetic';
+import { parseEquation } from '@/shared/arithmetic/equation';
 
 it.each([
   ['2+3×4', '14'],
@@ -78,4 +79,9 @@ it('a sum keeps its value through being written and read again', () => {
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+it('brackets only the compound terms of a proportion', () => {
+  const { left, right } = parseEquation('1/2:4=( ):12');
+  expect([left, right].map(formatExpression)).toEqual(['(1/2) ÷ 4', '□ ÷ 12']);
 });
