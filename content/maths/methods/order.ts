@@ -7,6 +7,13 @@ import { onBoard } from './signs';
 
 const LINES_ON_BOARD = 4;
 
+const OPERATION_HINTS: Record<Operation['operator'], Bilingual> = {
+  '+': t`单位相同的数才能相加，一部分一部分地加。 | Add like with like, part by part.`,
+  '-': t`想加法：减数加上多少，就是被减数？ | Think of adding. What takes the smaller number up to the bigger?`,
+  '×': t`想一想，用得上哪句乘法口诀？ | Which times-table fact could help here?`,
+  '÷': t`想乘法：除数乘多少，就是被除数？ | Think of multiplying. The divisor times what makes the number being divided?`,
+};
+
 const findInnermostGroup = (expression: Operation) =>
   operationsOf(expression).find((operation) => operation.bracketed) ?? expression;
 
@@ -90,10 +97,7 @@ export function stepByStep(expression: Operation): Working {
       answer: result,
       sum: bare(next),
       nudge: t`一次只算一步，没算到的照抄下来。 | Do a single step at a time, and copy the rest down.`,
-      pointer: lit(
-        t`别的先不管，把${bare(next)}写在纸上慢慢算。 | Leave the rest for now, and work out ${bare(next)} on paper.`,
-        'next',
-      ),
+      pointer: lit(OPERATION_HINTS[next.operator], 'next'),
     };
   });
   const sums = clauses(stages.map(({ next, result }) => `${bare(next)} = ${result}`));

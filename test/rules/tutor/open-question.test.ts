@@ -157,3 +157,9 @@ it('admitting a guess is not praised as sharing a method', async () => {
   await sayAll(lesson, '9', '我瞎按的');
   expect(lesson.state.habits).not.toContain('toldMethod');
 });
+
+it('does not credit the working of a final answer that was given early, after a hint', async () => {
+  const lesson = lessonAt();
+  await sayAll(lesson, { action: 'hint' }, '12', '72');
+  expect([lesson.state.task.outcome, lesson.state.ownWorking]).toEqual(['helped', null]);
+});

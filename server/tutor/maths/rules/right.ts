@@ -32,7 +32,9 @@ function advance(state: LessonState, reached: Reached): LessonState {
 
   const isUnaided = misses.length === 0 && hintsUsed === 0 && !scaffold && !hasDoneSmaller;
   const written = (reached === 'step' ? currentStep(task) : task.problem.steps.at(-1))?.writes;
-  const credited = isUnaided && written ? { ...state, ownWorking: written } : state;
+  // After help, a final answer given ahead of its steps may be a lucky guess.
+  const isOwnWorking = isUnaided && (reached === 'step' || !task.wasHelped);
+  const credited = isOwnWorking && written ? { ...state, ownWorking: written } : state;
   if (reached === 'step') {
     return withTask(credited, { stepsDone: task.stepsDone + 1, isWhole: false, ownLines: [], attempt: FRESH_ATTEMPT });
   }

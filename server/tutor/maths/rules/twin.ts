@@ -1,6 +1,7 @@
 import { CLUE_IN_ADVANCE } from '@/server/tutor/maths/wording/help';
 import { line } from '@/server/tutor/maths/wording/phrasing';
 import type { Problem } from '@/shared/item';
+import { showAnswer } from '@/shared/marking';
 import { inLanguage } from '@/shared/language';
 import { helpFrom, nextHint, smallerQuestion } from './help';
 import type { Transition } from './move';
@@ -21,8 +22,10 @@ function drawTwin(state: LessonState): Problem {
   const { generatorId, focus, difficulty, isNewType } = problem;
   const wish = { asks: isNewType ? 'newType' : 'routine', generatorId, focus, difficulty: easier(difficulty) } as const;
   const first = draw(state, problem, wish);
-  if (measureWorkload(first) <= measureWorkload(problem)) return first;
+  const repeatsAnswer = showAnswer(first.answer, 'zh') === showAnswer(problem.answer, 'zh');
+  if (!repeatsAnswer && measureWorkload(first) <= measureWorkload(problem)) return first;
   const second = draw({ ...state, posed: [...state.posed, first.id] }, problem, wish);
+  if (repeatsAnswer) return second;
   const isSameKind = second.generatorId === first.generatorId && second.difficulty <= first.difficulty;
   return isSameKind && measureWorkload(second) < measureWorkload(first) ? second : first;
 }
