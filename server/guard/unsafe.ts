@@ -15,7 +15,7 @@ const HARMLESS = anyPattern(
 );
 
 /** Most answers and Chinese sentences reduce to this, and need none of the matcher's patterns. */
-const ONLY_PUNCTUATION = /^[\s.,?=+-]*$/;
+const ONLY_PUNCTUATION = /^[\s.,?!:;"。、…=+-]*$/;
 
 /** Published Chinese lists block 奶奶, 牛奶 and 分数的基本性质, so this one is short and holds whole phrases. */
 const UNFIT = anyPattern([
