@@ -6,10 +6,11 @@ import { sharedWork } from '@/server/shared-work';
 import type { ChildTurn, TurnEvent } from '@/shared/contracts/tutor';
 import { modelForTurn } from './ask-model';
 import { exchangeIn, messageView, turnOf } from './messages';
-import type { Conversation, Hearing } from './mode';
+import type { AskModel, Conversation, Hearing } from './mode';
 import { modeNamed, surroundingsOf } from './modes';
 import { insertChildMessage, messagesOf, ownedSession, type OwnedSession } from './queries';
 import { savePosition, saveResponse } from './save-response';
+import { yieldToVerdicts } from './yield-to-verdicts';
 
 type Reply = Extract<TurnEvent, { type: 'reply' }>;
 
@@ -53,7 +54,9 @@ async function answer(
   const { clock, log } = services;
   const start = performance.now();
   const { ask, outcomes } = modelForTurn(services, child.accountId);
-  const response = await hearing.respond(ask, () => clock.now().getTime());
+  const askThenYield: AskModel = (request) => ask(request).finally(yieldToVerdicts);
+  await yieldToVerdicts();
+  const response = await hearing.respond(askThenYield, () => clock.now().getTime());
   const saved = response
     ? await saveResponse(services, session, message, response)
     : await savePosition(services, session, message.position);
