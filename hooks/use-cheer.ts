@@ -1,6 +1,7 @@
 import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
 import { useCallback } from 'react';
+import { Platform } from 'react-native';
 import { useAppSelector } from './use-store';
 
 const CHIMES = { right: require('@/assets/sounds/right.wav'), finished: require('@/assets/sounds/finished.wav') };
@@ -14,13 +15,15 @@ export function loadChimes() {
   players ??= { right: createAudioPlayer(CHIMES.right), finished: createAudioPlayer(CHIMES.finished) };
 }
 
+/** A browser rejects sound and vibration until the page has been touched. */
+const isAutoplayBlocked = () => Platform.OS === 'web' && navigator.userActivation?.hasBeenActive === false;
+
 /** A chime and a haptic, unless sound is off. A miss has none. */
 export function useCheer() {
   const isSoundOn = useAppSelector((state) => state.preferences.sound);
   return useCallback(
     async (chime: Chime) => {
-      // A browser rejects sound and vibration until the page has been touched.
-      if (!isSoundOn || navigator.userActivation?.hasBeenActive === false) return;
+      if (!isSoundOn || isAutoplayBlocked()) return;
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
       const player = players?.[chime];
       if (!player?.isLoaded) return;
